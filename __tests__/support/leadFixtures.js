@@ -1,0 +1,30 @@
+import { buildLead, getLeadPhoneId } from '../../domain/lead.js';
+import { PROJECT_CENTER, createUniqueId, createUniquePhone, saveDocument } from './fixtures.js';
+
+/** Returns a valid lead of `owner` without saving it. `overrides` replace stored fields. */
+export function buildTestLead(owner, overrides = {}) {
+  const lead = buildLead({
+    id: createUniqueId(),
+    owner,
+    name: 'Chen Jing',
+    phone: createUniquePhone(),
+    intention: 'A',
+    notes: '',
+    sourceTask: null,
+    sourcePoint: PROJECT_CENTER,
+    createdAt: Date.now(),
+    ...overrides,
+  });
+  return { ...lead, ...overrides };
+}
+
+/** Saves a lead of `owner` with its phone reservation. */
+export async function createLead(owner, overrides) {
+  const lead = buildTestLead(owner, overrides);
+  await saveDocument('leadPhones', {
+    id: getLeadPhoneId(lead),
+    projectId: lead.projectId,
+    leadId: lead.id,
+  });
+  return saveDocument('leads', lead);
+}

@@ -1,0 +1,39 @@
+// Each emulator suite loads its own bundle of the functions with its own parameter files, so
+// `npm run dev` and `npm test` can run at the same time.
+
+import { copyFile, mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { context } from 'esbuild';
+
+import { SECRETS } from '../config.js';
+import { getFunctionParameters } from './environment.js';
+
+function formatDotenv(variables) {
+  return Object.entries(variables)
+    .map(([name, value]) => `${name}=${value}\n`)
+    .join('');
+}
+
+/** Bundles the functions into `outputDirectory` and rebuilds on every source change. */
+export async function watchFunctions(outputDirectory, ports) {
+  await mkdir(outputDirectory, { recursive: true });
+  await copyFile('functions/package.json', path.join(outputDirectory, 'package.json'));
+  await writeFile(
+    path.join(outputDirectory, '.env.local'),
+    formatDotenv(getFunctionParameters(ports)),
+  );
+  await writeFile(path.join(outputDirectory, '.secret.local'), formatDotenv(SECRETS));
+
+  const bundler = await context({
+    entryPoints: ['functions/src/index.js'],
+    outfile: path.join(outputDirectory, 'lib/index.js'),
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    packages: 'external',
+  });
+  await bundler.rebuild();
+  await bundler.watch();
+  return { stop: () => bundler.dispose() };
+}

@@ -1,0 +1,59 @@
+// Creating a lead.
+
+import { buildSearchTokens } from './leadSearch.js';
+
+export const INTENTIONS = ['A', 'B', 'C'];
+
+/** Returns the ID of the `leadPhones` document that reserves `phone` within a project. */
+export function getLeadPhoneId({ projectId, phone }) {
+  return `${projectId}_${phone}`;
+}
+
+/** Returns a new lead owned by `owner`. `sourceTask` and `sourcePoint` can be null. */
+export function buildLead({
+  id,
+  owner,
+  name,
+  phone,
+  intention,
+  notes,
+  sourceTask,
+  sourcePoint,
+  createdAt,
+}) {
+  return {
+    id,
+    projectId: owner.projectId,
+    teamId: owner.teamId,
+    ownerId: owner.id,
+    ownerName: owner.displayName,
+    createdBy: owner.id,
+    createdByName: owner.displayName,
+    name,
+    phone,
+    intention,
+    notes,
+    searchTokens: buildSearchTokens({ name, phone }),
+    sourceTaskId: sourceTask?.id ?? null,
+    sourceTaskTitle: sourceTask?.title ?? null,
+    sourceLat: sourcePoint?.lat ?? null,
+    sourceLng: sourcePoint?.lng ?? null,
+    status: 'new',
+    fieldStatus: 'new',
+    fieldStatusAt: createdAt,
+    lostAt: null,
+    erpCustomerId: null,
+    erpStatus: null,
+    erpStatusAt: null,
+    erpPushError: null,
+    visitedAt: null,
+    subscribedAt: null,
+    signedAt: null,
+    nextFollowUpAt: null,
+    lastFollowUpAt: null,
+    lastFollowUpNote: null,
+    deleted: false,
+    createdAt,
+    updatedAt: createdAt,
+  };
+}

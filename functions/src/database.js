@@ -1,0 +1,42 @@
+// Admin SDK access shared by the functions and the operator commands.
+
+import { getApps, initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { decodeSnapshot, encodeField } from '../../domain/documentCodec.js';
+
+const DEFAULT_APP_NAME = '[DEFAULT]';
+
+export function getAdminApp() {
+  return getApps().find((app) => app.name === DEFAULT_APP_NAME) ?? initializeApp();
+}
+
+export function getDatabase() {
+  return getFirestore(getAdminApp());
+}
+
+/**
+ * Converts a query descriptor, `{ collection, filters, orderBy, limit }`, to an Admin SDK query.
+ * Descriptors are built in `*.query.js` files, which the index test reads.
+ */
+export function createQuery({ collection, filters = [], orderBy = [], limit }) {
+  let query = getDatabase().collection(collection);
+  for (const [field, operator, value] of filters) {
+    query = query.where(field, operator, encodeField(field, value));
+  }
+  for (const [field, direction] of orderBy) query = query.orderBy(field, direction);
+  return limit === undefined ? query : query.limit(limit);
+}
+
+/** Returns the decoded document at `path`, or null. Reads in `transaction` when one is given. */
+export async function readDocument(path, transaction) {
+  const reference = getDatabase().doc(path);
+  return decodeSnapshot(await (transaction ? transaction.get(reference) : reference.get()));
+}
+
+/** Returns the decoded documents of `descriptor`. Reads in `transaction` when one is given. */
+export async function readDocuments(descriptor, transaction) {
+  const query = createQuery(descriptor);
+  const snapshot = await (transaction ? transaction.get(query) : query.get());
+  return snapshot.docs.map(decodeSnapshot);
+}

@@ -1,0 +1,9 @@
+// Global options apply only to functions that are defined after them.
+import './globalOptions.js';
+
+export * from './auth/index.js';
+export * from './erp/index.js';
+export * from './rankings/index.js';
+export * from './retention/index.js';
+export * from './spots/index.js';
+export * from './teams/index.js';

@@ -1,0 +1,57 @@
+const MINUTE_MS = 60_000;
+
+// Packages that ship only ES modules or untranspiled React Native source.
+const TRANSPILED_PACKAGES = [
+  '@expo',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'expo',
+  'kdbush',
+  'p-timeout',
+  'react-native',
+  'standard-navigation',
+  'supercluster',
+];
+
+const sharedOptions = {
+  modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/dist/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+function createNativeProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/__tests__/{acceptance,components,device,screens}/**/*.test.js'],
+    testEnvironment: '<rootDir>/__tests__/support/jest/nativeEnvironment.cjs',
+    resolver: '<rootDir>/__tests__/support/jest/nativeResolver.cjs',
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/jest/nativeSetup.js'],
+  };
+}
+
+const nodeProject = {
+  ...sharedOptions,
+  displayName: 'node',
+  testMatch: ['<rootDir>/__tests__/{browser,domain,functions,rules,scripts,services}/**/*.test.js'],
+  transform: {
+    '\\.js$': [
+      'babel-jest',
+      { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
+    ],
+  },
+};
+
+export default {
+  projects: [nodeProject, createNativeProject('android'), createNativeProject('ios')],
+  // The emulators need the remaining cores.
+  maxWorkers: '50%',
+  workerIdleMemoryLimit: '1500MB',
+  testTimeout: 2 * MINUTE_MS,
+};
