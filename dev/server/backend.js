@@ -1,5 +1,6 @@
 import { startEmulators } from './emulators.js';
 import { getEmulatorEnvironment } from './environment.js';
+import { startFakeErpServer } from './fakeErp.js';
 import { startFakeSmsGateway } from './fakeSmsGateway.js';
 import { assertInstalled, assertPortsFree } from './prerequisites.js';
 
@@ -10,12 +11,14 @@ export async function startBackend(ports) {
   await assertPortsFree(ports);
 
   const smsGateway = await startFakeSmsGateway(ports.smsGateway);
+  const erp = await startFakeErpServer(ports);
   const emulators = await startEmulators(ports);
   Object.assign(process.env, getEmulatorEnvironment(ports));
 
   return {
     async stop() {
       await emulators.stop();
+      await erp.stop();
       await smsGateway.stop();
     },
   };
