@@ -1,0 +1,79 @@
+// Stands in for react-native-maps' Marker.
+
+import { useContext, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Circle, Path, Svg } from 'react-native-svg';
+
+import { MapContext } from './MapContext.js';
+import { toCoordinate, toPosition } from './projection.js';
+import { useDragResponder } from './useDragResponder.js';
+
+const BOTTOM_CENTER = { x: 0.5, y: 1 };
+const NO_OFFSET = { x: 0, y: 0 };
+// Native maps draw every marker above every shape.
+const BASE_Z_INDEX = 1000;
+
+function DefaultPin({ color }) {
+  return (
+    <Svg width={28} height={38}>
+      <Path d="M14 38C8 28 0 22 0 14a14 14 0 0 1 28 0c0 8-8 14-14 24z" fill={color} />
+      <Circle cx={14} cy={14} r={5} fill="#FFFFFF" />
+    </Svg>
+  );
+}
+
+export default function FakeMarker({
+  coordinate,
+  anchor = BOTTOM_CENTER,
+  zIndex = 0,
+  opacity,
+  pinColor = '#E5483F',
+  draggable = false,
+  onPress,
+  onDragEnd,
+  accessibilityLabel,
+  testID,
+  children,
+}) {
+  const { projection } = useContext(MapContext);
+  const [dragOffset, setDragOffset] = useState(NO_OFFSET);
+  const { x, y } = projection.toScreenPoint(toPosition(coordinate));
+
+  const responderProps = useDragResponder({
+    onTap: () => onPress?.({ nativeEvent: { action: 'marker-press', coordinate } }),
+    onDrag({ translation }) {
+      if (draggable) setDragOffset(translation);
+    },
+    onDragEnd({ translation }) {
+      if (!draggable) return;
+      const position = projection.fromScreenPoint({ x: x + translation.x, y: y + translation.y });
+      setDragOffset(NO_OFFSET);
+      onDragEnd?.({ nativeEvent: { coordinate: toCoordinate(position) } });
+    },
+  });
+
+  const transform = [
+    { translateX: x + dragOffset.x },
+    { translateY: y + dragOffset.y },
+    { translateX: `${-100 * anchor.x}%` },
+    { translateY: `${-100 * anchor.y}%` },
+  ];
+
+  return (
+    <View
+      {...(onPress || draggable ? responderProps : null)}
+      accessible={accessibilityLabel !== undefined}
+      accessibilityLabel={accessibilityLabel}
+      accessibilityRole={onPress ? 'button' : undefined}
+      coordinate={coordinate}
+      testID={testID}
+      style={[styles.marker, { opacity, transform, zIndex: BASE_Z_INDEX + zIndex }]}
+    >
+      {children ?? <DefaultPin color={pinColor} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: { position: 'absolute', top: 0, left: 0 },
+});
