@@ -3,10 +3,12 @@
 import { Command } from 'commander';
 
 import { InputError } from '../domain/inputError.js';
+import { importProjectCommand } from './commands/importProject.js';
 
 const program = new Command('npm run admin --').description(
   'Operator commands for the Firebase project named by GCLOUD_PROJECT.',
 );
+program.addCommand(importProjectCommand);
 
 try {
   await program.parseAsync();

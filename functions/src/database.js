@@ -4,11 +4,19 @@ import { getApps, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { decodeSnapshot, encodeField } from '../../domain/documentCodec.js';
+import { InputError } from '../../domain/inputError.js';
 
 const DEFAULT_APP_NAME = '[DEFAULT]';
 
+// The project is always explicit: one inferred from credentials could be another environment's.
+function initializeAdminApp() {
+  const projectId = process.env.GCLOUD_PROJECT;
+  if (!projectId) throw new InputError('GCLOUD_PROJECT must be set to the Firebase project ID.');
+  return initializeApp({ projectId });
+}
+
 export function getAdminApp() {
-  return getApps().find((app) => app.name === DEFAULT_APP_NAME) ?? initializeApp();
+  return getApps().find((app) => app.name === DEFAULT_APP_NAME) ?? initializeAdminApp();
 }
 
 export function getDatabase() {

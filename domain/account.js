@@ -1,0 +1,31 @@
+// Sign-in and profile input, shared by the forms and the functions. Messages are translation keys.
+
+import { z } from 'zod';
+
+import { normalizePhone } from './phone.js';
+
+export const PHONE_CODE_LENGTH = 6;
+export const MAX_DISPLAY_NAME_LENGTH = 40;
+
+const phoneSchema = z
+  .string()
+  .transform(normalizePhone)
+  .pipe(z.string('auth:validation.phoneInvalid'));
+
+const phoneCodeSchema = z
+  .string()
+  .normalize('NFKC')
+  .overwrite((text) => text.replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${PHONE_CODE_LENGTH}}$`), 'auth:validation.codeInvalid');
+
+export const requestPhoneCodeSchema = z.object({ phone: phoneSchema });
+
+export const verifyPhoneCodeSchema = z.object({ phone: phoneSchema, code: phoneCodeSchema });
+
+export const displayNameFormSchema = z.object({
+  displayName: z
+    .string()
+    .trim()
+    .min(1, 'auth:validation.nameRequired')
+    .refine((name) => name.length <= MAX_DISPLAY_NAME_LENGTH, 'auth:validation.nameTooLong'),
+});

@@ -1,0 +1,11 @@
+export function buildUserByPhoneQuery({ phone }) {
+  return { collection: 'users', filters: [['phone', '==', phone]], limit: 1 };
+}
+
+export function buildPhoneGrantsQuery({ phone }) {
+  return { collection: 'grants', filters: [['phone', '==', phone]] };
+}
+
+export function buildUserPasskeysQuery({ userId }) {
+  return { collection: 'passkeys', filters: [['userId', '==', userId]] };
+}
