@@ -1,6 +1,625 @@
 rules_version = '2';
+
+// docs/access.md describes these rules and docs/data.md the fields. A path without a match block
+// is denied, which covers the collections that only Cloud Functions use.
 service cloud.firestore {
   match /databases/{database}/documents {
-    match /{document=**} { allow read, write: if false; }
+
+    // Lookups
+
+    function getPath(collection, id) {
+      return /databases/$(database)/documents/$(collection)/$(id);
+    }
+
+    function getData(collection, id) {
+      return get(getPath(collection, id)).data;
+    }
+
+    // Returns the document as it will be after the current batch or transaction.
+    function getDataAfter(collection, id) {
+      return getAfter(getPath(collection, id)).data;
+    }
+
+    function isCreatedInCommit(collection, id) {
+      return !exists(getPath(collection, id)) && existsAfter(getPath(collection, id));
+    }
+
+    // The caller's scope
+
+    function getCaller() {
+      return getData('users', request.auth.uid);
+    }
+
+    function isCaller(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    function hasRole(role) {
+      return getCaller().role == role;
+    }
+
+    function isInProject(projectId) {
+      return request.auth != null && projectId != null && getCaller().projectId == projectId;
+    }
+
+    function isInTeam(data) {
+      return isInProject(data.projectId) && data.teamId != null && getCaller().teamId == data.teamId;
+    }
+
+    function isSupervisor(data) {
+      return isInProject(data.projectId)
+        && (hasRole('director') || (hasRole('manager') && getCaller().teamId == data.teamId));
+    }
+
+    function isOwner(data, ownerField) {
+      return isCaller(data[ownerField]) && isInProject(data.projectId);
+    }
+
+    function isOwnerOrSupervisor(ownerField) {
+      return isOwner(resource.data, ownerField) || isSupervisor(resource.data);
+    }
+
+    // The upload queue distinguishes a replay from a rejection by reading the document.
+    function isMissingForMember() {
+      return resource == null && request.auth != null && getCaller().projectId != null;
+    }
+
+    // Field validation
+
+    function hasExactFields(data, fields) {
+      return data.size() == fields.size() && data.keys().hasAll(fields);
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function isText(value, minLength, maxLength) {
+      return value is string && value.size() >= minLength && value.size() <= maxLength;
+    }
+
+    // Rules cannot iterate, so `maxItemLength` limits the mean length of the items.
+    function isTextList(value, maxCount, maxItemLength) {
+      return value is list
+        && value.size() <= maxCount
+        && value.join('').size() <= value.size() * maxItemLength;
+    }
+
+    function isInteger(value, min, max) {
+      return value is int && value >= min && value <= max;
+    }
+
+    function isNumber(value, min, max) {
+      return value is number && value >= min && value <= max;
+    }
+
+    function isBytes(value, maxSizeBytes) {
+      return value is bytes && value.size() > 0 && value.size() <= maxSizeBytes;
+    }
+
+    function isPosition(lat, lng) {
+      return isNumber(lat, -90, 90) && isNumber(lng, -180, 180);
+    }
+
+    // A queued write can be of any age, and a phone's clock can run ahead of the server's.
+    function isRecordTime(value) {
+      return value is timestamp && value <= request.time + duration.value(1, 'd');
+    }
+
+    function isTrackingTime(value) {
+      return value is timestamp && value <= request.time + duration.value(10, 'm');
+    }
+
+    // People
+
+    match /users/{userId} {
+      allow get: if isCaller(userId);
+      allow read: if isSupervisor(resource.data);
+      allow update: if isCaller(userId)
+        && changesOnly(['displayName'])
+        && isText(request.resource.data.displayName, 1, 40);
+    }
+
+    match /passkeys/{credentialId} {
+      allow read, delete: if isCaller(resource.data.userId);
+    }
+
+    match /projects/{projectId} {
+      allow get: if isInProject(projectId)
+        || (request.auth != null && hasRole('manager') && projectId in getCaller().grantedProjectIds);
+    }
+
+    match /teams/{teamId} {
+      allow get: if isSupervisor({ 'projectId': resource.data.projectId, 'teamId': teamId });
+      allow list: if isInProject(resource.data.projectId) && hasRole('director');
+    }
+
+    match /rankings/{rankingId} {
+      allow get: if isMissingForMember();
+      allow read: if isInProject(resource.data.projectId);
+    }
+
+    // Tasks
+
+    match /tasks/{taskId} {
+      function hasValidLocation(task) {
+        return task.area == null
+          ? isPosition(task.pointLat, task.pointLng)
+          : task.mode == 'route'
+            && isText(task.area, 1, 8000)
+            && task.pointLat == null
+            && task.pointLng == null;
+      }
+
+      function hasValidAssignees(task) {
+        return isTextList(task.assigneeIds, 100, 128)
+          && isTextList(task.assigneeNames, 100, 40)
+          && task.assigneeIds.size() > 0
+          && task.assigneeIds.size() == task.assigneeNames.size();
+      }
+
+      function isValidTask(task) {
+        return hasExactFields(task, [
+            'projectId', 'teamId', 'createdBy', 'type', 'mode', 'title', 'area', 'pointLat',
+            'pointLng', 'radiusM', 'startAt', 'endAt', 'leadTarget', 'assigneeIds',
+            'assigneeNames', 'status', 'createdAt', 'updatedAt'
+          ])
+          && isCaller(task.createdBy)
+          && isInTeam(task)
+          && task.mode in ['route', 'checkin']
+          && task.status in ['open', 'done', 'cancelled']
+          && isText(task.title, 1, 80)
+          && hasValidLocation(task)
+          && hasValidAssignees(task)
+          && isInteger(task.radiusM, 50, 2000)
+          && isInteger(task.leadTarget, 0, 999)
+          && task.startAt is timestamp
+          && task.endAt is timestamp
+          && task.startAt < task.endAt
+          && isRecordTime(task.createdAt)
+          && isRecordTime(task.updatedAt);
+      }
+
+      function isManagerAssignment(task) {
+        return task.type == 'assigned' && hasRole('manager');
+      }
+
+      function isOwnMajorAccount(task) {
+        return task.type == 'major_account'
+          && hasRole('prospector')
+          && task.mode == 'checkin'
+          && task.assigneeIds == [request.auth.uid]
+          && isCreatedInCommit('majorAccounts', taskId);
+      }
+
+      function getEditableFields(task) {
+        return isManagerAssignment(task)
+          ? [
+              'mode', 'title', 'area', 'pointLat', 'pointLng', 'radiusM', 'startAt', 'endAt',
+              'leadTarget', 'assigneeIds', 'assigneeNames', 'status', 'updatedAt'
+            ]
+          : ['status', 'updatedAt'];
+      }
+
+      allow get: if isMissingForMember();
+      allow read: if isSupervisor(resource.data)
+        || (isInProject(resource.data.projectId) && request.auth.uid in resource.data.assigneeIds);
+      allow create: if isValidTask(request.resource.data)
+        && request.resource.data.status == 'open'
+        && (isManagerAssignment(request.resource.data) || isOwnMajorAccount(request.resource.data));
+      allow update: if isValidTask(request.resource.data)
+        && changesOnly(getEditableFields(resource.data));
+    }
+
+    match /majorAccounts/{taskId} {
+      function isValidMajorAccount(account) {
+        return hasExactFields(account, [
+            'taskId', 'projectId', 'teamId', 'createdBy', 'companyName', 'contact', 'headcount',
+            'address', 'lat', 'lng', 'notes', 'createdAt'
+          ])
+          && isCaller(account.createdBy)
+          && isInTeam(account)
+          && account.taskId == taskId
+          && isText(account.companyName, 1, 80)
+          && isText(account.contact, 0, 80)
+          && isInteger(account.headcount, 1, 1000000)
+          && isText(account.address, 0, 200)
+          && isPosition(account.lat, account.lng)
+          && isText(account.notes, 0, 2000)
+          && isRecordTime(account.createdAt);
+      }
+
+      allow get: if isMissingForMember() || isOwnerOrSupervisor('createdBy');
+      allow create: if isValidMajorAccount(request.resource.data)
+        && isCreatedInCommit('tasks', taskId)
+        && getDataAfter('tasks', taskId).type == 'major_account';
+    }
+
+    match /checkIns/{checkInId} {
+      function isValidCheckIn(checkIn) {
+        return hasExactFields(checkIn, [
+            'projectId', 'teamId', 'userId', 'userName', 'taskId', 'taskTitle', 'lat', 'lng',
+            'accuracyM', 'distanceM', 'photoPath', 'thumbnail', 'status', 'createdAt', 'uploadedAt'
+          ])
+          && isCaller(checkIn.userId)
+          && isInTeam(checkIn)
+          && isText(checkIn.userName, 1, 40)
+          && isText(checkIn.taskTitle, 1, 80)
+          && isPosition(checkIn.lat, checkIn.lng)
+          && checkIn.accuracyM is number
+          && checkIn.accuracyM >= 0
+          && checkIn.photoPath == 'checkInPhotos/' + checkInId
+          && isBytes(checkIn.thumbnail, 10240)
+          && checkIn.status == 'uploaded'
+          && isTrackingTime(checkIn.createdAt)
+          && checkIn.uploadedAt == request.time;
+      }
+
+      // `toleranceM` covers rounding and the difference from the app's haversine formula.
+      function isInsideRadius(checkIn, task) {
+        let distanceM = latlng.value(checkIn.lat, checkIn.lng)
+          .distance(latlng.value(task.pointLat, task.pointLng));
+        let toleranceM = 1 + distanceM * 0.005;
+        return distanceM <= task.radiusM + toleranceM
+          && isNumber(checkIn.distanceM, distanceM - toleranceM, distanceM + toleranceM);
+      }
+
+      // A check-in that was queued before its task was finished or cancelled is accepted.
+      function satisfiesTask(checkIn, task) {
+        return task.teamId == checkIn.teamId
+          && task.mode == 'checkin'
+          && checkIn.userId in task.assigneeIds
+          && (task.status == 'open' || checkIn.createdAt <= task.updatedAt)
+          && checkIn.createdAt >= task.startAt
+          && checkIn.createdAt <= task.endAt
+          && isInsideRadius(checkIn, task);
+      }
+
+      allow get: if isMissingForMember();
+      allow read: if isOwnerOrSupervisor('userId');
+      allow create: if isValidCheckIn(request.resource.data)
+        && satisfiesTask(request.resource.data, getData('tasks', request.resource.data.taskId))
+        && isCreatedInCommit('checkInPhotos', checkInId);
+    }
+
+    match /checkInPhotos/{checkInId} {
+      function isValidPhoto(photo) {
+        return hasExactFields(photo, ['projectId', 'teamId', 'userId', 'data'])
+          && isCaller(photo.userId)
+          && isInTeam(photo)
+          && isBytes(photo.data, 512000);
+      }
+
+      allow get: if isOwnerOrSupervisor('userId');
+      allow create: if isValidPhoto(request.resource.data)
+        && isCreatedInCommit('checkIns', checkInId);
+    }
+
+    // Routes
+
+    function getShiftEnd(shift) {
+      return shift.endedAt == null ? shift.expiresAt : shift.endedAt;
+    }
+
+    // Evaluated for each point of a batch, so it looks up the caller only once.
+    function belongsToCallerShift(data, shift) {
+      return isCaller(shift.userId)
+        && getCaller().teamId == shift.teamId
+        && data.userId == shift.userId
+        && data.teamId == shift.teamId
+        && data.projectId == shift.projectId;
+    }
+
+    match /shifts/{shiftId} {
+      function padNumber(value) {
+        return (value < 10 ? '0' : '') + string(value);
+      }
+
+      function matchesProjectDay(shift) {
+        let utcOffset = duration.value(getData('projects', shift.projectId).utcOffsetMinutes, 'm');
+        let day = (shift.startedAt + utcOffset).date();
+        return shift.expiresAt == day + duration.time(23, 59, 0, 0) - utcOffset
+          && shift.dayKey
+            == string(day.year()) + '-' + padNumber(day.month()) + '-' + padNumber(day.day());
+      }
+
+      function isValidShiftStart(shift) {
+        return hasExactFields(shift, [
+            'projectId', 'teamId', 'userId', 'userName', 'dayKey', 'startedAt', 'endedAt',
+            'expiresAt', 'status'
+          ])
+          && isCaller(shift.userId)
+          && isInTeam(shift)
+          && isText(shift.userName, 1, 40)
+          && shift.status == 'active'
+          && shift.endedAt == null
+          && isTrackingTime(shift.startedAt)
+          && matchesProjectDay(shift)
+          && shift.startedAt <= shift.expiresAt;
+      }
+
+      function isValidShiftEnd(shift) {
+        return changesOnly(['status', 'endedAt'])
+          && shift.status == 'ended'
+          && isTrackingTime(shift.endedAt)
+          && shift.endedAt >= shift.startedAt
+          && shift.endedAt <= shift.expiresAt;
+      }
+
+      allow get: if isMissingForMember();
+      allow read: if isOwnerOrSupervisor('userId');
+      allow create: if isValidShiftStart(request.resource.data);
+      allow update: if isOwner(resource.data, 'userId')
+        && resource.data.status == 'active'
+        && isValidShiftEnd(request.resource.data);
+    }
+
+    match /trackPoints/{pointId} {
+      function isValidPoint(point, shift) {
+        return hasExactFields(point, [
+            'projectId', 'teamId', 'userId', 'shiftId', 'lat', 'lng', 'accuracyM', 'recordedAt',
+            'batteryLevel', 'isMocked', 'followsGap', 'uploaded', 'uploadedAt'
+          ])
+          && belongsToCallerShift(point, shift)
+          && isTrackingTime(point.recordedAt)
+          && point.recordedAt >= shift.startedAt
+          && point.recordedAt <= getShiftEnd(shift)
+          && pointId == point.shiftId + '_' + string(point.recordedAt.toMillis())
+          && isPosition(point.lat, point.lng)
+          && isNumber(point.accuracyM, 0, 100)
+          && (point.batteryLevel == null || isNumber(point.batteryLevel, 0, 1))
+          && point.isMocked is bool
+          && point.followsGap is bool
+          && point.uploaded == true
+          && point.uploadedAt == request.time;
+      }
+
+      allow get: if isMissingForMember();
+      allow read: if isOwnerOrSupervisor('userId');
+      allow create: if isValidPoint(
+        request.resource.data, getData('shifts', request.resource.data.shiftId));
+    }
+
+    match /routeSegments/{segmentId} {
+      function coversShiftHour(segment, shift) {
+        let hourMs = 3600000;
+        let startMs = segment.hourStartAt.toMillis();
+        return startMs % hourMs == 0
+          && segmentId == segment.shiftId + '_' + string(int(startMs / hourMs))
+          && startMs + hourMs > shift.startedAt.toMillis()
+          && segment.hourStartAt <= getShiftEnd(shift);
+      }
+
+      function isValidSegment(segment) {
+        let shift = getData('shifts', segment.shiftId);
+        return hasExactFields(segment, [
+            'projectId', 'teamId', 'userId', 'shiftId', 'dayKey', 'hourStartAt', 'points',
+            'uploadedAt'
+          ])
+          && belongsToCallerShift(segment, shift)
+          && segment.dayKey == shift.dayKey
+          && isTrackingTime(segment.hourStartAt)
+          && coversShiftHour(segment, shift)
+          && isTextList(segment.points, 3600, 40)
+          && segment.points.size() > 0
+          && segment.uploadedAt == request.time;
+      }
+
+      allow read: if isOwnerOrSupervisor('userId');
+      allow create: if isValidSegment(request.resource.data);
+      allow update: if isValidSegment(request.resource.data)
+        && request.resource.data.points[0:resource.data.points.size()] == resource.data.points;
+    }
+
+    // Leads
+
+    function getLeadPhoneId(lead) {
+      return lead.projectId + '_' + lead.phone;
+    }
+
+    match /leads/{leadId} {
+      // Mirrors domain/leadStatus.js.
+      function resolveLeadStatus(lead) {
+        return lead.erpStatus != null && (lead.lostAt == null || lead.erpStatusAt > lead.lostAt)
+          ? lead.erpStatus
+          : lead.fieldStatus;
+      }
+
+      function hasValidDetails(lead) {
+        return isText(lead.name, 1, 40)
+          && lead.intention in ['A', 'B', 'C']
+          && isText(lead.notes, 0, 2000)
+          && isTextList(lead.searchTokens, 400, 24);
+      }
+
+      function hasValidSource(lead) {
+        return (lead.sourceTaskId == null || isText(lead.sourceTaskId, 1, 128))
+          && (lead.sourceTaskTitle == null || isText(lead.sourceTaskTitle, 1, 80))
+          && ((lead.sourceLat == null && lead.sourceLng == null)
+            || isPosition(lead.sourceLat, lead.sourceLng));
+      }
+
+      function hasInitialState(lead) {
+        return lead.status == 'new'
+          && lead.fieldStatus == 'new'
+          && lead.deleted == false
+          && lead.fieldStatusAt == lead.createdAt
+          && lead.updatedAt == lead.createdAt
+          && [
+            lead.lostAt, lead.nextFollowUpAt, lead.lastFollowUpAt, lead.lastFollowUpNote,
+            lead.erpCustomerId, lead.erpStatus, lead.erpStatusAt, lead.erpPushError,
+            lead.visitedAt, lead.subscribedAt, lead.signedAt
+          ].hasOnly([null]);
+      }
+
+      function isValidNewLead(lead) {
+        return hasExactFields(lead, [
+            'projectId', 'phone', 'createdBy', 'createdByName', 'createdAt', 'sourceTaskId',
+            'sourceTaskTitle', 'sourceLat', 'sourceLng', 'name', 'intention', 'notes',
+            'searchTokens', 'fieldStatus', 'fieldStatusAt', 'lostAt', 'nextFollowUpAt',
+            'lastFollowUpAt', 'lastFollowUpNote', 'deleted', 'teamId', 'ownerId', 'ownerName',
+            'erpCustomerId', 'erpStatus', 'erpStatusAt', 'visitedAt', 'subscribedAt', 'signedAt',
+            'erpPushError', 'status', 'updatedAt'
+          ])
+          && isCaller(lead.ownerId)
+          && isCaller(lead.createdBy)
+          && isInTeam(lead)
+          && isText(lead.ownerName, 1, 40)
+          && isText(lead.createdByName, 1, 40)
+          && lead.phone.matches('1[0-9]{10}')
+          && isRecordTime(lead.createdAt)
+          && hasValidDetails(lead)
+          && hasValidSource(lead)
+          && hasInitialState(lead);
+      }
+
+      function isMonotonicTime(value, previousValue) {
+        return value == previousValue
+          || (isRecordTime(value) && (previousValue == null || value > previousValue));
+      }
+
+      function isValidStatusChange(lead, previous) {
+        return lead.fieldStatus in ['contacted', 'lost', previous.fieldStatus]
+          && isRecordTime(lead.fieldStatusAt)
+          && isMonotonicTime(lead.lostAt, previous.lostAt)
+          && (lead.lostAt == null ? lead.fieldStatus != 'lost' : lead.fieldStatus != 'new')
+          && lead.status == resolveLeadStatus(lead);
+      }
+
+      function hasValidFollowUpSummary(lead) {
+        return (lead.nextFollowUpAt == null || lead.nextFollowUpAt is timestamp)
+          && (lead.lastFollowUpAt == null || isRecordTime(lead.lastFollowUpAt))
+          && (lead.lastFollowUpNote == null || isText(lead.lastFollowUpNote, 0, 200));
+      }
+
+      function isValidDeletion(lead, previous) {
+        return lead.deleted == true
+          && previous.status == 'new'
+          && lead.status == 'new'
+          && !existsAfter(getPath('leadPhones', getLeadPhoneId(lead)));
+      }
+
+      function isValidLeadUpdate(lead, previous) {
+        return previous.deleted == false
+          && changesOnly([
+            'name', 'intention', 'notes', 'searchTokens', 'fieldStatus', 'fieldStatusAt', 'lostAt',
+            'nextFollowUpAt', 'lastFollowUpAt', 'lastFollowUpNote', 'deleted', 'status', 'updatedAt'
+          ])
+          && hasValidDetails(lead)
+          && hasValidFollowUpSummary(lead)
+          && isValidStatusChange(lead, previous)
+          && isMonotonicTime(lead.updatedAt, previous.updatedAt)
+          && (lead.deleted == false || isValidDeletion(lead, previous));
+      }
+
+      allow get: if isMissingForMember() || isInProject(resource.data.projectId);
+      allow list: if isOwnerOrSupervisor('ownerId');
+      allow create: if isValidNewLead(request.resource.data)
+        && getDataAfter('leadPhones', getLeadPhoneId(request.resource.data)).leadId == leadId;
+      allow update: if isOwner(resource.data, 'ownerId')
+        && isValidLeadUpdate(request.resource.data, resource.data);
+    }
+
+    match /leadPhones/{leadPhoneId} {
+      function isValidReservation(reservation) {
+        let lead = getDataAfter('leads', reservation.leadId);
+        return hasExactFields(reservation, ['projectId', 'leadId'])
+          && isCreatedInCommit('leads', reservation.leadId)
+          && reservation.projectId == lead.projectId
+          && leadPhoneId == getLeadPhoneId(lead);
+      }
+
+      function isDeletedByOwner(lead) {
+        return isOwner(lead, 'ownerId') && lead.deleted;
+      }
+
+      // The project comes from the ID: otherwise "missing" versus "denied" would disclose which
+      // phones are customers of another project.
+      allow get: if isInProject(leadPhoneId.replace('_[0-9]+$', ''));
+      allow create: if isValidReservation(request.resource.data);
+      allow delete: if isDeletedByOwner(getDataAfter('leads', resource.data.leadId));
+    }
+
+    match /followUps/{followUpId} {
+      // A path needs an exact `leadId`, so a query without that filter is denied. A lead that is
+      // still in the upload queue does not exist yet.
+      function canGetLead(leadId) {
+        return !exists(getPath('leads', leadId)) || isInProject(getData('leads', leadId).projectId);
+      }
+
+      function isValidFollowUp(followUp) {
+        let lead = getDataAfter('leads', followUp.leadId);
+        return hasExactFields(followUp, [
+            'projectId', 'leadId', 'authorId', 'authorName', 'origin', 'method', 'status', 'note',
+            'nextAt', 'createdAt'
+          ])
+          && isOwner(followUp, 'authorId')
+          && lead.projectId == followUp.projectId
+          && lead.deleted == false
+          && isText(followUp.authorName, 1, 40)
+          && followUp.origin == 'field'
+          && followUp.method in ['call', 'visit', 'message']
+          && followUp.status == null
+          && isText(followUp.note, 0, 2000)
+          && (followUp.nextAt == null || followUp.nextAt is timestamp)
+          && isRecordTime(followUp.createdAt);
+      }
+
+      allow get: if isMissingForMember() || isInProject(resource.data.projectId);
+      allow list: if isInProject(resource.data.projectId) && canGetLead(resource.data.leadId);
+      allow create: if isValidFollowUp(request.resource.data);
+    }
+
+    // Brochures
+
+    match /attachments/{attachmentId} {
+      function canWriteAttachment(attachment) {
+        return isOwner(attachment, 'createdBy') && (hasRole('manager') || hasRole('director'));
+      }
+
+      function canWriteContent(attachment) {
+        return canWriteAttachment(attachment) && attachment.isComplete == false;
+      }
+
+      function isValidAttachment(attachment) {
+        return hasExactFields(attachment, [
+            'projectId', 'createdBy', 'title', 'pdfPath', 'sizeBytes', 'chunkCount', 'sha256',
+            'isComplete', 'createdAt'
+          ])
+          && isText(attachment.title, 1, 120)
+          && attachment.pdfPath == 'attachments/' + attachmentId + '/chunks'
+          && isInteger(attachment.sizeBytes, 1, 31457280)
+          && isInteger(attachment.chunkCount, 1, 100)
+          && attachment.sha256.matches('[0-9a-f]{64}')
+          && isRecordTime(attachment.createdAt);
+      }
+
+      allow get: if isMissingForMember();
+      allow read: if isInProject(resource.data.projectId);
+      allow create: if canWriteContent(request.resource.data)
+        && isValidAttachment(request.resource.data);
+      allow update: if canWriteAttachment(resource.data)
+        && changesOnly(['isComplete'])
+        && request.resource.data.isComplete is bool;
+      allow delete: if canWriteContent(resource.data);
+
+      match /chunks/{chunkIndex} {
+        function getAttachment() {
+          return getData('attachments', attachmentId);
+        }
+
+        function isValidChunk(chunk) {
+          return hasExactFields(chunk, ['data'])
+            && isBytes(chunk.data, 921600)
+            && chunkIndex.matches('0|[1-9][0-9]*')
+            && int(chunkIndex) < getAttachment().chunkCount;
+        }
+
+        allow get: if isInProject(getAttachment().projectId);
+        allow create, update: if canWriteContent(getAttachment())
+          && isValidChunk(request.resource.data);
+        allow delete: if canWriteContent(getAttachment());
+      }
+    }
   }
 }
