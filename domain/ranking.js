@@ -1,0 +1,32 @@
+// The ranking score and order.
+
+export const SCORE_WEIGHTS = {
+  leadCount: 1,
+  visitCount: 3,
+  subscriptionCount: 5,
+  signingCount: 10,
+};
+
+export const COUNT_FIELDS = Object.keys(SCORE_WEIGHTS);
+
+/** Returns the weighted sum of `{ leadCount, visitCount, subscriptionCount, signingCount }`. */
+export function calculateScore(counts) {
+  return COUNT_FIELDS.reduce((score, field) => score + counts[field] * SCORE_WEIGHTS[field], 0);
+}
+
+/** Returns the total of each of the four counts over `rows`. */
+export function sumCounts(rows) {
+  return Object.fromEntries(
+    COUNT_FIELDS.map((field) => [field, rows.reduce((total, row) => total + row[field], 0)]),
+  );
+}
+
+/** Returns a copy of `rankings` ordered by higher score, then earlier last activity, then ID. */
+export function sortRankings(rankings) {
+  return [...rankings].sort(
+    (left, right) =>
+      right.score - left.score ||
+      left.lastActivityAt - right.lastActivityAt ||
+      (left.subjectId < right.subjectId ? -1 : 1),
+  );
+}

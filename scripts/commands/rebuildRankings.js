@@ -1,0 +1,13 @@
+import { Command } from 'commander';
+
+import { rebuildRankings } from '../../functions/src/rankings/rebuildRankings.js';
+
+export const rebuildRankingsCommand = new Command('rebuild-rankings')
+  .description("recompute a project's rankings from its leads")
+  .argument('<projectId>', 'ID of the project document')
+  .action(async (projectId) => {
+    const { leadCount, writtenCount, deletedCount } = await rebuildRankings(projectId);
+    console.log(
+      `Leads read: ${leadCount}. Rankings written: ${writtenCount}. Rankings deleted: ${deletedCount}.`,
+    );
+  });
