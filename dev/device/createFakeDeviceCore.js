@@ -1,0 +1,63 @@
+// The fake device without its components, for plain Node.js. See docs/device.md.
+
+import { createFakeFiles } from './fakeFiles.js';
+import { createFakeLinking } from './fakeLinking.js';
+import { createFakeLocation } from './fakeLocation.js';
+import {
+  createFakeCamera,
+  createFakeImages,
+  createFakePickers,
+  createFakeSharing,
+  fakeCrypto,
+} from './fakeMedia.js';
+import { createFakeNotifications } from './fakeNotifications.js';
+import { createFakePasskeys } from './fakePasskeys.js';
+import { createFakeStorage, createMemoryStorage } from './fakeStorage.js';
+import {
+  createFakeAppState,
+  createFakeBattery,
+  createFakeClipboard,
+  createFakeClock,
+  createFakeHaptics,
+  createFakeLocalization,
+  createFakeNetwork,
+  createFakeSplash,
+  createFakeSystem,
+} from './fakeSystem.js';
+
+/** `storage` needs getItem, setItem, removeItem and getAllKeys, synchronous or not. */
+export function createFakeDeviceCore({
+  storage: backingStorage = createMemoryStorage(),
+  languageCode = 'en',
+  platform = 'android',
+  manufacturer = platform === 'ios' ? 'Apple' : 'Xiaomi',
+  initialUrl = null,
+  authenticator = null,
+} = {}) {
+  const clock = createFakeClock();
+  const appState = createFakeAppState();
+  const files = createFakeFiles(backingStorage);
+
+  return {
+    appState,
+    battery: createFakeBattery(),
+    camera: createFakeCamera({ backingStorage, files }),
+    clipboard: createFakeClipboard(),
+    clock,
+    crypto: fakeCrypto,
+    files,
+    haptics: createFakeHaptics(),
+    images: createFakeImages(files),
+    linking: createFakeLinking(initialUrl),
+    localization: createFakeLocalization(languageCode),
+    location: createFakeLocation({ backingStorage, platform, clock, appState }),
+    network: createFakeNetwork(),
+    notifications: createFakeNotifications(backingStorage),
+    passkeys: createFakePasskeys(authenticator),
+    pickers: createFakePickers(files),
+    sharing: createFakeSharing(files),
+    splash: createFakeSplash(),
+    storage: createFakeStorage(backingStorage),
+    system: createFakeSystem({ platform, manufacturer }),
+  };
+}

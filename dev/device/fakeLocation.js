@@ -1,0 +1,142 @@
+// A GPS receiver that delivers a fix only when a phone would.
+
+import { createListenerSet } from './listenerSet.js';
+import { createPermissionStore } from './permissionStore.js';
+
+const GRANTED_LEVELS = ['foreground', 'background'];
+
+const INITIAL_STATE = {
+  permission: {
+    level: 'undetermined',
+    isPrecise: true,
+    areServicesEnabled: true,
+    canAskAgain: true,
+  },
+  requestAnswer: 'background',
+  position: { lat: 31.2304, lng: 121.4737, accuracyM: 8, isMocked: false },
+  hasSignal: true,
+  watcherCount: 0,
+  // The options of the running background service, or null.
+  backgroundUpdates: null,
+  readCount: 0,
+};
+
+export function createFakeLocation({ backingStorage, platform, clock, appState }) {
+  const { store, hydration } = createPermissionStore({
+    name: 'location',
+    backingStorage,
+    initialState: INITIAL_STATE,
+  });
+  const watchers = createListenerSet();
+  let handleBackgroundFixes = null;
+
+  const getIsGranted = () => GRANTED_LEVELS.includes(store.getState().permission.level);
+
+  function getCanLocate() {
+    const { permission, hasSignal } = store.getState();
+    return getIsGranted() && permission.areServicesEnabled && hasSignal;
+  }
+
+  async function getPermission() {
+    await hydration;
+    const { permission } = store.getState();
+    return { ...permission, isPrecise: permission.isPrecise && getIsGranted() };
+  }
+
+  function setPermission(changes) {
+    const permission = { ...store.getState().permission, ...changes };
+    const canAskAgain = changes.canAskAgain ?? permission.level !== 'denied';
+    store.setState({ permission: { ...permission, canAskAgain } });
+  }
+
+  async function assertPermission() {
+    const { level } = await getPermission();
+    if (!getIsGranted()) {
+      throw new Error(`Location permission is required, but its level is "${level}"`);
+    }
+  }
+
+  function setPosition(changes) {
+    store.setState(({ position }) => ({ position: { ...position, ...changes } }));
+  }
+
+  function readFix(recordedAt) {
+    store.setState(({ readCount }) => ({ readCount: readCount + 1 }));
+    return { ...store.getState().position, recordedAt };
+  }
+
+  return {
+    hasServiceNotification: platform === 'android',
+    getPermission,
+    async requestForegroundPermission() {
+      const { canAskAgain } = await getPermission();
+      if (!getIsGranted() && canAskAgain) {
+        const isDenied = store.getState().requestAnswer === 'denied';
+        setPermission({ level: isDenied ? 'denied' : 'foreground' });
+      }
+      return getPermission();
+    },
+    async requestBackgroundPermission() {
+      await assertPermission();
+      if (store.getState().requestAnswer === 'background') {
+        setPermission({ level: 'background' });
+      }
+      return getPermission();
+    },
+    async getCurrentFix() {
+      await assertPermission();
+      return getCanLocate() ? readFix(clock.now()) : null;
+    },
+    async watchFixes(listener) {
+      await assertPermission();
+      const unsubscribe = watchers.subscribe(listener);
+      store.setState({ watcherCount: watchers.getCount() });
+      return () => {
+        unsubscribe();
+        store.setState({ watcherCount: watchers.getCount() });
+      };
+    },
+    async startBackgroundUpdates(options) {
+      await assertPermission();
+      if (platform === 'android' && !appState.getIsActive()) {
+        throw new Error('A foreground service cannot start while the app is in the background');
+      }
+      store.setState({ backgroundUpdates: options });
+    },
+    async stopBackgroundUpdates() {
+      store.setState({ backgroundUpdates: null });
+    },
+    defineBackgroundTask(handleFixes) {
+      handleBackgroundFixes = handleFixes;
+    },
+
+    store,
+    setPermission,
+    setPosition,
+    /** Sets the highest level that the user grants: 'denied', 'foreground' or 'background'. */
+    setRequestAnswer(requestAnswer) {
+      store.setState({ requestAnswer });
+    },
+    setHasSignal(hasSignal) {
+      store.setState({ hasSignal });
+    },
+    /** Ends background updates without notifying the app, as a battery saver does. */
+    killBackgroundService() {
+      store.setState({ backgroundUpdates: null });
+    },
+    getReadCount: () => store.getState().readCount,
+    /** Moves the phone and resolves once the watchers and the background task have the fix. */
+    async emitFix({ recordedAt = clock.now(), ...position } = {}) {
+      setPosition(position);
+      if (!getCanLocate()) {
+        return;
+      }
+      if (appState.getIsActive() && watchers.getCount() > 0) {
+        await watchers.emit(readFix(recordedAt));
+      }
+      if (store.getState().backgroundUpdates !== null) {
+        await handleBackgroundFixes([readFix(recordedAt)]);
+      }
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { createFakePermission } from './fakePermission.js';
+import { createListenerSet } from './listenerSet.js';
+
+export function createFakeNotifications(backingStorage) {
+  const permission = createFakePermission({
+    name: 'notifications',
+    backingStorage,
+    initialState: { shiftNotification: null, reminders: [], initialUrl: null },
+  });
+  const { store } = permission;
+  const tapListeners = createListenerSet();
+
+  const getOtherReminders = (id) =>
+    store.getState().reminders.filter((reminder) => reminder.id !== id);
+
+  return {
+    ...permission,
+    async showShiftNotification({ title, body }) {
+      store.setState({ shiftNotification: { title, body } });
+    },
+    async dismissShiftNotification() {
+      store.setState({ shiftNotification: null });
+    },
+    async scheduleReminder({ id, title, body, triggerAt, url }) {
+      store.setState({
+        reminders: [...getOtherReminders(id), { id, title, body, triggerAt, url }],
+      });
+    },
+    async cancelReminder(id) {
+      store.setState({ reminders: getOtherReminders(id) });
+    },
+    listReminders: async () => store.getState().reminders,
+    async getInitialUrl() {
+      const { initialUrl } = store.getState();
+      store.setState({ initialUrl: null });
+      return initialUrl;
+    },
+    subscribe: tapListeners.subscribe,
+
+    /** Delivers the reminder's URL to the running app, or keeps it for the next cold start. */
+    async tapReminder(id) {
+      const reminder = store.getState().reminders.find((candidate) => candidate.id === id);
+      if (!reminder) {
+        throw new Error(`No reminder is scheduled with id "${id}"`);
+      }
+      store.setState({
+        reminders: getOtherReminders(id),
+        initialUrl: tapListeners.getCount() === 0 ? reminder.url : null,
+      });
+      await tapListeners.emit(reminder.url);
+    },
+  };
+}
