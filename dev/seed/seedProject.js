@@ -1,0 +1,88 @@
+// Fills empty emulators with Lakeview Residences in the middle of a working day.
+
+import { getAuth } from 'firebase-admin/auth';
+import { chunk } from 'es-toolkit/array';
+
+import { encodeDocument } from '../../domain/documentCodec.js';
+import { buildRouteSegments, buildTrackPoint } from '../../domain/routeSegment.js';
+import { HOUR_MS } from '../../domain/time.js';
+import { getAdminApp, getDatabase } from '../../functions/src/database.js';
+import { rebuildRankings } from '../../functions/src/rankings/rebuildRankings.js';
+import { importProject } from '../../scripts/commands/importProject.js';
+import { readJsonFile } from '../../scripts/readJsonFile.js';
+import { getLoopbackUrl } from '../config.js';
+import { buildAttachments } from './attachments.js';
+import { createCalendar } from './calendar.js';
+import { buildCheckIns } from './checkIns.js';
+import { buildLeads } from './leads.js';
+import { buildRoutes } from './routes.js';
+import { USERS, buildStaff } from './staff.js';
+import { buildTasks } from './tasks.js';
+import { getAfternoonUtcOffsetMinutes } from './timeZone.js';
+
+const MAX_BATCH_SIZE = 500;
+
+async function sendHubCommand(ports, commandName) {
+  const url = `${getLoopbackUrl(ports.hub)}/functions/${commandName}`;
+  const response = await fetch(url, { method: 'PUT' });
+  if (!response.ok) throw new Error(`PUT ${url} replied with status ${response.status}`);
+}
+
+/** Routes are drawn from segments, so only the latest point of an active shift is stored raw. */
+function buildRouteDocuments(routes) {
+  return {
+    shifts: routes.map(({ shift }) => shift),
+    routeSegments: routes.flatMap(({ shift, points }) =>
+      buildRouteSegments(shift, points).map((segment) => ({
+        ...segment,
+        uploadedAt: Math.min(segment.hourStartAt + HOUR_MS, points.at(-1).recordedAt),
+      })),
+    ),
+    trackPoints: routes
+      .filter(({ shift }) => shift.status === 'active')
+      .map(({ shift, points }) => buildTrackPoint(shift, points.at(-1)))
+      .map((trackPoint) => ({ ...trackPoint, uploadedAt: trackPoint.recordedAt })),
+  };
+}
+
+async function writeCollections(documentsByCollection) {
+  const database = getDatabase();
+  for (const [collection, documents] of Object.entries(documentsByCollection)) {
+    for (const batchDocuments of chunk(documents, MAX_BATCH_SIZE)) {
+      const batch = database.batch();
+      for (const document of batchDocuments) {
+        batch.set(database.collection(collection).doc(document.id), encodeDocument(document));
+      }
+      await batch.commit();
+    }
+  }
+}
+
+/** Seeds the emulators on `ports`. Returns the `routes` that `startLiveRoutes` continues. */
+export async function seedProject(ports) {
+  const nowMs = Date.now();
+  const utcOffsetMinutes = getAfternoonUtcOffsetMinutes(nowMs);
+  const calendar = createCalendar(nowMs, utcOffsetMinutes);
+  const { tasks, majorAccounts } = buildTasks(calendar);
+  const routes = buildRoutes(calendar);
+
+  // With triggers enabled, every lead and follow-up would invoke functions one by one.
+  await sendHubCommand(ports, 'disableBackgroundTriggers');
+  const projectFile = await readJsonFile('dev/project.json');
+  const { project } = await importProject({ ...projectFile, utcOffsetMinutes });
+  await getAuth(getAdminApp()).importUsers(
+    USERS.map(({ id, phone }) => ({ uid: id, phoneNumber: `+86${phone}` })),
+  );
+  await writeCollections({
+    ...buildStaff(calendar),
+    tasks,
+    majorAccounts,
+    ...buildRouteDocuments(routes),
+    ...(await buildCheckIns({ tasks, routes })),
+    ...buildLeads({ calendar, tasks, routes }),
+    ...buildAttachments(calendar),
+  });
+  await rebuildRankings(project.id);
+  await sendHubCommand(ports, 'enableBackgroundTriggers');
+  return { routes };
+}
