@@ -1,0 +1,26 @@
+// A horizontally scrolling row of Chips. It extends through its parent's gutter to the screen edges.
+
+import { ScrollView } from 'react-native';
+
+import { useStyles } from '../../hooks/useStyles.js';
+
+export default function ChipRow({ style, children }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.row, style]}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+});

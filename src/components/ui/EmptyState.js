@@ -1,0 +1,77 @@
+// An illustration, a title, one sentence and one action. `isCompact` fits it inside a section.
+
+import { View } from 'react-native';
+
+import { useStyles } from '../../hooks/useStyles.js';
+import AppText from './AppText.js';
+import Button from './Button.js';
+import Illustration from './Illustration.js';
+
+const COMPACT_ILLUSTRATION_SIZE = 72;
+
+export default function EmptyState({
+  illustration,
+  title,
+  message,
+  actionLabel,
+  actionIcon,
+  onAction,
+  isBusy,
+  isCompact = false,
+  style,
+}) {
+  const styles = useStyles(createStyles);
+  const buttonProps = { label: actionLabel, icon: actionIcon, isBusy, onPress: () => onAction() };
+
+  if (isCompact) {
+    return (
+      <View aria-live="polite" style={[styles.compact, style]}>
+        <Illustration name={illustration} size={COMPACT_ILLUSTRATION_SIZE} />
+        <View style={styles.compactText}>
+          <AppText variant="rowTitle">{title}</AppText>
+          {message ? <AppText variant="caption">{message}</AppText> : null}
+          {actionLabel ? (
+            <Button {...buttonProps} variant="outline" size="small" style={styles.compactAction} />
+          ) : null}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View aria-live="polite" style={[styles.full, style]}>
+      <Illustration name={illustration} />
+      <View style={styles.text}>
+        <AppText role="heading" variant="section" align="center">
+          {title}
+        </AppText>
+        {message ? (
+          <AppText color="textSecondary" align="center">
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+      {actionLabel ? <Button {...buttonProps} style={styles.action} /> : null}
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  full: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingVertical: spacing.xxl,
+  },
+  text: { width: '100%', maxWidth: 300, gap: 6 },
+  action: { minWidth: 168 },
+  compact: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  compactText: { flex: 1, gap: 2 },
+  compactAction: { alignSelf: 'flex-start', marginTop: spacing.sm },
+});

@@ -1,0 +1,70 @@
+// An unboxed list row with a hairline below it.
+
+import { View } from 'react-native';
+
+import { useStyles } from '../../hooks/useStyles.js';
+import AppText from './AppText.js';
+import Touchable from './Touchable.js';
+
+/**
+ * `trailing` (centered) and `titleTrailing` (on the title's line) are part of the pressable area.
+ * A button goes in `action`, which is a sibling of that area. `children` go under the caption.
+ */
+export default function Row({
+  leading,
+  title,
+  titleTrailing,
+  caption,
+  trailing,
+  action,
+  onPress,
+  hasDivider = true,
+  style,
+  children,
+  ...contentProps
+}) {
+  const styles = useStyles(createStyles);
+  const Content = onPress ? Touchable : View;
+
+  return (
+    <View style={[styles.row, hasDivider && styles.divider, style]}>
+      <Content onPress={onPress} style={styles.content} {...contentProps}>
+        {leading}
+        <View style={styles.text}>
+          <View style={styles.titleLine}>
+            <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
+              {title}
+            </AppText>
+            {titleTrailing}
+          </View>
+          {caption ? (
+            <AppText variant="caption" numberOfLines={2}>
+              {caption}
+            </AppText>
+          ) : null}
+          {children ? <View style={styles.details}>{children}</View> : null}
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </Content>
+      {action}
+    </View>
+  );
+}
+
+const createStyles = ({ colors, sizes, spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  content: {
+    flex: 1,
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  details: { marginTop: 5 },
+  trailing: { maxWidth: '50%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,59 @@
+// Switches between a few `options`: `[{ value, label }]`. `label` names the group for screen readers.
+
+import { View } from 'react-native';
+
+import { useStyles } from '../../hooks/useStyles.js';
+import AppText from './AppText.js';
+import RadioOption from './RadioOption.js';
+
+const MAX_FONT_SCALE = 1.5;
+
+export default function SegmentedControl({ label, options, value, onChange, style }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const isChecked = option.value === value;
+        return (
+          <RadioOption
+            key={option.value}
+            isChecked={isChecked}
+            onSelect={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isChecked && styles.checked]}>
+              <AppText
+                variant="label"
+                weight={isChecked ? 'semibold' : 'medium'}
+                color={isChecked ? 'textPrimary' : 'textSecondary'}
+                align="center"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </RadioOption>
+        );
+      })}
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing }) => ({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceInset,
+  },
+  target: { flex: 1, paddingVertical: spacing.xs },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.full,
+  },
+  checked: { backgroundColor: colors.surface },
+});

@@ -1,0 +1,143 @@
+// A modal bottom sheet that is as tall as its content and is controlled by `isOpen`.
+
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStyles } from '../../hooks/useStyles.js';
+import SheetBackdrop from './SheetBackdrop.js';
+import SheetContent from './SheetContent.js';
+
+const ANIMATION_CONFIG = { duration: 260, easing: Easing.out(Easing.cubic) };
+const MIN_SCRIM_HEIGHT = 44;
+
+function ModalContainer({ children }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View aria-modal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
+// The library's own background and handle are announced by screen readers, in English.
+function Background({ style }) {
+  const styles = useStyles(createStyles);
+
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleBar} />
+    </View>
+  );
+}
+
+function useAndroidBack(onBack) {
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+}
+
+// Each opening mounts its own modal. After unmounting, the library slides the last rendered
+// content out; `onCloseRef` is null by then, so a late dismissal cannot close the next sheet.
+function OpenSheet({ onClose, isDismissible = true, ...contentProps }) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef(null);
+  const onCloseRef = useRef(null);
+
+  useEffect(() => {
+    onCloseRef.current = onClose;
+    return () => {
+      onCloseRef.current = null;
+    };
+  }, [onClose]);
+
+  useEffect(() => {
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal.present();
+    return () => modal.dismiss();
+  }, []);
+
+  const requestClose = useCallback(() => onCloseRef.current?.(), []);
+  const isClosing = useCallback(() => onCloseRef.current === null, []);
+  const renderBackdrop = useCallback(
+    ({ animatedIndex }) => <SheetBackdrop animatedIndex={animatedIndex} onPress={requestClose} />,
+    [requestClose],
+  );
+  useAndroidBack(requestClose);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
+      stackBehavior="push"
+      topInset={insets.top + MIN_SCRIM_HEIGHT}
+      animationConfigs={ANIMATION_CONFIG}
+      enablePanDownToClose={isDismissible}
+      enableBlurKeyboardOnGesture
+      keyboardBlurBehavior="restore"
+      containerComponent={ModalContainer}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onDismiss={requestClose}
+    >
+      <View
+        role="dialog"
+        aria-label={contentProps.title}
+        onAccessibilityEscape={requestClose}
+        onStartShouldSetResponderCapture={isClosing}
+        style={styles.dialog}
+      >
+        <SheetContent {...contentProps} />
+      </View>
+    </BottomSheetModal>
+  );
+}
+
+/**
+ * The scrim, Android's back button and a downward swipe call `onClose`. With
+ * `isDismissible={false}` the swipe is off, and `onClose` can keep the sheet open to ask first.
+ * `children` render in a portal: they see the app's providers, but not the screen's.
+ */
+export default function Sheet({ isOpen, ...sheetProps }) {
+  return isOpen ? <OpenSheet {...sheetProps} /> : null;
+}
+
+const createStyles = ({ colors, radii, spacing }) => ({
+  container: { pointerEvents: 'box-none' },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.divider}`,
+    pointerEvents: 'none',
+  },
+  handle: { alignItems: 'center', paddingVertical: spacing.sm },
+  handleBar: {
+    width: 36,
+    height: 4,
+    borderRadius: radii.full,
+    backgroundColor: colors.buttonBorder,
+  },
+  dialog: { flex: 1 },
+});

@@ -1,0 +1,54 @@
+// A figure and its label. The figure shrinks to fit the width that the layout gives it.
+
+import { clamp } from 'es-toolkit/math';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext.js';
+import AppText from './AppText.js';
+
+const DIGIT_WIDTH_EM = 0.66;
+const MIN_FONT_SIZE = 12;
+
+/** `size="large"` puts the label above a larger figure. `characterCount` is the length to fit. */
+export default function Stat({
+  value,
+  label,
+  size = 'regular',
+  color,
+  characterCount = String(value).length,
+  style,
+}) {
+  const { typography } = useTheme();
+  const [width, setWidth] = useState(0);
+  const isLarge = size === 'large';
+  const variant = isLarge ? 'largeTitle' : 'stat';
+  const maxFontSize = typography[variant].fontSize;
+  const fittingFontSize = width > 0 ? width / (characterCount * DIGIT_WIDTH_EM) : maxFontSize;
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={[styles.stat, isLarge && styles.labelFirst, style]}
+    >
+      <AppText
+        variant={variant}
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={{ fontSize: clamp(fittingFontSize, MIN_FONT_SIZE, maxFontSize) }}
+      >
+        {value}
+      </AppText>
+      <AppText variant="caption">{label}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stat: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch' },
+  labelFirst: { flexDirection: 'column-reverse', justifyContent: 'flex-end' },
+});

@@ -1,0 +1,78 @@
+// Confirms a completed action with an accent check and a success haptic.
+
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDevice } from '../../context/DeviceContext.js';
+import { useStyles } from '../../hooks/useStyles.js';
+import { applyOpacity } from '../../theme/colorMath.js';
+import AppText from './AppText.js';
+import Button from './Button.js';
+import ButtonRow from './ButtonRow.js';
+import Icon from './Icon.js';
+import Sheet from './Sheet.js';
+
+/** `actionLabel` and `onAction` add a second button beside Done. */
+export default function SuccessSheet({
+  isOpen,
+  title,
+  message,
+  actionLabel,
+  onAction,
+  onClose,
+  children,
+}) {
+  const { t } = useTranslation('ui');
+  const { haptics } = useDevice();
+  const styles = useStyles(createStyles);
+
+  useEffect(() => {
+    if (isOpen) {
+      haptics.playSuccess();
+    }
+  }, [haptics, isOpen]);
+
+  const footer = (
+    <ButtonRow>
+      {actionLabel ? (
+        <Button variant="outline" label={actionLabel} onPress={() => onAction()} />
+      ) : null}
+      <Button label={t('done')} onPress={() => onClose()} />
+    </ButtonRow>
+  );
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} footer={footer}>
+      <View aria-live="polite" style={styles.summary}>
+        <View style={styles.check}>
+          <Icon name="checkmark" size={34} color="onAccent" />
+        </View>
+        <AppText role="heading" variant="title" align="center">
+          {title}
+        </AppText>
+        {message ? (
+          <AppText color="textSecondary" align="center">
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+    </Sheet>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing }) => ({
+  summary: { gap: 6, paddingBottom: spacing.sm },
+  check: {
+    width: 68,
+    height: 68,
+    alignItems: 'center',
+    alignSelf: 'center',
+    justifyContent: 'center',
+    marginVertical: spacing.xl,
+    borderRadius: radii.full,
+    backgroundColor: colors.accent,
+    boxShadow: `0 0 0 10px ${applyOpacity(colors.accent, 0.18)}`,
+  },
+});

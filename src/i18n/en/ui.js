@@ -1,0 +1,16 @@
+export default {
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  decrease: 'Decrease {{label}}',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  errorMessage: 'Check your connection and try again.',
+  errorTitle: "Couldn't load this",
+  increase: 'Increase {{label}}',
+  loading: 'Loading',
+  optionalLabel: '{{label}} · optional',
+  retry: 'Retry',
+  step: 'Step {{current}} of {{total}}: {{label}}',
+};
