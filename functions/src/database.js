@@ -3,7 +3,7 @@
 import { getApps, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { decodeSnapshot, encodeField } from '../../domain/documentCodec.js';
+import { decodeSnapshot, encodeDocument, encodeField } from '../../domain/documentCodec.js';
 import { InputError } from '../../domain/inputError.js';
 
 const DEFAULT_APP_NAME = '[DEFAULT]';
@@ -47,4 +47,9 @@ export async function readDocuments(descriptor, transaction) {
   const query = createQuery(descriptor);
   const snapshot = await (transaction ? transaction.get(query) : query.get());
   return snapshot.docs.map(decodeSnapshot);
+}
+
+/** Adds an update of the document at `path` to `transaction`, encoding `fields`. */
+export function updateDocument(path, fields, transaction) {
+  transaction.update(getDatabase().doc(path), encodeDocument(fields));
 }

@@ -1,1 +1,3 @@
-export {};
+export { finishPasskeyRegistration, startPasskeyRegistration } from './passkeyRegistration.js';
+export { finishPasskeySignIn, startPasskeySignIn } from './passkeySignIn.js';
+export { requestPhoneCode, verifyPhoneCode } from './phoneSignIn.js';

@@ -1,0 +1,72 @@
+// Callables for sign-in with a discoverable passkey, which needs no phone number.
+
+import {
+  generateAuthenticationOptions,
+  verifyAuthenticationResponse,
+} from '@simplewebauthn/server';
+import { z } from 'zod';
+
+import { AppError } from '../../../domain/appError.js';
+import { encodeDocument } from '../../../domain/documentCodec.js';
+import { definePublicCallable } from '../callable.js';
+import { getDatabase, readDocument } from '../database.js';
+import { enforceRateLimit } from '../rateLimit.js';
+import { createSignInToken } from './accounts.js';
+import { getClientAddress } from './clientAddress.js';
+import {
+  CHALLENGE_LIFETIME_MS,
+  CHALLENGE_LIMIT,
+  consumeChallenge,
+  credentialSchema,
+  readRelyingParty,
+  saveChallenge,
+  verifyCeremony,
+} from './passkeyCeremony.js';
+
+/** Verifies `credential` against its stored passkey, records the use and returns the owner's uid. */
+function verifyAssertion(credential, expectedChallenge) {
+  const path = `passkeys/${credential.id}`;
+  return getDatabase().runTransaction(async (transaction) => {
+    const passkey = await readDocument(path, transaction);
+    if (passkey === null)
+      throw new AppError('auth:passkeyUnknown', 'credential.id is not registered');
+
+    const { authenticationInfo } = await verifyCeremony(verifyAuthenticationResponse, {
+      response: credential,
+      expectedChallenge,
+      credential: {
+        id: passkey.id,
+        publicKey: Buffer.from(passkey.publicKey, 'base64url'),
+        counter: passkey.counter,
+      },
+    });
+    transaction.update(
+      getDatabase().doc(path),
+      encodeDocument({ counter: authenticationInfo.newCounter, lastUsedAt: Date.now() }),
+    );
+    return passkey.userId;
+  });
+}
+
+export const startPasskeySignIn = definePublicCallable(
+  { inputSchema: z.object({}) },
+  async ({ request }) => {
+    const relyingParty = readRelyingParty();
+    await enforceRateLimit(CHALLENGE_LIMIT, getClientAddress(request.rawRequest), Date.now());
+    const options = await generateAuthenticationOptions({
+      rpID: relyingParty.id,
+      timeout: CHALLENGE_LIFETIME_MS,
+      userVerification: 'required',
+    });
+    await saveChallenge(options.challenge, null);
+    return options;
+  },
+);
+
+export const finishPasskeySignIn = definePublicCallable(
+  { inputSchema: z.object({ credential: credentialSchema }) },
+  async ({ input: { credential } }) => {
+    const userId = await verifyAssertion(credential, await consumeChallenge(credential, null));
+    return { token: await createSignInToken(userId) };
+  },
+);

@@ -1,0 +1,20 @@
+import { HOUR_MS } from '../../../domain/time.js';
+
+export function buildExpiredTrackPointsQuery({ cutoffAt, limit }) {
+  return {
+    collection: 'trackPoints',
+    filters: [['recordedAt', '<', cutoffAt]],
+    orderBy: [['recordedAt', 'asc']],
+    limit,
+  };
+}
+
+/** A segment expires when its whole hour is before `cutoffAt`. */
+export function buildExpiredRouteSegmentsQuery({ cutoffAt, limit }) {
+  return {
+    collection: 'routeSegments',
+    filters: [['hourStartAt', '<=', cutoffAt - HOUR_MS]],
+    orderBy: [['hourStartAt', 'asc']],
+    limit,
+  };
+}

@@ -1,0 +1,57 @@
+// The leads, open tasks and active shifts that refer to a departing member.
+
+import { clamp } from 'es-toolkit/math';
+
+import { readDocuments, updateDocument } from '../database.js';
+import {
+  buildMemberActiveShiftsQuery,
+  buildMemberLeadsQuery,
+  buildMemberOpenTasksQuery,
+} from './teams.query.js';
+
+// One page of each of the three collections fits the 500 writes of a transaction.
+const PAGE_SIZE = 150;
+
+export async function readMemberRecords({ teamId, memberId, pageSize = PAGE_SIZE }, transaction) {
+  const parameters = { teamId, userId: memberId, limit: pageSize };
+  const leads = await readDocuments(buildMemberLeadsQuery(parameters), transaction);
+  const tasks = await readDocuments(buildMemberOpenTasksQuery(parameters), transaction);
+  const shifts = await readDocuments(buildMemberActiveShiftsQuery(parameters), transaction);
+  const isLastPage = [leads, tasks, shifts].every((documents) => documents.length < pageSize);
+  return { leads, tasks, shifts, isLastPage };
+}
+
+/** A task needs at least one assignee, so the departure of the last one cancels it. */
+function getTaskChanges({ assigneeIds, assigneeNames }, memberId) {
+  const remainingIds = assigneeIds.filter((id) => id !== memberId);
+  if (remainingIds.length === 0) return { status: 'cancelled' };
+  return {
+    assigneeIds: remainingIds,
+    assigneeNames: assigneeNames.filter((name, index) => assigneeIds[index] !== memberId),
+  };
+}
+
+/** Updates every record so that `readMemberRecords` no longer returns it. */
+export function releaseMemberRecords(
+  { leads, tasks, shifts },
+  { memberId, recipient },
+  transaction,
+) {
+  const now = Date.now();
+  for (const lead of leads) {
+    const changes = {
+      ownerId: recipient.id,
+      ownerName: recipient.displayName,
+      updatedAt: Math.max(lead.updatedAt, now),
+    };
+    updateDocument(`leads/${lead.id}`, changes, transaction);
+  }
+  for (const task of tasks) {
+    const changes = { ...getTaskChanges(task, memberId), updatedAt: now };
+    updateDocument(`tasks/${task.id}`, changes, transaction);
+  }
+  for (const shift of shifts) {
+    const changes = { status: 'ended', endedAt: clamp(now, shift.startedAt, shift.expiresAt) };
+    updateDocument(`shifts/${shift.id}`, changes, transaction);
+  }
+}

@@ -1,0 +1,43 @@
+export function buildTeamByInviteQuery({ inviteCode }) {
+  return { collection: 'teams', filters: [['inviteCode', '==', inviteCode]], limit: 1 };
+}
+
+export function buildTeamUsersQuery({ teamId, limit }) {
+  return { collection: 'users', filters: [['teamId', '==', teamId]], limit };
+}
+
+export function buildMemberLeadsQuery({ teamId, userId, limit }) {
+  return {
+    collection: 'leads',
+    filters: [
+      ['teamId', '==', teamId],
+      ['ownerId', '==', userId],
+      ['deleted', '==', false],
+    ],
+    limit,
+  };
+}
+
+export function buildMemberOpenTasksQuery({ teamId, userId, limit }) {
+  return {
+    collection: 'tasks',
+    filters: [
+      ['teamId', '==', teamId],
+      ['status', '==', 'open'],
+      ['assigneeIds', 'array-contains', userId],
+    ],
+    limit,
+  };
+}
+
+export function buildMemberActiveShiftsQuery({ teamId, userId, limit }) {
+  return {
+    collection: 'shifts',
+    filters: [
+      ['teamId', '==', teamId],
+      ['userId', '==', userId],
+      ['status', '==', 'active'],
+    ],
+    limit,
+  };
+}
