@@ -1,1 +1,1 @@
-export {};
+export { suggestSpots } from './suggestSpots.js';
