@@ -32,7 +32,7 @@ function Viewfinder({ camera, style, testID, onReady, onMountError }) {
 }
 
 export function FakeQrScanner({ device: { camera }, onScan, ...viewProps }) {
-  const reportScan = useEffectEvent((text) => onScan?.(text));
+  const reportScan = useEffectEvent((text) => onScan(text));
   useEffect(() => camera.registerScanner((text) => reportScan(text)), [camera]);
 
   return <Viewfinder camera={camera} testID="qr-scanner" {...viewProps} />;

@@ -1,12 +1,12 @@
 // A date and time picker made of steppers.
 
-import { clamp } from 'es-toolkit/math';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { toProjectDate } from '../../domain/period.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time.js';
 import PickerDialog from '../../src/device/PickerDialog.js';
+import { clampToRange } from '../../src/device/pickerRange.js';
 
 const DAY_FORMAT = { weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' };
 
@@ -51,22 +51,21 @@ export default function FakeDateTimePicker({
   device: { pickers },
   mode,
   value,
-  minimumAt = null,
-  maximumAt = null,
+  minimumAt,
+  maximumAt,
   utcOffsetMinutes,
   languageCode,
   onConfirm,
   ...dialogProps
 }) {
-  const clampToRange = (timestampMs) =>
-    clamp(timestampMs, minimumAt ?? -Infinity, maximumAt ?? Infinity);
-  const [selectedAt, setSelectedAt] = useState(clampToRange(value));
+  const range = { minimumAt, maximumAt };
+  const [selectedAt, setSelectedAt] = useState(clampToRange(value, range));
 
   const confirmNextDate = useEffectEvent(() => {
     const { nextDate } = pickers.store.getState();
     if (nextDate !== null) {
       pickers.setNextDate(null);
-      onConfirm(clampToRange(nextDate));
+      onConfirm(clampToRange(nextDate, range));
     }
   });
   useEffect(() => confirmNextDate(), []);
@@ -80,7 +79,7 @@ export default function FakeDateTimePicker({
         unit={unit}
         stepCount={stepCount}
         colors={dialogProps.colors}
-        onPress={() => setSelectedAt(clampToRange(timestampMs))}
+        onPress={() => setSelectedAt(clampToRange(timestampMs, range))}
       />
     );
   }

@@ -1,6 +1,13 @@
 import { createFakePermission } from './fakePermission.js';
 import { createListenerSet } from './listenerSet.js';
 
+// Android refuses a channel without a name.
+function assertChannelName(channelName) {
+  if (!channelName) {
+    throw new TypeError(`channelName must be a non-empty string, received ${channelName}`);
+  }
+}
+
 export function createFakeNotifications(backingStorage) {
   const permission = createFakePermission({
     name: 'notifications',
@@ -15,13 +22,20 @@ export function createFakeNotifications(backingStorage) {
 
   return {
     ...permission,
-    async showShiftNotification({ title, body }) {
+    async requestPermission({ channelNames }) {
+      assertChannelName(channelNames.shift);
+      assertChannelName(channelNames.reminders);
+      return permission.requestPermission();
+    },
+    async showShiftNotification({ title, body, channelName }) {
+      assertChannelName(channelName);
       store.setState({ shiftNotification: { title, body } });
     },
     async dismissShiftNotification() {
       store.setState({ shiftNotification: null });
     },
-    async scheduleReminder({ id, title, body, triggerAt, url }) {
+    async scheduleReminder({ id, title, body, triggerAt, url, channelName }) {
+      assertChannelName(channelName);
       store.setState({
         reminders: [...getOtherReminders(id), { id, title, body, triggerAt, url }],
       });

@@ -27,7 +27,10 @@ export function createFakeNetwork() {
   const store = createStore(() => ({ isOnline: true }));
   return {
     fetchIsOnline: async () => store.getState().isOnline,
-    subscribe: (listener) => subscribeToField(store, 'isOnline', listener),
+    subscribe(listener) {
+      listener(store.getState().isOnline);
+      return subscribeToField(store, 'isOnline', listener);
+    },
 
     store,
     setIsOnline: (isOnline) => store.setState({ isOnline }),
