@@ -64,9 +64,9 @@ function CityLayer({ projection, size, colorScheme }) {
     group.map((cell) => formatCellPath(cell, { blockSize, cellSize, streetWidth })).join(''),
   );
 
-  const riverPoints = range(rows[0], rows.at(-1) + stride, stride / 4).map(
-    (row) => `${getRiverColumn(row) * blockSize} ${row * blockSize}`,
-  );
+  const riverPoints = rows
+    .flatMap((row) => [row, row + stride / 2])
+    .map((row) => `${getRiverColumn(row) * blockSize} ${row * blockSize}`);
   const riverPath = `M${riverPoints.join('L')}`;
   const riverWidth = RIVER_WIDTH_BLOCKS * blockSize;
   const origin = projection.toScreenPoint({ x: 0, y: 0 });
