@@ -1,0 +1,102 @@
+// Applies a batch of inbound events, each at most once.
+
+import { chunk, flatMapAsync, groupBy, partition, sortBy, uniqBy } from 'es-toolkit/array';
+
+import { decodeSnapshot, encodeDocument } from '../../../domain/documentCodec.js';
+import { parseErpEvent } from '../../../domain/erpEvent.js';
+import { applyErpEvent, buildOnSiteFollowUp } from '../../../domain/erpLeadUpdate.js';
+import { getDatabase } from '../database.js';
+import { hashJson } from './hashJson.js';
+import { matchEvents } from './matchEvents.js';
+import { updateLead } from './updateLead.js';
+
+// Two writes per event and one per lead stay below 500 writes per transaction.
+const LEADS_PER_TRANSACTION = 25;
+const EVENTS_PER_TRANSACTION = 200;
+const TRANSACTION_CONCURRENCY = 5;
+
+function getReceiptPath({ projectId, eventId }) {
+  return `erpEvents/${hashJson([projectId, eventId])}`;
+}
+
+function writeLeadEvents(transaction, { lead, events, nowMs }) {
+  const database = getDatabase();
+  for (const event of events) {
+    const { projectId, eventId, leadId } = event;
+    const followUpReference = database.collection('followUps').doc();
+    const followUpId = followUpReference.id;
+    transaction.create(followUpReference, encodeDocument(buildOnSiteFollowUp(lead, event)));
+    transaction.create(
+      database.doc(getReceiptPath(event)),
+      encodeDocument({ projectId, eventId, leadId, followUpId, receivedAt: nowMs }),
+    );
+  }
+  updateLead(transaction, lead, events.reduce(applyErpEvent, lead));
+}
+
+/** Writes those of `events` that have no receipt, in one transaction, and returns them. */
+function commitEvents(events, nowMs) {
+  const database = getDatabase();
+  return database.runTransaction(async (transaction) => {
+    const readSnapshots = (paths) => transaction.getAll(...paths.map((path) => database.doc(path)));
+    const receipts = await readSnapshots(events.map(getReceiptPath));
+    const newEvents = events.filter((_event, index) => !receipts[index].exists);
+    if (newEvents.length === 0) return [];
+
+    const eventsByLeadId = groupBy(newEvents, (event) => event.leadId);
+    const snapshots = await readSnapshots(Object.keys(eventsByLeadId).map((id) => `leads/${id}`));
+    for (const lead of snapshots.map(decodeSnapshot)) {
+      writeLeadEvents(transaction, { lead, events: eventsByLeadId[lead.id], nowMs });
+    }
+    return newEvents;
+  });
+}
+
+/** Returns the events that were new. No two concurrent transactions share a lead. */
+function commitEventsByLead(events, nowMs) {
+  const leadGroups = Object.values(groupBy(events, (event) => event.leadId));
+  return flatMapAsync(
+    chunk(leadGroups, LEADS_PER_TRANSACTION),
+    async (groups) => {
+      const newEvents = [];
+      for (const eventChunk of chunk(groups.flat(), EVENTS_PER_TRANSACTION)) {
+        newEvents.push(...(await commitEvents(eventChunk, nowMs)));
+      }
+      return newEvents;
+    },
+    { concurrency: TRANSACTION_CONCURRENCY },
+  );
+}
+
+function describeResult({ index, erpProjectCode, projectId, leadId }, isApplied) {
+  if (projectId === null) {
+    const reason = `erpProjectCode "${erpProjectCode}" matches no project`;
+    return { index, result: 'invalid', reason };
+  }
+  if (leadId === null) {
+    const reason = 'no lead in the project has this erpCustomerId or phone';
+    return { index, result: 'unknown_customer', reason };
+  }
+  return { index, result: isApplied ? 'applied' : 'duplicate', reason: null };
+}
+
+/** Applies the unvalidated events `inputs`. Returns `{ eventId, result, reason }` for each, in order. */
+export async function applyEvents(inputs, nowMs) {
+  const [validEntries, invalidEntries] = partition(
+    inputs.map((input, index) => ({ index, ...parseErpEvent(input, nowMs) })),
+    ({ event }) => event !== null,
+  );
+  const events = await matchEvents(validEntries.map(({ index, event }) => ({ index, ...event })));
+  const matchedEvents = events.filter(({ leadId }) => leadId !== null);
+  const newEvents = new Set(await commitEventsByLead(uniqBy(matchedEvents, getReceiptPath), nowMs));
+
+  const results = [
+    ...invalidEntries.map(({ index, reason }) => ({ index, result: 'invalid', reason })),
+    ...events.map((event) => describeResult(event, newEvents.has(event))),
+  ];
+  return sortBy(results, ['index']).map(({ index, result, reason }) => ({
+    eventId: inputs[index]?.eventId ?? null,
+    result,
+    reason,
+  }));
+}

@@ -1,0 +1,44 @@
+// Sends the pushes of one lead, one at a time, each under the job's lease.
+
+import { randomUUID } from 'node:crypto';
+
+import { acquireLease, recordOutcome, selectNextPush } from '../../../domain/erpJob.js';
+import { sendPush } from './sendPush.js';
+import { updateJob } from './updateJob.js';
+import { updateLead } from './updateLead.js';
+
+/** Returns `{ job, lead }`, or null when the job is idle, in backoff or leased by another sender. */
+async function leaseJob(leadId, nowMs) {
+  const leaseId = randomUUID();
+  const state = await updateJob(leadId, nowMs, (job) => acquireLease(job, { leaseId, nowMs }));
+  return state?.job.leaseId === leaseId ? state : null;
+}
+
+function releaseJob(leasedJob, { push, outcome, nowMs }) {
+  return updateJob(leasedJob.id, nowMs, (job, { lead, transaction }) => {
+    // Another sender took over the expired lease, and its outcome is the more recent one.
+    if (job.leaseId !== leasedJob.leaseId) return job;
+
+    const releasedJob = recordOutcome(job, { push, outcome, nowMs });
+    if (outcome.type !== 'failed') {
+      updateLead(transaction, lead, {
+        erpCustomerId: outcome.erpCustomerId ?? lead.erpCustomerId,
+        erpPushError: releasedJob.refusals.at(-1)?.reason ?? null,
+      });
+    }
+    return releasedJob;
+  });
+}
+
+/** Sends the due pushes of `leadId` until none is left or one fails. Returns their outcomes. */
+export async function runJob(leadId, settings) {
+  const lease = await leaseJob(leadId, settings.getNowMs());
+  if (lease === null) return [];
+
+  const push = selectNextPush(lease.job);
+  const outcome = await sendPush(lease.lead, push, settings);
+  const state = await releaseJob(lease.job, { push, outcome, nowMs: settings.getNowMs() });
+  const isIdle = state === null || state.job.nextAttemptAt === null;
+  if (isIdle || outcome.type === 'failed') return [outcome];
+  return [outcome, ...(await runJob(leadId, settings))];
+}

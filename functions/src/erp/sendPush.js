@@ -1,0 +1,38 @@
+// One signed request to the ERP.
+
+import { buildFollowUpMessage, buildLeadMessage } from '../../../domain/erpMessage.js';
+import { buildFailedOutcome, classifyErpReply } from '../../../domain/erpReply.js';
+import { readDocument } from '../database.js';
+import { postSignedJson } from '../postSignedJson.js';
+import { hashJson } from './hashJson.js';
+
+async function readRequiredDocument(path) {
+  const document = await readDocument(path);
+  if (document === null) throw new Error(`document ${path} does not exist`);
+  return document;
+}
+
+async function readMessage(lead, { version, followUpId }) {
+  const project = await readRequiredDocument(`projects/${lead.projectId}`);
+  if (followUpId === null) return buildLeadMessage({ project, lead, version });
+  const followUp = await readRequiredDocument(`followUps/${followUpId}`);
+  return buildFollowUpMessage({ project, lead, followUp });
+}
+
+/** Sends `push` for `lead` and returns its outcome. Any error is a retryable failure. */
+export async function sendPush(lead, push, { url, secret, timeoutMs, getNowMs }) {
+  try {
+    const message = await readMessage(lead, push);
+    const messageId = `msg_${hashJson([lead.id, push.version, push.followUpId])}`;
+    const response = await postSignedJson({ url, secret, messageId, body: message, timeoutMs });
+    const reply = {
+      status: response.status,
+      retryAfter: response.headers.get('retry-after'),
+      bodyText: await response.text(),
+    };
+    return classifyErpReply(message, reply, getNowMs());
+  } catch (error) {
+    // fetch reports every network failure as "fetch failed", with the detail in its cause.
+    return buildFailedOutcome(error.cause?.message || error.message);
+  }
+}
