@@ -52,7 +52,7 @@ function assertUtf8(rows) {
   for (const [rowIndex, row] of rows.entries()) {
     const cell = row.find((text) => text.includes('\uFFFD') || text.includes('\0'));
     if (cell === undefined) continue;
-    const cause = `${formatExcerpt(cell.replaceAll('\0', ''))} is not UTF-8 text. Save the file as "CSV UTF-8"`;
+    const cause = `${formatExcerpt(cell)} is not UTF-8 text. Save the file as "CSV UTF-8"`;
     throw new InputError(formatRowError(rowIndex, cause));
   }
 }

@@ -45,14 +45,14 @@ export function listActivities(lead, utcOffsetMinutes) {
   });
 }
 
-/** Returns the latest of `activities`, or null. The greater ID wins a tie, as in Firestore. */
+/** Returns the latest of `activities`, or null. The greater teamId wins a tie. */
 export function findLatestActivity(activities) {
   let latest = null;
   for (const activity of activities) {
     const isLater =
       latest === null ||
       activity.occurredAt > latest.occurredAt ||
-      (activity.occurredAt === latest.occurredAt && activity.id > latest.id);
+      (activity.occurredAt === latest.occurredAt && activity.teamId > latest.teamId);
     if (isLater) latest = activity;
   }
   return latest;

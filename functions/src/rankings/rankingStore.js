@@ -1,16 +1,12 @@
 // Firestore access shared by the ranking triggers and the rebuild.
 
+import { differenceBy } from 'es-toolkit/array';
+
 import { decodeSnapshot, encodeDocument } from '../../../domain/documentCodec.js';
 import { createQuery, getDatabase, readDocument } from '../database.js';
 
 const PAGE_SIZE = 10_000;
-// All members of a team contend for the team's ranking documents.
-const MAX_TRANSACTION_ATTEMPTS = 20;
 const SUBJECT_COLLECTIONS = { member: 'users', team: 'teams' };
-
-export function runRankingTransaction(update) {
-  return getDatabase().runTransaction(update, { maxAttempts: MAX_TRANSACTION_ATTEMPTS });
-}
 
 /** Returns the document, or null, for each of `ids`. `fieldMask` limits the fields that are read. */
 export async function readDocumentsById(transaction, collection, ids, fieldMask) {
@@ -29,6 +25,16 @@ export function writeDocument(transaction, collection, id, document) {
   const reference = getDatabase().collection(collection).doc(id);
   if (document === null) transaction.delete(reference);
   else transaction.set(reference, encodeDocument(document));
+}
+
+/** Writes the `added` activities, and deletes each `removed` activity that none of them replaces. */
+export function writeActivities(transaction, { added, removed }) {
+  for (const activity of differenceBy(removed, added, ({ id }) => id)) {
+    writeDocument(transaction, 'rankingActivities', activity.id, null);
+  }
+  for (const activity of added) {
+    writeDocument(transaction, 'rankingActivities', activity.id, activity);
+  }
 }
 
 /** Yields every document of `descriptor`, read in pages. `fieldMask` limits the fields. */

@@ -27,6 +27,7 @@ export function buildSubjectActivitiesQuery({ projectId, subjectId, firstDayKey,
     orderBy: [
       ['dayKey', 'desc'],
       ['occurredAt', 'desc'],
+      ['teamId', 'desc'],
     ],
   };
 }

@@ -1,24 +1,19 @@
 // Recomputes a project's rankings from its leads: first `rankingActivities`, then the totals.
 // Every write is in a transaction that reads its inputs, so the project can stay in use.
 
-import { chunk, differenceBy, xorWith } from 'es-toolkit/array';
+import { chunk, xorWith } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { InputError } from '../../../domain/inputError.js';
 import { RANKED_LEAD_FIELDS, listActivities } from '../../../domain/rankingActivity.js';
 import { getRankingId, listRankingKeys } from '../../../domain/rankingDocument.js';
-import { readDocument } from '../database.js';
+import { getDatabase, readDocument } from '../database.js';
 import {
   buildProjectActivitiesQuery,
   buildProjectLeadsQuery,
   buildProjectRankingsQuery,
 } from './rankings.query.js';
-import {
-  readDocumentsById,
-  runRankingTransaction,
-  scanDocuments,
-  writeDocument,
-} from './rankingStore.js';
+import { readDocumentsById, scanDocuments, writeActivities } from './rankingStore.js';
 import { recalculateRankings } from './recalculateRankings.js';
 
 // At four activities per lead, a transaction has at most 500 writes.
@@ -55,17 +50,12 @@ async function compareActivities({ id: projectId, utcOffsetMinutes }) {
 
 /** Rewrites the activities of `mismatches` from the current leads, and returns them. */
 function repairActivities(mismatches, utcOffsetMinutes) {
-  return runRankingTransaction(async (transaction) => {
+  return getDatabase().runTransaction(async (transaction) => {
     const leadIds = mismatches.map((mismatch) => mismatch.leadId);
     const leads = await readDocumentsById(transaction, 'leads', leadIds, RANKED_LEAD_FIELDS);
     const expected = leads.flatMap((lead) => listActivities(lead, utcOffsetMinutes));
     const counted = mismatches.flatMap((mismatch) => mismatch.counted);
-    for (const activity of differenceBy(counted, expected, ({ id }) => id)) {
-      writeDocument(transaction, 'rankingActivities', activity.id, null);
-    }
-    for (const activity of expected) {
-      writeDocument(transaction, 'rankingActivities', activity.id, activity);
-    }
+    writeActivities(transaction, { added: expected, removed: counted });
     return expected;
   });
 }

@@ -13,14 +13,9 @@ import {
   groupByRanking,
   updateDailyCounts,
 } from '../../../domain/rankingDocument.js';
-import { readDocuments } from '../database.js';
+import { getDatabase, readDocuments } from '../database.js';
 import { buildSubjectActivitiesQuery } from './rankings.query.js';
-import {
-  readDocumentsById,
-  readSubject,
-  runRankingTransaction,
-  writeDocument,
-} from './rankingStore.js';
+import { readDocumentsById, readSubject, writeDocument } from './rankingStore.js';
 
 const PARALLEL_TRANSACTION_COUNT = 8;
 
@@ -44,7 +39,7 @@ function aggregateActivities({ key, activities }, subject) {
 }
 
 function recalculatePartition(keys) {
-  return runRankingTransaction(async (transaction) => {
+  return getDatabase().runTransaction(async (transaction) => {
     const rankingIds = keys.map(getRankingId);
     const storedRankings = await readDocumentsById(transaction, 'rankings', rankingIds);
     const subject = await readSubject(transaction, keys[0]);

@@ -1,0 +1,36 @@
+import { initializeApp } from 'firebase-admin/app';
+
+import { readDocuments } from '../../functions/src/database.js';
+import { applyLeadChange } from '../../functions/src/rankings/applyLeadChange.js';
+import { buildProjectRankingsQuery } from '../../functions/src/rankings/rankings.query.js';
+import { saveDocument } from './fixtures.js';
+import { buildTestLead } from './leadFixtures.js';
+
+/** Points the Admin SDK at an emulator project without triggers, so the test delivers each event. */
+export function connectWithoutTriggers() {
+  initializeApp({ projectId: 'demo-footfall-rankings' });
+}
+
+export function readRankings(project) {
+  return readDocuments(buildProjectRankingsQuery({ projectId: project.id }));
+}
+
+/** Returns the earliest ranking of `periodType` for `subject`, a user or a team, or null. */
+export async function readRanking(subject, periodType = 'day') {
+  const rankings = await readRankings({ id: subject.projectId });
+  const isMatch = (ranking) =>
+    ranking.subjectId === subject.id && ranking.periodType === periodType;
+  return rankings.find(isMatch) ?? null;
+}
+
+/** Saves a lead and delivers its event. */
+export async function createCountedLead(owner, overrides) {
+  const lead = await saveDocument('leads', buildTestLead(owner, overrides));
+  await applyLeadChange(null, lead);
+  return lead;
+}
+
+/** Saves `changes` to a lead and delivers the event. */
+export async function updateCountedLead(lead, changes) {
+  await applyLeadChange(lead, await saveDocument('leads', { ...lead, ...changes }));
+}
