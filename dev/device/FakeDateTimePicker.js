@@ -3,7 +3,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
-import { toProjectDate } from '../../domain/period.js';
+import { getPeriodRange, toProjectDate } from '../../domain/period.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time.js';
 import PickerDialog from '../../src/device/PickerDialog.js';
 import { clampToRange } from '../../src/device/pickerRange.js';
@@ -70,8 +70,17 @@ export default function FakeDateTimePicker({
   });
   useEffect(() => confirmNextDate(), []);
 
+  // A time picker wraps around midnight and keeps its date.
+  function offsetSelection(offsetMs) {
+    if (mode !== 'time') {
+      return selectedAt + offsetMs;
+    }
+    const { startAt } = getPeriodRange('day', selectedAt, utcOffsetMinutes);
+    return startAt + ((selectedAt - startAt + offsetMs + DAY_MS) % DAY_MS);
+  }
+
   function renderCell({ unit, stepMs, formatValue }, stepCount) {
-    const timestampMs = selectedAt + stepCount * stepMs;
+    const timestampMs = offsetSelection(stepCount * stepMs);
     return (
       <Cell
         key={stepCount}

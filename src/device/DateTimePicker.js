@@ -67,7 +67,7 @@ function IosPicker(props) {
   const [selectedAt, setSelectedAt] = useState(clampToRange(value, props));
 
   return (
-    <PickerDialog {...props} onConfirm={() => onConfirm(selectedAt)}>
+    <PickerDialog {...props} onConfirm={() => onConfirm(clampToRange(selectedAt, props))}>
       <NativeDateTimePicker
         {...getNativeDateProps(selectedAt, props)}
         mode={mode}

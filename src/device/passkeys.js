@@ -1,14 +1,14 @@
 import * as Passkeys from 'react-native-passkeys';
 
-const STATUS_BY_ANDROID_MESSAGE = [
-  ['UserCancelled', 'cancelled'],
-  ['DomError: NotAllowedError', 'cancelled'],
-  ['DomError: InvalidStateError', 'alreadyRegistered'],
-  ['NoCredentials', 'noCredential'],
-  ['NotSupported', 'unsupported'],
+const STATUS_BY_ANDROID_REASON = {
+  UserCancelled: 'cancelled',
+  'DomError: NotAllowedError': 'cancelled',
+  'DomError: InvalidStateError': 'alreadyRegistered',
+  NoCredentials: 'noCredential',
+  NotSupported: 'unsupported',
   // The phone has no credential provider, as is usual without Google Play services.
-  ['NotConfigured', 'unsupported'],
-];
+  NotConfigured: 'unsupported',
+};
 
 // iOS does not disclose that no passkey exists: the user closes its sheet, which is a cancellation.
 const STATUS_BY_IOS_CODE = {
@@ -18,8 +18,9 @@ const STATUS_BY_IOS_CODE = {
 };
 
 function getFailureStatus({ code, message }) {
-  const androidEntry = STATUS_BY_ANDROID_MESSAGE.find(([prefix]) => message.startsWith(prefix));
-  return STATUS_BY_IOS_CODE[code] ?? androidEntry?.[1] ?? null;
+  // Android's message is the reason, followed by " - details" for a DomError.
+  const [androidReason] = message.split(' - ');
+  return STATUS_BY_IOS_CODE[code] ?? STATUS_BY_ANDROID_REASON[androidReason] ?? null;
 }
 
 /** Drops the library's `getPublicKey` function and null fields, which WebAuthn JSON omits. */
