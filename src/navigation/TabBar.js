@@ -71,7 +71,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
 const createStyles = ({ colors, radii, spacing }) => ({
   bar: {
     flexDirection: 'row',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
     backgroundColor: colors.background,

@@ -15,10 +15,16 @@ export function getInitials(name) {
   return `${firstInitial}${otherInitials.at(-1) ?? ''}`.toUpperCase();
 }
 
-export default function Avatar({ name, tone, size }) {
+export default function Avatar({ name, tone = 'neutral', size }) {
   const initials = getInitials(name ?? '');
 
   return (
-    <IconCircle text={initials} icon={initials ? null : 'person-outline'} tone={tone} size={size} />
+    <IconCircle
+      text={initials}
+      icon={initials ? null : 'person-outline'}
+      tone={tone}
+      color={tone === 'neutral' ? 'textPrimary' : null}
+      size={size}
+    />
   );
 }

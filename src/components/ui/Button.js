@@ -55,7 +55,7 @@ export default function Button({
 
 const createStyles = ({ colors, radii, sizes, spacing }) => ({
   button: { justifyContent: 'center', paddingVertical: spacing.xs, borderRadius: radii.full },
-  regular: { minHeight: sizes.button, paddingHorizontal: 20 },
+  regular: { minHeight: sizes.button, paddingHorizontal: spacing.lg },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: 14 },
   accent: { backgroundColor: colors.accent },
   outline: { borderWidth: 1, borderColor: colors.buttonBorder },

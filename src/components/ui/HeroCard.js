@@ -22,11 +22,13 @@ export default function HeroCard({ style, children }) {
   );
 }
 
-const createStyles = ({ colors, radii, spacing }) => ({
+const createStyles = ({ isDark, radii, spacing, tones }) => ({
   card: {
     gap: spacing.md,
     padding: 18,
     borderRadius: radii.hero,
-    boxShadow: `0 0 0 1px ${colors.divider}`,
+    borderWidth: isDark ? 1 : 0,
+    borderColor: tones.neutral.tint,
+    overflow: 'hidden',
   },
 });

@@ -11,9 +11,10 @@ const TEXT_RATIO = 0.34;
 const MIN_FONT_SIZE = 12;
 
 /** The circle is hidden from screen readers unless it has a `label`. */
-export default function IconCircle({ icon, text, label, tone = 'neutral', size }) {
+export default function IconCircle({ icon, text, label, tone = 'neutral', color, size }) {
   const { radii, sizes, tones } = useTheme();
-  const { color, tint } = tones[tone];
+  const { color: toneColor, tint } = tones[tone];
+  const contentColor = color ?? toneColor;
   const diameter = size ?? sizes.circle;
   const fontSize = Math.max(MIN_FONT_SIZE, Math.round(diameter * TEXT_RATIO));
 
@@ -29,11 +30,11 @@ export default function IconCircle({ icon, text, label, tone = 'neutral', size }
       ]}
     >
       {icon ? (
-        <Icon name={icon} size={Math.round(diameter * ICON_RATIO)} color={color} />
+        <Icon name={icon} size={Math.round(diameter * ICON_RATIO)} color={contentColor} />
       ) : (
         <AppText
           weight="semibold"
-          color={color}
+          color={contentColor}
           allowFontScaling={false}
           style={{ fontSize, lineHeight: diameter }}
         >

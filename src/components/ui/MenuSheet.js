@@ -16,7 +16,13 @@ export default function MenuSheet({ items, onClose, ...sheetProps }) {
       {items.map((item, index) => (
         <Row
           key={item.label}
-          leading={<IconCircle icon={item.icon} tone={item.isDanger ? 'danger' : 'neutral'} />}
+          leading={
+            <IconCircle
+              icon={item.icon}
+              tone={item.isDanger ? 'danger' : 'neutral'}
+              color={item.isDanger ? 'danger' : 'textPrimary'}
+            />
+          }
           title={item.label}
           caption={item.caption}
           hasDivider={index < items.length - 1}

@@ -10,7 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-const MIN_OPACITY = 0.4;
+const MIN_OPACITY = 0.5;
 const FADE_DURATION_MS = 900;
 const INFINITE_REPETITIONS = -1;
 

@@ -42,7 +42,7 @@ export default function SheetContent({ title, message, footer, contentStyle, chi
 
 const createStyles = ({ colors, spacing }) => ({
   header: { gap: 6, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-  body: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  body: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   footer: {
     position: 'absolute',
     right: 0,

@@ -1,16 +1,34 @@
 // Equal columns of figures at one font size. `items` is `[{ label, value, color }]`.
+// The row becomes a two-column grid when a word of a label would not fit its column.
 
-import { View } from 'react-native';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
+import { useTheme } from '../../context/ThemeContext.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import Stat from './Stat.js';
 
+const LABEL_CHARACTER_WIDTH = 6.7;
+
+function getMaxLength(texts) {
+  return Math.max(...texts.map((text) => text.length));
+}
+
 export default function StatRow({ items, style }) {
+  const { spacing } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles(createStyles);
-  const characterCount = Math.max(...items.map(({ value }) => String(value).length));
+  const [width, setWidth] = useState(0);
+  const characterCount = getMaxLength(items.map(({ value }) => String(value)));
+  const maxWordLength = getMaxLength(items.flatMap(({ label }) => label.split(' ')));
+  const columnWidth = (width + spacing.sm) / items.length - spacing.sm;
+  const isGrid = width > 0 && maxWordLength * LABEL_CHARACTER_WIDTH * fontScale > columnWidth;
 
   return (
-    <View style={[styles.row, style]}>
+    <View
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={[styles.row, style]}
+    >
       {items.map(({ label, value, color }) => (
         <Stat
           key={label}
@@ -18,7 +36,7 @@ export default function StatRow({ items, style }) {
           value={value}
           color={color}
           characterCount={characterCount}
-          style={styles.column}
+          style={isGrid ? styles.gridCell : styles.column}
         />
       ))}
     </View>
@@ -26,6 +44,7 @@ export default function StatRow({ items, style }) {
 }
 
 const createStyles = ({ spacing }) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   column: { flexBasis: 0 },
+  gridCell: { flexGrow: 0, flexBasis: '47%' },
 });
