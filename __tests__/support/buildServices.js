@@ -1,0 +1,30 @@
+// Builds the app's real services on a fake device, as an entry point does.
+
+import { getEmulatorBackendConfig } from '../../dev/config.js';
+import { createFakeAuthPersistence } from '../../dev/device/fakeAuthPersistence.js';
+import { createServices } from '../../src/services/createServices.js';
+import { createSignInToken, createUniqueId } from './fixtures.js';
+import { ports } from './ports.js';
+import { waitUntil } from './waitUntil.js';
+
+// Auth stores its session under the Firebase app's name, so a device keeps one across restarts.
+const appNamesByDevice = new WeakMap();
+
+/** `portOverrides`, such as `{ firestore: proxy.port }`, route an emulator through a proxy. */
+export function buildServices(device, { portOverrides = {}, requestTimeoutMs } = {}) {
+  if (!appNamesByDevice.has(device)) appNamesByDevice.set(device, createUniqueId());
+  const services = createServices({
+    device,
+    backendConfig: getEmulatorBackendConfig({ ...ports, ...portOverrides }),
+    authPersistence: createFakeAuthPersistence(device.storage),
+    appName: appNamesByDevice.get(device),
+    requestTimeoutMs,
+  });
+  device.location.defineBackgroundTask(services.tracker.handleFixes);
+  return services;
+}
+
+export async function signIn(services, user) {
+  await services.session.signInWithToken(await createSignInToken(user));
+  await waitUntil(() => services.session.store.getState().profile?.id === user.id);
+}

@@ -1,0 +1,26 @@
+// The app without React, for service tests. Everything stops after each test.
+
+import { createFakeDeviceCore } from '../../dev/device/createFakeDeviceCore.js';
+import { startNetworkProxy } from '../../dev/server/networkProxy.js';
+import { buildServices, signIn } from './buildServices.js';
+import { addCleanup } from './cleanup.js';
+import { ports } from './ports.js';
+
+/**
+ * Starts the services and signs `user` in when one is given. To simulate a restart, call `stop`
+ * and start again with the same `device`.
+ */
+export async function startServices({ user, device = createFakeDeviceCore(), ...options } = {}) {
+  const services = buildServices(device, options);
+  const stop = addCleanup(services.stop);
+  await services.start();
+  if (user) await signIn(services, user);
+  return { ...services, stop };
+}
+
+/** Starts a proxy in front of the 'firestore', 'functions' or 'auth' emulator. */
+export async function startProxy(emulatorName, options) {
+  const proxy = await startNetworkProxy(ports[emulatorName], options);
+  addCleanup(proxy.stop);
+  return { ...proxy, portOverrides: { [emulatorName]: proxy.port } };
+}

@@ -1,0 +1,61 @@
+// A loopback TCP proxy that adds latency and failures between the app and an emulator.
+
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+
+import { LOOPBACK_HOST } from '../config.js';
+
+/**
+ * Modes: 'up' forwards; 'down' closes every connection; 'hang' accepts requests and never
+ * answers; 'loseResponses' forwards a request and closes the connection in place of its response.
+ */
+export async function startNetworkProxy(targetPort, { roundTripMs = 0 } = {}) {
+  const sockets = new Set();
+  let mode = 'up';
+
+  function closeConnections() {
+    for (const socket of sockets) socket.destroy();
+  }
+
+  function runAfterLatency(callback) {
+    if (roundTripMs === 0) callback();
+    else setTimeout(callback, roundTripMs / 2);
+  }
+
+  function trackSocket(socket, peerSocket) {
+    sockets.add(socket);
+    socket.on('error', () => peerSocket.destroy());
+    socket.on('close', () => {
+      sockets.delete(socket);
+      runAfterLatency(() => peerSocket.end());
+    });
+  }
+
+  const server = createServer({ noDelay: true }, (clientSocket) => {
+    const targetSocket = connect({ host: LOOPBACK_HOST, port: targetPort, noDelay: true });
+    trackSocket(clientSocket, targetSocket);
+    trackSocket(targetSocket, clientSocket);
+    clientSocket.on('data', (chunk) => {
+      if (mode === 'down') clientSocket.destroy();
+      else if (mode !== 'hang') runAfterLatency(() => targetSocket.write(chunk));
+    });
+    targetSocket.on('data', (chunk) => {
+      if (mode === 'up') runAfterLatency(() => clientSocket.write(chunk));
+      else if (mode !== 'hang') clientSocket.destroy();
+    });
+  });
+  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+
+  return {
+    port: server.address().port,
+    setMode(nextMode) {
+      mode = nextMode;
+      closeConnections();
+    },
+    async stop() {
+      server.close();
+      closeConnections();
+      await once(server, 'close');
+    },
+  };
+}

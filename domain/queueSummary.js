@@ -1,0 +1,27 @@
+// What the upload banner counts.
+
+import { listUploadableItems } from './uploadOrder.js';
+
+const ROUTE_ITEM_TYPES = ['shiftStart', 'shiftEnd', 'trackPoint'];
+
+export function isRouteItem(item) {
+  return ROUTE_ITEM_TYPES.includes(item.type);
+}
+
+/**
+ * Route items are counted apart from the records that the user saved, so that two leads read as
+ * "2 queued" however long the shift has been offline. A rejected route counts once per shift.
+ */
+export function summarizeQueue(items) {
+  const uploadableItems = listUploadableItems(items);
+  const routeItemCount = uploadableItems.filter(isRouteItem).length;
+  const rejectedIds = items
+    .filter((item) => item.rejection !== null)
+    .map((item) => (isRouteItem(item) ? (item.parentId ?? item.documentId) : item.documentId));
+  return {
+    recordCount: uploadableItems.length - routeItemCount,
+    routeItemCount,
+    rejectedCount: new Set(rejectedIds).size,
+    oldestQueuedAt: uploadableItems[0]?.queuedAt ?? null,
+  };
+}

@@ -1,0 +1,35 @@
+// Which queue items upload next. An item's `parentId` names the document that it depends on: the
+// lead of a follow-up, or the shift of a track point.
+
+/** Returns 'uploaded', 'rejected' or 'pending'. */
+export function getUploadState(item) {
+  if (item.uploaded) return 'uploaded';
+  return item.rejection === null ? 'pending' : 'rejected';
+}
+
+/** Returns the pending `items` that do not depend on a rejected item, oldest first. */
+export function listUploadableItems(items) {
+  const rejectedIds = new Set(
+    items.filter((item) => item.rejection !== null).map((item) => item.documentId),
+  );
+  return items.filter(
+    (item) => getUploadState(item) === 'pending' && !rejectedIds.has(item.parentId),
+  );
+}
+
+/** Returns the oldest uploadable item and the consecutive items that can share its request. */
+export function selectNextBatch(items, getMaxBatchSize) {
+  const uploadableItems = listUploadableItems(items);
+  if (uploadableItems.length === 0) return [];
+
+  const { type, parentId } = uploadableItems[0];
+  const candidates = uploadableItems.slice(0, getMaxBatchSize(type));
+  const endIndex = candidates.findIndex((item) => item.type !== type || item.parentId !== parentId);
+  return endIndex === -1 ? candidates : candidates.slice(0, endIndex);
+}
+
+/** Returns the `items` that depend on one of `parentItems`. */
+export function listDependentItems(items, parentItems) {
+  const parentIds = new Set(parentItems.map((item) => item.documentId));
+  return items.filter((item) => parentIds.has(item.parentId));
+}

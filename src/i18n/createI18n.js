@@ -1,0 +1,31 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+
+import en from './en/index.js';
+import zh from './zh/index.js';
+
+const RESOURCES = { en, zh };
+const DEFAULT_LANGUAGE = 'en';
+
+/** Returns the interface language for the `preference` 'system', 'en' or 'zh'. */
+export function resolveLanguage(preference, phoneLanguageCode) {
+  const languageCode = preference === 'system' ? phoneLanguageCode : preference;
+  return languageCode in RESOURCES ? languageCode : DEFAULT_LANGUAGE;
+}
+
+export function createI18n(language = DEFAULT_LANGUAGE) {
+  const i18n = createInstance();
+  i18n.init({
+    lng: language,
+    fallbackLng: DEFAULT_LANGUAGE,
+    resources: RESOURCES,
+    ns: Object.keys(en),
+    defaultNS: 'common',
+    initAsync: false,
+    // React Native renders strings as text, so HTML escaping would only corrupt names.
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}

@@ -1,0 +1,61 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+
+import { getAccessKey } from '../../domain/scope.js';
+import UploadBanner from '../components/app/UploadBanner.js';
+import { ScreenBannerContext } from '../components/ui/Screen.js';
+import { useSession } from '../context/SessionContext.js';
+import { useTheme } from '../context/ThemeContext.js';
+import { getStackScreens } from './stackScreens.js';
+import { useDeepLinks } from './useDeepLinks.js';
+
+const Stack = createNativeStackNavigator();
+const UPLOAD_BANNER = <UploadBanner />;
+
+function createNavigationTheme({ colors, isDark }) {
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.background, card: colors.background },
+  };
+}
+
+// Opening another lead, or another task, pushes a screen in place of reusing the current one.
+function getScreenId({ params }) {
+  return params?.leadId ?? params?.taskId;
+}
+
+export default function RootNavigator() {
+  const session = useSession();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const navigationRef = useNavigationContainerRef();
+  const openPendingLink = useDeepLinks(navigationRef);
+
+  return (
+    // The key drops every screen and sheet, with its state, when the user, role or team changes.
+    <NavigationContainer
+      key={getAccessKey(session)}
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={openPendingLink}
+      onStateChange={openPendingLink}
+    >
+      <ScreenBannerContext value={UPLOAD_BANNER}>
+        <BottomSheetModalProvider>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {Object.entries(getStackScreens(session)).map(([name, component]) => (
+              <Stack.Screen key={name} name={name} component={component} getId={getScreenId} />
+            ))}
+          </Stack.Navigator>
+        </BottomSheetModalProvider>
+      </ScreenBannerContext>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,5 @@
+import Screen from '../components/ui/Screen.js';
+
+export default function ManagerHomeScreen() {
+  return <Screen hasBanner />;
+}

@@ -1,0 +1,58 @@
+// Feeds the cache from Firestore listeners, with one listener per distinct descriptor.
+
+import { hashKey } from '@tanstack/react-query';
+
+export function getDataKey(descriptor) {
+  return ['liveData', descriptor];
+}
+
+export function getStatusKey(descriptor) {
+  return ['liveStatus', descriptor];
+}
+
+export const CONNECTING_STATUS = { isSynced: false, error: null };
+const SYNCED_STATUS = { isSynced: true, error: null };
+
+export function createLiveQueriesService({ listeners, queryClient }) {
+  const entriesByHash = new Map();
+
+  function startListener(descriptor) {
+    const setStatus = (status) => queryClient.setQueryData(getStatusKey(descriptor), status);
+    const listen =
+      descriptor.id === undefined ? listeners.listenToQuery : listeners.listenToDocument;
+    setStatus(CONNECTING_STATUS);
+    return listen(descriptor, {
+      onData(data) {
+        queryClient.setQueryData(getDataKey(descriptor), data);
+        setStatus(SYNCED_STATUS);
+      },
+      onError: (error) => setStatus({ isSynced: false, error }),
+    });
+  }
+
+  return {
+    /** Keeps `descriptor` up to date in the cache until the returned function is called. */
+    subscribe(descriptor) {
+      const hash = hashKey([descriptor]);
+      const entry = entriesByHash.get(hash) ?? {
+        subscriberCount: 0,
+        stop: startListener(descriptor),
+      };
+      entry.subscriberCount += 1;
+      entriesByHash.set(hash, entry);
+      return () => {
+        entry.subscriberCount -= 1;
+        if (entry.subscriberCount > 0) return;
+        entry.stop();
+        entriesByHash.delete(hash);
+      };
+    },
+
+    restart(descriptor) {
+      const entry = entriesByHash.get(hashKey([descriptor]));
+      if (entry === undefined) return;
+      entry.stop();
+      entry.stop = startListener(descriptor);
+    },
+  };
+}

@@ -1,0 +1,65 @@
+// Builds and connects every service. The entry point calls this outside React, because the
+// background location task can run when no screen exists.
+
+import { createI18n } from '../i18n/createI18n.js';
+import { createPreferencesStore } from '../store/preferencesStore.js';
+import { createCacheService } from './cache/cache.service.js';
+import { createLiveQueriesService } from './cache/liveQueries.service.js';
+import { createConnectionService } from './connection.service.js';
+import { createFirebaseClients } from './firebase/clients.js';
+import { createDatabaseService } from './firebase/database.service.js';
+import { createFunctionsService } from './firebase/functions.service.js';
+import { createListenersService } from './firebase/listeners.service.js';
+import { createLeadsService } from './leads.service.js';
+import { createLeadHandlers } from './queue/handlers/leadHandlers.js';
+import { createRouteHandlers } from './queue/handlers/routeHandlers.js';
+import { createQueueService } from './queue/queue.service.js';
+import { createSessionService } from './session.service.js';
+import { createTrackerService } from './tracking/tracker.service.js';
+import { createLifecycle } from './lifecycle.js';
+
+function createCoreServices({ device, requestTimeoutMs, ...clientOptions }) {
+  const { clock, network, storage } = device;
+  const clients = createFirebaseClients(clientOptions);
+  const database = createDatabaseService({ ...clients, requestTimeoutMs });
+  const listeners = createListenersService(clients);
+  const connection = createConnectionService({ ...clients, network });
+  const session = createSessionService({ ...clients, listeners, connection, storage });
+  const cache = createCacheService({ storage, session });
+
+  const handlerDependencies = { database, device, session };
+  const handlers = {
+    ...createLeadHandlers(handlerDependencies),
+    ...createRouteHandlers(handlerDependencies),
+  };
+
+  return {
+    device,
+    firebaseApp: clients.app,
+    database,
+    listeners,
+    connection,
+    session,
+    cache,
+    functions: createFunctionsService(clients),
+    liveQueries: createLiveQueriesService({ listeners, queryClient: cache.queryClient }),
+    queue: createQueueService({ storage, clock, session, connection, handlers }),
+    preferences: createPreferencesStore(storage),
+    i18n: createI18n(),
+  };
+}
+
+/** `options` are `device`, `backendConfig`, `authPersistence`, and optionally `appName` and `requestTimeoutMs`. */
+export function createServices(options) {
+  const core = createCoreServices(options);
+  const tracker = createTrackerService(core);
+  const { start, stop, handleBackgroundFixes } = createLifecycle({ ...core, tracker });
+
+  return {
+    ...core,
+    start,
+    stop,
+    tracker: { ...tracker, handleFixes: handleBackgroundFixes },
+    leads: createLeadsService(core),
+  };
+}

@@ -1,0 +1,36 @@
+import { AppError } from '../../../domain/appError.js';
+
+// A failed HTTP request surfaces as "unknown" in Firestore lite and as "internal" in callables.
+const UNREACHABLE_CODES = [
+  'auth/network-request-failed',
+  'deadline-exceeded',
+  'functions/deadline-exceeded',
+  'functions/internal',
+  'functions/unavailable',
+  'unavailable',
+  'unknown',
+];
+
+export function isPermissionDenied(error) {
+  return error.code === 'permission-denied';
+}
+
+/** Converts a Firebase error that a user can act on to an AppError. Returns any other unchanged. */
+function convertFirebaseError(error) {
+  if (error.name === 'TimeoutError' || UNREACHABLE_CODES.includes(error.code)) {
+    return new AppError('common:unreachable', error.message);
+  }
+  if (error.code === 'functions/failed-precondition' && error.details?.reason) {
+    return new AppError(error.details.reason, error.message, error.details.details);
+  }
+  return error;
+}
+
+/** Awaits a Firebase `request` and rethrows its error converted. */
+export async function awaitRequest(request) {
+  try {
+    return await request;
+  } catch (error) {
+    throw convertFirebaseError(error);
+  }
+}

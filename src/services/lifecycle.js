@@ -1,0 +1,89 @@
+// Start-up order, the reactions of one service to another, and shutdown.
+
+import { deleteApp } from 'firebase/app';
+import pTimeout from 'p-timeout';
+
+import { resolveLanguage } from '../i18n/createI18n.js';
+import { createErrorLogger } from '../utils/errorLogger.js';
+
+// Android ends a background task invocation after 15 s.
+const BACKGROUND_FLUSH_TIMEOUT_MS = 10_000;
+
+export function createLifecycle(services) {
+  const { device, firebaseApp, cache, connection, i18n, preferences, queue, session, tracker } =
+    services;
+  let startup = null;
+  let cleanups = [];
+
+  function applyLanguage() {
+    const language = resolveLanguage(
+      preferences.getState().language,
+      device.localization.getLanguageCode(),
+    );
+    if (language !== i18n.language) i18n.changeLanguage(language);
+  }
+
+  function handleAccessChange() {
+    cache.clear().catch(createErrorLogger('Clearing the cache'));
+    queue.open().catch(createErrorLogger('Opening the queue'));
+  }
+
+  function handleAppStateChange(isActive) {
+    if (!isActive) return;
+    applyLanguage();
+    connection.refreshIsOnline();
+    queue.flush();
+  }
+
+  function handleConnectionChange({ isOnline }) {
+    if (isOnline) queue.flush();
+  }
+
+  async function restoreAndStart() {
+    await Promise.all([
+      preferences.persist.rehydrate(),
+      session.restore(),
+      connection.refreshIsOnline(),
+    ]);
+    applyLanguage();
+    await Promise.all([cache.restore(), queue.open()]);
+    await tracker.start();
+    cleanups = [
+      preferences.subscribe(applyLanguage),
+      session.subscribeToAccessChange(handleAccessChange),
+      device.appState.subscribe(handleAppStateChange),
+      connection.store.subscribe(handleConnectionChange),
+    ];
+    session.start();
+  }
+
+  /** Reads the phone's stored state; needs no network. Runs once, or again after a failure. */
+  function start() {
+    startup ??= restoreAndStart().catch((error) => {
+      startup = null;
+      throw error;
+    });
+    return startup;
+  }
+
+  return {
+    start,
+
+    async handleBackgroundFixes(fixes) {
+      await start();
+      await tracker.recordFixes(fixes);
+      // JavaScript is suspended when the task returns, so the upload is awaited here.
+      await pTimeout(queue.flush(), { milliseconds: BACKGROUND_FLUSH_TIMEOUT_MS, message: false });
+    },
+
+    async stop() {
+      for (const cleanup of cleanups) cleanup();
+      session.stop();
+      connection.stop();
+      await tracker.stop();
+      await queue.stop();
+      cache.stop();
+      await deleteApp(firebaseApp);
+    },
+  };
+}

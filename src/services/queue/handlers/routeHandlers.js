@@ -1,0 +1,75 @@
+// Uploads the start and end of shifts, and their track points.
+
+import { arrayUnion, serverTimestamp } from 'firebase/firestore/lite';
+
+import { buildRouteSegments, buildTrackPoint } from '../../../../domain/routeSegment.js';
+import { buildShiftPointsQuery } from '../../queries/trackPoints.query.js';
+import { createStoredIdFinder } from './storedIdFinder.js';
+
+// A batch holds 500 writes, and the points of one shift fall into at most 25 segments.
+const MAX_POINTS_PER_BATCH = 450;
+
+function createShiftStartHandler({ database }) {
+  return {
+    upload: ([{ payload: shift }]) => database.commitBatch((writer) => writer.set('shifts', shift)),
+    findStoredIds: createStoredIdFinder(database, 'shifts'),
+  };
+}
+
+function createShiftEndHandler({ database }) {
+  return {
+    upload: ([{ parentId: shiftId, payload }]) =>
+      database.commitBatch((writer) =>
+        writer.update('shifts', { id: shiftId, status: 'ended', endedAt: payload.endedAt }),
+      ),
+
+    async findStoredIds([{ documentId, parentId: shiftId }]) {
+      const shift = await database.fetchDocument('shifts', shiftId);
+      return shift?.status === 'ended' ? [documentId] : [];
+    },
+  };
+}
+
+function createTrackPointHandler({ database }) {
+  return {
+    maxBatchSize: MAX_POINTS_PER_BATCH,
+    isRemovedOnUpload: true,
+
+    upload(items) {
+      const { shift } = items[0].payload;
+      const points = items.map((item) => item.payload.point);
+      const uploadedAt = serverTimestamp();
+      return database.commitBatch((writer) => {
+        for (const point of points)
+          writer.set('trackPoints', { ...buildTrackPoint(shift, point), uploadedAt });
+        for (const segment of buildRouteSegments(shift, points)) {
+          writer.set(
+            'routeSegments',
+            { ...segment, points: arrayUnion(...segment.points), uploadedAt },
+            { merge: true },
+          );
+        }
+      });
+    },
+
+    async findStoredIds(items) {
+      const times = items.map((item) => item.payload.point.recordedAt);
+      const storedPoints = await database.fetchDocuments(
+        buildShiftPointsQuery({
+          shift: items[0].payload.shift,
+          startAt: Math.min(...times),
+          endAt: Math.max(...times),
+        }),
+      );
+      return storedPoints.map((point) => point.id);
+    },
+  };
+}
+
+export function createRouteHandlers(dependencies) {
+  return {
+    shiftStart: createShiftStartHandler(dependencies),
+    shiftEnd: createShiftEndHandler(dependencies),
+    trackPoint: createTrackPointHandler(dependencies),
+  };
+}

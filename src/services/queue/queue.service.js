@@ -1,0 +1,145 @@
+// The upload queue. Every field write is stored on the phone first, then uploaded oldest first.
+// An uploaded record stays, with `uploaded: true`, until `prune` is called, so that screens can
+// show it before their listeners have received it.
+
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+
+import { listDependentItems, selectNextBatch } from '../../../domain/uploadOrder.js';
+import { createBackoffTimer } from '../backoff.js';
+import { loadQueueItems } from './queueItems.js';
+import { uploadBatch } from './uploadBatch.js';
+
+const EMPTY_STATE = { items: [], lastUploadAt: null, hasFailed: false };
+
+export function createQueueService({ storage, clock, session, connection, handlers }) {
+  const store = createStore(() => EMPTY_STATE);
+  const flushMutex = new Mutex();
+  const retryTimer = createBackoffTimer();
+  const itemsByUserId = new Map();
+  let waitingFlush = null;
+  let isStopped = false;
+
+  function getUserId() {
+    return session.store.getState().userId;
+  }
+
+  function publishState(userId, state) {
+    if (userId === getUserId()) store.setState(state);
+  }
+
+  function loadItems(userId) {
+    if (!itemsByUserId.has(userId)) {
+      const onChange = (items) => publishState(userId, { items });
+      const loading = loadQueueItems({ storage, clock, userId, onChange });
+      loading.catch(() => itemsByUserId.delete(userId));
+      itemsByUserId.set(userId, loading);
+    }
+    return itemsByUserId.get(userId);
+  }
+
+  async function removeItems(userItems, items) {
+    await userItems.remove(items);
+    for (const item of items) await handlers[item.type].deleteFiles?.(item);
+  }
+
+  // A request that was sent with another user's credentials says nothing about the item.
+  async function assertAuthenticatedAs(userId) {
+    if (isStopped || !(await session.isAuthenticatedAs(userId))) {
+      throw new Error(`Flush aborted: userId ${userId} is not signed in`);
+    }
+  }
+
+  async function uploadNextBatch(userId) {
+    const userItems = await loadItems(userId);
+    const batch = selectNextBatch(userItems.getAll(), (type) => handlers[type].maxBatchSize ?? 1);
+    if (batch.length === 0) return false;
+
+    const handler = handlers[batch[0].type];
+    await assertAuthenticatedAs(userId);
+    await uploadBatch(handler, batch, {
+      async markUploaded(items) {
+        if (handler.isRemovedOnUpload) await removeItems(userItems, items);
+        else await userItems.update(items, { uploaded: true });
+        publishState(userId, { lastUploadAt: clock.now(), hasFailed: false });
+      },
+      async markRejected(items, rejection) {
+        await assertAuthenticatedAs(userId);
+        await userItems.update(items, { rejection });
+      },
+    });
+    return true;
+  }
+
+  async function uploadAll() {
+    const userId = getUserId();
+    try {
+      if (isStopped || userId === null || !(await connection.refreshIsOnline())) return;
+      while (await uploadNextBatch(userId)) retryTimer.reset();
+      publishState(userId, { hasFailed: false });
+    } catch {
+      publishState(userId, { hasFailed: true });
+      if (!isStopped) retryTimer.schedule(flush);
+    }
+  }
+
+  /** Resolves when everything queued so far has been attempted. Never rejects. */
+  function flush() {
+    waitingFlush ??= flushMutex.runExclusive(() => {
+      waitingFlush = null;
+      return uploadAll();
+    });
+    return waitingFlush;
+  }
+
+  return {
+    store,
+    flush,
+
+    /** Shows the signed-in user's items, and only theirs, and starts to upload them. */
+    async open() {
+      const userId = getUserId();
+      store.setState(EMPTY_STATE);
+      if (userId === null) return;
+      publishState(userId, { items: (await loadItems(userId)).getAll() });
+      flush();
+    },
+
+    /**
+     * Resolves once `drafts`, each `{ type, documentId, parentId, payload }`, are stored on the
+     * phone. It does not wait for the network.
+     */
+    async enqueue(drafts, userId = getUserId()) {
+      const userItems = await loadItems(userId);
+      await userItems.append(drafts);
+      flush();
+    },
+
+    async retry(items) {
+      const userItems = await loadItems(getUserId());
+      await userItems.update(items, { rejection: null });
+      await flush();
+    },
+
+    /** Removes `items` and the items that depend on them. */
+    async discard(items) {
+      const userItems = await loadItems(getUserId());
+      await removeItems(userItems, [...items, ...listDependentItems(userItems.getAll(), items)]);
+    },
+
+    /** Removes those of `items` that are uploaded. */
+    async prune(items) {
+      await removeItems(
+        await loadItems(getUserId()),
+        items.filter((item) => item.uploaded),
+      );
+    },
+
+    /** Starts no further request, and resolves when the one in flight has settled. */
+    async stop() {
+      isStopped = true;
+      retryTimer.reset();
+      await flushMutex.waitForUnlock();
+    },
+  };
+}

@@ -1,0 +1,106 @@
+// The signed-in user, their profile and their project. All three are stored on the phone, so a
+// cold start needs no network.
+
+import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import { createStore } from 'zustand/vanilla';
+
+import { getAccessKey } from '../../domain/scope.js';
+import { createErrorLogger } from '../utils/errorLogger.js';
+import { awaitRequest } from './firebase/errors.js';
+import { createStoredValue } from './storedValue.js';
+
+const SIGNED_OUT_SESSION = { userId: null, profile: null, project: null };
+
+export function createSessionService({ auth, listeners, connection, storage }) {
+  const store = createStore(() => ({ ...SIGNED_OUT_SESSION, error: null }));
+  const storedSession = createStoredValue(storage, 'session');
+  let stopAuthListener;
+  let stopProfileListener;
+  let stopProjectListener;
+
+  function setSession(session) {
+    store.setState({ ...session, error: null });
+    const write = session.userId === null ? storedSession.remove() : storedSession.write(session);
+    write.catch(createErrorLogger('Storing the session'));
+  }
+
+  function setError(error) {
+    store.setState({ error });
+  }
+
+  // The profile is published together with its project, so screens never see one without the other.
+  function handleProfile(profile) {
+    connection.setIsServerReachable(true);
+    stopProjectListener?.();
+    if (profile === null) {
+      signOut(auth).catch(setError);
+      return;
+    }
+    const publishProfile = (project) => setSession({ userId: profile.id, profile, project });
+    if (profile.projectId === null) {
+      publishProfile(null);
+      return;
+    }
+    stopProjectListener = listeners.listenToDocument(
+      { collection: 'projects', id: profile.projectId },
+      { onData: publishProfile, onError: setError },
+    );
+  }
+
+  function stopDocumentListeners() {
+    stopProfileListener?.();
+    stopProjectListener?.();
+  }
+
+  function handleAuthUser(user) {
+    const userId = user?.uid ?? null;
+    stopDocumentListeners();
+    connection.setIsServerReachable(true);
+    if (userId !== store.getState().userId) setSession({ ...SIGNED_OUT_SESSION, userId });
+    if (userId === null) return;
+    stopProfileListener = listeners.listenToDocument(
+      { collection: 'users', id: userId },
+      {
+        onData: handleProfile,
+        onError: setError,
+        onDisconnect: () => connection.setIsServerReachable(false),
+      },
+    );
+  }
+
+  return {
+    store,
+
+    async restore() {
+      store.setState((await storedSession.read()) ?? SIGNED_OUT_SESSION);
+    },
+
+    start() {
+      stopAuthListener = onAuthStateChanged(auth, handleAuthUser);
+    },
+
+    stop() {
+      stopAuthListener?.();
+      stopDocumentListeners();
+    },
+
+    /** Calls `listener` when the user, or their role, project or team, changes. */
+    subscribeToAccessChange(listener) {
+      return store.subscribe((session, previousSession) => {
+        if (getAccessKey(session) !== getAccessKey(previousSession)) listener();
+      });
+    },
+
+    /** Returns true when requests carry the credentials of `userId`. */
+    async isAuthenticatedAs(userId) {
+      await auth.authStateReady();
+      return auth.currentUser?.uid === userId;
+    },
+
+    async signInWithToken(token) {
+      await awaitRequest(signInWithCustomToken(auth, token));
+    },
+
+    signOut: () => signOut(auth),
+  };
+}

@@ -1,0 +1,20 @@
+// Settings of this phone. They outlast a sign-out and hold no customer data.
+
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
+
+const DEFAULT_PREFERENCES = {
+  appearance: 'system',
+  language: 'system',
+};
+
+export function createPreferencesStore(storage) {
+  return createStore(
+    persist(() => DEFAULT_PREFERENCES, {
+      name: 'preferences',
+      version: 1,
+      storage: createJSONStorage(() => storage),
+      skipHydration: true,
+    }),
+  );
+}
