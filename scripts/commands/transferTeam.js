@@ -1,0 +1,100 @@
+// transfer-team: replaces a team's manager. The previous manager leaves last, so an interrupted
+// transfer is completed by running it again.
+
+import { Command } from 'commander';
+
+import { InputError } from '../../domain/inputError.js';
+import { readGrantedRoleFields } from '../../functions/src/auth/accounts.js';
+import { buildUserByPhoneQuery } from '../../functions/src/auth/accounts.query.js';
+import {
+  getDatabase,
+  readDocument,
+  readDocuments,
+  updateDocument,
+} from '../../functions/src/database.js';
+import { getMembershipFields } from '../../functions/src/teams/membership.js';
+import { removeMember } from '../../functions/src/teams/removeMember.js';
+import { parsePhoneArgument } from '../phoneArgument.js';
+import { buildCreatedOpenTasksQuery } from './transferTeam.query.js';
+
+const TASK_PAGE_SIZE = 200;
+const HELP_TEXT = `
+The new manager must have signed in, be listed in the project's managerPhones, and have no team
+or be a prospector in this one. They receive the previous manager's leads and open tasks.`;
+
+async function replaceManager({ from, to }, transaction) {
+  const [previousManager] = await readDocuments(
+    buildUserByPhoneQuery({ phone: from }),
+    transaction,
+  );
+  if (previousManager?.role !== 'manager' || previousManager.teamId === null) {
+    throw new InputError(`--from ${from} does not manage a team.`);
+  }
+  const team = await readDocument(`teams/${previousManager.teamId}`, transaction);
+
+  const [newManager] = await readDocuments(buildUserByPhoneQuery({ phone: to }), transaction);
+  if (!newManager?.displayName)
+    throw new InputError(`--to ${to} must sign in and enter a name first.`);
+  if (newManager.teamId !== null && newManager.teamId !== team.id) {
+    throw new InputError(`--to ${to} must leave the team "${newManager.teamName}" first.`);
+  }
+  const roleFields = await readGrantedRoleFields(to, transaction);
+  if (!roleFields.grantedProjectIds.includes(team.projectId)) {
+    throw new InputError(
+      `--to ${to} is not in managerPhones of project "${team.projectId}". Run import-project first.`,
+    );
+  }
+
+  updateDocument(`teams/${team.id}`, { managerId: newManager.id }, transaction);
+  updateDocument(
+    `users/${newManager.id}`,
+    { ...roleFields, ...getMembershipFields(team) },
+    transaction,
+  );
+  return { team, previousManager, newManager };
+}
+
+/** Only a task's creator can edit it, so open tasks follow the manager's role. */
+async function transferOpenTasks({ team, previousManager, newManager }) {
+  const query = buildCreatedOpenTasksQuery({
+    teamId: team.id,
+    userId: previousManager.id,
+    limit: TASK_PAGE_SIZE,
+  });
+  let taskCount;
+  do {
+    taskCount = await getDatabase().runTransaction(async (transaction) => {
+      const tasks = await readDocuments(query, transaction);
+      for (const task of tasks) {
+        updateDocument(`tasks/${task.id}`, { createdBy: newManager.id }, transaction);
+      }
+      return tasks.length;
+    });
+  } while (taskCount === TASK_PAGE_SIZE);
+}
+
+/** Passes the team managed by the phone number `from` to the phone number `to`. */
+export async function transferTeam({ from, to }) {
+  if (from === to) throw new InputError(`--from and --to are both ${from}.`);
+  const transfer = await getDatabase().runTransaction((transaction) =>
+    replaceManager({ from, to }, transaction),
+  );
+  await transferOpenTasks(transfer);
+  const { transferredLeadCount } = await removeMember({
+    teamId: transfer.team.id,
+    memberId: transfer.previousManager.id,
+    shouldRegenerateInvite: true,
+  });
+  return { ...transfer, transferredLeadCount };
+}
+
+export const transferTeamCommand = new Command('transfer-team')
+  .description('give a team to another manager')
+  .requiredOption('--from <phone>', 'the current manager', parsePhoneArgument)
+  .requiredOption('--to <phone>', 'the new manager', parsePhoneArgument)
+  .addHelpText('after', HELP_TEXT)
+  .action(async (options) => {
+    const { team, newManager, transferredLeadCount } = await transferTeam(options);
+    console.log(`${newManager.displayName} now manages "${team.name}", which has a new invite.`);
+    console.log(`Leads transferred: ${transferredLeadCount}`);
+  });
