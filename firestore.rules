@@ -74,6 +74,7 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
+    // `size()` counts UTF-16 code units, like `length` in JavaScript.
     function isText(value, minLength, maxLength) {
       return value is string && value.size() >= minLength && value.size() <= maxLength;
     }
@@ -482,7 +483,7 @@ service cloud.firestore {
         return lead.fieldStatus in ['contacted', 'lost', previous.fieldStatus]
           && isRecordTime(lead.fieldStatusAt)
           && isMonotonicTime(lead.lostAt, previous.lostAt)
-          && (lead.lostAt == null ? lead.fieldStatus != 'lost' : lead.fieldStatus != 'new')
+          && (lead.fieldStatus != 'lost' || lead.lostAt != null)
           && lead.status == resolveLeadStatus(lead);
       }
 
