@@ -1,0 +1,167 @@
+// Documents that the rules accept, each with a unique ID. `overrides` replace stored fields.
+
+import { randomInt, randomUUID } from 'node:crypto';
+
+import { Bytes, serverTimestamp } from 'firebase/firestore';
+
+import { getAfternoonUtcOffsetMinutes } from '../../../dev/seed/timeZone.js';
+import { buildLead, getLeadPhoneId } from '../../../domain/lead.js';
+import { getPeriodKeys, getPeriodRange } from '../../../domain/period.js';
+import { HOUR_MS, MINUTE_MS } from '../../../domain/time.js';
+import { PROJECT_ID, TEAM_SCOPE } from './actors.js';
+
+export const POSITION = { lat: 31.2304, lng: 121.4737 };
+
+// It is early afternoon in this project, so no test runs across its midnight.
+export const PROJECT = {
+  id: PROJECT_ID,
+  name: 'Lakeview Residences',
+  utcOffsetMinutes: getAfternoonUtcOffsetMinutes(Date.now()),
+};
+
+export function createBytes(sizeBytes) {
+  return Bytes.fromBase64String(Buffer.alloc(sizeBytes).toString('base64'));
+}
+
+export function buildTestTask(overrides) {
+  const now = Date.now();
+  return {
+    id: randomUUID(),
+    ...TEAM_SCOPE,
+    createdBy: 'manager',
+    type: 'assigned',
+    mode: 'checkin',
+    title: 'Metro exit 2',
+    area: null,
+    pointLat: POSITION.lat,
+    pointLng: POSITION.lng,
+    radiusM: 200,
+    startAt: now - HOUR_MS,
+    endAt: now + HOUR_MS,
+    leadTarget: 5,
+    assigneeIds: ['owner'],
+    assigneeNames: ['Li Na'],
+    status: 'open',
+    createdAt: now - HOUR_MS,
+    updatedAt: now - HOUR_MS,
+    ...overrides,
+  };
+}
+
+export function buildTestMajorAccountTask(createdBy, overrides) {
+  return buildTestTask({
+    type: 'major_account',
+    createdBy,
+    assigneeIds: [createdBy],
+    ...overrides,
+  });
+}
+
+export function buildTestMajorAccount(task, overrides) {
+  return {
+    id: task.id,
+    taskId: task.id,
+    ...TEAM_SCOPE,
+    createdBy: task.createdBy,
+    companyName: 'Harbor Logistics',
+    contact: 'Ms Zhou',
+    headcount: 300,
+    address: '88 Century Avenue',
+    ...POSITION,
+    notes: '',
+    createdAt: Date.now(),
+    ...overrides,
+  };
+}
+
+export function buildTestCheckIn(task, overrides) {
+  const id = randomUUID();
+  return {
+    id,
+    ...TEAM_SCOPE,
+    userId: 'owner',
+    userName: 'Li Na',
+    taskId: task.id,
+    taskTitle: task.title,
+    ...POSITION,
+    accuracyM: 10,
+    distanceM: 0,
+    photoPath: `checkInPhotos/${id}`,
+    thumbnail: createBytes(16),
+    status: 'uploaded',
+    createdAt: Date.now(),
+    uploadedAt: serverTimestamp(),
+    ...overrides,
+  };
+}
+
+export function buildTestPhoto(checkIn, overrides) {
+  return { id: checkIn.id, ...TEAM_SCOPE, userId: 'owner', data: createBytes(16), ...overrides };
+}
+
+export function buildTestShift({
+  startedAt = Date.now() - 2 * HOUR_MS,
+  utcOffsetMinutes = PROJECT.utcOffsetMinutes,
+  ...overrides
+} = {}) {
+  return {
+    id: randomUUID(),
+    ...TEAM_SCOPE,
+    userId: 'owner',
+    userName: 'Li Na',
+    dayKey: getPeriodKeys(startedAt, utcOffsetMinutes).day,
+    startedAt,
+    endedAt: null,
+    expiresAt: getPeriodRange('day', startedAt, utcOffsetMinutes).endAt - MINUTE_MS,
+    status: 'active',
+    ...overrides,
+  };
+}
+
+/** Returns a point as the tracker records it, the input of `domain/routeSegment.js`. */
+export function buildTestPoint(recordedAt) {
+  return {
+    ...POSITION,
+    accuracyM: 10,
+    recordedAt,
+    batteryLevel: 0.8,
+    isMocked: false,
+    followsGap: false,
+  };
+}
+
+export function buildTestLead({ createdAt = Date.now(), ...overrides } = {}) {
+  const lead = buildLead({
+    id: randomUUID(),
+    owner: { id: 'owner', displayName: 'Li Na', ...TEAM_SCOPE },
+    name: '陈静',
+    phone: String(randomInt(13_000_000_000, 20_000_000_000)),
+    intention: 'A',
+    notes: '',
+    sourceTask: { id: 'source-task', title: 'Metro exit 2' },
+    sourcePoint: POSITION,
+    createdAt,
+  });
+  return { ...lead, ...overrides };
+}
+
+export function buildTestLeadPhone(lead, overrides) {
+  return { id: getLeadPhoneId(lead), projectId: lead.projectId, leadId: lead.id, ...overrides };
+}
+
+export function buildTestAttachment(overrides) {
+  const id = randomUUID();
+  return {
+    id,
+    projectId: PROJECT_ID,
+    createdBy: 'manager',
+    title: 'Floor plans',
+    pdfPath: `attachments/${id}/chunks`,
+    sizeBytes: 1_000_000,
+    chunkCount: 2,
+    sha256: 'a1'.repeat(32),
+    isComplete: false,
+    createdAt: Date.now(),
+    ...overrides,
+  };
+}
