@@ -34,6 +34,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// FlashList's load timer sets state in an animation frame, outside act().
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad'),
+  useOnListLoad: () => ({ isLoaded: true }),
+}));
+
 Object.assign(globalThis, globalThis.nodeGlobals);
 
 // A function's first invocation starts a new emulator process.
