@@ -1,4 +1,4 @@
-import { getPeriodKeys, getPeriodRange } from '../../domain/period.js';
+import { getPeriodRange } from '../../domain/period.js';
 import { DAY_MS, HOUR_MS } from '../../domain/time.js';
 
 /** The days on which the seeded teams worked, relative to today. */
@@ -8,11 +8,7 @@ export const WORKDAY_OFFSETS = [0, -1, -2, -3, -5, -8, -12, -17];
 export function createCalendar(nowMs, utcOffsetMinutes) {
   const { startAt } = getPeriodRange('day', nowMs, utcOffsetMinutes);
   const getTime = (dayOffset, hour) => startAt + dayOffset * DAY_MS + Math.round(hour * HOUR_MS);
-  return {
-    nowMs,
-    getTime,
-    getDayKey: (dayOffset) => getPeriodKeys(getTime(dayOffset, 0), utcOffsetMinutes).day,
-  };
+  return { nowMs, utcOffsetMinutes, getTime };
 }
 
 /** Returns the ID of a daily document, such as "riverside-today" or "riverside-2-days-ago". */

@@ -1,5 +1,6 @@
 // One shift per member and workday, with a route along the streets.
 
+import { buildShift } from '../../domain/shift.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/time.js';
 import { WORKDAY_OFFSETS, getDailyId } from './calendar.js';
 import { DISTRICTS } from './locations.js';
@@ -9,7 +10,7 @@ import { createStreetWalker } from './streetWalker.js';
 
 const SAMPLE_INTERVAL_MS = 30 * SECOND_MS;
 const STEP_DISTANCE_M = 29;
-const STOP_PROBABILITY = 0.045;
+const STOP_PROBABILITY = 0.08;
 
 // How today differs from an ordinary day. Guo Tao is assigned but has not started a shift.
 const ABSENT_USER_ID = 'guo-tao';
@@ -42,15 +43,13 @@ function buildRoute({ user, district, dayOffset, calendar, random }) {
   const isDuring = (timeMs, hours) => timeMs >= getTime(hours[0]) && timeMs < getTime(hours[1]);
   const walker = createStreetWalker({ start, bounds, random });
   const shift = {
-    id: getDailyId(user.id, dayOffset),
-    projectId: user.projectId,
-    teamId: user.teamId,
-    userId: user.id,
-    userName: user.displayName,
-    dayKey: calendar.getDayKey(dayOffset),
-    startedAt: getTime(startHour),
+    ...buildShift({
+      id: getDailyId(user.id, dayOffset),
+      user,
+      startedAt: getTime(startHour),
+      utcOffsetMinutes: calendar.utcOffsetMinutes,
+    }),
     endedAt: endHour === null ? null : getTime(endHour),
-    expiresAt: getTime(24) - MINUTE_MS,
     status: endHour === null ? 'active' : 'ended',
   };
 

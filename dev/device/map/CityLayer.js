@@ -5,6 +5,7 @@ import { range } from 'es-toolkit/math';
 import { memo } from 'react';
 import { G, Path, Rect, Svg } from 'react-native-svg';
 
+import { DARK_MAP_THEME, LIGHT_MAP_THEME } from '../../../src/theme/mapTheme.js';
 import {
   BLOCK_SIZE_M,
   GRID_ROTATION_DEGREES,
@@ -13,10 +14,7 @@ import {
   isParkBlock,
 } from './streetGrid.js';
 
-const PALETTES = {
-  light: { street: '#FCFAF5', block: '#E8DFD0', park: '#D6DFCB', river: '#C3DADF' },
-  dark: { street: '#1F222C', block: '#0B0C11', park: '#26312A', river: '#172B38' },
-};
+const PALETTES = { light: LIGHT_MAP_THEME, dark: DARK_MAP_THEME };
 // Blocks are merged until a cell is this large on screen, which bounds the number of cells.
 const MIN_CELL_SIZE = 18;
 const MAX_STREET_WIDTH = 22;
@@ -73,17 +71,17 @@ function CityLayer({ projection, size, colorScheme }) {
 
   return (
     <Svg width={size.width} height={size.height}>
-      <Rect width={size.width} height={size.height} fill={palette.street} />
+      <Rect width={size.width} height={size.height} fill={palette.road} />
       <G transform={`translate(${origin.x} ${origin.y}) rotate(${GRID_ROTATION_DEGREES})`}>
-        <Path d={blockPath} fill={palette.block} />
+        <Path d={blockPath} fill={palette.land} />
         <Path d={parkPath} fill={palette.park} />
         <Path
           d={riverPath}
           fill="none"
-          stroke={palette.street}
+          stroke={palette.road}
           strokeWidth={riverWidth + 2 * streetWidth}
         />
-        <Path d={riverPath} fill="none" stroke={palette.river} strokeWidth={riverWidth} />
+        <Path d={riverPath} fill="none" stroke={palette.water} strokeWidth={riverWidth} />
       </G>
     </Svg>
   );

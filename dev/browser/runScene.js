@@ -1,0 +1,65 @@
+// Runs one scene, `{ name, login, run }`. `login` is what `openPreview` accepts, or an async
+// function that returns it. `run` receives `{ page, capture, t, language }` and every function of
+// phoneActions.js and backendFaults.js with its `page` argument bound.
+
+import path from 'node:path';
+
+import { mapValues } from 'es-toolkit/object';
+import { kebabCase } from 'es-toolkit/string';
+
+import { createI18n } from '../../src/i18n/createI18n.js';
+import * as backendFaults from './backendFaults.js';
+import { getConsoleErrors } from './consoleErrors.js';
+import { openPreview } from './driver.js';
+import * as phoneActions from './phoneActions.js';
+
+// Longer than the app's longest transition.
+const TRANSITION_DELAY_MS = 500;
+
+async function applyVariant(page, { theme, size }) {
+  await page.emulateMedia({ colorScheme: theme });
+  await page.setViewportSize(size);
+  await page.waitForTimeout(TRANSITION_DELAY_MS);
+}
+
+/**
+ * `variants` are `{ name, theme, size }`; each capture takes all of them from the same page.
+ * Returns the `screenshots`, `{ variant, caption, filePath }`, and the `errors` as text.
+ */
+export async function runScene(browser, { url, scene, language, variants, outputDirectory }) {
+  const [initialVariant] = variants;
+  const page = await openPreview(browser, {
+    url,
+    login: typeof scene.login === 'function' ? await scene.login() : scene.login,
+    language,
+    colorScheme: initialVariant.theme,
+    viewport: initialVariant.size,
+  });
+  const screenshots = [];
+  const errors = [];
+
+  async function capture(stateName = '') {
+    const caption = kebabCase(`${scene.name} ${stateName}`);
+    for (const variant of variants) {
+      const filePath = path.join(outputDirectory, `${caption}.${variant.name}.png`);
+      await applyVariant(page, variant);
+      await page.screenshot({ path: filePath });
+      screenshots.push({ variant, caption, filePath });
+    }
+    if (variants.length > 1) await applyVariant(page, initialVariant);
+  }
+
+  const actions = mapValues({ ...phoneActions, ...backendFaults }, (action) =>
+    action.bind(null, page),
+  );
+  try {
+    await scene.run({ ...actions, page, capture, language, t: createI18n(language).t });
+  } catch (error) {
+    const filePath = path.join(outputDirectory, `${kebabCase(scene.name)}.failed-${language}.png`);
+    await page.screenshot({ path: filePath });
+    errors.push(`${error.stack}\nThe screen at the failure is in ${filePath}.`);
+  }
+  errors.push(...(await getConsoleErrors(page)));
+  await page.close();
+  return { screenshots, errors };
+}

@@ -1,0 +1,88 @@
+// npm run screenshots: captures the scenes of dev/browser/scenes/ from the preview, which it starts
+// unless `npm run dev` has.
+
+import path from 'node:path';
+
+import { Command, Option } from 'commander';
+import { uniq } from 'es-toolkit/array';
+
+import { writeContactSheet } from '../browser/contactSheet.js';
+import { launchBrowser } from '../browser/driver.js';
+import { runScene } from '../browser/runScene.js';
+import { loadSceneFiles } from '../browser/sceneFiles.js';
+import { DEV_BASE_PORT } from '../config.js';
+import { startDevServer } from '../server/devServer.js';
+import { getEmulatorEnvironment, readPorts } from '../server/environment.js';
+import { getPreviewUrl, isMetroRunning } from '../server/metro.js';
+import { runCommand } from '../server/runCommand.js';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const THEMES = ['light', 'dark'];
+const LANGUAGES = ['en', 'zh'];
+const SIZES = { '390x844': { width: 390, height: 844 }, '320x568': { width: 320, height: 568 } };
+
+const command = new Command('npm run screenshots --')
+  .argument('[pattern]', 'FILE or FILE/SCENE, as regular expressions', '')
+  .addOption(new Option('--theme <theme>', 'only this theme').choices(THEMES))
+  .addOption(new Option('--language <language>', 'only this language').choices(LANGUAGES))
+  .addOption(new Option('--size <size>', 'only this screen size').choices(Object.keys(SIZES)))
+  .parse();
+
+function selectValues(optionName, allValues) {
+  const value = command.getOptionValue(optionName);
+  return value ? [value] : allValues;
+}
+
+function listVariants(language) {
+  return selectValues('size', Object.keys(SIZES)).flatMap((sizeName) =>
+    selectValues('theme', THEMES).map((theme) => ({
+      name: `${theme}-${language}-${sizeName}`,
+      theme,
+      size: SIZES[sizeName],
+    })),
+  );
+}
+
+/** Returns the number of scenes that failed or logged an error. */
+async function captureSceneFile(browser, { url, sceneFile, language }) {
+  const outputDirectory = path.join(OUTPUT_DIRECTORY, sceneFile.name);
+  const variants = listVariants(language);
+  const results = [];
+  for (const scene of sceneFile.scenes) {
+    const result = await runScene(browser, { url, scene, language, variants, outputDirectory });
+    const outcome = result.errors.length === 0 ? 'ok' : 'FAILED';
+    console.log(`${outcome} ${sceneFile.name}/${scene.name} (${language})`);
+    for (const error of uniq(result.errors)) console.error(error);
+    results.push(result);
+  }
+
+  for (const variant of variants) {
+    const screenshots = results
+      .flatMap((result) => result.screenshots)
+      .filter((screenshot) => screenshot.variant === variant);
+    if (screenshots.length === 0) continue;
+    const outputPath = `${outputDirectory}.${variant.name}.png`;
+    await writeContactSheet({ screenshots, size: variant.size, outputPath });
+    console.log(`Wrote ${outputPath}`);
+  }
+  return results.filter((result) => result.errors.length > 0).length;
+}
+
+await runCommand(async (addCleanup) => {
+  const ports = readPorts(DEV_BASE_PORT);
+  // Scenes can create their own records with the Admin SDK.
+  Object.assign(process.env, getEmulatorEnvironment(ports));
+  const sceneFiles = await loadSceneFiles(command.processedArgs[0]);
+  const browser = await launchBrowser();
+  addCleanup(() => browser.close());
+  if (!(await isMetroRunning(ports))) await startDevServer(ports, addCleanup);
+
+  const url = getPreviewUrl(ports);
+  let failureCount = 0;
+  for (const sceneFile of sceneFiles) {
+    for (const language of selectValues('language', LANGUAGES)) {
+      failureCount += await captureSceneFile(browser, { url, sceneFile, language });
+    }
+  }
+  return failureCount === 0 ? 0 : 1;
+});
