@@ -1,19 +1,22 @@
 // A ranking document totals the activities of one subject (a member or a team) in one period.
 // Its key is `{ projectId, periodType, periodKey, subjectType, subjectId }`.
 
+import { memoize } from 'es-toolkit/function';
 import { pickBy } from 'es-toolkit/object';
 
 import { PERIOD_TYPES, getPeriodKeys, getPeriodRange } from './period.js';
 import { calculateScore, sumCounts } from './ranking.js';
+
+// A dayKey is already in the project's time zone, so no offset applies.
+const getPeriodKeysOfDay = memoize((dayKey) => getPeriodKeys(Date.parse(dayKey), 0));
 
 export function getRankingId({ projectId, periodType, periodKey, subjectType, subjectId }) {
   return [projectId, periodType, periodKey, subjectType, subjectId].join('_');
 }
 
 /** Returns the keys of the six rankings in which `activity` counts. */
-export function listRankingKeys({ projectId, memberId, teamId, dayKey }) {
-  // A dayKey is already in the project's time zone, so no offset applies.
-  const periodKeys = getPeriodKeys(Date.parse(dayKey), 0);
+function listRankingKeys({ projectId, memberId, teamId, dayKey }) {
+  const periodKeys = getPeriodKeysOfDay(dayKey);
   return PERIOD_TYPES.flatMap((periodType) => {
     const periodKey = periodKeys[periodType];
     return [

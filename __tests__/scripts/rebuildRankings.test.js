@@ -12,7 +12,7 @@ test('reports the rankings that it corrected', async () => {
 
   expect(await runAdminCommand(['rebuild-rankings', project.id])).toMatchObject({
     exitCode: 0,
-    stdout: 'Leads read: 1. Rankings written: 1. Rankings deleted: 0.\n',
+    stdout: 'Leads read: 1. Rankings corrected: 1.\n',
   });
 });
 

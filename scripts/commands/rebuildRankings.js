@@ -6,8 +6,6 @@ export const rebuildRankingsCommand = new Command('rebuild-rankings')
   .description("recompute a project's rankings from its leads")
   .argument('<projectId>', 'ID of the project document')
   .action(async (projectId) => {
-    const { leadCount, writtenCount, deletedCount } = await rebuildRankings(projectId);
-    console.log(
-      `Leads read: ${leadCount}. Rankings written: ${writtenCount}. Rankings deleted: ${deletedCount}.`,
-    );
+    const { leadCount, correctedCount } = await rebuildRankings(projectId);
+    console.log(`Leads read: ${leadCount}. Rankings corrected: ${correctedCount}.`);
   });

@@ -3,7 +3,6 @@
 // event therefore finds no difference.
 
 import { differenceWith } from 'es-toolkit/array';
-import { retry } from 'es-toolkit/function';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { COUNT_FIELDS } from '../../../domain/ranking.js';
@@ -13,16 +12,9 @@ import {
   listActivities,
 } from '../../../domain/rankingActivity.js';
 import { getDatabase, readDocument } from '../database.js';
-import { adjustRankings, isWriteConflict } from './adjustRankings.js';
+import { adjustRankings } from './adjustRankings.js';
+import { retryOnConflict } from './conditionalWrite.js';
 import { readDocumentsById, writeActivities } from './rankingStore.js';
-
-const INITIAL_BACKOFF_MS = 200;
-const MAX_BACKOFF_MS = 4000;
-const CONFLICT_RETRY_OPTIONS = {
-  retries: 25,
-  shouldRetry: isWriteConflict,
-  delay: (attempt) => Math.random() * Math.min(INITIAL_BACKOFF_MS * 2 ** attempt, MAX_BACKOFF_MS),
-};
 
 async function countLead(transaction, leadId, utcOffsetMinutes) {
   const activityIds = COUNT_FIELDS.map((countField) => getActivityId(leadId, countField));
@@ -47,5 +39,5 @@ export async function applyLeadChange(before, after) {
   if (project === null) return;
 
   const update = (transaction) => countLead(transaction, leadId, project.utcOffsetMinutes);
-  await retry(() => getDatabase().runTransaction(update), CONFLICT_RETRY_OPTIONS);
+  await retryOnConflict(() => getDatabase().runTransaction(update));
 }

@@ -1,11 +1,12 @@
 // Firestore access shared by the ranking triggers and the rebuild.
 
-import { differenceBy } from 'es-toolkit/array';
+import { differenceBy, uniqBy } from 'es-toolkit/array';
 
 import { decodeSnapshot, encodeDocument } from '../../../domain/documentCodec.js';
-import { createQuery, getDatabase, readDocument } from '../database.js';
+import { getRankingId } from '../../../domain/rankingDocument.js';
+import { createQuery, getDatabase } from '../database.js';
 
-const PAGE_SIZE = 10_000;
+const PAGE_SIZE = 20_000;
 const SUBJECT_COLLECTIONS = { member: 'users', team: 'teams' };
 
 /** Returns the document, or null, for each of `ids`. `fieldMask` limits the fields that are read. */
@@ -15,36 +16,44 @@ export async function readDocumentsById(transaction, collection, ids, fieldMask)
   return snapshots.map(decodeSnapshot);
 }
 
-/** Returns the user or team document of a ranking key, or null. */
-export function readSubject(transaction, { subjectType, subjectId }) {
-  return readDocument(`${SUBJECT_COLLECTIONS[subjectType]}/${subjectId}`, transaction);
+/** Returns the snapshot of each ranking of `keys`, without locking it. */
+export function readRankingSnapshots(keys) {
+  const rankings = getDatabase().collection('rankings');
+  return getDatabase().getAll(...keys.map((key) => rankings.doc(getRankingId(key))));
 }
 
-/** Replaces the document `id` with `document`, or deletes it when `document` is null. */
-export function writeDocument(transaction, collection, id, document) {
-  const reference = getDatabase().collection(collection).doc(id);
-  if (document === null) transaction.delete(reference);
-  else transaction.set(reference, encodeDocument(document));
+/**
+ * Returns a Map from each subjectId of `keys` to its user or team document, or null. `reader` is a
+ * transaction or the database.
+ */
+export async function readSubjects(reader, keys) {
+  const references = uniqBy(keys, (key) => key.subjectId).map((key) =>
+    getDatabase().collection(SUBJECT_COLLECTIONS[key.subjectType]).doc(key.subjectId),
+  );
+  const snapshots = await reader.getAll(...references);
+  return new Map(snapshots.map((snapshot) => [snapshot.id, decodeSnapshot(snapshot)]));
 }
 
 /** Writes the `added` activities, and deletes each `removed` activity that none of them replaces. */
 export function writeActivities(transaction, { added, removed }) {
+  const activities = getDatabase().collection('rankingActivities');
   for (const activity of differenceBy(removed, added, ({ id }) => id)) {
-    writeDocument(transaction, 'rankingActivities', activity.id, null);
+    transaction.delete(activities.doc(activity.id));
   }
   for (const activity of added) {
-    writeDocument(transaction, 'rankingActivities', activity.id, activity);
+    transaction.set(activities.doc(activity.id), encodeDocument(activity));
   }
 }
 
-/** Yields every document of `descriptor`, read in pages. `fieldMask` limits the fields. */
-export async function* scanDocuments(descriptor, fieldMask) {
+/** Returns every document of `descriptor`, read in pages. `fieldMask` limits the fields. */
+export async function scanDocuments(descriptor, fieldMask) {
   const pageQuery = createQuery({ ...descriptor, limit: PAGE_SIZE });
   const query = fieldMask ? pageQuery.select(...fieldMask) : pageQuery;
-  let page = await query.get();
-  yield* page.docs.map(decodeSnapshot);
-  while (page.size === PAGE_SIZE) {
-    page = await query.startAfter(page.docs.at(-1)).get();
-    yield* page.docs.map(decodeSnapshot);
-  }
+  const pages = [];
+  let page = null;
+  do {
+    page = await (page === null ? query : query.startAfter(page.docs.at(-1))).get();
+    pages.push(page.docs.map(decodeSnapshot));
+  } while (page.size === PAGE_SIZE);
+  return pages.flat();
 }

@@ -1,72 +1,80 @@
-// Recalculates ranking documents from `rankingActivities`. Each transaction covers one subject and
-// one month, so the lead trigger can run at the same time.
+// Recalculates ranking documents from `rankingActivities`. A ranking's snapshot is read before its
+// activities, so a lead that is counted in between makes the write fail with a conflict.
 
-import { chunk, groupBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { chunk } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
+import { decodeSnapshot } from '../../../domain/documentCodec.js';
 import { findLatestActivity } from '../../../domain/rankingActivity.js';
 import {
   buildRanking,
   getDayKeyRange,
-  getRankingId,
   groupByRanking,
   updateDailyCounts,
 } from '../../../domain/rankingDocument.js';
-import { getDatabase, readDocuments } from '../database.js';
-import { buildSubjectActivitiesQuery } from './rankings.query.js';
-import { readDocumentsById, readSubject, writeDocument } from './rankingStore.js';
+import { getDatabase } from '../database.js';
+import { isConflict, retryOnConflict, writeIfUnchanged } from './conditionalWrite.js';
+import { buildProjectActivitiesQuery, buildSubjectActivitiesQuery } from './rankings.query.js';
+import { readRankingSnapshots, readSubjects, scanDocuments } from './rankingStore.js';
 
-const PARALLEL_TRANSACTION_COUNT = 8;
+const RANKINGS_PER_BATCH = 100;
+const PARALLEL_QUERY_COUNT = 20;
 
-function getPartitionKey({ projectId, subjectId, periodKey }) {
-  return [projectId, subjectId, periodKey.slice(0, 'YYYY-MM'.length)].join('_');
-}
-
-function readPartitionActivities(transaction, keys) {
-  const dayKeys = keys.flatMap((key) => Object.values(getDayKeyRange(key))).sort();
-  const range = { firstDayKey: dayKeys[0], lastDayKey: dayKeys.at(-1) };
-  return readDocuments(buildSubjectActivitiesQuery({ ...keys[0], ...range }), transaction);
-}
-
-function aggregateActivities({ key, activities }, subject) {
-  return buildRanking({
-    key,
-    subject,
-    dailyCounts: updateDailyCounts({}, { added: activities, removed: [] }),
-    latestActivity: findLatestActivity(activities),
-  });
-}
-
-function recalculatePartition(keys) {
-  return getDatabase().runTransaction(async (transaction) => {
-    const rankingIds = keys.map(getRankingId);
-    const storedRankings = await readDocumentsById(transaction, 'rankings', rankingIds);
-    const subject = await readSubject(transaction, keys[0]);
-    const groups = groupByRanking(await readPartitionActivities(transaction, keys));
-
-    const result = { writtenCount: 0, deletedCount: 0 };
-    for (const [index, rankingId] of rankingIds.entries()) {
-      const group = groups.get(rankingId);
-      const ranking = group ? aggregateActivities(group, subject) : null;
-      if (isEqual(ranking, storedRankings[index])) continue;
-      writeDocument(transaction, 'rankings', rankingId, ranking);
-      if (ranking === null) result.deletedCount += 1;
-      else result.writtenCount += 1;
-    }
-    return result;
-  });
-}
-
-/** Writes each ranking of the distinct `keys` that is wrong, and deletes each that is empty. */
-export async function recalculateRankings(keys) {
-  const partitions = Object.values(groupBy(keys, getPartitionKey));
-  const results = [];
-  for (const batch of chunk(partitions, PARALLEL_TRANSACTION_COUNT)) {
-    results.push(...(await Promise.all(batch.map(recalculatePartition))));
+/** Writes the rankings of `keys` from the activity `groups`, and returns the IDs that changed. */
+async function commitRankings(keys, snapshots, groups) {
+  const subjectsById = await readSubjects(getDatabase(), keys);
+  const batch = getDatabase().batch();
+  const changedIds = [];
+  for (const [index, key] of keys.entries()) {
+    const snapshot = snapshots[index];
+    const activities = groups.get(snapshot.id)?.activities ?? [];
+    const ranking = buildRanking({
+      key,
+      subject: subjectsById.get(key.subjectId),
+      dailyCounts: updateDailyCounts({}, { added: activities, removed: [] }),
+      latestActivity: findLatestActivity(activities),
+    });
+    // An equal ranking is written too, for the precondition.
+    writeIfUnchanged(batch, snapshot, ranking);
+    if (!isEqual(ranking, decodeSnapshot(snapshot))) changedIds.push(snapshot.id);
   }
-  return {
-    writtenCount: sumBy(results, (result) => result.writtenCount),
-    deletedCount: sumBy(results, (result) => result.deletedCount),
-  };
+  await batch.commit();
+  return changedIds;
+}
+
+function recalculateRanking(key) {
+  return retryOnConflict(async () => {
+    const snapshots = await readRankingSnapshots([key]);
+    const descriptor = buildSubjectActivitiesQuery({ ...key, ...getDayKeyRange(key) });
+    return commitRankings([key], snapshots, groupByRanking(await scanDocuments(descriptor)));
+  });
+}
+
+/** Recalculates the rankings of `keys` with one query each, and returns the IDs that changed. */
+export async function recalculateRankings(keys) {
+  const results = [];
+  for (const parallelKeys of chunk(keys, PARALLEL_QUERY_COUNT)) {
+    results.push(...(await Promise.all(parallelKeys.map(recalculateRanking))));
+  }
+  return results.flat();
+}
+
+/** Like `recalculateRankings` for all `keys` of a project, with one scan of its activities. */
+export async function recalculateProjectRankings(projectId, keys) {
+  const batches = [];
+  for (const batchKeys of chunk(keys, RANKINGS_PER_BATCH)) {
+    batches.push({ batchKeys, snapshots: await readRankingSnapshots(batchKeys) });
+  }
+  const groups = groupByRanking(await scanDocuments(buildProjectActivitiesQuery({ projectId })));
+
+  const results = [];
+  for (const { batchKeys, snapshots } of batches) {
+    try {
+      results.push(await commitRankings(batchKeys, snapshots, groups));
+    } catch (error) {
+      if (!isConflict(error)) throw error;
+      results.push(await recalculateRankings(batchKeys));
+    }
+  }
+  return results.flat();
 }
