@@ -13,15 +13,22 @@ const LINK_PREFIX = 'footfall://join/';
 const GROUP_LENGTH = INVITE_CODE_LENGTH / 2;
 const GROUP = `[${INVITE_ALPHABET}]{${GROUP_LENGTH}}`;
 const CODE_PATTERN = new RegExp(`^${GROUP}${GROUP}$`);
+// A group with both a letter and a digit is neither a word nor part of a phone number.
+const MIXED_GROUP = `(?![A-Z]{${GROUP_LENGTH}}|\\d{${GROUP_LENGTH}})${GROUP}`;
+const MIXED_CODE_PATTERN = new RegExp(`^${MIXED_GROUP}${MIXED_GROUP}$`);
 // Ways in which a message can contain a code, from the most to the least certain.
 const EMBEDDED_CODE_PATTERNS = [
   `${LINK_PREFIX}(${GROUP})-?(${GROUP})\\b`,
+  `\\b(${MIXED_GROUP})[ -]?(${MIXED_GROUP})\\b`,
   `(?:code(?: is)?|码[是为]?)[\\s:]*(${GROUP})[ -]?(${GROUP})\\b`,
-  `\\b(${GROUP})-?(${GROUP})\\b`,
-  `\\b(${GROUP}) (?=(${GROUP})\\b)`,
 ].map((source) => new RegExp(source, 'gi'));
 const INVISIBLE_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
+
+/** Returns true when `parseInviteCode` finds `code` in a message without a link or a label. */
+export function isDistinctiveInviteCode(code) {
+  return MIXED_CODE_PATTERN.test(code);
+}
 
 export function buildInviteLink(code) {
   return LINK_PREFIX + code;

@@ -35,11 +35,14 @@ const projectFileSchema = z.strictObject(
     id: z
       .string('must be 1 to 40 letters, digits or hyphens')
       .trim()
-      .regex(/^[A-Za-z0-9-]{1,40}$/),
+      .toLowerCase()
+      .regex(/^[a-z0-9-]{1,40}$/),
     name: z
-      .string(`must be text of 1 to ${MAX_NAME_LENGTH} characters`)
+      .string(`must be text of 1 to ${MAX_NAME_LENGTH} printable characters`)
       .trim()
       .normalize()
+      .overwrite((name) => name.replace(/\s+/g, ' '))
+      .regex(/^\P{Cc}*$/u)
       .min(1)
       .max(MAX_NAME_LENGTH),
     // The code is also the name of the project's place data file.

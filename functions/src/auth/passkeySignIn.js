@@ -4,6 +4,8 @@ import {
   generateAuthenticationOptions,
   verifyAuthenticationResponse,
 } from '@simplewebauthn/server';
+import { omitBy } from 'es-toolkit/object';
+import { isUndefined } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
 import { AppError } from '../../../domain/appError.js';
@@ -59,7 +61,8 @@ export const startPasskeySignIn = definePublicCallable(
       userVerification: 'required',
     });
     await saveChallenge(options.challenge, null);
-    return options;
+    // The callable protocol turns undefined into null, which WebAuthn clients refuse.
+    return omitBy(options, isUndefined);
   },
 );
 

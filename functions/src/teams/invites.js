@@ -2,7 +2,12 @@
 
 import { randomInt } from 'node:crypto';
 
-import { INVITE_ALPHABET, INVITE_CODE_LENGTH, INVITE_LIFETIME_MS } from '../../../domain/invite.js';
+import {
+  INVITE_ALPHABET,
+  INVITE_CODE_LENGTH,
+  INVITE_LIFETIME_MS,
+  isDistinctiveInviteCode,
+} from '../../../domain/invite.js';
 import { readDocuments } from '../database.js';
 import { buildTeamByInviteQuery } from './teams.query.js';
 
@@ -18,7 +23,9 @@ export async function generateInvite(transaction) {
     { length: INVITE_CODE_LENGTH },
     () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)],
   ).join('');
-  if ((await findTeamByInvite(inviteCode, transaction)) !== null)
-    return generateInvite(transaction);
+  const isUsable =
+    isDistinctiveInviteCode(inviteCode) &&
+    (await findTeamByInvite(inviteCode, transaction)) === null;
+  if (!isUsable) return generateInvite(transaction);
   return { inviteCode, inviteExpiresAt: Date.now() + INVITE_LIFETIME_MS };
 }

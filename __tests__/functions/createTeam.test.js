@@ -1,0 +1,86 @@
+import { parseInviteCode } from '../../domain/invite.js';
+import { DAY_MS } from '../../domain/time.js';
+import { readDocument } from '../../functions/src/database.js';
+import { buildCallableError, updateFields } from '../support/accountFixtures.js';
+import { callFunction } from '../support/callFunction.js';
+import { createProject, createUser } from '../support/fixtures.js';
+
+let project;
+let manager;
+
+function callCreateTeam(overrides) {
+  return callFunction(manager, 'createTeam', {
+    name: 'North Team',
+    projectId: project.id,
+    ...overrides,
+  });
+}
+
+beforeEach(async () => {
+  project = await createProject();
+  manager = await createUser({ role: 'manager', grantedProjectIds: [project.id] });
+});
+
+test('creates a team that the caller manages', async () => {
+  const { teamId } = await callCreateTeam();
+
+  expect(await readDocument(`teams/${teamId}`)).toMatchObject({
+    projectId: project.id,
+    name: 'North Team',
+    managerId: manager.id,
+    archivedAt: null,
+  });
+});
+
+test('makes the manager a member', async () => {
+  const { teamId } = await callCreateTeam();
+
+  expect(await readDocument(`users/${manager.id}`)).toEqual({
+    ...manager,
+    projectId: project.id,
+    teamId,
+    teamName: 'North Team',
+  });
+});
+
+test('issues a well-formed invite for seven days', async () => {
+  const { teamId } = await callCreateTeam();
+
+  const { inviteCode, inviteExpiresAt, createdAt } = await readDocument(`teams/${teamId}`);
+  expect(parseInviteCode(`Use ${inviteCode} to join`)).toBe(inviteCode);
+  expect((inviteExpiresAt - createdAt) / DAY_MS).toBeCloseTo(7);
+});
+
+test('returns the same team to a retry', async () => {
+  const result = await callCreateTeam();
+
+  expect(await callCreateTeam()).toEqual(result);
+});
+
+test('returns the same team to concurrent requests', async () => {
+  const [firstResult, secondResult] = await Promise.all([callCreateTeam(), callCreateTeam()]);
+
+  expect(secondResult).toEqual(firstResult);
+});
+
+test('refuses a second team', async () => {
+  await callCreateTeam();
+
+  await expect(callCreateTeam({ name: 'South Team' })).rejects.toMatchObject(
+    buildCallableError('team:alreadyInTeam', { teamName: 'North Team' }),
+  );
+});
+
+test('refuses a project that was not granted', async () => {
+  const { id } = await createProject();
+
+  await expect(callCreateTeam({ projectId: id })).rejects.toMatchObject(
+    buildCallableError('team:projectNotGranted'),
+  );
+});
+
+test.each(['prospector', 'director'])('refuses a %s', async (role) => {
+  await updateFields(`users/${manager.id}`, { role });
+
+  await expect(callCreateTeam()).rejects.toMatchObject(buildCallableError('team:notManager'));
+});

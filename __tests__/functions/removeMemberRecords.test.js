@@ -1,0 +1,147 @@
+import { HOUR_MS } from '../../domain/time.js';
+import { getDatabase, readDocument } from '../../functions/src/database.js';
+import { removeMember } from '../../functions/src/teams/removeMember.js';
+import { createStaffedProject, createUniqueId, saveDocument } from '../support/fixtures.js';
+import { createLead } from '../support/leadFixtures.js';
+
+let team;
+let manager;
+let prospector;
+
+function removeProspector() {
+  return removeMember({
+    teamId: team.id,
+    memberId: prospector.id,
+    shouldRegenerateInvite: true,
+    pageSize: 2,
+  });
+}
+
+function createThreeLeads() {
+  return Promise.all(Array.from({ length: 3 }, () => createLead(prospector)));
+}
+
+async function readOwnerIds(leads) {
+  const storedLeads = await Promise.all(leads.map(({ id }) => readDocument(`leads/${id}`)));
+  return storedLeads.map(({ ownerId }) => ownerId);
+}
+
+function runAfterFirstTransaction(callback) {
+  const database = getDatabase();
+  const runTransaction = database.runTransaction.bind(database);
+  jest.spyOn(database, 'runTransaction').mockImplementationOnce(async (updateFunction) => {
+    const result = await runTransaction(updateFunction);
+    await callback();
+    return result;
+  });
+}
+
+function saveTask(assignees, status = 'open') {
+  return saveDocument('tasks', {
+    id: createUniqueId(),
+    teamId: team.id,
+    status,
+    assigneeIds: assignees.map(({ id }) => id),
+    assigneeNames: assignees.map(({ displayName }) => displayName),
+  });
+}
+
+function saveActiveShift(expiresAt) {
+  return saveDocument('shifts', {
+    id: createUniqueId(),
+    teamId: team.id,
+    userId: prospector.id,
+    status: 'active',
+    startedAt: expiresAt - 8 * HOUR_MS,
+    endedAt: null,
+    expiresAt,
+  });
+}
+
+beforeEach(async () => {
+  ({ team, manager, prospector } = await createStaffedProject());
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+test('transfers more leads than fit one page', async () => {
+  const leads = await createThreeLeads();
+
+  expect(await removeProspector()).toEqual({ transferredLeadCount: 3 });
+  expect(await readOwnerIds(leads)).toEqual(Array(3).fill(manager.id));
+});
+
+test('completes an interrupted removal when repeated', async () => {
+  const leads = await createThreeLeads();
+  runAfterFirstTransaction(() => Promise.reject(new Error('Connection lost')));
+  await expect(removeProspector()).rejects.toThrow('Connection lost');
+
+  await removeProspector();
+
+  expect(await readOwnerIds(leads)).toEqual(Array(3).fill(manager.id));
+});
+
+test('transfers a lead uploaded during the removal', async () => {
+  await createThreeLeads();
+  // This ID sorts before the page that has already been transferred.
+  const id = `-${createUniqueId()}`;
+  runAfterFirstTransaction(() => createLead(prospector, { id }));
+
+  await removeProspector();
+
+  expect(await readOwnerIds([{ id }])).toEqual([manager.id]);
+});
+
+test("does not decrease a lead's updatedAt", async () => {
+  const { id, updatedAt } = await createLead(prospector, { updatedAt: Date.now() + HOUR_MS });
+
+  await removeProspector();
+
+  expect(await readDocument(`leads/${id}`)).toMatchObject({ ownerId: manager.id, updatedAt });
+});
+
+test('takes the member off an open task', async () => {
+  const task = await saveTask([prospector, manager]);
+
+  await removeProspector();
+
+  expect(await readDocument(`tasks/${task.id}`)).toMatchObject({
+    status: 'open',
+    assigneeIds: [manager.id],
+    assigneeNames: [manager.displayName],
+  });
+});
+
+test('cancels an open task that has no other assignee', async () => {
+  const task = await saveTask([prospector]);
+
+  await removeProspector();
+
+  expect(await readDocument(`tasks/${task.id}`)).toMatchObject({ status: 'cancelled' });
+});
+
+test('keeps the assignees of a finished task', async () => {
+  const task = await saveTask([prospector, manager], 'done');
+
+  await removeProspector();
+
+  expect(await readDocument(`tasks/${task.id}`)).toEqual(task);
+});
+
+test('ends the active shift', async () => {
+  const { id, expiresAt } = await saveActiveShift(Date.now() + HOUR_MS);
+
+  await removeProspector();
+
+  const shift = await readDocument(`shifts/${id}`);
+  expect(shift.status).toBe('ended');
+  expect(shift.endedAt).toBeLessThan(expiresAt);
+});
+
+test('ends an expired shift at its expiry', async () => {
+  const { id, expiresAt } = await saveActiveShift(Date.now() - HOUR_MS);
+
+  await removeProspector();
+
+  expect(await readDocument(`shifts/${id}`)).toMatchObject({ status: 'ended', endedAt: expiresAt });
+});

@@ -1,0 +1,130 @@
+import { getDatabase, readDocument } from '../../functions/src/database.js';
+import { transferTeam } from '../../scripts/commands/transferTeam.js';
+import { saveGrant } from '../support/accountFixtures.js';
+import {
+  createStaffedProject,
+  createTeam,
+  createUniqueId,
+  createUniquePhone,
+  createUser,
+  saveDocument,
+} from '../support/fixtures.js';
+import { createLead } from '../support/leadFixtures.js';
+import { runAdminCommand } from '../support/runAdminCommand.js';
+
+let project;
+let team;
+let manager;
+let prospector;
+let newManager;
+
+function transferTo({ phone }) {
+  return transferTeam({ from: manager.phone, to: phone });
+}
+
+beforeEach(async () => {
+  ({ project, team, manager, prospector } = await createStaffedProject());
+  newManager = await createUser({ role: 'manager', grantedProjectIds: [project.id] });
+  await saveGrant({ projectId: project.id, phone: newManager.phone, role: 'manager' });
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+test('the command replaces the manager', async () => {
+  await runAdminCommand([
+    'transfer-team',
+    '--from',
+    `+86 ${manager.phone}`,
+    '--to',
+    newManager.phone,
+  ]);
+
+  expect(await readDocument(`teams/${team.id}`)).toMatchObject({
+    managerId: newManager.id,
+    archivedAt: null,
+  });
+  expect(await readDocument(`users/${newManager.id}`)).toMatchObject({
+    teamId: team.id,
+    projectId: project.id,
+  });
+  expect(await readDocument(`users/${manager.id}`)).toMatchObject({
+    teamId: null,
+    projectId: null,
+  });
+});
+
+test("passes on the previous manager's leads", async () => {
+  const lead = await createLead(manager);
+
+  await transferTo(newManager);
+
+  expect(await readDocument(`leads/${lead.id}`)).toMatchObject({ ownerId: newManager.id });
+});
+
+test("passes on the previous manager's open tasks", async () => {
+  const task = await saveDocument('tasks', {
+    id: createUniqueId(),
+    teamId: team.id,
+    createdBy: manager.id,
+    status: 'open',
+  });
+
+  await transferTo(newManager);
+
+  expect(await readDocument(`tasks/${task.id}`)).toEqual({ ...task, createdBy: newManager.id });
+});
+
+test('replaces the invite', async () => {
+  await transferTo(newManager);
+
+  expect((await readDocument(`teams/${team.id}`)).inviteCode).not.toBe(team.inviteCode);
+});
+
+test('promotes a granted prospector of the team', async () => {
+  await saveGrant({ projectId: project.id, phone: prospector.phone, role: 'manager' });
+
+  await transferTo(prospector);
+
+  expect(await readDocument(`users/${prospector.id}`)).toEqual({
+    ...prospector,
+    role: 'manager',
+    grantedProjectIds: [project.id],
+  });
+});
+
+test('completes an interrupted transfer when repeated', async () => {
+  const runTransaction = getDatabase().runTransaction.bind(getDatabase());
+  jest
+    .spyOn(getDatabase(), 'runTransaction')
+    .mockImplementationOnce(runTransaction)
+    .mockRejectedValueOnce(new Error('Connection lost'));
+  await expect(transferTo(newManager)).rejects.toThrow('Connection lost');
+
+  await transferTo(newManager);
+
+  expect(await readDocument(`users/${manager.id}`)).toMatchObject({ teamId: null });
+});
+
+test('refuses a user without a manager grant', async () => {
+  await expect(transferTo(prospector)).rejects.toThrow('is not in managerPhones');
+});
+
+test('refuses a phone number without an account', async () => {
+  await expect(transferTo({ phone: createUniquePhone() })).rejects.toThrow('must sign in');
+});
+
+test("refuses another team's manager", async () => {
+  const { manager: otherManager } = await createTeam(project, { name: 'West Team' });
+
+  await expect(transferTo(otherManager)).rejects.toThrow('must leave the team "West Team"');
+});
+
+test('refuses a transfer to the same manager', async () => {
+  await expect(transferTo(manager)).rejects.toThrow('--from and --to are both');
+});
+
+test('refuses a transfer from a prospector', async () => {
+  await expect(transferTeam({ from: prospector.phone, to: newManager.phone })).rejects.toThrow(
+    'does not manage a team',
+  );
+});
