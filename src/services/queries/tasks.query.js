@@ -1,0 +1,54 @@
+import { buildScopeFilters } from './scope.js';
+
+export const TASK_PAGE_SIZE = 50;
+const MAX_OPEN_ACCOUNT_COUNT = 200;
+
+function selectTasks({ userId, ...teamScope }, type, filters = []) {
+  return {
+    collection: 'tasks',
+    filters: [
+      ...buildScopeFilters(teamScope),
+      ...(userId ? [['assigneeIds', 'array-contains', userId]] : []),
+      ['type', '==', type],
+      ...filters,
+    ],
+    orderBy: [['endAt', 'desc']],
+  };
+}
+
+/** Many tasks share an end time, so the cursor includes the document ID. */
+function selectPage(descriptor, lastTask) {
+  return {
+    ...descriptor,
+    orderBy: [...descriptor.orderBy, ['__name__', 'desc']],
+    startAfter: lastTask && [lastTask.endAt, lastTask.id],
+    limit: TASK_PAGE_SIZE,
+  };
+}
+
+/** The assigned tasks that end last. It names no date, so its stored result serves any day. */
+export function buildLatestTasksQuery({ scope }) {
+  return { ...selectTasks(scope, 'assigned'), limit: TASK_PAGE_SIZE };
+}
+
+/** Every assigned task that ends after `startAt`. */
+export function buildRemainingTasksQuery({ scope, startAt }) {
+  return selectTasks(scope, 'assigned', [['endAt', '>', startAt]]);
+}
+
+/** The page after `lastTask` of the assigned tasks that ended by `endAt`. */
+export function buildPastTasksQuery({ scope, endAt, lastTask }) {
+  return selectPage(selectTasks(scope, 'assigned', [['endAt', '<=', endAt]]), lastTask);
+}
+
+export function buildOpenAccountsQuery({ scope }) {
+  return {
+    ...selectTasks(scope, 'major_account', [['status', '==', 'open']]),
+    limit: MAX_OPEN_ACCOUNT_COUNT,
+  };
+}
+
+/** The page after `lastTask` of all major accounts, newest first. */
+export function buildAccountsQuery({ scope, lastTask }) {
+  return selectPage(selectTasks(scope, 'major_account'), lastTask);
+}
