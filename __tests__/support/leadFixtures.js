@@ -28,3 +28,21 @@ export async function createLead(owner, overrides) {
   });
   return saveDocument('leads', lead);
 }
+
+/** Saves a field call by the owner of `lead`, and leaves the lead itself unchanged. */
+export function createFollowUp(lead, overrides = {}) {
+  return saveDocument('followUps', {
+    id: createUniqueId(),
+    projectId: lead.projectId,
+    leadId: lead.id,
+    authorId: lead.ownerId,
+    authorName: lead.ownerName,
+    origin: 'field',
+    method: 'call',
+    status: null,
+    note: 'Will visit on Saturday',
+    nextAt: null,
+    createdAt: Date.now(),
+    ...overrides,
+  });
+}

@@ -1,9 +1,14 @@
-// Saves leads, their changes and follow-ups to the upload queue. A form passes the same `id` on
-// every attempt, so repeated taps save one record.
+// Finds leads, and saves leads, their changes and follow-ups to the upload queue. A form passes
+// the same `id` on every attempt, so repeated taps save one record.
 
-import { buildLead } from '../../domain/lead.js';
+import { orderBy, uniqBy } from 'es-toolkit/array';
 
-export function createLeadsService({ device: { clock }, database, queue, session }) {
+import { buildLead, getLeadPhoneId } from '../../domain/lead.js';
+import { getDataKey } from './cache/liveQueries.service.js';
+
+const PHONE_LOOKUP_OPTIONS = { timeoutMs: 8000 };
+
+export function createLeadsService({ device: { clock }, cache, database, queue, session }) {
   function getProfile() {
     return session.store.getState().profile;
   }
@@ -16,6 +21,25 @@ export function createLeadsService({ device: { clock }, database, queue, session
   }
 
   return {
+    /** Returns the server's lead with `phone` in the user's project, or null. */
+    async fetchLeadByPhone(phone) {
+      const phoneId = getLeadPhoneId({ projectId: getProfile().projectId, phone });
+      const reservation = await database.fetchDocument('leadPhones', phoneId, PHONE_LOOKUP_OPTIONS);
+      return (
+        reservation && database.fetchDocument('leads', reservation.leadId, PHONE_LOOKUP_OPTIONS)
+      );
+    },
+
+    /** Returns the most recently received copy of each lead that any list or screen has cached. */
+    listCachedLeads() {
+      const queryKey = getDataKey({ collection: 'leads' });
+      const queries = cache.queryClient.getQueryCache().findAll({ queryKey });
+      const leads = orderBy(queries, [({ state }) => state.dataUpdatedAt], ['desc']).flatMap(
+        ({ state }) => state.data ?? [],
+      );
+      return uniqBy(leads, (lead) => lead.id);
+    },
+
     /** `values` are the parameters of `buildLead`, without `owner` and `createdAt`. */
     addLead(values) {
       const lead = buildLead({ ...values, owner: getProfile(), createdAt: clock.now() });

@@ -1,0 +1,25 @@
+// The one fact about a lead that its row shows.
+
+import { ERP_STATUSES } from './leadStatus.js';
+
+/**
+ * Returns `{ kind, timestampMs, note }`. `kind` is an ERP status, 'lost', 'nextFollowUp',
+ * 'lastFollowUp' or 'added'. An outcome comes first, then a planned follow-up, then the latest event.
+ */
+export function summarizeLead(lead) {
+  const { status, nextFollowUpAt, lastFollowUpAt } = lead;
+  const note = lead.lastFollowUpNote || null;
+  const stageAt = ERP_STATUSES.includes(status) ? (lead[`${status}At`] ?? lead.updatedAt) : null;
+  const stageSummary = { kind: status, timestampMs: stageAt, note: null };
+
+  if (status === 'lost') return { kind: 'lost', timestampMs: lead.fieldStatusAt, note };
+  if (status === 'signed') return stageSummary;
+  if (nextFollowUpAt !== null) {
+    return { kind: 'nextFollowUp', timestampMs: nextFollowUpAt, note: null };
+  }
+  if (lastFollowUpAt !== null && lastFollowUpAt > (stageAt ?? 0)) {
+    return { kind: 'lastFollowUp', timestampMs: lastFollowUpAt, note };
+  }
+  if (stageAt !== null) return stageSummary;
+  return { kind: 'added', timestampMs: lead.createdAt, note: null };
+}

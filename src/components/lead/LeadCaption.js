@@ -1,0 +1,47 @@
+// The line under a lead's name: its upload state, or else its most relevant event.
+
+import { useTranslation } from 'react-i18next';
+
+import { summarizeLead } from '../../../domain/leadSummary.js';
+import { useSession } from '../../context/SessionContext.js';
+import { useNow } from '../../hooks/useClock.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import AppText from '../ui/AppText.js';
+
+const RELATIVE_DAY_KEYS = { '-1': 'row.yesterday', 0: 'row.today', 1: 'row.tomorrow' };
+
+function describeLead(lead, { t, formatters, now }) {
+  if (lead.rejection) return { text: t('common:uploadState.rejected'), isUrgent: true };
+  if (lead.uploadState === 'pending') return { text: t('common:uploadState.pending') };
+
+  const { kind, timestampMs, note } = summarizeLead(lead);
+  const dayOffset = formatters.getDayOffset(timestampMs);
+  if (kind === 'nextFollowUp' && dayOffset < 0) {
+    return { text: t('row.overdue', { count: -dayOffset }), isUrgent: true };
+  }
+
+  const age = formatters.formatAge(timestampMs, now);
+  if (note !== null) return { text: `${note.replace(/\s+/g, ' ')} · ${age}` };
+  const dayKey = RELATIVE_DAY_KEYS[dayOffset];
+  const day = dayKey ? t(dayKey) : formatters.formatDate(timestampMs);
+  return { text: t(`row.summary.${kind}`, { age, day }) };
+}
+
+export default function LeadCaption({ lead }) {
+  const { t } = useTranslation('leads');
+  const { profile } = useSession();
+  const formatters = useFormatters();
+  const now = useNow();
+  const { text, isUrgent } = describeLead(lead, { t, formatters, now });
+
+  return (
+    <>
+      {lead.ownerId === profile.id ? null : (
+        <AppText variant="caption">{`${lead.ownerName} · `}</AppText>
+      )}
+      <AppText variant="caption" color={isUrgent ? 'danger' : 'textSecondary'}>
+        {text}
+      </AppText>
+    </>
+  );
+}

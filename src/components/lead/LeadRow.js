@@ -1,0 +1,38 @@
+// A lead in a list. `caption` and `trailing` replace its summary and its status badge.
+
+import { useTranslation } from 'react-i18next';
+
+import { INTENTION_TONES } from '../../theme/tones.js';
+import IconCircle from '../ui/IconCircle.js';
+import Row from '../ui/Row.js';
+import LeadCaption from './LeadCaption.js';
+import LeadStatusBadge from './LeadStatusBadge.js';
+
+/** A row with an `action` has no status badge by default. */
+export default function LeadRow({
+  lead,
+  action,
+  caption = <LeadCaption lead={lead} />,
+  trailing = action ? null : <LeadStatusBadge status={lead.status} />,
+  ...rowProps
+}) {
+  const { t } = useTranslation('leads');
+  const { intention } = lead;
+
+  return (
+    <Row
+      leading={
+        <IconCircle
+          text={intention}
+          label={t('intentionLevel', { intention })}
+          tone={INTENTION_TONES[intention]}
+        />
+      }
+      title={lead.name}
+      caption={caption}
+      trailing={trailing}
+      action={action}
+      {...rowProps}
+    />
+  );
+}

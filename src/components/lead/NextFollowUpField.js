@@ -1,0 +1,88 @@
+// The optional date of the next follow-up: quick choices, and the native picker for any other.
+
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { getDefaultNextAt } from '../../../domain/followUp.js';
+import { useNow, useToday } from '../../hooks/useClock.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useStyles } from '../../hooks/useStyles.js';
+import ProjectDateTimePicker from '../app/ProjectDateTimePicker.js';
+import Chip from '../ui/Chip.js';
+import IconButton from '../ui/IconButton.js';
+import PressableField from '../ui/PressableField.js';
+
+const QUICK_CHOICES = [
+  { labelKey: 'common:time.tomorrow', dayCount: 1 },
+  { labelKey: 'followUp.inThreeDays', dayCount: 3 },
+  { labelKey: 'followUp.inOneWeek', dayCount: 7 },
+];
+
+export default function NextFollowUpField({ value, onChange }) {
+  const { t } = useTranslation('leads');
+  const styles = useStyles(createStyles);
+  const { formatTime, formatWeekdayDate } = useFormatters();
+  const today = useToday();
+  const now = useNow();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
+  function confirmPicker(nextAt) {
+    setIsPickerOpen(false);
+    onChange(nextAt);
+  }
+
+  const clearButton = (
+    <IconButton
+      variant="plain"
+      icon="close"
+      label={t('followUp.clearNext')}
+      onPress={() => onChange(null)}
+    />
+  );
+
+  return (
+    <View>
+      <PressableField
+        isOptional
+        icon="calendar-outline"
+        label={t('followUp.next')}
+        placeholder={t('followUp.nextPlaceholder')}
+        value={value === null ? null : `${formatWeekdayDate(value)} ${formatTime(value)}`}
+        action={value === null ? null : clearButton}
+        onPress={openPicker}
+      />
+      <View style={styles.choices}>
+        {QUICK_CHOICES.map(({ labelKey, dayCount }) => {
+          const nextAt = getDefaultNextAt(today.startAt, dayCount);
+          return (
+            <Chip
+              key={labelKey}
+              label={t(labelKey)}
+              isSelected={value === nextAt}
+              onPress={() => onChange(value === nextAt ? null : nextAt)}
+            />
+          );
+        })}
+      </View>
+      {isPickerOpen ? (
+        <ProjectDateTimePicker
+          mode="datetime"
+          value={value ?? getDefaultNextAt(today.startAt, 1)}
+          minimumAt={now}
+          onConfirm={confirmPicker}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.sm },
+});
