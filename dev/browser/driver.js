@@ -55,7 +55,14 @@ export async function openPreview(
     window.name = windowName;
   }, PHONE_WINDOW_NAME);
 
-  await page.goto(url);
+  const [bundleResponse] = await Promise.all([
+    page.waitForResponse(/\.bundle\?/, { timeout: NAVIGATION_TIMEOUT_MS }),
+    page.goto(url),
+  ]);
+  if (!bundleResponse.ok()) {
+    const { message } = await (await page.request.get(bundleResponse.url())).json();
+    throw new Error(`The preview does not compile: ${message}`);
+  }
   await waitForApp(page);
   if (login !== null) await signIn(page, login);
   return page;

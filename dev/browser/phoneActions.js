@@ -17,7 +17,7 @@ export async function waitForApp(page) {
     await page.waitForFunction(() => !window.footfall.device.splash.store.getState().isVisible);
   } catch (cause) {
     const details = (await getConsoleErrors(page)).join('\n');
-    throw new Error(`The app did not start. Metro's log is in .cache/metro/.\n${details}`, {
+    throw new Error(`The app did not start.\n${details}`, {
       cause,
     });
   }

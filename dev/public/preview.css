@@ -115,7 +115,6 @@
 .panel button {
   flex: none;
   padding: 0 12px;
-  border-radius: 15px;
   font-weight: 600;
   cursor: pointer;
 }

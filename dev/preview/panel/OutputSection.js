@@ -40,7 +40,7 @@ export default function OutputSection({ device: { linking, notifications, sharin
 
   return (
     <Section title="Shared, dialled and scheduled">
-      {rows.length === 0 && <p>Nothing yet.</p>}
+      {rows.length === 0 && <p>Calls, shared files and notifications appear here.</p>}
       {rows.map(({ text, action }, index) => (
         <div key={index} className="row">
           <p>{text}</p>

@@ -1,0 +1,35 @@
+import { createCalendar } from '../../dev/seed/calendar.js';
+import { buildLeads } from '../../dev/seed/leads.js';
+import { buildRoutes } from '../../dev/seed/routes.js';
+import { buildTasks } from '../../dev/seed/tasks.js';
+import { getAfternoonUtcOffsetMinutes } from '../../dev/seed/timeZone.js';
+import { LEAD_STATUSES } from '../../domain/leadStatus.js';
+
+describe.each(['2027-01-04T00:00:00Z', '2027-03-31T23:59:59Z'])('a seed built at %s', (time) => {
+  const nowMs = Date.parse(time);
+  const calendar = createCalendar(nowMs, getAfternoonUtcOffsetMinutes(nowMs));
+  const { tasks } = buildTasks(calendar);
+  const { leads } = buildLeads({ calendar, tasks, routes: buildRoutes(calendar) });
+
+  test('gives Li Na leads in every status', () => {
+    const statuses = leads.filter((lead) => lead.ownerId === 'li-na').map((lead) => lead.status);
+
+    expect(new Set(statuses)).toEqual(new Set(LEAD_STATUSES));
+  });
+
+  test('updates each lead between its creation and the present', () => {
+    const misdatedLeads = leads.filter(
+      (lead) => lead.updatedAt < lead.createdAt || lead.updatedAt > nowMs,
+    );
+
+    expect(misdatedLeads).toEqual([]);
+  });
+
+  test('gives Li Na a current route task and a current check-in task', () => {
+    const currentTasks = tasks.filter(
+      (task) => task.assigneeIds.includes('li-na') && task.startAt <= nowMs && nowMs < task.endAt,
+    );
+
+    expect(currentTasks.map((task) => task.mode)).toEqual(['route', 'checkin']);
+  });
+});
