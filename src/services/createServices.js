@@ -11,6 +11,7 @@ import { createDatabaseService } from './firebase/database.service.js';
 import { createFunctionsService } from './firebase/functions.service.js';
 import { createListenersService } from './firebase/listeners.service.js';
 import { createLeadsService } from './leads.service.js';
+import { createLiveRoutesService } from './liveRoutes/liveRoutes.service.js';
 import { createLeadHandlers } from './queue/handlers/leadHandlers.js';
 import { createRouteHandlers } from './queue/handlers/routeHandlers.js';
 import { createQueueService } from './queue/queue.service.js';
@@ -53,7 +54,8 @@ function createCoreServices({ device, requestTimeoutMs, ...clientOptions }) {
 export function createServices(options) {
   const core = createCoreServices(options);
   const tracker = createTrackerService(core);
-  const { start, stop, handleBackgroundFixes } = createLifecycle({ ...core, tracker });
+  const liveRoutes = createLiveRoutesService(core);
+  const { start, stop, handleBackgroundFixes } = createLifecycle({ ...core, liveRoutes, tracker });
 
   return {
     ...core,
@@ -61,5 +63,6 @@ export function createServices(options) {
     stop,
     tracker: { ...tracker, handleFixes: handleBackgroundFixes },
     leads: createLeadsService(core),
+    liveRoutes,
   };
 }

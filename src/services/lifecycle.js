@@ -78,6 +78,7 @@ export function createLifecycle(services) {
 
     async stop() {
       for (const cleanup of cleanups) cleanup();
+      services.liveRoutes.stop();
       session.stop();
       connection.stop();
       await tracker.stop();

@@ -1,6 +1,6 @@
 // Stands in for react-native-maps' Marker.
 
-import { useContext, useState } from 'react';
+import { useContext, useImperativeHandle, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 
@@ -23,6 +23,7 @@ function DefaultPin({ color }) {
 }
 
 export default function FakeMarker({
+  ref,
   coordinate,
   anchor = BOTTOM_CENTER,
   zIndex = 0,
@@ -38,6 +39,9 @@ export default function FakeMarker({
   const { projection } = useContext(MapContext);
   const [dragOffset, setDragOffset] = useState(NO_OFFSET);
   const { x, y } = projection.toScreenPoint(toPosition(coordinate));
+
+  // The children are live views here, so there is no bitmap to capture again.
+  useImperativeHandle(ref, () => ({ redraw() {} }));
 
   const responderProps = useDragResponder({
     onTap: () => onPress?.({ nativeEvent: { action: 'marker-press', coordinate } }),

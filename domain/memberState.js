@@ -1,0 +1,28 @@
+// What a supervisor is told about a member's day.
+
+import { keyBy, sortBy } from 'es-toolkit/array';
+
+import { isShiftActive } from './shift.js';
+import { MINUTE_MS } from './time.js';
+
+const SIGNAL_TIMEOUT_MS = 10 * MINUTE_MS;
+
+/** Returns an object with the most recently started of each user's `shifts`, by user ID. */
+export function indexLatestShifts(shifts) {
+  return keyBy(sortBy(shifts, ['startedAt']), (shift) => shift.userId);
+}
+
+export function isSignalStale(signalAt, now) {
+  return now - signalAt > SIGNAL_TIMEOUT_MS;
+}
+
+/**
+ * Returns `onShift`, `noSignal`, `shiftEnded` or `notStarted`. `shift` is the member's latest
+ * shift of the day and `lastPoint` that of their route; either can be absent.
+ */
+export function getMemberState({ shift, lastPoint }, now) {
+  if (!shift) return 'notStarted';
+  if (!isShiftActive(shift, now)) return 'shiftEnded';
+  const lastSignalAt = Math.max(shift.startedAt, lastPoint?.recordedAt ?? 0);
+  return isSignalStale(lastSignalAt, now) ? 'noSignal' : 'onShift';
+}

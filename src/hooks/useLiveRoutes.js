@@ -1,0 +1,48 @@
+// Today's routes, as `buildRoute` results. A member without a point today has no route.
+
+import { useCallback, useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../context/ServicesContext.js';
+import { useIsConnected } from './useConnection.js';
+import { OFFLINE_ERROR } from './useLiveQuery.js';
+
+function useRouteState(scope, selectValue) {
+  return useStore(useServices().liveRoutes.getStore(scope), selectValue);
+}
+
+/** Keeps the routes of `scope` up to date, without a render for each new point. */
+export function useRouteFeed({ scope: { projectId, teamId, userId }, isPaused = false }) {
+  const { liveRoutes } = useServices();
+  const isConnected = useIsConnected();
+  const scope = useMemo(() => ({ projectId, teamId, userId }), [projectId, teamId, userId]);
+  const store = liveRoutes.getStore(scope);
+  const isLoaded = useStore(store, (state) => state.isLoaded);
+  const feedError = useStore(store, (state) => state.error);
+
+  // An access change replaces `store`, and ends the subscription to the previous one.
+  useEffect(
+    () => (isPaused ? undefined : liveRoutes.subscribe(scope)),
+    [liveRoutes, scope, store, isPaused],
+  );
+
+  const failure = isConnected ? feedError : OFFLINE_ERROR;
+  return {
+    getRoutesByUserId: useCallback(() => store.getState().routesByUserId, [store]),
+    isLoading: !isLoaded && failure === null,
+    error: isLoaded ? null : failure,
+    isReconnecting: failure !== null,
+    retry: useCallback(() => liveRoutes.restart(scope), [liveRoutes, scope]),
+  };
+}
+
+/** Returns `routesByUserId`, an object that changes with every new point in `scope`. */
+export function useLiveRoutes({ scope, isPaused }) {
+  const { getRoutesByUserId, ...status } = useRouteFeed({ scope, isPaused });
+  return { routesByUserId: useRouteState(scope, (state) => state.routesByUserId), ...status };
+}
+
+/** Returns one member's route, or null, from the feed that a parent keeps up to date. */
+export function useMemberRoute({ scope, userId }) {
+  return useRouteState(scope, (state) => state.routesByUserId[userId] ?? null);
+}

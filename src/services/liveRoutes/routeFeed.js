@@ -1,0 +1,92 @@
+// Today's routes of one scope. Each connection reads the segments that changed since the last one,
+// then listens to single points from there on.
+
+import { createStore } from 'zustand/vanilla';
+
+import { SECOND_MS } from '../../../domain/time.js';
+import { createBackoffTimer } from '../backoff.js';
+import {
+  buildChangedSegmentsQuery,
+  buildUploadedPointsQuery,
+} from '../queries/liveRoutes.query.js';
+import { createDayRoutes } from './dayRoutes.js';
+
+const INITIAL_STATE = { routesByUserId: {}, isLoaded: false, error: null };
+const DAY_CHECK_INTERVAL_MS = SECOND_MS;
+
+export function createRouteFeed({ database, listeners, clock, scope, utcOffsetMinutes }) {
+  const store = createStore(() => INITIAL_STATE);
+  const retryTimer = createBackoffTimer();
+  let day = createDayRoutes({ clock, utcOffsetMinutes });
+  let connection = null;
+
+  function publishRoutes(changedRoutes) {
+    const { routesByUserId } = store.getState();
+    const hasChanges = Object.keys(changedRoutes).length > 0;
+    store.setState({
+      routesByUserId: hasChanges ? { ...routesByUserId, ...changedRoutes } : routesByUserId,
+      isLoaded: true,
+      error: null,
+    });
+  }
+
+  function listenToPoints() {
+    const descriptor = buildUploadedPointsQuery({ scope, sinceAt: day.getCursor() });
+    return listeners.listenToAdditions(descriptor, {
+      onData: (points) => publishRoutes(day.addPoints(points)),
+      onError: (error) => store.setState({ error }),
+    });
+  }
+
+  async function loadAndListen(ownConnection) {
+    try {
+      const segments = await database.fetchDocuments(
+        buildChangedSegmentsQuery({ scope, dayKey: day.dayKey, sinceAt: day.getCursor() }),
+      );
+      if (connection !== ownConnection) return;
+      const changedRoutes = day.addSegments(segments);
+      connection.stopListener = listenToPoints();
+      publishRoutes(changedRoutes);
+    } catch (error) {
+      if (connection !== ownConnection) return;
+      retryTimer.schedule(() => loadAndListen(ownConnection));
+      store.setState({ error });
+    }
+  }
+
+  function clear() {
+    day = createDayRoutes({ clock, utcOffsetMinutes });
+    store.setState(INITIAL_STATE);
+  }
+
+  function hasDayChanged() {
+    return !day.containsTime(clock.now());
+  }
+
+  function connect() {
+    if (connection !== null) return;
+    if (hasDayChanged()) clear();
+    const dayTimer = setInterval(() => {
+      if (hasDayChanged()) reconnect();
+    }, DAY_CHECK_INTERVAL_MS);
+    connection = { dayTimer, stopListener: null };
+    store.setState({ error: null });
+    loadAndListen(connection);
+  }
+
+  function disconnect() {
+    if (connection === null) return;
+    clearInterval(connection.dayTimer);
+    retryTimer.reset();
+    connection.stopListener?.();
+    connection = null;
+  }
+
+  function reconnect() {
+    if (connection === null) return;
+    disconnect();
+    connect();
+  }
+
+  return { store, connect, disconnect, reconnect, clear };
+}
