@@ -1,0 +1,12 @@
+import { buildScopeFilters } from './scope.js';
+
+export function buildMembersQuery({ scope: { projectId, teamId } }) {
+  return { collection: 'users', filters: buildScopeFilters({ projectId, teamId }) };
+}
+
+export function buildActiveTeamsQuery({ scope: { projectId } }) {
+  return {
+    collection: 'teams',
+    filters: [...buildScopeFilters({ projectId }), ['archivedAt', '==', null]],
+  };
+}
