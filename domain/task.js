@@ -61,3 +61,16 @@ export function getTaskDayGroup(task, today) {
 export function sortBySchedule(tasks) {
   return sortBy(tasks, [(task) => task.status !== 'open', 'startAt', 'title']);
 }
+
+/** Returns a new open task of the team of `creator`. `fields` are the remaining stored fields. */
+export function buildTask({ creator, createdAt, ...fields }) {
+  return {
+    ...fields,
+    projectId: creator.projectId,
+    teamId: creator.teamId,
+    createdBy: creator.id,
+    status: 'open',
+    createdAt,
+    updatedAt: createdAt,
+  };
+}

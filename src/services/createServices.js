@@ -5,6 +5,7 @@ import { createI18n } from '../i18n/createI18n.js';
 import { createPreferencesStore } from '../store/preferencesStore.js';
 import { createCacheService } from './cache/cache.service.js';
 import { createLiveQueriesService } from './cache/liveQueries.service.js';
+import { createCheckInsService } from './checkIns.service.js';
 import { createConnectionService } from './connection.service.js';
 import { createFirebaseClients } from './firebase/clients.js';
 import { createDatabaseService } from './firebase/database.service.js';
@@ -12,10 +13,13 @@ import { createFunctionsService } from './firebase/functions.service.js';
 import { createListenersService } from './firebase/listeners.service.js';
 import { createLeadsService } from './leads.service.js';
 import { createLiveRoutesService } from './liveRoutes/liveRoutes.service.js';
+import { createCheckInHandler } from './queue/handlers/checkInHandler.js';
 import { createLeadHandlers } from './queue/handlers/leadHandlers.js';
+import { createMajorAccountHandler } from './queue/handlers/majorAccountHandler.js';
 import { createRouteHandlers } from './queue/handlers/routeHandlers.js';
 import { createQueueService } from './queue/queue.service.js';
 import { createSessionService } from './session.service.js';
+import { createTasksService } from './tasks.service.js';
 import { createTrackerService } from './tracking/tracker.service.js';
 import { createLifecycle } from './lifecycle.js';
 
@@ -32,6 +36,8 @@ function createCoreServices({ device, requestTimeoutMs, ...clientOptions }) {
   const handlers = {
     ...createLeadHandlers(handlerDependencies),
     ...createRouteHandlers(handlerDependencies),
+    checkIn: createCheckInHandler(handlerDependencies),
+    majorAccount: createMajorAccountHandler(handlerDependencies),
   };
 
   return {
@@ -62,6 +68,8 @@ export function createServices(options) {
     start,
     stop,
     tracker: { ...tracker, handleFixes: handleBackgroundFixes },
+    tasks: createTasksService(core),
+    checkIns: createCheckInsService({ ...core, tracker }),
     leads: createLeadsService(core),
     liveRoutes,
   };

@@ -1,0 +1,71 @@
+// Uploads a check-in together with its photo.
+
+import { Bytes, serverTimestamp } from 'firebase/firestore/lite';
+
+import { AppError } from '../../../../domain/appError.js';
+import { evaluateFix, getTaskProblem } from '../../../../domain/checkIn.js';
+import { MINUTE_MS } from '../../../../domain/time.js';
+import { isPermissionDenied } from '../../firebase/errors.js';
+import { createStoredIdFinder } from './storedIdFinder.js';
+
+/** The largest photo is 683 KB as base64, which takes this long at 30 kbit/s. */
+export const PHOTO_TIMEOUT_MS = 3 * MINUTE_MS;
+
+/** `task` is null when `user` cannot read it. */
+function findDenialCause(checkIn, task, user) {
+  if (task === null || checkIn.teamId !== user.teamId) return 'notAssigned';
+  // The rules accept a check-in that precedes the closing of its task.
+  const status = checkIn.createdAt <= task.updatedAt ? 'open' : task.status;
+  const taskProblem = getTaskProblem({ ...task, status }, user, checkIn.createdAt);
+  if (taskProblem === 'notStarted' || taskProblem === 'windowEnded') return 'taskRescheduled';
+  if (taskProblem !== null) return taskProblem;
+  // The last condition in the rules compares `createdAt` with the server's time.
+  return evaluateFix(task, checkIn).problem === 'outsideRadius' ? 'taskMoved' : 'clockAhead';
+}
+
+export function createCheckInHandler({ database, device: { files }, session }) {
+  async function readPhoto(photoFileName) {
+    const uri = files.getDocumentUri(photoFileName);
+    if (!(await files.getSize(uri))) {
+      throw new AppError('checkIn:photoMissing', `File ${photoFileName} is missing or empty`);
+    }
+    return Bytes.fromUint8Array(await files.readBytes(uri));
+  }
+
+  async function fetchReadableTask(taskId) {
+    try {
+      return await database.fetchDocument('tasks', taskId);
+    } catch (error) {
+      if (isPermissionDenied(error)) return null;
+      throw error;
+    }
+  }
+
+  return {
+    async upload([{ payload }]) {
+      const { photoFileName, ...checkIn } = payload;
+      const { id, projectId, teamId, userId } = checkIn;
+      const data = await readPhoto(photoFileName);
+      function addWrites(writer) {
+        writer.set('checkInPhotos', { id, projectId, teamId, userId, data });
+        writer.set('checkIns', {
+          ...checkIn,
+          thumbnail: Bytes.fromBase64String(checkIn.thumbnail),
+          status: 'uploaded',
+          uploadedAt: serverTimestamp(),
+        });
+      }
+      await database.commitBatch(addWrites, { timeoutMs: PHOTO_TIMEOUT_MS });
+    },
+
+    findStoredIds: createStoredIdFinder(database, 'checkIns'),
+
+    async explainDenial({ payload: checkIn }) {
+      const { profile } = session.store.getState();
+      const task = await fetchReadableTask(checkIn.taskId);
+      return { reason: `checkIn:${findDenialCause(checkIn, task, profile)}`, details: {} };
+    },
+
+    deleteFiles: ({ payload }) => files.delete(files.getDocumentUri(payload.photoFileName)),
+  };
+}
