@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
 import * as fc from 'fast-check';
+import { WriteBatch } from 'firebase-admin/firestore';
 
 import { HOUR_MS } from '../../domain/time.js';
 import { getDatabase } from '../../functions/src/database.js';
@@ -22,7 +23,7 @@ function createBeijingProject() {
 }
 
 function createUncountedLead(owner, overrides) {
-  return saveDocument('leads', buildTestLead(owner, overrides));
+  return saveDocument('leads', buildTestLead(owner, { createdAt: MONTH_END_AT, ...overrides }));
 }
 
 beforeAll(connectWithoutTriggers);
@@ -95,7 +96,25 @@ test('counts a lead that is saved during the rebuild', async () => {
   const { project, prospector } = await createBeijingProject();
   await createUncountedLead(prospector);
 
-  await Promise.all([rebuildRankings(project.id), createCountedLead(prospector)]);
+  await Promise.all([
+    rebuildRankings(project.id),
+    createCountedLead(prospector, { createdAt: MONTH_END_AT }),
+  ]);
+
+  expect(await readRanking(prospector)).toMatchObject({ leadCount: 2 });
+});
+
+test('keeps a lead that is counted between the scan and the write', async () => {
+  const { project, prospector } = await createBeijingProject();
+  await createCountedLead(prospector, { createdAt: MONTH_END_AT });
+  const commitSpy = jest.spyOn(WriteBatch.prototype, 'commit');
+  commitSpy.mockImplementation(async function commitAfterNewLead() {
+    commitSpy.mockRestore();
+    await createCountedLead(prospector, { createdAt: MONTH_END_AT });
+    return this.commit();
+  });
+
+  await rebuildRankings(project.id);
 
   expect(await readRanking(prospector)).toMatchObject({ leadCount: 2 });
 });
