@@ -6,6 +6,8 @@ import { createStore } from 'zustand/vanilla';
 const DEFAULT_PREFERENCES = {
   appearance: 'system',
   language: 'system',
+  shiftIntroUserId: null,
+  hasAskedShiftPermissions: false,
 };
 
 export function createPreferencesStore(storage) {

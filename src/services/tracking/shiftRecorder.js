@@ -6,15 +6,15 @@ import { getShiftEndAt } from '../../../domain/shift.js';
 import { isAfterGap, shouldRecordPoint } from '../../../domain/trackSampling.js';
 import { createStoredValue } from '../storedValue.js';
 
-export const NO_RECORDING = { shift: null, lastPoint: null, wasPaused: false };
+export const NO_RECORDING = { shift: null, lastPoint: null, wasPaused: false, interruption: null };
 
-export function createShiftRecorder({ device, queue, store }) {
+export function createShiftRecorder({ device, queue, store, localRoute }) {
   const storedRecording = createStoredValue(device.storage, 'shiftRecording');
 
   async function saveRecording(changes) {
     store.setState(changes);
-    const { shift, lastPoint, wasPaused } = store.getState();
-    await storedRecording.write({ shift, lastPoint, wasPaused });
+    const { shift, lastPoint, wasPaused, interruption } = store.getState();
+    await storedRecording.write({ shift, lastPoint, wasPaused, interruption });
   }
 
   function selectPoints(fixes) {
@@ -32,6 +32,7 @@ export function createShiftRecorder({ device, queue, store }) {
   return {
     async restore() {
       store.setState((await storedRecording.read()) ?? NO_RECORDING);
+      await localRoute.restore();
     },
 
     async recordStart(shift) {
@@ -43,7 +44,8 @@ export function createShiftRecorder({ device, queue, store }) {
       const points = selectPoints(fixes);
       if (points.length === 0) return;
 
-      const { id, projectId, teamId, userId, dayKey } = store.getState().shift;
+      const { shift } = store.getState();
+      const { id, projectId, teamId, userId, dayKey } = shift;
       const batteryLevel = await device.battery.getLevel();
       const drafts = points.map((point) => ({
         type: 'trackPoint',
@@ -56,10 +58,14 @@ export function createShiftRecorder({ device, queue, store }) {
       }));
       await queue.enqueue(drafts, userId);
       await saveRecording({ lastPoint: points.at(-1), wasPaused: false });
+      await localRoute.append(shift, points);
     },
 
     recordPause: () => saveRecording({ wasPaused: true }),
 
+    recordInterruption: (interruption) => saveRecording({ interruption }),
+
+    /** Returns the ended shift. */
     async recordEnd() {
       const { shift, lastPoint } = store.getState();
       const endedAt = getShiftEndAt(
@@ -73,6 +79,7 @@ export function createShiftRecorder({ device, queue, store }) {
         payload: { endedAt },
       };
       await queue.enqueue([draft], shift.userId);
+      return { ...shift, status: 'ended', endedAt };
     },
 
     async clear() {

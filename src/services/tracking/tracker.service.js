@@ -1,8 +1,8 @@
 // Starts and stops shifts, and keeps location updates running during a shift and only then.
 //
 // State: the `shift` and its `lastPoint`; the `lastFix` of any accuracy; the `mode` ('background',
-// 'foreground' or null); the `problem` that stops tracking; and the latest `interruption`, a span
-// in which fixes were expected and none arrived.
+// 'foreground' or null) and `updatesStartedAt`; the `problem` that stops tracking; and the latest
+// `interruption`, a span without fixes that began or continued while the app was not open.
 
 import { Mutex } from 'async-mutex';
 import { sortBy } from 'es-toolkit/array';
@@ -16,21 +16,24 @@ import {
   isShiftActive,
 } from '../../../domain/shift.js';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time.js';
+import { GAP_THRESHOLD_MS } from '../../../domain/trackSampling.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
+import { createLocalRoute } from './localRoute.js';
 import { createLocationUpdates } from './locationUpdates.js';
 import { NO_RECORDING, createShiftRecorder } from './shiftRecorder.js';
 
 const INTERRUPTION_THRESHOLD_MS = 5 * MINUTE_MS;
 // Switching location off in quick settings sends the app no event.
 const CHECK_INTERVAL_MS = 10 * SECOND_MS;
-const NOT_TRACKING = { mode: null, problem: null, lastFix: null, interruption: null };
+const NOT_TRACKING = { mode: null, problem: null, lastFix: null, updatesStartedAt: null };
 
 const logTrackingError = createErrorLogger('Tracking');
 
 export function createTrackerService({ device, database, queue, session, i18n }) {
   const { appState, clock, location } = device;
   const store = createStore(() => ({ ...NO_RECORDING, ...NOT_TRACKING }));
-  const recorder = createShiftRecorder({ device, queue, store });
+  const localRoute = createLocalRoute(device.storage);
+  const recorder = createShiftRecorder({ device, queue, store, localRoute });
   const onFix = (fix) => recordFixes([fix]).catch(logTrackingError);
   const updates = createLocationUpdates({ device, i18n, onFix });
   // Background task invocations overlap with each other and with the user's actions.
@@ -46,10 +49,11 @@ export function createTrackerService({ device, database, queue, session, i18n })
     const { shift } = store.getState();
     await updates.stop();
     store.setState(NOT_TRACKING);
-    if (shift === null) return;
+    if (shift === null) return null;
     // The server ends the shift of a member whom it removes.
-    if (!isRemovedFromTeam(shift)) await recorder.recordEnd();
+    const endedShift = isRemovedFromTeam(shift) ? null : await recorder.recordEnd();
     await recorder.clear();
+    return endedShift;
   }
 
   function isShiftRunning() {
@@ -60,12 +64,18 @@ export function createTrackerService({ device, database, queue, session, i18n })
     );
   }
 
-  function detectInterruption(endAt) {
+  async function detectInterruption(endAt) {
     const { shift, lastFix, lastPoint, wasPaused } = store.getState();
     const startAt = (lastFix ?? lastPoint)?.recordedAt ?? shift.startedAt;
     if (!wasPaused && endAt - startAt >= INTERRUPTION_THRESHOLD_MS) {
-      store.setState({ interruption: { startAt, endAt } });
+      await recorder.recordInterruption({ startAt, endAt });
     }
+  }
+
+  function areUpdatesRunning(level) {
+    const { mode, lastFix, updatesStartedAt } = store.getState();
+    const lastActivityAt = Math.max(lastFix?.recordedAt ?? 0, updatesStartedAt ?? 0);
+    return mode === level && clock.now() - lastActivityAt < GAP_THRESHOLD_MS;
   }
 
   async function pauseTracking(problem) {
@@ -85,15 +95,17 @@ export function createTrackerService({ device, database, queue, session, i18n })
     const permission = await location.getPermission();
     const problem = getLocationProblem(permission);
     if (problem !== null) {
-      await updates.stop();
+      // A service that stays registered resumes by itself when location is switched back on.
+      if (problem === 'servicesOff') updates.stopForegroundUpdates();
+      else if (problem !== store.getState().problem) await updates.pause();
       return pauseTracking(problem);
     }
 
-    detectInterruption(clock.now());
-    if (!shouldRestart && store.getState().mode === permission.level) return;
+    if (shouldRestart) await detectInterruption(clock.now()).catch(logTrackingError);
+    else if (areUpdatesRunning(permission.level)) return;
     if (permission.level === 'background') await updates.startBackgroundUpdates();
     else await updates.startForegroundUpdates();
-    store.setState({ mode: permission.level, problem: null });
+    store.setState({ mode: permission.level, problem: null, updatesStartedAt: clock.now() });
   }
 
   function refresh({ shouldRestart = true } = {}) {
@@ -108,7 +120,7 @@ export function createTrackerService({ device, database, queue, session, i18n })
         isFixWithinShift(shift, fix, clock.now()),
       );
       if (shiftFixes.length === 0) return;
-      detectInterruption(shiftFixes[0].recordedAt);
+      if (!appState.getIsActive()) await detectInterruption(shiftFixes[0].recordedAt);
       store.setState({ lastFix: shiftFixes.at(-1) });
       await recorder.recordFixes(shiftFixes);
     });
@@ -136,16 +148,26 @@ export function createTrackerService({ device, database, queue, session, i18n })
       );
     }
     await recorder.recordStart(shift);
-    await reconcile({ shouldRestart: true });
+    // The shift has started. If the system refuses updates now, the periodic check retries.
+    await reconcile({ shouldRestart: true }).catch(logTrackingError);
+  }
+
+  function handleAccessChange() {
+    refresh();
+    mutex.runExclusive(localRoute.clear).catch(logTrackingError);
   }
 
   return {
     store,
+    localRouteStore: localRoute.store,
     refresh,
     recordFixes,
     /** The caller requests the permissions first. */
     startShift: () => mutex.runExclusive(beginShift),
+    /** Resolves to the ended shift, or to null when none was running. */
     stopShift: () => mutex.runExclusive(endShift),
+    dismissInterruption: () =>
+      mutex.runExclusive(() => recorder.recordInterruption(null)).catch(logTrackingError),
 
     async start() {
       await recorder.restore();
@@ -155,7 +177,7 @@ export function createTrackerService({ device, database, queue, session, i18n })
       cleanups = [
         () => clearInterval(checkTimer),
         appState.subscribe(() => refresh()),
-        session.subscribeToAccessChange(refresh),
+        session.subscribeToAccessChange(handleAccessChange),
       ];
       await refresh();
     },
