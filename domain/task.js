@@ -15,6 +15,11 @@ export function isMajorAccount(task) {
   return task.type === 'major_account';
 }
 
+/** Returns true for a major account that exists only in the phone's upload queue. */
+export function isTaskQueued({ uploadState }) {
+  return uploadState === 'pending' || uploadState === 'rejected';
+}
+
 /** Returns the center of `task`, or null when it has a polygon. */
 export function getTaskPoint({ area, pointLat, pointLng }) {
   return area === null ? { lat: pointLat, lng: pointLng } : null;

@@ -6,6 +6,7 @@ import DisplayNameScreen from '../screens/DisplayNameScreen.js';
 import JoinTeamScreen from '../screens/JoinTeamScreen.js';
 import ProfileScreen from '../screens/ProfileScreen.js';
 import SignInScreen from '../screens/SignInScreen.js';
+import TaskListScreen from '../screens/TaskListScreen.js';
 import UploadQueueScreen from '../screens/UploadQueueScreen.js';
 import MainTabs from './MainTabs.js';
 
@@ -15,6 +16,7 @@ const ACCOUNT_SCREENS = {
 
 const PROJECT_SCREENS = {
   Tabs: MainTabs,
+  TaskList: TaskListScreen,
 };
 
 export function getStackScreens({ userId, profile, project }) {

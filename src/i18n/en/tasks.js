@@ -25,7 +25,6 @@ export default {
     headline: 'Team <accent>tasks</accent>',
     ownHeadline: 'Your <accent>tasks</accent>',
     groups: { today: 'Today', upcoming: 'Upcoming', past: 'Past', accounts: 'Major accounts' },
-    incomplete: 'More tasks',
   },
   empty: {
     today: {

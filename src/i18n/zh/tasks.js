@@ -23,7 +23,6 @@ export default {
     headline: '团队<accent>任务</accent>',
     ownHeadline: '我的<accent>任务</accent>',
     groups: { today: '今日', upcoming: '后续', past: '历史', accounts: '大客户' },
-    incomplete: '更多任务',
   },
   empty: {
     today: {

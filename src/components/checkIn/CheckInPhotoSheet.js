@@ -1,0 +1,84 @@
+// A check-in's photo with its time and distance. The sheet is open while `checkIn` is set.
+
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Image, StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext.js';
+import { useCheckInPhoto } from '../../hooks/useCheckInPhoto.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useStyles } from '../../hooks/useStyles.js';
+import AppText from '../ui/AppText.js';
+import Banner from '../ui/Banner.js';
+import Sheet from '../ui/Sheet.js';
+import CheckInStatus from './CheckInStatus.js';
+
+const PHOTO_HEIGHT_RATIO = 0.5;
+
+// The thumbnail is shown until the photo has loaded.
+function PhotoDetails({ checkIn }) {
+  const { t } = useTranslation('checkIn');
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const { height } = useWindowDimensions();
+  const { formatDayTime, formatDistance } = useFormatters();
+  const { photo, isLoading, error, retry } = useCheckInPhoto(checkIn);
+
+  return (
+    <View style={styles.details}>
+      <View style={[styles.frame, { height: height * PHOTO_HEIGHT_RATIO }]}>
+        <Image
+          accessible
+          aria-label={t('photoLabel', { userName: checkIn.userName })}
+          source={{ uri: `data:image/jpeg;base64,${photo ?? checkIn.thumbnail}` }}
+          resizeMode="contain"
+          style={StyleSheet.absoluteFill}
+        />
+        {isLoading ? <ActivityIndicator size="large" color={colors.onMedia} /> : null}
+      </View>
+      {error ? (
+        <Banner
+          tone="warning"
+          message={t('photoFailed')}
+          actionLabel={t('common:actions.retry')}
+          onAction={retry}
+        />
+      ) : null}
+      <View style={styles.caption}>
+        <AppText variant="label">
+          {t('caption', {
+            time: formatDayTime(checkIn.createdAt),
+            distance: formatDistance(checkIn.distanceM),
+          })}
+        </AppText>
+        <CheckInStatus checkIn={checkIn} />
+      </View>
+    </View>
+  );
+}
+
+export default function CheckInPhotoSheet({ checkIn, onClose }) {
+  if (!checkIn) return null;
+
+  return (
+    <Sheet isOpen title={checkIn.userName} message={checkIn.taskTitle} onClose={onClose}>
+      <PhotoDetails checkIn={checkIn} />
+    </Sheet>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing }) => ({
+  details: { gap: spacing.md },
+  frame: {
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.mediaBackground,
+  },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+});

@@ -1,0 +1,20 @@
+// The empty state of a task `group`: 'today', 'upcoming', 'past' or 'accounts'.
+
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '../../context/SessionContext.js';
+import EmptyState from '../ui/EmptyState.js';
+
+export default function NoTasks({ group, ...emptyStateProps }) {
+  const { t } = useTranslation('tasks');
+  const isProspector = useSession().profile.role === 'prospector';
+
+  return (
+    <EmptyState
+      illustration="tasks"
+      title={t(`empty.${group}.title`)}
+      message={t(`empty.${group}.${isProspector ? 'own' : 'team'}`)}
+      {...emptyStateProps}
+    />
+  );
+}

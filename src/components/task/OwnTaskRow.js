@@ -1,0 +1,63 @@
+// A prospector's task: their own progress, and the check-in that is due or was made today.
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { calculateDistanceM } from '../../../domain/geo.js';
+import { getTaskPoint, isMajorAccount } from '../../../domain/task.js';
+import { useCheckInState } from '../../hooks/useCheckInState.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useTrackingState } from '../../hooks/useTracking.js';
+import { CHECK_IN_TONES } from '../checkIn/CheckInStatus.js';
+import AppText from '../ui/AppText.js';
+import Button from '../ui/Button.js';
+import TaskRow from './TaskRow.js';
+import { formatTaskWindow, getTaskKind, joinCaption } from './taskPresentation.js';
+
+export default function OwnTaskRow({ task, leadCount }) {
+  const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
+  const formatters = useFormatters();
+  const { isDue, todayCheckIn } = useCheckInState(task);
+  // The tracker has a fix only on shift.
+  const distance = useTrackingState(({ lastFix }) =>
+    isDue && lastFix
+      ? formatters.formatDistance(calculateDistanceM(lastFix, getTaskPoint(task)))
+      : null,
+  );
+
+  const caption = joinCaption([
+    !isDue && t(task.status === 'done' ? 'phases.done' : `kinds.${getTaskKind(task)}`),
+    isMajorAccount(task)
+      ? formatters.formatDay(task.createdAt)
+      : formatTaskWindow(task, formatters),
+    distance && t('distanceAway', { distance }),
+  ]);
+  const checkInButton = (
+    <Button
+      variant="outline"
+      size="small"
+      label={t('checkIn:action')}
+      accessibilityHint={task.title}
+      onPress={() => navigation.navigate('CheckIn', { taskId: task.id })}
+    />
+  );
+
+  return (
+    <TaskRow
+      task={task}
+      caption={caption}
+      leadCount={leadCount}
+      target={task.leadTarget}
+      action={isDue ? checkInButton : null}
+    >
+      {todayCheckIn ? (
+        <AppText variant="caption" color={CHECK_IN_TONES[todayCheckIn.status]}>
+          {t(`checkIn:summaries.${todayCheckIn.status}`, {
+            time: formatters.formatTime(todayCheckIn.createdAt),
+          })}
+        </AppText>
+      ) : null}
+    </TaskRow>
+  );
+}

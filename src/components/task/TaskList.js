@@ -1,0 +1,53 @@
+// The tasks of one `group`. Past tasks and major accounts load page by page.
+
+import { FlashList } from '@shopify/flash-list';
+
+import { useSession } from '../../context/SessionContext.js';
+import { useStyles } from '../../hooks/useStyles.js';
+import { useTaskList } from '../../hooks/useTaskList.js';
+import { useOwnTaskResults } from '../../hooks/useTaskResults.js';
+import LoadError from '../app/LoadError.js';
+import SkeletonRows from '../ui/SkeletonRows.js';
+import NoTasks from './NoTasks.js';
+import OwnTaskRow from './OwnTaskRow.js';
+import TeamTaskRow, { TaskResultsRow } from './TeamTaskRow.js';
+
+const POSITION_MAINTENANCE = { disabled: true };
+
+/** `emptyAction` holds the action props of the empty state. */
+export default function TaskList({ group, emptyAction }) {
+  const styles = useStyles(createStyles);
+  const { role } = useSession().profile;
+  const { tasks, isLoading, error, loadMore, retry } = useTaskList(group);
+  const getResults = useOwnTaskResults();
+  const isEmpty = tasks.length === 0;
+
+  function renderTask({ item: task }) {
+    if (role === 'prospector') {
+      return <OwnTaskRow task={task} leadCount={getResults(task.id).leadCount} />;
+    }
+    return group === 'upcoming' ? <TeamTaskRow task={task} /> : <TaskResultsRow task={task} />;
+  }
+
+  function renderStatus() {
+    if (isLoading) return <SkeletonRows count={isEmpty ? 5 : 1} />;
+    if (error) return <LoadError isCompact={!isEmpty} error={error} onRetry={retry} />;
+    return isEmpty ? <NoTasks group={group} {...emptyAction} /> : null;
+  }
+
+  return (
+    <FlashList
+      data={tasks}
+      keyExtractor={(task) => task.id}
+      renderItem={renderTask}
+      ListFooterComponent={renderStatus()}
+      onEndReached={loadMore}
+      maintainVisibleContentPosition={POSITION_MAINTENANCE}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+});

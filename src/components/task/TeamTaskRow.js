@@ -1,0 +1,60 @@
+// A task as a manager or director sees it: its assignees and the whole team's leads.
+
+import { useTranslation } from 'react-i18next';
+
+import { isMajorAccount } from '../../../domain/task.js';
+import { calculateQualifiedPercent, calculateTeamTarget } from '../../../domain/taskResults.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useTaskLeadCount, useTeamTaskResults } from '../../hooks/useTaskResults.js';
+import AppText from '../ui/AppText.js';
+import Skeleton from '../ui/Skeleton.js';
+import TaskRow from './TaskRow.js';
+import { formatTaskWindow, joinCaption } from './taskPresentation.js';
+
+export default function TeamTaskRow({ task, leadCount = null, children }) {
+  const { t } = useTranslation('tasks');
+  const formatters = useFormatters();
+  const count = task.assigneeNames.length;
+  const caption = joinCaption([
+    isMajorAccount(task) ? t('kinds.account') : formatTaskWindow(task, formatters),
+    count === 1 ? task.assigneeNames[0] : t('assigneeCount', { count }),
+    task.status === 'done' && t('phases.done'),
+  ]);
+
+  return (
+    <TaskRow task={task} caption={caption} leadCount={leadCount} target={calculateTeamTarget(task)}>
+      {children}
+    </TaskRow>
+  );
+}
+
+export function TaskProgressRow({ task }) {
+  return <TeamTaskRow task={task} leadCount={useTaskLeadCount(task)} />;
+}
+
+function ResultsSummary({ results, error }) {
+  const { t } = useTranslation('tasks');
+
+  if (results === null && error)
+    return <AppText variant="caption">{t('results.unavailable')}</AppText>;
+  if (results === null) return <Skeleton width="60%" height={18} />;
+  return (
+    <AppText variant="caption" weight="medium" color="textPrimary">
+      {joinCaption([
+        t('results.qualifiedPercent', { percent: calculateQualifiedPercent(results) }),
+        t('results.visitCount', { count: results.visitCount }),
+        t('results.signingCount', results),
+      ])}
+    </AppText>
+  );
+}
+
+export function TaskResultsRow({ task }) {
+  const { results, error } = useTeamTaskResults(task);
+
+  return (
+    <TeamTaskRow task={task} leadCount={results?.leadCount}>
+      {results?.leadCount === 0 ? null : <ResultsSummary results={results} error={error} />}
+    </TeamTaskRow>
+  );
+}

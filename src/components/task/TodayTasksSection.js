@@ -1,0 +1,65 @@
+// Home's section of today's tasks and the newest open major accounts.
+
+import { useNavigation } from '@react-navigation/native';
+import { partition } from 'es-toolkit/array';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isMajorAccount } from '../../../domain/task.js';
+import { useSession } from '../../context/SessionContext.js';
+import { useOwnTaskResults } from '../../hooks/useTaskResults.js';
+import { useTodayTasks } from '../../hooks/useTodayTasks.js';
+import LoadError from '../app/LoadError.js';
+import SectionHeader from '../ui/SectionHeader.js';
+import SkeletonRows from '../ui/SkeletonRows.js';
+import TextLink from '../ui/TextLink.js';
+import NoTasks from './NoTasks.js';
+import OwnTaskRow from './OwnTaskRow.js';
+import { TaskProgressRow } from './TeamTaskRow.js';
+
+const MAX_ACCOUNT_ROW_COUNT = 3;
+
+function OwnTaskRows({ tasks }) {
+  const getResults = useOwnTaskResults();
+  return tasks.map((task) => (
+    <OwnTaskRow key={task.id} task={task} leadCount={getResults(task.id).leadCount} />
+  ));
+}
+
+function TodayTasks({ isProspector }) {
+  const { tasks, isLoading, error, retry } = useTodayTasks();
+  const [accountTasks, assignedTasks] = partition(tasks, isMajorAccount);
+  const visibleTasks = [...assignedTasks, ...accountTasks.slice(0, MAX_ACCOUNT_ROW_COUNT)];
+
+  if (tasks.length === 0) {
+    if (error) return <LoadError isCompact error={error} onRetry={retry} />;
+    return isLoading ? <SkeletonRows count={2} /> : <NoTasks isCompact group="today" />;
+  }
+  if (isProspector) return <OwnTaskRows tasks={visibleTasks} />;
+  return visibleTasks.map((task) => <TaskProgressRow key={task.id} task={task} />);
+}
+
+export default function TodayTasksSection() {
+  const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
+  const isProspector = useSession().profile.role === 'prospector';
+  const openTaskList = () => navigation.navigate('TaskList');
+
+  return (
+    <View>
+      <SectionHeader
+        title={t('today.title')}
+        actionLabel={t(isProspector ? 'today.addAccount' : 'today.allTasks')}
+        onAction={isProspector ? () => navigation.navigate('MajorAccount') : openTaskList}
+      />
+      <TodayTasks isProspector={isProspector} />
+      {isProspector ? (
+        <TextLink label={t('today.otherDays')} onPress={openTaskList} style={styles.link} />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start', marginBottom: -12 },
+});

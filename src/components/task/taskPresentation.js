@@ -1,0 +1,28 @@
+// How a task is named and drawn.
+
+import { isMajorAccount } from '../../../domain/task.js';
+
+export const TASK_KIND_STYLES = {
+  route: { icon: 'walk-outline', tone: 'accent' },
+  checkin: { icon: 'camera-outline', tone: 'info' },
+  account: { icon: 'business-outline', tone: 'warning' },
+};
+
+/** Returns a key of TASK_KIND_STYLES. */
+export function getTaskKind(task) {
+  return isMajorAccount(task) ? 'account' : task.mode;
+}
+
+/** "09:00–14:00" today, "Tomorrow 09:00–14:00", or "Today 09:00 – 12 Jan 18:00". */
+export function formatTaskWindow({ startAt, endAt }, { getDayOffset, formatTime, formatDayTime }) {
+  const dayOffset = getDayOffset(startAt);
+  if (dayOffset !== getDayOffset(endAt)) {
+    return `${formatDayTime(startAt)} – ${formatDayTime(endAt)}`;
+  }
+  return `${dayOffset === 0 ? formatTime(startAt) : formatDayTime(startAt)}–${formatTime(endAt)}`;
+}
+
+/** Joins the truthy `parts` of a caption. */
+export function joinCaption(parts) {
+  return parts.filter(Boolean).join(' · ');
+}

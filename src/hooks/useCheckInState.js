@@ -1,0 +1,22 @@
+import { getTaskProblem } from '../../domain/checkIn.js';
+import { isMajorAccount } from '../../domain/task.js';
+import { useSession } from '../context/SessionContext.js';
+import { useOwnCheckIns } from './useCheckIns.js';
+import { useClockValue, useToday } from './useClock.js';
+
+/**
+ * Returns whether the user `canCheckIn` to `task` now, their latest `todayCheckIn`, and whether
+ * one `isDue`. An assigned task needs one each day; a major account never requires one.
+ */
+export function useCheckInState(task) {
+  const { profile } = useSession();
+  const today = useToday();
+  const canCheckIn = useClockValue((now) => getTaskProblem(task, profile, now) === null);
+  const checkIns = useOwnCheckIns(task.id).filter(({ createdAt }) => createdAt >= today.startAt);
+  const hasCheckedIn = checkIns.some(({ status }) => status !== 'rejected');
+  return {
+    canCheckIn,
+    isDue: canCheckIn && !hasCheckedIn && !isMajorAccount(task),
+    todayCheckIn: checkIns[0] ?? null,
+  };
+}

@@ -1,0 +1,61 @@
+// Today's, upcoming and past tasks, and major accounts.
+
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import TaskList from '../components/task/TaskList.js';
+import Chip from '../components/ui/Chip.js';
+import ChipRow from '../components/ui/ChipRow.js';
+import IconButton from '../components/ui/IconButton.js';
+import Screen from '../components/ui/Screen.js';
+import ScreenHeader from '../components/ui/ScreenHeader.js';
+import TopBar from '../components/ui/TopBar.js';
+import { useSession } from '../context/SessionContext.js';
+
+const GROUPS = ['today', 'upcoming', 'past', 'accounts'];
+// What each role can add, and the groups whose empty state offers it.
+const ADD_ACTIONS = {
+  prospector: { labelKey: 'addAccount', routeName: 'MajorAccount', groups: ['accounts'] },
+  manager: { labelKey: 'assign', routeName: 'TaskAssign', groups: ['today', 'upcoming'] },
+};
+
+export default function TaskListScreen({ navigation }) {
+  const { t } = useTranslation('tasks');
+  const { profile, project } = useSession();
+  const [selectedGroup, setSelectedGroup] = useState('today');
+  const addAction = ADD_ACTIONS[profile.role];
+  const openForm = () => navigation.navigate(addAction.routeName);
+
+  const addButton = addAction && (
+    <IconButton variant="accent" icon="add" label={t(addAction.labelKey)} onPress={openForm} />
+  );
+  const emptyAction = addAction?.groups.includes(selectedGroup)
+    ? { actionLabel: t(addAction.labelKey), actionIcon: 'add', onAction: openForm }
+    : null;
+  const header = (
+    <>
+      <TopBar onBack={navigation.goBack} />
+      <ScreenHeader
+        overline={profile.teamName ?? project.name}
+        headline={t(profile.role === 'prospector' ? 'list.ownHeadline' : 'list.headline')}
+        trailing={addButton}
+      />
+      <ChipRow>
+        {GROUPS.map((group) => (
+          <Chip
+            key={group}
+            label={t(`list.groups.${group}`)}
+            isSelected={group === selectedGroup}
+            onPress={() => setSelectedGroup(group)}
+          />
+        ))}
+      </ChipRow>
+    </>
+  );
+
+  return (
+    <Screen header={header} hasGutter={false}>
+      <TaskList key={selectedGroup} group={selectedGroup} emptyAction={emptyAction} />
+    </Screen>
+  );
+}
