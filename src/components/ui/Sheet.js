@@ -2,10 +2,11 @@
 
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '../../hooks/useAndroidBack.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import SheetBackdrop from './SheetBackdrop.js';
 import SheetContent from './SheetContent.js';
@@ -40,18 +41,15 @@ function Handle() {
   );
 }
 
-function useAndroidBack(onBack) {
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
-}
+/** The look and motion that every bottom sheet shares. */
+export const SHEET_PROPS = {
+  accessible: false,
+  accessibilityLabel: null,
+  accessibilityRole: null,
+  animationConfigs: ANIMATION_CONFIG,
+  backgroundComponent: Background,
+  handleComponent: Handle,
+};
 
 // Each opening mounts its own modal. After unmounting, the library slides the last rendered
 // content out; `onCloseRef` is null by then, so a late dismissal cannot close the next sheet.
@@ -86,19 +84,14 @@ function OpenSheet({ onClose, isDismissible = true, ...contentProps }) {
   return (
     <BottomSheetModal
       ref={modalRef}
-      accessible={false}
-      accessibilityLabel={null}
-      accessibilityRole={null}
+      {...SHEET_PROPS}
       stackBehavior="push"
       topInset={insets.top + MIN_SCRIM_HEIGHT}
-      animationConfigs={ANIMATION_CONFIG}
       enablePanDownToClose={isDismissible}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
       containerComponent={ModalContainer}
       backdropComponent={renderBackdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
       onDismiss={requestClose}
     >
       <View
