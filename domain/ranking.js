@@ -30,3 +30,15 @@ export function sortRankings(rankings) {
       (left.subjectId < right.subjectId ? -1 : 1),
   );
 }
+
+/** Returns `rankings` in the order of `sortRankings`, each with its `rank` from 1. */
+export function assignRanks(rankings) {
+  return sortRankings(rankings).map((ranking, index) => ({ ...ranking, rank: index + 1 }));
+}
+
+/** Returns whose results `profile` answers for. A null `subjectId` stands for every team. */
+export function getOwnSubject({ id, role, teamId }) {
+  return role === 'prospector'
+    ? { subjectType: 'member', subjectId: id }
+    : { subjectType: 'team', subjectId: teamId };
+}

@@ -7,6 +7,7 @@ import { createCacheService } from './cache/cache.service.js';
 import { createLiveQueriesService } from './cache/liveQueries.service.js';
 import { createCheckInsService } from './checkIns.service.js';
 import { createConnectionService } from './connection.service.js';
+import { createCsvExportService } from './csvExport/csvExport.service.js';
 import { createFirebaseClients } from './firebase/clients.js';
 import { createDatabaseService } from './firebase/database.service.js';
 import { createFunctionsService } from './firebase/functions.service.js';
@@ -71,6 +72,7 @@ export function createServices(options) {
     tasks: createTasksService(core),
     checkIns: createCheckInsService({ ...core, tracker }),
     leads: createLeadsService(core),
+    csvExport: createCsvExportService(core),
     liveRoutes,
   };
 }

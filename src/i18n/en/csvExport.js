@@ -1,1 +1,33 @@
-export default {};
+export default {
+  leads: {
+    title: 'Export leads',
+    message:
+      'Every lead that matches your search and filters goes into one file for Excel. It includes phone numbers, so share it with care.',
+    action: 'Export CSV',
+    preparing: 'Counting leads…',
+    progress: '{{rowCount}} of {{totalCount}} exported',
+  },
+  ranking: { title: 'Export ranking' },
+  subjects: { member: 'Name', team: 'Team' },
+  columns: {
+    name: 'Name',
+    phone: 'Phone',
+    intention: 'Intention',
+    status: 'Status',
+    ownerName: 'Owner',
+    createdByName: 'Added by',
+    sourceTaskTitle: 'Source task',
+    createdAt: 'Added',
+    visitedAt: 'Visited',
+    subscribedAt: 'Subscribed',
+    signedAt: 'Signed',
+    lastFollowUpAt: 'Last follow-up',
+    lastFollowUpNote: 'Last follow-up note',
+    nextFollowUpAt: 'Next follow-up',
+    notes: 'Notes',
+    rank: 'Rank',
+    score: 'Score',
+    lastActivityAt: 'Last activity',
+  },
+  errors: { noLeads: 'There are no leads to export. Change your search or filters.' },
+};

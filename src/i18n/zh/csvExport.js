@@ -1,1 +1,33 @@
-export default {};
+export default {
+  leads: {
+    title: '导出客户',
+    message:
+      '符合当前搜索和筛选条件的全部客户将导出为一个文件，可用 Excel 打开。文件含手机号，请谨慎分享。',
+    action: '导出 CSV',
+    preparing: '正在统计客户…',
+    progress: '已导出 {{rowCount}} / {{totalCount}}',
+  },
+  ranking: { title: '导出排行榜' },
+  subjects: { member: '姓名', team: '团队' },
+  columns: {
+    name: '客户姓名',
+    phone: '手机号',
+    intention: '意向等级',
+    status: '状态',
+    ownerName: '归属人',
+    createdByName: '登记人',
+    sourceTaskTitle: '来源任务',
+    createdAt: '登记时间',
+    visitedAt: '到访时间',
+    subscribedAt: '认购时间',
+    signedAt: '签约时间',
+    lastFollowUpAt: '最近跟进时间',
+    lastFollowUpNote: '最近跟进内容',
+    nextFollowUpAt: '下次跟进时间',
+    notes: '备注',
+    rank: '名次',
+    score: '积分',
+    lastActivityAt: '最近得分时间',
+  },
+  errors: { noLeads: '没有可导出的客户，请调整搜索或筛选条件。' },
+};

@@ -1,0 +1,60 @@
+// The columns of each export, in order: a header and the function that reads its cell.
+
+import { format } from 'date-fns/format';
+
+import { toProjectDate } from '../../../domain/period.js';
+import { formatPhone } from '../../../domain/phone.js';
+import { COUNT_FIELDS } from '../../../domain/ranking.js';
+
+function createColumnBuilders({ t, utcOffsetMinutes }) {
+  function buildColumn(field, formatValue = (value) => value) {
+    return {
+      header: t(`csvExport:columns.${field}`),
+      readCell: (record) => (record[field] === null ? null : formatValue(record[field])),
+    };
+  }
+
+  function buildTimeColumn(field) {
+    return buildColumn(field, (timestampMs) =>
+      format(toProjectDate(timestampMs, utcOffsetMinutes), 'yyyy-MM-dd HH:mm'),
+    );
+  }
+
+  return { buildColumn, buildTimeColumn };
+}
+
+export function buildLeadColumns({ t, utcOffsetMinutes }) {
+  const { buildColumn, buildTimeColumn } = createColumnBuilders({ t, utcOffsetMinutes });
+  return [
+    buildColumn('name'),
+    // The spaces keep the cell text; Excel shows 11 bare digits as 1.38E+10.
+    buildColumn('phone', formatPhone),
+    buildColumn('intention'),
+    buildColumn('status', (status) => t(`common:leadStatus.${status}`)),
+    buildColumn('ownerName'),
+    buildColumn('createdByName'),
+    buildColumn('sourceTaskTitle'),
+    buildTimeColumn('createdAt'),
+    buildTimeColumn('visitedAt'),
+    buildTimeColumn('subscribedAt'),
+    buildTimeColumn('signedAt'),
+    buildTimeColumn('lastFollowUpAt'),
+    buildColumn('lastFollowUpNote'),
+    buildTimeColumn('nextFollowUpAt'),
+    buildColumn('notes'),
+  ];
+}
+
+export function buildRankingColumns({ t, utcOffsetMinutes, subjectType }) {
+  const { buildColumn, buildTimeColumn } = createColumnBuilders({ t, utcOffsetMinutes });
+  return [
+    buildColumn('rank'),
+    { header: t(`csvExport:subjects.${subjectType}`), readCell: (row) => row.subjectName },
+    ...COUNT_FIELDS.map((field) => ({
+      header: t(`common:metrics.${field}`),
+      readCell: (row) => row[field],
+    })),
+    buildColumn('score'),
+    buildTimeColumn('lastActivityAt'),
+  ];
+}

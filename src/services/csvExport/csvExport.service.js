@@ -1,0 +1,119 @@
+// Writes CSV files and opens the share sheet. One export runs at a time.
+//
+// The receiving app can still be reading a file when the share sheet closes, so the file stays
+// until the next export, the next start of the app, or a change of user or team.
+
+import { AppError } from '../../../domain/appError.js';
+import { BYTE_ORDER_MARK, formatCsvRows } from '../../../domain/csv.js';
+import { getPeriodKeys } from '../../../domain/period.js';
+import { createErrorLogger } from '../../utils/errorLogger.js';
+import { buildLeadPageQuery, buildLeadsQuery, getLeadCursor } from '../queries/leads.query.js';
+import { buildLeadColumns, buildRankingColumns } from './columns.js';
+
+export const EXPORT_PAGE_SIZE = 500;
+const DIRECTORY_NAME = 'exports';
+
+function throwStorageError(error) {
+  throw new AppError('common:storageFailed', `Writing the export failed: ${error.message}`);
+}
+
+export function createCsvExportService({ database, device, i18n, queue, session }) {
+  const { clock, files, sharing } = device;
+  let controller = null;
+
+  function cancel() {
+    controller?.abort();
+  }
+
+  function deleteExports() {
+    return files
+      .deleteDirectory(files.getCacheUri(DIRECTORY_NAME))
+      .catch(createErrorLogger('Deleting exports'));
+  }
+
+  function getLocale() {
+    const { utcOffsetMinutes } = session.store.getState().project;
+    return { t: i18n.getFixedT(i18n.language), utcOffsetMinutes };
+  }
+
+  /** `fetchPage(lastRecord)` resolves to `{ records, hasMore }`. One page is in memory at a time. */
+  async function exportPages({ fileName, columns, fetchPage }) {
+    cancel();
+    controller = new AbortController();
+    const { signal } = controller;
+    // A cancelled export can still be awaiting a page, so each has its own directory.
+    const uri = files.getCacheUri(`${DIRECTORY_NAME}/${database.createId()}/${fileName}`);
+    await deleteExports();
+
+    try {
+      const headerLine = formatCsvRows([columns.map((column) => column.header)]);
+      await files.write(uri, BYTE_ORDER_MARK + headerLine).catch(throwStorageError);
+      let page = { records: [], hasMore: true };
+      while (page.hasMore && !signal.aborted) {
+        page = await fetchPage(page.records.at(-1));
+        const rows = page.records.map((record) => columns.map((column) => column.readCell(record)));
+        await files.append(uri, formatCsvRows(rows)).catch(throwStorageError);
+      }
+    } catch (error) {
+      await files.delete(uri);
+      if (!signal.aborted) throw error;
+    }
+
+    if (signal.aborted) await files.delete(uri);
+    else await sharing.shareFile(uri, { mimeType: 'text/csv', dialogTitle: fileName });
+    return !signal.aborted;
+  }
+
+  session.subscribeToAccessChange(() => {
+    cancel();
+    deleteExports();
+  });
+
+  return {
+    /** Stops the running export, which then resolves to false and shares no file. */
+    cancel,
+
+    /** Exports every lead of `filter`. Calls `onProgress({ rowCount, totalCount })` for each page. */
+    async exportLeads(filter, { onProgress } = {}) {
+      const locale = getLocale();
+      let rowCount = 0;
+      let totalCount = null;
+
+      async function countLeads() {
+        // The list shows queued changes, so they are uploaded before the server is read.
+        await queue.flush();
+        const leadCount = await database.fetchCount(buildLeadsQuery(filter));
+        if (leadCount === 0) throw new AppError('csvExport:noLeads', 'No lead matches filter');
+        return leadCount;
+      }
+
+      async function fetchPage(lastLead) {
+        totalCount ??= await countLeads();
+        const startAfter = lastLead ? getLeadCursor(lastLead) : null;
+        const records = await database.fetchDocuments(
+          buildLeadPageQuery({ ...filter, startAfter, limit: EXPORT_PAGE_SIZE }),
+        );
+        rowCount += records.length;
+        onProgress?.({ rowCount, totalCount: Math.max(totalCount, rowCount) });
+        return { records, hasMore: records.length === EXPORT_PAGE_SIZE };
+      }
+
+      const { day } = getPeriodKeys(clock.now(), locale.utcOffsetMinutes);
+      return exportPages({
+        fileName: `Footfall-leads-${day}.csv`,
+        columns: buildLeadColumns(locale),
+        fetchPage,
+      });
+    },
+
+    /** Exports `rows`, a non-empty result of `assignRanks`. */
+    async exportRanking(rows) {
+      const [{ subjectType, periodType, periodKey }] = rows;
+      return exportPages({
+        fileName: `Footfall-${subjectType}-ranking-${periodType}-${periodKey}.csv`,
+        columns: buildRankingColumns({ ...getLocale(), subjectType }),
+        fetchPage: async () => ({ records: rows, hasMore: false }),
+      });
+    },
+  };
+}
