@@ -1,6 +1,9 @@
 import { orderBy } from 'es-toolkit/array';
 import Supercluster from 'supercluster';
 
+import { calculateDistanceM } from './geo.js';
+
+const SAME_SITE_RADIUS_M = 150;
 const WORLD_BOUNDS = [-180, -90, 180, 90];
 // With `extent` equal to the tile size, `radius` is in screen points.
 const CLUSTER_OPTIONS = { radius: 44, extent: 256, maxZoom: 22 };
@@ -24,4 +27,11 @@ export function createCheckInClusterer(checkIns) {
   }
 
   return (zoomLevel) => index.getClusters(WORLD_BOUNDS, zoomLevel).map(toCluster);
+}
+
+/** Returns false when `checkIns` are far enough apart for a closer view to separate them. */
+export function areAtSameSite(checkIns) {
+  return checkIns.every(
+    (checkIn) => calculateDistanceM(checkIns[0], checkIn) <= SAME_SITE_RADIUS_M,
+  );
 }

@@ -27,7 +27,7 @@ export function getEnclosingRegion(points) {
 
 /** Returns the whole Web Mercator zoom level at which `region` spans `width` screen points. */
 export function getZoomLevel(region, width) {
-  return Math.round(Math.log2((360 * width) / (TILE_SIZE * Math.abs(region.lngDelta))));
+  return Math.round(Math.log2((360 * width) / (TILE_SIZE * region.lngDelta)));
 }
 
 /** Drops the `points` of a line that move it by less than one screen point at `zoomLevel`. */

@@ -26,3 +26,15 @@ export function getMemberState({ shift, lastPoint }, now) {
   const lastSignalAt = Math.max(shift.startedAt, lastPoint?.recordedAt ?? 0);
   return isSignalStale(lastSignalAt, now) ? 'noSignal' : 'onShift';
 }
+
+/** Returns the `members` who work in the field: on shift, then finished, then not started. */
+export function listFieldMembers(members, shiftsByUserId) {
+  function getGroupIndex({ id }) {
+    if (!shiftsByUserId[id]) return 2;
+    return shiftsByUserId[id].status === 'active' ? 0 : 1;
+  }
+  const fieldMembers = members.filter(
+    ({ id, role }) => role === 'prospector' || shiftsByUserId[id],
+  );
+  return sortBy(fieldMembers, [getGroupIndex]);
+}

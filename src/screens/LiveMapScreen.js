@@ -1,5 +1,96 @@
-import Screen from '../components/ui/Screen.js';
+// Today's routes, tasks and check-ins for a manager or director, with lead heat and suggested
+// spots. The route params `teamId` and `userId` hold the selected team and member.
 
-export default function LiveMapScreen() {
-  return <Screen hasBanner />;
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getScope } from '../../domain/scope.js';
+import AppMap from '../components/map/AppMap.js';
+import CheckInSheets from '../components/map/CheckInSheets.js';
+import HeatLayer from '../components/map/HeatLayer.js';
+import MapControls from '../components/map/MapControls.js';
+import MapPanel from '../components/map/MapPanel.js';
+import SpotMarkers from '../components/map/SpotMarkers.js';
+import TeamLayers from '../components/map/TeamLayers.js';
+import { useSession } from '../context/SessionContext.js';
+import { useLiveMapCamera } from '../hooks/useLiveMapCamera.js';
+import { useLiveMapPadding } from '../hooks/useLiveMapPadding.js';
+import { useMapOverlays } from '../hooks/useMapOverlays.js';
+import { useTeamActivity } from '../hooks/useTeamActivity.js';
+
+export default function LiveMapScreen({ navigation, route: { params } }) {
+  const { profile } = useSession();
+  const isPaused = !useIsFocused();
+  const padding = useLiveMapPadding();
+  const [region, setRegion] = useState(null);
+  const [openCheckIns, setOpenCheckIns] = useState([]);
+  const teamId = profile.teamId ?? params?.teamId ?? null;
+
+  const activity = useTeamActivity({ teamId, isPaused });
+  const { heat, suggestions, isHeatOnly } = useMapOverlays({
+    scope: { ...getScope(profile), teamId },
+    isPaused,
+  });
+  const { mapRef, fitToTeam } = useLiveMapCamera({ activity, suggestions, teamId, params });
+  const selectedMember = activity.members.find(({ id }) => id === params?.userId) ?? null;
+  const selectMember = useCallback((userId) => navigation.setParams({ userId }), [navigation]);
+  const isTeamShown = activity.isReady && (!isHeatOnly || selectedMember !== null);
+
+  function toggleSpots() {
+    selectMember(null);
+    suggestions.toggle();
+  }
+
+  function selectSpot(spot) {
+    selectMember(null);
+    suggestions.selectSpot(spot);
+  }
+
+  return (
+    <View style={styles.screen}>
+      <AppMap ref={mapRef} padding={padding} onRegionChange={setRegion} testID="live-map">
+        {heat.isShown && region !== null ? (
+          <HeatLayer points={heat.points} region={region} />
+        ) : null}
+        {isTeamShown ? (
+          <TeamLayers
+            activity={activity}
+            selectedMember={selectedMember}
+            onSelectMember={selectMember}
+            onOpenCheckIns={setOpenCheckIns}
+            onZoomToPoints={(points) => mapRef.current.fitToPoints(points)}
+          />
+        ) : null}
+        {suggestions.isShown ? (
+          <SpotMarkers
+            spots={suggestions.spots}
+            selectedSpot={suggestions.selectedSpot}
+            onSelect={selectSpot}
+          />
+        ) : null}
+      </AppMap>
+      <MapControls
+        activity={activity}
+        teamId={teamId}
+        heat={heat}
+        areSpotsShown={suggestions.isShown}
+        onSelectTeam={(id) => navigation.setParams({ teamId: id, userId: null })}
+        onToggleSpots={toggleSpots}
+        onFitToTeam={fitToTeam}
+      />
+      <MapPanel
+        activity={activity}
+        suggestions={suggestions}
+        hasTeamNames={teamId === null}
+        selectedMember={selectedMember}
+        onSelectMember={selectMember}
+      />
+      <CheckInSheets checkIns={openCheckIns} onChange={setOpenCheckIns} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+});

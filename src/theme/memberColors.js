@@ -1,5 +1,7 @@
 // Route and marker colors. `colors.onAccent` is readable on each of them.
 
+import { groupBy, minBy, sortBy } from 'es-toolkit/array';
+
 export const MEMBER_COLORS = [
   '#E8743A',
   '#5FA8BA',
@@ -24,4 +26,24 @@ export function getMemberColor(memberId) {
     hash = (hash * HASH_MULTIPLIER + character.codePointAt(0)) % HASH_MODULUS;
   }
   return MEMBER_COLORS[hash % MEMBER_COLORS.length];
+}
+
+function assignTeamColors(members) {
+  const useCounts = Object.fromEntries(MEMBER_COLORS.map((color) => [color, 0]));
+  return sortBy(members, ['createdAt', 'id']).map(({ id }) => {
+    const startIndex = MEMBER_COLORS.indexOf(getMemberColor(id));
+    const candidates = [...MEMBER_COLORS.slice(startIndex), ...MEMBER_COLORS.slice(0, startIndex)];
+    const color = minBy(candidates, (candidate) => useCounts[candidate]);
+    useCounts[color] += 1;
+    return [id, color];
+  });
+}
+
+/**
+ * Returns a color for each of `members` by ID: `getMemberColor`'s, or the next free one when a
+ * teammate has it. Older accounts choose first, so a new account changes nobody's color.
+ */
+export function assignMemberColors(members) {
+  const teams = Object.values(groupBy(members, (member) => member.teamId));
+  return Object.fromEntries(teams.flatMap(assignTeamColors));
 }

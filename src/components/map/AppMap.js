@@ -61,12 +61,16 @@ export default function AppMap({
   }
 
   function handleMapReady() {
+    if (isReadyRef.current) return;
     isReadyRef.current = true;
+    // iOS sends no event for the initial region.
+    onRegionChange?.(initialRegion);
     pendingMoveRef.current?.(mapRef.current);
-    pendingMoveRef.current = null;
   }
 
   function handleRegionChange(mapRegion) {
+    // A map without a size, or across the antimeridian, has no usable span.
+    if (mapRegion.longitudeDelta <= 0) return;
     const region = {
       ...toPoint(mapRegion),
       latDelta: mapRegion.latitudeDelta,

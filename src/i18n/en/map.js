@@ -1,5 +1,4 @@
 export default {
-  title: 'Live map',
   summary: '{{team}} · {{count}} on shift',
   allTeams: 'All teams',
   chooseTeam: 'Show a team',
@@ -35,7 +34,7 @@ export default {
     mocked: 'Mocked location',
     mockedMessage: "Part of today's route may not be real",
     replay: 'Replay route',
-    close: 'Back to members',
+    callFailed: "This device can't make calls. The number is {{phone}}.",
   },
   checkIns: {
     marker: 'Check-in by {{name}} at {{time}}',
@@ -50,6 +49,7 @@ export default {
     more: 'More',
     count_one: '{{count}} lead',
     count_other: '{{count}} leads',
+    truncated: 'Latest {{count}} leads',
     empty: 'No leads with a location in this period',
     loading: 'Loading leads',
     failed: "Leads didn't load",
@@ -57,7 +57,6 @@ export default {
   spots: {
     toggle: 'Suggest spots',
     title: 'Suggested spots',
-    subtitle: 'Within {{distance}} of the project, best first',
     marker: 'Spot {{rank}}: {{name}}',
     categories: { office: 'Office', mall: 'Mall', residential: 'Residential' },
     distance: '{{distance}} from the project',

@@ -1,5 +1,4 @@
 export default {
-  title: '实时地图',
   summary: '{{team}} · {{count}} 人出勤',
   allTeams: '全部团队',
   chooseTeam: '选择团队',
@@ -34,7 +33,7 @@ export default {
     mocked: '虚拟定位',
     mockedMessage: '今天的部分轨迹可能不真实',
     replay: '轨迹回放',
-    close: '返回成员列表',
+    callFailed: '此设备无法拨打电话，号码是 {{phone}}。',
   },
   checkIns: {
     marker: '{{name}} {{time}} 的打卡',
@@ -47,6 +46,7 @@ export default {
     fewer: '少',
     more: '多',
     count_other: '{{count}} 位客户',
+    truncated: '最近 {{count}} 位客户',
     empty: '这段时间没有带位置的客户',
     loading: '正在加载客户',
     failed: '客户加载失败',
@@ -54,7 +54,6 @@ export default {
   spots: {
     toggle: '推荐拓客点',
     title: '推荐拓客点',
-    subtitle: '项目周边 {{distance}}内，按推荐度排序',
     marker: '第 {{rank}} 个拓客点：{{name}}',
     categories: { office: '写字楼', mall: '商场', residential: '住宅小区' },
     distance: '距项目 {{distance}}',

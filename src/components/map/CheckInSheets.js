@@ -1,0 +1,40 @@
+// What a check-in marker opens: the photo of one check-in, or the list of several.
+
+import { useTranslation } from 'react-i18next';
+
+import { useTheme } from '../../context/ThemeContext.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import CheckInPhotoSheet from '../checkIn/CheckInPhotoSheet.js';
+import AppText from '../ui/AppText.js';
+import Row from '../ui/Row.js';
+import Sheet from '../ui/Sheet.js';
+import CheckInThumbnail from './CheckInThumbnail.js';
+
+/** `onChange` receives the check-ins to show next: the chosen one, or none. */
+export default function CheckInSheets({ checkIns, onChange }) {
+  const { t } = useTranslation('map');
+  const { sizes } = useTheme();
+  const { formatTime } = useFormatters();
+  const close = () => onChange([]);
+
+  if (checkIns.length === 1) return <CheckInPhotoSheet checkIn={checkIns[0]} onClose={close} />;
+  return (
+    <Sheet
+      isOpen={checkIns.length > 1}
+      title={t('checkIns.count', { count: checkIns.length })}
+      onClose={close}
+    >
+      {checkIns.map((checkIn, index) => (
+        <Row
+          key={checkIn.id}
+          leading={<CheckInThumbnail checkIn={checkIn} size={sizes.circle} />}
+          title={checkIn.userName}
+          caption={checkIn.taskTitle}
+          trailing={<AppText variant="caption">{formatTime(checkIn.createdAt)}</AppText>}
+          hasDivider={index < checkIns.length - 1}
+          onPress={() => onChange([checkIn])}
+        />
+      ))}
+    </Sheet>
+  );
+}

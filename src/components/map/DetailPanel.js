@@ -1,0 +1,66 @@
+// The details of what is selected on the Live map, in a sheet as tall as its content.
+
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLiveMapPadding } from '../../hooks/useLiveMapPadding.js';
+import { useStyles } from '../../hooks/useStyles.js';
+import AppText from '../ui/AppText.js';
+import IconButton from '../ui/IconButton.js';
+import { SHEET_PROPS } from '../ui/Sheet.js';
+
+export default function DetailPanel({ leading, title, caption, badge, onClose, children }) {
+  const { t } = useTranslation('ui');
+  const styles = useStyles(createStyles);
+  const padding = useLiveMapPadding();
+
+  return (
+    <BottomSheet {...SHEET_PROPS} topInset={padding.top} enablePanDownToClose onClose={onClose}>
+      <BottomSheetScrollView contentContainerStyle={styles.content} testID="map-details">
+        <View style={styles.header}>
+          {leading}
+          <View style={styles.heading}>
+            <View style={styles.titleLine}>
+              <AppText role="heading" variant="section" numberOfLines={2} style={styles.title}>
+                {title}
+              </AppText>
+              {badge}
+            </View>
+            <AppText variant="caption" numberOfLines={2}>
+              {caption}
+            </AppText>
+          </View>
+          <IconButton
+            variant="plain"
+            icon="close"
+            label={t('close')}
+            onPress={onClose}
+            style={styles.close}
+          />
+        </View>
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  content: {
+    gap: 14,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  heading: { flex: 1, gap: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
+  close: { marginLeft: -spacing.sm, marginRight: -spacing.md },
+});

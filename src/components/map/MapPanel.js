@@ -1,0 +1,36 @@
+// The panel at the bottom of the Live map: the selected member or spot, or else their list.
+
+import { useIsFocused } from '@react-navigation/native';
+
+import { useAndroidBack } from '../../hooks/useAndroidBack.js';
+import MemberDetails from './MemberDetails.js';
+import MemberList from './MemberList.js';
+import SpotDetails from './SpotDetails.js';
+import SpotList from './SpotList.js';
+
+export default function MapPanel({
+  activity,
+  suggestions,
+  hasTeamNames,
+  selectedMember,
+  onSelectMember,
+}) {
+  const isFocused = useIsFocused();
+  const isMemberOpen = selectedMember !== null && activity.isReady;
+  const isSpotOpen = suggestions.selectedSpot !== null;
+
+  function closePanel() {
+    if (isMemberOpen) onSelectMember(null);
+    else if (isSpotOpen) suggestions.selectSpot(null);
+    else if (suggestions.isShown) suggestions.toggle();
+  }
+
+  useAndroidBack(isFocused && (isMemberOpen || suggestions.isShown) ? closePanel : null);
+
+  if (isMemberOpen) {
+    return <MemberDetails member={selectedMember} activity={activity} onClose={closePanel} />;
+  }
+  if (isSpotOpen) return <SpotDetails spot={suggestions.selectedSpot} onClose={closePanel} />;
+  if (suggestions.isShown) return <SpotList suggestions={suggestions} onClose={closePanel} />;
+  return <MemberList activity={activity} hasTeamNames={hasTeamNames} onSelect={onSelectMember} />;
+}

@@ -1,0 +1,104 @@
+// The selected member's task, signal and figures for today.
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { formatPhone } from '../../../domain/phone.js';
+import { MINUTE_MS, SECOND_MS } from '../../../domain/time.js';
+import { useDevice } from '../../context/DeviceContext.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useClockValue } from '../../hooks/useClock.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useMemberDay } from '../../hooks/useMemberDay.js';
+import { useMemberPresence } from '../../hooks/useMemberPresence.js';
+import Banner from '../ui/Banner.js';
+import Button from '../ui/Button.js';
+import ButtonRow from '../ui/ButtonRow.js';
+import StatRow from '../ui/StatRow.js';
+import DetailPanel from './DetailPanel.js';
+import MemberCircle from './MemberCircle.js';
+import MemberStateBadge from './MemberStateBadge.js';
+
+const NO_VALUE = '–';
+
+function SignalBadge({ state, lastPoint }) {
+  const { t } = useTranslation('map');
+  const { formatAge } = useFormatters();
+  const hasAge = lastPoint !== null && (state === 'onShift' || state === 'noSignal');
+  const ageLabel = useClockValue((now) => {
+    if (!hasAge) return null;
+    const ageMs = Math.max(0, now - lastPoint.recordedAt);
+    return ageMs < MINUTE_MS
+      ? t('member.secondsAgo', { seconds: Math.floor(ageMs / SECOND_MS) })
+      : formatAge(lastPoint.recordedAt, now);
+  });
+
+  return <MemberStateBadge state={state} label={ageLabel} />;
+}
+
+export default function MemberDetails({ member, activity, onClose }) {
+  const { t } = useTranslation('map');
+  const navigation = useNavigation();
+  const { linking } = useDevice();
+  const { formatKilometers } = useFormatters();
+  const { route, lastPoint, state, color } = useMemberPresence(member);
+  const { taskTitle, leadCount, checkInCount } = useMemberDay(member, activity);
+  const call = useAction(() => linking.openDialer(member.phone));
+  const batteryLevel = lastPoint?.batteryLevel ?? null;
+
+  function openReplay() {
+    navigation.navigate('RouteReplay', { userId: member.id, userName: member.displayName });
+  }
+
+  return (
+    <DetailPanel
+      leading={<MemberCircle name={member.displayName} color={color} />}
+      title={member.displayName}
+      caption={taskTitle ?? t('member.noTask')}
+      badge={<SignalBadge state={state} lastPoint={lastPoint} />}
+      onClose={onClose}
+    >
+      {route?.hasMockedPoints ? (
+        <Banner
+          tone="danger"
+          icon="warning-outline"
+          title={t('member.mocked')}
+          message={t('member.mockedMessage')}
+        />
+      ) : null}
+      <StatRow
+        items={[
+          { label: t('common:metrics.leadCount'), value: leadCount ?? NO_VALUE },
+          { label: t('member.kilometers'), value: formatKilometers(route?.distanceM ?? 0) },
+          { label: t('member.checkIns'), value: checkInCount },
+          {
+            label: t('member.battery'),
+            value: batteryLevel === null ? NO_VALUE : `${Math.round(batteryLevel * 100)}%`,
+          },
+        ]}
+      />
+      {call.error ? (
+        <Banner
+          tone="danger"
+          message={t('member.callFailed', { phone: formatPhone(member.phone) })}
+        />
+      ) : null}
+      <ButtonRow>
+        <Button
+          variant="outline"
+          size="small"
+          icon="play-outline"
+          label={t('member.replay')}
+          onPress={openReplay}
+        />
+        <Button
+          variant="outline"
+          size="small"
+          icon="call-outline"
+          label={t('common:actions.call')}
+          onPress={call.run}
+        />
+      </ButtonRow>
+    </DetailPanel>
+  );
+}

@@ -1,0 +1,50 @@
+// A member in the Live map's list, with the time and distance of their day.
+
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useMemberPresence } from '../../hooks/useMemberPresence.js';
+import Badge from '../ui/Badge.js';
+import Row from '../ui/Row.js';
+import MemberCircle from './MemberCircle.js';
+import MemberStateBadge from './MemberStateBadge.js';
+
+function MemberListRow({ member, hasTeamName, onSelect }) {
+  const { t } = useTranslation('map');
+  const { formatTime, formatDistance } = useFormatters();
+  const { route, lastPoint, state, color } = useMemberPresence(member);
+  const { shift } = member;
+
+  function describeShift() {
+    if (state === 'notStarted') return t('member.noShift');
+    if (state === 'shiftEnded') {
+      return t('member.ended', { time: formatTime(shift.endedAt ?? shift.expiresAt) });
+    }
+    if (state === 'noSignal' && lastPoint !== null) {
+      return t('member.lastSeen', { time: formatTime(lastPoint.recordedAt) });
+    }
+    return t('member.since', { time: formatTime(shift.startedAt) });
+  }
+
+  const captionParts = [
+    hasTeamName && member.teamName,
+    describeShift(),
+    route && formatDistance(route.distanceM),
+  ];
+
+  return (
+    <Row
+      leading={<MemberCircle name={member.displayName} color={color} />}
+      title={member.displayName}
+      titleTrailing={<MemberStateBadge state={state} />}
+      caption={captionParts.filter(Boolean).join(' · ')}
+      onPress={() => onSelect(member.id)}
+      testID={`member-row-${member.id}`}
+    >
+      {route?.hasMockedPoints ? <Badge tone="danger" label={t('member.mocked')} /> : null}
+    </Row>
+  );
+}
+
+export default memo(MemberListRow);

@@ -1,0 +1,26 @@
+// The selected spot and why it is suggested.
+
+import { useTranslation } from 'react-i18next';
+
+import { useSpotDescription } from '../../hooks/useSpotDescription.js';
+import Banner from '../ui/Banner.js';
+import Button from '../ui/Button.js';
+import DetailPanel from './DetailPanel.js';
+import SpotRank from './SpotRank.js';
+
+export default function SpotDetails({ spot, onClose }) {
+  const { t } = useTranslation('map');
+  const { location, reason, assignTask } = useSpotDescription(spot);
+
+  return (
+    <DetailPanel
+      leading={<SpotRank isSelected rank={spot.rank} />}
+      title={spot.name}
+      caption={location}
+      onClose={onClose}
+    >
+      <Banner tone="accent" icon="sparkles-outline" message={reason} />
+      {assignTask ? <Button icon="add" label={t('spots.assign')} onPress={assignTask} /> : null}
+    </DetailPanel>
+  );
+}

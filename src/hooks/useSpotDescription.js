@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { NEARBY_RADIUS_M } from '../../domain/spots.js';
+import { useSession } from '../context/SessionContext.js';
+import { useFormatters } from './useFormatters.js';
+
+/** Returns the `location` and `reason` texts of `spot`, and `assignTask`, which only a manager has. */
+export function useSpotDescription(spot) {
+  const { t } = useTranslation('map');
+  const navigation = useNavigation();
+  const { role } = useSession().profile;
+  const { formatDistance } = useFormatters();
+
+  function assignTask() {
+    navigation.navigate('TaskAssign', {
+      point: { lat: spot.lat, lng: spot.lng },
+      title: spot.name,
+    });
+  }
+
+  return {
+    location: [
+      t(`spots.categories.${spot.category}`),
+      t('spots.distance', { distance: formatDistance(spot.distanceM) }),
+    ].join(' · '),
+    reason: [
+      t('spots.leads', { count: spot.leadCount, distance: formatDistance(NEARBY_RADIUS_M) }),
+      t('spots.places', { count: spot.nearbyPlaceCount }),
+    ].join(' · '),
+    assignTask: role === 'manager' ? assignTask : null,
+  };
+}
