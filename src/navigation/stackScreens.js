@@ -5,8 +5,11 @@ import CreateTeamScreen from '../screens/CreateTeamScreen.js';
 import DisplayNameScreen from '../screens/DisplayNameScreen.js';
 import JoinTeamScreen from '../screens/JoinTeamScreen.js';
 import ProfileScreen from '../screens/ProfileScreen.js';
+import RouteReplayScreen from '../screens/RouteReplayScreen.js';
+import ShiftSummaryScreen from '../screens/ShiftSummaryScreen.js';
 import SignInScreen from '../screens/SignInScreen.js';
 import TaskListScreen from '../screens/TaskListScreen.js';
+import TrackingHealthScreen from '../screens/TrackingHealthScreen.js';
 import UploadQueueScreen from '../screens/UploadQueueScreen.js';
 import MainTabs from './MainTabs.js';
 
@@ -16,6 +19,9 @@ const ACCOUNT_SCREENS = {
 
 const PROJECT_SCREENS = {
   Tabs: MainTabs,
+  RouteReplay: RouteReplayScreen,
+  ShiftSummary: ShiftSummaryScreen,
+  TrackingHealth: TrackingHealthScreen,
   TaskList: TaskListScreen,
 };
 

@@ -1,5 +1,27 @@
-import Screen from '../components/ui/Screen.js';
+// The prospector's day: the shift, tasks, customers to call, news and brochures.
 
-export default function ProspectorHomeScreen() {
-  return <Screen hasBanner />;
+import HomeHeader from '../components/home/HomeHeader.js';
+import ShiftHero from '../components/shift/ShiftHero.js';
+import ShiftLinks from '../components/shift/ShiftLinks.js';
+import TrackingWarnings from '../components/shift/TrackingWarnings.js';
+import TodayTasksSection from '../components/task/TodayTasksSection.js';
+import Screen from '../components/ui/Screen.js';
+import { useSession } from '../context/SessionContext.js';
+
+export default function ProspectorHomeScreen({ navigation }) {
+  const { profile } = useSession();
+
+  function openOwnRoute() {
+    navigation.navigate('RouteReplay', { userId: profile.id, userName: profile.displayName });
+  }
+
+  return (
+    <Screen isScrollable hasBanner>
+      <HomeHeader />
+      <ShiftHero onOpenRoute={openOwnRoute} />
+      <TrackingWarnings />
+      <TodayTasksSection />
+      <ShiftLinks onOpenRoute={openOwnRoute} />
+    </Screen>
+  );
 }

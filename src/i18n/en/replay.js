@@ -1,1 +1,38 @@
-export default {};
+export default {
+  ownTitle: 'Your route',
+  memberTitle: "{{name}}'s route",
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  chooseDay: 'Choose a day: {{day}}',
+  fitRoute: 'Show the whole route',
+  play: 'Play',
+  pause: 'Pause',
+  speed: 'Speed: {{speed}} times',
+  scrubber: 'Time of day',
+  activities: {
+    moving: 'On the move',
+    stop: 'Stopped',
+    gap: 'No location recorded',
+    offShift: 'Between shifts',
+    end: 'Last position',
+  },
+  totals: { distance: 'km', stops: 'Stops', gaps: 'Gaps' },
+  events: {
+    start: 'Route starts',
+    end: 'Last position',
+    stop: 'Stopped for {{duration}}',
+    gap: 'Gap of {{duration}}',
+    lead: 'Lead added',
+    checkIn: 'Checked in',
+  },
+  open: { lead: 'Open {{name}}', checkIn: 'See the photo at {{name}}' },
+  mocked: 'Part of this route came from a mock-location app.',
+  partial: {
+    offline: "You're offline. This is what is saved on this phone.",
+    failed: "Part of this day didn't load.",
+  },
+  empty: {
+    title: 'No route on this day',
+    message: 'Routes are recorded on shift and kept for 90 days. Try another day.',
+  },
+};

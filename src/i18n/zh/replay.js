@@ -1,1 +1,32 @@
-export default {};
+export default {
+  ownTitle: '我的轨迹',
+  memberTitle: '{{name}}的轨迹',
+  previousDay: '前一天',
+  nextDay: '后一天',
+  chooseDay: '选择日期：{{day}}',
+  fitRoute: '查看完整轨迹',
+  play: '播放',
+  pause: '暂停',
+  speed: '播放速度：{{speed}} 倍',
+  scrubber: '回放时间',
+  activities: {
+    moving: '行进中',
+    stop: '停留中',
+    gap: '没有定位记录',
+    offShift: '两次出勤之间',
+    end: '最后位置',
+  },
+  totals: { distance: '公里', stops: '停留', gaps: '中断' },
+  events: {
+    start: '轨迹起点',
+    end: '最后位置',
+    stop: '停留 {{duration}}',
+    gap: '轨迹中断 {{duration}}',
+    lead: '添加客户',
+    checkIn: '打卡',
+  },
+  open: { lead: '查看{{name}}', checkIn: '查看{{name}}的打卡照片' },
+  mocked: '部分轨迹来自虚拟定位软件。',
+  partial: { offline: '当前无网络，仅显示保存在本机的内容。', failed: '当天的部分内容加载失败。' },
+  empty: { title: '这一天没有轨迹', message: '轨迹只在出勤时记录，保留 90 天。换一天看看吧。' },
+};

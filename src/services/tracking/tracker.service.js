@@ -1,8 +1,8 @@
 // Starts and stops shifts, and keeps location updates running during a shift and only then.
 //
 // State: the `shift` and its `lastPoint`; the `lastFix` of any accuracy; the `mode` ('background',
-// 'foreground' or null) and `updatesStartedAt`; the `problem` that stops tracking; and the latest
-// `interruption`, a span without fixes that began or continued while the app was not open.
+// 'foreground' or null); `resumedAt`, when the app was last opened on shift; the `problem` that stops
+// tracking; and the latest `interruption`, a span without fixes while the app was not open.
 
 import { Mutex } from 'async-mutex';
 import { sortBy } from 'es-toolkit/array';
@@ -25,7 +25,7 @@ import { NO_RECORDING, createShiftRecorder } from './shiftRecorder.js';
 const INTERRUPTION_THRESHOLD_MS = 5 * MINUTE_MS;
 // Switching location off in quick settings sends the app no event.
 const CHECK_INTERVAL_MS = 10 * SECOND_MS;
-const NOT_TRACKING = { mode: null, problem: null, lastFix: null, updatesStartedAt: null };
+const NOT_TRACKING = { mode: null, problem: null, lastFix: null, resumedAt: null };
 
 const logTrackingError = createErrorLogger('Tracking');
 
@@ -39,6 +39,7 @@ export function createTrackerService({ device, database, queue, session, i18n })
   // Background task invocations overlap with each other and with the user's actions.
   const mutex = new Mutex();
   let cleanups = [];
+  let updatesStartedAt = 0;
 
   function isRemovedFromTeam(shift) {
     const { profile } = session.store.getState();
@@ -73,8 +74,8 @@ export function createTrackerService({ device, database, queue, session, i18n })
   }
 
   function areUpdatesRunning(level) {
-    const { mode, lastFix, updatesStartedAt } = store.getState();
-    const lastActivityAt = Math.max(lastFix?.recordedAt ?? 0, updatesStartedAt ?? 0);
+    const { mode, lastFix } = store.getState();
+    const lastActivityAt = Math.max(lastFix?.recordedAt ?? 0, updatesStartedAt);
     return mode === level && clock.now() - lastActivityAt < GAP_THRESHOLD_MS;
   }
 
@@ -92,6 +93,7 @@ export function createTrackerService({ device, database, queue, session, i18n })
       return pauseTracking(null);
     }
 
+    if (shouldRestart) store.setState({ resumedAt: clock.now() });
     const permission = await location.getPermission();
     const problem = getLocationProblem(permission);
     if (problem !== null) {
@@ -105,7 +107,8 @@ export function createTrackerService({ device, database, queue, session, i18n })
     else if (areUpdatesRunning(permission.level)) return;
     if (permission.level === 'background') await updates.startBackgroundUpdates();
     else await updates.startForegroundUpdates();
-    store.setState({ mode: permission.level, problem: null, updatesStartedAt: clock.now() });
+    updatesStartedAt = clock.now();
+    store.setState({ mode: permission.level, problem: null });
   }
 
   function refresh({ shouldRestart = true } = {}) {

@@ -1,0 +1,71 @@
+// Steps through, or picks one of, the days whose routes are still kept.
+
+import { clamp } from 'es-toolkit/math';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getOldestReplayDayAt } from '../../../domain/routeReplay.js';
+import { DAY_MS } from '../../../domain/time.js';
+import { useToday } from '../../hooks/useClock.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useStyles } from '../../hooks/useStyles.js';
+import ProjectDateTimePicker from '../app/ProjectDateTimePicker.js';
+import Chip from '../ui/Chip.js';
+import IconButton from '../ui/IconButton.js';
+
+export default function DayPicker({ dayStartAt, onChange }) {
+  const { t } = useTranslation('replay');
+  const styles = useStyles(createStyles);
+  const { formatDay, getDayOffset } = useFormatters();
+  const today = useToday();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const oldestDayAt = getOldestReplayDayAt(today.startAt);
+
+  function handleConfirm(timestampMs) {
+    setIsCalendarOpen(false);
+    onChange(clamp(today.startAt + getDayOffset(timestampMs) * DAY_MS, oldestDayAt, today.startAt));
+  }
+
+  return (
+    <View style={styles.picker}>
+      <IconButton
+        variant="rail"
+        icon="chevron-back"
+        label={t('previousDay')}
+        isDisabled={dayStartAt <= oldestDayAt}
+        onPress={() => onChange(dayStartAt - DAY_MS)}
+      />
+      <Chip
+        isSelected
+        label={formatDay(dayStartAt)}
+        aria-label={t('chooseDay', { day: formatDay(dayStartAt) })}
+        trailingIcon="chevron-down"
+        onPress={() => setIsCalendarOpen(true)}
+        style={styles.day}
+      />
+      <IconButton
+        variant="rail"
+        icon="chevron-forward"
+        label={t('nextDay')}
+        isDisabled={dayStartAt >= today.startAt}
+        onPress={() => onChange(dayStartAt + DAY_MS)}
+      />
+      {isCalendarOpen ? (
+        <ProjectDateTimePicker
+          mode="date"
+          value={dayStartAt}
+          minimumAt={oldestDayAt}
+          maximumAt={today.endAt - 1}
+          onConfirm={handleConfirm}
+          onCancel={() => setIsCalendarOpen(false)}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const createStyles = () => ({
+  picker: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6 },
+  day: { flexShrink: 1 },
+});

@@ -1,0 +1,90 @@
+// The day's totals and events, or its loading, empty and error states.
+
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useStyles } from '../../hooks/useStyles.js';
+import LoadError from '../app/LoadError.js';
+import Banner from '../ui/Banner.js';
+import EmptyState from '../ui/EmptyState.js';
+import SkeletonRows from '../ui/SkeletonRows.js';
+import StatRow from '../ui/StatRow.js';
+import ReplayEventRow from './ReplayEventRow.js';
+
+function DayTotals({ replay: { day, error, retry } }) {
+  const { t } = useTranslation('replay');
+  const styles = useStyles(createStyles);
+  const { formatKilometers } = useFormatters();
+  const isOffline = error?.reason === 'common:offline';
+
+  return (
+    <View style={styles.totals}>
+      {error ? (
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          message={isOffline ? t('partial.offline') : t('partial.failed')}
+          actionLabel={isOffline ? null : t('common:actions.retry')}
+          onAction={retry}
+        />
+      ) : null}
+      {day.route.hasMockedPoints ? (
+        <Banner tone="danger" icon="alert-circle-outline" message={t('mocked')} />
+      ) : null}
+      <StatRow
+        items={[
+          { label: t('totals.distance'), value: formatKilometers(day.route.distanceM) },
+          { label: t('common:metrics.leadCount'), value: day.leads.length },
+          { label: t('totals.stops'), value: day.stops.length },
+          { label: t('totals.gaps'), value: day.route.gaps.length },
+        ]}
+      />
+    </View>
+  );
+}
+
+function EmptyDay({ replay: { isLoading, error, retry } }) {
+  const { t } = useTranslation('replay');
+
+  if (error) return <LoadError isCompact error={error} onRetry={retry} />;
+  if (isLoading) return <SkeletonRows />;
+  return (
+    <EmptyState
+      isCompact
+      illustration="map"
+      title={t('empty.title')}
+      message={t('empty.message')}
+    />
+  );
+}
+
+/** `replay` is the result of `useReplayDay`. */
+export default function ReplayEventList({ replay, onSeek, onOpen }) {
+  const styles = useStyles(createStyles);
+  const { events, route } = replay.day;
+
+  if (events.length === 0 || (replay.isLoading && route.lastPoint === null)) {
+    return (
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyDay replay={replay} />
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      data={events}
+      keyExtractor={(event) => event.id}
+      renderItem={({ item }) => <ReplayEventRow event={item} onSeek={onSeek} onOpen={onOpen} />}
+      ListHeaderComponent={<DayTotals replay={replay} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  totals: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,76 @@
+// The day's route and events on the map, under the day picker (`children`) and the fit button.
+
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext.js';
+import { useStyles } from '../../hooks/useStyles.js';
+import AppMap from '../map/AppMap.js';
+import CheckInMarkers from '../map/CheckInMarkers.js';
+import RouteLayer from '../map/RouteLayer.js';
+import IconButton from '../ui/IconButton.js';
+import { EventMarker, PositionMarker } from './ReplayMarkers.js';
+
+const MAP_PADDING = { top: 52, right: 0, bottom: 22, left: 0 };
+const MARKED_EVENT_TYPES = ['stop', 'lead'];
+
+export default function ReplayMap({
+  mapRef,
+  day,
+  playback,
+  userName,
+  onPressEvent,
+  onPressCheckIn,
+  children,
+}) {
+  const { t } = useTranslation('replay');
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const { points } = day.route;
+  const routeStartAt = points[0]?.recordedAt ?? null;
+
+  const fitRoute = () => mapRef.current.fitToPoints(points);
+  // The camera moves for another day's route, and not when today's grows.
+  const handleRouteChange = useEffectEvent(fitRoute);
+  useEffect(() => {
+    handleRouteChange();
+  }, [routeStartAt]);
+
+  return (
+    <View style={styles.container}>
+      <AppMap ref={mapRef} initialPoints={points} padding={MAP_PADDING} testID="replay-map">
+        <RouteLayer isSelected route={day.route} color={colors.accent} />
+        {day.events
+          .filter(({ type, point }) => MARKED_EVENT_TYPES.includes(type) && point !== null)
+          .map((event) => (
+            <EventMarker key={event.id} event={event} onPress={onPressEvent} />
+          ))}
+        <CheckInMarkers checkIns={day.checkIns} onPress={(checkIn) => onPressCheckIn(checkIn)} />
+        {routeStartAt === null ? null : (
+          <PositionMarker playback={playback} day={day} userName={userName} />
+        )}
+      </AppMap>
+      <View style={styles.controls}>
+        {children}
+        {routeStartAt === null ? null : (
+          <IconButton variant="rail" icon="scan-outline" label={t('fitRoute')} onPress={fitRoute} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  container: { flex: 1 },
+  controls: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.mapGutter,
+    left: spacing.mapGutter,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});

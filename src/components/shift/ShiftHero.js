@@ -1,0 +1,87 @@
+// The prospector's hero card: the shift, today's figures, and the two main actions.
+
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '../../context/SessionContext.js';
+import { useToday } from '../../hooks/useClock.js';
+import { useDayRoute } from '../../hooks/useDayRoute.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useOwnRanking } from '../../hooks/useRanking.js';
+import { useRecordedLeads } from '../../hooks/useRecordedLeads.js';
+import { useStartShift } from '../../hooks/useStartShift.js';
+import { useActiveShift } from '../../hooks/useTracking.js';
+import Button from '../ui/Button.js';
+import ButtonRow from '../ui/ButtonRow.js';
+import HeroCard from '../ui/HeroCard.js';
+import StatRow from '../ui/StatRow.js';
+import ShiftStatus from './ShiftStatus.js';
+import StartShiftSheets from './StartShiftSheets.js';
+import StopShiftSheet from './StopShiftSheet.js';
+
+const NO_VALUE = '–';
+
+function TodayFigures({ shift, onOpenRoute }) {
+  const { t } = useTranslation('shift');
+  const { userId } = useSession();
+  const { formatKilometers } = useFormatters();
+  const today = useToday();
+  const { route, isLoading: isRouteLoading } = useDayRoute({ userId, dayStartAt: today.startAt });
+  const { leads, isLoading: areLeadsLoading } = useRecordedLeads(today);
+  const { rank } = useOwnRanking('day');
+  const isLeadCountKnown = !areLeadsLoading || leads.length > 0;
+  const isDistanceKnown = !isRouteLoading || route.lastPoint !== null;
+
+  return (
+    <>
+      <ShiftStatus shift={shift} route={route} onOpenRoute={onOpenRoute} />
+      <StatRow
+        items={[
+          { label: t('stats.leadsToday'), value: isLeadCountKnown ? leads.length : NO_VALUE },
+          {
+            label: t('stats.distance'),
+            value: isDistanceKnown ? formatKilometers(route.distanceM) : NO_VALUE,
+          },
+          { label: t('stats.rank'), value: rank === null ? NO_VALUE : `#${rank}` },
+        ]}
+      />
+    </>
+  );
+}
+
+export default function ShiftHero({ onOpenRoute }) {
+  const { t } = useTranslation('shift');
+  const navigation = useNavigation();
+  const shift = useActiveShift();
+  const startFlow = useStartShift();
+  const [isStopSheetOpen, setIsStopSheetOpen] = useState(false);
+
+  return (
+    <>
+      <HeroCard>
+        <TodayFigures shift={shift} onOpenRoute={onOpenRoute} />
+        <ButtonRow>
+          <Button
+            variant={shift ? 'accent' : 'outline'}
+            icon="add"
+            label={t('hero.addLead')}
+            onPress={() => navigation.navigate('AddLead')}
+          />
+          {shift ? (
+            <Button
+              variant="outline"
+              label={t('hero.stop')}
+              onPress={() => setIsStopSheetOpen(true)}
+            />
+          ) : (
+            <Button label={t('hero.start')} isBusy={startFlow.isBusy} onPress={startFlow.start} />
+          )}
+        </ButtonRow>
+      </HeroCard>
+      {/* Outside the card, whose children take the dark theme. */}
+      <StartShiftSheets flow={startFlow} />
+      {isStopSheetOpen ? <StopShiftSheet onClose={() => setIsStopSheetOpen(false)} /> : null}
+    </>
+  );
+}

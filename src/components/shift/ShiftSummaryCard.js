@@ -1,0 +1,96 @@
+// The image of a finished shift that the user shares. It has counts, but no customer and no map.
+
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useSession } from '../../context/SessionContext.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useStyles } from '../../hooks/useStyles.js';
+import LogoLockup from '../brand/LogoLockup.js';
+import AppText from '../ui/AppText.js';
+import Badge from '../ui/Badge.js';
+import HeroCard from '../ui/HeroCard.js';
+import StatRow from '../ui/StatRow.js';
+import RouteSketch from './RouteSketch.js';
+
+const SKETCH_HEIGHT_RATIO = 0.22;
+const LOGO_SIZE = 24;
+
+function SummaryRoute({ route }) {
+  const { t } = useTranslation('shift');
+  const styles = useStyles(createStyles);
+  const [width, setWidth] = useState(0);
+  const height = useWindowDimensions().height * SKETCH_HEIGHT_RATIO;
+
+  if (route.lastPoint === null) {
+    return (
+      <AppText color="textSecondary" style={styles.noRoute}>
+        {t('summary.noRoute')}
+      </AppText>
+    );
+  }
+  return (
+    <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={{ height }}>
+      {width > 0 ? <RouteSketch route={route} width={width} height={height} /> : null}
+    </View>
+  );
+}
+
+function SummaryFooter() {
+  const styles = useStyles(createStyles);
+  const { profile, project } = useSession();
+
+  return (
+    <View style={[styles.row, styles.footer]}>
+      <View style={styles.author}>
+        <AppText variant="rowTitle">{profile.displayName}</AppText>
+        <AppText variant="footnote">{`${profile.teamName} · ${project.name}`}</AppText>
+      </View>
+      <LogoLockup size={LOGO_SIZE} />
+    </View>
+  );
+}
+
+export default function ShiftSummaryCard({ ref, shift, summary }) {
+  const { t } = useTranslation('shift');
+  const styles = useStyles(createStyles);
+  const { formatDuration, formatKilometers, formatTime, formatWeekdayDate } = useFormatters();
+  const { startedAt, endedAt } = shift;
+  const { route, leadCount, checkInCount, rank } = summary;
+
+  return (
+    <View ref={ref} collapsable={false} testID="shift-summary-card" style={styles.capture}>
+      <HeroCard>
+        <View>
+          <AppText variant="overline">
+            {`${formatWeekdayDate(startedAt)} · ${formatTime(startedAt)}–${formatTime(endedAt)}`}
+          </AppText>
+          <View style={[styles.row, styles.duration]}>
+            <AppText variant="display">{formatDuration(endedAt - startedAt)}</AppText>
+            {rank === null ? null : <Badge tone="accent" label={t('summary.rank', { rank })} />}
+          </View>
+        </View>
+        <SummaryRoute route={route} />
+        <StatRow
+          items={[
+            { label: t('stats.distance'), value: formatKilometers(route.distanceM) },
+            { label: t('common:metrics.leadCount'), value: leadCount },
+            { label: t('stats.checkIns'), value: checkInCount },
+          ]}
+        />
+        <SummaryFooter />
+      </HeroCard>
+    </View>
+  );
+}
+
+const createStyles = ({ colors, spacing }) => ({
+  // Chat apps would fill transparent corners with black or white.
+  capture: { backgroundColor: colors.background },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  duration: { flexWrap: 'wrap', justifyContent: 'space-between', marginTop: spacing.xs },
+  noRoute: { paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.divider },
+  author: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+const TONES_BY_STATE = {
+  background: 'success',
+  precise: 'success',
+  granted: 'success',
+  unrestricted: 'success',
+  recent: 'success',
+  offShift: 'neutral',
+  searching: 'neutral',
+  idle: 'neutral',
+  undetermined: 'warning',
+  foreground: 'warning',
+  optimized: 'warning',
+  inaccurate: 'warning',
+  delayed: 'warning',
+  stale: 'danger',
+  denied: 'danger',
+  approximate: 'danger',
+  servicesOff: 'danger',
+};
+
+export function getCheckTone(check) {
+  return TONES_BY_STATE[check.state];
+}
+
+export function isCheckFailing(check) {
+  return ['warning', 'danger'].includes(getCheckTone(check));
+}

@@ -1,0 +1,38 @@
+import { mergeCheckIns } from '../../domain/checkIn.js';
+import { getOwnScope } from '../../domain/scope.js';
+import { useSession } from '../context/SessionContext.js';
+import { buildLatestCheckInsQuery } from '../services/queries/checkIns.query.js';
+import { useCheckIns } from './useCheckIns.js';
+import { useDayRoute } from './useDayRoute.js';
+import { useLiveQuery } from './useLiveQuery.js';
+import { useOwnRanking } from './useRanking.js';
+import { useRecordedLeads } from './useRecordedLeads.js';
+
+// Equals the limit of `useOwnCheckIns`, so that both read one stored result.
+const STORED_CHECK_IN_COUNT = 10;
+
+function useCheckInCount({ startAt, endAt }) {
+  const scope = getOwnScope(useSession().profile);
+  const { checkIns } = useCheckIns({ scope, startAt, endAt });
+  const { data: storedCheckIns = [] } = useLiveQuery(
+    buildLatestCheckInsQuery({ scope, limit: STORED_CHECK_IN_COUNT }),
+    { isPersisted: true },
+  );
+  return mergeCheckIns(storedCheckIns, checkIns).filter(
+    ({ createdAt }) => createdAt >= startAt && createdAt < endAt,
+  ).length;
+}
+
+/** Returns the results of the user's ended `shift`, and today's `rank` or null. Works offline. */
+export function useShiftSummary(shift) {
+  const range = { startAt: shift.startedAt, endAt: shift.endedAt + 1 };
+  const { route } = useDayRoute({
+    userId: shift.userId,
+    dayStartAt: shift.startedAt,
+    shiftId: shift.id,
+  });
+  const { leads } = useRecordedLeads(range);
+  const checkInCount = useCheckInCount(range);
+  const { rank } = useOwnRanking('day');
+  return { route, leadCount: leads.length, checkInCount, rank };
+}
