@@ -9,6 +9,8 @@ import { useMemo } from 'react';
 
 import { getAccessKey } from '../../domain/scope.js';
 import UploadBanner from '../components/app/UploadBanner.js';
+import PasskeyOfferSheet from '../components/auth/PasskeyOfferSheet.js';
+import InviteRefusalSheet from '../components/team/InviteRefusalSheet.js';
 import { ScreenBannerContext } from '../components/ui/Screen.js';
 import { useSession } from '../context/SessionContext.js';
 import { useTheme } from '../context/ThemeContext.js';
@@ -36,7 +38,7 @@ export default function RootNavigator() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const navigationRef = useNavigationContainerRef();
-  const openPendingLink = useDeepLinks(navigationRef);
+  const { hasPendingInvite, openPendingLink, discardPendingLink } = useDeepLinks(navigationRef);
 
   return (
     // The key drops every screen and sheet, with its state, when the user, role or team changes.
@@ -54,6 +56,8 @@ export default function RootNavigator() {
               <Stack.Screen key={name} name={name} component={component} getId={getScreenId} />
             ))}
           </Stack.Navigator>
+          <PasskeyOfferSheet />
+          {hasPendingInvite ? <InviteRefusalSheet onClose={discardPendingLink} /> : null}
         </BottomSheetModalProvider>
       </ScreenBannerContext>
     </NavigationContainer>

@@ -3,22 +3,37 @@
 import AccountLoadingScreen from '../screens/AccountLoadingScreen.js';
 import CreateTeamScreen from '../screens/CreateTeamScreen.js';
 import DisplayNameScreen from '../screens/DisplayNameScreen.js';
+import InviteScreen from '../screens/InviteScreen.js';
 import JoinTeamScreen from '../screens/JoinTeamScreen.js';
+import PasskeysScreen from '../screens/PasskeysScreen.js';
+import PhoneCodeScreen from '../screens/PhoneCodeScreen.js';
+import PrivacyScreen from '../screens/PrivacyScreen.js';
 import ProfileScreen from '../screens/ProfileScreen.js';
 import RouteReplayScreen from '../screens/RouteReplayScreen.js';
 import ShiftSummaryScreen from '../screens/ShiftSummaryScreen.js';
 import SignInScreen from '../screens/SignInScreen.js';
 import TaskListScreen from '../screens/TaskListScreen.js';
 import TrackingHealthScreen from '../screens/TrackingHealthScreen.js';
+import TeamScreen from '../screens/TeamScreen.js';
 import UploadQueueScreen from '../screens/UploadQueueScreen.js';
 import MainTabs from './MainTabs.js';
 
+const SIGNED_OUT_SCREENS = {
+  SignIn: SignInScreen,
+  PhoneCode: PhoneCodeScreen,
+  Privacy: PrivacyScreen,
+};
+
 const ACCOUNT_SCREENS = {
+  Passkeys: PasskeysScreen,
+  Privacy: PrivacyScreen,
   UploadQueue: UploadQueueScreen,
 };
 
 const PROJECT_SCREENS = {
   Tabs: MainTabs,
+  Invite: InviteScreen,
+  Team: TeamScreen,
   RouteReplay: RouteReplayScreen,
   ShiftSummary: ShiftSummaryScreen,
   TrackingHealth: TrackingHealthScreen,
@@ -26,7 +41,7 @@ const PROJECT_SCREENS = {
 };
 
 export function getStackScreens({ userId, profile, project }) {
-  if (userId === null) return { SignIn: SignInScreen };
+  if (userId === null) return SIGNED_OUT_SCREENS;
   if (profile === null) return { AccountLoading: AccountLoadingScreen };
   if (profile.displayName === null) return { DisplayName: DisplayNameScreen };
   if (project !== null) return { ...PROJECT_SCREENS, ...ACCOUNT_SCREENS };

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useDevice } from '../context/DeviceContext.js';
 import { createErrorLogger } from '../utils/errorLogger.js';
@@ -6,24 +6,33 @@ import { parseDeepLink } from './deepLinks.js';
 
 /**
  * Opens links and tapped notifications. A link waits until its screen exists, so an invite that
- * is opened while signed out applies after sign-in. Call the returned function whenever the
+ * is opened while signed out applies after sign-in. Call `openPendingLink` whenever the
  * navigator's state changes.
  */
 export function useDeepLinks(navigationRef) {
   const { linking, notifications } = useDevice();
   const pendingRouteRef = useRef(null);
+  const [hasPendingInvite, setHasPendingInvite] = useState(false);
+
+  const setPendingRoute = useCallback((route) => {
+    pendingRouteRef.current = route;
+    setHasPendingInvite(route?.name === 'JoinTeam');
+  }, []);
 
   const openPendingLink = useCallback(() => {
     const route = pendingRouteRef.current;
     if (route === null || !navigationRef.isReady()) return;
     if (!navigationRef.getRootState().routeNames.includes(route.name)) return;
-    pendingRouteRef.current = null;
-    navigationRef.navigate(route.name, route.params);
-  }, [navigationRef]);
+    setPendingRoute(null);
+    // JoinTeam is the root of its stack, and `navigate` from Profile would push a second one.
+    navigationRef.navigate(route.name, route.params, { pop: route.name === 'JoinTeam' });
+  }, [navigationRef, setPendingRoute]);
 
   useEffect(() => {
     function handleUrl(url) {
-      pendingRouteRef.current = parseDeepLink(url) ?? pendingRouteRef.current;
+      const route = parseDeepLink(url);
+      if (route === null) return;
+      setPendingRoute(route);
       openPendingLink();
     }
     const unsubscribes = [linking, notifications].map((source) => {
@@ -31,7 +40,7 @@ export function useDeepLinks(navigationRef) {
       return source.subscribe(handleUrl);
     });
     return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
-  }, [linking, notifications, openPendingLink]);
+  }, [linking, notifications, openPendingLink, setPendingRoute]);
 
-  return openPendingLink;
+  return { hasPendingInvite, openPendingLink, discardPendingLink: () => setPendingRoute(null) };
 }

@@ -1,5 +1,41 @@
+// Asks a new user for the name that their team will see.
+
+import { useTranslation } from 'react-i18next';
+
+import { formatPhone } from '../../domain/phone.js';
+import ServerActionButton from '../components/app/ServerActionButton.js';
+import BrandBar from '../components/auth/BrandBar.js';
+import DisplayNameField from '../components/auth/DisplayNameField.js';
+import SignOutLink from '../components/auth/SignOutLink.js';
 import Screen from '../components/ui/Screen.js';
+import ScreenHeader from '../components/ui/ScreenHeader.js';
+import { useSession } from '../context/SessionContext.js';
+import { useDisplayNameForm } from '../hooks/useDisplayNameForm.js';
+import { useStyles } from '../hooks/useStyles.js';
 
 export default function DisplayNameScreen() {
-  return <Screen hasBanner />;
+  const { t } = useTranslation('auth');
+  const styles = useStyles(createStyles);
+  const { profile } = useSession();
+  const { control, save } = useDisplayNameForm();
+
+  return (
+    <Screen
+      isScrollable
+      header={<BrandBar trailing={<SignOutLink />} />}
+      footer={<ServerActionButton action={save} label={t('name.submit')} />}
+      contentStyle={styles.content}
+    >
+      <ScreenHeader
+        overline={formatPhone(profile.phone)}
+        headline={t('name.headline')}
+        subtitle={t('name.subtitle')}
+      />
+      <DisplayNameField autoFocus control={control} onSubmit={save.run} />
+    </Screen>
+  );
 }
+
+const createStyles = ({ spacing }) => ({
+  content: { gap: spacing.md, paddingTop: spacing.sm },
+});

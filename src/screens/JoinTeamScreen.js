@@ -1,5 +1,16 @@
-import Screen from '../components/ui/Screen.js';
+// Where a prospector without a team enters an invite and confirms it.
 
-export default function JoinTeamScreen() {
-  return <Screen hasBanner />;
+import InviteConfirmStep from '../components/team/InviteConfirmStep.js';
+import InviteEntryStep from '../components/team/InviteEntryStep.js';
+import { useInviteLookup } from '../hooks/useInviteLookup.js';
+
+export default function JoinTeamScreen({ route }) {
+  const { control, invite, lookup, handleScan, pasteCode, clearInvite } = useInviteLookup(
+    route.params,
+  );
+
+  if (invite !== null) return <InviteConfirmStep invite={invite} onCancel={clearInvite} />;
+  return (
+    <InviteEntryStep control={control} lookup={lookup} onScan={handleScan} onPaste={pasteCode} />
+  );
 }

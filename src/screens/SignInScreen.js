@@ -1,5 +1,79 @@
-import Screen from '../components/ui/Screen.js';
+// The first screen: request a code for a mobile number, or sign in with a passkey.
 
-export default function SignInScreen() {
-  return <Screen hasBanner />;
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import ServerActionButton from '../components/app/ServerActionButton.js';
+import BrandBar from '../components/auth/BrandBar.js';
+import OrDivider from '../components/auth/OrDivider.js';
+import RouteArtwork from '../components/auth/RouteArtwork.js';
+import AppText from '../components/ui/AppText.js';
+import Button from '../components/ui/Button.js';
+import ErrorText from '../components/ui/ErrorText.js';
+import FormTextField from '../components/ui/FormTextField.js';
+import Screen from '../components/ui/Screen.js';
+import ScreenHeader from '../components/ui/ScreenHeader.js';
+import TextLink from '../components/ui/TextLink.js';
+import { useIsOnline } from '../hooks/useConnection.js';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
+import { useSignIn } from '../hooks/useSignIn.js';
+import { useStyles } from '../hooks/useStyles.js';
+import { getErrorMessage } from '../utils/errorMessage.js';
+
+const MIN_ARTWORK_WINDOW_HEIGHT = 720;
+
+export default function SignInScreen({ navigation }) {
+  const { t } = useTranslation('auth');
+  const styles = useStyles(createStyles);
+  const isOnline = useIsOnline();
+  const { height } = useWindowDimensions();
+  const hasArtwork = !useIsKeyboardVisible() && height >= MIN_ARTWORK_WINDOW_HEIGHT;
+  const { control, requestCode, signInWithPasskey } = useSignIn({
+    onCodeRequested: (codeRequest) => navigation.navigate('PhoneCode', codeRequest),
+  });
+
+  return (
+    <Screen isScrollable header={<BrandBar />} contentStyle={styles.content}>
+      {hasArtwork ? <RouteArtwork /> : null}
+      <ScreenHeader
+        overline={hasArtwork ? t('signIn.overline') : null}
+        headline={t('signIn.headline')}
+        subtitle={hasArtwork ? t('signIn.subtitle') : null}
+        style={styles.header}
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        label={t('signIn.phone')}
+        placeholder={t('signIn.phonePlaceholder')}
+        leading={<AppText variant="input">+86</AppText>}
+        inputMode="tel"
+        autoComplete="tel"
+        returnKeyType="send"
+        onSubmitEditing={() => requestCode.run()}
+      />
+      <ServerActionButton action={requestCode} label={t('signIn.sendCode')} />
+      <OrDivider />
+      <ErrorText message={getErrorMessage(t, signInWithPasskey.error)} />
+      <Button
+        variant="outline"
+        icon="finger-print"
+        label={t('signIn.passkey')}
+        isBusy={signInWithPasskey.isBusy}
+        isDisabled={!isOnline}
+        onPress={() => signInWithPasskey.run()}
+      />
+      <TextLink
+        label={t('profile:privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
+        style={styles.privacyLink}
+      />
+    </Screen>
+  );
 }
+
+const createStyles = ({ spacing }) => ({
+  content: { gap: spacing.lg, paddingBottom: 0 },
+  header: { marginTop: spacing.xs, marginBottom: spacing.xs },
+  privacyLink: { alignSelf: 'center', marginTop: 'auto' },
+});

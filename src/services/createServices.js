@@ -3,6 +3,7 @@
 
 import { createI18n } from '../i18n/createI18n.js';
 import { createPreferencesStore } from '../store/preferencesStore.js';
+import { createAccountService } from './account.service.js';
 import { createCacheService } from './cache/cache.service.js';
 import { createLiveQueriesService } from './cache/liveQueries.service.js';
 import { createCheckInsService } from './checkIns.service.js';
@@ -14,6 +15,7 @@ import { createFunctionsService } from './firebase/functions.service.js';
 import { createListenersService } from './firebase/listeners.service.js';
 import { createLeadsService } from './leads.service.js';
 import { createLiveRoutesService } from './liveRoutes/liveRoutes.service.js';
+import { createPasskeysService } from './passkeys.service.js';
 import { createCheckInHandler } from './queue/handlers/checkInHandler.js';
 import { createLeadHandlers } from './queue/handlers/leadHandlers.js';
 import { createMajorAccountHandler } from './queue/handlers/majorAccountHandler.js';
@@ -21,6 +23,7 @@ import { createRouteHandlers } from './queue/handlers/routeHandlers.js';
 import { createQueueService } from './queue/queue.service.js';
 import { createSessionService } from './session.service.js';
 import { createTasksService } from './tasks.service.js';
+import { createTeamsService } from './teams.service.js';
 import { createTrackerService } from './tracking/tracker.service.js';
 import { createLifecycle } from './lifecycle.js';
 
@@ -69,6 +72,9 @@ export function createServices(options) {
     start,
     stop,
     tracker: { ...tracker, handleFixes: handleBackgroundFixes },
+    account: createAccountService({ ...core, tracker }),
+    passkeys: createPasskeysService(core),
+    teams: createTeamsService({ ...core, tracker }),
     tasks: createTasksService(core),
     checkIns: createCheckInsService({ ...core, tracker }),
     leads: createLeadsService(core),

@@ -6,6 +6,8 @@ import { createStore } from 'zustand/vanilla';
 const DEFAULT_PREFERENCES = {
   appearance: 'system',
   language: 'system',
+  passkeyOfferUserIds: [],
+  removedFromTeamName: null,
   shiftIntroUserId: null,
   hasAskedShiftPermissions: false,
 };

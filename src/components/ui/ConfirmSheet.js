@@ -12,6 +12,7 @@ export default function ConfirmSheet({
   cancelLabel,
   isDanger = false,
   isBusy = false,
+  isDisabled = false,
   error,
   onConfirm,
   onClose,
@@ -39,6 +40,7 @@ export default function ConfirmSheet({
           variant={isDanger ? 'danger' : 'accent'}
           label={confirmLabel}
           isBusy={isBusy}
+          isDisabled={isDisabled}
           onPress={() => onConfirm()}
         />
       </ButtonRow>

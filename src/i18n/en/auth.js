@@ -1,1 +1,60 @@
-export default {};
+export default {
+  or: 'or',
+  signIn: {
+    overline: 'Field sales',
+    headline: 'Every step <accent>counts</accent>',
+    subtitle: 'Your shifts, leads and results in one place.',
+    phone: 'Mobile number',
+    phonePlaceholder: '11 digits',
+    sendCode: 'Send code',
+    passkey: 'Sign in with a passkey',
+  },
+  code: {
+    headline: 'Enter your <accent>code</accent>',
+    sentTo: 'We texted it to {{phone}}.',
+    label: 'Verification code',
+    submit: 'Sign in',
+    resend: 'Resend code',
+    resendIn: 'Resend in {{seconds}} s',
+    changeNumber: 'Change number',
+  },
+  name: {
+    headline: "What's your <accent>name</accent>?",
+    subtitle: 'Your team sees it on leads, the map and rankings.',
+    label: 'Your name',
+    placeholder: 'Full name',
+    submit: 'Continue',
+  },
+  loadingAccount: 'Loading your account',
+  passkeyOffer: {
+    title: 'Skip the code next time',
+    message: 'With a passkey, you sign in with your fingerprint, face or screen lock.',
+    accept: 'Create passkey',
+    decline: 'Not now',
+  },
+  validation: {
+    phoneInvalid: 'Enter an 11-digit mobile number that starts with 1.',
+    codeInvalid: 'Enter the 6 digits from the text message.',
+    nameRequired: 'Enter your name.',
+    nameTooLong: 'Use at most 40 characters.',
+  },
+  errors: {
+    codeIncorrect: "That code isn't right. Tries left: {{remainingAttemptCount}}.",
+    codeExpired: 'That code has expired. Request a new one.',
+    codeTooSoon: 'We sent you a code less than a minute ago. Enter that one.',
+    tooManyAttempts: 'Too many wrong tries. Request a new code.',
+    dailyLimitReached:
+      'This number has had too many codes in 24 hours. Use a passkey, or try again tomorrow.',
+    tooManyRequests: 'There have been too many requests. Try again in 10 minutes.',
+    smsFailed: "We couldn't send the text message. Check the number and try again.",
+    passkeyCancelled: 'No passkey was used. Sign in with your mobile number instead.',
+    passkeyMissing:
+      'This phone has no Footfall passkey. Sign in with your mobile number, then add one.',
+    passkeyUnsupported: "This phone can't use passkeys. Sign in with your mobile number.",
+    passkeyAlreadyRegistered: 'This phone already has a passkey for your account.',
+    passkeyUnknown: 'That passkey was removed. Sign in with your mobile number.',
+    passkeyRejected: "We couldn't verify that passkey. Try again, or use your mobile number.",
+    passkeyExpired: 'That took too long. Try again.',
+    passkeyLimitReached: 'You can have up to {{maxCount}} passkeys. Remove one first.',
+  },
+};

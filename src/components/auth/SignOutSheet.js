@@ -1,0 +1,47 @@
+// Confirms sign-out, and asks again when items could not be uploaded. It is open while mounted.
+
+import { useTranslation } from 'react-i18next';
+
+import { useQueueSummary } from '../../hooks/useQueuedItems.js';
+import { useSignOut } from '../../hooks/useSignOut.js';
+import { useActiveShift } from '../../hooks/useTracking.js';
+import { getErrorMessage } from '../../utils/errorMessage.js';
+import ConfirmSheet from '../ui/ConfirmSheet.js';
+
+function getQueuedTitle(t, { recordCount, rejectedCount, routeItemCount }) {
+  const count = recordCount + rejectedCount;
+  if (count > 0) return t('signOut.queuedTitle', { count });
+  return routeItemCount > 0 ? t('signOut.routeQueuedTitle') : null;
+}
+
+export default function SignOutSheet({ onClose }) {
+  const { t } = useTranslation('profile');
+  const { signOut, isFlushIncomplete } = useSignOut();
+  const isOnShift = useActiveShift() !== null;
+  const queuedTitle = getQueuedTitle(t, useQueueSummary());
+
+  const texts =
+    isFlushIncomplete && queuedTitle !== null
+      ? {
+          title: queuedTitle,
+          message: t('signOut.queuedMessage'),
+          confirmLabel: t('signOut.confirmQueued'),
+        }
+      : {
+          title: t('signOut.title'),
+          message: t(isOnShift ? 'signOut.onShiftMessage' : 'signOut.message'),
+          confirmLabel: t('signOut.confirm'),
+        };
+
+  return (
+    <ConfirmSheet
+      isOpen
+      isDanger
+      {...texts}
+      isBusy={signOut.isBusy}
+      error={getErrorMessage(t, signOut.error)}
+      onConfirm={signOut.run}
+      onClose={onClose}
+    />
+  );
+}

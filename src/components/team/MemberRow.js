@@ -1,0 +1,40 @@
+// A team member and their state today.
+
+import { useTranslation } from 'react-i18next';
+
+import { getMemberState } from '../../../domain/memberState.js';
+import { formatPhone } from '../../../domain/phone.js';
+import { useClockValue } from '../../hooks/useClock.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useMemberRoute } from '../../hooks/useLiveRoutes.js';
+import MemberStateBadge from '../map/MemberStateBadge.js';
+import Avatar from '../ui/Avatar.js';
+import Row from '../ui/Row.js';
+
+/** Without `isStateKnown`, the absence of a shift or of recent points says nothing. */
+export default function MemberRow({ member, scope, shift, isStateKnown, onPress }) {
+  const { t } = useTranslation('team');
+  const { formatDistance, formatTime } = useFormatters();
+  const route = useMemberRoute({ scope, userId: member.id });
+  const state = useClockValue((now) => getMemberState({ shift, lastPoint: route?.lastPoint }, now));
+
+  function getCaption() {
+    if (!isStateKnown || state === 'notStarted') return formatPhone(member.phone);
+    const startTime = formatTime(shift.startedAt);
+    const period =
+      state === 'shiftEnded'
+        ? `${startTime}–${formatTime(shift.endedAt ?? shift.expiresAt)}`
+        : t('members.since', { time: startTime });
+    return `${period} · ${formatDistance(route?.distanceM ?? 0)}`;
+  }
+
+  return (
+    <Row
+      leading={<Avatar name={member.displayName} />}
+      title={member.displayName}
+      caption={getCaption()}
+      trailing={isStateKnown ? <MemberStateBadge state={state} /> : null}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+// A manager's members with their state today, the invite, and removal.
+
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import LoadError from '../components/app/LoadError.js';
+import InviteRow from '../components/team/InviteRow.js';
+import MemberMenuSheet from '../components/team/MemberMenuSheet.js';
+import MemberRow from '../components/team/MemberRow.js';
+import RemovalResultBanner from '../components/team/RemovalResultBanner.js';
+import RemoveMemberSheet from '../components/team/RemoveMemberSheet.js';
+import EmptyState from '../components/ui/EmptyState.js';
+import Screen from '../components/ui/Screen.js';
+import ScreenHeader from '../components/ui/ScreenHeader.js';
+import SkeletonRows from '../components/ui/SkeletonRows.js';
+import TopBar from '../components/ui/TopBar.js';
+import { useSession } from '../context/SessionContext.js';
+import { useStyles } from '../hooks/useStyles.js';
+import { useTeamRoster } from '../hooks/useTeamRoster.js';
+
+function RosterPlaceholder({ isLoading, error, retry }) {
+  const { t } = useTranslation('team');
+
+  if (isLoading) return <SkeletonRows count={6} />;
+  if (error) return <LoadError error={error} onRetry={retry} />;
+  return (
+    <EmptyState
+      illustration="team"
+      title={t('members.emptyTitle')}
+      message={t('members.emptyMessage')}
+    />
+  );
+}
+
+export default function TeamScreen({ navigation }) {
+  const { t } = useTranslation('team');
+  const styles = useStyles(createStyles);
+  const { profile, project } = useSession();
+  const { scope, staff, shiftsByUserId, isStateKnown, ...status } = useTeamRoster();
+  const [menuMember, setMenuMember] = useState(null);
+  const [memberToRemove, setMemberToRemove] = useState(null);
+  const [removal, setRemoval] = useState(null);
+
+  function handleRemoved(result) {
+    setMemberToRemove(null);
+    setRemoval(result);
+  }
+
+  const listHeader = (
+    <>
+      <ScreenHeader
+        overline={project.name}
+        title={profile.teamName}
+        subtitle={staff.length > 0 ? t('memberCount', { count: staff.length }) : null}
+        style={styles.header}
+      />
+      <InviteRow />
+    </>
+  );
+  const footer = removal ? (
+    <RemovalResultBanner removal={removal} onDismiss={() => setRemoval(null)} />
+  ) : null;
+
+  return (
+    <Screen
+      hasBanner
+      hasGutter={false}
+      header={<TopBar onBack={navigation.goBack} />}
+      footer={footer}
+    >
+      <FlashList
+        data={staff}
+        keyExtractor={(member) => member.id}
+        renderItem={({ item: member }) => (
+          <MemberRow
+            member={member}
+            scope={scope}
+            shift={shiftsByUserId[member.id]}
+            isStateKnown={isStateKnown}
+            onPress={() => setMenuMember(member)}
+          />
+        )}
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={<RosterPlaceholder {...status} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+      />
+      {menuMember ? (
+        <MemberMenuSheet
+          member={menuMember}
+          onRemove={() => setMemberToRemove(menuMember)}
+          onClose={() => setMenuMember(null)}
+        />
+      ) : null}
+      {memberToRemove ? (
+        <RemoveMemberSheet
+          member={memberToRemove}
+          staff={staff}
+          onRemoved={handleRemoved}
+          onClose={() => setMemberToRemove(null)}
+        />
+      ) : null}
+    </Screen>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  header: { marginBottom: spacing.xs },
+  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+});

@@ -1,0 +1,3 @@
+export function buildOwnPasskeysQuery({ userId }) {
+  return { collection: 'passkeys', filters: [['userId', '==', userId]] };
+}
