@@ -5,9 +5,14 @@ import { z } from 'zod';
 import { DAY_MS, HOUR_MS } from './time.js';
 
 export const FOLLOW_UP_METHODS = ['call', 'visit', 'message'];
+const MAX_NOTE_LENGTH = 2000;
 const DEFAULT_FOLLOW_UP_HOUR = 10;
 
-export const noteSchema = z.string().trim().max(2000, 'leads:validation.noteTooLong');
+// The rules count UTF-16 code units, as `length` does. Zod's `max` counts code points.
+export const noteSchema = z
+  .string()
+  .trim()
+  .refine((note) => note.length <= MAX_NOTE_LENGTH, 'leads:validation.noteTooLong');
 
 export const followUpFormSchema = z.object({
   method: z.enum(FOLLOW_UP_METHODS),

@@ -1,4 +1,4 @@
-// Creating a lead.
+// A lead and its source.
 
 import { buildSearchTokens } from './leadSearch.js';
 
@@ -56,4 +56,10 @@ export function buildLead({
     createdAt,
     updatedAt: createdAt,
   };
+}
+
+/** Returns true when `profile` added `lead` or supervises its team, and can therefore read its task. */
+export function canOpenSourceTask(lead, { id, role, teamId }) {
+  const isSupervisor = role === 'director' || (role === 'manager' && teamId === lead.teamId);
+  return lead.sourceTaskId !== null && (isSupervisor || lead.createdBy === id);
 }

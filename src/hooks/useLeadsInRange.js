@@ -1,7 +1,6 @@
-import { orderBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
 
-import { matchesLeadFilter } from '../../domain/leadFilter.js';
+import { selectListedLeads } from '../../domain/leadList.js';
 import { LEAD_ITEM_TYPES, overlayLeads } from '../../domain/leadOverlay.js';
 import { buildLeadsInRangeQuery } from '../services/queries/leads.query.js';
 import { useLiveQuery } from './useLiveQuery.js';
@@ -19,14 +18,10 @@ export function useLeadsInRange({ scope, startAt, endAt, isPaused }) {
   const { projectId, teamId, userId } = scope;
 
   const leads = useMemo(() => {
-    const matchingLeads = overlayLeads(data ?? [], items).filter(
-      (lead) =>
-        !lead.rejection &&
-        lead.createdAt >= startAt &&
-        lead.createdAt < endAt &&
-        matchesLeadFilter(lead, { scope: { projectId, teamId, userId } }),
+    const acceptedLeads = overlayLeads(data ?? [], items).filter(
+      (lead) => !lead.rejection && lead.createdAt < endAt,
     );
-    return orderBy(matchingLeads, ['createdAt'], ['desc']);
+    return selectListedLeads(acceptedLeads, { scope: { projectId, teamId, userId } }, startAt);
   }, [data, items, projectId, teamId, userId, startAt, endAt]);
 
   return { leads, ...status };

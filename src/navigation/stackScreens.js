@@ -1,10 +1,13 @@
 // The screens that exist at each stage of a session. The first one of a stage opens by default.
 
 import AccountLoadingScreen from '../screens/AccountLoadingScreen.js';
+import AddLeadScreen from '../screens/AddLeadScreen.js';
 import CreateTeamScreen from '../screens/CreateTeamScreen.js';
 import DisplayNameScreen from '../screens/DisplayNameScreen.js';
+import EditLeadScreen from '../screens/EditLeadScreen.js';
 import InviteScreen from '../screens/InviteScreen.js';
 import JoinTeamScreen from '../screens/JoinTeamScreen.js';
+import LeadDetailScreen from '../screens/LeadDetailScreen.js';
 import PasskeysScreen from '../screens/PasskeysScreen.js';
 import PhoneCodeScreen from '../screens/PhoneCodeScreen.js';
 import PrivacyScreen from '../screens/PrivacyScreen.js';
@@ -32,6 +35,9 @@ const ACCOUNT_SCREENS = {
 
 const PROJECT_SCREENS = {
   Tabs: MainTabs,
+  AddLead: AddLeadScreen,
+  LeadDetail: LeadDetailScreen,
+  EditLead: EditLeadScreen,
   Invite: InviteScreen,
   Team: TeamScreen,
   RouteReplay: RouteReplayScreen,

@@ -1,5 +1,98 @@
-import Screen from '../components/ui/Screen.js';
+// The searchable list of the user's own leads, the team's, or the project's.
 
-export default function LeadListScreen() {
-  return <Screen hasBanner />;
+import { useTranslation } from 'react-i18next';
+
+import LeadExportButton from '../components/csvExport/LeadExportButton.js';
+import LeadList from '../components/lead/LeadList.js';
+import LeadListEmptyState from '../components/lead/LeadListEmptyState.js';
+import LeadScopeChips from '../components/lead/LeadScopeChips.js';
+import LeadStatusChips from '../components/lead/LeadStatusChips.js';
+import Banner from '../components/ui/Banner.js';
+import IconButton from '../components/ui/IconButton.js';
+import Screen from '../components/ui/Screen.js';
+import ScreenHeader from '../components/ui/ScreenHeader.js';
+import SearchField from '../components/ui/SearchField.js';
+import { useSession } from '../context/SessionContext.js';
+import { useLeadFilter } from '../hooks/useLeadFilter.js';
+import { useLeadList } from '../hooks/useLeadList.js';
+import { useStyles } from '../hooks/useStyles.js';
+
+export default function LeadListScreen({ navigation }) {
+  const { t } = useTranslation('leads');
+  const styles = useStyles(createStyles);
+  const { profile, project } = useSession();
+  const { filter, isFiltered, searchText, setSearchText, changeFilter, clearFilter } =
+    useLeadFilter();
+  const list = useLeadList(filter);
+  const isSupervisor = profile.role !== 'prospector';
+  const addLead = profile.role === 'director' ? null : () => navigation.navigate('AddLead');
+  const hasErrorState = list.error !== null && list.leads.length === 0;
+
+  const screenHeader = (
+    <>
+      <ScreenHeader
+        overline={project.name}
+        headline={t(`list.headline.${profile.role}`)}
+        trailing={
+          <>
+            {isSupervisor ? <LeadExportButton filter={filter} /> : null}
+            {addLead ? (
+              <IconButton variant="accent" icon="add" label={t('addLead')} onPress={addLead} />
+            ) : null}
+          </>
+        }
+        style={styles.heading}
+      />
+      <SearchField
+        label={t('list.search')}
+        placeholder={t('list.searchPlaceholder')}
+        value={searchText}
+        onChangeText={setSearchText}
+        style={styles.search}
+      />
+    </>
+  );
+
+  const listHeader = (
+    <>
+      <LeadStatusChips
+        value={filter.status}
+        totalCount={list.totalCount}
+        onChange={(status) => changeFilter({ status })}
+      />
+      {isSupervisor ? <LeadScopeChips scope={filter.scope} onChange={changeFilter} /> : null}
+      {list.isPartial && !hasErrorState ? (
+        <Banner
+          tone="neutral"
+          icon="phone-portrait-outline"
+          title={t('list.partialTitle')}
+          message={t('list.partialMessage')}
+          style={styles.notice}
+        />
+      ) : null}
+    </>
+  );
+
+  return (
+    <Screen hasBanner hasGutter={false} header={screenHeader}>
+      <LeadList
+        list={list}
+        filter={filter}
+        header={listHeader}
+        emptyState={
+          <LeadListEmptyState
+            isFiltered={isFiltered}
+            onClearFilter={clearFilter}
+            onAddLead={addLead}
+          />
+        }
+      />
+    </Screen>
+  );
 }
+
+const createStyles = ({ spacing }) => ({
+  heading: { marginBottom: 10 },
+  search: { marginBottom: spacing.sm },
+  notice: { marginVertical: spacing.xs },
+});

@@ -5,10 +5,18 @@ import { orderBy, uniqBy } from 'es-toolkit/array';
 
 import { buildLead, getLeadPhoneId } from '../../domain/lead.js';
 import { getDataKey } from './cache/liveQueries.service.js';
+import { listenToLeadPages } from './leadPages.js';
 
 const PHONE_LOOKUP_OPTIONS = { timeoutMs: 8000 };
 
-export function createLeadsService({ device: { clock }, cache, database, queue, session }) {
+export function createLeadsService({
+  device: { clock },
+  cache,
+  database,
+  listeners,
+  queue,
+  session,
+}) {
   function getProfile() {
     return session.store.getState().profile;
   }
@@ -21,6 +29,8 @@ export function createLeadsService({ device: { clock }, cache, database, queue, 
   }
 
   return {
+    listenToPages: (filter, callbacks) => listenToLeadPages(listeners, filter, callbacks),
+
     /** Returns the server's lead with `phone` in the user's project, or null. */
     async fetchLeadByPhone(phone) {
       const phoneId = getLeadPhoneId({ projectId: getProfile().projectId, phone });

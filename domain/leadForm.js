@@ -1,0 +1,32 @@
+// The Add lead and Edit lead forms.
+
+import { z } from 'zod';
+
+import { noteSchema } from './followUp.js';
+import { INTENTIONS } from './lead.js';
+import { normalizePhone } from './phone.js';
+import { MINUTE_MS } from './time.js';
+import { MAX_ACCURACY_M } from './trackSampling.js';
+
+const MAX_NAME_LENGTH = 40;
+const MAX_FIX_AGE_MS = MINUTE_MS;
+
+export const editLeadSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .min(1, 'leads:validation.nameRequired')
+    .refine((name) => name.length <= MAX_NAME_LENGTH, 'leads:validation.nameTooLong'),
+  intention: z.enum(INTENTIONS),
+  notes: noteSchema,
+});
+
+export const addLeadSchema = editLeadSchema.extend({
+  phone: z.string().transform(normalizePhone).pipe(z.string('leads:validation.phoneInvalid')),
+});
+
+/** Returns true when `fix`, which can be null, shows where the form was opened at `openedAt`. */
+export function isValidSourceFix(fix, openedAt) {
+  if (fix === null || fix.isMocked || fix.accuracyM === null) return false;
+  return fix.accuracyM <= MAX_ACCURACY_M && fix.recordedAt >= openedAt - MAX_FIX_AGE_MS;
+}

@@ -1,0 +1,16 @@
+// The rows of the lead list.
+
+import { orderBy, uniqBy } from 'es-toolkit/array';
+
+import { matchesLeadFilter } from './leadFilter.js';
+
+/**
+ * Returns the distinct `leads` that match `filter` and are not older than `minCreatedAt`, in the
+ * server's order. The first copy of a lead wins.
+ */
+export function selectListedLeads(leads, filter, minCreatedAt = 0) {
+  const matchingLeads = uniqBy(leads, (lead) => lead.id).filter(
+    (lead) => lead.createdAt >= minCreatedAt && matchesLeadFilter(lead, filter),
+  );
+  return orderBy(matchingLeads, ['createdAt', 'id'], ['desc', 'desc']);
+}

@@ -1,0 +1,70 @@
+// The rows of a `list` from useLeadList, under `header`, and `emptyState` when it has none.
+
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { memo, useEffect, useRef } from 'react';
+
+import { useStyles } from '../../hooks/useStyles.js';
+import LoadError from '../app/LoadError.js';
+import SkeletonRows from '../ui/SkeletonRows.js';
+import LeadRow from './LeadRow.js';
+
+// The list is newest first, so a new lead must appear at the top and not above the viewport.
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+const LeadListRow = memo(function LeadListRow({ lead }) {
+  const navigation = useNavigation();
+  return (
+    <LeadRow
+      lead={lead}
+      testID="lead-row"
+      onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })}
+    />
+  );
+});
+
+function renderItem({ item }) {
+  return <LeadListRow lead={item} />;
+}
+
+function getLeadId(lead) {
+  return lead.id;
+}
+
+function ListPlaceholder({ list, emptyState }) {
+  if (list.isLoading) return <SkeletonRows count={7} />;
+  return list.error ? <LoadError error={list.error} onRetry={list.retry} /> : emptyState;
+}
+
+export default function LeadList({ list, filter, header, emptyState }) {
+  const styles = useStyles(createStyles);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [filter]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="lead-list"
+      data={list.leads}
+      renderItem={renderItem}
+      keyExtractor={getLeadId}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<ListPlaceholder list={list} emptyState={emptyState} />}
+      ListFooterComponent={list.hasMore ? <SkeletonRows count={2} /> : null}
+      onEndReached={list.loadNextPage}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+});

@@ -1,0 +1,32 @@
+// What the reader of a lead must know before acting on it.
+
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '../../context/SessionContext.js';
+import Banner from '../ui/Banner.js';
+
+export default function LeadNotices({ lead }) {
+  const { t } = useTranslation('leads');
+  const { profile } = useSession();
+
+  return (
+    <>
+      {lead.erpPushError === null ? null : (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          title={t('detail.erpRefused')}
+          message={lead.erpPushError}
+        />
+      )}
+      {lead.ownerId === profile.id ? null : (
+        <Banner
+          tone="neutral"
+          icon="person-outline"
+          title={t('detail.ownedBy', { ownerName: lead.ownerName })}
+          message={t('detail.readOnly')}
+        />
+      )}
+    </>
+  );
+}

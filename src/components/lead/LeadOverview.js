@@ -1,0 +1,44 @@
+// The top of Lead detail: intention, status, name, phone and progress.
+
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PIPELINE_STATUSES } from '../../../domain/leadStatus.js';
+import { formatPhone } from '../../../domain/phone.js';
+import { useStyles } from '../../hooks/useStyles.js';
+import { INTENTION_TONES } from '../../theme/tones.js';
+import AppText from '../ui/AppText.js';
+import Badge from '../ui/Badge.js';
+import StepProgress from '../ui/StepProgress.js';
+import LeadStatusBadge from './LeadStatusBadge.js';
+
+export default function LeadOverview({ lead }) {
+  const { t } = useTranslation('leads');
+  const styles = useStyles(createStyles);
+  const { intention, status } = lead;
+
+  return (
+    <View>
+      <View style={styles.badges}>
+        <Badge label={t('intentionLevel', { intention })} tone={INTENTION_TONES[intention]} />
+        <LeadStatusBadge status={status} />
+      </View>
+      <AppText role="heading" variant="largeTitle">
+        {lead.name}
+      </AppText>
+      <AppText selectable color="textSecondary">
+        {[formatPhone(lead.phone), lead.sourceTaskTitle].filter(Boolean).join(' · ')}
+      </AppText>
+      <StepProgress
+        steps={PIPELINE_STATUSES.map((step) => t(`common:leadStatus.${step}`))}
+        currentIndex={PIPELINE_STATUSES.indexOf(status)}
+        style={styles.progress}
+      />
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.sm },
+  progress: { marginTop: spacing.lg },
+});

@@ -1,0 +1,76 @@
+// A supervisor's filters: the owner, and for a director also the team.
+
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '../../context/SessionContext.js';
+import { useMembers } from '../../hooks/useMembers.js';
+import { useTeams } from '../../hooks/useTeams.js';
+import { getErrorMessage } from '../../utils/errorMessage.js';
+import Chip from '../ui/Chip.js';
+import ChipRow from '../ui/ChipRow.js';
+import OptionSheet from '../ui/OptionSheet.js';
+
+function FilterChip({ icon, title, options, value, error, onChange }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <Chip
+        icon={icon}
+        label={options.find((option) => option.value === value)?.label ?? title}
+        trailingIcon="chevron-down"
+        isSelected={value !== null}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        title={title}
+        message={getErrorMessage(t, error)}
+        options={options}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+/** `onChange` receives the changed `teamId` and `ownerId`. */
+export default function LeadScopeChips({ scope: { projectId, teamId, userId }, onChange }) {
+  const { t } = useTranslation('leads');
+  const isDirector = useSession().profile.role === 'director';
+  const { teams, error: teamsError } = useTeams();
+  const { members, error: membersError } = useMembers({ scope: { projectId, teamId } });
+
+  const teamOptions = teams.map(({ id, name }) => ({ value: id, label: name }));
+  const ownerOptions = members.map(({ id, displayName, teamName }) => ({
+    value: id,
+    label: displayName,
+    caption: teamId === null ? teamName : null,
+  }));
+
+  return (
+    <ChipRow>
+      {isDirector ? (
+        <FilterChip
+          icon="people-outline"
+          title={t('list.team')}
+          options={[{ value: null, label: t('list.allTeams') }, ...teamOptions]}
+          value={teamId}
+          error={teamsError}
+          onChange={(value) => onChange({ teamId: value, ownerId: null })}
+        />
+      ) : null}
+      <FilterChip
+        icon="person-outline"
+        title={t('list.owner')}
+        options={[{ value: null, label: t('list.allOwners') }, ...ownerOptions]}
+        value={userId}
+        error={membersError}
+        onChange={(value) => onChange({ ownerId: value })}
+      />
+    </ChipRow>
+  );
+}

@@ -1,0 +1,86 @@
+// One entry of `buildTimeline`, on a line that continues to the next entry.
+
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSession } from '../../context/SessionContext.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useStyles } from '../../hooks/useStyles.js';
+import AppText from '../ui/AppText.js';
+import Badge from '../ui/Badge.js';
+import Icon from '../ui/Icon.js';
+import IconCircle from '../ui/IconCircle.js';
+
+const ICON_SIZE = 36;
+const ORIGIN_TONES = { field: 'accent', onsite: 'info' };
+const KIND_ICONS = {
+  added: 'location-outline',
+  call: 'call-outline',
+  visit: 'walk-outline',
+  message: 'chatbubble-outline',
+  visited: 'business-outline',
+  subscribed: 'bookmark-outline',
+  signed: 'ribbon-outline',
+};
+const UPLOAD_MARKS = {
+  pending: { name: 'cloud-upload-outline', color: 'warning' },
+  rejected: { name: 'alert-circle-outline', color: 'danger' },
+};
+
+function UploadMark({ uploadState }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const mark = UPLOAD_MARKS[uploadState];
+  if (!mark) return null;
+
+  return (
+    <View style={styles.uploadMark}>
+      <Icon {...mark} size={15} />
+      <AppText variant="caption" weight="medium" color={mark.color}>
+        {t(`uploadState.${uploadState}`)}
+      </AppText>
+    </View>
+  );
+}
+
+export default function TimelineEntry({ entry }) {
+  const { t } = useTranslation('leads');
+  const styles = useStyles(createStyles);
+  const { profile } = useSession();
+  const { formatDayTime } = useFormatters();
+  const kind = entry.isCreation ? 'added' : (entry.status ?? entry.method);
+  const tone = ORIGIN_TONES[entry.origin];
+  const authorName =
+    entry.authorId === profile.id ? t('you') : (entry.authorName ?? t('timeline.salesOffice'));
+
+  return (
+    <View accessible role="listitem" style={styles.entry}>
+      <View style={styles.rail}>
+        <IconCircle icon={KIND_ICONS[kind]} tone={tone} size={ICON_SIZE} />
+        {entry.isCreation ? null : <View style={styles.line} />}
+      </View>
+      <View style={[styles.content, !entry.isCreation && styles.spacedContent]}>
+        <View style={styles.titleLine}>
+          <AppText variant="rowTitle" style={styles.title}>
+            {t(`timeline.kinds.${kind}`)}
+          </AppText>
+          <Badge label={t(`origins.${entry.origin}`)} tone={tone} />
+        </View>
+        {entry.note ? <AppText selectable>{entry.note}</AppText> : null}
+        <AppText variant="caption">{`${authorName} · ${formatDayTime(entry.createdAt)}`}</AppText>
+        <UploadMark uploadState={entry.uploadState} />
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ colors, spacing }) => ({
+  entry: { flexDirection: 'row', gap: spacing.md },
+  rail: { alignItems: 'center' },
+  line: { flex: 1, width: 1, backgroundColor: colors.divider },
+  content: { flex: 1, gap: 2 },
+  spacedContent: { paddingBottom: spacing.lg },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  uploadMark: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

@@ -1,5 +1,0 @@
-export const METHOD_ICONS = {
-  call: 'call-outline',
-  visit: 'walk-outline',
-  message: 'chatbubble-outline',
-};

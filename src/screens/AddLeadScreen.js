@@ -1,0 +1,83 @@
+// Records a passer-by. Save stores the lead on the phone and waits for neither GPS nor the network.
+
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import UnsavedChangesGuard from '../components/app/UnsavedChangesGuard.js';
+import DuplicateLeadCard from '../components/lead/DuplicateLeadCard.js';
+import LeadFields from '../components/lead/LeadFields.js';
+import LeadPhoneField from '../components/lead/LeadPhoneField.js';
+import SourceLocationBadge from '../components/lead/SourceLocationBadge.js';
+import SourceTaskField from '../components/lead/SourceTaskField.js';
+import Button from '../components/ui/Button.js';
+import ErrorText from '../components/ui/ErrorText.js';
+import Screen from '../components/ui/Screen.js';
+import ScreenHeader from '../components/ui/ScreenHeader.js';
+import TopBar from '../components/ui/TopBar.js';
+import { useAddLeadForm } from '../hooks/useAddLeadForm.js';
+import { useSourceLocation } from '../hooks/useSourceLocation.js';
+import { useSourceTask } from '../hooks/useSourceTask.js';
+import { useStyles } from '../hooks/useStyles.js';
+import { getErrorMessage } from '../utils/errorMessage.js';
+
+export default function AddLeadScreen({ navigation, route }) {
+  const { t } = useTranslation('leads');
+  const styles = useStyles(createStyles);
+  const location = useSourceLocation();
+  const { tasks, task, selectTask } = useSourceTask(route.params?.sourceTaskId);
+  const { leadId, control, setFocus, duplicateCheck, save, isSaved, hasUnsavedChanges } =
+    useAddLeadForm({ sourceTask: task, sourcePoint: location.fix });
+  const { existingLead } = duplicateCheck;
+
+  useEffect(() => {
+    if (isSaved) navigation.replace('LeadDetail', { leadId });
+  }, [isSaved, leadId, navigation]);
+
+  // A form with a typed name or notes stays beneath the existing lead.
+  function openExistingLead() {
+    const openScreen = hasUnsavedChanges ? navigation.navigate : navigation.replace;
+    openScreen('LeadDetail', { leadId: existingLead.id });
+  }
+
+  const footer = existingLead ? (
+    <Button label={t('duplicate.open')} onPress={openExistingLead} />
+  ) : (
+    <>
+      <ErrorText message={getErrorMessage(t, save.error)} />
+      <Button
+        label={t('form.saveLead')}
+        isBusy={save.isBusy || isSaved}
+        onPress={() => save.run()}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      isScrollable
+      header={
+        <TopBar onClose={navigation.goBack} trailing={<SourceLocationBadge {...location} />} />
+      }
+      footer={footer}
+    >
+      <ScreenHeader headline={t('form.addHeadline')} />
+      <View style={styles.fields}>
+        <LeadPhoneField
+          control={control}
+          checkStatus={duplicateCheck.status}
+          onComplete={() => setFocus('name')}
+        />
+        {existingLead ? <DuplicateLeadCard lead={existingLead} onPress={openExistingLead} /> : null}
+        <LeadFields control={control}>
+          <SourceTaskField tasks={tasks} task={task} onChange={selectTask} />
+        </LeadFields>
+      </View>
+      <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
+    </Screen>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  fields: { gap: spacing.field, marginTop: spacing.sm },
+});

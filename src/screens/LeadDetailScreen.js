@@ -1,0 +1,60 @@
+// One lead, live. Any project member can read it and add a follow-up; only its owner can change it.
+
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import FollowUpSheet from '../components/lead/FollowUpSheet.js';
+import LeadContactActions from '../components/lead/LeadContactActions.js';
+import LeadNotices from '../components/lead/LeadNotices.js';
+import LeadOverview from '../components/lead/LeadOverview.js';
+import LeadOwnerMenu from '../components/lead/LeadOwnerMenu.js';
+import LeadSource from '../components/lead/LeadSource.js';
+import LeadTimeline from '../components/lead/LeadTimeline.js';
+import LeadUnavailable from '../components/lead/LeadUnavailable.js';
+import Button from '../components/ui/Button.js';
+import Screen from '../components/ui/Screen.js';
+import TopBar from '../components/ui/TopBar.js';
+import { useSession } from '../context/SessionContext.js';
+import { useLead } from '../hooks/useLead.js';
+import { useStyles } from '../hooks/useStyles.js';
+
+export default function LeadDetailScreen({ navigation, route }) {
+  const { t } = useTranslation('leads');
+  const styles = useStyles(createStyles);
+  const { profile } = useSession();
+  const { lead, ...status } = useLead(route.params.leadId);
+  const [isFollowUpOpen, setIsFollowUpOpen] = useState(false);
+  if (lead === null || lead.deleted) return <LeadUnavailable lead={lead} {...status} />;
+
+  // A change to a rejected lead could not upload.
+  const canChangeLead = lead.ownerId === profile.id && !lead.rejection;
+
+  return (
+    <Screen
+      isScrollable
+      header={
+        <TopBar
+          onBack={navigation.goBack}
+          trailing={canChangeLead ? <LeadOwnerMenu lead={lead} /> : null}
+        />
+      }
+      footer={
+        <Button icon="add" label={t('addFollowUp')} onPress={() => setIsFollowUpOpen(true)} />
+      }
+    >
+      <View style={styles.summary}>
+        <LeadOverview lead={lead} />
+        <LeadNotices lead={lead} />
+        <LeadContactActions lead={lead} />
+      </View>
+      <LeadTimeline lead={lead} />
+      <LeadSource lead={lead} />
+      <FollowUpSheet lead={lead} isOpen={isFollowUpOpen} onClose={() => setIsFollowUpOpen(false)} />
+    </Screen>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  summary: { gap: spacing.lg },
+});
