@@ -2,6 +2,7 @@
 
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { kinks } from '@turf/kinks';
+import { uniqBy } from 'es-toolkit/array';
 import { round } from 'es-toolkit/math';
 
 const MIN_VERTEX_COUNT = 3;
@@ -14,8 +15,14 @@ function toPosition({ lat, lng }) {
   return [round(lng, COORDINATE_PRECISION), round(lat, COORDINATE_PRECISION)];
 }
 
+// A vertex that was tapped twice would count as an intersection.
+function toDistinctPositions(vertices) {
+  return uniqBy(vertices.map(toPosition), String);
+}
+
 function toPolygon(vertices) {
-  return { type: 'Polygon', coordinates: [[...vertices, vertices[0]].map(toPosition)] };
+  const positions = toDistinctPositions(vertices);
+  return { type: 'Polygon', coordinates: [[...positions, positions[0]]] };
 }
 
 export function serializeArea(vertices) {
@@ -34,6 +41,6 @@ export function isInsideArea(area, point) {
 
 /** Returns 'tooFewVertices' or 'selfIntersecting', or null when `vertices` form a valid polygon. */
 export function getPolygonProblem(vertices) {
-  if (vertices.length < MIN_VERTEX_COUNT) return 'tooFewVertices';
+  if (toDistinctPositions(vertices).length < MIN_VERTEX_COUNT) return 'tooFewVertices';
   return kinks(toPolygon(vertices)).features.length > 0 ? 'selfIntersecting' : null;
 }

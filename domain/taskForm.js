@@ -4,7 +4,13 @@
 import { z } from 'zod';
 
 import { getPeriodRange } from './period.js';
-import { DEFAULT_RADIUS_M, MAX_RADIUS_M, MIN_RADIUS_M, getTaskPoint } from './task.js';
+import {
+  DEFAULT_RADIUS_M,
+  MAX_RADIUS_M,
+  MIN_RADIUS_M,
+  getTaskPoint,
+  listTaskExtentPoints,
+} from './task.js';
 import { getPolygonProblem, parseArea, serializeArea } from './taskArea.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time.js';
 
@@ -85,10 +91,6 @@ function getDefaultWindow(now, utcOffsetMinutes) {
   };
 }
 
-export function offsetWindow({ startAt, endAt }, offsetMs) {
-  return { startAt: startAt + offsetMs, endAt: endAt + offsetMs };
-}
-
 /** `title` and `point` prefill the form, for example from a suggested spot. */
 export function getNewTaskValues({ title = '', point = null, now, utcOffsetMinutes }) {
   const shape = point === null ? 'polygon' : 'circle';
@@ -116,13 +118,20 @@ export function getTaskValues(task) {
 /** Returns the values of `task` at the same hours on the first later day that has not passed. */
 export function getDuplicateTaskValues(task, now) {
   const dayCount = Math.max(1, Math.floor((now - task.endAt) / DAY_MS) + 1);
-  return { ...getTaskValues(task), ...offsetWindow(task, dayCount * DAY_MS) };
+  const offsetMs = dayCount * DAY_MS;
+  return { ...getTaskValues(task), startAt: task.startAt + offsetMs, endAt: task.endAt + offsetMs };
 }
 
 export function toLocationFields({ shape, vertices, point, radiusM }) {
   return shape === 'polygon'
     ? { area: serializeArea(vertices), pointLat: null, pointLng: null, radiusM }
     : { area: null, pointLat: point.lat, pointLng: point.lng, radiusM };
+}
+
+/** Returns the points that a map must contain to show `location`, which can be incomplete. */
+export function listLocationExtentPoints(location) {
+  if (location.shape === 'polygon') return location.vertices;
+  return location.point === null ? [] : listTaskExtentPoints(toLocationFields(location));
 }
 
 /** Converts valid form values to the fields of a task. */

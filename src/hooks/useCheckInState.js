@@ -5,8 +5,8 @@ import { useOwnCheckIns } from './useCheckIns.js';
 import { useClockValue, useToday } from './useClock.js';
 
 /**
- * Returns whether the user `canCheckIn` to `task` now, their latest `todayCheckIn`, and whether
- * one `isDue`. An assigned task needs one each day; a major account never requires one.
+ * Returns the user's latest `todayCheckIn` to `task`, and whether one `isDue` now. An assigned task
+ * needs one each day; a major account never requires one.
  */
 export function useCheckInState(task) {
   const { profile } = useSession();
@@ -15,7 +15,6 @@ export function useCheckInState(task) {
   const checkIns = useOwnCheckIns(task.id).filter(({ createdAt }) => createdAt >= today.startAt);
   const hasCheckedIn = checkIns.some(({ status }) => status !== 'rejected');
   return {
-    canCheckIn,
     isDue: canCheckIn && !hasCheckedIn && !isMajorAccount(task),
     todayCheckIn: checkIns[0] ?? null,
   };

@@ -2,19 +2,26 @@
 
 import AccountLoadingScreen from '../screens/AccountLoadingScreen.js';
 import AddLeadScreen from '../screens/AddLeadScreen.js';
+import BrochuresScreen from '../screens/BrochuresScreen.js';
+import CheckInScreen from '../screens/CheckInScreen.js';
 import CreateTeamScreen from '../screens/CreateTeamScreen.js';
 import DisplayNameScreen from '../screens/DisplayNameScreen.js';
 import EditLeadScreen from '../screens/EditLeadScreen.js';
+import FollowUpsDueScreen from '../screens/FollowUpsDueScreen.js';
 import InviteScreen from '../screens/InviteScreen.js';
 import JoinTeamScreen from '../screens/JoinTeamScreen.js';
 import LeadDetailScreen from '../screens/LeadDetailScreen.js';
+import MajorAccountScreen from '../screens/MajorAccountScreen.js';
 import PasskeysScreen from '../screens/PasskeysScreen.js';
+import PdfViewerScreen from '../screens/PdfViewerScreen.js';
 import PhoneCodeScreen from '../screens/PhoneCodeScreen.js';
 import PrivacyScreen from '../screens/PrivacyScreen.js';
 import ProfileScreen from '../screens/ProfileScreen.js';
 import RouteReplayScreen from '../screens/RouteReplayScreen.js';
 import ShiftSummaryScreen from '../screens/ShiftSummaryScreen.js';
 import SignInScreen from '../screens/SignInScreen.js';
+import TaskAssignScreen from '../screens/TaskAssignScreen.js';
+import TaskDetailScreen from '../screens/TaskDetailScreen.js';
 import TaskListScreen from '../screens/TaskListScreen.js';
 import TrackingHealthScreen from '../screens/TrackingHealthScreen.js';
 import TeamScreen from '../screens/TeamScreen.js';
@@ -35,9 +42,16 @@ const ACCOUNT_SCREENS = {
 
 const PROJECT_SCREENS = {
   Tabs: MainTabs,
+  CheckIn: CheckInScreen,
+  MajorAccount: MajorAccountScreen,
+  TaskAssign: TaskAssignScreen,
+  TaskDetail: TaskDetailScreen,
   AddLead: AddLeadScreen,
   LeadDetail: LeadDetailScreen,
   EditLead: EditLeadScreen,
+  FollowUpsDue: FollowUpsDueScreen,
+  Brochures: BrochuresScreen,
+  PdfViewer: PdfViewerScreen,
   Invite: InviteScreen,
   Team: TeamScreen,
   RouteReplay: RouteReplayScreen,

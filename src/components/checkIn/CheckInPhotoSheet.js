@@ -11,6 +11,7 @@ import AppText from '../ui/AppText.js';
 import Banner from '../ui/Banner.js';
 import Sheet from '../ui/Sheet.js';
 import CheckInStatus from './CheckInStatus.js';
+import PhotoFrame from './PhotoFrame.js';
 
 const PHOTO_HEIGHT_RATIO = 0.5;
 
@@ -25,7 +26,7 @@ function PhotoDetails({ checkIn }) {
 
   return (
     <View style={styles.details}>
-      <View style={[styles.frame, { height: height * PHOTO_HEIGHT_RATIO }]}>
+      <PhotoFrame height={height * PHOTO_HEIGHT_RATIO}>
         <Image
           accessible
           aria-label={t('photoLabel', { userName: checkIn.userName })}
@@ -34,7 +35,7 @@ function PhotoDetails({ checkIn }) {
           style={StyleSheet.absoluteFill}
         />
         {isLoading ? <ActivityIndicator size="large" color={colors.onMedia} /> : null}
-      </View>
+      </PhotoFrame>
       {error ? (
         <Banner
           tone="warning"
@@ -66,14 +67,8 @@ export default function CheckInPhotoSheet({ checkIn, onClose }) {
   );
 }
 
-const createStyles = ({ colors, radii, spacing }) => ({
+const createStyles = ({ spacing }) => ({
   details: { gap: spacing.md },
-  frame: {
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.card,
-    backgroundColor: colors.mediaBackground,
-  },
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -18,10 +18,15 @@ export default {
     takePhoto: 'Take photo',
     allow: 'Allow camera',
   },
-  review: { photoLabel: 'Your check-in photo', retake: 'Retake' },
+  review: {
+    photoLabel: 'Your check-in photo',
+    hint: 'Your manager sees this photo.',
+    retake: 'Retake',
+  },
   success: {
     title: 'Checked in',
-    pendingMessage: "It's saved on this phone and uploads by itself.",
+    uploaded: 'Your manager can see it now.',
+    pending: "It's saved on this phone and uploads by itself.",
   },
   summaries: {
     uploaded: 'Checked in {{time}}',
@@ -46,7 +51,7 @@ export default {
     inaccurate: 'Weak GPS signal',
     mocked: 'Simulated location',
     outsideRadius: 'Too far',
-    notStarted: 'Opens {{time}}',
+    notStarted: 'Opens: {{time}}',
     windowEnded: 'Check-in has closed',
     taskFinished: 'Task finished',
     taskCancelled: 'Task cancelled',

@@ -18,8 +18,12 @@ export default {
     takePhoto: '拍照',
     allow: '允许使用相机',
   },
-  review: { photoLabel: '你的打卡照片', retake: '重拍' },
-  success: { title: '打卡成功', pendingMessage: '已保存在手机上，会自动上传。' },
+  review: { photoLabel: '你的打卡照片', hint: '经理会看到这张照片。', retake: '重拍' },
+  success: {
+    title: '打卡成功',
+    uploaded: '经理现在可以看到了。',
+    pending: '已保存在手机上，会自动上传。',
+  },
   summaries: { uploaded: '{{time}} 已打卡', pending: '打卡等待上传', rejected: '打卡未能上传' },
   list: {
     title: '打卡记录',

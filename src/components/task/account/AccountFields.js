@@ -1,0 +1,78 @@
+// The fields of the major account form, required ones first.
+
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import PinMarker from '../../map/PinMarker.js';
+import FormTextField from '../../ui/FormTextField.js';
+import LocationField from '../LocationField.js';
+import { TASK_KIND_STYLES } from '../taskPresentation.js';
+
+const MAP_HEIGHT = 150;
+
+export default function AccountFields({ control, setFocus, onOpenPinPicker }) {
+  const { t } = useTranslation('tasks');
+  const { field, fieldState } = useController({ control, name: 'point' });
+  const point = field.value;
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="companyName"
+        label={t('account.company')}
+        placeholder={t('account.companyPlaceholder')}
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('headcount')}
+      />
+      <FormTextField
+        control={control}
+        name="headcount"
+        label={t('account.headcount')}
+        placeholder={t('account.headcountPlaceholder')}
+        inputMode="numeric"
+        enterKeyHint="done"
+      />
+      <LocationField
+        label={t('account.location')}
+        points={point ? [point] : []}
+        height={MAP_HEIGHT}
+        actionLabel={t(point ? 'account.movePin' : 'account.placePin')}
+        error={fieldState.error && t(fieldState.error.message)}
+        onPress={onOpenPinPicker}
+      >
+        {point ? <PinMarker point={point} icon={TASK_KIND_STYLES.account.icon} /> : null}
+      </LocationField>
+      <FormTextField
+        isOptional
+        control={control}
+        name="address"
+        label={t('account.address')}
+        placeholder={t('account.addressPlaceholder')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('contact')}
+      />
+      <FormTextField
+        isOptional
+        control={control}
+        name="contact"
+        label={t('account.contact')}
+        placeholder={t('account.contactPlaceholder')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('notes')}
+      />
+      <FormTextField
+        isOptional
+        multiline
+        control={control}
+        name="notes"
+        label={t('account.notes')}
+        placeholder={t('account.notesPlaceholder')}
+      />
+    </>
+  );
+}

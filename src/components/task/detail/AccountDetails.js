@@ -1,0 +1,42 @@
+// What the prospector entered about a major account.
+
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../../hooks/useFormatters.js';
+import { useMajorAccount } from '../../../hooks/useTask.js';
+import LoadError from '../../app/LoadError.js';
+import SkeletonRows from '../../ui/SkeletonRows.js';
+import { joinCaption } from '../taskPresentation.js';
+import DetailGrid from './DetailGrid.js';
+
+export default function AccountDetails({ task }) {
+  const { t, i18n } = useTranslation('tasks');
+  const { formatDay } = useFormatters();
+  const { majorAccount, error, retry } = useMajorAccount(task.id);
+
+  if (majorAccount === null) {
+    return error ? (
+      <LoadError isCompact error={error} onRetry={retry} />
+    ) : (
+      <SkeletonRows count={2} />
+    );
+  }
+
+  return (
+    <DetailGrid
+      items={[
+        {
+          label: t('account.headcount'),
+          value: majorAccount.headcount.toLocaleString(i18n.language),
+        },
+        {
+          label: t('account.addedBy'),
+          value: joinCaption([task.assigneeNames[0], formatDay(majorAccount.createdAt)]),
+        },
+        { label: t('account.contact'), value: majorAccount.contact, isFullWidth: true },
+        { label: t('account.address'), value: majorAccount.address, isFullWidth: true },
+        { label: t('account.notes'), value: majorAccount.notes, isFullWidth: true },
+      ]}
+    />
+  );
+}

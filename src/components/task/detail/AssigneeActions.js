@@ -1,0 +1,33 @@
+// An assignee's buttons on Task detail. Check in is the main action while it is due.
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useCheckInState } from '../../../hooks/useCheckInState.js';
+import Button from '../../ui/Button.js';
+import ButtonRow from '../../ui/ButtonRow.js';
+
+export default function AssigneeActions({ task }) {
+  const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
+  const { isDue } = useCheckInState(task);
+
+  return (
+    <ButtonRow>
+      <Button
+        variant={isDue ? 'outline' : 'accent'}
+        icon="add"
+        label={t('detail.addLead')}
+        onPress={() => navigation.navigate('AddLead', { sourceTaskId: task.id })}
+      />
+      {task.mode === 'checkin' ? (
+        <Button
+          variant={isDue ? 'accent' : 'outline'}
+          icon="camera-outline"
+          label={t('checkIn:action')}
+          onPress={() => navigation.navigate('CheckIn', { taskId: task.id })}
+        />
+      ) : null}
+    </ButtonRow>
+  );
+}

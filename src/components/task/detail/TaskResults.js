@@ -1,0 +1,92 @@
+// A task's leads, A/B share, visits and signings, and its progress toward the target.
+
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { calculateQualifiedPercent, calculateTeamTarget } from '../../../../domain/taskResults.js';
+import { useTheme } from '../../../context/ThemeContext.js';
+import { useStyles } from '../../../hooks/useStyles.js';
+import { useOwnTaskResults, useTeamTaskResults } from '../../../hooks/useTaskResults.js';
+import LoadError from '../../app/LoadError.js';
+import AppText from '../../ui/AppText.js';
+import Card from '../../ui/Card.js';
+import SectionHeader from '../../ui/SectionHeader.js';
+import Skeleton from '../../ui/Skeleton.js';
+import StatRow from '../../ui/StatRow.js';
+import { LeadProgressBar } from '../TaskRow.js';
+
+function ResultsCard({ results, target }) {
+  const { t } = useTranslation('tasks');
+  const styles = useStyles(createStyles);
+  const { leadCount, visitCount, signingCount } = results;
+  const remainingCount = target - leadCount;
+  const qualifiedShare = leadCount === 0 ? '–' : `${calculateQualifiedPercent(results)}%`;
+
+  return (
+    <Card style={styles.card}>
+      <StatRow
+        items={[
+          { label: t('common:metrics.leadCount'), value: leadCount },
+          { label: t('results.qualifiedShare'), value: qualifiedShare },
+          { label: t('common:metrics.visitCount'), value: visitCount },
+          { label: t('common:metrics.signingCount'), value: signingCount },
+        ]}
+      />
+      {target > 0 ? (
+        <View style={styles.progress}>
+          <LeadProgressBar leadCount={leadCount} target={target} />
+          <View style={styles.progressLabels}>
+            <AppText variant="label">{t('leadProgress', { leadCount, target })}</AppText>
+            <AppText variant="label" color={remainingCount > 0 ? 'textSecondary' : 'success'}>
+              {t(remainingCount > 0 ? 'results.remaining' : 'results.targetReached', {
+                remainingCount,
+              })}
+            </AppText>
+          </View>
+        </View>
+      ) : null}
+    </Card>
+  );
+}
+
+export function OwnTaskResults({ task }) {
+  const { t } = useTranslation('tasks');
+  const getResults = useOwnTaskResults();
+
+  return (
+    <>
+      <SectionHeader title={t('results.ownTitle')} />
+      <ResultsCard results={getResults(task.id)} target={task.leadTarget} />
+    </>
+  );
+}
+
+export function TeamTaskResults({ task }) {
+  const { t } = useTranslation('tasks');
+  const { radii } = useTheme();
+  const { results, error, retry } = useTeamTaskResults(task);
+
+  function renderResults() {
+    if (results) return <ResultsCard results={results} target={calculateTeamTarget(task)} />;
+    if (error) return <LoadError isCompact error={error} onRetry={retry} />;
+    return <Skeleton height={120} radius={radii.card} />;
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('results.title')} />
+      {renderResults()}
+    </>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  card: { gap: spacing.lg },
+  progress: { gap: spacing.sm },
+  progressLabels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

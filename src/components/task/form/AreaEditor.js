@@ -1,0 +1,99 @@
+// Draws a task's polygon corner by corner, or places its point and sets the radius.
+
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_VERTEX_COUNT } from '../../../../domain/taskArea.js';
+import { getTaskLocationProblem, listLocationExtentPoints } from '../../../../domain/taskForm.js';
+import { useDevice } from '../../../context/DeviceContext.js';
+import AppMap from '../../map/AppMap.js';
+import IconButton from '../../ui/IconButton.js';
+import SegmentedControl from '../../ui/SegmentedControl.js';
+import MapPickerFrame from '../MapPickerFrame.js';
+import AreaDraftLayer from './AreaDraftLayer.js';
+import RadiusSlider from './RadiusSlider.js';
+
+const SHAPES = ['polygon', 'circle'];
+
+export default function AreaEditor({ location, canDrawPolygon, onChange, onClose }) {
+  const { t } = useTranslation('tasks');
+  const { haptics } = useDevice();
+  const [undoStack, setUndoStack] = useState([]);
+  const { shape, vertices, point, radiusM } = location;
+  const problem = getTaskLocationProblem(location);
+  const extentPoints = listLocationExtentPoints(location);
+  const isAtVertexLimit = shape === 'polygon' && vertices.length >= MAX_VERTEX_COUNT;
+
+  function applyEdit(changes) {
+    haptics.playSelection();
+    setUndoStack([...undoStack, { shape, vertices, point }]);
+    onChange({ ...location, ...changes });
+  }
+
+  function undoEdit() {
+    onChange({ ...location, ...undoStack.at(-1) });
+    setUndoStack(undoStack.slice(0, -1));
+  }
+
+  function handleMapPress(pressedPoint) {
+    if (shape === 'circle') applyEdit({ point: pressedPoint });
+    else if (!isAtVertexLimit) applyEdit({ vertices: [...vertices, pressedPoint] });
+  }
+
+  const rail = (
+    <>
+      <IconButton
+        variant="rail"
+        icon="trash-outline"
+        label={t('area.clear')}
+        isDisabled={extentPoints.length === 0}
+        onPress={() => applyEdit(shape === 'circle' ? { point: null } : { vertices: [] })}
+      />
+      <IconButton
+        variant="rail"
+        icon="arrow-undo-outline"
+        label={t('area.undo')}
+        isDisabled={undoStack.length === 0}
+        onPress={undoEdit}
+      />
+    </>
+  );
+  const controls = (
+    <>
+      {shape === 'circle' ? (
+        <RadiusSlider
+          radiusM={radiusM}
+          onChange={(value) => onChange({ ...location, radiusM: value })}
+        />
+      ) : null}
+      {canDrawPolygon ? (
+        <SegmentedControl
+          label={t('area.shape')}
+          options={SHAPES.map((value) => ({ value, label: t(`area.shapes.${value}`) }))}
+          value={shape}
+          onChange={(value) => onChange({ ...location, shape: value })}
+        />
+      ) : null}
+    </>
+  );
+
+  return (
+    <MapPickerFrame
+      title={t('area.title')}
+      hint={t(`area.hints.${isAtVertexLimit ? 'vertexLimit' : shape}`)}
+      error={problem === 'selfIntersecting' ? t('validation.selfIntersecting') : null}
+      rail={rail}
+      controls={controls}
+      isComplete={problem === null}
+      onClose={onClose}
+    >
+      <AppMap
+        initialPoints={extentPoints}
+        accessibilityLabel={t('area.mapLabel')}
+        onPress={handleMapPress}
+      >
+        <AreaDraftLayer location={location} onChange={applyEdit} />
+      </AppMap>
+    </MapPickerFrame>
+  );
+}

@@ -1,0 +1,68 @@
+import { xor } from 'es-toolkit/array';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import LoadError from '../../app/LoadError.js';
+import AppText from '../../ui/AppText.js';
+import Avatar from '../../ui/Avatar.js';
+import CheckRow from '../../ui/CheckRow.js';
+import EmptyState from '../../ui/EmptyState.js';
+import ErrorText from '../../ui/ErrorText.js';
+import SkeletonRows from '../../ui/SkeletonRows.js';
+import TextLink from '../../ui/TextLink.js';
+
+export default function AssigneesStep({ control, candidates }) {
+  const { t } = useTranslation('tasks');
+  const { field, fieldState } = useController({ control, name: 'assigneeIds' });
+  const { value: assigneeIds, onChange } = field;
+  const { members, isLoading, error, retry } = candidates;
+
+  if (isLoading) return <SkeletonRows />;
+  if (error) return <LoadError error={error} onRetry={retry} />;
+  if (members.length === 0) {
+    return (
+      <EmptyState
+        illustration="team"
+        title={t('form.noMembersTitle')}
+        message={t('form.noMembersMessage')}
+      />
+    );
+  }
+
+  const selectedCount = members.filter(({ id }) => assigneeIds.includes(id)).length;
+  const areAllSelected = selectedCount === members.length;
+
+  return (
+    <View>
+      <View style={styles.summary}>
+        <AppText variant="overline">
+          {t('form.selectedCount', { selectedCount, memberCount: members.length })}
+        </AppText>
+        <TextLink
+          label={t(areAllSelected ? 'form.selectNone' : 'form.selectAll')}
+          onPress={() => onChange(areAllSelected ? [] : members.map(({ id }) => id))}
+        />
+      </View>
+      <ErrorText message={fieldState.error && t(fieldState.error.message)} />
+      {members.map(({ id, displayName }) => (
+        <CheckRow
+          key={id}
+          leading={<Avatar name={displayName} />}
+          title={displayName}
+          isChecked={assigneeIds.includes(id)}
+          onChange={() => onChange(xor(assigneeIds, [id]))}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,88 @@
+// The current step of the Assign task form, between its progress line and its buttons.
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useAndroidBack } from '../../../hooks/useAndroidBack.js';
+import { useIsOnline } from '../../../hooks/useConnection.js';
+import { useStyles } from '../../../hooks/useStyles.js';
+import { TASK_FORM_STEPS } from '../../../hooks/useTaskForm.js';
+import { getErrorMessage } from '../../../utils/errorMessage.js';
+import Banner from '../../ui/Banner.js';
+import Button from '../../ui/Button.js';
+import ButtonRow from '../../ui/ButtonRow.js';
+import ErrorText from '../../ui/ErrorText.js';
+import Headline from '../../ui/Headline.js';
+import Screen from '../../ui/Screen.js';
+import StepProgress from '../../ui/StepProgress.js';
+import TopBar from '../../ui/TopBar.js';
+import AreaStep from './AreaStep.js';
+import AssigneesStep from './AssigneesStep.js';
+import DetailsStep from './DetailsStep.js';
+import ScheduleStep from './ScheduleStep.js';
+
+/** `form` is the result of `useTaskForm`. */
+export default function TaskFormSteps({ form, isEditing, onOpenAreaEditor }) {
+  const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  const isOnline = useIsOnline();
+  const { control, candidates, stepIndex, submission } = form;
+  const step = TASK_FORM_STEPS[stepIndex];
+  useAndroidBack(stepIndex > 0 ? form.goToPreviousStep : null);
+
+  const header = (
+    <>
+      <TopBar title={t(isEditing ? 'form.editTitle' : 'assign')} onClose={navigation.goBack} />
+      <StepProgress
+        steps={TASK_FORM_STEPS.map((name) => t(`form.steps.${name}`))}
+        currentIndex={stepIndex}
+        style={styles.progress}
+      />
+    </>
+  );
+  const footer = (
+    <>
+      {isOnline ? null : (
+        <Banner tone="warning" icon="cloud-offline-outline" message={t('common:needsConnection')} />
+      )}
+      <ErrorText message={getErrorMessage(t, submission.error)} />
+      <ButtonRow>
+        {stepIndex > 0 ? (
+          <Button
+            variant="outline"
+            label={t('form.back')}
+            isDisabled={submission.isBusy}
+            onPress={form.goToPreviousStep}
+          />
+        ) : null}
+        {step === TASK_FORM_STEPS.at(-1) ? (
+          <Button
+            label={t(isEditing ? 'form.saveChanges' : 'assign')}
+            isBusy={submission.isBusy}
+            isDisabled={!isOnline || candidates.members.length === 0}
+            onPress={form.submit}
+          />
+        ) : (
+          <Button label={t('form.next')} onPress={form.goToNextStep} />
+        )}
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    // The key starts each step at the top of its scroll view.
+    <Screen key={step} isScrollable header={header} footer={footer} contentStyle={styles.content}>
+      <Headline text={t(`form.headlines.${step}`)} />
+      {step === 'details' ? <DetailsStep control={control} /> : null}
+      {step === 'area' ? <AreaStep control={control} onOpenEditor={onOpenAreaEditor} /> : null}
+      {step === 'schedule' ? <ScheduleStep control={control} /> : null}
+      {step === 'assignees' ? <AssigneesStep control={control} candidates={candidates} /> : null}
+    </Screen>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  progress: { marginBottom: spacing.sm },
+  content: { gap: spacing.field, paddingTop: spacing.md },
+});

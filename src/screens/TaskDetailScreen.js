@@ -1,0 +1,54 @@
+// A task or a major account: where, when, its results, its check-ins and who works on it.
+
+import { useTranslation } from 'react-i18next';
+
+import { getTaskDayGroup, isMajorAccount } from '../../domain/task.js';
+import TaskPlaceholder from '../components/task/TaskPlaceholder.js';
+import AccountDetails from '../components/task/detail/AccountDetails.js';
+import AssigneeActions from '../components/task/detail/AssigneeActions.js';
+import TaskAssignees from '../components/task/detail/TaskAssignees.js';
+import TaskCheckIns from '../components/task/detail/TaskCheckIns.js';
+import TaskMenu from '../components/task/detail/TaskMenu.js';
+import TaskOverview from '../components/task/detail/TaskOverview.js';
+import { OwnTaskResults, TeamTaskResults } from '../components/task/detail/TaskResults.js';
+import Button from '../components/ui/Button.js';
+import Screen from '../components/ui/Screen.js';
+import TopBar from '../components/ui/TopBar.js';
+import { useSession } from '../context/SessionContext.js';
+import { useToday } from '../hooks/useClock.js';
+import { useTask } from '../hooks/useTask.js';
+
+export default function TaskDetailScreen({ navigation, route }) {
+  const { t } = useTranslation('tasks');
+  const isProspector = useSession().profile.role === 'prospector';
+  const today = useToday();
+  const { task, ...status } = useTask(route.params.taskId);
+
+  if (task === null) return <TaskPlaceholder {...status} />;
+
+  function renderFooter() {
+    if (task.status !== 'open' || getTaskDayGroup(task, today) !== 'today') return null;
+    if (isProspector) return <AssigneeActions task={task} />;
+    return (
+      <Button
+        icon="map-outline"
+        label={t('detail.openMap')}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Map', params: { teamId: task.teamId } })}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable
+      header={<TopBar onBack={navigation.goBack} trailing={<TaskMenu task={task} />} />}
+      footer={renderFooter()}
+    >
+      <TaskOverview task={task} />
+      {isMajorAccount(task) ? <AccountDetails task={task} /> : null}
+      {isProspector ? <OwnTaskResults task={task} /> : <TeamTaskResults task={task} />}
+      {task.mode === 'checkin' ? <TaskCheckIns task={task} /> : null}
+      {isMajorAccount(task) ? null : <TaskAssignees task={task} />}
+    </Screen>
+  );
+}
