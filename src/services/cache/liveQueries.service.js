@@ -45,6 +45,8 @@ export function createLiveQueriesService({ listeners, queryClient }) {
         if (entry.subscriberCount > 0) return;
         entry.stop();
         entriesByHash.delete(hash);
+        // A paused hook keeps its data, which must not count as synced when it resumes.
+        queryClient.setQueryData(getStatusKey(descriptor), (status) => status && CONNECTING_STATUS);
       };
     },
 
