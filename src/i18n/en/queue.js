@@ -1,1 +1,86 @@
-export default {};
+export default {
+  overline: 'Saved on this phone',
+  headline: 'Upload <accent>queue</accent>',
+  uploadNow: 'Upload now',
+  copy: 'Copy',
+  copied: 'Copied',
+  dependents: 'Waiting with it',
+  distanceFromPoint: '{{distance}} from the point',
+  status: {
+    offline: "You're offline. These upload when signal returns.",
+    unreachable: "Can't reach the server. Footfall keeps trying.",
+    uploading: 'Uploading, oldest first.',
+  },
+  empty: {
+    title: 'Everything is uploaded',
+    message: 'What you save without signal waits here until it can be sent.',
+  },
+  kinds: {
+    lead: 'New lead',
+    edit: 'Lead edit',
+    status: 'Status change',
+    delete: 'Lead deletion',
+    followUp: 'Follow-up',
+    checkIn: 'Check-in',
+    majorAccount: 'Major account',
+    route: 'Shift route',
+  },
+  route: {
+    shiftStart: 'Shift start',
+    shiftEnd: 'Shift end',
+    points_one: '{{count}} point',
+    points_other: '{{count, number}} points',
+  },
+  fields: {
+    name: 'Name',
+    phone: 'Phone',
+    intention: 'Intention',
+    notes: 'Notes',
+    task: 'Task',
+    status: 'Status',
+    method: 'Method',
+    nextFollowUp: 'Next date',
+    distance: 'Distance',
+    position: 'Position',
+    companyName: 'Company',
+    contact: 'Contact',
+    headcount: 'Headcount',
+    address: 'Address',
+    period: 'Time',
+    content: 'Contains',
+  },
+  duplicate: {
+    merge: 'Add my notes to this lead',
+    summary: 'Also met this customer: {{name}}, intention {{intention}}.',
+    deleted: 'That lead has since been deleted. Tap Retry to upload yours.',
+  },
+  discard: {
+    action: 'Discard',
+    titles: {
+      lead: 'Discard this lead?',
+      leadChange: 'Discard this change?',
+      followUp: 'Discard this follow-up?',
+      checkIn: 'Discard this check-in?',
+      majorAccount: 'Discard this major account?',
+      route: 'Discard this route?',
+    },
+    message: "It is deleted from this phone. This can't be undone.",
+    dependentsMessage_one:
+      "It is deleted from this phone, with the {{count}} record you added to it. This can't be undone.",
+    dependentsMessage_other:
+      "It is deleted from this phone, with the {{count}} records you added to it. This can't be undone.",
+    routeMessage:
+      "The part that couldn't be uploaded is deleted from this phone. This can't be undone.",
+    confirm: 'Discard for good',
+    cancel: 'Keep it',
+  },
+  errors: {
+    denied:
+      "The server didn't accept this. Check your phone's date and time and retry, or ask your manager.",
+    noAccess: "You're no longer in the team this was saved for. Join it again, then retry.",
+    duplicateLead: 'This phone number is already a lead on this project.',
+    leadDeleted: 'The lead was deleted before this could be uploaded.',
+    leadReassigned: 'This lead now belongs to {{ownerName}}, so only they can change it.',
+    leadNotDeletable: "This lead is no longer new, so it can't be deleted.",
+  },
+};

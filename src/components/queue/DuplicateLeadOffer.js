@@ -1,0 +1,65 @@
+// The lead that already has the phone of a rejected one, and the action that merges the two.
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useLead } from '../../hooks/useLead.js';
+import { useDuplicateMerge } from '../../hooks/useUploadQueue.js';
+import { useSession } from '../../context/SessionContext.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useStyles } from '../../hooks/useStyles.js';
+import { getErrorMessage } from '../../utils/errorMessage.js';
+import LoadError from '../app/LoadError.js';
+import LeadRow from '../lead/LeadRow.js';
+import AppText from '../ui/AppText.js';
+import Button from '../ui/Button.js';
+import ErrorText from '../ui/ErrorText.js';
+import SkeletonRows from '../ui/SkeletonRows.js';
+
+export default function DuplicateLeadOffer({ entry, onMerged }) {
+  const { t } = useTranslation('queue');
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const { userId } = useSession();
+  const { formatDate } = useFormatters();
+  const { leadId } = entry.rejection.details;
+  const { lead, isLoading, error, retry } = useLead(leadId);
+  const merge = useDuplicateMerge(entry, onMerged);
+
+  if (isLoading) return <SkeletonRows count={1} />;
+  if (error) return <LoadError isCompact error={error} onRetry={retry} />;
+  if (lead === null || lead.deleted)
+    return <AppText variant="caption">{t('duplicate.deleted')}</AppText>;
+
+  const caption = t('leads:duplicate.caption', {
+    ownerName: lead.ownerId === userId ? t('leads:you') : lead.ownerName,
+    date: formatDate(lead.createdAt),
+  });
+
+  return (
+    <>
+      <LeadRow
+        lead={lead}
+        caption={caption}
+        hasDivider={false}
+        style={styles.lead}
+        onPress={() => navigation.navigate('LeadDetail', { leadId })}
+      />
+      <ErrorText message={getErrorMessage(t, merge.error)} />
+      <Button
+        size="small"
+        label={t('duplicate.merge')}
+        isBusy={merge.isBusy}
+        onPress={() => merge.run(lead)}
+      />
+    </>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing }) => ({
+  lead: {
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.banner,
+    backgroundColor: colors.background,
+  },
+});

@@ -1,0 +1,128 @@
+// The content of a queue item, or of a route entry, as text.
+
+import { formatPhone } from '../../domain/phone.js';
+
+function formatPosition({ lat, lng }) {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
+
+/** `lead` is undefined when the phone has no copy of it. */
+function getCustomerValues(lead) {
+  return { name: lead?.name, phone: lead && formatPhone(lead.phone) };
+}
+
+function describeLead(lead, { t }) {
+  const values = {
+    ...getCustomerValues(lead),
+    intention: lead.intention,
+    notes: lead.notes,
+    task: lead.sourceTaskTitle,
+  };
+  return {
+    icon: 'person-add-outline',
+    kind: t('kinds.lead'),
+    subject: lead.name,
+    summary: values.phone,
+    values,
+  };
+}
+
+function describeLeadChange(change, { t, lead }) {
+  const { name = lead?.name, intention, notes, fieldStatus } = change;
+  const status = fieldStatus && t(`common:leadStatus.${fieldStatus}`);
+  return {
+    icon: change.kind === 'delete' ? 'trash-outline' : 'create-outline',
+    kind: t(`kinds.${change.kind}`),
+    subject: name,
+    summary: status ?? notes,
+    values: { ...getCustomerValues(lead), name, intention, notes, status },
+  };
+}
+
+function describeFollowUp({ method, note, nextAt }, { t, formatters, lead }) {
+  return {
+    icon: 'chatbubble-outline',
+    kind: t('kinds.followUp'),
+    subject: lead?.name,
+    summary: note,
+    values: {
+      ...getCustomerValues(lead),
+      method: t(`leads:methods.${method}`),
+      notes: note,
+      nextFollowUp: nextAt && formatters.formatDayTime(nextAt),
+    },
+  };
+}
+
+function describeCheckIn(checkIn, { t, formatters }) {
+  const distance = formatters.formatDistance(checkIn.distanceM);
+  return {
+    icon: 'camera-outline',
+    kind: t('kinds.checkIn'),
+    subject: checkIn.taskTitle,
+    summary: t('distanceFromPoint', { distance }),
+    values: { task: checkIn.taskTitle, distance, position: formatPosition(checkIn) },
+  };
+}
+
+function describeMajorAccount({ majorAccount }, { t }) {
+  const { companyName, contact, headcount, address, notes } = majorAccount;
+  return {
+    icon: 'business-outline',
+    kind: t('kinds.majorAccount'),
+    subject: companyName,
+    summary: contact,
+    values: {
+      companyName,
+      contact,
+      headcount,
+      address,
+      position: formatPosition(majorAccount),
+      notes,
+    },
+  };
+}
+
+function describeRoute(route, { t, formatters }) {
+  const { formatDay, formatDayTime, formatTime } = formatters;
+  const parts = [
+    route.hasShiftStart && t('route.shiftStart'),
+    route.pointCount > 0 && t('route.points', { count: route.pointCount }),
+    route.hasShiftEnd && t('route.shiftEnd'),
+  ];
+  const content = parts.filter(Boolean).join(' · ');
+  return {
+    icon: 'walk-outline',
+    kind: t('kinds.route'),
+    summary: `${formatDay(route.startAt)} · ${content}`,
+    values: { period: `${formatDayTime(route.startAt)}–${formatTime(route.endAt)}`, content },
+  };
+}
+
+const DESCRIBERS = {
+  lead: describeLead,
+  leadChange: describeLeadChange,
+  followUp: describeFollowUp,
+  checkIn: describeCheckIn,
+  majorAccount: describeMajorAccount,
+  route: describeRoute,
+};
+
+/**
+ * Returns the `icon`, `title` and `caption` of the item's row, and the `heading` and `fields`, each
+ * `{ label, value }`, of its details. `context` is `{ t, formatters, lead }`.
+ */
+export function describeQueueItem({ type, payload, queuedAt }, context) {
+  const { t, formatters } = context;
+  const { icon, kind, subject, summary, values } = DESCRIBERS[type](payload, context);
+  const [title, ...captionParts] = [subject, kind, summary].filter(Boolean);
+  return {
+    icon,
+    title,
+    caption: captionParts.join(' · ').replace(/\s+/g, ' '),
+    heading: `${kind} · ${formatters.formatDayTime(queuedAt)}`,
+    fields: Object.entries(values)
+      .filter(([, value]) => value)
+      .map(([key, value]) => ({ label: t(`fields.${key}`), value: String(value) })),
+  };
+}
