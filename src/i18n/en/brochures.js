@@ -1,1 +1,43 @@
-export default {};
+export default {
+  title: 'Brochures',
+  headline: 'Project <accent>brochures</accent>',
+  subtitle: 'Open one once and it works without signal.',
+  seeAll: 'See all {{total}}',
+  manage: 'Add or remove',
+  added: 'Added {{date}}',
+  availableOffline: 'Available offline',
+  empty: {
+    title: 'No brochures yet',
+    message: 'Brochures that your manager adds appear here.',
+    managerMessage: 'Add floor plans or price lists for everyone to show to customers.',
+  },
+  upload: {
+    add: 'Add brochure',
+    hint: 'A PDF of up to 30 MB',
+    progress: 'Uploading {{percent}}% · Keep Footfall open',
+    failed: 'Not added',
+  },
+  remove: {
+    action: 'Remove {{title}}',
+    title: 'Remove “{{title}}”?',
+    message: 'It disappears for everyone on the project, including the copies on their phones.',
+    confirm: 'Remove',
+  },
+  viewer: {
+    downloading: 'Downloading {{percent}}%',
+    downloadHint: 'Next time it opens without signal.',
+    page: 'Page {{pageNumber}} of {{pageCount}}',
+    errorTitle: "This brochure didn't open",
+    shareFailed: "This brochure couldn't be shared. Try again.",
+    removedTitle: 'This brochure was removed',
+    removedMessage: 'Close it to see the current brochures.',
+  },
+  errors: {
+    emptyFile: '“{{name}}” is empty. Choose another file.',
+    notPdf: "“{{name}}” isn't a PDF. Export it as a PDF and add it again.",
+    tooLarge: '“{{name}}” is over 30 MB. Compress or split it and add it again.',
+    notDownloaded: "It isn't on this phone yet. Try again when you have signal.",
+    corrupt: 'The download was damaged. Retry to download it again.',
+    unreadable: 'The file is damaged or needs a password. Retry to download it again.',
+  },
+};

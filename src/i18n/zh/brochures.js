@@ -1,1 +1,43 @@
-export default {};
+export default {
+  title: '楼书',
+  headline: '项目<accent>楼书</accent>',
+  subtitle: '打开一次后，没有信号也能查看。',
+  seeAll: '全部 {{total}} 份',
+  manage: '管理楼书',
+  added: '{{date}}添加',
+  availableOffline: '可离线查看',
+  empty: {
+    title: '暂无楼书',
+    message: '经理添加的楼书会显示在这里。',
+    managerMessage: '添加户型图或价格表，方便大家向客户展示。',
+  },
+  upload: {
+    add: '添加楼书',
+    hint: 'PDF 文件，不超过 30 MB',
+    progress: '正在上传 {{percent}}% · 请勿退出应用',
+    failed: '添加失败',
+  },
+  remove: {
+    action: '移除{{title}}',
+    title: '移除“{{title}}”？',
+    message: '项目中的所有人都将无法查看，已下载到手机的也会删除。',
+    confirm: '移除',
+  },
+  viewer: {
+    downloading: '正在下载 {{percent}}%',
+    downloadHint: '下次没有信号也能打开。',
+    page: '第 {{pageNumber}} 页，共 {{pageCount}} 页',
+    errorTitle: '无法打开楼书',
+    shareFailed: '分享失败，请重试。',
+    removedTitle: '这份楼书已被移除',
+    removedMessage: '关闭后可查看现有楼书。',
+  },
+  errors: {
+    emptyFile: '“{{name}}”是空文件，请选择其他文件。',
+    notPdf: '“{{name}}”不是 PDF 文件，请导出为 PDF 后重新添加。',
+    tooLarge: '“{{name}}”超过 30 MB，请压缩或拆分后重新添加。',
+    notDownloaded: '这份楼书还没有下载到本机，请在有信号时重试。',
+    corrupt: '下载的文件已损坏，点击“重试”重新下载。',
+    unreadable: '文件已损坏或需要密码，点击“重试”重新下载。',
+  },
+};

@@ -1,0 +1,25 @@
+// What a list of brochures shows while it has none: its loading, error or empty state.
+
+import { useTranslation } from 'react-i18next';
+
+import { canAddBrochure } from '../../../domain/brochure.js';
+import { useSession } from '../../context/SessionContext.js';
+import LoadError from '../app/LoadError.js';
+import EmptyState from '../ui/EmptyState.js';
+import SkeletonRows from '../ui/SkeletonRows.js';
+
+export default function NoBrochures({ status: { isLoading, error, retry }, isCompact }) {
+  const { t } = useTranslation('brochures');
+  const { profile } = useSession();
+
+  if (isLoading) return <SkeletonRows count={2} />;
+  if (error) return <LoadError isCompact={isCompact} error={error} onRetry={retry} />;
+  return (
+    <EmptyState
+      isCompact={isCompact}
+      illustration="document"
+      title={t('empty.title')}
+      message={t(canAddBrochure(profile) ? 'empty.managerMessage' : 'empty.message')}
+    />
+  );
+}
