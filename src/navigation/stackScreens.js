@@ -24,6 +24,7 @@ import TaskAssignScreen from '../screens/TaskAssignScreen.js';
 import TaskDetailScreen from '../screens/TaskDetailScreen.js';
 import TaskListScreen from '../screens/TaskListScreen.js';
 import TrackingHealthScreen from '../screens/TrackingHealthScreen.js';
+import TeamOverviewScreen from '../screens/TeamOverviewScreen.js';
 import TeamScreen from '../screens/TeamScreen.js';
 import UploadQueueScreen from '../screens/UploadQueueScreen.js';
 import MainTabs from './MainTabs.js';
@@ -54,6 +55,7 @@ const PROJECT_SCREENS = {
   PdfViewer: PdfViewerScreen,
   Invite: InviteScreen,
   Team: TeamScreen,
+  TeamOverview: TeamOverviewScreen,
   RouteReplay: RouteReplayScreen,
   ShiftSummary: ShiftSummaryScreen,
   TrackingHealth: TrackingHealthScreen,

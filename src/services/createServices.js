@@ -4,8 +4,11 @@
 import { createI18n } from '../i18n/createI18n.js';
 import { createPreferencesStore } from '../store/preferencesStore.js';
 import { createAccountService } from './account.service.js';
+import { createBrochureDownloadsService } from './brochures/brochureDownloads.service.js';
+import { createBrochureUploadsService } from './brochures/brochureUploads.service.js';
 import { createCacheService } from './cache/cache.service.js';
 import { createLiveQueriesService } from './cache/liveQueries.service.js';
+import { createCallsService } from './calls.service.js';
 import { createCheckInsService } from './checkIns.service.js';
 import { createConnectionService } from './connection.service.js';
 import { createCsvExportService } from './csvExport/csvExport.service.js';
@@ -13,14 +16,17 @@ import { createFirebaseClients } from './firebase/clients.js';
 import { createDatabaseService } from './firebase/database.service.js';
 import { createFunctionsService } from './firebase/functions.service.js';
 import { createListenersService } from './firebase/listeners.service.js';
+import { createLeadMergeService } from './leadMerge.service.js';
 import { createLeadsService } from './leads.service.js';
 import { createLiveRoutesService } from './liveRoutes/liveRoutes.service.js';
+import { createNewsService } from './news.service.js';
 import { createPasskeysService } from './passkeys.service.js';
 import { createCheckInHandler } from './queue/handlers/checkInHandler.js';
 import { createLeadHandlers } from './queue/handlers/leadHandlers.js';
 import { createMajorAccountHandler } from './queue/handlers/majorAccountHandler.js';
 import { createRouteHandlers } from './queue/handlers/routeHandlers.js';
 import { createQueueService } from './queue/queue.service.js';
+import { createRemindersService } from './reminders.service.js';
 import { createSessionService } from './session.service.js';
 import { createTasksService } from './tasks.service.js';
 import { createTeamsService } from './teams.service.js';
@@ -65,10 +71,24 @@ export function createServices(options) {
   const core = createCoreServices(options);
   const tracker = createTrackerService(core);
   const liveRoutes = createLiveRoutesService(core);
-  const { start, stop, handleBackgroundFixes } = createLifecycle({ ...core, liveRoutes, tracker });
+  const leads = createLeadsService(core);
+  // The lifecycle resets these when the user's access changes.
+  const userScopedServices = {
+    brochureDownloads: createBrochureDownloadsService(core),
+    brochureUploads: createBrochureUploadsService(core),
+    calls: createCallsService(core),
+    reminders: createRemindersService(core),
+  };
+  const { start, stop, handleBackgroundFixes } = createLifecycle({
+    ...core,
+    ...userScopedServices,
+    liveRoutes,
+    tracker,
+  });
 
   return {
     ...core,
+    ...userScopedServices,
     start,
     stop,
     tracker: { ...tracker, handleFixes: handleBackgroundFixes },
@@ -77,7 +97,9 @@ export function createServices(options) {
     teams: createTeamsService({ ...core, tracker }),
     tasks: createTasksService(core),
     checkIns: createCheckInsService({ ...core, tracker }),
-    leads: createLeadsService(core),
+    leads,
+    leadMerge: createLeadMergeService({ ...core, leads }),
+    news: createNewsService(core),
     csvExport: createCsvExportService(core),
     liveRoutes,
   };

@@ -12,6 +12,7 @@ const BACKGROUND_FLUSH_TIMEOUT_MS = 10_000;
 export function createLifecycle(services) {
   const { device, firebaseApp, cache, connection, i18n, preferences, queue, session, tracker } =
     services;
+  const { brochureDownloads, brochureUploads, calls, reminders } = services;
   let startup = null;
   let cleanups = [];
 
@@ -26,6 +27,10 @@ export function createLifecycle(services) {
   function handleAccessChange() {
     cache.clear().catch(createErrorLogger('Clearing the cache'));
     queue.open().catch(createErrorLogger('Opening the queue'));
+    brochureDownloads.deleteFilesExcept([]).catch(createErrorLogger('Deleting brochures'));
+    brochureUploads.clearUpload();
+    calls.clearCall();
+    reminders.syncReminders([]);
   }
 
   function handleAppStateChange(isActive) {
@@ -46,12 +51,13 @@ export function createLifecycle(services) {
       connection.refreshIsOnline(),
     ]);
     applyLanguage();
-    await Promise.all([cache.restore(), queue.open()]);
+    await Promise.all([cache.restore(), queue.open(), brochureDownloads.restore()]);
     await tracker.start();
     cleanups = [
       preferences.subscribe(applyLanguage),
       session.subscribeToAccessChange(handleAccessChange),
       device.appState.subscribe(handleAppStateChange),
+      device.appState.subscribe(calls.handleAppStateChange),
       connection.store.subscribe(handleConnectionChange),
     ];
     session.start();

@@ -10,6 +10,7 @@ const DEFAULT_PREFERENCES = {
   removedFromTeamName: null,
   shiftIntroUserId: null,
   hasAskedShiftPermissions: false,
+  hasAskedReminderPermission: false,
 };
 
 export function createPreferencesStore(storage) {

@@ -1,0 +1,22 @@
+import { groupBy } from 'es-toolkit/array';
+import { useMemo } from 'react';
+
+import { getDueGroup, listPlannedLeads } from '../../domain/reminder.js';
+import { useToday } from './useClock.js';
+import { useOwnLeads } from './useOwnLeads.js';
+
+const EMPTY_GROUPS = { overdue: [], today: [], upcoming: [] };
+
+/** Returns the user's leads that have a next follow-up, earliest first, as `leadsByGroup`. */
+export function usePlannedFollowUps() {
+  const { leads, isLoading, error, retry } = useOwnLeads();
+  const today = useToday();
+  const leadsByGroup = useMemo(
+    () => ({
+      ...EMPTY_GROUPS,
+      ...groupBy(listPlannedLeads(leads), (lead) => getDueGroup(lead, today)),
+    }),
+    [leads, today],
+  );
+  return { leadsByGroup, isLoading, error, retry };
+}

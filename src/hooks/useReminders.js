@@ -1,0 +1,66 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useDevice } from '../context/DeviceContext.js';
+import { useServices } from '../context/ServicesContext.js';
+import { useAction } from './useAction.js';
+import { useOwnLeads } from './useOwnLeads.js';
+import { usePreference } from './usePreference.js';
+import { useQueuedItems } from './useQueuedItems.js';
+import { useTrackingSettings } from './useTrackingSettings.js';
+
+/**
+ * Returns the notification `permissionStatus`, null until known, and the `enable` action, which
+ * asks for the permission or opens the phone's settings.
+ */
+export function useReminderPermission() {
+  const { reminders } = useServices();
+  const { system } = useDevice();
+  const { requestNotificationPermission } = useTrackingSettings();
+  const permissionStatus = useStore(reminders.store, (state) => state.permissionStatus);
+
+  const enable = useAction(async () => {
+    if (permissionStatus === 'denied') await system.openNotificationSettings();
+    else await requestNotificationPermission();
+    await reminders.refreshPermissionStatus();
+  });
+
+  return { permissionStatus, enable };
+}
+
+/** Asks for the permission once, when the user first saves a follow-up with a next date. */
+function useInitialPermissionRequest({ permissionStatus, enable }) {
+  const [hasAsked, setHasAsked] = usePreference('hasAskedReminderPermission');
+  const hasSavedNextDate = useQueuedItems(['followUp']).some(
+    (item) => item.payload.nextAt !== null,
+  );
+  const shouldAsk = hasSavedNextDate && permissionStatus === 'undetermined' && !hasAsked;
+
+  const requestPermission = useEffectEvent(() => {
+    setHasAsked(true);
+    enable.run();
+  });
+  useEffect(() => {
+    if (shouldAsk) requestPermission();
+  }, [shouldAsk]);
+}
+
+/** Reschedules when the leads, the language or the permission change, and on each foregrounding. */
+export function useReminderScheduling() {
+  const { reminders } = useServices();
+  const { appState } = useDevice();
+  const { language } = useTranslation().i18n;
+  const { leads, data } = useOwnLeads();
+  const permission = useReminderPermission();
+  const hasLoaded = data !== undefined;
+  useInitialPermissionRequest(permission);
+
+  useEffect(() => {
+    // A list that is still loading must not cancel the reminders of the previous run.
+    if (!hasLoaded) return undefined;
+    reminders.syncReminders(leads);
+    // Leaving the app counts too: starting a shift can have granted the permission meanwhile.
+    return appState.subscribe(() => reminders.syncReminders(leads));
+  }, [reminders, appState, hasLoaded, leads, language, permission.permissionStatus]);
+}

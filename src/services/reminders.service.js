@@ -1,0 +1,67 @@
+// Keeps the phone's pending notifications equal to the planned follow-ups of the user's leads.
+
+import { Mutex } from 'async-mutex';
+import { differenceBy, differenceWith } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+import { createStore } from 'zustand/vanilla';
+
+import { selectReminderLeads } from '../../domain/reminder.js';
+import { createErrorLogger } from '../utils/errorLogger.js';
+
+export function createRemindersService({ device: { clock, notifications }, i18n, session }) {
+  const store = createStore(() => ({ permissionStatus: null }));
+  const mutex = new Mutex();
+
+  function buildReminder(lead) {
+    return {
+      id: lead.id,
+      title: i18n.t('reminders:notification.title', { name: lead.name }),
+      body: lead.lastFollowUpNote || i18n.t('reminders:notification.body'),
+      triggerAt: lead.nextFollowUpAt,
+      url: `footfall://leads/${lead.id}`,
+    };
+  }
+
+  // The user can sign out while a call to `syncReminders` waits for the mutex.
+  function isOwnLead(lead) {
+    const { profile } = session.store.getState();
+    return lead.ownerId === profile?.id && lead.projectId === profile.projectId;
+  }
+
+  async function refreshPermissionStatus() {
+    const { status } = await notifications.getPermission();
+    store.setState({ permissionStatus: status });
+    return status;
+  }
+
+  async function replaceReminders(leads) {
+    const status = await refreshPermissionStatus();
+    const pendingReminders = await notifications.listReminders();
+    const reminders = selectReminderLeads({
+      leads: status === 'granted' ? leads.filter(isOwnLead) : [],
+      pendingReminders,
+      now: clock.now(),
+    }).map(buildReminder);
+
+    for (const { id } of differenceBy(pendingReminders, reminders, (reminder) => reminder.id)) {
+      await notifications.cancelReminder(id);
+    }
+    const channelName = i18n.t('shift:notification.reminderChannelName');
+    for (const reminder of differenceWith(reminders, pendingReminders, isEqual)) {
+      if (reminder.triggerAt > clock.now()) {
+        await notifications.scheduleReminder({ ...reminder, channelName });
+      }
+    }
+  }
+
+  return {
+    store,
+    refreshPermissionStatus,
+
+    /** Schedules the reminders of `leads` and cancels all others. Never rejects. */
+    syncReminders: (leads) =>
+      mutex
+        .runExclusive(() => replaceReminders(leads))
+        .catch(createErrorLogger('Scheduling reminders')),
+  };
+}
