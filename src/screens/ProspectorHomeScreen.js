@@ -1,6 +1,9 @@
 // The prospector's day: the shift, tasks, customers to call, news and brochures.
 
+import BrochuresSection from '../components/brochure/BrochuresSection.js';
 import HomeHeader from '../components/home/HomeHeader.js';
+import FollowUpsDueSection from '../components/reminder/FollowUpsDueSection.js';
+import NewsSection from '../components/reminder/NewsSection.js';
 import ShiftHero from '../components/shift/ShiftHero.js';
 import ShiftLinks from '../components/shift/ShiftLinks.js';
 import TrackingWarnings from '../components/shift/TrackingWarnings.js';
@@ -21,6 +24,9 @@ export default function ProspectorHomeScreen({ navigation }) {
       <ShiftHero onOpenRoute={openOwnRoute} />
       <TrackingWarnings />
       <TodayTasksSection />
+      <FollowUpsDueSection />
+      <NewsSection />
+      <BrochuresSection />
       <ShiftLinks onOpenRoute={openOwnRoute} />
     </Screen>
   );
