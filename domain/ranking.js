@@ -42,3 +42,16 @@ export function getOwnSubject({ id, role, teamId }) {
     ? { subjectType: 'member', subjectId: id }
     : { subjectType: 'team', subjectId: teamId };
 }
+
+/** Returns the `rankedRows` of `teams`, then a row with a null `rank` for each other team. */
+export function listTeamStandings(teams, rankedRows) {
+  const teamIds = new Set(teams.map((team) => team.id));
+  const rankedIds = new Set(rankedRows.map((row) => row.subjectId));
+  const emptyResults = { ...sumCounts([]), score: 0, rank: null };
+  return [
+    ...rankedRows.filter((row) => teamIds.has(row.subjectId)),
+    ...teams
+      .filter((team) => !rankedIds.has(team.id))
+      .map((team) => ({ ...emptyResults, subjectId: team.id, subjectName: team.name })),
+  ];
+}

@@ -1,5 +1,26 @@
+// A manager's day: attendance and results, what needs attention, tasks and the team.
+
+import AttentionSection from '../components/attention/AttentionSection.js';
+import BrochuresSection from '../components/brochure/BrochuresSection.js';
+import HomeHeader from '../components/home/HomeHeader.js';
+import ManagerHero from '../components/overview/ManagerHero.js';
+import FollowUpsDueSection from '../components/reminder/FollowUpsDueSection.js';
+import NewsSection from '../components/reminder/NewsSection.js';
+import TodayTasksSection from '../components/task/TodayTasksSection.js';
+import TeamSection from '../components/team/TeamSection.js';
 import Screen from '../components/ui/Screen.js';
 
 export default function ManagerHomeScreen() {
-  return <Screen hasBanner />;
+  return (
+    <Screen hasBanner isScrollable>
+      <HomeHeader />
+      <ManagerHero />
+      <AttentionSection />
+      <TodayTasksSection />
+      <FollowUpsDueSection />
+      <NewsSection />
+      <TeamSection />
+      <BrochuresSection />
+    </Screen>
+  );
 }

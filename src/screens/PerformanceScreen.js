@@ -1,5 +1,45 @@
+// The user's, the team's or the project's results for a period, and the rankings.
+
+import { useState } from 'react';
+
+import LoadError from '../components/app/LoadError.js';
+import PerformanceHeader from '../components/performance/PerformanceHeader.js';
+import PeriodControl from '../components/performance/PeriodControl.js';
+import RankingList from '../components/performance/RankingList.js';
+import TrendSection from '../components/performance/TrendSection.js';
 import Screen from '../components/ui/Screen.js';
+import { useIsScreenVisible } from '../hooks/useIsScreenVisible.js';
+import { useOwnTrend } from '../hooks/useOwnTrend.js';
+import { useRankingSelection } from '../hooks/useRankingSelection.js';
 
 export default function PerformanceScreen() {
-  return <Screen hasBanner />;
+  const [periodType, setPeriodType] = useState('day');
+  const isPaused = !useIsScreenVisible();
+  const trend = useOwnTrend(periodType, { isPaused });
+  const ranking = useRankingSelection(periodType, { isPaused });
+
+  const header = (
+    <>
+      <PerformanceHeader periodType={periodType} rankingRows={ranking.rows} />
+      <PeriodControl value={periodType} onChange={setPeriodType} />
+      {trend.error ? (
+        <LoadError error={trend.error} onRetry={trend.retry} />
+      ) : (
+        <TrendSection trend={trend} />
+      )}
+    </>
+  );
+
+  if (trend.error && ranking.rows.length === 0) {
+    return (
+      <Screen hasBanner isScrollable>
+        {header}
+      </Screen>
+    );
+  }
+  return (
+    <Screen hasBanner hasGutter={false}>
+      <RankingList ranking={ranking} header={header} />
+    </Screen>
+  );
 }

@@ -1,1 +1,21 @@
-export default {};
+export default {
+  title: 'Needs attention',
+  kinds: {
+    mockedLocation: 'Mocked location',
+    noSignal: 'No signal for {{duration}}',
+    notOnShift: 'Not on shift',
+    missedCheckIn: 'Missed check-in',
+    outsideArea: 'Outside the task area',
+    lowBattery: 'Battery at {{percent}}%',
+    staleLead: 'A lead untouched for {{days}} days',
+  },
+  call: 'Call {{name}}',
+  callFailed: "This device can't make calls. The number is {{phone}}.",
+  showMore: 'Show {{rowCount}} more',
+  showLess: 'Show less',
+  empty: { title: 'All clear', message: 'No problems with shifts, check-ins or A leads.' },
+  offline: {
+    title: 'Alerts are paused',
+    message: 'They need live data, and return when you reconnect.',
+  },
+};

@@ -1,1 +1,38 @@
-export default {};
+export default {
+  attendance: '{{onShiftCount}} of {{memberCount}} on shift',
+  attendanceSuffix: 'of {{memberCount}} on shift',
+  todayRank: 'Today · #{{rank}} in project',
+  results: {
+    leadCount: 'Leads',
+    visitCount: 'Visits',
+    subscriptionCount: 'Subscribed',
+    signingCount: 'Signed',
+  },
+  assignTask: 'Assign task',
+  liveMap: 'Live map',
+  newTeam: {
+    overline: 'Your team is ready',
+    title: 'Invite your first prospector',
+    message: 'They scan your code to join. Then you can assign tasks and follow their routes.',
+    action: 'Show invite code',
+  },
+  funnel: 'Sales funnel',
+  statuses: { title: 'Customers by status', onSite: 'On-site', field: 'Field' },
+  teams: {
+    title: 'Teams',
+    emptyTitle: 'No teams yet',
+    emptyMessage: 'A team appears here as soon as its manager creates it.',
+  },
+  team: {
+    manager: 'Managed by {{name}}',
+    leads: 'View leads',
+    members: 'Members',
+    noMembersTitle: 'No members yet',
+    noMembersMessage: "Prospectors join by scanning the manager's invite.",
+    projectTasks: 'Project tasks',
+    noTasksTitle: 'No tasks today',
+    noTasksMessage: 'Tasks appear here when the manager assigns them.',
+    closedTitle: 'This team has closed',
+    closedMessage: 'Its past results stay in the rankings.',
+  },
+};

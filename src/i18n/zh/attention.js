@@ -1,1 +1,18 @@
-export default {};
+export default {
+  title: '需要关注',
+  kinds: {
+    mockedLocation: '检测到虚拟定位',
+    noSignal: '已 {{duration}}无信号',
+    notOnShift: '有任务未出勤',
+    missedCheckIn: '未按时打卡',
+    outsideArea: '不在任务区域',
+    lowBattery: '电量仅剩 {{percent}}%',
+    staleLead: 'A 类客户 {{days}} 天未跟进',
+  },
+  call: '致电{{name}}',
+  callFailed: '此设备无法拨打电话，号码为 {{phone}}。',
+  showMore: '再显示 {{rowCount}} 条',
+  showLess: '收起',
+  empty: { title: '一切正常', message: '出勤、打卡和 A 类客户跟进均无异常。' },
+  offline: { title: '异常提醒已暂停', message: '提醒依赖实时数据，恢复联网后自动更新。' },
+};

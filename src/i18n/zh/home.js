@@ -1,1 +1,34 @@
-export default {};
+export default {
+  attendance: '{{onShiftCount}} / {{memberCount}} 人出勤中',
+  attendanceSuffix: '/ {{memberCount}} 人出勤中',
+  todayRank: '今日 · 项目第 {{rank}} 名',
+  results: {
+    leadCount: '获客',
+    visitCount: '到访',
+    subscriptionCount: '认购',
+    signingCount: '签约',
+  },
+  assignTask: '派发任务',
+  liveMap: '实时地图',
+  newTeam: {
+    overline: '团队已创建',
+    title: '邀请第一位拓客专员',
+    message: '成员扫码即可加入，之后你就能派发任务、查看轨迹。',
+    action: '出示邀请码',
+  },
+  funnel: '转化漏斗',
+  statuses: { title: '客户状态', onSite: '案场', field: '外拓' },
+  teams: { title: '团队', emptyTitle: '还没有团队', emptyMessage: '经理创建团队后会显示在这里。' },
+  team: {
+    manager: '经理：{{name}}',
+    leads: '团队客户',
+    members: '成员',
+    noMembersTitle: '还没有成员',
+    noMembersMessage: '拓客专员扫描经理的邀请码即可加入。',
+    projectTasks: '项目全部任务',
+    noTasksTitle: '今天没有任务',
+    noTasksMessage: '经理派发任务后会显示在这里。',
+    closedTitle: '该团队已解散',
+    closedMessage: '以往业绩仍保留在排行榜中。',
+  },
+};

@@ -1,0 +1,89 @@
+// The funnel of the project, or of `teamId`, for a period that the user picks.
+
+import { keyBy } from 'es-toolkit/array';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { listConversions } from '../../../domain/funnel.js';
+import { COUNT_FIELDS, sumCounts } from '../../../domain/ranking.js';
+import { useTheme } from '../../context/ThemeContext.js';
+import { useAttendance } from '../../hooks/useAttendance.js';
+import { useStyles } from '../../hooks/useStyles.js';
+import LoadError from '../app/LoadError.js';
+import PeriodControl from '../performance/PeriodControl.js';
+import { METRIC_TONES, UNKNOWN_VALUE, formatRate } from '../performance/metrics.js';
+import AppText from '../ui/AppText.js';
+import HeroCard from '../ui/HeroCard.js';
+import ProgressBar from '../ui/ProgressBar.js';
+import LiveOverline from './LiveOverline.js';
+
+function FunnelStage({ field, value, rate, progress }) {
+  const { t } = useTranslation();
+  const { color } = useTheme().tones[METRIC_TONES[field]];
+  const styles = useStyles(createStyles);
+  const metric = t(`metrics.${field}`);
+  const rateLabel = rate === null ? '' : `, ${t(`performance:rates.${field}`)} ${formatRate(rate)}`;
+
+  return (
+    <View accessible role="group" aria-label={`${metric}: ${value}${rateLabel}`}>
+      <View style={styles.stageLine}>
+        <AppText variant="label" style={styles.metric}>
+          {metric}
+        </AppText>
+        {rate === null ? null : (
+          <AppText variant="badge" color={color}>
+            {formatRate(rate)}
+          </AppText>
+        )}
+        <AppText variant="section" style={styles.value}>
+          {value}
+        </AppText>
+      </View>
+      <ProgressBar progress={progress} color={color} style={styles.bar} />
+    </View>
+  );
+}
+
+function Funnel({ counts, isLoading }) {
+  const conversionsByField = keyBy(listConversions(counts), ({ field }) => field);
+  const maxCount = Math.max(1, ...Object.values(counts));
+
+  return COUNT_FIELDS.map((field) => (
+    <FunnelStage
+      key={field}
+      field={field}
+      value={isLoading ? UNKNOWN_VALUE : counts[field]}
+      rate={conversionsByField[field]?.rate ?? null}
+      progress={counts[field] / maxCount}
+    />
+  ));
+}
+
+/** `ranking` is the `useRanking` result of the project's teams for `periodType`. */
+export default function FunnelHero({ teamId, ranking, periodType, onPeriodChange }) {
+  const { t } = useTranslation('home');
+  const { isLive, ...attendance } = useAttendance(teamId);
+  const counts = sumCounts(ranking.rows.filter((row) => !teamId || row.subjectId === teamId));
+
+  return (
+    <HeroCard>
+      <LiveOverline
+        isLive={isLive && attendance.onShiftCount > 0}
+        label={attendance.onShiftCount === null ? t('funnel') : t('attendance', attendance)}
+      />
+      <PeriodControl value={periodType} onChange={onPeriodChange} />
+      {ranking.error ? (
+        <LoadError isCompact error={ranking.error} onRetry={ranking.retry} />
+      ) : (
+        <Funnel counts={counts} isLoading={ranking.isLoading} />
+      )}
+    </HeroCard>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  stageLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  metric: { flexShrink: 1 },
+  value: { marginLeft: 'auto' },
+  bar: { height: 8, marginTop: 2 },
+});

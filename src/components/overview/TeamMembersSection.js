@@ -1,0 +1,60 @@
+// The members of a `useTeamActivity` result with their state and their results for the period.
+
+import { keyBy, sortBy } from 'es-toolkit/array';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useMemberPresence } from '../../hooks/useMemberPresence.js';
+import MemberStateBadge from '../map/MemberStateBadge.js';
+import { formatCounts } from '../performance/metrics.js';
+import Avatar from '../ui/Avatar.js';
+import EmptyState from '../ui/EmptyState.js';
+import Row from '../ui/Row.js';
+import SectionHeader from '../ui/SectionHeader.js';
+
+function MemberRow({ member, caption, onPress }) {
+  const { state } = useMemberPresence(member);
+
+  return (
+    <Row
+      leading={<Avatar name={member.displayName} />}
+      title={member.displayName}
+      titleTrailing={<MemberStateBadge state={state} />}
+      caption={caption}
+      onPress={onPress}
+    />
+  );
+}
+
+export default function TeamMembersSection({ members, ranking, onOpenMember }) {
+  const { t } = useTranslation('home');
+  const rowsByUserId = keyBy(ranking.rows, (row) => row.subjectId);
+  const rankedMembers = sortBy(members, [({ id }) => rowsByUserId[id]?.rank ?? Infinity]);
+
+  function getCaption({ id }) {
+    if (ranking.isLoading || ranking.error) return null;
+    return id in rowsByUserId ? formatCounts(t, rowsByUserId[id]) : t('performance:noResults');
+  }
+
+  return (
+    <View>
+      <SectionHeader title={t('team.members')} />
+      {members.length === 0 ? (
+        <EmptyState
+          isCompact
+          illustration="team"
+          title={t('team.noMembersTitle')}
+          message={t('team.noMembersMessage')}
+        />
+      ) : null}
+      {rankedMembers.map((member) => (
+        <MemberRow
+          key={member.id}
+          member={member}
+          caption={getCaption(member)}
+          onPress={() => onOpenMember(member.id)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+// One bar per day. Today's is solid, and the days after it are empty slots.
+
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext.js';
+
+const MAX_BAR_HEIGHT = 30;
+const MIN_BAR_HEIGHT = 2;
+
+export default function DailyBars({ values, todayIndex, tone, label, style }) {
+  const { colors, tones } = useTheme();
+  const unitHeight = (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) / Math.max(1, ...values);
+
+  return (
+    <View accessible role="img" aria-label={label} style={[styles.chart, style]}>
+      {values.map((value, index) => (
+        <View key={index} style={styles.slot}>
+          <View
+            style={[
+              styles.bar,
+              index < todayIndex && styles.pastBar,
+              {
+                height: MIN_BAR_HEIGHT + value * unitHeight,
+                backgroundColor: index > todayIndex ? colors.divider : tones[tone].color,
+              },
+            ]}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: MAX_BAR_HEIGHT, flexDirection: 'row', alignItems: 'flex-end' },
+  slot: { flex: 1, alignItems: 'center' },
+  bar: { width: '70%', borderRadius: 2 },
+  pastBar: { opacity: 0.4 },
+});

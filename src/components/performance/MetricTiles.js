@@ -1,0 +1,72 @@
+// The four counts of a `useOwnTrend` result, each with its daily bars.
+
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { COUNT_FIELDS } from '../../../domain/ranking.js';
+import { useStyles } from '../../hooks/useStyles.js';
+import Card from '../ui/Card.js';
+import Skeleton from '../ui/Skeleton.js';
+import Stat from '../ui/Stat.js';
+import DailyBars from './DailyBars.js';
+import { METRIC_TONES } from './metrics.js';
+
+const MAX_INLINE_BAR_COUNT = 7;
+const INLINE_BARS_WIDTH = 63;
+const DIGIT_WIDTH = 23;
+// The part of half the window that the gutter, the gap and a tile's padding take.
+const TILE_INSET = 57;
+
+function useHasInlineBars({ counts, dailyCounts }) {
+  const { width, fontScale } = useWindowDimensions();
+  const digitCount = String(Math.max(...Object.values(counts))).length;
+  const requiredWidth = digitCount * DIGIT_WIDTH * fontScale + INLINE_BARS_WIDTH;
+  return dailyCounts.length <= MAX_INLINE_BAR_COUNT && requiredWidth <= width / 2 - TILE_INSET;
+}
+
+function MetricTile({ field, trend }) {
+  const { t } = useTranslation('performance');
+  const styles = useStyles(createStyles);
+  const hasInlineBars = useHasInlineBars(trend);
+  const metric = t(`common:metrics.${field}`);
+  const values = trend.dailyCounts.map((counts) => counts[field]);
+
+  return (
+    <Card style={styles.tile}>
+      <Stat size="large" label={metric} value={trend.counts[field]} />
+      <DailyBars
+        values={values}
+        todayIndex={trend.todayIndex}
+        tone={METRIC_TONES[field]}
+        label={t('dailyBars', { metric, values: values.slice(0, trend.todayIndex + 1).join(', ') })}
+        style={hasInlineBars && styles.inlineBars}
+      />
+    </Card>
+  );
+}
+
+export default function MetricTiles({ trend }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.grid}>
+      {COUNT_FIELDS.map((field) =>
+        trend.isLoading ? (
+          <Card key={field} style={styles.tile}>
+            <Skeleton width="55%" height={12} style={styles.labelSkeleton} />
+            <Skeleton width="38%" height={35} />
+          </Card>
+        ) : (
+          <MetricTile key={field} field={field} trend={trend} />
+        ),
+      )}
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.xs, paddingBottom: 10 },
+  inlineBars: { position: 'absolute', right: 13, bottom: 16, width: INLINE_BARS_WIDTH },
+  labelSkeleton: { marginVertical: spacing.xs },
+});

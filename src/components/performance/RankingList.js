@@ -1,0 +1,93 @@
+// The virtualized rows of a `useRankingSelection` result, below a scrolling `header`.
+
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSession } from '../../context/SessionContext.js';
+import { useStyles } from '../../hooks/useStyles.js';
+import LoadError from '../app/LoadError.js';
+import EmptyState from '../ui/EmptyState.js';
+import SkeletonRows from '../ui/SkeletonRows.js';
+import RankingHeader from './RankingHeader.js';
+import RankingRow from './RankingRow.js';
+
+// Rows change order as scores change, and the list must not scroll to follow one.
+const CONTENT_POSITION = { disabled: true };
+
+function RankingPlaceholder({ ranking: { isLoading, error, retry } }) {
+  const { t } = useTranslation('performance');
+
+  if (error) return <LoadError isCompact error={error} onRetry={retry} />;
+  if (isLoading) return <SkeletonRows count={3} />;
+  return (
+    <EmptyState
+      isCompact
+      illustration="ranking"
+      title={t('empty.title')}
+      message={t('empty.message')}
+    />
+  );
+}
+
+export default function RankingList({ ranking, header }) {
+  const { t } = useTranslation('performance');
+  const navigation = useNavigation();
+  const { profile } = useSession();
+  const styles = useStyles(createStyles);
+  const listRef = useRef(null);
+  const { rows, ownRow, getTeamName } = ranking;
+
+  function scrollToOwnRow() {
+    listRef.current.scrollToIndex({ index: ownRow.rank - 1, viewPosition: 0.5, animated: true });
+  }
+
+  function openSubject({ subjectType, subjectId, periodType }) {
+    if (subjectType === 'member') navigation.navigate('Leads', { ownerId: subjectId });
+    else if (profile.role === 'manager') navigation.navigate('Team');
+    else navigation.navigate('TeamOverview', { teamId: subjectId, periodType });
+  }
+
+  function renderRow({ item: row }) {
+    const isOwn = row === ownRow;
+    const isSupervised =
+      profile.role === 'director' || (profile.role === 'manager' && row.teamId === profile.teamId);
+    return (
+      <View style={styles.gutter}>
+        <RankingRow
+          row={row}
+          topScore={rows[0].score}
+          rowCount={rows.length}
+          tag={isOwn ? t(`ownTag.${row.subjectType}`) : getTeamName(row)}
+          isOwn={isOwn}
+          onPress={isSupervised ? () => openSubject(row) : undefined}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      keyExtractor={(row) => row.subjectId}
+      renderItem={renderRow}
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.gutter}>
+          {header}
+          <RankingHeader ranking={ranking} onShowOwnRow={scrollToOwnRow} />
+          {rows.length === 0 ? <RankingPlaceholder ranking={ranking} /> : null}
+        </View>
+      }
+    />
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  content: { paddingBottom: spacing.xl },
+  gutter: { paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,68 @@
+// A member's or a team's rank, counts and score. The bar compares the score with `topScore`.
+
+import { useTranslation } from 'react-i18next';
+
+import { useStyles } from '../../hooks/useStyles.js';
+import AppText from '../ui/AppText.js';
+import ProgressBar from '../ui/ProgressBar.js';
+import Row from '../ui/Row.js';
+import { UNKNOWN_VALUE, formatCounts } from './metrics.js';
+
+const RANK_DIGIT_WIDTH = 17;
+
+/** `rowCount` sizes the rank column. `tag` is a short text beside the name. */
+export default function RankingRow({ row, topScore, rowCount, tag, isOwn = false, ...rowProps }) {
+  const { t } = useTranslation('performance');
+  const styles = useStyles(createStyles);
+  const { rank, score, subjectName } = row;
+  const caption = rank === null ? t('noResults') : formatCounts(t, row);
+  const summary = rank === null ? subjectName : t('rowLabel', { rank, name: subjectName, score });
+
+  return (
+    <Row
+      accessible
+      aria-label={[summary, tag, caption].filter(Boolean).join(', ')}
+      leading={
+        <AppText
+          variant="stat"
+          color={rank === 1 ? 'accentText' : 'textSecondary'}
+          style={{ minWidth: String(rowCount).length * RANK_DIGIT_WIDTH + 4 }}
+        >
+          {rank ?? UNKNOWN_VALUE}
+        </AppText>
+      }
+      title={subjectName}
+      titleTrailing={
+        <>
+          {tag ? (
+            <AppText
+              variant={isOwn ? 'badge' : 'footnote'}
+              color={isOwn ? 'accentText' : 'textSecondary'}
+              numberOfLines={1}
+              style={styles.tag}
+            >
+              {tag}
+            </AppText>
+          ) : null}
+          <AppText variant="section">{score}</AppText>
+        </>
+      }
+      caption={caption}
+      hasDivider={!isOwn}
+      style={isOwn && styles.own}
+      {...rowProps}
+    >
+      <ProgressBar progress={score / topScore} isMuted={rank !== 1 && !isOwn} />
+    </Row>
+  );
+}
+
+const createStyles = ({ radii, spacing, tones }) => ({
+  tag: { maxWidth: '40%' },
+  own: {
+    marginHorizontal: -spacing.md,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: tones.accent.tint,
+  },
+});

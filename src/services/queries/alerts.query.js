@@ -1,0 +1,20 @@
+import { OPEN_LEAD_STATUSES } from '../../../domain/alerts.js';
+import { buildScopeFilters } from './scope.js';
+
+export const MAX_STALE_LEAD_COUNT = 100;
+
+/** The open A leads of a team or project that last changed before `endAt`, latest first. */
+export function buildStaleLeadsQuery({ scope: { projectId, teamId }, endAt }) {
+  return {
+    collection: 'leads',
+    filters: [
+      ...buildScopeFilters({ projectId, teamId }),
+      ['deleted', '==', false],
+      ['intention', '==', 'A'],
+      ['status', 'in', OPEN_LEAD_STATUSES],
+      ['updatedAt', '<', endAt],
+    ],
+    orderBy: [['updatedAt', 'desc']],
+    limit: MAX_STALE_LEAD_COUNT,
+  };
+}
