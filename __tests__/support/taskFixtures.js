@@ -1,9 +1,20 @@
 import { SAMPLE_PHOTO, SAMPLE_THUMBNAIL } from '../../dev/device/samplePhoto.js';
 import { buildCheckIn } from '../../domain/checkIn.js';
+import { buildMajorAccount } from '../../domain/majorAccount.js';
 import { getTaskPoint } from '../../domain/task.js';
 import { HOUR_MS } from '../../domain/time.js';
+import { readDocuments } from '../../functions/src/database.js';
 import { PROJECT_CENTER, createUniqueId, saveDocument } from './fixtures.js';
 import { moveNorth } from './shiftHelpers.js';
+
+export const MAJOR_ACCOUNT_VALUES = {
+  companyName: 'Haitong Software',
+  contact: 'Ms Qian, HR',
+  headcount: 640,
+  address: 'Tower B',
+  point: PROJECT_CENTER,
+  notes: '',
+};
 
 /** Returns, unsaved, a check-in task of 200 m around PROJECT_CENTER that runs for now ± 3 hours. */
 export function buildTestTask(creator, assignees, overrides = {}) {
@@ -56,4 +67,20 @@ export async function createCheckIn(user, task, overrides = {}) {
     uploadedAt: Date.now(),
     ...overrides,
   });
+}
+
+/** Saves a major account of `creator` and returns its task. */
+export async function createMajorAccount(creator, createdAt = Date.now()) {
+  const { task, majorAccount } = buildMajorAccount({
+    ...MAJOR_ACCOUNT_VALUES,
+    id: createUniqueId(),
+    creator,
+    createdAt,
+  });
+  await saveDocument('majorAccounts', majorAccount);
+  return saveDocument('tasks', task);
+}
+
+export function readProjectDocuments(collection, project) {
+  return readDocuments({ collection, filters: [['projectId', '==', project.id]] });
 }

@@ -1,0 +1,235 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { SAMPLE_PHOTO } from '../../dev/device/samplePhoto.js';
+import { DAY_MS, HOUR_MS } from '../../domain/time.js';
+import { TASK_PAGE_SIZE } from '../../src/services/queries/tasks.query.js';
+import { PROJECT_CENTER, createMember, createStaffedProject } from '../support/fixtures.js';
+import { createLead } from '../support/leadFixtures.js';
+import { enterText, isCached } from '../support/leadSteps.js';
+import { addLead, waitForEmptyQueue } from '../support/queueHelpers.js';
+import { renderApp } from '../support/renderApp.js';
+import { startProxy } from '../support/startServices.js';
+import {
+  createCheckIn,
+  createMajorAccount,
+  createTask,
+  readProjectDocuments,
+} from '../support/taskFixtures.js';
+import { openTask, pressControl, pressMap } from '../support/taskSteps.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+let project;
+let team;
+let manager;
+let prospector;
+
+beforeEach(async () => {
+  ({ project, team, manager, prospector } = await createStaffedProject());
+});
+
+function createTaskOnDay(dayOffset, title) {
+  const startAt = Date.now() + dayOffset * DAY_MS;
+  return createTask(manager, [prospector], {
+    title,
+    mode: 'route',
+    startAt,
+    endAt: startAt + HOUR_MS,
+  });
+}
+
+describe("today's tasks", () => {
+  test('include a task that spans several days', async () => {
+    const schedule = { startAt: Date.now() - 2 * DAY_MS, endAt: Date.now() + 2 * DAY_MS };
+    await createTask(manager, [prospector], { title: 'Home fair', ...schedule });
+
+    await renderApp({ user: prospector });
+
+    expect(await screen.findByText('Home fair')).toBeOnTheScreen();
+  });
+
+  test("exclude other days, cancelled tasks and a teammate's tasks", async () => {
+    await createTaskOnDay(-1, 'Old town');
+    await createTaskOnDay(1, 'Home fair');
+    await createTask(manager, [prospector], { status: 'cancelled' });
+    await createTask(manager, [await createMember(team)]);
+
+    await renderApp({ user: prospector });
+
+    expect(await screen.findByText('No tasks today')).toBeOnTheScreen();
+  });
+
+  test('are complete when more than a page of tasks is planned ahead', async () => {
+    await createTaskOnDay(0, 'Riverside');
+    await Promise.all(Array.from({ length: TASK_PAGE_SIZE }, () => createTaskOnDay(2, 'Later')));
+
+    await renderApp({ user: prospector });
+
+    expect(await screen.findByText('Riverside')).toBeOnTheScreen();
+  });
+
+  test('show on a cold start without a network on the next day', async () => {
+    const task = await createTaskOnDay(1, 'Home fair');
+    const { device, close } = await renderApp({ user: prospector });
+    await waitUntil(() => isCached(device, task.id));
+    await close();
+    const { portOverrides, setMode } = await startProxy('firestore');
+    setMode('down');
+    device.network.setIsOnline(false);
+    device.clock.advance(DAY_MS - 5 * HOUR_MS);
+
+    await renderApp({ device, portOverrides });
+
+    expect(await screen.findByText('Home fair')).toBeOnTheScreen();
+  });
+
+  test("count own and queued leads toward the target, and not a teammate's", async () => {
+    const sourceTask = await createTaskOnDay(0, 'Riverside');
+    await createLead(prospector, { sourceTask });
+    await createLead(await createMember(team), { sourceTask });
+    const { device, services } = await renderApp({ user: prospector });
+    await screen.findByLabelText('1 of 8 leads');
+    device.network.setIsOnline(false);
+
+    await addLead(services, { sourceTask });
+
+    expect(await screen.findByLabelText('2 of 8 leads')).toBeOnTheScreen();
+  });
+});
+
+describe('task list', () => {
+  test.each([
+    ['Past', 'Old town', 'Home fair'],
+    ['Upcoming', 'Home fair', 'Old town'],
+  ])('%s shows %s and not %s', async (groupLabel, expectedTitle, otherTitle) => {
+    await createTaskOnDay(-1, 'Old town');
+    await createTaskOnDay(1, 'Home fair');
+    await renderApp({ user: prospector });
+    await pressControl('Past and upcoming');
+
+    await pressControl(groupLabel);
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+    expect(screen.queryByText(otherTitle)).toBeNull();
+  });
+
+  test("shows a manager each task's results", async () => {
+    const sourceTask = await createTaskOnDay(0, 'Riverside');
+    await createLead(prospector, { sourceTask, intention: 'A', visitedAt: Date.now() });
+    await createLead(prospector, { sourceTask, intention: 'C' });
+    await renderApp({ user: manager });
+
+    await pressControl('All tasks');
+
+    expect(await screen.findByText('50% A/B · 1 visit · 0 signed')).toBeOnTheScreen();
+  });
+});
+
+describe("a manager's Task detail", () => {
+  async function openTaskAsManager(task) {
+    await renderApp({ user: manager });
+    await pressControl('All tasks');
+    await openTask(task.title);
+  }
+
+  test('applies the lead target to each assignee', async () => {
+    const teammate = await createMember(team, { displayName: 'Zhang Wei' });
+    const sourceTask = await createTask(manager, [prospector, teammate], { leadTarget: 8 });
+    await createLead(prospector, { sourceTask });
+
+    await openTaskAsManager(sourceTask);
+
+    expect(await screen.findByText('1 of 16 leads')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('1 of 8 leads')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('0 of 8 leads')).toBeOnTheScreen();
+  });
+
+  test("opens a check-in's full photo", async () => {
+    const task = await createTask(manager, [prospector]);
+    await createCheckIn(prospector, task);
+    await openTaskAsManager(task);
+
+    await pressControl(/80 m from the point/);
+
+    const source = { uri: `data:image/jpeg;base64,${SAMPLE_PHOTO.base64}` };
+    await waitFor(() =>
+      expect(screen.getByLabelText('Check-in photo by Li Na')).toHaveProp('source', source),
+    );
+  });
+});
+
+describe('a major account', () => {
+  async function fillAccount() {
+    await pressControl('+ Major account');
+    await enterText('Company', ' 仁和医院 ');
+    await enterText('Headcount', '约1,800人');
+  }
+
+  async function placePin() {
+    await pressControl('Place the pin');
+    await pressMap('Company location map', PROJECT_CENTER);
+    await pressControl('Done');
+  }
+
+  test('is saved offline and uploads with its task', async () => {
+    const { device, services } = await renderApp({ user: prospector });
+    device.network.setIsOnline(false);
+    await fillAccount();
+    await placePin();
+    await pressControl('Save account');
+    await screen.findByText('Waiting to upload');
+
+    device.network.setIsOnline(true);
+
+    await waitForEmptyQueue(services);
+    const [task] = await readProjectDocuments('tasks', project);
+    expect(task).toMatchObject({ type: 'major_account', title: '仁和医院' });
+    expect(await readProjectDocuments('majorAccounts', project)).toMatchObject([
+      { taskId: task.id, headcount: 1800 },
+    ]);
+  });
+
+  test('needs a pin', async () => {
+    await renderApp({ user: prospector });
+    await fillAccount();
+
+    await pressControl('Save account');
+
+    expect(await screen.findByText('Place the pin on the map.')).toBeOnTheScreen();
+  });
+
+  test('takes leads a month after it was added', async () => {
+    const task = await createMajorAccount(prospector, Date.now() - 30 * DAY_MS);
+    await renderApp({ user: prospector });
+    await openTask(task.title);
+
+    await pressControl('Add lead');
+
+    expect(await screen.findByRole('button', { name: 'Source task' })).toHaveTextContent(
+      /Haitong Software/,
+    );
+  });
+
+  test('leaves Home when its creator finishes it', async () => {
+    const task = await createMajorAccount(prospector);
+    await renderApp({ user: prospector });
+    await openTask(task.title);
+    await pressControl('Task actions');
+    await pressControl('Finish account');
+    await pressControl('Finish account');
+    await screen.findByText('Finished');
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('No tasks today')).toBeOnTheScreen();
+  });
+
+  test('is shown to the manager with its details, read-only', async () => {
+    const task = await createMajorAccount(prospector);
+    await renderApp({ user: manager });
+
+    await openTask(task.title);
+
+    expect(await screen.findByText('Ms Qian, HR')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Task actions' })).toBeNull();
+  });
+});

@@ -1,0 +1,84 @@
+// Assign task and Major account. Nothing is uploaded, so the seeded project does not change.
+
+import { openTaskList, pressButton, pressMap, waitForText } from '../taskSteps.js';
+
+const CORNERS = [
+  [0.2, 0.3],
+  [0.75, 0.25],
+  [0.8, 0.6],
+  [0.3, 0.75],
+];
+const CROSSING_CORNER = [0.92, 0.42];
+
+async function openAreaStep({ page, t }, mode) {
+  await page.getByLabel(t('tasks:form.title')).fill('Sunrise Mall forecourt');
+  await page.getByRole('radio', { name: t(`tasks:kinds.${mode}`) }).click();
+  await pressButton(page, t('tasks:form.next'));
+}
+
+export default [
+  {
+    name: 'route',
+    login: 'manager',
+    async run({ page, capture, t, goOffline }) {
+      await openTaskList({ page, t });
+      await pressButton(page, t('tasks:assign'));
+      await capture('details');
+      await openAreaStep({ page, t }, 'route');
+      await waitForText(page, t('tasks:area.choose'));
+      await pressButton(page, t('tasks:form.next'));
+      await capture('noArea');
+      await pressButton(page, t('tasks:area.choose'));
+      await pressMap(page, t('tasks:area.mapLabel'), [...CORNERS, CROSSING_CORNER]);
+      await capture('crossing');
+      await pressButton(page, t('tasks:area.undo'));
+      await capture('polygon');
+      await pressButton(page, t('actions.done'));
+      await capture('area');
+      await pressButton(page, t('tasks:form.next'));
+      await capture('schedule');
+      await pressButton(page, t('tasks:form.next'));
+      await waitForText(page, t('tasks:form.selectAll'));
+      await pressButton(page, t('tasks:assign'));
+      await capture('noAssignee');
+      await page.getByRole('checkbox').first().click();
+      await goOffline();
+      await capture('offline');
+    },
+  },
+  {
+    name: 'point',
+    login: 'manager',
+    async run({ page, capture, t }) {
+      await openTaskList({ page, t });
+      await pressButton(page, t('tasks:assign'));
+      await openAreaStep({ page, t }, 'checkin');
+      await pressButton(page, t('tasks:area.choose'));
+      await pressMap(page, t('tasks:area.mapLabel'), [[0.5, 0.5]]);
+      await capture('editor');
+    },
+  },
+  {
+    name: 'account',
+    login: 'prospector',
+    async run({ page, capture, t, goOffline }) {
+      await pressButton(page, t('tasks:today.addAccount'));
+      await capture('empty');
+      await pressButton(page, t('tasks:account.save'));
+      await capture('invalid');
+      await page
+        .getByLabel(t('tasks:account.company'), { exact: true })
+        .fill('Huaxin Design Institute');
+      await page.getByLabel(t('tasks:account.headcount')).fill('1,200');
+      await pressButton(page, t('tasks:account.placePin'));
+      await pressMap(page, t('tasks:account.pinMapLabel'), [[0.5, 0.5]]);
+      await capture('pin');
+      await pressButton(page, t('actions.done'));
+      await capture('filled');
+      await goOffline();
+      await pressButton(page, t('tasks:account.save'));
+      await waitForText(page, t('tasks:results.ownTitle'));
+      await capture('queued');
+    },
+  },
+];

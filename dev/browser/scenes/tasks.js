@@ -1,0 +1,96 @@
+// Today's tasks, the task list and Task detail.
+
+import { openTask, openTaskList, pressButton, scrollToText, waitForText } from '../taskSteps.js';
+
+const GROUPS = ['today', 'upcoming', 'past', 'accounts'];
+const COUNTS_DELAY_MS = 1000;
+
+async function captureLoaded({ page, capture }, stateName) {
+  await page.locator('[aria-busy=true]:visible').first().waitFor({ state: 'hidden' });
+  await page.waitForTimeout(COUNTS_DELAY_MS);
+  await capture(stateName);
+}
+
+function createListScene(name, login, groups) {
+  async function run(scene) {
+    await openTaskList(scene);
+    for (const group of groups) {
+      await pressButton(scene.page, scene.t(`tasks:list.groups.${group}`));
+      await captureLoaded(scene, group);
+    }
+  }
+  return { name, login, run };
+}
+
+export default [
+  createListScene('ownList', 'prospector', ['today', 'past']),
+  createListScene('teamList', 'manager', GROUPS),
+  createListScene('projectList', 'director', ['today']),
+  createListScene('emptyList', 'newMember', ['today', 'accounts']),
+  {
+    name: 'listStates',
+    login: 'newMember',
+    async run({ page, capture, t, stallBackend, failBackend, goOffline }) {
+      await waitForText(page, t('tasks:empty.today.title'));
+      await openTaskList({ page, t });
+      await stallBackend('runQuery');
+      await pressButton(page, t('tasks:list.groups.past'));
+      await capture('loading');
+      await failBackend('runQuery');
+      await pressButton(page, t('tasks:list.groups.accounts'));
+      await waitForText(page, t('loadError.title'));
+      await capture('error');
+      await goOffline();
+      await capture('offline');
+    },
+  },
+  {
+    name: 'ownDetail',
+    login: 'prospector',
+    async run(scene) {
+      await waitForText(scene.page, 'Metro exit 3 booth');
+      await scene.capture('home');
+      await openTask(scene, 'Metro exit 3 booth');
+      await captureLoaded(scene, 'top');
+      await scrollToText(scene.page, scene.t('tasks:results.ownTitle'));
+      await scene.capture('bottom');
+    },
+  },
+  {
+    name: 'teamDetail',
+    login: 'manager',
+    async run(scene) {
+      const { page, capture, t, goOffline } = scene;
+      await openTask(scene, 'Riverside office towers');
+      await captureLoaded(scene, 'top');
+      await pressButton(page, t('tasks:menu.open'));
+      await capture('menu');
+      await pressButton(page, t('tasks:menu.cancel.action'));
+      await capture('cancel');
+      await pressButton(page, t('tasks:menu.keepOpen'));
+      await goOffline();
+      await pressButton(page, t('tasks:menu.open'));
+      await capture('offline');
+    },
+  },
+  {
+    name: 'checkIns',
+    login: 'director',
+    async run(scene) {
+      const { page, t } = scene;
+      await openTask(scene, 'Sunrise Mall stand');
+      await scrollToText(page, t('tasks:results.title'));
+      await captureLoaded(scene, 'list');
+      await page.getByTestId('check-in-thumbnail').last().click();
+      await captureLoaded(scene, 'photo');
+    },
+  },
+  {
+    name: 'account',
+    login: 'manager',
+    async run(scene) {
+      await openTask(scene, 'Haitong Software', 'accounts');
+      await captureLoaded(scene);
+    },
+  },
+];

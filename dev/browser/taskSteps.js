@@ -1,0 +1,35 @@
+// Steps that the task and check-in scenes share. Screens under the open one stay in the page.
+
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export function waitForText(page, text) {
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+export async function scrollToText(page, text) {
+  const element = page.getByText(text, { exact: true }).filter({ visible: true }).last();
+  await element.evaluate((node) => node.scrollIntoView());
+}
+
+/** Each of `positions` is `[x, y]` as fractions of the map's size. */
+export async function pressMap(page, mapLabel, positions) {
+  const map = page.getByLabel(mapLabel, { exact: true });
+  const { width, height } = await map.boundingBox();
+  for (const [x, y] of positions) await map.click({ position: { x: x * width, y: y * height } });
+}
+
+/** Opens a task from the task list, which has no other rows that mention its `title`. */
+export async function openTask({ page, t }, title, group = 'today') {
+  await openTaskList({ page, t });
+  await pressButton(page, t(`tasks:list.groups.${group}`));
+  await page.getByRole('button', { name: title }).last().click();
+}
+
+export function openTaskList({ page, t }) {
+  return pressButton(
+    page,
+    new RegExp(`${t('tasks:today.allTasks')}|${t('tasks:today.otherDays')}`),
+  );
+}
