@@ -1,8 +1,31 @@
 // A sheet of actions. `items` is `[{ label, icon, caption, isDanger, isDisabled, onPress }]`.
 
+import AppText from './AppText.js';
+import Icon from './Icon.js';
 import IconCircle from './IconCircle.js';
 import Row from './Row.js';
 import Sheet from './Sheet.js';
+
+// A disabled item is not faded, because its caption gives the reason and must stay readable.
+function MenuItem({ item: { label, icon, caption, isDanger, isDisabled = false }, ...rowProps }) {
+  const color = isDisabled ? 'textSecondary' : 'textPrimary';
+  const iconProps = isDanger && !isDisabled ? { tone: 'danger' } : { color };
+
+  return (
+    <Row
+      leading={<IconCircle icon={icon} {...iconProps} />}
+      title={
+        <AppText variant="rowTitle" color={color}>
+          {label}
+        </AppText>
+      }
+      caption={caption}
+      trailing={isDisabled ? <Icon name="lock-closed-outline" size={16} color={color} /> : null}
+      disabled={isDisabled}
+      {...rowProps}
+    />
+  );
+}
 
 /** Choosing an item calls `onClose` first, so the item's `onPress` can open another sheet. */
 export default function MenuSheet({ items, onClose, ...sheetProps }) {
@@ -14,19 +37,10 @@ export default function MenuSheet({ items, onClose, ...sheetProps }) {
   return (
     <Sheet onClose={onClose} {...sheetProps}>
       {items.map((item, index) => (
-        <Row
+        <MenuItem
           key={item.label}
-          leading={
-            <IconCircle
-              icon={item.icon}
-              tone={item.isDanger ? 'danger' : 'neutral'}
-              color={item.isDanger ? 'danger' : 'textPrimary'}
-            />
-          }
-          title={item.label}
-          caption={item.caption}
+          item={item}
           hasDivider={index < items.length - 1}
-          isDisabled={item.isDisabled}
           onPress={() => selectItem(item)}
         />
       ))}
