@@ -31,13 +31,17 @@ export function createLeadsService({
   return {
     listenToPages: (filter, callbacks) => listenToLeadPages(listeners, filter, callbacks),
 
-    /** Returns the server's lead with `phone` in the user's project, or null. */
+    /** Returns the server's lead with `phone` in the user's project, or null, and caches it. */
     async fetchLeadByPhone(phone) {
       const phoneId = getLeadPhoneId({ projectId: getProfile().projectId, phone });
       const reservation = await database.fetchDocument('leadPhones', phoneId, PHONE_LOOKUP_OPTIONS);
-      return (
-        reservation && database.fetchDocument('leads', reservation.leadId, PHONE_LOOKUP_OPTIONS)
+      if (reservation === null) return null;
+      const lead = await database.fetchDocument('leads', reservation.leadId, PHONE_LOOKUP_OPTIONS);
+      cache.queryClient.setQueryData(
+        getDataKey({ collection: 'leads', id: reservation.leadId }),
+        lead,
       );
+      return lead;
     },
 
     /** Returns the most recently received copy of each lead that any list or screen has cached. */

@@ -24,7 +24,7 @@ function describeLead(lead, { t, formatters, now }) {
   if (note !== null) return { text: `${note.replace(/\s+/g, ' ')} · ${age}` };
   const dayKey = RELATIVE_DAY_KEYS[dayOffset];
   const day = dayKey ? t(dayKey) : formatters.formatDate(timestampMs);
-  return { text: t(`row.summary.${kind}`, { age, day }) };
+  return { text: t(`row.summary.${kind}`, { age, day, time: formatters.formatTime(timestampMs) }) };
 }
 
 export default function LeadCaption({ lead }) {

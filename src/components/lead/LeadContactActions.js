@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useCallLead } from '../../hooks/useCallLead.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
@@ -34,7 +35,7 @@ export default function LeadContactActions({ lead }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { linking } = useDevice();
-  const callLead = ({ phone }) => linking.openDialer(phone);
+  const callLead = useCallLead();
   const messaging = useAction(() => linking.openMessages(lead.phone));
 
   return (

@@ -3,6 +3,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext.js';
+import RejectedLeadNotice from '../queue/RejectedLeadNotice.js';
 import Banner from '../ui/Banner.js';
 
 export default function LeadNotices({ lead }) {
@@ -11,6 +12,7 @@ export default function LeadNotices({ lead }) {
 
   return (
     <>
+      {lead.rejection ? <RejectedLeadNotice lead={lead} /> : null}
       {lead.erpPushError === null ? null : (
         <Banner
           tone="danger"

@@ -13,7 +13,7 @@ export default {
     overdue_one: 'Follow-up {{count}} day overdue',
     overdue_other: 'Follow-up {{count}} days overdue',
     summary: {
-      added: 'Added {{day}}',
+      added: 'Added {{day}} {{time}}',
       lastFollowUp: 'Followed up {{day}}',
       nextFollowUp: 'Follow up {{day}}',
       visited: 'On-site visit · {{age}}',
@@ -81,7 +81,7 @@ export default {
     messagesUnavailable: "This phone couldn't open its messaging app.",
     brochures: 'Brochures',
     ownedBy: "{{ownerName}}'s lead",
-    readOnly: 'You can read it and add follow-ups.',
+    readOnly: 'You can add follow-ups',
     erpRefused: 'The sales office system refused this lead',
     source: 'Source',
     sourceMap: 'Map of where this lead was added',

@@ -12,7 +12,7 @@ export default {
     tomorrow: '明天',
     overdue_other: '跟进已逾期 {{count}} 天',
     summary: {
-      added: '{{day}}录入',
+      added: '{{day}} {{time}} 录入',
       lastFollowUp: '{{day}}已跟进',
       nextFollowUp: '{{day}}待跟进',
       visited: '案场到访 · {{age}}',
@@ -79,7 +79,7 @@ export default {
     messagesUnavailable: '无法打开本机的短信应用。',
     brochures: '楼书',
     ownedBy: '{{ownerName}}的客户',
-    readOnly: '你可以查看并添加跟进。',
+    readOnly: '你可以添加跟进',
     erpRefused: '案场系统未接收这位客户',
     source: '客户来源',
     sourceMap: '录入位置地图',
