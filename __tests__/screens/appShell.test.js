@@ -45,8 +45,11 @@ test('starts from stored state when no server is reachable', async () => {
   await close();
   const proxy = await startProxy('firestore');
   proxy.setMode('down');
+  // After a closed connection, the Auth SDK leaves its 30 s request timer running.
+  const authProxy = await startProxy('auth');
+  authProxy.setMode('badGateway');
 
-  await renderApp({ device, portOverrides: { auth: proxy.port, firestore: proxy.port } });
+  await renderApp({ device, portOverrides: { auth: authProxy.port, firestore: proxy.port } });
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });

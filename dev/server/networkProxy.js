@@ -5,9 +5,12 @@ import { connect, createServer } from 'node:net';
 
 import { LOOPBACK_HOST } from '../config.js';
 
+const BAD_GATEWAY_RESPONSE = 'HTTP/1.1 502 Bad Gateway\r\nconnection: close\r\n\r\n';
+
 /**
  * Modes: 'up' forwards; 'down' closes every connection; 'hang' accepts requests and never
- * answers; 'loseResponses' forwards a request and closes the connection in place of its response.
+ * answers; 'loseResponses' forwards a request and closes the connection in place of its response;
+ * 'badGateway' answers 502, as a gateway without a route to the server does.
  */
 export async function startNetworkProxy(targetPort, { roundTripMs = 0 } = {}) {
   const sockets = new Set();
@@ -37,6 +40,7 @@ export async function startNetworkProxy(targetPort, { roundTripMs = 0 } = {}) {
     trackSocket(targetSocket, clientSocket);
     clientSocket.on('data', (chunk) => {
       if (mode === 'down') clientSocket.destroy();
+      else if (mode === 'badGateway') clientSocket.end(BAD_GATEWAY_RESPONSE);
       else if (mode !== 'hang') runAfterLatency(() => targetSocket.write(chunk));
     });
     targetSocket.on('data', (chunk) => {

@@ -6,13 +6,15 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
+import { throttle } from 'es-toolkit/function';
 
 import { getAccessKey } from '../../../domain/scope.js';
-import { DAY_MS } from '../../../domain/time.js';
+import { DAY_MS, SECOND_MS } from '../../../domain/time.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
 import { serializeCache } from './cacheSerializer.js';
 
 const MAX_AGE_MS = 14 * DAY_MS;
+const SAVE_INTERVAL_MS = SECOND_MS;
 
 function shouldDehydrateQuery(query) {
   const isRecent = Date.now() - query.state.dataUpdatedAt < MAX_AGE_MS;
@@ -31,6 +33,8 @@ export function createCacheService({ storage, session }) {
     storage,
     key: 'cache',
     serialize: serializeCache,
+    // The persister's own throttle cannot be cancelled, so it would write after `stop`.
+    throttleTime: 0,
   });
 
   // A cache that was stored under another user, role or team is discarded on restore.
@@ -38,13 +42,12 @@ export function createCacheService({ storage, session }) {
     return { queryClient, persister, buster: getAccessKey(session.store.getState()) };
   }
 
+  const saveCache = throttle(() => {
+    persistQueryClientSave({ ...getPersistOptions(), dehydrateOptions: { shouldDehydrateQuery } });
+  }, SAVE_INTERVAL_MS);
+
   const stopSaving = queryClient.getQueryCache().subscribe(({ type, query }) => {
-    if (query.meta?.isPersisted && (type === 'updated' || type === 'removed')) {
-      persistQueryClientSave({
-        ...getPersistOptions(),
-        dehydrateOptions: { shouldDehydrateQuery },
-      });
-    }
+    if (query.meta?.isPersisted && (type === 'updated' || type === 'removed')) saveCache();
   });
 
   return {
@@ -65,6 +68,7 @@ export function createCacheService({ storage, session }) {
 
     stop() {
       stopSaving();
+      saveCache.cancel();
       queryClient.clear();
     },
   };
