@@ -8,9 +8,10 @@ import App from './App.js';
 import { backendConfig } from './src/config/backendConfig.js';
 import { createDevice } from './src/device/createDevice.js';
 import { createServices } from './src/services/createServices.js';
+import { createAuthStorage } from './src/services/firebase/authStorage.js';
 
 const device = createDevice();
-const authPersistence = getReactNativePersistence(device.storage);
+const authPersistence = getReactNativePersistence(createAuthStorage(device.storage));
 const services = createServices({ device, backendConfig, authPersistence });
 
 // The system can start the app for this task alone, without rendering anything.

@@ -3,6 +3,7 @@
 import { getEmulatorBackendConfig } from '../../dev/config.js';
 import { createFakeAuthPersistence } from '../../dev/device/fakeAuthPersistence.js';
 import { createServices } from '../../src/services/createServices.js';
+import { createAuthStorage } from '../../src/services/firebase/authStorage.js';
 import { createSignInToken, createUniqueId } from './fixtures.js';
 import { ports } from './ports.js';
 import { waitUntil } from './waitUntil.js';
@@ -16,7 +17,7 @@ export function buildServices(device, { portOverrides = {}, requestTimeoutMs } =
   const services = createServices({
     device,
     backendConfig: getEmulatorBackendConfig({ ...ports, ...portOverrides }),
-    authPersistence: createFakeAuthPersistence(device.storage),
+    authPersistence: createFakeAuthPersistence(createAuthStorage(device.storage)),
     appName: appNamesByDevice.get(device),
     requestTimeoutMs,
   });

@@ -2,15 +2,17 @@
 
 import { Mutex } from 'async-mutex';
 import { differenceBy } from 'es-toolkit/array';
+import { noop } from 'es-toolkit/function';
 
 import { AppError } from '../../../domain/appError.js';
 import { QUEUE_SCHEMA_VERSION, createQueueStorage } from './queueStorage.js';
 
-/** Reads the items of `userId`. `onChange(items)` is called after each later change. */
+/** Reads the items of `userId`. `onChange(items)` is called with them, and after each change. */
 export async function loadQueueItems({ storage, clock, userId, onChange }) {
   const queueStorage = createQueueStorage(storage, userId);
   const mutex = new Mutex();
   let { items, lastSequence } = await queueStorage.readAll();
+  onChange(items);
 
   /** `writeChange` writes to storage and returns the next list of items. */
   function applyChange(writeChange) {
@@ -36,12 +38,14 @@ export async function loadQueueItems({ storage, clock, userId, onChange }) {
       queuedAt: clock.now(),
       uploaded: false,
       rejection: null,
+      isSuperseded: false,
     };
   }
 
+  // Every user's queue has the same sequence numbers, so they do not identify a caller's item.
   function createMatcher(selectedItems) {
-    const sequences = new Set(selectedItems.map((item) => item.sequence));
-    return (item) => sequences.has(item.sequence);
+    const documentIds = new Set(selectedItems.map((item) => item.documentId));
+    return (item) => documentIds.has(item.documentId);
   }
 
   return {
@@ -51,7 +55,13 @@ export async function loadQueueItems({ storage, clock, userId, onChange }) {
     append: (drafts) =>
       applyChange(async () => {
         const newItems = differenceBy(drafts, items, (item) => item.documentId).map(createItem);
-        await queueStorage.write(newItems);
+        try {
+          await queueStorage.write(newItems);
+        } catch (error) {
+          // iOS keeps the entries of a failed write in memory, and stores them with the next write.
+          await queueStorage.remove(newItems).catch(noop);
+          throw error;
+        }
         return items.concat(newItems);
       }),
 
@@ -66,7 +76,7 @@ export async function loadQueueItems({ storage, clock, userId, onChange }) {
     remove: (selectedItems) =>
       applyChange(async () => {
         const isSelected = createMatcher(selectedItems);
-        await queueStorage.remove(selectedItems);
+        await queueStorage.remove(items.filter(isSelected));
         return items.filter((item) => !isSelected(item));
       }),
   };

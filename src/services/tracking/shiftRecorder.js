@@ -1,20 +1,52 @@
 // Writes the running shift and its points to the upload queue, and remembers them across a
 // restart. The tracker calls one method at a time.
+//
+// A shift's start and end are stored in the recording before they are queued. If the process ends or
+// a write fails in between, the next call queues them.
 
+import { pick } from 'es-toolkit/object';
+
+import { AppError } from '../../../domain/appError.js';
 import { getTrackPointId } from '../../../domain/routeSegment.js';
 import { getShiftEndAt } from '../../../domain/shift.js';
 import { isAfterGap, shouldRecordPoint } from '../../../domain/trackSampling.js';
+import { createErrorLogger } from '../../utils/errorLogger.js';
 import { createStoredValue } from '../storedValue.js';
 
-export const NO_RECORDING = { shift: null, lastPoint: null, wasPaused: false, interruption: null };
+export const NO_RECORDING = {
+  shift: null,
+  isStartQueued: false,
+  lastPoint: null,
+  wasPaused: false,
+  interruption: null,
+};
 
 export function createShiftRecorder({ device, queue, store, localRoute }) {
   const storedRecording = createStoredValue(device.storage, 'shiftRecording');
 
-  async function saveRecording(changes) {
+  /** Applies `changes` only once they are stored. */
+  async function commitRecording(changes) {
+    const recording = { ...pick(store.getState(), Object.keys(NO_RECORDING)), ...changes };
+    try {
+      await storedRecording.write(recording);
+    } catch (error) {
+      throw new AppError('common:storageFailed', `Recording write failed: ${error.message}`);
+    }
     store.setState(changes);
-    const { shift, lastPoint, wasPaused, interruption } = store.getState();
-    await storedRecording.write({ shift, lastPoint, wasPaused, interruption });
+  }
+
+  /** Applies `changes` even when they cannot be stored. */
+  function saveRecording(changes) {
+    store.setState(changes);
+    return commitRecording(changes);
+  }
+
+  async function ensureStartQueued() {
+    const { shift, isStartQueued } = store.getState();
+    if (isStartQueued) return;
+    const payload = { ...shift, status: 'active', endedAt: null };
+    await queue.enqueue([{ type: 'shiftStart', documentId: shift.id, payload }], shift.userId);
+    await saveRecording({ isStartQueued: true });
   }
 
   function selectPoints(fixes) {
@@ -36,8 +68,8 @@ export function createShiftRecorder({ device, queue, store, localRoute }) {
     },
 
     async recordStart(shift) {
-      await queue.enqueue([{ type: 'shiftStart', documentId: shift.id, payload: shift }]);
-      await saveRecording({ ...NO_RECORDING, shift });
+      await commitRecording({ ...NO_RECORDING, shift });
+      await ensureStartQueued().catch(createErrorLogger('Queueing the shift start'));
     },
 
     async recordFixes(fixes) {
@@ -56,6 +88,7 @@ export function createShiftRecorder({ device, queue, store, localRoute }) {
           point: { ...point, batteryLevel },
         },
       }));
+      await ensureStartQueued();
       await queue.enqueue(drafts, userId);
       await saveRecording({ lastPoint: points.at(-1), wasPaused: false });
       await localRoute.append(shift, points);
@@ -78,8 +111,11 @@ export function createShiftRecorder({ device, queue, store, localRoute }) {
         parentId: shift.id,
         payload: { endedAt },
       };
+      const endedShift = { ...shift, status: 'ended', endedAt };
+      await commitRecording({ shift: endedShift });
+      await ensureStartQueued();
       await queue.enqueue([draft], shift.userId);
-      return { ...shift, status: 'ended', endedAt };
+      return endedShift;
     },
 
     async clear() {

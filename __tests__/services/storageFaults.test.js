@@ -1,0 +1,120 @@
+import { readDocuments } from '../../functions/src/database.js';
+import { signIn } from '../support/buildServices.js';
+import { createMember, createStaffedProject } from '../support/fixtures.js';
+import {
+  addLead,
+  getQueueItems,
+  getUploadStates,
+  waitForEmptyQueue,
+} from '../support/queueHelpers.js';
+import { startServices } from '../support/startServices.js';
+
+let team;
+let prospector;
+let services;
+let storage;
+
+beforeEach(async () => {
+  ({ team, prospector } = await createStaffedProject());
+  services = await startServices({ user: prospector });
+  ({ storage } = services.device);
+  services.device.network.setIsOnline(false);
+  services.device.location.setPermission({ level: 'background' });
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+function failStorageMethod(methodName) {
+  return jest.spyOn(storage, methodName).mockRejectedValue(new Error('SQLITE_FULL'));
+}
+
+async function restartServices() {
+  await services.stop();
+  services = await startServices({ device: services.device });
+}
+
+async function uploadAndReadShifts() {
+  services.device.network.setIsOnline(true);
+  await waitForEmptyQueue(services);
+  return readDocuments({ collection: 'shifts', filters: [['userId', '==', prospector.id]] });
+}
+
+test('a save whose write took effect but reported failure is absent after a restart', async () => {
+  const { multiSet } = storage;
+  jest.spyOn(storage, 'multiSet').mockImplementationOnce(async (entries) => {
+    await multiSet(entries);
+    throw new Error('Failed to write manifest file');
+  });
+  await expect(addLead(services)).rejects.toMatchObject({ reason: 'common:storageFailed' });
+
+  await restartServices();
+
+  expect(getQueueItems(services)).toEqual([]);
+});
+
+test('the user stays signed in when the app starts with full storage', async () => {
+  failStorageMethod('setItem');
+
+  await restartServices();
+
+  expect(await services.session.isAuthenticatedAs(prospector.id)).toBe(true);
+});
+
+test("pruning the previous user's uploaded items keeps the next user's pending items", async () => {
+  services.device.network.setIsOnline(true);
+  await addLead(services);
+  await waitForEmptyQueue(services);
+  const uploadedItems = getQueueItems(services);
+  await signIn(services, await createMember(team));
+  services.device.network.setIsOnline(false);
+  await addLead(services);
+
+  await services.queue.prune(uploadedItems);
+
+  expect(getUploadStates(services)).toEqual(['pending']);
+});
+
+test('items whose first read failed are shown once a later read succeeds', async () => {
+  await addLead(services);
+  await services.session.signOut();
+  await restartServices();
+  const failingRead = failStorageMethod('multiGet');
+  services.device.network.setIsOnline(true);
+  await signIn(services, prospector);
+  failingRead.mockRestore();
+  jest.spyOn(services.database, 'commitBatch').mockRejectedValue(new Error('ECONNRESET'));
+
+  await services.queue.flush();
+
+  expect(getUploadStates(services)).toEqual(['pending']);
+});
+
+test('a shift whose start reported failure is not uploaded', async () => {
+  failStorageMethod('setItem');
+  await expect(services.tracker.startShift()).rejects.toThrow();
+
+  expect(await uploadAndReadShifts()).toEqual([]);
+});
+
+test('a shift whose start was stored but not queued uploads after a restart', async () => {
+  const failingWrite = failStorageMethod('multiSet');
+  await services.tracker.startShift();
+  failingWrite.mockRestore();
+
+  await restartServices();
+  await services.tracker.stopShift();
+
+  expect(await uploadAndReadShifts()).toMatchObject([{ status: 'ended' }]);
+});
+
+test('a shift whose end is queued does not resume after a restart', async () => {
+  await services.tracker.startShift();
+  const failingRemoval = failStorageMethod('removeItem');
+  await expect(services.tracker.stopShift()).rejects.toThrow();
+  failingRemoval.mockRestore();
+
+  await restartServices();
+
+  expect(services.tracker.store.getState()).toMatchObject({ shift: null, mode: null });
+});
