@@ -1,5 +1,6 @@
 // Single reads and writes. Each reaches the server or throws; none is cached or buffered.
 
+import { isEqual } from 'es-toolkit/predicate';
 import * as lite from 'firebase/firestore/lite';
 import pTimeout from 'p-timeout';
 
@@ -82,14 +83,26 @@ export function createDatabaseService({ liteFirestore, requestTimeoutMs = REQUES
 
     /** Reads one document and commits `addWrites(writer, document)` unless it changed meanwhile. */
     async runTransaction(collection, id, addWrites) {
-      for (let attempt = 1; ; attempt += 1) {
+      let previousFailure = null;
+      for (let attempt = 1; attempt <= MAX_TRANSACTION_ATTEMPTS; attempt += 1) {
+        let document;
         try {
-          return await attemptTransaction(collection, id, addWrites);
+          return await attemptTransaction(collection, id, (writer, currentDocument) => {
+            document = currentDocument;
+            addWrites(writer, document);
+          });
         } catch (error) {
-          if (attempt === MAX_TRANSACTION_ATTEMPTS || !CONTENTION_CODES.includes(error.code))
+          // The same failure on an unchanged document is the server's answer, not contention.
+          const failure = { code: error.code, document };
+          if (!CONTENTION_CODES.includes(error.code) || isEqual(failure, previousFailure)) {
             throw error;
+          }
+          previousFailure = failure;
         }
       }
+      throw new Error(
+        `${collection}/${id} changed in each of ${MAX_TRANSACTION_ATTEMPTS} attempts`,
+      );
     },
   };
 }

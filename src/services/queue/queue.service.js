@@ -19,6 +19,7 @@ export function createQueueService({ storage, clock, session, connection, handle
   const itemsByUserId = new Map();
   let waitingFlush = null;
   let isStopped = false;
+  let openCount = 0;
 
   function getUserId() {
     return session.store.getState().userId;
@@ -50,21 +51,34 @@ export function createQueueService({ storage, clock, session, connection, handle
     }
   }
 
+  async function markSupersededItems(userItems, uploadedItem) {
+    const { supersedes } = handlers[uploadedItem.type];
+    const olderItems = userItems
+      .getAll()
+      .filter((item) => !item.uploaded && item.sequence < uploadedItem.sequence);
+    const supersededItems = olderItems.filter((item) => supersedes?.(uploadedItem, item));
+    if (supersededItems.length > 0) await userItems.update(supersededItems, { isSuperseded: true });
+  }
+
   async function uploadNextBatch(userId) {
     const userItems = await loadItems(userId);
     const batch = selectNextBatch(userItems.getAll(), (type) => handlers[type].maxBatchSize ?? 1);
     if (batch.length === 0) return false;
 
     const handler = handlers[batch[0].type];
+    const initialOpenCount = openCount;
     await assertAuthenticatedAs(userId);
     await uploadBatch(handler, batch, {
       async markUploaded(items) {
+        await markSupersededItems(userItems, items[0]);
         if (handler.isRemovedOnUpload) await removeItems(userItems, items);
         else await userItems.update(items, { uploaded: true });
         publishState(userId, { lastUploadAt: clock.now(), hasFailed: false });
       },
       async markRejected(items, rejection) {
         await assertAuthenticatedAs(userId);
+        // The denial can result from the previous credentials or team.
+        if (openCount !== initialOpenCount) throw new Error(`Access of userId ${userId} changed`);
         await userItems.update(items, { rejection });
       },
     });
@@ -99,6 +113,7 @@ export function createQueueService({ storage, clock, session, connection, handle
     /** Shows the signed-in user's items, and only theirs, and starts to upload them. */
     async open() {
       const userId = getUserId();
+      openCount += 1;
       store.setState(EMPTY_STATE);
       if (userId === null) return;
       publishState(userId, { items: (await loadItems(userId)).getAll() });

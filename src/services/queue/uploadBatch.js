@@ -1,7 +1,9 @@
 // Uploads one batch and decides what a refusal means. A handler has:
 //   upload(items)          writes the items in one atomic request
 //   findStoredIds(items)   returns the document IDs of those that are already on the server
+//   findDeniedIds(items)   optional; returns the document IDs of those that are sure to be denied
 //   explainDenial(item)    optional; returns `{ reason, details }` for a denied item, or null
+//   supersedes(item, old)  optional; true when a retry of the item `old` would overwrite `item`
 //   deleteFiles(item)      optional; runs when the item leaves the queue
 //   maxBatchSize           optional; 1 by default
 //   isRemovedOnUpload      optional; the items are not kept for screens once uploaded
@@ -13,11 +15,13 @@ import { isPermissionDenied } from '../firebase/errors.js';
 
 const GENERIC_REJECTION = { reason: 'queue:denied', details: {} };
 const NO_ACCESS_REJECTION = { reason: 'queue:noAccess', details: {} };
+// Firestore lite reports the server's INVALID_ARGUMENT, an HTTP 400, as "failed-precondition".
+const INVALID_REQUEST_CODES = ['invalid-argument', 'failed-precondition'];
 
 /** Returns true when repeating the request cannot succeed. Anything unknown counts as transient. */
 function isRefusal(error) {
   if (error instanceof AppError) return error.reason !== 'common:unreachable';
-  return isPermissionDenied(error) || error.code === 'invalid-argument';
+  return isPermissionDenied(error) || INVALID_REQUEST_CODES.includes(error.code);
 }
 
 async function describeRefusal(handler, item, error) {
@@ -46,6 +50,16 @@ async function findStoredIds(handler, items) {
   }
 }
 
+/** Bisection costs four requests per denied item, so the handler names those that it can first. */
+async function isolateDeniedItems(handler, items, outcomes) {
+  const deniedIds = new Set(await handler.findDeniedIds?.(items));
+  const [deniedItems, otherItems] = partition(items, (item) => deniedIds.has(item.documentId));
+  if (deniedItems.length > 0) await outcomes.markRejected(deniedItems, GENERIC_REJECTION);
+  for (const half of chunk(otherItems, Math.ceil(items.length / 2))) {
+    await uploadBatch(handler, half, outcomes);
+  }
+}
+
 /** Reports each of `items` to `markUploaded` or `markRejected`, or throws a transient failure. */
 export async function uploadBatch(handler, items, outcomes) {
   const refusal = await attemptUpload(handler, items);
@@ -62,8 +76,6 @@ export async function uploadBatch(handler, items, outcomes) {
   } else if (items.length === 1) {
     await outcomes.markRejected(items, await describeRefusal(handler, items[0], refusal));
   } else {
-    for (const half of chunk(items, Math.ceil(items.length / 2))) {
-      await uploadBatch(handler, half, outcomes);
-    }
+    await isolateDeniedItems(handler, items, outcomes);
   }
 }

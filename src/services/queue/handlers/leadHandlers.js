@@ -48,7 +48,7 @@ function createLeadHandler({ database, session }) {
 
 function createLeadChangeHandler({ database }) {
   return {
-    upload: ([{ parentId: leadId, payload: change }]) =>
+    upload: ([{ parentId: leadId, payload: change, isSuperseded }]) =>
       database.runTransaction('leads', leadId, (writer, lead) => {
         assertLeadExists(lead, leadId);
         if (lead.ownerId !== change.userId) {
@@ -56,6 +56,7 @@ function createLeadChangeHandler({ database }) {
             ownerName: lead.ownerName,
           });
         }
+        if (isSuperseded) throw new AppError('queue:superseded', `Lead ${leadId} has a later edit`);
         if (change.kind === 'delete') {
           if (!canDeleteLead(lead))
             throw new AppError(
@@ -74,6 +75,11 @@ function createLeadChangeHandler({ database }) {
         change.kind === 'delete' ? lead.deleted : isEqual(lead, applyLeadChange(lead, change));
       return isApplied ? [documentId] : [];
     },
+
+    supersedes: (item, olderItem) =>
+      item.parentId === olderItem.parentId &&
+      item.payload.kind === 'edit' &&
+      olderItem.payload.kind === 'edit',
   };
 }
 

@@ -63,6 +63,15 @@ function createTrackPointHandler({ database }) {
       );
       return storedPoints.map((point) => point.id);
     },
+
+    async findDeniedIds(items) {
+      const { id, teamId, userId } = items[0].payload.shift;
+      const user = await database.fetchDocument('users', userId);
+      const shift = user?.teamId === teamId ? await database.fetchDocument('shifts', id) : null;
+      const isDenied = ({ payload }) =>
+        shift === null || payload.point.recordedAt > (shift.endedAt ?? shift.expiresAt);
+      return items.filter(isDenied).map((item) => item.documentId);
+    },
   };
 }
 
