@@ -81,6 +81,8 @@ export default {
     duplicateLead: 'This phone number is already a lead on this project.',
     leadDeleted: 'The lead was deleted before this could be uploaded.',
     leadReassigned: 'This lead now belongs to {{ownerName}}, so only they can change it.',
+    superseded:
+      'You edited this lead again later. Copy anything you still need, then discard this.',
     leadNotDeletable: "This lead is no longer new, so it can't be deleted.",
   },
 };

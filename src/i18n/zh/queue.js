@@ -72,6 +72,7 @@ export default {
     duplicateLead: '该手机号已是本项目的客户。',
     leadDeleted: '上传前该客户已被删除。',
     leadReassigned: '该客户已转给{{ownerName}}，只有对方可以修改。',
+    superseded: '你之后又修改过该客户。请复制仍需要的内容，再丢弃这条记录。',
     leadNotDeletable: '该客户已不是新客户，无法删除。',
   },
 };
