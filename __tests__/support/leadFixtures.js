@@ -1,4 +1,6 @@
+import { encodeDocument } from '../../domain/documentCodec.js';
 import { buildLead, getLeadPhoneId } from '../../domain/lead.js';
+import { getDatabase, readDocuments } from '../../functions/src/database.js';
 import { PROJECT_CENTER, createUniqueId, createUniquePhone, saveDocument } from './fixtures.js';
 
 /** Returns a valid lead of `owner` without saving it. `overrides` replace stored fields. */
@@ -29,6 +31,13 @@ export async function createLead(owner, overrides) {
   return saveDocument('leads', lead);
 }
 
+/** Saves `leads` in one commit. Many concurrent commits corrupt the emulator's listen streams. */
+export async function saveLeadBatch(leads) {
+  const batch = getDatabase().batch();
+  for (const lead of leads) batch.set(getDatabase().doc(`leads/${lead.id}`), encodeDocument(lead));
+  await batch.commit();
+}
+
 /** Saves a field call by the owner of `lead`, and leaves the lead itself unchanged. */
 export function createFollowUp(lead, overrides = {}) {
   return saveDocument('followUps', {
@@ -45,4 +54,8 @@ export function createFollowUp(lead, overrides = {}) {
     createdAt: Date.now(),
     ...overrides,
   });
+}
+
+export function readProjectLeads(project) {
+  return readDocuments({ collection: 'leads', filters: [['projectId', '==', project.id]] });
 }

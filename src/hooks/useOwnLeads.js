@@ -1,6 +1,6 @@
-import { orderBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
 
+import { selectListedLeads } from '../../domain/leadList.js';
 import { LEAD_ITEM_TYPES, overlayLeads } from '../../domain/leadOverlay.js';
 import { getOwnScope } from '../../domain/scope.js';
 import { useSession } from '../context/SessionContext.js';
@@ -17,10 +17,8 @@ export function useOwnLeads() {
   const items = useQueuedItems(LEAD_ITEM_TYPES);
 
   const leads = useMemo(() => {
-    const visibleLeads = overlayLeads(data ?? [], items).filter(
-      (lead) => !lead.deleted && lead.projectId === profile.projectId,
-    );
-    return orderBy(visibleLeads, ['createdAt'], ['desc']);
+    const scope = { projectId: profile.projectId };
+    return selectListedLeads(overlayLeads(data ?? [], items), { scope });
   }, [data, items, profile.projectId]);
 
   return { leads, ...status };

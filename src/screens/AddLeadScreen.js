@@ -2,7 +2,7 @@
 
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import UnsavedChangesGuard from '../components/app/UnsavedChangesGuard.js';
 import DuplicateLeadCard from '../components/lead/DuplicateLeadCard.js';
@@ -36,6 +36,7 @@ export default function AddLeadScreen({ navigation, route }) {
 
   // A form with a typed name or notes stays beneath the existing lead.
   function openExistingLead() {
+    Keyboard.dismiss();
     const openScreen = hasUnsavedChanges ? navigation.navigate : navigation.replace;
     openScreen('LeadDetail', { leadId: existingLead.id });
   }

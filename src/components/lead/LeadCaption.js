@@ -8,6 +8,7 @@ import { useNow } from '../../hooks/useClock.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import AppText from '../ui/AppText.js';
 
+const NO_BREAK_SPACE = '\u00a0';
 const RELATIVE_DAY_KEYS = { '-1': 'row.yesterday', 0: 'row.today', 1: 'row.tomorrow' };
 
 function describeLead(lead, { t, formatters, now }) {
@@ -20,7 +21,7 @@ function describeLead(lead, { t, formatters, now }) {
     return { text: t('row.overdue', { count: -dayOffset }), isUrgent: true };
   }
 
-  const age = formatters.formatAge(timestampMs, now);
+  const age = formatters.formatAge(timestampMs, now).replaceAll(' ', NO_BREAK_SPACE);
   if (note !== null) return { text: `${note.replace(/\s+/g, ' ')} · ${age}` };
   const dayKey = RELATIVE_DAY_KEYS[dayOffset];
   const day = dayKey ? t(dayKey) : formatters.formatDate(timestampMs);

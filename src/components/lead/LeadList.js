@@ -3,6 +3,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { memo, useEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useStyles } from '../../hooks/useStyles.js';
 import LoadError from '../app/LoadError.js';
@@ -14,13 +15,13 @@ const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 const LeadListRow = memo(function LeadListRow({ lead }) {
   const navigation = useNavigation();
-  return (
-    <LeadRow
-      lead={lead}
-      testID="lead-row"
-      onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })}
-    />
-  );
+
+  function openLead() {
+    Keyboard.dismiss();
+    navigation.navigate('LeadDetail', { leadId: lead.id });
+  }
+
+  return <LeadRow lead={lead} testID="lead-row" onPress={openLead} />;
 });
 
 function renderItem({ item }) {

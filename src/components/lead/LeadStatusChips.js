@@ -1,13 +1,29 @@
 // The status filter. The selected chip shows `totalCount` when it is known.
 
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LEAD_STATUSES } from '../../../domain/leadStatus.js';
 import Chip from '../ui/Chip.js';
 import ChipRow from '../ui/ChipRow.js';
 
+// Leaves the previous chip in view.
+const SCROLL_INSET = 160;
+
 export default function LeadStatusChips({ value, totalCount, onChange }) {
   const { t } = useTranslation('leads');
+  const rowRef = useRef(null);
+  const [offsetsByStatus, setOffsetsByStatus] = useState({});
+  const selectedOffset = offsetsByStatus[value] ?? 0;
+
+  // Another screen can select a status whose chip is beyond the edge.
+  useEffect(() => {
+    rowRef.current.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_INSET) });
+  }, [selectedOffset]);
+
+  function recordOffset(status, { x }) {
+    setOffsetsByStatus((offsets) => ({ ...offsets, [status]: x }));
+  }
 
   function getLabel(status) {
     const name = status === null ? t('list.allStatuses') : t(`common:leadStatus.${status}`);
@@ -15,12 +31,13 @@ export default function LeadStatusChips({ value, totalCount, onChange }) {
   }
 
   return (
-    <ChipRow>
+    <ChipRow ref={rowRef}>
       {[null, ...LEAD_STATUSES].map((status) => (
         <Chip
           key={String(status)}
           label={getLabel(status)}
           isSelected={status === value}
+          onLayout={(event) => recordOffset(status, event.nativeEvent.layout)}
           onPress={() => onChange(status)}
         />
       ))}

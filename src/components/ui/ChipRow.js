@@ -4,11 +4,12 @@ import { ScrollView } from 'react-native';
 
 import { useStyles } from '../../hooks/useStyles.js';
 
-export default function ChipRow({ style, children }) {
+export default function ChipRow({ ref, style, children }) {
   const styles = useStyles(createStyles);
 
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

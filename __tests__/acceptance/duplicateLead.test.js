@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+
+import { createMember, createStaffedProject } from '../support/fixtures.js';
+import { createLead, readProjectLeads } from '../support/leadFixtures.js';
+import {
+  enterText,
+  fillLeadForm,
+  openAddLead,
+  pressButton,
+  submitLeadForm,
+} from '../support/leadSteps.js';
+import { addLead, waitForEmptyQueue } from '../support/queueHelpers.js';
+import { renderApp } from '../support/renderApp.js';
+
+const PHONE = '13800000000';
+
+let project;
+let device;
+let services;
+
+beforeEach(async () => {
+  const staffedProject = await createStaffedProject();
+  project = staffedProject.project;
+  await createLead(staffedProject.prospector, { phone: PHONE });
+  const user = await createMember(staffedProject.team, { displayName: 'Zhang Wei' });
+  ({ device, services } = await renderApp({ user }));
+  await openAddLead();
+});
+
+test.each([PHONE, '+86 138-0000-0000'])(
+  'offers the existing lead with its owner, date and status in place of Save for %s',
+  async (phone) => {
+    await fillLeadForm({ phone, name: 'Ms Chen' });
+
+    expect(await screen.findByText('Already a lead on this project')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Chen Jing/ })).toHaveTextContent(
+      /Li Na · Added \d+ \w{3}New/,
+    );
+    expect(screen.queryByRole('button', { name: 'Save lead' })).toBeNull();
+    expect(await readProjectLeads(project)).toHaveLength(1);
+  },
+);
+
+test('the offer opens the existing lead', async () => {
+  await enterText('Phone', PHONE);
+
+  await pressButton('Open existing lead');
+
+  expect(await screen.findByText("Li Na's lead")).toBeOnTheScreen();
+});
+
+test('typed values are still there after a look at the existing lead', async () => {
+  await fillLeadForm({ phone: PHONE, name: 'Ms Chen' });
+
+  await pressButton('Open existing lead');
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Ms Chen');
+});
+
+test('a queued lead counts as a duplicate offline', async () => {
+  device.network.setIsOnline(false);
+  await addLead(services, { phone: '13900000000' });
+
+  await enterText('Phone', '13900000000');
+
+  expect(await screen.findByText('Already a lead on this project')).toBeOnTheScreen();
+});
+
+test('a duplicate saved offline creates no second lead and is marked in the list', async () => {
+  device.network.setIsOnline(false);
+  await submitLeadForm({ phone: PHONE, name: 'Ms Chen' });
+  await pressButton('Back');
+
+  device.network.setIsOnline(true);
+
+  await waitForEmptyQueue(services);
+  expect(await screen.findByText('Not uploaded')).toBeOnTheScreen();
+  expect(await readProjectLeads(project)).toHaveLength(1);
+});

@@ -1,0 +1,57 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createStaffedProject, createUniquePhone } from '../support/fixtures.js';
+import { readProjectLeads } from '../support/leadFixtures.js';
+import {
+  getListedNames,
+  openAddLead,
+  openLeadList,
+  pressButton,
+  submitLeadForm,
+} from '../support/leadSteps.js';
+import { waitForEmptyQueue } from '../support/queueHelpers.js';
+import { renderApp } from '../support/renderApp.js';
+
+let project;
+let app;
+
+beforeEach(async () => {
+  const staffedProject = await createStaffedProject();
+  project = staffedProject.project;
+  app = await renderApp({ user: staffedProject.prospector });
+  app.device.network.setIsOnline(false);
+  for (const name of ['Zhou Yan', 'He Jun']) {
+    await openAddLead();
+    await submitLeadForm({ name, phone: createUniquePhone() });
+    await pressButton('Back');
+  }
+});
+
+async function readServerNames() {
+  return (await readProjectLeads(project)).map((lead) => lead.name).sort();
+}
+
+test('two leads added offline show as queued, then upload and clear the banner', async () => {
+  expect(await screen.findByText('2 queued')).toBeOnTheScreen();
+  expect(screen.getAllByText('Waiting to upload')).toHaveLength(2);
+  expect(await readServerNames()).toEqual([]);
+
+  app.device.network.setIsOnline(true);
+
+  await waitFor(() => expect(screen.queryAllByText('Waiting to upload')).toHaveLength(0));
+  expect(await readServerNames()).toEqual(['He Jun', 'Zhou Yan']);
+  expect(screen.queryByText(/queued/)).toBeNull();
+});
+
+test('leads added offline survive a restart and upload on reconnect', async () => {
+  await app.close();
+  const { device, services } = await renderApp({ device: app.device });
+  await openLeadList();
+  expect(await screen.findByText('2 queued')).toBeOnTheScreen();
+  expect(getListedNames()).toEqual(['He Jun', 'Zhou Yan']);
+
+  device.network.setIsOnline(true);
+
+  await waitForEmptyQueue(services);
+  expect(await readServerNames()).toEqual(['He Jun', 'Zhou Yan']);
+});

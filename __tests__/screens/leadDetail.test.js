@@ -1,0 +1,197 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { DAY_MS } from '../../domain/time.js';
+import { changeLead, readLead } from '../support/erpFixtures.js';
+import { createStaffedProject, createUniqueId } from '../support/fixtures.js';
+import { createFollowUp, createLead } from '../support/leadFixtures.js';
+import {
+  enterText,
+  isCached,
+  openLeadLink,
+  pressButton,
+  submitFollowUp,
+} from '../support/leadSteps.js';
+import { addLead, waitForEmptyQueue } from '../support/queueHelpers.js';
+import { renderApp } from '../support/renderApp.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+let manager;
+let prospector;
+let lead;
+
+beforeEach(async () => {
+  ({ manager, prospector } = await createStaffedProject());
+  lead = await createLead(prospector, { createdAt: Date.now() - DAY_MS });
+});
+
+async function renderDetail(options = { user: prospector }) {
+  const app = await renderApp(options);
+  await openLeadLink(app.device, lead.id);
+  await screen.findByText('Lead added');
+  return app;
+}
+
+test.each([
+  ['Call', 'tel'],
+  ['Message', 'sms'],
+])("%s opens the customer's number", async (label, scheme) => {
+  const { device } = await renderDetail();
+
+  await pressButton(label);
+
+  expect(await waitUntil(() => device.linking.getOpenedUrls()[0])).toBe(`${scheme}:${lead.phone}`);
+});
+
+test("shows the ERP's permanent refusal", async () => {
+  await waitUntil(async () => (await readLead(lead)).erpCustomerId);
+  await changeLead(lead, { erpPushError: 'Customer is registered to an agency' });
+
+  await renderDetail();
+
+  expect(await screen.findByText('Customer is registered to an agency')).toBeOnTheScreen();
+});
+
+test('keeps an opened timeline for an offline start', async () => {
+  const { note } = await createFollowUp(lead);
+  const { device, close } = await renderDetail({ user: manager });
+  await waitUntil(() => isCached(device, note));
+  await close();
+  device.network.setIsOnline(false);
+
+  await renderDetail({ device });
+
+  expect(screen.getByText(note)).toBeOnTheScreen();
+});
+
+test('says when the open lead is deleted', async () => {
+  await renderDetail({ user: manager });
+
+  await changeLead(lead, { deleted: true });
+
+  expect(await screen.findByText('This lead was deleted')).toBeOnTheScreen();
+});
+
+test('says when a linked lead does not exist', async () => {
+  const { device } = await renderApp({ user: prospector });
+
+  await openLeadLink(device, createUniqueId());
+
+  expect(await screen.findByText('Lead not found')).toBeOnTheScreen();
+});
+
+describe('follow-up', () => {
+  test('records the method, the note and a quick next date', async () => {
+    await renderDetail();
+    await pressButton('Add follow-up');
+    await userEvent.press(await screen.findByRole('radio', { name: 'Message' }));
+    await enterText('Note', 'Sent floor plans');
+    await pressButton('Tomorrow');
+
+    await pressButton('Save follow-up');
+
+    expect(await screen.findByText('Next · Tomorrow')).toBeOnTheScreen();
+    expect(screen.getAllByRole('listitem')[0]).toHaveTextContent(/MessageFieldSent floor plansYou/);
+  });
+
+  test('takes any other next date from the picker', async () => {
+    const { device, services } = await renderDetail();
+    const nextAt = Date.now() + 12 * DAY_MS;
+    device.pickers.setNextDate(nextAt);
+    await pressButton('Add follow-up');
+    await enterText('Note', 'After the holiday');
+    await pressButton('Next follow-up');
+
+    await pressButton('Save follow-up');
+
+    await screen.findByText(/^Next · /);
+    await waitForEmptyQueue(services);
+    expect(await readLead(lead)).toMatchObject({ nextFollowUpAt: nextAt });
+  });
+
+  test('on a queued lead is marked as waiting and makes the lead contacted', async () => {
+    const { device, services } = await renderApp({ user: prospector });
+    device.network.setIsOnline(false);
+    await openLeadLink(device, await addLead(services));
+
+    await submitFollowUp('Called back');
+
+    expect(await screen.findByRole('listitem', { name: /Called back/ })).toHaveTextContent(
+      /Waiting to upload/,
+    );
+    expect(screen.getByRole('progressbar', { name: /Contacted/ })).toBeOnTheScreen();
+  });
+
+  test('asks before a typed note is discarded', async () => {
+    await renderDetail();
+    await pressButton('Add follow-up');
+    await enterText('Note', 'Wants a quote');
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+  });
+
+  test('keeps its note when storage fails', async () => {
+    const { device } = await renderDetail();
+    jest.spyOn(device.storage, 'multiSet').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+    await submitFollowUp('Wants a quote');
+
+    expect(await screen.findByText(/couldn't be saved on your phone/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Wants a quote');
+  });
+
+  test('is the only change that a non-owner can make', async () => {
+    await renderDetail({ user: manager });
+
+    await submitFollowUp('Offered a discount');
+
+    expect(await screen.findByRole('listitem', { name: /Offered a discount/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
+  });
+});
+
+describe('owner menu', () => {
+  async function chooseMenuItem(name) {
+    await pressButton('More actions');
+    await pressButton(name);
+  }
+
+  test('edits the name, intention and notes', async () => {
+    const { services } = await renderDetail();
+    await chooseMenuItem(/Edit lead/);
+    await enterText('Name', '陈静');
+    await userEvent.press(screen.getByRole('radio', { name: 'C, Just looking' }));
+    await enterText('Notes', 'Next year');
+
+    await pressButton('Save changes');
+
+    await screen.findByRole('heading', { name: '陈静' });
+    await waitForEmptyQueue(services);
+    expect(await readLead(lead)).toMatchObject({
+      name: '陈静',
+      intention: 'C',
+      notes: 'Next year',
+    });
+  });
+
+  test('marks a new lead as contacted', async () => {
+    await renderDetail();
+
+    await chooseMenuItem(/Mark as contacted/);
+
+    expect(await screen.findByRole('progressbar', { name: /Contacted/ })).toBeOnTheScreen();
+  });
+
+  test('reopens a lost lead as contacted', async () => {
+    const { services } = await renderDetail();
+    await chooseMenuItem(/Mark as lost/);
+    await screen.findByText('Lost');
+
+    await chooseMenuItem(/Reopen lead/);
+
+    await screen.findByRole('progressbar', { name: /Contacted/ });
+    await waitForEmptyQueue(services);
+    expect(await readLead(lead)).toMatchObject({ status: 'contacted', lostAt: expect.any(Number) });
+  });
+});

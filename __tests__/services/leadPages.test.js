@@ -1,0 +1,125 @@
+import { range } from 'es-toolkit/math';
+import { deleteApp, initializeApp } from 'firebase/app';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+
+import { LOOPBACK_HOST } from '../../dev/config.js';
+import { createListenersService } from '../../src/services/firebase/listeners.service.js';
+import { listenToLeadPages } from '../../src/services/leadPages.js';
+import { LEAD } from '../domain/support/leads.js';
+import { addCleanup } from '../support/cleanup.js';
+import { isolateDatabasePerTest } from '../support/erpFixtures.js';
+import { createUniqueId, saveDocument } from '../support/fixtures.js';
+import { saveLeadBatch } from '../support/leadFixtures.js';
+import { ports } from '../support/ports.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+const SHARED_CREATED_AT = 5000;
+
+let savedIds;
+let listenToQuery;
+let pages;
+let results;
+
+isolateDatabasePerTest();
+
+async function saveLeads(leadCount, createdAt) {
+  const ids = range(leadCount).map(createUniqueId);
+  await saveLeadBatch(ids.map((id) => ({ ...LEAD, id, createdAt })));
+  savedIds.push(...ids);
+}
+
+// The emulator skips the rules for the token 'owner'.
+function createListeners() {
+  const app = initializeApp({ projectId: process.env.GCLOUD_PROJECT }, createUniqueId());
+  const fullFirestore = getFirestore(app);
+  connectFirestoreEmulator(fullFirestore, LOOPBACK_HOST, ports.firestore, {
+    mockUserToken: 'owner',
+  });
+  addCleanup(() => {
+    pages.stop();
+    return deleteApp(app);
+  });
+  return createListenersService({ fullFirestore });
+}
+
+function waitForLeadCount(leadCount) {
+  return waitUntil(() => results.at(-1)?.leads.length === leadCount && results.at(-1));
+}
+
+async function loadAllPages() {
+  pages.loadNextPage();
+  await waitForLeadCount(100);
+  pages.loadNextPage();
+  return waitForLeadCount(110);
+}
+
+function listSortedIds({ leads }) {
+  return leads.map((lead) => lead.id).sort();
+}
+
+beforeEach(async () => {
+  savedIds = [];
+  results = [];
+  await saveLeads(110, SHARED_CREATED_AT);
+  const listeners = createListeners();
+  listenToQuery = jest.spyOn(listeners, 'listenToQuery');
+  pages = listenToLeadPages(
+    listeners,
+    { scope: { projectId: LEAD.projectId } },
+    { onData: (result) => results.push(result), onError: console.error },
+  );
+  await waitForLeadCount(50);
+});
+
+test('pages through leads that share a createdAt without skipping or repeating one', async () => {
+  expect(listSortedIds(await loadAllPages())).toEqual(savedIds.sort());
+});
+
+test('reports hasMore until the last page', async () => {
+  const firstResult = results.at(-1);
+
+  const lastResult = await loadAllPages();
+
+  expect([firstResult.hasMore, lastResult.hasMore]).toEqual([true, false]);
+});
+
+test('queries each page once, with a limit of 50', async () => {
+  pages.loadNextPage();
+
+  await loadAllPages();
+
+  expect(listenToQuery.mock.calls.map(([descriptor]) => descriptor.limit)).toEqual([50, 50, 50]);
+});
+
+test.each([
+  ['at the top', SHARED_CREATED_AT + 1],
+  ['inside the loaded pages', SHARED_CREATED_AT],
+])(
+  'keeps every loaded lead when more than a page of leads arrives %s',
+  async (description, createdAt) => {
+    await loadAllPages();
+
+    await saveLeads(60, createdAt);
+
+    expect(listSortedIds(await waitForLeadCount(170))).toEqual(savedIds.sort());
+  },
+);
+
+test('never publishes a list without the lead that was pushed out of the first page', async () => {
+  const boundaryId = results.at(-1).leads.at(-1).id;
+  await loadAllPages();
+
+  await saveLeads(1, SHARED_CREATED_AT + 1);
+
+  await waitForLeadCount(111);
+  expect(results.filter((result) => !listSortedIds(result).includes(boundaryId))).toEqual([]);
+});
+
+test('repeats no lead when a deletion moves one into the previous page', async () => {
+  const [deletedLead] = (await loadAllPages()).leads;
+
+  await saveDocument('leads', { ...deletedLead, deleted: true });
+
+  const expectedIds = savedIds.filter((id) => id !== deletedLead.id).sort();
+  expect(listSortedIds(await waitForLeadCount(109))).toEqual(expectedIds);
+});

@@ -1,0 +1,62 @@
+// Add lead. Shifts and leads are saved offline, so the seeded project does not change.
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+async function openForm({ page, t }) {
+  await page.getByRole('tab', { name: t('tabs.Leads') }).click();
+  await page.getByTestId('lead-row').first().waitFor();
+  await pressButton(page, t('leads:addLead'));
+}
+
+function getField({ page, t }, fieldName) {
+  return page.getByRole('textbox', { name: t(`leads:form.${fieldName}`) });
+}
+
+function startShift(page) {
+  return page.evaluate(async () => {
+    const { device, services } = window.footfall;
+    device.location.setPermission({ level: 'background' });
+    await services.tracker.startShift();
+  });
+}
+
+export default [
+  {
+    name: 'add',
+    login: 'prospector',
+    async run({ page, capture, t }) {
+      await openForm({ page, t });
+      await capture('empty');
+      await pressButton(page, t('leads:form.saveLead'));
+      await capture('invalid');
+      await getField({ page, t }, 'phone').fill('+86 139-0000-2417');
+      await page.getByText(t('leads:duplicate.title')).waitFor();
+      await capture('duplicate');
+      await getField({ page, t }, 'phone').fill('13800138000');
+      await getField({ page, t }, 'name').fill('Qian Lu');
+      await page.getByText(t('leads:duplicate.available')).waitFor();
+      await capture('filled');
+      await pressButton(page, t('leads:form.sourceTask'));
+      await capture('tasks');
+    },
+  },
+  {
+    name: 'offline',
+    login: 'prospector',
+    async run({ page, capture, t, goOffline }) {
+      await openForm({ page, t });
+      await page.getByText(t('leads:form.noTask')).waitFor({ state: 'hidden' });
+      await goOffline();
+      await startShift(page);
+      await getField({ page, t }, 'phone').pressSequentially('13800138000');
+      await getField({ page, t }, 'name').and(page.locator(':focus')).fill('Qian Lu');
+      await capture();
+      await pressButton(page, t('leads:form.saveLead'));
+      await capture('saved');
+      await pressButton(page, t('ui:back'));
+      await capture('list');
+    },
+  },
+];

@@ -1,0 +1,90 @@
+// The Leads tab for each role and in each state.
+
+const SCROLL_STEP_COUNT = 15;
+
+function openList({ page, t }) {
+  return page.getByRole('tab', { name: t('tabs.Leads') }).click();
+}
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+function waitForCount({ page, t }) {
+  return page.getByText(new RegExp(`^${t('leads:list.allStatuses')} \\d+$`)).waitFor();
+}
+
+async function scrollToLastPage(page) {
+  const list = page.getByTestId('lead-list');
+  await list.hover();
+  for (let step = 0; step < SCROLL_STEP_COUNT; step += 1) {
+    await page.mouse.wheel(0, 2000);
+    await page.waitForTimeout(300);
+  }
+  await list.getByRole('progressbar').waitFor({ state: 'detached' });
+}
+
+export default [
+  {
+    name: 'prospector',
+    login: 'prospector',
+    async run({ page, capture, t }) {
+      await openList({ page, t });
+      await waitForCount({ page, t });
+      await capture();
+      await pressButton(page, t('leadStatus.visited'));
+      await capture('visited');
+      await page.getByRole('searchbox').fill('nobody');
+      await capture('no match');
+    },
+  },
+  {
+    name: 'empty',
+    login: 'newMember',
+    async run({ page, capture, t }) {
+      await openList({ page, t });
+      await waitForCount({ page, t });
+      await capture();
+    },
+  },
+  {
+    name: 'manager',
+    login: 'manager',
+    async run({ page, capture, t, goOffline }) {
+      await openList({ page, t });
+      await waitForCount({ page, t });
+      await capture();
+      await goOffline();
+      await capture('partial');
+      await pressButton(page, t('leads:list.allOwners'));
+      await capture('owners');
+    },
+  },
+  {
+    name: 'director',
+    login: 'director',
+    async run({ page, capture, t, goOffline, goOnline, stallBackend, restoreBackend }) {
+      await stallBackend('leads');
+      await openList({ page, t });
+      await capture('loading');
+      await goOffline();
+      await capture('offline');
+      await restoreBackend();
+      await goOnline();
+      await waitForCount({ page, t });
+      await capture();
+      await scrollToLastPage(page);
+      await capture('last page');
+    },
+  },
+  {
+    name: 'error',
+    login: 'director',
+    async run({ page, capture, t, failBackend }) {
+      await failBackend('leads');
+      await openList({ page, t });
+      await page.getByRole('heading', { name: t('loadError.title') }).waitFor();
+      await capture();
+    },
+  },
+];
