@@ -21,6 +21,8 @@ export const NO_RECORDING = {
   interruption: null,
 };
 
+const logStorageError = createErrorLogger('Storing the shift');
+
 export function createShiftRecorder({ device, queue, store, localRoute }) {
   const storedRecording = createStoredValue(device.storage, 'shiftRecording');
 
@@ -69,7 +71,7 @@ export function createShiftRecorder({ device, queue, store, localRoute }) {
 
     async recordStart(shift) {
       await commitRecording({ ...NO_RECORDING, shift });
-      await ensureStartQueued().catch(createErrorLogger('Queueing the shift start'));
+      await ensureStartQueued().catch(logStorageError);
     },
 
     async recordFixes(fixes) {
@@ -90,8 +92,9 @@ export function createShiftRecorder({ device, queue, store, localRoute }) {
       }));
       await ensureStartQueued();
       await queue.enqueue(drafts, userId);
-      await saveRecording({ lastPoint: points.at(-1), wasPaused: false });
-      await localRoute.append(shift, points);
+      // The points are saved, so a later failure must not prevent their upload.
+      await saveRecording({ lastPoint: points.at(-1), wasPaused: false }).catch(logStorageError);
+      await localRoute.append(shift, points).catch(logStorageError);
     },
 
     recordPause: () => saveRecording({ wasPaused: true }),
