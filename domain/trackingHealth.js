@@ -22,9 +22,10 @@ export function getManufacturerGroup(manufacturer) {
   return Object.keys(MANUFACTURER_PATTERNS).find(matchesGroup) ?? 'other';
 }
 
-/** Returns 'offShift', 'searching', 'recent', 'inaccurate' or 'stale'. */
-export function getFixState({ shift, lastFix, lastPoint, resumedAt }, now) {
+/** Returns 'offShift', 'paused', 'searching', 'recent', 'inaccurate' or 'stale'. */
+export function getFixState({ shift, problem, lastFix, lastPoint, resumedAt }, now) {
   if (shift === null) return 'offShift';
+  if (problem !== null) return 'paused';
   const isRecent = (timestampMs) => now - timestampMs <= GAP_THRESHOLD_MS;
   if (lastPoint !== null && isRecent(lastPoint.recordedAt)) return 'recent';
   if (isRecent(shift.startedAt)) return 'searching';

@@ -13,11 +13,15 @@ import SkeletonRows from '../ui/SkeletonRows.js';
 import StatRow from '../ui/StatRow.js';
 import ReplayEventRow from './ReplayEventRow.js';
 
+const NO_VALUE = '–';
+
 function DayTotals({ replay: { day, error, retry } }) {
   const { t } = useTranslation('replay');
   const styles = useStyles(createStyles);
   const { formatKilometers } = useFormatters();
   const isOffline = error?.reason === 'common:offline';
+  const isRouteKnown = error === null || day.route.lastPoint !== null;
+  const formatTotal = (value) => (isRouteKnown ? value : NO_VALUE);
 
   return (
     <View style={styles.totals}>
@@ -35,10 +39,13 @@ function DayTotals({ replay: { day, error, retry } }) {
       ) : null}
       <StatRow
         items={[
-          { label: t('totals.distance'), value: formatKilometers(day.route.distanceM) },
+          {
+            label: t('totals.distance'),
+            value: formatTotal(formatKilometers(day.route.distanceM)),
+          },
           { label: t('common:metrics.leadCount'), value: day.leads.length },
-          { label: t('totals.stops'), value: day.stops.length },
-          { label: t('totals.gaps'), value: day.route.gaps.length },
+          { label: t('totals.stops'), value: formatTotal(day.stops.length) },
+          { label: t('totals.gaps'), value: formatTotal(day.route.gaps.length) },
         ]}
       />
     </View>
@@ -67,7 +74,7 @@ export default function ReplayEventList({ replay, onSeek, onOpen }) {
 
   if (events.length === 0 || (replay.isLoading && route.lastPoint === null)) {
     return (
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[styles.content, styles.centered]}>
         <EmptyDay replay={replay} />
       </ScrollView>
     );
@@ -86,5 +93,6 @@ export default function ReplayEventList({ replay, onSeek, onOpen }) {
 
 const createStyles = ({ spacing }) => ({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   totals: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

@@ -51,26 +51,34 @@ export default function ReplayMap({
           <PositionMarker playback={playback} day={day} userName={userName} />
         )}
       </AppMap>
-      <View style={styles.controls}>
-        {children}
-        {routeStartAt === null ? null : (
-          <IconButton variant="rail" icon="scan-outline" label={t('fitRoute')} onPress={fitRoute} />
-        )}
-      </View>
+      <View style={styles.dayPicker}>{children}</View>
+      {routeStartAt === null ? null : (
+        <IconButton
+          variant="rail"
+          icon="scan-outline"
+          label={t('fitRoute')}
+          onPress={fitRoute}
+          style={styles.fitButton}
+        />
+      )}
     </View>
   );
 }
 
 const createStyles = ({ spacing }) => ({
   container: { flex: 1 },
-  controls: {
+  dayPicker: {
     position: 'absolute',
     top: spacing.sm,
     right: spacing.mapGutter,
     left: spacing.mapGutter,
     flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
+    justifyContent: 'center',
     pointerEvents: 'box-none',
+  },
+  fitButton: {
+    position: 'absolute',
+    right: spacing.mapGutter,
+    bottom: MAP_PADDING.bottom + spacing.md,
   },
 });

@@ -5,6 +5,7 @@ const TONES_BY_STATE = {
   unrestricted: 'success',
   recent: 'success',
   offShift: 'neutral',
+  paused: 'neutral',
   searching: 'neutral',
   idle: 'neutral',
   undetermined: 'warning',

@@ -148,6 +148,7 @@ export default {
     fix: {
       title: 'Last location',
       offShift: 'None is taken off shift',
+      paused: 'Paused until location is available again',
       searching: 'Looking for GPS…',
       recent: '{{age}} · ±{{accuracyM}} m',
       inaccurate: 'Too rough to record (±{{accuracyM}} m). Move outdoors.',

@@ -128,6 +128,7 @@ export default {
     fix: {
       title: '最近定位',
       offShift: '未出勤时不定位',
+      paused: '已暂停，定位恢复后继续',
       searching: '正在搜索定位信号…',
       recent: '{{age}} · ±{{accuracyM}} 米',
       inaccurate: '误差过大（±{{accuracyM}} 米），请到室外。',

@@ -123,7 +123,9 @@ export function createTrackerService({ device, database, queue, session, i18n })
         isFixWithinShift(shift, fix, clock.now()),
       );
       if (shiftFixes.length === 0) return;
-      if (!appState.getIsActive()) await detectInterruption(shiftFixes[0].recordedAt);
+      if (!appState.getIsActive()) {
+        await detectInterruption(shiftFixes[0].recordedAt).catch(logTrackingError);
+      }
       store.setState({ lastFix: shiftFixes.at(-1) });
       await recorder.recordFixes(shiftFixes);
     });

@@ -1,0 +1,224 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { getPeriodRange } from '../../domain/period.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time.js';
+import { PROJECT_CENTER, createDirector, createStaffedProject } from '../support/fixtures.js';
+import { createLead } from '../support/leadFixtures.js';
+import { createTestDevice, renderApp } from '../support/renderApp.js';
+import { buildWalk, createRoute, createShift, savePoints } from '../support/routeFixtures.js';
+import { moveNorth, rewindClock, startShift, walkDistance } from '../support/shiftHelpers.js';
+import { startProxy } from '../support/startServices.js';
+import { createCheckIn, createTask } from '../support/taskFixtures.js';
+
+let project;
+let manager;
+let prospector;
+
+beforeEach(async () => {
+  ({ project, manager, prospector } = await createStaffedProject());
+});
+
+/** Returns the time `minute` minutes after 09:00 in the project. */
+function getTime(minute, dayOffset = 0) {
+  const { startAt } = getPeriodRange('day', Date.now(), project.utcOffsetMinutes);
+  return startAt + dayOffset * DAY_MS + 9 * HOUR_MS + minute * MINUTE_MS;
+}
+
+/** Saves 800 m from 09:00 to 09:40, with a stop from 09:05 to 09:15 and a gap until 09:35. */
+async function createMorningRoute(dayOffset = 0) {
+  const shift = await createShift(prospector, project, { startedAt: getTime(0, dayOffset) });
+  const buildPart = (northM, endMinute, options) =>
+    buildWalk({
+      start: moveNorth(PROJECT_CENTER, northM),
+      endAt: getTime(endMinute, dayOffset),
+      ...options,
+    });
+  await savePoints(shift, [
+    ...buildPart(0, 5, { count: 11 }),
+    ...buildPart(400, 15, { count: 20, stepM: 0 }),
+    ...buildPart(700, 40, { count: 11 }),
+  ]);
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openOwnReplay() {
+  const app = await renderApp({ user: prospector });
+  await pressButton("Open today's route");
+  return app;
+}
+
+async function renderOffline() {
+  const { portOverrides, setMode } = await startProxy('firestore');
+  const app = await renderApp({ user: prospector, portOverrides });
+  setMode('down');
+  app.device.network.setIsOnline(false);
+  return app;
+}
+
+function getStatus() {
+  return screen.getByTestId('replay-status');
+}
+
+describe("a prospector's own day", () => {
+  beforeEach(() => createMorningRoute());
+
+  test('shows the distance, stops and gaps', async () => {
+    await openOwnReplay();
+
+    expect(await screen.findByLabelText('km: 0.8')).toBeOnTheScreen();
+    expect(await screen.findByText('Stopped for 10 min')).toBeOnTheScreen();
+    expect(await screen.findByText('Gap of 20 min')).toBeOnTheScreen();
+  });
+
+  test('shows a lead in the list and on the map', async () => {
+    await createLead(prospector, { createdAt: getTime(8) });
+
+    await openOwnReplay();
+
+    expect(await screen.findByText('09:08 · Lead added')).toBeOnTheScreen();
+    expect(screen.getByTestId('replay-lead')).toBeOnTheScreen();
+  });
+
+  test('opens a lead from its row', async () => {
+    await createLead(prospector, { createdAt: getTime(8) });
+    await openOwnReplay();
+
+    await pressButton('Open Chen Jing');
+
+    expect(await screen.findByRole('button', { name: 'Add follow-up' })).toBeOnTheScreen();
+  });
+
+  test('shows a check-in in the list and on the map', async () => {
+    const task = await createTask(manager, [prospector]);
+    await createCheckIn(prospector, task, { createdAt: getTime(1) });
+
+    await openOwnReplay();
+
+    expect(await screen.findByText('09:01 · Checked in')).toBeOnTheScreen();
+    expect(screen.getByTestId('check-in-marker')).toBeOnTheScreen();
+  });
+
+  test('the scrubber selects a time', async () => {
+    await openOwnReplay();
+
+    fireEvent(await screen.findByLabelText('Time of day'), 'valueChange', 0.5);
+
+    await waitFor(() => expect(getStatus()).toHaveTextContent('09:20No location recorded'));
+  });
+
+  test('a row moves the replay to its event', async () => {
+    await openOwnReplay();
+
+    await userEvent.press(await screen.findByText('Stopped for 10 min'));
+
+    await waitFor(() => expect(getStatus()).toHaveTextContent('09:05Stopped'));
+  });
+
+  test('plays on from the selected time and stops at the end', async () => {
+    await openOwnReplay();
+    await userEvent.press(await screen.findByText('Gap of 20 min'));
+
+    await pressButton('Play');
+
+    await waitFor(() => expect(getStatus()).toHaveTextContent('09:40Last position'));
+    expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
+
+  test('changes speed', async () => {
+    await openOwnReplay();
+
+    await pressButton('Speed: 300 times');
+
+    expect(await screen.findByText('900×')).toBeOnTheScreen();
+  });
+
+  test('reads in Chinese', async () => {
+    await renderApp({ user: prospector, device: createTestDevice({ languageCode: 'zh' }) });
+
+    await pressButton('查看今日轨迹');
+
+    expect(await screen.findByText('停留 10 分钟')).toBeOnTheScreen();
+  });
+});
+
+describe('choosing a day', () => {
+  test("steps from an empty day to yesterday's route", async () => {
+    await createMorningRoute(-1);
+    await openOwnReplay();
+    await screen.findByText('No route on this day');
+
+    await pressButton('Previous day');
+
+    expect(await screen.findByLabelText('km: 0.8')).toBeOnTheScreen();
+  });
+
+  test('reaches the oldest kept day and no further', async () => {
+    await createMorningRoute(-89);
+    const { device } = await openOwnReplay();
+    device.pickers.setNextDate(getTime(0, -89));
+
+    await pressButton('Choose a day: Today');
+
+    expect(await screen.findByLabelText('km: 0.8')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Previous day' })).toBeDisabled();
+  });
+
+  test('offers no future day', async () => {
+    await openOwnReplay();
+
+    expect(await screen.findByRole('button', { name: 'Next day' })).toBeDisabled();
+  });
+});
+
+describe('offline', () => {
+  test('replays a route that is still queued', async () => {
+    const { device, services } = await renderOffline();
+    rewindClock(device);
+    await startShift(services);
+    await walkDistance(device, 210);
+
+    await pressButton("Open today's route");
+
+    expect(await screen.findByLabelText('km: 0.2')).toBeOnTheScreen();
+  });
+
+  test('does not present an unloaded day as empty', async () => {
+    await renderOffline();
+    await pressButton("Open today's route");
+
+    await pressButton('Previous day');
+
+    expect(await screen.findByText('This will load when you have signal again.')).toBeOnTheScreen();
+  });
+});
+
+describe("a member's day", () => {
+  async function openMemberReplay(user) {
+    await renderApp({ user });
+    await userEvent.press(await screen.findByRole('tab', { name: 'Map' }));
+    await userEvent.press(await screen.findByText('Li Na'));
+    await pressButton('Replay route');
+    await screen.findByText("Li Na's route");
+  }
+
+  test.each(['manager', 'director'])('opens for a %s, with its leads', async (role) => {
+    await createMorningRoute();
+    await createLead(prospector, { createdAt: getTime(8) });
+
+    await openMemberReplay(role === 'manager' ? manager : await createDirector(project));
+
+    expect(await screen.findByLabelText('km: 0.8')).toBeOnTheScreen();
+    expect(await screen.findByText('09:08 · Lead added')).toBeOnTheScreen();
+  });
+
+  test('flags mocked locations', async () => {
+    await createRoute(prospector, project, { isMocked: true });
+
+    await openMemberReplay(manager);
+
+    expect(await screen.findByText(/came from a mock-location app/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,141 @@
+import { createFakeDeviceCore } from '../../dev/device/createFakeDeviceCore.js';
+import { DAY_MS, MINUTE_MS } from '../../domain/time.js';
+import { createStaffedProject } from '../support/fixtures.js';
+import { waitForEmptyQueue } from '../support/queueHelpers.js';
+import { holdPosition, rewindClock, startShift } from '../support/shiftHelpers.js';
+import { startServices } from '../support/startServices.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+let services;
+let device;
+
+beforeEach(async () => {
+  const { prospector } = await createStaffedProject();
+  device = createFakeDeviceCore({ platform: 'ios' });
+  services = await startServices({ user: prospector, device });
+  rewindClock(device);
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+function getTracking() {
+  return services.tracker.store.getState();
+}
+
+function countLocalPoints() {
+  return services.tracker.localRouteStore.getState().segments.flatMap(({ points }) => points)
+    .length;
+}
+
+function runPeriodicCheck() {
+  return services.tracker.refresh({ shouldRestart: false });
+}
+
+async function restartApp() {
+  await services.stop();
+  services = await startServices({ device });
+}
+
+describe('system failures', () => {
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
+
+  test('tracks although the system rejects the notification', async () => {
+    jest
+      .spyOn(device.notifications, 'showShiftNotification')
+      .mockRejectedValue(new Error('Denied'));
+
+    await startShift(services);
+
+    expect(getTracking().mode).toBe('background');
+  });
+
+  test('retries a location service that the system refused to start', async () => {
+    jest
+      .spyOn(device.location, 'startBackgroundUpdates')
+      .mockRejectedValueOnce(new Error('Refused'));
+    await startShift(services);
+
+    await runPeriodicCheck();
+
+    expect(getTracking().mode).toBe('background');
+  });
+
+  test('restarts a service that dies while the app is open', async () => {
+    await startShift(services);
+    device.location.killBackgroundService();
+    device.clock.advance(3 * MINUTE_MS);
+
+    await runPeriodicCheck();
+    await device.location.emitFix();
+
+    expect(countLocalPoints()).toBe(2);
+  });
+
+  test('resumes in the background when location is switched back on', async () => {
+    await startShift(services);
+    device.location.setPermission({ areServicesEnabled: false });
+    await runPeriodicCheck();
+    device.appState.setIsActive(false);
+
+    device.location.setPermission({ areServicesEnabled: true });
+    await holdPosition(device, MINUTE_MS);
+
+    expect(countLocalPoints()).toBe(3);
+  });
+});
+
+describe('interruptions', () => {
+  test('lost signal with the app open is not an interruption', async () => {
+    await startShift(services);
+    device.clock.advance(20 * MINUTE_MS);
+
+    await runPeriodicCheck();
+    await device.location.emitFix();
+
+    expect(getTracking().interruption).toBeNull();
+  });
+
+  test('an interruption that ended in the background survives a restart', async () => {
+    await startShift(services);
+    device.appState.setIsActive(false);
+    device.clock.advance(20 * MINUTE_MS);
+    await device.location.emitFix();
+
+    await restartApp();
+
+    expect(getTracking().interruption).toMatchObject({ endAt: getTracking().lastPoint.recordedAt });
+  });
+});
+
+describe("the phone's copy of the route", () => {
+  test('keeps uploaded points across a restart', async () => {
+    await startShift(services);
+    await holdPosition(device, MINUTE_MS);
+    await waitForEmptyQueue(services);
+
+    await restartApp();
+
+    expect(countLocalPoints()).toBe(3);
+  });
+
+  test("drops the previous day's points", async () => {
+    device.clock.advance(-DAY_MS);
+    await startShift(services);
+    await holdPosition(device, MINUTE_MS);
+    device.clock.advance(DAY_MS);
+
+    await startShift(services);
+
+    expect(countLocalPoints()).toBe(1);
+  });
+
+  test('is deleted on sign-out', async () => {
+    await startShift(services);
+
+    await services.session.signOut();
+    await waitUntil(() => getTracking().shift === null);
+    await restartApp();
+
+    expect(countLocalPoints()).toBe(0);
+  });
+});
