@@ -3,9 +3,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { SAMPLE_PHOTO } from '../../dev/device/samplePhoto.js';
 import { DAY_MS, HOUR_MS } from '../../domain/time.js';
 import { TASK_PAGE_SIZE } from '../../src/services/queries/tasks.query.js';
-import { PROJECT_CENTER, createMember, createStaffedProject } from '../support/fixtures.js';
+import {
+  PROJECT_CENTER,
+  createDirector,
+  createMember,
+  createStaffedProject,
+  createTeam,
+} from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
-import { enterText, isCached } from '../support/leadSteps.js';
+import { enterText, isCached, pressButton } from '../support/leadSteps.js';
 import { addLead, waitForEmptyQueue } from '../support/queueHelpers.js';
 import { renderApp } from '../support/renderApp.js';
 import { startProxy } from '../support/startServices.js';
@@ -110,6 +116,21 @@ describe('task list', () => {
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
     expect(screen.queryByText(otherTitle)).toBeNull();
+  });
+
+  test("a director can limit it to one team's tasks", async () => {
+    const west = await createTeam(project, { name: 'West Team' });
+    await createTask(west.manager, [await createMember(west.team)], { title: 'West station' });
+    await createTaskOnDay(0, 'Riverside');
+    await renderApp({ user: await createDirector(project) });
+    await pressButton(/East Team/);
+    await pressControl('Project tasks');
+
+    await pressControl('All teams');
+    await pressControl('West Team', 'radio');
+
+    expect(await screen.findByText('West station')).toBeOnTheScreen();
+    expect(screen.queryByText('Riverside')).toBeNull();
   });
 
   test("shows a manager each task's results", async () => {

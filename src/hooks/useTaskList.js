@@ -2,10 +2,8 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { orderBy, unionBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
 
-import { getScope } from '../../domain/scope.js';
 import { getTaskDayGroup, sortBySchedule } from '../../domain/task.js';
 import { useServices } from '../context/ServicesContext.js';
-import { useSession } from '../context/SessionContext.js';
 import {
   TASK_PAGE_SIZE,
   buildAccountsQuery,
@@ -20,14 +18,13 @@ export const TASK_PAGES_KEY = ['taskPages'];
 
 const PAGE_QUERY_BUILDERS = { past: buildPastTasksQuery, accounts: buildAccountsQuery };
 
-function useTaskPages(group) {
+function useTaskPages({ group, scope }) {
   const { database } = useServices();
-  const scope = getScope(useSession().profile);
   const endAt = useToday().startAt;
   const isOnline = useIsOnline();
   const isPaged = group in PAGE_QUERY_BUILDERS;
   const query = useInfiniteQuery({
-    queryKey: [...TASK_PAGES_KEY, group, endAt],
+    queryKey: [...TASK_PAGES_KEY, group, scope, endAt],
     queryFn: ({ pageParam: lastTask }) =>
       database.fetchDocuments(PAGE_QUERY_BUILDERS[group]({ scope, endAt, lastTask })),
     initialPageParam: null,
@@ -52,10 +49,10 @@ function useTaskPages(group) {
  * Returns the `tasks` of `group`: 'today', 'upcoming', 'past' or 'accounts'. Current tasks are
  * live; `loadMore` adds a page of older ones. `isLoading` and `error` can accompany tasks.
  */
-export function useTaskList(group) {
+export function useTaskList({ group, scope }) {
   const today = useToday();
-  const { assignedTasks, accountTasks, ...current } = useCurrentTasks();
-  const { pages, ...history } = useTaskPages(group);
+  const { assignedTasks, accountTasks, ...current } = useCurrentTasks({ scope });
+  const { pages, ...history } = useTaskPages({ group, scope });
 
   const tasks = useMemo(() => {
     const liveTasks =

@@ -1,7 +1,6 @@
 // A prospector's results come from their own leads, which are on the phone. A team's results are
 // counted on the server, so their cost does not grow with the number of leads.
 
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { groupBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
@@ -14,6 +13,7 @@ import { useSession } from '../context/SessionContext.js';
 import { buildTaskLeadsQuery } from '../services/queries/taskResults.query.js';
 import { useClockValue } from './useClock.js';
 import { useIsOnline } from './useConnection.js';
+import { useIsScreenVisible } from './useIsScreenVisible.js';
 import { OFFLINE_ERROR } from './useLiveQuery.js';
 import { useOwnLeads } from './useOwnLeads.js';
 
@@ -23,7 +23,7 @@ const REFETCH_INTERVAL_MS = MINUTE_MS;
 // Firestore has no listener for counts, so those of an active task are polled while on screen.
 function useServerCounts(task, countName, queryFn) {
   const isOnline = useIsOnline();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const isActive = useClockValue((now) => getTaskPhase(task, now) === 'active');
   const {
     data = null,
@@ -32,7 +32,7 @@ function useServerCounts(task, countName, queryFn) {
   } = useQuery({
     queryKey: ['taskCounts', task.id, countName],
     queryFn,
-    enabled: isOnline && isFocused,
+    enabled: isOnline && isVisible,
     staleTime: STALE_TIME_MS,
     refetchInterval: isActive && REFETCH_INTERVAL_MS,
   });

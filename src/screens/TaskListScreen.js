@@ -3,7 +3,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getScope } from '../../domain/scope.js';
 import TaskList from '../components/task/TaskList.js';
+import TeamFilter from '../components/task/TeamFilter.js';
 import Chip from '../components/ui/Chip.js';
 import ChipRow from '../components/ui/ChipRow.js';
 import IconButton from '../components/ui/IconButton.js';
@@ -23,6 +25,8 @@ export default function TaskListScreen({ navigation }) {
   const { t } = useTranslation('tasks');
   const { profile, project } = useSession();
   const [selectedGroup, setSelectedGroup] = useState('today');
+  const [teamId, setTeamId] = useState(null);
+  const scope = teamId ? { projectId: project.id, teamId } : getScope(profile);
   const addAction = ADD_ACTIONS[profile.role];
   const openForm = () => navigation.navigate(addAction.routeName);
 
@@ -34,10 +38,15 @@ export default function TaskListScreen({ navigation }) {
     : null;
   const header = (
     <>
-      <TopBar onBack={navigation.goBack} />
+      <TopBar
+        onBack={navigation.goBack}
+        trailing={
+          profile.role === 'director' ? <TeamFilter teamId={teamId} onChange={setTeamId} /> : null
+        }
+      />
       <ScreenHeader
         overline={profile.teamName ?? project.name}
-        headline={t(profile.role === 'prospector' ? 'list.ownHeadline' : 'list.headline')}
+        headline={t(`list.headlines.${profile.role}`)}
         trailing={addButton}
       />
       <ChipRow>
@@ -55,7 +64,7 @@ export default function TaskListScreen({ navigation }) {
 
   return (
     <Screen header={header} hasGutter={false}>
-      <TaskList key={selectedGroup} group={selectedGroup} emptyAction={emptyAction} />
+      <TaskList key={selectedGroup} group={selectedGroup} scope={scope} emptyAction={emptyAction} />
     </Screen>
   );
 }

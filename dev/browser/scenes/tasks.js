@@ -25,7 +25,15 @@ function createListScene(name, login, groups) {
 export default [
   createListScene('ownList', 'prospector', ['today', 'past']),
   createListScene('teamList', 'manager', GROUPS),
-  createListScene('projectList', 'director', ['today']),
+  {
+    name: 'projectList',
+    login: 'director',
+    async run(scene) {
+      await scene.page.getByRole('button', { name: 'East Team' }).first().click();
+      await pressButton(scene.page, scene.t('home:team.projectTasks'));
+      await captureLoaded(scene);
+    },
+  },
   createListScene('emptyList', 'newMember', ['today', 'accounts']),
   {
     name: 'listStates',
@@ -75,7 +83,7 @@ export default [
   },
   {
     name: 'checkIns',
-    login: 'director',
+    login: 'manager',
     async run(scene) {
       const { page, t } = scene;
       await openTask(scene, 'Sunrise Mall stand');

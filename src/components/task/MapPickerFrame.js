@@ -36,18 +36,24 @@ export default function MapPickerFrame({
   return (
     <Screen hasGutter={false} header={<TopBar title={title} onBack={onClose} />} footer={footer}>
       {children}
-      <Banner tone={error ? 'danger' : 'neutral'} message={error ?? hint} style={styles.hint} />
+      <Banner
+        tone={error ? 'danger' : 'neutral'}
+        icon={error ? 'alert-circle-outline' : 'hand-left-outline'}
+        message={error ?? hint}
+        style={styles.hint}
+      />
       <View style={styles.rail}>{rail}</View>
     </Screen>
   );
 }
 
-const createStyles = ({ shadows, spacing }) => ({
+const createStyles = ({ colors, shadows, spacing }) => ({
   hint: {
     position: 'absolute',
     top: spacing.md,
     right: spacing.mapGutter,
     left: spacing.mapGutter,
+    backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
   rail: { position: 'absolute', right: spacing.mapGutter, bottom: spacing.xxl, gap: spacing.sm },

@@ -10,15 +10,15 @@ import LoadError from '../app/LoadError.js';
 import SkeletonRows from '../ui/SkeletonRows.js';
 import NoTasks from './NoTasks.js';
 import OwnTaskRow from './OwnTaskRow.js';
-import TeamTaskRow, { TaskResultsRow } from './TeamTaskRow.js';
+import { TaskProgressRow, TaskResultsRow } from './TeamTaskRow.js';
 
 const POSITION_MAINTENANCE = { disabled: true };
 
 /** `emptyAction` holds the action props of the empty state. */
-export default function TaskList({ group, emptyAction }) {
+export default function TaskList({ group, scope, emptyAction }) {
   const styles = useStyles(createStyles);
   const { role } = useSession().profile;
-  const { tasks, isLoading, error, loadMore, retry } = useTaskList(group);
+  const { tasks, isLoading, error, loadMore, retry } = useTaskList({ group, scope });
   const getResults = useOwnTaskResults();
   const isEmpty = tasks.length === 0;
 
@@ -26,7 +26,7 @@ export default function TaskList({ group, emptyAction }) {
     if (role === 'prospector') {
       return <OwnTaskRow task={task} leadCount={getResults(task.id).leadCount} />;
     }
-    return group === 'upcoming' ? <TeamTaskRow task={task} /> : <TaskResultsRow task={task} />;
+    return group === 'upcoming' ? <TaskProgressRow task={task} /> : <TaskResultsRow task={task} />;
   }
 
   function renderStatus() {

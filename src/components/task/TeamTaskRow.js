@@ -11,7 +11,7 @@ import Skeleton from '../ui/Skeleton.js';
 import TaskRow from './TaskRow.js';
 import { formatTaskWindow, joinCaption } from './taskPresentation.js';
 
-export default function TeamTaskRow({ task, leadCount = null, children }) {
+function TeamTaskRow({ task, leadCount = null, children }) {
   const { t } = useTranslation('tasks');
   const formatters = useFormatters();
   const count = task.assigneeNames.length;

@@ -22,8 +22,13 @@ export default {
     otherDays: 'Past and upcoming',
   },
   list: {
-    headline: 'Team <accent>tasks</accent>',
-    ownHeadline: 'Your <accent>tasks</accent>',
+    headlines: {
+      prospector: 'Your <accent>tasks</accent>',
+      manager: 'Team <accent>tasks</accent>',
+      director: 'Project <accent>tasks</accent>',
+    },
+    team: 'Team',
+    allTeams: 'All teams',
     groups: { today: 'Today', upcoming: 'Upcoming', past: 'Past', accounts: 'Major accounts' },
   },
   empty: {

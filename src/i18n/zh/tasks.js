@@ -20,8 +20,13 @@ export default {
     otherDays: '历史与后续任务',
   },
   list: {
-    headline: '团队<accent>任务</accent>',
-    ownHeadline: '我的<accent>任务</accent>',
+    headlines: {
+      prospector: '我的<accent>任务</accent>',
+      manager: '团队<accent>任务</accent>',
+      director: '项目<accent>任务</accent>',
+    },
+    team: '团队',
+    allTeams: '全部团队',
     groups: { today: '今日', upcoming: '后续', past: '历史', accounts: '大客户' },
   },
   empty: {

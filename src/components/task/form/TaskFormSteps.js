@@ -71,8 +71,7 @@ export default function TaskFormSteps({ form, isEditing, onOpenAreaEditor }) {
   );
 
   return (
-    // The key starts each step at the top of its scroll view.
-    <Screen key={step} isScrollable header={header} footer={footer} contentStyle={styles.content}>
+    <Screen isScrollable header={header} footer={footer} contentStyle={styles.content}>
       <Headline text={t(`form.headlines.${step}`)} />
       {step === 'details' ? <DetailsStep control={control} /> : null}
       {step === 'area' ? <AreaStep control={control} onOpenEditor={onOpenAreaEditor} /> : null}
