@@ -29,6 +29,7 @@ export function useStatusCounts(teamId) {
     queryKey: ['statusCounts', scope],
     queryFn: fetchCounts,
     enabled: isEnabled,
+    staleTime: Infinity,
     refetchInterval: MINUTE_MS,
     meta: { isPersisted: true },
     gcTime: Infinity,
@@ -38,7 +39,7 @@ export function useStatusCounts(teamId) {
   const { counts } = useOwnRanking('day', { isPaused: !isVisible });
   const onSiteEventCount = counts.visitCount + counts.subscriptionCount + counts.signingCount;
   useEffect(() => {
-    if (isEnabled) refetch({ cancelRefetch: false });
+    if (isEnabled) refetch();
   }, [isEnabled, onSiteEventCount, refetch]);
 
   return { countsByStatus: data ?? null, error: isOnline ? error : OFFLINE_ERROR, retry: refetch };

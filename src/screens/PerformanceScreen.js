@@ -18,12 +18,17 @@ export default function PerformanceScreen() {
   const trend = useOwnTrend(periodType, { isPaused });
   const ranking = useRankingSelection(periodType, { isPaused });
 
+  function retryQueries() {
+    trend.retry();
+    ranking.retry();
+  }
+
   const header = (
     <>
       <PerformanceHeader periodType={periodType} rankingRows={ranking.rows} />
       <PeriodControl value={periodType} onChange={setPeriodType} />
       {trend.error ? (
-        <LoadError error={trend.error} onRetry={trend.retry} />
+        <LoadError error={trend.error} onRetry={retryQueries} />
       ) : (
         <TrendSection trend={trend} />
       )}

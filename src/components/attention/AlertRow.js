@@ -44,6 +44,7 @@ export default function AlertRow({ alert, now }) {
   const call = useAction(() => linking.openDialer(member.phone));
 
   const problem = t(`kinds.${kind}`, {
+    context: task && now <= task.endAt ? 'active' : undefined,
     duration: formatDuration(now - sinceAt),
     days: Math.floor((now - sinceAt) / DAY_MS),
     percent: Math.round(batteryLevel * 100),

@@ -63,13 +63,14 @@ function Funnel({ counts, isLoading }) {
 export default function FunnelHero({ teamId, ranking, periodType, onPeriodChange }) {
   const { t } = useTranslation('home');
   const { isLive, ...attendance } = useAttendance(teamId);
+  const hasAttendance = attendance.onShiftCount !== null && attendance.memberCount > 0;
   const counts = sumCounts(ranking.rows.filter((row) => !teamId || row.subjectId === teamId));
 
   return (
     <HeroCard>
       <LiveOverline
         isLive={isLive && attendance.onShiftCount > 0}
-        label={attendance.onShiftCount === null ? t('funnel') : t('attendance', attendance)}
+        label={hasAttendance ? t('attendance', attendance) : t('funnel')}
       />
       <PeriodControl value={periodType} onChange={onPeriodChange} />
       {ranking.error ? (

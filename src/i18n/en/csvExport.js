@@ -4,7 +4,7 @@ export default {
     message:
       'Every lead that matches your search and filters goes into one file for Excel. It includes phone numbers, so share it with care.',
     action: 'Export CSV',
-    preparing: 'Counting leads…',
+    preparing: 'Preparing the file…',
     progress: '{{rowCount}} of {{totalCount}} exported',
   },
   ranking: { title: 'Export ranking' },

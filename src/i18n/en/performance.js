@@ -10,7 +10,7 @@ export default {
   },
   ranking: 'Ranking',
   subjects: { member: 'People', team: 'Teams' },
-  scope: { showProject: 'Whole project', showTeam: 'My team only' },
+  scope: { showProject: 'See whole project', showTeam: 'See my team' },
   ownTag: { member: 'You', team: 'Your team' },
   ownRank: {
     member: "You're #{{rank}} of {{total}}",

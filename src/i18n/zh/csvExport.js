@@ -4,7 +4,7 @@ export default {
     message:
       '符合当前搜索和筛选条件的全部客户将导出为一个文件，可用 Excel 打开。文件含手机号，请谨慎分享。',
     action: '导出 CSV',
-    preparing: '正在统计客户…',
+    preparing: '正在准备文件…',
     progress: '已导出 {{rowCount}} / {{totalCount}}',
   },
   ranking: { title: '导出排行榜' },

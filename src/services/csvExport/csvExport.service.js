@@ -10,14 +10,21 @@ import { createErrorLogger } from '../../utils/errorLogger.js';
 import { buildLeadPageQuery, buildLeadsQuery, getLeadCursor } from '../queries/leads.query.js';
 import { buildLeadColumns, buildRankingColumns } from './columns.js';
 
-export const EXPORT_PAGE_SIZE = 500;
+const PAGE_SIZE = 500;
 const DIRECTORY_NAME = 'exports';
 
 function throwStorageError(error) {
   throw new AppError('common:storageFailed', `Writing the export failed: ${error.message}`);
 }
 
-export function createCsvExportService({ database, device, i18n, queue, session }) {
+export function createCsvExportService({
+  database,
+  device,
+  i18n,
+  queue,
+  session,
+  pageSize = PAGE_SIZE,
+}) {
   const { clock, files, sharing } = device;
   let controller = null;
 
@@ -91,11 +98,11 @@ export function createCsvExportService({ database, device, i18n, queue, session 
         totalCount ??= await countLeads();
         const startAfter = lastLead ? getLeadCursor(lastLead) : null;
         const records = await database.fetchDocuments(
-          buildLeadPageQuery({ ...filter, startAfter, limit: EXPORT_PAGE_SIZE }),
+          buildLeadPageQuery({ ...filter, startAfter, limit: pageSize }),
         );
         rowCount += records.length;
         onProgress?.({ rowCount, totalCount: Math.max(totalCount, rowCount) });
-        return { records, hasMore: records.length === EXPORT_PAGE_SIZE };
+        return { records, hasMore: records.length === pageSize };
       }
 
       const { day } = getPeriodKeys(clock.now(), locale.utcOffsetMinutes);

@@ -1,0 +1,23 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildErpEvent, postErpEvents } from '../support/erpClient.js';
+import { createMember, createStaffedProject, createUniquePhone } from '../support/fixtures.js';
+import { createLead } from '../support/leadFixtures.js';
+import { addLead, waitForEmptyQueue } from '../support/queueHelpers.js';
+import { renderApp } from '../support/renderApp.js';
+
+test('4 leads and 1 signing score 14 and rank above 5 leads', async () => {
+  const { project, team, prospector } = await createStaffedProject();
+  const teammate = await createMember(team, { displayName: 'Zhang Wei' });
+  await Promise.all(Array.from({ length: 5 }, () => createLead(teammate)));
+  const { services } = await renderApp({ user: prospector });
+  const phones = Array.from({ length: 4 }, createUniquePhone);
+  for (const phone of phones) await addLead(services, { phone });
+  await waitForEmptyQueue(services);
+  await postErpEvents([buildErpEvent(project, { phone: phones[0] }, { status: 'signed' })]);
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Performance' }));
+
+  expect(await screen.findByLabelText(/^Rank 1, Li Na, score 14,/)).toHaveTextContent(/14/);
+  expect(await screen.findByLabelText(/^Rank 2, Zhang Wei, score 5,/)).toBeOnTheScreen();
+});

@@ -1,0 +1,143 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { getPeriodRange } from '../../domain/period.js';
+import { DAY_MS, MINUTE_MS } from '../../domain/time.js';
+import {
+  createDirector,
+  createMember,
+  createStaffedProject,
+  createTeam,
+} from '../support/fixtures.js';
+import { createCountedLead } from '../support/rankingFixtures.js';
+import { renderApp } from '../support/renderApp.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+let project;
+let team;
+let manager;
+let prospector;
+
+beforeEach(async () => {
+  ({ project, team, manager, prospector } = await createStaffedProject());
+});
+
+async function openPerformance(options) {
+  const app = await renderApp(options);
+  await userEvent.press(await screen.findByRole('tab', { name: 'Performance' }));
+  return app;
+}
+
+async function createRankedMember(memberTeam, displayName, leadOverrides) {
+  await createCountedLead(await createMember(memberTeam, { displayName }), leadOverrides);
+}
+
+describe('with results in two teams', () => {
+  beforeEach(async () => {
+    const { team: westTeam } = await createTeam(project, { name: 'West Team' });
+    await createCountedLead(prospector);
+    await createRankedMember(team, 'Zhang Wei', { createdAt: Date.now() - MINUTE_MS });
+    await createRankedMember(westTeam, 'Huang Lei', { visitedAt: Date.now() });
+  });
+
+  test.each([
+    ["a prospector's own", () => prospector, 1],
+    ["a manager's team's", () => manager, 2],
+    ["a director's project's", () => createDirector(project), 3],
+  ])('the tiles count %s leads', async (_description, getUser, expectedCount) => {
+    await openPerformance({ user: await getUser() });
+
+    expect(await screen.findByLabelText(`Leads: ${expectedCount}`)).toBeOnTheScreen();
+  });
+
+  test('the own row is marked, below an equal score that was reached earlier', async () => {
+    await openPerformance({ user: prospector });
+
+    expect(await screen.findByLabelText(/^Rank 2, Li Na, score 1, You,/)).toBeOnTheScreen();
+  });
+
+  test("the whole project's ranking names each person's team", async () => {
+    await openPerformance({ user: prospector });
+
+    await userEvent.press(await screen.findByLabelText('See whole project'));
+
+    expect(await screen.findByLabelText(/^Rank 1, Huang Lei, score 4, West/)).toBeOnTheScreen();
+  });
+
+  test('Teams ranks the teams', async () => {
+    await openPerformance({ user: prospector });
+
+    await userEvent.press(await screen.findByLabelText('Teams'));
+
+    expect(await screen.findByLabelText(/^Rank 2, East Team, score 2, Your/)).toBeOnTheScreen();
+  });
+});
+
+test('a rank below the top three is also shown above the list', async () => {
+  for (const name of ['Zhang Wei', 'Yang Fan', 'Luo Xin']) await createRankedMember(team, name);
+  await createCountedLead(prospector);
+
+  await openPerformance({ user: prospector });
+
+  expect(await screen.findByText("You're #4 of 4")).toBeOnTheScreen();
+});
+
+test("today's bars include the six days before", async () => {
+  await createCountedLead(prospector, { createdAt: Date.now() - 6 * DAY_MS });
+  await createCountedLead(prospector);
+
+  await openPerformance({ user: prospector });
+
+  expect(await screen.findByLabelText(/^Leads by day.*: 1, 0, 0, 0, 0, 0, 1$/)).toBeOnTheScreen();
+});
+
+test('more visits than leads show as 100%+', async () => {
+  await createCountedLead(prospector, { createdAt: Date.now() - DAY_MS, visitedAt: Date.now() });
+  await createCountedLead(prospector, { visitedAt: Date.now() });
+
+  await openPerformance({ user: prospector });
+
+  expect(await screen.findByLabelText('Visit rate: 100%+')).toBeOnTheScreen();
+});
+
+test('a new lead appears while the screen is open', async () => {
+  await openPerformance({ user: manager });
+  await screen.findByText('Nobody has scored yet');
+
+  await createCountedLead(prospector);
+
+  expect(await screen.findByLabelText(/^Rank 1, Li Na, score 1,/)).toBeOnTheScreen();
+});
+
+test("Today starts again at the project's midnight", async () => {
+  await createCountedLead(prospector);
+  const { device } = await openPerformance({ user: prospector });
+  await screen.findByLabelText('Leads: 1');
+
+  device.clock.setNow(getPeriodRange('day', Date.now(), project.utcOffsetMinutes).endAt);
+
+  expect(await screen.findByLabelText('Leads: 0')).toBeOnTheScreen();
+  expect(await screen.findByText('Nobody has scored yet')).toBeOnTheScreen();
+});
+
+test("yesterday's ranking is removed from the phone's stored cache", async () => {
+  await createCountedLead(prospector);
+  const { device } = await openPerformance({ user: prospector });
+  await waitUntil(async () => (await device.storage.getItem('cache'))?.includes('_day_'));
+
+  device.clock.advance(DAY_MS);
+
+  await waitFor(async () => expect(await device.storage.getItem('cache')).not.toContain('_day_'));
+});
+
+test('the last figures are shown after a restart offline', async () => {
+  await createCountedLead(prospector);
+  const { device, close } = await openPerformance({ user: prospector });
+  await waitUntil(async () => (await device.storage.getItem('cache'))?.includes('_week_'));
+  await close();
+  device.network.setIsOnline(false);
+
+  await openPerformance({ device });
+
+  expect(await screen.findByText('Showing the last figures received')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Leads: 1')).toBeOnTheScreen();
+});
