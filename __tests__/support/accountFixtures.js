@@ -34,11 +34,16 @@ export function saveGrant(grant) {
   return saveDocument('grants', { id: getGrantId(grant), ...grant });
 }
 
-/** Requests a code for `phone` and returns the code that the fake gateway received. */
-export async function requestCode(phone) {
-  await callFunction(null, 'requestPhoneCode', { phone });
+/** Returns the latest code that the fake gateway received for `phone`, or null. */
+export async function fetchSentCode(phone) {
   const response = await fetch(`${getLoopbackUrl(ports.smsGateway)}/?phone=${phone}`);
   return (await response.json()).code;
+}
+
+/** Requests a code for `phone` and returns it. */
+export async function requestCode(phone) {
+  await callFunction(null, 'requestPhoneCode', { phone });
+  return fetchSentCode(phone);
 }
 
 export function getTokenUserId(customToken) {

@@ -1,13 +1,24 @@
 // npm test: runs Jest against the emulators, and starts them unless `npm run emulators` has.
 
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 
 import { TEST_BASE_PORT } from '../config.js';
 import { startBackend } from '../server/backend.js';
 import { isEmulatorSuiteRunning } from '../server/emulators.js';
 import { getEmulatorEnvironment, readPorts } from '../server/environment.js';
+import { isMetroRunning, startMetro } from '../server/metro.js';
 import { runCommand } from '../server/runCommand.js';
+
+const BROWSER_TEST_DIRECTORY = '/__tests__/browser/';
+
+const jestArguments = process.argv.slice(2);
+
+function isBrowserTestSelected() {
+  const listArguments = [...jestArguments, '--listTests', '--watch=false', '--watchAll=false'];
+  const { stdout } = spawnSync('jest', listArguments, { encoding: 'utf8' });
+  return stdout.includes(BROWSER_TEST_DIRECTORY);
+}
 
 await runCommand(async (addCleanup) => {
   const ports = readPorts(TEST_BASE_PORT);
@@ -16,7 +27,13 @@ await runCommand(async (addCleanup) => {
     addCleanup(backend.stop);
   }
 
-  const jest = spawn('jest', process.argv.slice(2), {
+  // Browser test files run in separate processes and share this one preview.
+  if (isBrowserTestSelected() && !(await isMetroRunning(ports))) {
+    const metro = await startMetro(ports);
+    addCleanup(metro.stop);
+  }
+
+  const jest = spawn('jest', jestArguments, {
     stdio: 'inherit',
     env: { ...process.env, ...getEmulatorEnvironment(ports) },
   });

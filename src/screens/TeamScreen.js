@@ -11,11 +11,14 @@ import MemberRow from '../components/team/MemberRow.js';
 import RemovalResultBanner from '../components/team/RemovalResultBanner.js';
 import RemoveMemberSheet from '../components/team/RemoveMemberSheet.js';
 import EmptyState from '../components/ui/EmptyState.js';
+import ErrorText from '../components/ui/ErrorText.js';
 import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
 import SkeletonRows from '../components/ui/SkeletonRows.js';
 import TopBar from '../components/ui/TopBar.js';
+import { useDevice } from '../context/DeviceContext.js';
 import { useSession } from '../context/SessionContext.js';
+import { useAction } from '../hooks/useAction.js';
 import { useStyles } from '../hooks/useStyles.js';
 import { useTeamRoster } from '../hooks/useTeamRoster.js';
 
@@ -36,11 +39,13 @@ function RosterPlaceholder({ isLoading, error, retry }) {
 export default function TeamScreen({ navigation }) {
   const { t } = useTranslation('team');
   const styles = useStyles(createStyles);
+  const { linking } = useDevice();
   const { profile, project } = useSession();
   const { scope, staff, shiftsByUserId, isStateKnown, ...status } = useTeamRoster();
   const [menuMember, setMenuMember] = useState(null);
   const [memberToRemove, setMemberToRemove] = useState(null);
   const [removal, setRemoval] = useState(null);
+  const call = useAction(linking.openDialer);
 
   function handleRemoved(result) {
     setMemberToRemove(null);
@@ -55,6 +60,7 @@ export default function TeamScreen({ navigation }) {
         subtitle={staff.length > 0 ? t('memberCount', { count: staff.length }) : null}
         style={styles.header}
       />
+      <ErrorText message={call.error ? t('members.callFailed') : null} />
       <InviteRow />
     </>
   );
@@ -89,6 +95,7 @@ export default function TeamScreen({ navigation }) {
       {menuMember ? (
         <MemberMenuSheet
           member={menuMember}
+          onCall={() => call.run(menuMember.phone)}
           onRemove={() => setMemberToRemove(menuMember)}
           onClose={() => setMenuMember(null)}
         />

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { AppError } from '../../domain/appError.js';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time.js';
+import { createErrorLogger } from '../utils/errorLogger.js';
 import { endShiftAndFlush } from './endShiftAndFlush.js';
 
 const LEAVE_FLUSH_TIMEOUT_MS = 30 * SECOND_MS;
@@ -15,11 +16,16 @@ export function createTeamsService({ functions, preferences, queue, session, tra
   const store = createStore(() => ({ shouldOpenInvite: false }));
   let isLeaving = false;
 
-  function recordRemoval({ profile }, { profile: previousProfile }) {
+  function handleTeamChange({ profile }, { profile: previousProfile }) {
     if (previousProfile === null || profile?.teamId === previousProfile.teamId) return;
-    const wasRemoved = profile?.teamId === null && !isLeaving;
+    const hasDeparted = profile?.teamId === null;
+    const wasRemoved = hasDeparted && !isLeaving;
     preferences.setState({ removedFromTeamName: wasRemoved ? previousProfile.teamName : null });
     isLeaving = false;
+    // Uploaded items are copies of customer records that the user may no longer read.
+    if (hasDeparted) {
+      queue.prune(queue.store.getState().items).catch(createErrorLogger('Pruning the queue'));
+    }
   }
 
   /** Returns `{ transferredLeadCount }`. */
@@ -31,7 +37,7 @@ export function createTeamsService({ functions, preferences, queue, session, tra
     );
   }
 
-  session.store.subscribe(recordRemoval);
+  session.store.subscribe(handleTeamChange);
 
   return {
     store,

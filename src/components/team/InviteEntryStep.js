@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import ServerActionButton from '../app/ServerActionButton.js';
-import OrDivider from '../auth/OrDivider.js';
 import Banner from '../ui/Banner.js';
 import FormTextField from '../ui/FormTextField.js';
 import Screen from '../ui/Screen.js';
@@ -57,7 +56,6 @@ export default function InviteEntryStep({ control, lookup, onScan, onPaste }) {
             style={styles.header}
           />
           <InviteScanner onScan={onScan} />
-          <OrDivider />
         </>
       )}
       <FormTextField

@@ -10,6 +10,7 @@ import { useDevice } from '../../context/DeviceContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useScannerPermission } from '../../hooks/useScannerPermission.js';
 import { useStyles } from '../../hooks/useStyles.js';
+import OrDivider from '../auth/OrDivider.js';
 import AppText from '../ui/AppText.js';
 import Banner from '../ui/Banner.js';
 import Button from '../ui/Button.js';
@@ -36,7 +37,7 @@ function Viewfinder({ onScan, onMountError }) {
           <Path
             d={CORNERS_PATH}
             fill="none"
-            stroke={colors.accent}
+            stroke={colors.onMedia}
             strokeWidth={2}
             strokeLinecap="round"
           />
@@ -56,16 +57,7 @@ export default function InviteScanner({ onScan }) {
   const { permission, requestPermission } = useScannerPermission();
   const [hasFailed, setHasFailed] = useState(false);
 
-  if (permission === null) return <HeroCard style={styles.frame} />;
-  if (permission.status === 'undetermined') {
-    return (
-      <HeroCard style={[styles.frame, styles.prompt]}>
-        <Icon name="qr-code-outline" size={56} />
-        <Button icon="camera-outline" label={t('join.enableCamera')} onPress={requestPermission} />
-      </HeroCard>
-    );
-  }
-  if (permission.status === 'denied') {
+  if (permission?.status === 'denied') {
     const { canAskAgain } = permission;
     return (
       <Banner
@@ -88,11 +80,28 @@ export default function InviteScanner({ onScan }) {
       />
     );
   }
-  return <Viewfinder onScan={onScan} onMountError={() => setHasFailed(true)} />;
+  return (
+    <>
+      {permission?.status === 'granted' ? (
+        <Viewfinder onScan={onScan} onMountError={() => setHasFailed(true)} />
+      ) : (
+        <HeroCard style={[styles.frame, styles.prompt]}>
+          <Icon name="qr-code-outline" size={56} color="accent" />
+          <Button
+            variant="outline"
+            icon="camera-outline"
+            label={t('join.enableCamera')}
+            onPress={requestPermission}
+          />
+        </HeroCard>
+      )}
+      <OrDivider />
+    </>
+  );
 }
 
 const createStyles = ({ colors, radii, spacing }) => ({
-  frame: { flexGrow: 1, minHeight: 160, maxHeight: 346 },
+  frame: { flexGrow: 1, minHeight: 150, maxHeight: 346 },
   prompt: { alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
   viewfinder: {
     justifyContent: 'flex-end',

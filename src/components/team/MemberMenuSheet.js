@@ -4,22 +4,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { formatPhone } from '../../../domain/phone.js';
-import { useDevice } from '../../context/DeviceContext.js';
-import { createErrorLogger } from '../../utils/errorLogger.js';
 import MenuSheet from '../ui/MenuSheet.js';
 
-export default function MemberMenuSheet({ member, onRemove, onClose }) {
+export default function MemberMenuSheet({ member, onCall, onRemove, onClose }) {
   const { t } = useTranslation('team');
   const navigation = useNavigation();
-  const { linking } = useDevice();
 
   const items = [
     {
       label: t('common:actions.call'),
       icon: 'call-outline',
       caption: formatPhone(member.phone),
-      onPress: () =>
-        linking.openDialer(member.phone).catch(createErrorLogger('Opening the dialer')),
+      onPress: onCall,
     },
     {
       label: t('members.route'),

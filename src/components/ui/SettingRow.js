@@ -52,5 +52,5 @@ const createStyles = ({ sizes, spacing }) => ({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
-  value: { maxWidth: '42%' },
+  value: { maxWidth: '52%' },
 });

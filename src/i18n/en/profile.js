@@ -19,8 +19,8 @@ export default {
     title: 'Change your name',
     message: 'Records that you already saved keep the old one.',
   },
-  language: { title: 'Language', system: 'Same as phone', en: 'English', zh: '简体中文' },
-  appearance: { title: 'Appearance', system: 'Same as phone', light: 'Light', dark: 'Dark' },
+  language: { title: 'Language', system: 'System', en: 'English', zh: '简体中文' },
+  appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
   version: 'Version',
   signOut: {
     title: 'Sign out?',

@@ -1,0 +1,21 @@
+// Opens the preview that `npm test` serves for browser tests. Each test file has one Chromium.
+
+import { launchBrowser, openPreview } from '../../dev/browser/driver.js';
+import { getPreviewUrl } from '../../dev/server/metro.js';
+import { addCleanup } from './cleanup.js';
+import { ports } from './ports.js';
+
+let browser;
+
+beforeAll(async () => {
+  browser = await launchBrowser();
+});
+
+afterAll(() => browser?.close());
+
+/** Returns a page with its own storage, closed after the test. See `openPreview` for `options`. */
+export async function openPhone(options) {
+  const page = await openPreview(browser, { url: getPreviewUrl(ports), ...options });
+  addCleanup(() => page.close());
+  return page;
+}

@@ -1,0 +1,83 @@
+import { createProject, createUser } from '../../../__tests__/support/fixtures.js';
+import { clickButton } from '../accountSteps.js';
+
+export default [
+  {
+    name: 'join',
+    login: () => createUser(),
+    async run({ page, capture, t, openLink, goOffline }) {
+      await capture();
+      await clickButton(page, t('team:join.enableCamera'));
+      await capture('camera');
+      await openLink('footfall://join/ZZ22ZZ22');
+      await page.getByText(t('team:errors.inviteInvalid')).waitFor();
+      await capture('invalid');
+      await openLink('footfall://join/EAST7K2M');
+      await page.getByText(t('team:join.invitedTo')).waitFor();
+      await capture('found');
+      await goOffline();
+      await capture('offline');
+    },
+  },
+  {
+    name: 'removedWithoutCamera',
+    login: 'teamlessProspector',
+    async run({ page, capture, t }) {
+      await page.evaluate(() => {
+        window.footfall.device.camera.setRequestAnswer('denied');
+        window.footfall.services.preferences.setState({ removedFromTeamName: 'East Team' });
+      });
+      await clickButton(page, t('team:join.enableCamera'));
+      await capture();
+    },
+  },
+  {
+    name: 'linkRefused',
+    login: 'newMember',
+    async run({ capture, openLink }) {
+      await openLink('footfall://join/EAST7K2M');
+      await capture();
+    },
+  },
+  {
+    name: 'create',
+    async login() {
+      const projects = [await createProject(), await createProject({ name: 'Harbor Heights' })];
+      return createUser({ role: 'manager', grantedProjectIds: projects.map(({ id }) => id) });
+    },
+    async run({ page, capture, t }) {
+      await clickButton(page, t('team:create.submit'));
+      await capture('invalid');
+      await page.getByLabel(t('team:create.name')).fill('North Team');
+      await clickButton(page, t('team:project'));
+      await page.getByRole('radio', { name: 'Harbor Heights' }).click();
+      await capture();
+      await clickButton(page, t('team:create.submit'));
+      await page.getByLabel(t('team:invite.qrLabel')).waitFor();
+      await capture('done');
+    },
+  },
+  {
+    name: 'createLoading',
+    login: null,
+    async run({ capture, signIn, stallBackend }) {
+      await stallBackend('batchGet');
+      await signIn('teamlessManager');
+      await capture();
+    },
+  },
+  {
+    name: 'createError',
+    login: null,
+    async run({ capture, signIn, failBackend }) {
+      await failBackend('batchGet');
+      await signIn('teamlessManager');
+      await capture();
+    },
+  },
+  {
+    name: 'createWithoutGrant',
+    login: () => createUser({ role: 'manager' }),
+    run: ({ capture }) => capture(),
+  },
+];

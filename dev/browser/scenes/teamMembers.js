@@ -1,0 +1,75 @@
+import { createMember, createProject, createTeam } from '../../../__tests__/support/fixtures.js';
+import { createLead } from '../../../__tests__/support/leadFixtures.js';
+import { clickButton, clickTab } from '../accountSteps.js';
+
+async function openTeam({ page, t }) {
+  await clickTab(page, t('tabs.Profile'));
+  await clickButton(page, t('profile:team'));
+}
+
+export default [
+  {
+    name: 'team',
+    login: 'manager',
+    async run({ page, capture, t, goOffline }) {
+      await openTeam({ page, t });
+      await page.getByText(t('map:states.notStarted')).last().waitFor();
+      await capture();
+      await clickButton(page, 'Guo Tao');
+      await capture('member');
+      await clickButton(page, t('team:members.remove'));
+      await capture('remove');
+      await clickButton(page, t('actions.cancel'));
+      await goOffline();
+      await capture('offline');
+      await clickButton(page, t('team:invite.action'));
+      await capture('invite');
+      await clickButton(page, t('team:invite.regenerate'));
+      await capture('regenerate offline');
+    },
+  },
+  {
+    name: 'lastMember',
+    async login() {
+      const { team, manager } = await createTeam(await createProject(), {
+        inviteExpiresAt: Date.now(),
+      });
+      await createLead(await createMember(team));
+      return manager;
+    },
+    async run({ page, capture, t }) {
+      await openTeam({ page, t });
+      await clickButton(page, t('team:invite.action'));
+      await capture('expired invite');
+      await clickButton(page, t('ui:back'));
+      await clickButton(page, 'Li Na');
+      await clickButton(page, t('team:members.remove'));
+      await clickButton(page, t('team:removal.confirm'));
+      await page.getByText(t('team:removal.doneTitle', { name: 'Li Na' })).waitFor();
+      await capture('removed');
+    },
+  },
+  {
+    name: 'loading',
+    login: null,
+    async run({ page, capture, t, signIn, stallBackend, goOffline }) {
+      await stallBackend('collectionId');
+      await signIn('manager');
+      await openTeam({ page, t });
+      await capture();
+      await clickButton(page, t('team:invite.action'));
+      await goOffline();
+      await capture('invite offline');
+    },
+  },
+  {
+    name: 'error',
+    login: null,
+    async run({ page, capture, t, signIn, failBackend }) {
+      await failBackend('collectionId');
+      await signIn('manager');
+      await openTeam({ page, t });
+      await capture();
+    },
+  },
+];
