@@ -3,7 +3,7 @@ import Supercluster from 'supercluster';
 
 import { calculateDistanceM } from './geo.js';
 
-const SAME_SITE_RADIUS_M = 150;
+const SAME_SITE_RADIUS_M = 300;
 const WORLD_BOUNDS = [-180, -90, 180, 90];
 // With `extent` equal to the tile size, `radius` is in screen points.
 const CLUSTER_OPTIONS = { radius: 44, extent: 256, maxZoom: 22 };

@@ -8,7 +8,7 @@ import { EARTH_RADIUS_M, toRadians } from './geo.js';
 export const MAX_BIN_COUNT = 80;
 
 const QUALIFIED_INTENTIONS = ['A', 'B'];
-const CELLS_ACROSS_REGION = 7;
+const CELLS_ACROSS_REGION = 11;
 // The radius of the sparsest and of the densest bin, as a fraction of the cell size.
 const MIN_RADIUS_RATIO = 0.35;
 const MAX_RADIUS_RATIO = 0.9;

@@ -4,7 +4,7 @@ import simplify from 'simplify-js';
 
 // About 450 m, so that a single point is shown with its streets.
 const MIN_DELTA = 0.004;
-const MARGIN_FACTOR = 1.35;
+const MARGIN_FACTOR = 1.25;
 const TILE_SIZE = 256;
 
 function measureAxis(values) {
@@ -27,7 +27,7 @@ export function getEnclosingRegion(points) {
 
 /** Returns the whole Web Mercator zoom level at which `region` spans `width` screen points. */
 export function getZoomLevel(region, width) {
-  return Math.round(Math.log2((360 * width) / (TILE_SIZE * region.lngDelta)));
+  return Math.floor(Math.log2((360 * width) / (TILE_SIZE * region.lngDelta)));
 }
 
 /** Drops the `points` of a line that move it by less than one screen point at `zoomLevel`. */

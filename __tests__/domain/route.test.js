@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { calculateDistanceM } from '../../domain/geo.js';
 import { buildRoute } from '../../domain/route.js';

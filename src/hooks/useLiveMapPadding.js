@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const CHIP_ROW_HEIGHT = 56;
 const MAX_PANEL_HEIGHT = 236;
-const MAX_PANEL_RATIO = 0.32;
+const MAX_PANEL_RATIO = 0.35;
 
 /**
  * Returns the edges of the Live map that its chips and its collapsed panel cover. It is the same

@@ -7,10 +7,6 @@ import { useServices } from '../context/ServicesContext.js';
 import { useIsConnected } from './useConnection.js';
 import { OFFLINE_ERROR } from './useLiveQuery.js';
 
-function useRouteState(scope, selectValue) {
-  return useStore(useServices().liveRoutes.getStore(scope), selectValue);
-}
-
 /** Keeps the routes of `scope` up to date, without a render for each new point. */
 export function useRouteFeed({ scope: { projectId, teamId, userId }, isPaused = false }) {
   const { liveRoutes } = useServices();
@@ -36,13 +32,8 @@ export function useRouteFeed({ scope: { projectId, teamId, userId }, isPaused = 
   };
 }
 
-/** Returns `routesByUserId`, an object that changes with every new point in `scope`. */
-export function useLiveRoutes({ scope, isPaused }) {
-  const { getRoutesByUserId, ...status } = useRouteFeed({ scope, isPaused });
-  return { routesByUserId: useRouteState(scope, (state) => state.routesByUserId), ...status };
-}
-
 /** Returns one member's route, or null, from the feed that a parent keeps up to date. */
 export function useMemberRoute({ scope, userId }) {
-  return useRouteState(scope, (state) => state.routesByUserId[userId] ?? null);
+  const store = useServices().liveRoutes.getStore(scope);
+  return useStore(store, (state) => state.routesByUserId[userId] ?? null);
 }

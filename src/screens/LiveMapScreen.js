@@ -57,6 +57,7 @@ export default function LiveMapScreen({ navigation, route: { params } }) {
           <TeamLayers
             activity={activity}
             selectedMember={selectedMember}
+            isDimmed={suggestions.isShown && selectedMember === null}
             onSelectMember={selectMember}
             onOpenCheckIns={setOpenCheckIns}
             onZoomToPoints={(points) => mapRef.current.fitToPoints(points)}

@@ -25,6 +25,7 @@ export default function HeatLegend({ heat: { points, isTruncated, isLoading, err
         title={t('heat.failed')}
         actionLabel={t('common:actions.retry')}
         onAction={retry}
+        style={styles.error}
       />
     );
   }
@@ -60,16 +61,17 @@ const createStyles = ({ colors, radii, spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    alignSelf: 'flex-start',
     maxWidth: '100%',
     columnGap: spacing.md,
     paddingHorizontal: spacing.md,
-    paddingVertical: 6,
+    paddingVertical: spacing.sm,
+    marginVertical: spacing.xs,
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: radii.banner,
     backgroundColor: colors.background,
   },
+  error: { width: '100%', marginVertical: spacing.xs },
   scale: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   gradient: { width: 44, height: 8, borderRadius: 4 },
 });

@@ -47,8 +47,8 @@ export default function MapControls({
             onFitToTeam={onFitToTeam}
           />
           {heat.isShown ? <HeatChips heat={heat} /> : null}
+          {heat.isShown ? <HeatLegend heat={heat} /> : null}
         </View>
-        {heat.isShown ? <HeatLegend heat={heat} /> : null}
         {activity.isReconnecting ? (
           <Banner
             tone="warning"
@@ -93,6 +93,7 @@ const createStyles = ({ shadows, spacing }) => ({
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     columnGap: spacing.sm,
     pointerEvents: 'box-none',
   },

@@ -44,7 +44,7 @@ export default function RouteGap({ gap, hasLabel }) {
       <MapPolyline
         isDashed
         points={[gap.from, gap.to]}
-        strokeColor={colors.textSecondary}
+        strokeColor={hasLabel ? colors.textSecondary : colors.buttonBorder}
         strokeWidth={3}
         zIndex={SHAPE_Z_INDEXES.route}
         testID="route-gap"

@@ -3,7 +3,7 @@ export default {
   allTeams: 'All teams',
   chooseTeam: 'Show a team',
   fitToTeam: 'Show everyone',
-  reconnecting: { title: 'Reconnecting', message: 'Showing the last positions' },
+  reconnecting: { title: 'Reconnecting', message: 'Last known data' },
   gap: 'Gap · {{duration}}',
   states: {
     onShift: 'On shift',
@@ -32,7 +32,7 @@ export default {
     checkIns: 'Check-ins',
     battery: 'Battery',
     mocked: 'Mocked location',
-    mockedMessage: "Part of today's route may not be real",
+    mockedMessage: 'Route may not be real',
     replay: 'Replay route',
     callFailed: "This device can't make calls. The number is {{phone}}.",
   },

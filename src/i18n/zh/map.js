@@ -3,7 +3,7 @@ export default {
   allTeams: '全部团队',
   chooseTeam: '选择团队',
   fitToTeam: '显示全部成员',
-  reconnecting: { title: '正在重新连接', message: '当前为最后位置' },
+  reconnecting: { title: '正在重新连接', message: '数据未更新' },
   gap: '中断 · {{duration}}',
   states: {
     onShift: '出勤中',
@@ -31,7 +31,7 @@ export default {
     checkIns: '打卡',
     battery: '电量',
     mocked: '虚拟定位',
-    mockedMessage: '今天的部分轨迹可能不真实',
+    mockedMessage: '轨迹可能不真实',
     replay: '轨迹回放',
     callFailed: '此设备无法拨打电话，号码是 {{phone}}。',
   },

@@ -1,0 +1,228 @@
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+
+import { calculateDistanceM } from '../../domain/geo.js';
+import { MINUTE_MS } from '../../domain/time.js';
+import { getMemberColor } from '../../src/theme/memberColors.js';
+import { LIGHT_THEME } from '../../src/theme/themes.js';
+import {
+  createDirector,
+  createMember,
+  createStaffedProject,
+  createTeam,
+} from '../support/fixtures.js';
+import { createLead } from '../support/leadFixtures.js';
+import { openLiveMap, pressMarker } from '../support/mapHelpers.js';
+import { renderApp } from '../support/renderApp.js';
+import { buildWalk, createRoute, createShift, savePoints } from '../support/routeFixtures.js';
+import { startProxy } from '../support/startServices.js';
+import { createCheckIn, createTask } from '../support/taskFixtures.js';
+
+let project;
+let team;
+let manager;
+let prospector;
+
+beforeEach(async () => {
+  ({ project, team, manager, prospector } = await createStaffedProject());
+});
+
+const findMarker = (user) => screen.findByTestId(`member-marker-${user.id}`);
+const findRow = (user) => screen.findByTestId(`member-row-${user.id}`);
+const getLegProps = (user) => screen.getByTestId(`route-leg-${user.id}`).props;
+const getCircle = (marker) =>
+  within(marker).getByTestId('member-circle', { includeHiddenElements: true });
+
+async function openMemberDetails() {
+  const app = await openLiveMap({ user: manager });
+  await userEvent.press(await findRow(prospector));
+  return { ...app, details: within(await screen.findByTestId('map-details')) };
+}
+
+describe('positions', () => {
+  test('draws a GPS position at its place on a GCJ-02 map', async () => {
+    await createRoute(prospector, project, { count: 1, start: { lat: 31.2304, lng: 121.4737 } });
+    await openLiveMap({ user: manager });
+
+    const { latitude: lat, longitude: lng } = (await findMarker(prospector)).props.coordinate;
+
+    expect(calculateDistanceM({ lat, lng }, { lat: 31.22846, lng: 121.47822 })).toBeLessThan(5);
+  });
+
+  test('a member who stands still for 11 minutes keeps their color', async () => {
+    await createRoute(prospector, project, { count: 23, stepM: 0 });
+    await openLiveMap({ user: manager });
+
+    expect(getCircle(await findMarker(prospector))).toHaveStyle({
+      backgroundColor: getMemberColor(prospector.id),
+    });
+  });
+
+  test('a member turns grey after 10 minutes without a new snapshot', async () => {
+    await createRoute(prospector, project);
+    const { device } = await openLiveMap({ user: manager });
+    await screen.findByLabelText('Li Na, On shift');
+
+    device.clock.advance(10 * MINUTE_MS);
+
+    expect(getCircle(await screen.findByLabelText('Li Na, No signal'))).toHaveStyle({
+      backgroundColor: LIGHT_THEME.map.inactiveMember,
+    });
+  });
+
+  test("a new point does not render another member's route again", async () => {
+    const teammate = await createMember(team, { displayName: 'Zhang Wei' });
+    const walk = buildWalk({ count: 3 });
+    const shift = await createShift(prospector, project);
+    await Promise.all([savePoints(shift, walk.slice(0, 2)), createRoute(teammate, project)]);
+    await openLiveMap({ user: manager });
+    await findRow(teammate);
+    await userEvent.press(screen.getByRole('button', { name: 'Show everyone' }));
+    const teammateProps = getLegProps(teammate);
+
+    await savePoints(shift, walk.slice(2));
+    await waitFor(() => expect(getLegProps(prospector).coordinates).toHaveLength(3));
+
+    expect(getLegProps(teammate)).toBe(teammateProps);
+  });
+});
+
+describe('member details', () => {
+  test("show the task, the age of the last point and today's figures", async () => {
+    const task = await createTask(manager, [prospector], { title: 'Riverside office towers' });
+    await createRoute(prospector, project, { count: 31, endAt: Date.now() - 3 * MINUTE_MS });
+    await Promise.all([
+      createLead(prospector),
+      createLead(prospector),
+      createCheckIn(prospector, task),
+    ]);
+
+    const { details } = await openMemberDetails();
+
+    for (const label of ['Leads: 2', 'km: 1.2', 'Check-ins: 1', 'Battery: 64%']) {
+      expect(await details.findByLabelText(label)).toBeOnTheScreen();
+    }
+    expect(details.getByText('Riverside office towers')).toBeOnTheScreen();
+    expect(details.getByText(/^[34] min ago$/)).toBeOnTheScreen();
+  });
+
+  test('open from the marker', async () => {
+    await createRoute(prospector, project);
+    await openLiveMap({ user: manager });
+
+    pressMarker(await findMarker(prospector));
+
+    expect(await screen.findByRole('heading', { name: 'Li Na' })).toBeOnTheScreen();
+  });
+
+  test('flag a mocked location', async () => {
+    await createRoute(prospector, project, { isMocked: true });
+
+    const { details } = await openMemberDetails();
+
+    expect(details.getByText('Mocked location')).toBeOnTheScreen();
+  });
+
+  test("Call dials the member's phone", async () => {
+    const { details, device } = await openMemberDetails();
+
+    await userEvent.press(details.getByRole('button', { name: 'Call' }));
+
+    expect(device.linking.getOpenedUrls()).toEqual([`tel:${prospector.phone}`]);
+  });
+
+  test("Replay route opens the member's day", async () => {
+    await createRoute(prospector, project);
+    const { details } = await openMemberDetails();
+
+    await userEvent.press(details.getByRole('button', { name: 'Replay route' }));
+
+    expect(await screen.findAllByTestId('route-leg')).not.toHaveLength(0);
+  });
+
+  test('Close returns to the list', async () => {
+    const { details } = await openMemberDetails();
+
+    await userEvent.press(details.getByRole('button', { name: 'Close' }));
+
+    expect(await findRow(prospector)).toHaveTextContent(/Not started/);
+  });
+});
+
+test("draws today's task areas", async () => {
+  await createTask(manager, [prospector], { radiusM: 350 });
+
+  await openLiveMap({ user: manager });
+
+  expect(await screen.findByTestId('task-area')).toHaveProp('radius', 350);
+});
+
+test('check-ins at one site share a marker that leads to each photo', async () => {
+  const teammate = await createMember(team, { displayName: 'Zhang Wei' });
+  const task = await createTask(manager, [prospector, teammate]);
+  await Promise.all([
+    createCheckIn(prospector, task),
+    createCheckIn(teammate, task, { taskTitle: 'Evening booth', distanceM: 95 }),
+  ]);
+  await openLiveMap({ user: manager });
+
+  pressMarker(await screen.findByLabelText('2 check-ins'));
+  await userEvent.press(await screen.findByRole('button', { name: 'Evening booth' }));
+
+  expect(await screen.findByText(/^Today \d\d:\d\d · 95 m/)).toBeOnTheScreen();
+});
+
+test('keeps the routes and shows "Reconnecting" when the server is lost', async () => {
+  await createRoute(prospector, project);
+  const { portOverrides, setMode } = await startProxy('firestore');
+  await openLiveMap({ user: manager, portOverrides });
+  await findMarker(prospector);
+
+  setMode('down');
+
+  expect(await screen.findByText('Reconnecting')).toBeOnTheScreen();
+  expect(getLegProps(prospector).coordinates).toHaveLength(5);
+});
+
+test('shows the points that arrived while another tab was open', async () => {
+  const shift = await createShift(prospector, project);
+  await openLiveMap({ user: manager });
+  await findRow(prospector);
+  await userEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+  await savePoints(shift, buildWalk());
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Map' }));
+
+  expect(await findMarker(prospector)).toBeOnTheScreen();
+});
+
+test('opened offline, says so and loads when the network returns', async () => {
+  await createRoute(prospector, project);
+  const { device, close } = await renderApp({ user: manager });
+  await close();
+  device.network.setIsOnline(false);
+  await openLiveMap({ device });
+  await screen.findByText("You're offline");
+
+  device.network.setIsOnline(true);
+
+  expect(await findMarker(prospector)).toBeOnTheScreen();
+});
+
+test('offers the invite to the manager of an empty team', async () => {
+  await openLiveMap({ user: (await createTeam(project)).manager });
+
+  expect(await screen.findByRole('button', { name: 'Invite members' })).toBeOnTheScreen();
+});
+
+test('a director sees every team and can filter to one', async () => {
+  const westMember = await createMember((await createTeam(project, { name: 'West Team' })).team);
+  await Promise.all([createRoute(prospector, project), createRoute(westMember, project)]);
+  await openLiveMap({ user: await createDirector(project) });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'All teams · 2 on shift' }));
+  await userEvent.press(await screen.findByRole('radio', { name: 'West Team' }));
+
+  expect(await screen.findByText('West Team · 1 on shift')).toBeOnTheScreen();
+  expect(await findMarker(westMember)).toBeOnTheScreen();
+  expect(screen.queryByTestId(`member-marker-${prospector.id}`)).toBeNull();
+});
