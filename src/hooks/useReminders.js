@@ -51,9 +51,9 @@ export function useReminderScheduling() {
   const { reminders } = useServices();
   const { appState } = useDevice();
   const { language } = useTranslation().i18n;
-  const { leads, data } = useOwnLeads();
+  const { leads, isLoading, error } = useOwnLeads();
   const permission = useReminderPermission();
-  const hasLoaded = data !== undefined;
+  const hasLoaded = !isLoading && error === null;
   useInitialPermissionRequest(permission);
 
   useEffect(() => {
