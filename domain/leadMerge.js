@@ -2,10 +2,10 @@
 
 import { noteSchema } from './followUp.js';
 
-/** Returns one note, or two when `summary` and `notes` together exceed a note's length. */
+/** Returns one note, or two when one would be too long. The first always contains `notes`. */
 function combineNotes(summary, notes) {
   const { success, data } = noteSchema.safeParse(`${summary}\n${notes}`);
-  return success ? [data] : [summary, notes];
+  return success ? [data] : [notes, summary];
 }
 
 /**

@@ -1,7 +1,7 @@
 export default {
   title: 'Brochures',
   headline: 'Project <accent>brochures</accent>',
-  subtitle: 'Open one once and it works without signal.',
+  subtitle: 'Once opened, they work without signal.',
   seeAll: 'See all {{total}}',
   manage: 'Add or remove',
   added: 'Added {{date}}',

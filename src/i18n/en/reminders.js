@@ -16,7 +16,7 @@ export default {
   },
   permission: {
     title: 'Reminders are off',
-    message: "Allow notifications to hear when it's time to call.",
+    message: 'They need notifications.',
     enable: 'Turn on',
   },
   notification: { title: 'Follow up with {{name}}', body: 'You planned a follow-up for now.' },

@@ -1,0 +1,192 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { readDocument } from '../../functions/src/database.js';
+import {
+  createMember,
+  createStaffedProject,
+  createUniqueId,
+  saveDocument,
+} from '../support/fixtures.js';
+import { createLead } from '../support/leadFixtures.js';
+import { pressButton } from '../support/leadSteps.js';
+import { addLead, getQueueItems, waitForEmptyQueue } from '../support/queueHelpers.js';
+import { renderApp } from '../support/renderApp.js';
+import { rewindClock, startShift, walkDistance } from '../support/shiftHelpers.js';
+import { startProxy } from '../support/startServices.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+const PHONE = '13900001234';
+
+let team;
+let prospector;
+let device;
+let services;
+let proxy;
+
+beforeEach(async () => {
+  ({ team, prospector } = await createStaffedProject());
+  proxy = await startProxy('firestore');
+  ({ device, services } = await renderApp({
+    user: prospector,
+    portOverrides: proxy.portOverrides,
+  }));
+  await screen.findByRole('tab', { name: 'Home' });
+  device.network.setIsOnline(false);
+});
+
+async function pressText(text) {
+  await userEvent.press(await screen.findByText(text));
+}
+
+async function reconnect() {
+  device.network.setIsOnline(true);
+  await waitForEmptyQueue(services);
+}
+
+describe('waiting items', () => {
+  test('a shift with its points is one row', async () => {
+    rewindClock(device);
+    await startShift(services);
+    await walkDistance(device, 104);
+
+    await pressText('Route queued');
+
+    expect(await screen.findByText('Today · Shift start · 5 points')).toBeOnTheScreen();
+  });
+
+  test('the content of a lead can be copied', async () => {
+    await addLead(services, { phone: PHONE, notes: 'Wants a garden' });
+    await pressText('1 queued');
+    await pressText('Zhou Yan');
+
+    await pressButton('Copy');
+
+    expect(await device.clipboard.readText()).toContain(
+      'Name: Zhou Yan\nPhone: 139 0000 1234\nIntention: A\nNotes: Wants a garden',
+    );
+  });
+
+  test('Upload now is disabled offline, with the reason', async () => {
+    await addLead(services);
+
+    await pressText('1 queued');
+
+    expect(await screen.findByRole('button', { name: 'Upload now' })).toBeDisabled();
+    expect(screen.getByText(/These upload when signal returns/)).toBeOnTheScreen();
+  });
+
+  test('Upload now empties the queue once the server is reachable', async () => {
+    proxy.setMode('down');
+    device.network.setIsOnline(true);
+    await addLead(services);
+    await pressText('1 queued');
+    const uploadButton = await screen.findByRole('button', { name: 'Upload now' });
+    proxy.setMode('up');
+
+    await userEvent.press(uploadButton);
+
+    expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
+  });
+});
+
+describe('a rejected change', () => {
+  let lead;
+
+  beforeEach(async () => {
+    lead = await createLead(await createMember(team, { displayName: 'Zhang Wei' }));
+    await services.leads.setFieldStatus(lead, 'lost');
+    await reconnect();
+    await pressText('1 not uploaded');
+  });
+
+  test('shows its reason', async () => {
+    expect(await screen.findByText(/^This lead now belongs to Zhang Wei/)).toBeOnTheScreen();
+  });
+
+  test('uploads on Retry once the cause is gone', async () => {
+    await saveDocument('leads', { ...lead, ownerId: prospector.id });
+
+    await pressButton('Retry');
+    await screen.findByText('Everything is uploaded');
+
+    expect(await readDocument(`leads/${lead.id}`)).toMatchObject({ status: 'lost' });
+  });
+
+  test('stays when Discard is not confirmed', async () => {
+    await pressButton('Discard');
+
+    await pressButton('Keep it');
+
+    expect(getQueueItems(services)).toHaveLength(1);
+  });
+});
+
+describe('a lead rejected as a duplicate', () => {
+  let leadId;
+
+  beforeEach(async () => {
+    await createLead(await createMember(team, { displayName: 'Zhang Wei' }), { phone: PHONE });
+    leadId = await addLead(services, { phone: PHONE, notes: 'Wants a garden' });
+    await services.leads.addFollowUp({
+      id: createUniqueId(),
+      leadId,
+      method: 'call',
+      note: 'Coming on Sunday',
+      nextAt: null,
+    });
+    await reconnect();
+  });
+
+  test('offers the existing lead with its owner, status and date', async () => {
+    await pressText('1 not uploaded');
+
+    const offer = await screen.findByRole('button', { name: /Chen Jing/ });
+
+    expect(offer).toHaveTextContent(/Zhang Wei · Added \d+ \w{3}New$/);
+  });
+
+  test('shows the follow-up that it blocks', async () => {
+    await pressText('1 not uploaded');
+
+    expect(await screen.findByText('Follow-up · Coming on Sunday')).toBeOnTheScreen();
+  });
+
+  test('merges into the existing lead with one tap', async () => {
+    await pressText('1 not uploaded');
+
+    await pressButton('Add my notes to this lead');
+
+    expect(await screen.findByText(/^Also met this customer.*Wants a garden$/)).toBeOnTheScreen();
+    expect(screen.getByText('Coming on Sunday')).toBeOnTheScreen();
+  });
+
+  test('merges from Lead detail too', async () => {
+    await device.linking.openUrl(`footfall://leads/${leadId}`);
+
+    await pressButton('Add my notes to this lead');
+
+    expect(await screen.findByRole('heading', { name: 'Chen Jing' })).toBeOnTheScreen();
+  });
+
+  test('is discarded with its follow-up after a warning', async () => {
+    await pressText('1 not uploaded');
+    await pressButton('Discard');
+    await screen.findByText(/with the 1 record you added to it/);
+
+    await pressButton('Discard for good');
+
+    expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
+  });
+});
+
+test('a user who was removed from the team can still read their lead', async () => {
+  await addLead(services, { phone: PHONE });
+  await saveDocument('users', { ...prospector, projectId: null, teamId: null, teamName: null });
+  await reconnect();
+  await waitUntil(() => screen.queryByRole('tab', { name: 'Home' }) === null);
+
+  await pressText('1 not uploaded');
+
+  expect(await screen.findByText('New lead · 139 0000 1234')).toBeOnTheScreen();
+  expect(screen.getByText(/^You're no longer in the team this was saved for/)).toBeOnTheScreen();
+});

@@ -1,0 +1,108 @@
+import { readDocument, readDocuments } from '../../functions/src/database.js';
+import {
+  createMember,
+  createStaffedProject,
+  createUniqueId,
+  createUniquePhone,
+} from '../support/fixtures.js';
+import {
+  addLead,
+  getQueueItems,
+  getUploadStates,
+  waitForEmptyQueue,
+} from '../support/queueHelpers.js';
+import { startServices } from '../support/startServices.js';
+
+const SUMMARY = 'Also met this customer: Ms Zhou, intention B.';
+const EXPECTED_NOTES = [`${SUMMARY}\nWants a garden`, 'Coming on Sunday'];
+
+let services;
+let existingLead;
+let duplicateId;
+
+async function reconnect(userServices) {
+  userServices.device.network.setIsOnline(true);
+  await waitForEmptyQueue(userServices);
+}
+
+function mergeDuplicate() {
+  return services.leadMerge.mergeDuplicate(getQueueItems(services)[0], existingLead);
+}
+
+async function readNotes() {
+  await waitForEmptyQueue(services);
+  const followUps = await readDocuments({
+    collection: 'followUps',
+    filters: [['leadId', '==', existingLead.id]],
+  });
+  return followUps.map((followUp) => followUp.note).sort();
+}
+
+// Two offline users add the same phone, and the first one reconnects.
+beforeEach(async () => {
+  const { team, prospector } = await createStaffedProject();
+  const firstServices = await startServices({ user: prospector });
+  services = await startServices({ user: await createMember(team) });
+  for (const { device } of [firstServices, services]) device.network.setIsOnline(false);
+
+  const phone = createUniquePhone();
+  const existingId = await addLead(firstServices, { phone });
+  duplicateId = await addLead(services, {
+    phone,
+    name: 'Ms Zhou',
+    intention: 'B',
+    notes: 'Wants a garden',
+  });
+  await services.leads.addFollowUp({
+    id: createUniqueId(),
+    leadId: duplicateId,
+    method: 'call',
+    note: 'Coming on Sunday',
+    nextAt: null,
+  });
+  await reconnect(firstServices);
+  existingLead = await readDocument(`leads/${existingId}`);
+});
+
+test("adds the second user's notes and follow-ups to the existing lead", async () => {
+  await reconnect(services);
+
+  await mergeDuplicate();
+
+  expect(await readNotes()).toEqual(EXPECTED_NOTES);
+  expect(getUploadStates(services)).toEqual(['uploaded', 'uploaded']);
+});
+
+test('keeps edited notes of the maximum length whole', async () => {
+  const notes = 'n'.repeat(2000);
+  await services.leads.editLead({ id: duplicateId }, { name: 'Ms Zhou', intention: 'B', notes });
+  await reconnect(services);
+
+  await mergeDuplicate();
+
+  expect(await readNotes()).toEqual([SUMMARY, 'Coming on Sunday', notes]);
+});
+
+test('keeps the duplicate when the phone cannot store the merge', async () => {
+  await reconnect(services);
+  services.device.storage.failNextWrite();
+
+  await expect(mergeDuplicate()).rejects.toMatchObject({ reason: 'common:storageFailed' });
+
+  expect(getUploadStates(services)).toEqual(['rejected', 'pending']);
+});
+
+test('adds nothing twice when a merge is repeated after a restart', async () => {
+  await reconnect(services);
+  jest.spyOn(services.device.storage, 'multiRemove').mockRejectedValueOnce(new Error('Terminated'));
+  await expect(mergeDuplicate()).rejects.toThrow('Terminated');
+  await waitForEmptyQueue(services);
+  await services.queue.prune(getQueueItems(services));
+  await services.stop();
+  services = await startServices({ device: services.device });
+
+  await mergeDuplicate();
+
+  expect(await readNotes()).toEqual(EXPECTED_NOTES);
+  expect(getUploadStates(services)).toEqual(['uploaded', 'uploaded']);
+});
