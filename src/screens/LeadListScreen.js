@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import LeadExportButton from '../components/csvExport/LeadExportButton.js';
 import LeadList from '../components/lead/LeadList.js';
-import LeadListEmptyState from '../components/lead/LeadListEmptyState.js';
 import LeadScopeChips from '../components/lead/LeadScopeChips.js';
 import LeadStatusChips from '../components/lead/LeadStatusChips.js';
 import Banner from '../components/ui/Banner.js';
@@ -79,13 +78,10 @@ export default function LeadListScreen({ navigation }) {
         list={list}
         filter={filter}
         header={listHeader}
-        emptyState={
-          <LeadListEmptyState
-            isFiltered={isFiltered}
-            onClearFilter={clearFilter}
-            onAddLead={addLead}
-          />
-        }
+
+        isFiltered={isFiltered}
+        onClearFilter={clearFilter}
+        onAddLead={addLead}
       />
     </Screen>
   );

@@ -20,12 +20,15 @@ function describeLead(lead, { t, formatters, now }) {
   if (kind === 'nextFollowUp' && dayOffset < 0) {
     return { text: t('row.overdue', { count: -dayOffset }), isUrgent: true };
   }
+  if (kind === 'added' && dayOffset === 0) {
+    return { text: t('row.addedToday', { time: formatters.formatTime(timestampMs) }) };
+  }
 
   const age = formatters.formatAge(timestampMs, now).replaceAll(' ', NO_BREAK_SPACE);
   if (note !== null) return { text: `${note.replace(/\s+/g, ' ')} · ${age}` };
   const dayKey = RELATIVE_DAY_KEYS[dayOffset];
   const day = dayKey ? t(dayKey) : formatters.formatDate(timestampMs);
-  return { text: t(`row.summary.${kind}`, { age, day, time: formatters.formatTime(timestampMs) }) };
+  return { text: t(`row.summary.${kind}`, { age, day }) };
 }
 
 export default function LeadCaption({ lead }) {

@@ -1,17 +1,20 @@
-// The rows of a `list` from useLeadList, under `header`, and `emptyState` when it has none.
+// The rows of a `list` from useLeadList, under `header`. Other props go to the empty state.
 
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { memo, useEffect, useRef } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { useStyles } from '../../hooks/useStyles.js';
 import LoadError from '../app/LoadError.js';
 import SkeletonRows from '../ui/SkeletonRows.js';
+import LeadListEmptyState from './LeadListEmptyState.js';
 import LeadRow from './LeadRow.js';
 
 // The list is newest first, so a new lead must appear at the top and not above the viewport.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
+// On a shorter screen, a full-size empty state would push its button out of view.
+const MIN_FULL_SIZE_HEIGHT = 740;
 
 const LeadListRow = memo(function LeadListRow({ lead }) {
   const navigation = useNavigation();
@@ -32,12 +35,15 @@ function getLeadId(lead) {
   return lead.id;
 }
 
-function ListPlaceholder({ list, emptyState }) {
+function ListPlaceholder({ list, ...emptyStateProps }) {
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
   if (list.isLoading) return <SkeletonRows count={7} />;
-  return list.error ? <LoadError error={list.error} onRetry={list.retry} /> : emptyState;
+  if (list.error)
+    return <LoadError isCompact={isCompact} error={list.error} onRetry={list.retry} />;
+  return <LeadListEmptyState isCompact={isCompact} {...emptyStateProps} />;
 }
 
-export default function LeadList({ list, filter, header, emptyState }) {
+export default function LeadList({ list, filter, header, ...emptyStateProps }) {
   const styles = useStyles(createStyles);
   const listRef = useRef(null);
   useScrollToTop(listRef);
@@ -54,7 +60,7 @@ export default function LeadList({ list, filter, header, emptyState }) {
       renderItem={renderItem}
       keyExtractor={getLeadId}
       ListHeaderComponent={header}
-      ListEmptyComponent={<ListPlaceholder list={list} emptyState={emptyState} />}
+      ListEmptyComponent={<ListPlaceholder list={list} {...emptyStateProps} />}
       ListFooterComponent={list.hasMore ? <SkeletonRows count={2} /> : null}
       onEndReached={list.loadNextPage}
       onEndReachedThreshold={1}

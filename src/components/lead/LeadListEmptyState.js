@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../ui/EmptyState.js';
 
 /** `onAddLead` is null for a user who cannot add leads. */
-export default function LeadListEmptyState({ isFiltered, onClearFilter, onAddLead }) {
+export default function LeadListEmptyState({ isFiltered, onClearFilter, onAddLead, isCompact }) {
   const { t } = useTranslation('leads');
 
   if (isFiltered) {
     return (
       <EmptyState
+        isCompact={isCompact}
         illustration="search"
         title={t('list.noMatchTitle')}
         message={t('list.noMatchMessage')}
@@ -20,6 +21,7 @@ export default function LeadListEmptyState({ isFiltered, onClearFilter, onAddLea
   if (onAddLead === null) {
     return (
       <EmptyState
+        isCompact={isCompact}
         illustration="leads"
         title={t('list.directorEmptyTitle')}
         message={t('list.directorEmptyMessage')}
@@ -28,6 +30,7 @@ export default function LeadListEmptyState({ isFiltered, onClearFilter, onAddLea
   }
   return (
     <EmptyState
+      isCompact={isCompact}
       illustration="leads"
       title={t('list.emptyTitle')}
       message={t('list.emptyMessage')}

@@ -12,8 +12,9 @@ export default {
     tomorrow: 'tomorrow',
     overdue_one: 'Follow-up {{count}} day overdue',
     overdue_other: 'Follow-up {{count}} days overdue',
+    addedToday: 'Added at {{time}}',
     summary: {
-      added: 'Added {{day}} {{time}}',
+      added: 'Added {{day}}',
       lastFollowUp: 'Followed up {{day}}',
       nextFollowUp: 'Follow up {{day}}',
       visited: 'On-site visit · {{age}}',

@@ -11,8 +11,9 @@ export default {
     today: '今天',
     tomorrow: '明天',
     overdue_other: '跟进已逾期 {{count}} 天',
+    addedToday: '{{time}} 录入',
     summary: {
-      added: '{{day}} {{time}} 录入',
+      added: '{{day}}录入',
       lastFollowUp: '{{day}}已跟进',
       nextFollowUp: '{{day}}待跟进',
       visited: '案场到访 · {{age}}',
@@ -117,7 +118,7 @@ export default {
     delete: '删除客户',
     notDeletable: '只有新客户可以删除。',
     deleteTitle: '删除{{name}}？',
-    deleteMessage: '客户将从列表和业绩中移除，且无法恢复。',
+    deleteMessage: '将从列表和业绩中移除，无法恢复。',
     confirmDelete: '删除',
   },
   followUp: {
