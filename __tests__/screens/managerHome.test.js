@@ -86,6 +86,19 @@ describe('Needs attention', () => {
     expect(screen.queryByText(/^No signal/)).toBeNull();
   });
 
+  test('a silent member stays flagged after the app returns from the background', async () => {
+    await createRoute(prospector, project, { endAt: Date.now() - HOUR_MS });
+    const { device } = await renderApp({ user: manager });
+    await screen.findByText(/^No signal/);
+    device.appState.setIsActive(false);
+    await createStaleLead();
+
+    device.appState.setIsActive(true);
+
+    await screen.findByText(/^Intention A, untouched/);
+    expect(screen.getByText(/^No signal/)).toBeOnTheScreen();
+  });
+
   test('a low battery opens the member on the map', async () => {
     await createRoute(prospector, project, { batteryLevel: 0.12 });
     await renderApp({ user: manager });

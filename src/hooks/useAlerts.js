@@ -1,8 +1,10 @@
+import { clamp } from 'es-toolkit/math';
 import { useEffect, useMemo, useState } from 'react';
 
 import { STALE_LEAD_AGE_MS, getNewestPointAt, listAlerts } from '../../domain/alerts.js';
 import { getScope } from '../../domain/scope.js';
 import { HOUR_MS, SECOND_MS } from '../../domain/time.js';
+import { useDevice } from '../context/DeviceContext.js';
 import { useSession } from '../context/SessionContext.js';
 import { MAX_STALE_LEAD_COUNT, buildStaleLeadsQuery } from '../services/queries/alerts.query.js';
 import { useCheckIns } from './useCheckIns.js';
@@ -20,21 +22,26 @@ const EVALUATION_INTERVAL_MS = 5 * SECOND_MS;
 // The request timeout: by then a resumed route feed has either caught up or reported an error.
 const ROUTE_SYNC_TIMEOUT_MS = 30 * SECOND_MS;
 
-/** A resumed feed holds its old routes until it has caught up. One that starts empty has none. */
-function useAreRoutesSynced({ isLoading, isReconnecting }, isPaused) {
-  const [areRoutesSynced, setAreRoutesSynced] = useState(isLoading && !isPaused);
+/**
+ * Returns the time up to which the route feed is known to be complete, or Infinity while it is
+ * live. A resumed feed holds its old routes until it has caught up; one that starts empty has none.
+ */
+function useFeedSyncedAt({ isLoading, isReconnecting }, isPaused) {
+  const { clock } = useDevice();
+  const [syncedAt, setSyncedAt] = useState(isLoading && !isPaused ? Infinity : 0);
   const isListening = !isPaused && !isReconnecting;
 
   useEffect(() => {
     if (!isListening) return undefined;
-    const timer = setTimeout(() => setAreRoutesSynced(true), ROUTE_SYNC_TIMEOUT_MS);
+    const timer = setTimeout(() => setSyncedAt(Infinity), ROUTE_SYNC_TIMEOUT_MS);
     return () => {
       clearTimeout(timer);
-      setAreRoutesSynced(false);
+      const stoppedAt = clock.now();
+      setSyncedAt((previousAt) => Math.min(previousAt, stoppedAt));
     };
-  }, [isListening]);
+  }, [clock, isListening]);
 
-  return areRoutesSynced;
+  return syncedAt;
 }
 
 /**
@@ -60,7 +67,7 @@ export function useAlerts() {
     buildStaleLeadsQuery({ scope, endAt: staleEndAt }),
     { isPaused },
   );
-  const areRoutesSynced = useAreRoutesSynced(routeStatus, isPaused);
+  const feedSyncedAt = useFeedSyncedAt(routeStatus, isPaused);
 
   const listenerStatuses = [memberStatus, shiftStatus, checkInStatus, leadStatus];
   const statuses = [...listenerStatuses, taskStatus, routeStatus];
@@ -74,7 +81,7 @@ export function useAlerts() {
   const result = useMemo(() => {
     if (!canEvaluate) return null;
     const routesByUserId = getRoutesByUserId();
-    const routesSyncedAt = areRoutesSynced ? now : getNewestPointAt(routesByUserId, now);
+    const routesSyncedAt = clamp(feedSyncedAt, getNewestPointAt(routesByUserId, now), now);
     const records = { members, shiftsByUserId, routesByUserId, tasks, checkIns, leads };
     return {
       alerts: listAlerts({ ...records, today, now, routesSyncedAt }),
@@ -83,7 +90,7 @@ export function useAlerts() {
     };
   }, [
     canEvaluate,
-    areRoutesSynced,
+    feedSyncedAt,
     getRoutesByUserId,
     members,
     shiftsByUserId,

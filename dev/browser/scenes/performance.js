@@ -14,6 +14,10 @@ async function pressControl(page, role, name) {
   await page.waitForTimeout(DATA_DELAY_MS);
 }
 
+function waitForRanking(page, t) {
+  return page.getByRole('progressbar', { name: t('ui:loading') }).waitFor({ state: 'hidden' });
+}
+
 export default [
   {
     name: 'manager',
@@ -21,6 +25,7 @@ export default [
     async run({ page, capture, t, goOffline }) {
       await openTab(page, t, 'Performance');
       await pressControl(page, 'radio', t('periods.week'));
+      await waitForRanking(page, t);
       await capture('week');
       await pressControl(page, 'button', t('performance:score.title'));
       await capture('score');
@@ -37,9 +42,11 @@ export default [
     login: async () => ({ id: 'luo-xin' }),
     async run({ page, capture, t }) {
       await openTab(page, t, 'Performance');
+      await waitForRanking(page, t);
       await capture('today');
       await pressControl(page, 'radio', t('periods.month'));
       await pressControl(page, 'button', t('performance:scope.showProject'));
+      await waitForRanking(page, t);
       await capture('month');
       const ownRank = t('performance:ownRank.member', { rank: '\\d+', total: '\\d+' });
       await pressControl(page, 'button', new RegExp(ownRank));
@@ -52,6 +59,7 @@ export default [
     async run({ page, capture, t }) {
       await openTab(page, t, 'Performance');
       await pressControl(page, 'radio', t('periods.month'));
+      await waitForRanking(page, t);
       await capture('month');
     },
   },
@@ -60,6 +68,7 @@ export default [
     login: async () => (await createStaffedProject()).prospector,
     async run({ page, capture, t, failBackend, restoreBackend, stallBackend }) {
       await openTab(page, t, 'Performance');
+      await waitForRanking(page, t);
       await capture('empty');
       await failBackend('rankings');
       await pressControl(page, 'radio', t('periods.month'));
