@@ -22,6 +22,7 @@ export default [
       await capture();
       await goOffline();
       await pressButton(page, t('leads:addFollowUp'));
+      await capture('empty follow-up');
       await page.getByRole('textbox').fill('Comparing the 118 m² and 132 m² layouts.');
       await pressButton(page, t('leads:followUp.inThreeDays'));
       await capture('follow-up');

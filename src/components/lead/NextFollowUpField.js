@@ -84,5 +84,5 @@ export default function NextFollowUpField({ value, onChange }) {
 }
 
 const createStyles = ({ spacing }) => ({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.sm },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5, marginTop: spacing.sm },
 });

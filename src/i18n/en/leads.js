@@ -82,7 +82,7 @@ export default {
     messagesUnavailable: "This phone couldn't open its messaging app.",
     brochures: 'Brochures',
     ownedBy: "{{ownerName}}'s lead",
-    readOnly: 'You can add follow-ups',
+    readOnly: 'Read-only',
     erpRefused: 'The sales office system refused this lead',
     source: 'Source',
     sourceMap: 'Map of where this lead was added',
