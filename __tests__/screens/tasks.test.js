@@ -209,13 +209,13 @@ describe('a major account', () => {
     ]);
   });
 
-  test('needs a pin', async () => {
+  test('opens the pin picker when only the pin is missing', async () => {
     await renderApp({ user: prospector });
     await fillAccount();
 
     await pressControl('Save account');
 
-    expect(await screen.findByText('Place the pin on the map.')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Company location map')).toBeOnTheScreen();
   });
 
   test('takes leads a month after it was added', async () => {

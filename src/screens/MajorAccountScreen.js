@@ -46,13 +46,19 @@ export default function MajorAccountScreen({ navigation }) {
     navigation.replace('TaskDetail', { taskId });
   }, [haptics, isSaved, navigation, taskId]);
 
+  // An invalid text field scrolls into view when it is focused; the pin's message cannot.
+  function handleInvalid({ point: pointError, ...textErrors }) {
+    haptics.playError();
+    setIsPinPickerOpen(Boolean(pointError) && Object.keys(textErrors).length === 0);
+  }
+
   const footer = (
     <>
       <ErrorText message={getErrorMessage(t, error)} />
       <Button
         label={t('account.save')}
         isBusy={isBusy}
-        onPress={handleSubmit(run, () => haptics.playError())}
+        onPress={handleSubmit(run, handleInvalid)}
       />
     </>
   );

@@ -42,6 +42,7 @@ export default function AssigneesStep({ control, candidates }) {
         <TextLink
           label={t(areAllSelected ? 'form.selectNone' : 'form.selectAll')}
           onPress={() => onChange(areAllSelected ? [] : members.map(({ id }) => id))}
+          style={styles.link}
         />
       </View>
       <ErrorText message={fieldState.error && t(fieldState.error.message)} />
@@ -59,6 +60,7 @@ export default function AssigneesStep({ control, candidates }) {
 }
 
 const styles = StyleSheet.create({
+  link: { alignItems: 'flex-end' },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
