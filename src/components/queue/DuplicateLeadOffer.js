@@ -40,6 +40,7 @@ export default function DuplicateLeadOffer({ entry, onMerged }) {
     <>
       <LeadRow
         lead={lead}
+        leading={null}
         caption={caption}
         hasDivider={false}
         style={styles.lead}

@@ -11,7 +11,7 @@ export default {
     unreachable: '无法连接服务器，会继续自动重试。',
     uploading: '正在按保存顺序上传。',
   },
-  empty: { title: '已全部上传', message: '没有信号时保存的内容会在这里等待上传。' },
+  empty: { title: '已全部上传', message: '离线保存的内容会在这里等待上传。' },
   kinds: {
     lead: '新增客户',
     edit: '修改客户',
