@@ -22,6 +22,10 @@ describe('assertBrochureFile', () => {
     );
   });
 
+  test('accepts a PDF of exactly 30 MB', () => {
+    expect(() => validateFile('%PDF-1.7', MAX_BROCHURE_SIZE_BYTES)).not.toThrow();
+  });
+
   test('accepts a header after a byte order mark', () => {
     expect(() => validateFile('\ufeff%PDF-1.4')).not.toThrow();
   });

@@ -62,8 +62,8 @@ async function interruptUpload() {
 }
 
 describe('upload', () => {
-  test('a 30 MB file downloads unchanged', async () => {
-    const bytes = createPdfBytes(MAX_BROCHURE_SIZE_BYTES);
+  test('a file of several chunks downloads unchanged', async () => {
+    const bytes = createPdfBytes(FOUR_CHUNKS_BYTES);
 
     const uri = await downloads.fetchFile(await uploadBytes(bytes));
 
