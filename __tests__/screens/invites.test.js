@@ -103,6 +103,15 @@ describe('an invite link', () => {
     expect(await screen.findByText('East Team')).toBeOnTheScreen();
   });
 
+  test('opens while Profile is on top', async () => {
+    const { device } = await renderApp({ user: await createUser() });
+    await pressButton('Profile');
+
+    await device.linking.openUrl(inviteLink);
+
+    expect(await screen.findByText('East Team')).toBeOnTheScreen();
+  });
+
   test('waits for sign-in and the name', async () => {
     const { services } = await renderApp({ device: createTestDevice({ initialUrl: inviteLink }) });
     await screen.findByLabelText('Mobile number');

@@ -48,6 +48,17 @@ describe('the Team screen', () => {
     expect(device.linking.getOpenedUrls()).toEqual([`tel:${prospector.phone}`]);
   });
 
+  test("opens only that member's leads", async () => {
+    await createLead(prospector, { name: 'Chen Jing' });
+    await createLead(manager, { name: 'Sun Hao' });
+    await pressButton('Li Na');
+
+    await pressButton('View leads');
+
+    expect(await screen.findByText('Chen Jing')).toBeOnTheScreen();
+    expect(screen.queryByText('Sun Hao')).toBeNull();
+  });
+
   test("gives a removed member's leads to the manager by default", async () => {
     await createLead(prospector);
     await pressButton('Li Na');

@@ -23,7 +23,6 @@ export default function DisplayNameScreen() {
     <Screen
       isScrollable
       header={<BrandBar trailing={<SignOutLink />} />}
-      footer={<ServerActionButton action={save} label={t('name.submit')} />}
       contentStyle={styles.content}
     >
       <ScreenHeader
@@ -32,10 +31,11 @@ export default function DisplayNameScreen() {
         subtitle={t('name.subtitle')}
       />
       <DisplayNameField autoFocus control={control} onSubmit={save.run} />
+      <ServerActionButton action={save} label={t('name.submit')} />
     </Screen>
   );
 }
 
 const createStyles = ({ spacing }) => ({
-  content: { gap: spacing.md, paddingTop: spacing.sm },
+  content: { gap: spacing.lg },
 });

@@ -29,7 +29,6 @@ export default function PhoneCodeScreen({ navigation, route }) {
     <Screen
       isScrollable
       header={<TopBar onBack={navigation.goBack} />}
-      footer={<ServerActionButton action={verify} label={t('code.submit')} isErrorShown={false} />}
       contentStyle={styles.content}
     >
       <ScreenHeader
@@ -54,6 +53,7 @@ export default function PhoneCodeScreen({ navigation, route }) {
         <TextLink label={t('code.changeNumber')} onPress={() => navigation.goBack()} />
       </View>
       <ErrorText message={getErrorMessage(t, resend.error)} />
+      <ServerActionButton action={verify} label={t('code.submit')} isErrorShown={false} />
     </Screen>
   );
 }

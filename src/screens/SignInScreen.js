@@ -20,14 +20,15 @@ import { useSignIn } from '../hooks/useSignIn.js';
 import { useStyles } from '../hooks/useStyles.js';
 import { getErrorMessage } from '../utils/errorMessage.js';
 
-const MIN_ARTWORK_WINDOW_HEIGHT = 720;
+const MIN_ARTWORK_WINDOW_HEIGHT = 660;
 
 export default function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const styles = useStyles(createStyles);
   const isOnline = useIsOnline();
   const { height } = useWindowDimensions();
-  const hasArtwork = !useIsKeyboardVisible() && height >= MIN_ARTWORK_WINDOW_HEIGHT;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const hasArtwork = !isKeyboardVisible && height >= MIN_ARTWORK_WINDOW_HEIGHT;
   const { control, requestCode, signInWithPasskey } = useSignIn({
     onCodeRequested: (codeRequest) => navigation.navigate('PhoneCode', codeRequest),
   });
@@ -36,9 +37,9 @@ export default function SignInScreen({ navigation }) {
     <Screen isScrollable header={<BrandBar />} contentStyle={styles.content}>
       {hasArtwork ? <RouteArtwork /> : null}
       <ScreenHeader
-        overline={hasArtwork ? t('signIn.overline') : null}
+        overline={isKeyboardVisible ? null : t('signIn.overline')}
         headline={t('signIn.headline')}
-        subtitle={hasArtwork ? t('signIn.subtitle') : null}
+        subtitle={isKeyboardVisible ? null : t('signIn.subtitle')}
         style={styles.header}
       />
       <FormTextField

@@ -47,7 +47,14 @@ export default function InviteCard({ ref, team }) {
         <AppText variant="caption" align="center">
           {t('invite.scanInstruction')}
         </AppText>
-        <AppText selectable variant="largeTitle" align="center" style={styles.code}>
+        <AppText
+          selectable
+          adjustsFontSizeToFit
+          numberOfLines={1}
+          variant="largeTitle"
+          align="center"
+          style={styles.code}
+        >
           {formatInviteCode(team.inviteCode)}
         </AppText>
         <Badge tone="success" label={t('invite.validUntil', { date })} />

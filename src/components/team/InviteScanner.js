@@ -32,6 +32,7 @@ function Viewfinder({ onScan, onMountError }) {
       {isFocused ? (
         <QrScanner style={StyleSheet.absoluteFill} onScan={onScan} onMountError={onMountError} />
       ) : null}
+      <View style={[StyleSheet.absoluteFill, styles.scrim]} />
       <View aria-hidden style={styles.corners}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100">
           <Path
@@ -109,6 +110,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
     backgroundColor: colors.mediaBackground,
     overflow: 'hidden',
   },
+  scrim: { backgroundColor: colors.mediaBackground, opacity: 0.35 },
   corners: { position: 'absolute', top: '10%', right: 0, bottom: '10%', left: 0, marginBottom: 36 },
   hint: { padding: spacing.sm, backgroundColor: colors.mediaBackground },
 });
