@@ -8,7 +8,7 @@ export default {
   },
   join: {
     headline: 'Join your <accent>team</accent>',
-    subtitle: "Scan your manager's QR code, or enter its code.",
+    subtitle: 'Scan the invite, or enter its code.',
     scanHint: 'Point the camera at the QR code',
     enableCamera: 'Scan QR code',
     cameraDenied: 'Camera access is off. Enter the code below.',
@@ -20,7 +20,7 @@ export default {
     askForNewInvite: 'Ask your manager for a new one.',
     foundHeadline: 'Is this your <accent>team</accent>?',
     invitedTo: "You're invited to",
-    trackingNote: 'Your manager sees your route while you are on shift, and at no other time.',
+    trackingNote: 'Your manager sees only the routes that you walk on shift.',
     confirm: 'Join',
     useAnother: 'Use another invite',
     refusalTitle: "You can't use this invite",
