@@ -4,12 +4,9 @@ import { indexLatestShifts } from '../../domain/memberState.js';
 import { buildDayShiftsQuery } from '../services/queries/shifts.query.js';
 import { useLiveQuery } from './useLiveQuery.js';
 
-const NO_SHIFTS = [];
-
-/** Returns the `shifts` of `scope` on `dayKey`, and each user's latest in `shiftsByUserId`. */
+/** Returns `shiftsByUserId`: the latest shift on `dayKey` of each user in `scope`. */
 export function useShifts({ scope, dayKey, isPaused }) {
-  const descriptor = buildDayShiftsQuery({ scope, dayKey });
-  const { data: shifts = NO_SHIFTS, ...status } = useLiveQuery(descriptor, { isPaused });
-  const shiftsByUserId = useMemo(() => indexLatestShifts(shifts), [shifts]);
-  return { shifts, shiftsByUserId, ...status };
+  const { data, ...status } = useLiveQuery(buildDayShiftsQuery({ scope, dayKey }), { isPaused });
+  const shiftsByUserId = useMemo(() => indexLatestShifts(data ?? []), [data]);
+  return { shiftsByUserId, ...status };
 }
