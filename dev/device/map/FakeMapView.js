@@ -82,7 +82,7 @@ export default function FakeMapView({
   });
   useEffect(() => {
     if (!camera.isDragging) reportRegion();
-  }, [camera]);
+  }, [camera, viewport]);
 
   const responderProps = useDragResponder({
     onTap: ({ location }) => onPress?.(createEvent(location)),
