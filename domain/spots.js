@@ -1,96 +1,56 @@
-// Ranks places to prospect by branch and bound. The counts in a circle that encloses the
-// neighborhoods of a group of places are upper bounds for each of them, so a group whose bounds
-// cannot enter the result is skipped whole.
+// Ranks places to prospect. They are grouped in square tiles, and the leads around a tile are an
+// upper bound for each of its places, so a tile that cannot enter the result is skipped whole.
 
-import { minBy, partition } from 'es-toolkit/array';
-import KDBush from 'kdbush';
+import { groupBy } from 'es-toolkit/array';
 
 import { calculateDistanceM } from './geo.js';
+import { createPointCounter } from './pointGrid.js';
 import { projectCircle, projectPoint } from './spotsProjection.js';
 
 export const SEARCH_RADIUS_M = 3000;
 export const NEARBY_RADIUS_M = 300;
 const MAX_SPOT_COUNT = 10;
-
-/** Returns a function that counts the `points` inside a projected circle. */
-function createCounter(center, points) {
-  const index = new KDBush(points.length);
-  for (const point of points) {
-    const { x, y } = projectPoint(center, point);
-    index.add(x, y);
-  }
-  index.finish();
-  const matchBuffer = new Uint32Array(points.length);
-  return ({ x, y, radius }) => index.withinInto(x, y, radius, matchBuffer);
-}
+// Exceeds the projection's distortion within the search radius.
+const MARGIN_M = 1;
+const MAX_COUNTED_OFFSET_M = SEARCH_RADIUS_M + NEARBY_RADIUS_M + MARGIN_M;
+const TILE_SIZE_M = 100;
+const TILE_COLUMN_COUNT = Math.ceil((2 * MAX_COUNTED_OFFSET_M) / TILE_SIZE_M);
+const TILE_NEARBY_RADIUS_M = NEARBY_RADIUS_M + TILE_SIZE_M * Math.SQRT1_2 + MARGIN_M;
 
 function compareText(left, right) {
   return Number(left > right) - Number(left < right);
 }
 
-/** Returns the places in the search radius, each with its neighborhood circle and tie-break rank. */
-function listCandidates(center, places) {
-  return places
-    .map((place) => ({ place, distanceM: calculateDistanceM(center, place) }))
-    .filter(({ distanceM }) => distanceM <= SEARCH_RADIUS_M)
-    .sort(
-      (left, right) =>
-        left.distanceM - right.distanceM || compareText(left.place.name, right.place.name),
-    )
-    .map(({ place, distanceM }, tieBreakRank) => {
-      const { x, y, radius } = projectCircle(center, place, NEARBY_RADIUS_M);
-      return { place, distanceM, tieBreakRank, x, y, radius };
-    });
-}
-
-function measureExtent(values) {
-  const min = values.reduce((left, right) => Math.min(left, right));
-  const max = values.reduce((left, right) => Math.max(left, right));
-  return { middle: (min + max) / 2, size: max - min };
-}
-
-function getEnclosingCircle(circles) {
-  const x = measureExtent(circles.map((circle) => circle.x)).middle;
-  const y = measureExtent(circles.map((circle) => circle.y)).middle;
-  let radius = 0;
-  for (const circle of circles) {
-    radius = Math.max(radius, Math.hypot(circle.x - x, circle.y - y) + circle.radius);
-  }
-  return { x, y, radius };
-}
-
-/** Splits two or more `candidates` into two non-empty groups across their longer extent. */
-function splitCandidates(candidates) {
-  const xExtent = measureExtent(candidates.map(({ x }) => x));
-  const yExtent = measureExtent(candidates.map(({ y }) => y));
-  const groups = partition(candidates, ({ x, y }) =>
-    xExtent.size > yExtent.size ? x < xExtent.middle : y < yExtent.middle,
-  );
-  if (groups[0].length > 0) return groups;
-  // All candidates have the same position.
-  const middleIndex = Math.floor(candidates.length / 2);
-  return [candidates.slice(0, middleIndex), candidates.slice(middleIndex)];
-}
-
-function compareGroups(left, right) {
+function compareSpots(left, right) {
   return (
     right.leadCount - left.leadCount ||
     right.nearbyPlaceCount - left.nearbyPlaceCount ||
-    left.tieBreakRank - right.tieBreakRank
+    left.distanceM - right.distanceM ||
+    compareText(left.name, right.name)
   );
 }
 
-function toSpot({ candidates: [{ place, distanceM }], leadCount, nearbyPlaceCount }) {
-  const { name, category, lat, lng } = place;
-  return {
-    name,
-    category,
-    lat,
-    lng,
-    leadCount,
-    nearbyPlaceCount,
-    distanceM: Math.round(distanceM),
-  };
+function listCandidates(center, places) {
+  return places.flatMap((place) => {
+    const distanceM = calculateDistanceM(center, place);
+    if (distanceM > SEARCH_RADIUS_M) return [];
+    return { place, distanceM, circle: projectCircle(center, place, NEARBY_RADIUS_M) };
+  });
+}
+
+/** Returns `{ candidates, maxLeadCount }` for each tile, with the highest bound first. */
+function listTiles(allCandidates, countLeads) {
+  const toTileIndex = (value) => Math.floor((value + MAX_COUNTED_OFFSET_M) / TILE_SIZE_M);
+  const toTileCenter = (value) => (toTileIndex(value) + 0.5) * TILE_SIZE_M - MAX_COUNTED_OFFSET_M;
+  const getTileId = ({ circle }) =>
+    toTileIndex(circle.y) * TILE_COLUMN_COUNT + toTileIndex(circle.x);
+  return Object.values(groupBy(allCandidates, getTileId))
+    .map((candidates) => {
+      const { x, y } = candidates[0].circle;
+      const circle = { x: toTileCenter(x), y: toTileCenter(y), radius: TILE_NEARBY_RADIUS_M };
+      return { candidates, maxLeadCount: countLeads(circle) };
+    })
+    .sort((left, right) => right.maxLeadCount - left.maxLeadCount);
 }
 
 /**
@@ -98,32 +58,24 @@ function toSpot({ candidates: [{ place, distanceM }], leadCount, nearbyPlaceCoun
  * NEARBY_RADIUS_M, then more other places within it, then less distance from `center`, then name.
  */
 export function rankSpots({ center, places, leadPoints }) {
-  const countLeads = createCounter(center, leadPoints);
-  const countPlaces = createCounter(center, places);
-  let bestGroups = [];
+  const getPosition = (point) => projectPoint(center, point);
+  const countLeads = createPointCounter(leadPoints, getPosition, MAX_COUNTED_OFFSET_M);
+  const countPlaces = createPointCounter(places, getPosition, MAX_COUNTED_OFFSET_M);
 
-  // The bounds of a group of one candidate are its exact values.
-  function calculateBounds(candidates) {
-    const circle = getEnclosingCircle(candidates);
-    return {
-      candidates,
-      leadCount: countLeads(circle),
-      nearbyPlaceCount: countPlaces(circle) - 1,
-      tieBreakRank: minBy(candidates, (candidate) => candidate.tieBreakRank).tieBreakRank,
-    };
+  let bestSpots = [];
+  const getMinLeadCount = () => bestSpots[MAX_SPOT_COUNT - 1]?.leadCount ?? 0;
+
+  function rankCandidate({ place: { name, category, lat, lng }, distanceM, circle }) {
+    const leadCount = countLeads(circle);
+    if (leadCount < getMinLeadCount()) return;
+    const nearbyPlaceCount = countPlaces(circle) - 1;
+    const spot = { name, category, lat, lng, leadCount, nearbyPlaceCount, distanceM };
+    bestSpots = [...bestSpots, spot].sort(compareSpots).slice(0, MAX_SPOT_COUNT);
   }
 
-  function searchGroup(group) {
-    const isResultFull = bestGroups.length === MAX_SPOT_COUNT;
-    if (isResultFull && compareGroups(group, bestGroups.at(-1)) > 0) return;
-    if (group.candidates.length === 1) {
-      bestGroups = [...bestGroups, group].sort(compareGroups).slice(0, MAX_SPOT_COUNT);
-      return;
-    }
-    splitCandidates(group.candidates).map(calculateBounds).sort(compareGroups).forEach(searchGroup);
+  for (const tile of listTiles(listCandidates(center, places), countLeads)) {
+    if (tile.maxLeadCount < getMinLeadCount()) break;
+    tile.candidates.forEach(rankCandidate);
   }
-
-  const candidates = listCandidates(center, places);
-  if (candidates.length > 0) searchGroup(calculateBounds(candidates));
-  return bestGroups.map(toSpot);
+  return bestSpots.map((spot) => ({ ...spot, distanceM: Math.round(spot.distanceM) }));
 }
