@@ -1,7 +1,6 @@
 // One user's queue items. Every change is written to storage before it appears in memory.
 
 import { Mutex } from 'async-mutex';
-import { differenceBy } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
 
 import { AppError } from '../../../domain/appError.js';
@@ -12,6 +11,7 @@ export async function loadQueueItems({ storage, clock, userId, onChange }) {
   const queueStorage = createQueueStorage(storage, userId);
   const mutex = new Mutex();
   let { items, lastSequence } = await queueStorage.readAll();
+  const queuedIds = new Set(items.map((item) => item.documentId));
   onChange(items);
 
   /** `writeChange` writes to storage and returns the next list of items. */
@@ -54,7 +54,7 @@ export async function loadQueueItems({ storage, clock, userId, onChange }) {
     /** Ignores a draft whose `documentId` is already queued, such as a second tap on Save. */
     append: (drafts) =>
       applyChange(async () => {
-        const newItems = differenceBy(drafts, items, (item) => item.documentId).map(createItem);
+        const newItems = drafts.filter((draft) => !queuedIds.has(draft.documentId)).map(createItem);
         try {
           await queueStorage.write(newItems);
         } catch (error) {
@@ -62,6 +62,7 @@ export async function loadQueueItems({ storage, clock, userId, onChange }) {
           await queueStorage.remove(newItems).catch(noop);
           throw error;
         }
+        for (const item of newItems) queuedIds.add(item.documentId);
         return items.concat(newItems);
       }),
 
@@ -77,6 +78,7 @@ export async function loadQueueItems({ storage, clock, userId, onChange }) {
       applyChange(async () => {
         const isSelected = createMatcher(selectedItems);
         await queueStorage.remove(items.filter(isSelected));
+        for (const item of selectedItems) queuedIds.delete(item.documentId);
         return items.filter((item) => !isSelected(item));
       }),
   };
