@@ -6,6 +6,7 @@ export const FUNCTIONS_REGION = 'asia-east2';
 
 export const DEV_BASE_PORT = 8700;
 export const TEST_BASE_PORT = 8720;
+export const BENCH_BASE_PORT = 8780;
 export const SOAK_BASE_PORT = 8800;
 
 export const SECRETS = {
