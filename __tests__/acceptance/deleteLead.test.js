@@ -3,16 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { readDocument } from '../../functions/src/database.js';
 import { createStaffedProject } from '../support/fixtures.js';
 import { createLead, readProjectLeads } from '../support/leadFixtures.js';
-import {
-  enterText,
-  getListedNames,
-  openAddLead,
-  openLeadList,
-  pressButton,
-  submitLeadForm,
-} from '../support/leadSteps.js';
-import { waitForEmptyQueue } from '../support/queueHelpers.js';
+import { getListedNames, openAddLead, openLeadList, submitLeadForm } from '../support/leadSteps.js';
+import { waitForEmptyQueue } from '../support/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
+import { fillField, pressButton } from '../support/userSteps.js';
 
 let project;
 let prospector;
@@ -55,7 +49,7 @@ test('a contacted lead cannot be deleted, and the menu says why', async () => {
 test('the phone of a deleted lead can be added as a new lead', async () => {
   await deleteNewLead();
   await openAddLead();
-  await enterText('Phone', newLead.phone);
+  await fillField('Phone', newLead.phone);
   await screen.findByText('Not yet a lead on this project');
 
   await submitLeadForm({ phone: newLead.phone, name: 'Ms Zhou' });

@@ -2,15 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { createMember, createStaffedProject } from '../support/fixtures.js';
 import { createLead, readProjectLeads } from '../support/leadFixtures.js';
-import {
-  enterText,
-  fillLeadForm,
-  openAddLead,
-  pressButton,
-  submitLeadForm,
-} from '../support/leadSteps.js';
-import { addLead, waitForEmptyQueue } from '../support/queueHelpers.js';
+import { fillLeadForm, openAddLead, submitLeadForm } from '../support/leadSteps.js';
+import { addLead, waitForEmptyQueue } from '../support/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
+import { fillField, pressButton } from '../support/userSteps.js';
 
 const PHONE = '13800000000';
 
@@ -42,7 +37,7 @@ test.each([PHONE, '+86 138-0000-0000'])(
 );
 
 test('the offer opens the existing lead', async () => {
-  await enterText('Phone', PHONE);
+  await fillField('Phone', PHONE);
 
   await pressButton('Open existing lead');
 
@@ -62,7 +57,7 @@ test('a queued lead counts as a duplicate offline', async () => {
   device.network.setIsOnline(false);
   await addLead(services, { phone: '13900000000' });
 
-  await enterText('Phone', '13900000000');
+  await fillField('Phone', '13900000000');
 
   expect(await screen.findByText('Already a lead on this project')).toBeOnTheScreen();
 });

@@ -3,9 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { buildInviteLink } from '../../domain/invite.js';
 import { findUserId } from '../../functions/src/auth/accounts.js';
 import { readDocument } from '../../functions/src/database.js';
-import { fillField, pressButton, signInWithCode, startScanner } from '../support/accountActions.js';
+import { signInWithCode, startScanner } from '../support/accountSteps.js';
 import { createProject, createTeam, createUniquePhone } from '../support/fixtures.js';
 import { renderApp } from '../support/renderApp.js';
+import { fillField, pressButton } from '../support/userSteps.js';
 
 test("a new user who scans a team's QR code and taps Join is a prospector in that team", async () => {
   const { team } = await createTeam(await createProject());

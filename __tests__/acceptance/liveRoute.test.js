@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { PROJECT_CENTER, createStaffedProject } from '../support/fixtures.js';
-import { openLiveMap } from '../support/mapHelpers.js';
+import { openLiveMap } from '../support/mapSteps.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
-import { rewindClock, walkDistance } from '../support/shiftHelpers.js';
+import { rewindClock, walkDistance } from '../support/shiftSteps.js';
 import { startShiftFromHome } from '../support/startShiftFromHome.js';
 
 test("a 100 m walk adds at least 3 points to the route on the manager's open map", async () => {

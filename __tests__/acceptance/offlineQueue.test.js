@@ -2,15 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createStaffedProject, createUniquePhone } from '../support/fixtures.js';
 import { readProjectLeads } from '../support/leadFixtures.js';
-import {
-  getListedNames,
-  openAddLead,
-  openLeadList,
-  pressButton,
-  submitLeadForm,
-} from '../support/leadSteps.js';
-import { waitForEmptyQueue } from '../support/queueHelpers.js';
+import { getListedNames, openAddLead, openLeadList, submitLeadForm } from '../support/leadSteps.js';
+import { waitForEmptyQueue } from '../support/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
+import { pressButton } from '../support/userSteps.js';
 
 let project;
 let app;

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { readDocument } from '../../functions/src/database.js';
 import {
@@ -8,9 +8,9 @@ import {
   saveFirstChunk,
 } from '../support/brochureFixtures.js';
 import { createDirector, createStaffedProject, saveDocument } from '../support/fixtures.js';
-import { pressButton } from '../support/leadSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { startProxy } from '../support/startServices.js';
+import { pressButton, pressText } from '../support/userSteps.js';
 
 let project;
 let manager;
@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 async function pressBrochure() {
-  await userEvent.press(await screen.findByText('Floor plans'));
+  await pressText('Floor plans');
 }
 
 async function openBrochure() {

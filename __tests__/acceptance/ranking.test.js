@@ -1,10 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildErpEvent, postErpEvents } from '../support/erpClient.js';
 import { createMember, createStaffedProject, createUniquePhone } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
-import { addLead, waitForEmptyQueue } from '../support/queueHelpers.js';
+import { addLead, waitForEmptyQueue } from '../support/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
+import { pressControl } from '../support/userSteps.js';
 
 test('4 leads and 1 signing score 14 and rank above 5 leads', async () => {
   const { project, team, prospector } = await createStaffedProject();
@@ -16,7 +17,7 @@ test('4 leads and 1 signing score 14 and rank above 5 leads', async () => {
   await waitForEmptyQueue(services);
   await postErpEvents([buildErpEvent(project, { phone: phones[0] }, { status: 'signed' })]);
 
-  await userEvent.press(await screen.findByRole('tab', { name: 'Performance' }));
+  await pressControl('tab', 'Performance');
 
   expect(await screen.findByLabelText(/^Rank 1, Li Na, score 14,/)).toHaveTextContent(/14/);
   expect(await screen.findByLabelText(/^Rank 2, Zhang Wei, score 5,/)).toBeOnTheScreen();

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../domain/time.js';
 import { PROJECT_CENTER, createStaffedProject } from '../support/fixtures.js';
-import { openLiveMap } from '../support/mapHelpers.js';
-import { waitForEmptyQueue } from '../support/queueHelpers.js';
+import { openLiveMap } from '../support/mapSteps.js';
+import { waitForEmptyQueue } from '../support/queueSteps.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
-import { holdPosition, rewindClock, walkDistance } from '../support/shiftHelpers.js';
+import { holdPosition, rewindClock, walkDistance } from '../support/shiftSteps.js';
 import { startShiftFromHome } from '../support/startShiftFromHome.js';
 
 /** Records a shift with 5 minutes in the background, then opens the manager's map. */

@@ -4,7 +4,8 @@ import { SAMPLE_THUMBNAIL } from '../../dev/device/samplePhoto.js';
 import { createStaffedProject } from '../support/fixtures.js';
 import { renderApp } from '../support/renderApp.js';
 import { createTask, readProjectDocuments } from '../support/taskFixtures.js';
-import { pressControl, renderNearTask, takeCheckInPhoto } from '../support/taskSteps.js';
+import { renderNearTask, takeCheckInPhoto } from '../support/taskSteps.js';
+import { pressButton, pressControl } from '../support/userSteps.js';
 
 test("a check-in at 80 m with a photo uploads and shows its thumbnail on the manager's map", async () => {
   const { project, manager, prospector } = await createStaffedProject();
@@ -12,7 +13,7 @@ test("a check-in at 80 m with a photo uploads and shows its thumbnail on the man
   const { close } = await renderNearTask(prospector, task, 80);
   await takeCheckInPhoto();
 
-  await pressControl('Check in');
+  await pressButton('Check in');
 
   expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
   expect(await readProjectDocuments('checkIns', project)).toMatchObject([
@@ -21,7 +22,7 @@ test("a check-in at 80 m with a photo uploads and shows its thumbnail on the man
 
   await close();
   await renderApp({ user: manager });
-  await pressControl('Map', 'tab');
+  await pressControl('tab', 'Map');
 
   const marker = await screen.findByTestId('check-in-marker');
   expect(within(marker).getByTestId('check-in-thumbnail')).toHaveProp('source', {

@@ -6,7 +6,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time.js';
 import { PROJECT_CENTER } from '../support/fixtures.js';
 import { buildTestLead } from '../support/leadFixtures.js';
 import { buildWalk } from '../support/routeFixtures.js';
-import { moveNorth } from '../support/shiftHelpers.js';
+import { moveNorth } from '../support/shiftSteps.js';
 import { buildTestTask } from '../support/taskFixtures.js';
 
 const NOW = Date.parse('2027-01-09T14:00:00+08:00');

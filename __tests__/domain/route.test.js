@@ -4,7 +4,7 @@ import { calculateDistanceM } from '../../domain/geo.js';
 import { buildRoute } from '../../domain/route.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../domain/time.js';
 import { PROJECT_CENTER } from '../support/fixtures.js';
-import { moveNorth } from '../support/shiftHelpers.js';
+import { moveNorth } from '../support/shiftSteps.js';
 
 const START_AT = Date.parse('2027-01-09T09:00:00+08:00');
 const NOW = START_AT + DAY_MS / 2;

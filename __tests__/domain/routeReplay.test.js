@@ -3,7 +3,7 @@ import { buildRoute } from '../../domain/route.js';
 import { getReplayFrame, listReplayEvents, listStops } from '../../domain/routeReplay.js';
 import { MINUTE_MS } from '../../domain/time.js';
 import { PROJECT_CENTER } from '../support/fixtures.js';
-import { moveNorth } from '../support/shiftHelpers.js';
+import { moveNorth } from '../support/shiftSteps.js';
 
 const START_AT = Date.UTC(2027, 0, 9, 1);
 

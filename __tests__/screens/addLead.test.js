@@ -3,18 +3,13 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../domain/time.js';
 import { PROJECT_CENTER, createStaffedProject } from '../support/fixtures.js';
 import { readProjectLeads } from '../support/leadFixtures.js';
-import {
-  enterText,
-  fillLeadForm,
-  openAddLead,
-  pressButton,
-  submitLeadForm,
-} from '../support/leadSteps.js';
-import { getQueueItems, waitForEmptyQueue } from '../support/queueHelpers.js';
+import { fillLeadForm, openAddLead, submitLeadForm } from '../support/leadSteps.js';
+import { getQueueItems, waitForEmptyQueue } from '../support/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
-import { moveNorth, rewindClock, startShift } from '../support/shiftHelpers.js';
+import { moveNorth, rewindClock, startShift } from '../support/shiftSteps.js';
 import { startProxy } from '../support/startServices.js';
 import { createTask } from '../support/taskFixtures.js';
+import { fillField, pressButton, pressControl, pressText } from '../support/userSteps.js';
 
 const VALUES = { phone: '13800138000', name: 'Zhou Yan' };
 const PHONE_ERROR = 'Enter an 11-digit mobile number starting with 1.';
@@ -43,7 +38,7 @@ async function saveAndReadLead(services, values = VALUES) {
 test('saves the normalized phone, the trimmed name, the intention and the notes', async () => {
   const { services } = await renderForm();
   await userEvent.press(await screen.findByRole('radio', { name: 'A, Ready to visit' }));
-  await enterText('Notes', 'Three bedrooms');
+  await fillField('Notes', 'Three bedrooms');
 
   const lead = await saveAndReadLead(services, { phone: '+86 138-0013-8000', name: ' 周燕 ' });
 
@@ -101,9 +96,9 @@ describe('source task', () => {
   test('can be cleared', async () => {
     const task = await createTask(manager, [prospector]);
     const { services } = await renderForm();
-    await userEvent.press(await screen.findByText(task.title));
+    await pressText(task.title);
 
-    await userEvent.press(await screen.findByRole('radio', { name: 'No task' }));
+    await pressControl('radio', 'No task');
 
     expect(await saveAndReadLead(services)).toMatchObject({ sourceTaskId: null });
   });
@@ -167,7 +162,7 @@ describe('failures', () => {
     await renderForm({ portOverrides });
     setMode('down');
 
-    await enterText('Phone', VALUES.phone);
+    await fillField('Phone', VALUES.phone);
 
     expect(await screen.findByText(/Couldn't check for a duplicate/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save lead' })).toBeEnabled();

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createDirector, createStaffedProject } from '../support/fixtures.js';
-import { addLead } from '../support/queueHelpers.js';
+import { addLead } from '../support/queueSteps.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
 import { startProxy } from '../support/startServices.js';
 

@@ -4,10 +4,11 @@ import { HOUR_MS } from '../../domain/time.js';
 import { PROJECT_CENTER, createStaffedProject, saveDocument } from '../support/fixtures.js';
 import { isCached } from '../support/leadSteps.js';
 import { renderApp } from '../support/renderApp.js';
-import { moveNorth } from '../support/shiftHelpers.js';
+import { moveNorth } from '../support/shiftSteps.js';
 import { startProxy } from '../support/startServices.js';
 import { createTask, readProjectDocuments } from '../support/taskFixtures.js';
-import { openTask, pressControl, renderNearTask, takeCheckInPhoto } from '../support/taskSteps.js';
+import { openTask, renderNearTask, takeCheckInPhoto } from '../support/taskSteps.js';
+import { pressButton } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 let project;
@@ -33,7 +34,7 @@ describe('position', () => {
     const { device } = await renderApp({ user: prospector });
     device.location.setPermission({ level: 'background' });
 
-    await pressControl('Check in');
+    await pressButton('Check in');
 
     await screen.findByText('Start your shift first');
     expect(device.location.getReadCount()).toBe(0);
@@ -41,11 +42,11 @@ describe('position', () => {
 
   test('continues with the distance once the shift has started', async () => {
     await renderApp({ user: prospector });
-    await pressControl('Check in');
+    await pressButton('Check in');
 
-    await pressControl('Start shift');
-    await pressControl('Continue');
-    await pressControl('Allow in background');
+    await pressButton('Start shift');
+    await pressButton('Continue');
+    await pressButton('Allow in background');
 
     expect(await screen.findByText('In range')).toBeOnTheScreen();
   });
@@ -63,7 +64,7 @@ describe('position', () => {
     const { device } = await renderNearTask(prospector, task, 80);
     causeProblem(device.location);
 
-    await pressControl('Check in');
+    await pressButton('Check in');
 
     expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: actionLabel })).toBeEnabled();
@@ -71,11 +72,11 @@ describe('position', () => {
 
   test('Check again takes a new fix', async () => {
     const { device } = await renderNearTask(prospector, task, 350);
-    await pressControl('Check in');
+    await pressButton('Check in');
     await screen.findByText('Too far');
     device.location.setPosition(moveNorth(PROJECT_CENTER, 120));
 
-    await pressControl('Check again');
+    await pressButton('Check again');
 
     expect(await screen.findByText('120 m')).toBeOnTheScreen();
   });
@@ -85,7 +86,7 @@ describe('position', () => {
     await takeCheckInPhoto();
     device.location.setPosition(moveNorth(PROJECT_CENTER, 260));
 
-    await pressControl('Check in');
+    await pressButton('Check in');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/You're 260 m away/);
   });
@@ -95,7 +96,7 @@ describe('position', () => {
     await renderApp({ user: prospector });
     await openTask(task.title);
 
-    await pressControl('Check in');
+    await pressButton('Check in');
 
     expect(await screen.findByText(/^Opens: Today \d\d:\d\d$/)).toBeOnTheScreen();
   });
@@ -105,9 +106,9 @@ describe('camera', () => {
   test('resumes when access is granted in settings', async () => {
     const { device } = await renderNearTask(prospector, task, 80);
     device.camera.setRequestAnswer('denied');
-    await pressControl('Check in');
-    await pressControl('Open camera');
-    await pressControl('Open settings');
+    await pressButton('Check in');
+    await pressButton('Open camera');
+    await pressButton('Open settings');
 
     device.appState.setIsActive(false);
     device.camera.setPermission('granted');
@@ -119,12 +120,12 @@ describe('camera', () => {
   test('Retry starts a camera that was unavailable', async () => {
     const { device } = await renderNearTask(prospector, task, 80);
     device.camera.setIsAvailable(false);
-    await pressControl('Check in');
-    await pressControl('Open camera');
+    await pressButton('Check in');
+    await pressButton('Open camera');
     await screen.findByText("The camera didn't start");
     device.camera.setIsAvailable(true);
 
-    await pressControl('Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
@@ -152,7 +153,7 @@ describe('upload', () => {
     const { device } = await renderNearTask(prospector, task, 80);
     await takeCheckInPhoto();
     device.network.setIsOnline(false);
-    await pressControl('Check in');
+    await pressButton('Check in');
     await screen.findByText('Waiting to upload');
 
     device.network.setIsOnline(true);
@@ -163,9 +164,9 @@ describe('upload', () => {
   test('Home replaces the button with the time of the check-in', async () => {
     await renderNearTask(prospector, task, 80);
     await takeCheckInPhoto();
-    await pressControl('Check in');
+    await pressButton('Check in');
 
-    await pressControl('Done');
+    await pressButton('Done');
 
     expect(await screen.findByText(/^Checked in \d\d:\d\d$/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Check in' })).toBeNull();
@@ -176,8 +177,8 @@ describe('upload', () => {
     await openTask(task.title);
     await takeCheckInPhoto();
     device.network.setIsOnline(false);
-    await pressControl('Check in');
-    await pressControl('Done');
+    await pressButton('Check in');
+    await pressButton('Done');
     await device.files.deleteDirectory(device.files.getDocumentUri('checkIns'));
 
     device.network.setIsOnline(true);

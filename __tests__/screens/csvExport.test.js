@@ -5,6 +5,7 @@ import { createLead } from '../support/leadFixtures.js';
 import { createCountedLead } from '../support/rankingFixtures.js';
 import { readSharedCsv } from '../support/readSharedCsv.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
+import { pressControl } from '../support/userSteps.js';
 
 let manager;
 let prospector;
@@ -15,7 +16,7 @@ beforeEach(async () => {
 
 async function openLeadExport() {
   const app = await renderApp({ user: manager });
-  await userEvent.press(await screen.findByRole('tab', { name: 'Leads' }));
+  await pressControl('tab', 'Leads');
   await userEvent.press(await screen.findByLabelText('Export leads'));
   return app;
 }
@@ -50,7 +51,7 @@ test('shares the ranking in Chinese', async () => {
   await createCountedLead(prospector, { visitedAt: Date.now() });
   const device = createTestDevice({ languageCode: 'zh' });
   await renderApp({ user: manager, device });
-  await userEvent.press(await screen.findByRole('tab', { name: '业绩' }));
+  await pressControl('tab', '业绩');
   await screen.findByLabelText(/^第 1 名/);
 
   await userEvent.press(screen.getByLabelText('导出排行榜'));

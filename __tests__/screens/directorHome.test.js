@@ -11,6 +11,7 @@ import { createCountedLead, updateCountedLead } from '../support/rankingFixtures
 import { renderApp } from '../support/renderApp.js';
 import { createRoute } from '../support/routeFixtures.js';
 import { createTask } from '../support/taskFixtures.js';
+import { pressButton, pressText } from '../support/userSteps.js';
 
 let project;
 let team;
@@ -50,7 +51,7 @@ test('a team without results is listed', async () => {
 test('a status opens the leads in that status', async () => {
   await renderApp({ user: director });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Visited: 1' }));
+  await pressButton('Visited: 1');
 
   expect(await screen.findByText('Chen Jing')).toBeOnTheScreen();
   expect(screen.queryByText('Zhou Yan')).toBeNull();
@@ -108,7 +109,7 @@ describe('team overview', () => {
     await createRoute(prospector, project);
     await openEastTeam();
 
-    await userEvent.press(await screen.findByText('Li Na'));
+    await pressText('Li Na');
 
     expect(await screen.findByLabelText('Replay route')).toBeOnTheScreen();
   });

@@ -1,13 +1,14 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildInviteLink, formatInviteCode } from '../../domain/invite.js';
 import { readDocument } from '../../functions/src/database.js';
-import { fillField, openProfile, pressButton, startScanner } from '../support/accountActions.js';
+import { openProfile, startScanner } from '../support/accountSteps.js';
 import { updateFields } from '../support/accountFixtures.js';
 import { signIn } from '../support/buildServices.js';
 import { callFunction } from '../support/callFunction.js';
 import { createProject, createStaffedProject, createUser } from '../support/fixtures.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
+import { fillField, pressButton, pressControl } from '../support/userSteps.js';
 
 let project;
 let team;
@@ -157,7 +158,7 @@ describe('Create team', () => {
     await renderApp({ user });
     await fillField('Team name', 'North Team');
     await pressButton('Project');
-    await userEvent.press(await screen.findByRole('radio', { name: 'Lakeview Residences' }));
+    await pressControl('radio', 'Lakeview Residences');
 
     await pressButton('Create team');
 

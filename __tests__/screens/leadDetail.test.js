@@ -4,15 +4,10 @@ import { DAY_MS } from '../../domain/time.js';
 import { changeLead, readLead } from '../support/erpFixtures.js';
 import { createStaffedProject, createUniqueId } from '../support/fixtures.js';
 import { createFollowUp, createLead } from '../support/leadFixtures.js';
-import {
-  enterText,
-  isCached,
-  openLeadLink,
-  pressButton,
-  submitFollowUp,
-} from '../support/leadSteps.js';
-import { addLead, waitForEmptyQueue } from '../support/queueHelpers.js';
+import { isCached, openLeadLink, submitFollowUp } from '../support/leadSteps.js';
+import { addLead, waitForEmptyQueue } from '../support/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
+import { fillField, pressButton, pressControl } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 let manager;
@@ -83,8 +78,8 @@ describe('follow-up', () => {
   test('records the method, the note and a quick next date', async () => {
     await renderDetail();
     await pressButton('Add follow-up');
-    await userEvent.press(await screen.findByRole('radio', { name: 'Message' }));
-    await enterText('Note', 'Sent floor plans');
+    await pressControl('radio', 'Message');
+    await fillField('Note', 'Sent floor plans');
     await pressButton('Tomorrow');
 
     await pressButton('Save follow-up');
@@ -98,7 +93,7 @@ describe('follow-up', () => {
     const nextAt = Date.now() + 12 * DAY_MS;
     device.pickers.setNextDate(nextAt);
     await pressButton('Add follow-up');
-    await enterText('Note', 'After the holiday');
+    await fillField('Note', 'After the holiday');
     await pressButton('Next follow-up');
 
     await pressButton('Save follow-up');
@@ -124,7 +119,7 @@ describe('follow-up', () => {
   test('asks before a typed note is discarded', async () => {
     await renderDetail();
     await pressButton('Add follow-up');
-    await enterText('Note', 'Wants a quote');
+    await fillField('Note', 'Wants a quote');
 
     await pressButton('Cancel');
 
@@ -160,9 +155,9 @@ describe('owner menu', () => {
   test('edits the name, intention and notes', async () => {
     const { services } = await renderDetail();
     await chooseMenuItem(/Edit lead/);
-    await enterText('Name', '陈静');
+    await fillField('Name', '陈静');
     await userEvent.press(screen.getByRole('radio', { name: 'C, Just looking' }));
-    await enterText('Notes', 'Next year');
+    await fillField('Notes', 'Next year');
 
     await pressButton('Save changes');
 

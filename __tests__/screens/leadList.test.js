@@ -1,17 +1,12 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 
 import { DAY_MS, HOUR_MS } from '../../domain/time.js';
 import { createDirector, createStaffedProject, createTeam } from '../support/fixtures.js';
 import { buildTestLead, createLead, saveLeadBatch } from '../support/leadFixtures.js';
-import {
-  enterText,
-  getListedNames,
-  isCached,
-  openLeadList,
-  pressButton,
-} from '../support/leadSteps.js';
+import { getListedNames, isCached, openLeadList } from '../support/leadSteps.js';
 import { renderApp } from '../support/renderApp.js';
+import { fillField, pressButton, pressControl } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const CONTACTED = { status: 'contacted', fieldStatus: 'contacted' };
@@ -71,7 +66,7 @@ describe('prospector', () => {
     device.network.setIsOnline(false);
     await renderList({ device });
 
-    await enterText('Search leads', 'zy');
+    await fillField('Search leads', 'zy');
 
     await waitFor(() => expect(getListedNames()).toEqual(['周燕']));
   });
@@ -79,7 +74,7 @@ describe('prospector', () => {
   test('offers to clear a search and a status that match nothing', async () => {
     await createLead(prospector, { name: 'Zhou Yan' });
     await renderList({ user: prospector });
-    await enterText('Search leads', 'nobody');
+    await fillField('Search leads', 'nobody');
     await pressButton('Signed');
     await screen.findByText('No matching leads');
 
@@ -111,7 +106,7 @@ describe('manager', () => {
   test('searches the leads beyond the first page', async () => {
     await renderTwoPages();
 
-    await enterText('Search leads', 'ouyang');
+    await fillField('Search leads', 'ouyang');
 
     await waitFor(() => expect(getListedNames()).toEqual(['Ouyang Fei']));
   });
@@ -155,7 +150,7 @@ describe('manager', () => {
     await renderList({ user: manager });
 
     await pressButton('All owners');
-    await userEvent.press(await screen.findByRole('radio', { name: 'Li Na' }));
+    await pressControl('radio', 'Li Na');
 
     await screen.findByText('All 1');
     expect(getListedNames()).toEqual(['Zhou Yan']);
@@ -192,7 +187,7 @@ describe('director', () => {
     await renderList({ user: await createDirector(project) });
 
     await pressButton('All teams');
-    await userEvent.press(await screen.findByRole('radio', { name: 'West Team' }));
+    await pressControl('radio', 'West Team');
 
     await screen.findByText('All 1');
     expect(getListedNames()).toEqual(['Ma Ke']);

@@ -11,11 +11,12 @@ import {
   createTeam,
 } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
-import { openLiveMap, pressMarker } from '../support/mapHelpers.js';
+import { openLiveMap, pressMarker } from '../support/mapSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { buildWalk, createRoute, createShift, savePoints } from '../support/routeFixtures.js';
 import { startProxy } from '../support/startServices.js';
 import { createCheckIn, createTask } from '../support/taskFixtures.js';
+import { pressButton, pressControl } from '../support/userSteps.js';
 
 let project;
 let team;
@@ -166,7 +167,7 @@ test('check-ins at one site share a marker that leads to each photo', async () =
   await openLiveMap({ user: manager });
 
   pressMarker(await screen.findByLabelText('2 check-ins'));
-  await userEvent.press(await screen.findByRole('button', { name: 'Evening booth' }));
+  await pressButton('Evening booth');
 
   expect(await screen.findByText(/^Today \d\d:\d\d · 95 m/)).toBeOnTheScreen();
 });
@@ -219,8 +220,8 @@ test('a director sees every team and can filter to one', async () => {
   await Promise.all([createRoute(prospector, project), createRoute(westMember, project)]);
   await openLiveMap({ user: await createDirector(project) });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'All teams · 2 on shift' }));
-  await userEvent.press(await screen.findByRole('radio', { name: 'West Team' }));
+  await pressButton('All teams · 2 on shift');
+  await pressControl('radio', 'West Team');
 
   expect(await screen.findByText('West Team · 1 on shift')).toBeOnTheScreen();
   expect(await findMarker(westMember)).toBeOnTheScreen();

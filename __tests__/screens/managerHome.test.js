@@ -7,6 +7,7 @@ import { createCountedLead } from '../support/rankingFixtures.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
 import { buildWalk, createRoute, savePoints } from '../support/routeFixtures.js';
 import { createTask } from '../support/taskFixtures.js';
+import { pressText } from '../support/userSteps.js';
 
 let project;
 let team;
@@ -103,7 +104,7 @@ describe('Needs attention', () => {
     await createRoute(prospector, project, { batteryLevel: 0.12 });
     await renderApp({ user: manager });
 
-    await userEvent.press(await screen.findByText('Battery at 12%'));
+    await pressText('Battery at 12%');
 
     expect(await screen.findByLabelText('Replay route')).toBeOnTheScreen();
   });
@@ -112,7 +113,7 @@ describe('Needs attention', () => {
     await createTask(manager, [prospector], { endAt: Date.now() - HOUR_MS });
     await renderApp({ user: manager });
 
-    await userEvent.press(await screen.findByText('Missed check-in'));
+    await pressText('Missed check-in');
 
     expect(await screen.findByRole('heading', { name: 'Metro exit 3 booth' })).toBeOnTheScreen();
   });

@@ -1,14 +1,15 @@
 import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getPeriodRange } from '../../domain/period.js';
 import { DAY_MS } from '../../domain/time.js';
 import { createDirector, createStaffedProject } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
-import { openLiveMap, pressMarker } from '../support/mapHelpers.js';
+import { openLiveMap, pressMarker } from '../support/mapSteps.js';
 import { createTestDevice } from '../support/renderApp.js';
+import { pressButton, pressControl } from '../support/userSteps.js';
 
 const MALL_POINT = { lat: 31.2404, lng: 121.4737 };
 const PLACE_FILE = `name,category,lat,lng,datum
@@ -23,10 +24,6 @@ let prospector;
 beforeEach(async () => {
   ({ project, manager, prospector } = await createStaffedProject());
 });
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('lead heat', () => {
   test('draws leads from one place as one bin, with a legend', async () => {
@@ -60,7 +57,7 @@ describe('lead heat', () => {
     await screen.findByText('No leads with a location in this period');
 
     await pressButton('This week');
-    await userEvent.press(await screen.findByRole('radio', { name: 'This month' }));
+    await pressControl('radio', 'This month');
 
     expect(await screen.findByText('1 lead')).toBeOnTheScreen();
   });

@@ -2,12 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildUserPasskeysQuery } from '../../functions/src/auth/accounts.query.js';
 import { getDatabase, readDocuments } from '../../functions/src/database.js';
-import { pressButton, signInWithCode } from '../support/accountActions.js';
+import { signInWithCode } from '../support/accountSteps.js';
 import { updateFields } from '../support/accountFixtures.js';
 import { callFunction } from '../support/callFunction.js';
 import { createUser } from '../support/fixtures.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
 import { createSoftwareAuthenticator } from '../support/softwareAuthenticator.js';
+import { pressButton } from '../support/userSteps.js';
 
 const OFFER_TITLE = 'Skip the code next time';
 

@@ -10,6 +10,7 @@ import {
 } from '../support/fixtures.js';
 import { createCountedLead } from '../support/rankingFixtures.js';
 import { renderApp } from '../support/renderApp.js';
+import { pressControl } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 let project;
@@ -23,7 +24,7 @@ beforeEach(async () => {
 
 async function openPerformance(options) {
   const app = await renderApp(options);
-  await userEvent.press(await screen.findByRole('tab', { name: 'Performance' }));
+  await pressControl('tab', 'Performance');
   return app;
 }
 

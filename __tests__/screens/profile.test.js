@@ -1,15 +1,16 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { readDocument } from '../../functions/src/database.js';
 import { DARK_THEME } from '../../src/theme/themes.js';
-import { fillField, openProfile, pressButton } from '../support/accountActions.js';
+import { openProfile } from '../support/accountSteps.js';
 import { signIn } from '../support/buildServices.js';
 import { createDirector, createStaffedProject, createUser } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
-import { addLead } from '../support/queueHelpers.js';
+import { addLead } from '../support/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
-import { startShift } from '../support/shiftHelpers.js';
+import { startShift } from '../support/shiftSteps.js';
 import { startProxy } from '../support/startServices.js';
+import { fillField, pressButton, pressControl } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 let project;
@@ -29,7 +30,7 @@ async function renderProfile(options) {
 
 async function chooseSetting(title, optionName) {
   await pressButton(title);
-  await userEvent.press(await screen.findByRole('radio', { name: optionName }));
+  await pressControl('radio', optionName);
 }
 
 describe('Profile', () => {

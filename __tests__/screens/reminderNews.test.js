@@ -1,10 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../domain/time.js';
 import { buildErpEvent, postErpEvents } from '../support/erpClient.js';
 import { createStaffedProject } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
+import { pressButton, pressText } from '../support/userSteps.js';
 
 let project;
 let prospector;
@@ -39,7 +40,7 @@ test('shows a signing that the ERP reports a week late', async () => {
     createdAt: Date.now() - 20 * DAY_MS,
   });
   await renderApp({ user: prospector });
-  await userEvent.press(await screen.findByRole('button', { name: 'Clear' }));
+  await pressButton('Clear');
   const updatedAt = new Date(Date.now() - 7 * DAY_MS).toISOString();
 
   await postErpEvents([buildErpEvent(project, lead, { status: 'signed', updatedAt })]);
@@ -49,7 +50,7 @@ test('shows a signing that the ERP reports a week late', async () => {
 
 test('opened news stays read after a restart', async () => {
   const { device, close } = await renderApp({ user: prospector });
-  await userEvent.press(await screen.findByText('Chen Jing'));
+  await pressText('Chen Jing');
   await screen.findByRole('button', { name: 'Add follow-up' });
   await close();
   await createVisitedLead('Xu Qing');

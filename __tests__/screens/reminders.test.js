@@ -3,8 +3,8 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { DAY_MS } from '../../domain/time.js';
 import { createStaffedProject, saveDocument } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
-import { pressButton } from '../support/leadSteps.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
+import { pressButton } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 let prospector;

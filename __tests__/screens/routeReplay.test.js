@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getPeriodRange } from '../../domain/period.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time.js';
@@ -6,9 +6,10 @@ import { PROJECT_CENTER, createDirector, createStaffedProject } from '../support
 import { createLead } from '../support/leadFixtures.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
 import { buildWalk, createRoute, createShift, savePoints } from '../support/routeFixtures.js';
-import { moveNorth, rewindClock, startShift, walkDistance } from '../support/shiftHelpers.js';
+import { moveNorth, rewindClock, startShift, walkDistance } from '../support/shiftSteps.js';
 import { startProxy } from '../support/startServices.js';
 import { createCheckIn, createTask } from '../support/taskFixtures.js';
+import { pressButton, pressControl, pressText } from '../support/userSteps.js';
 
 let project;
 let manager;
@@ -38,10 +39,6 @@ async function createMorningRoute(dayOffset = 0) {
     ...buildPart(400, 15, { count: 20, stepM: 0 }),
     ...buildPart(700, 40, { count: 11 }),
   ]);
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openOwnReplay() {
@@ -112,14 +109,14 @@ describe("a prospector's own day", () => {
   test('a row moves the replay to its event', async () => {
     await openOwnReplay();
 
-    await userEvent.press(await screen.findByText('Stopped for 10 min'));
+    await pressText('Stopped for 10 min');
 
     await waitFor(() => expect(getStatus()).toHaveTextContent('09:05Stopped'));
   });
 
   test('plays on from the selected time and stops at the end', async () => {
     await openOwnReplay();
-    await userEvent.press(await screen.findByText('Gap of 20 min'));
+    await pressText('Gap of 20 min');
 
     await pressButton('Play');
 
@@ -198,8 +195,8 @@ describe('offline', () => {
 describe("a member's day", () => {
   async function openMemberReplay(user) {
     await renderApp({ user });
-    await userEvent.press(await screen.findByRole('tab', { name: 'Map' }));
-    await userEvent.press(await screen.findByText('Li Na'));
+    await pressControl('tab', 'Map');
+    await pressText('Li Na');
     await pressButton('Replay route');
     await screen.findByText("Li Na's route");
   }

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { HOUR_MS, MINUTE_MS } from '../../domain/time.js';
-import { enterSentCode, fillField, pressButton, submitPhone } from '../support/accountActions.js';
+import { enterSentCode, submitPhone } from '../support/accountSteps.js';
 import { fetchSentCode, requestCode, updateFields } from '../support/accountFixtures.js';
 import {
   createSignInToken,
@@ -11,6 +11,7 @@ import {
 } from '../support/fixtures.js';
 import { renderApp } from '../support/renderApp.js';
 import { startProxy } from '../support/startServices.js';
+import { fillField, pressButton } from '../support/userSteps.js';
 
 let phone;
 

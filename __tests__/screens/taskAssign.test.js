@@ -4,12 +4,12 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { DAY_MS, HOUR_MS } from '../../domain/time.js';
 import { readDocument } from '../../functions/src/database.js';
 import { createStaffedProject } from '../support/fixtures.js';
-import { enterText } from '../support/leadSteps.js';
 import { renderApp } from '../support/renderApp.js';
-import { startShift } from '../support/shiftHelpers.js';
+import { startShift } from '../support/shiftSteps.js';
 import { startProxy } from '../support/startServices.js';
 import { createTask, readProjectDocuments } from '../support/taskFixtures.js';
-import { openTask, pressControl, pressMap, takeCheckInPhoto } from '../support/taskSteps.js';
+import { openTask, pressMap, takeCheckInPhoto } from '../support/taskSteps.js';
+import { fillField, pressButton, pressControl } from '../support/userSteps.js';
 
 const TITLE = 'Sunrise Mall stand';
 const SOUTHWEST = { lat: 31.22, lng: 121.47 };
@@ -27,32 +27,32 @@ beforeEach(async () => {
 });
 
 async function drawArea(modeName, points) {
-  await pressControl('Assign task');
-  await enterText('Title', TITLE);
-  await pressControl(modeName, 'radio');
-  await pressControl('Next');
-  await pressControl('Choose on the map');
+  await pressButton('Assign task');
+  await fillField('Title', TITLE);
+  await pressControl('radio', modeName);
+  await pressButton('Next');
+  await pressButton('Choose on the map');
   for (const point of points) await pressMap('Task area map', point);
 }
 
 async function goToStep(stepName) {
-  await pressControl('Next');
+  await pressButton('Next');
   await screen.findByRole('progressbar', { name: new RegExp(stepName) });
 }
 
 async function fillUntilSchedule(point = SOUTHWEST) {
   await drawArea(/^Check-in/, [point]);
-  await pressControl('Done');
+  await pressButton('Done');
   await goToStep('Schedule');
 }
 
 async function selectAssignee() {
   await goToStep('Assignees');
-  await pressControl(/Li Na/, 'checkbox');
+  await pressControl('checkbox', /Li Na/);
 }
 
 async function submitTask() {
-  await pressControl('Assign task');
+  await pressButton('Assign task');
   await screen.findByRole('heading', { name: 'Results' });
   return readProjectDocuments('tasks', project);
 }
@@ -61,7 +61,7 @@ describe('a new task', () => {
   test('saves a hand-drawn polygon', async () => {
     await renderApp({ user: manager });
     await drawArea(/^Route/, [SOUTHWEST, SOUTHEAST, NORTHEAST]);
-    await pressControl('Done');
+    await pressButton('Done');
     await goToStep('Schedule');
     await selectAssignee();
 
@@ -79,7 +79,7 @@ describe('a new task', () => {
     await renderApp({ user: manager });
     await drawArea(/^Check-in/, [SOUTHWEST]);
     fireEvent(screen.getByLabelText('Radius'), 'valueChange', 450.00001);
-    await pressControl('Done');
+    await pressButton('Done');
     await goToStep('Schedule');
     await selectAssignee();
 
@@ -97,7 +97,7 @@ describe('a new task', () => {
     device.location.setPosition({ lat: 31.2304, lng: 121.4737 });
 
     await takeCheckInPhoto();
-    await pressControl('Check in');
+    await pressButton('Check in');
 
     await screen.findByText('Uploaded');
     const [checkIn] = await readProjectDocuments('checkIns', project);
@@ -121,7 +121,7 @@ describe('a new task', () => {
     await fillUntilSchedule();
     await selectAssignee();
     setMode('loseResponses');
-    await pressControl('Assign task');
+    await pressButton('Assign task');
     await screen.findByText(/We couldn't reach the server/);
 
     setMode('up');
@@ -133,7 +133,7 @@ describe('a new task', () => {
     await renderApp({ user: manager });
     await fillUntilSchedule();
 
-    await pressControl('Close');
+    await pressButton('Close');
 
     expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
   });
@@ -175,8 +175,8 @@ describe('inline messages', () => {
     await renderApp({ user: manager });
     await drawArea(/^Route/, CROSSING_VERTICES);
 
-    await pressControl('Undo');
-    await pressControl('Done');
+    await pressButton('Undo');
+    await pressButton('Done');
 
     expect(await screen.findByText('An area with 3 corners')).toBeOnTheScreen();
   });
@@ -186,7 +186,7 @@ describe('inline messages', () => {
     await fillUntilSchedule();
     device.pickers.setNextDate(Date.now() - HOUR_MS);
 
-    await pressControl('Ends');
+    await pressButton('Ends');
 
     expect(await screen.findByText('The end must be after the start.')).toBeOnTheScreen();
   });
@@ -196,7 +196,7 @@ describe('inline messages', () => {
     await fillUntilSchedule();
     await goToStep('Assignees');
 
-    await pressControl('Assign task');
+    await pressButton('Assign task');
 
     expect(await screen.findByText('Choose at least one person.')).toBeOnTheScreen();
   });
@@ -209,9 +209,9 @@ describe('an existing task', () => {
   beforeEach(async () => {
     task = await createTask(manager, [prospector]);
     ({ device } = await renderApp({ user: manager }));
-    await pressControl('All tasks');
+    await pressButton('All tasks');
     await openTask(task.title);
-    await pressControl('Task actions');
+    await pressButton('Task actions');
   });
 
   async function skipToLastStep() {
@@ -219,11 +219,11 @@ describe('an existing task', () => {
   }
 
   test('an edit changes only the edited field', async () => {
-    await pressControl('Edit task');
-    await enterText('Title', TITLE);
+    await pressButton('Edit task');
+    await fillField('Title', TITLE);
     await skipToLastStep();
 
-    await pressControl('Save changes');
+    await pressButton('Save changes');
 
     await screen.findByRole('heading', { name: TITLE });
     expect(await readProjectDocuments('tasks', project)).toEqual([
@@ -232,7 +232,7 @@ describe('an existing task', () => {
   });
 
   test('a duplicate runs at the same hours on the next day', async () => {
-    await pressControl('Duplicate for another day');
+    await pressButton('Duplicate for another day');
     await skipToLastStep();
 
     const tasks = await submitTask();
@@ -246,10 +246,10 @@ describe('an existing task', () => {
     ['Finish task', 'done', 'Finished'],
     ['Cancel task', 'cancelled', 'Cancelled'],
   ])('"%s" sets the status %s after a confirmation', async (actionLabel, status, badgeLabel) => {
-    await pressControl(actionLabel);
+    await pressButton(actionLabel);
     await screen.findByRole('button', { name: 'Keep it open' });
 
-    await pressControl(actionLabel);
+    await pressButton(actionLabel);
 
     await screen.findByText(badgeLabel);
     expect(await readDocument(`tasks/${task.id}`)).toMatchObject({ status });

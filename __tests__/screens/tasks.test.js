@@ -11,8 +11,8 @@ import {
   createTeam,
 } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
-import { enterText, isCached, pressButton } from '../support/leadSteps.js';
-import { addLead, waitForEmptyQueue } from '../support/queueHelpers.js';
+import { isCached } from '../support/leadSteps.js';
+import { addLead, waitForEmptyQueue } from '../support/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { startProxy } from '../support/startServices.js';
 import {
@@ -21,7 +21,8 @@ import {
   createTask,
   readProjectDocuments,
 } from '../support/taskFixtures.js';
-import { openTask, pressControl, pressMap } from '../support/taskSteps.js';
+import { openTask, pressMap } from '../support/taskSteps.js';
+import { fillField, pressButton, pressControl } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 let project;
@@ -110,9 +111,9 @@ describe('task list', () => {
     await createTaskOnDay(-1, 'Old town');
     await createTaskOnDay(1, 'Home fair');
     await renderApp({ user: prospector });
-    await pressControl('Past and upcoming');
+    await pressButton('Past and upcoming');
 
-    await pressControl(groupLabel);
+    await pressButton(groupLabel);
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
     expect(screen.queryByText(otherTitle)).toBeNull();
@@ -124,10 +125,10 @@ describe('task list', () => {
     await createTaskOnDay(0, 'Riverside');
     await renderApp({ user: await createDirector(project) });
     await pressButton(/East Team/);
-    await pressControl('Project tasks');
+    await pressButton('Project tasks');
 
-    await pressControl('All teams');
-    await pressControl('West Team', 'radio');
+    await pressButton('All teams');
+    await pressControl('radio', 'West Team');
 
     expect(await screen.findByText('West station')).toBeOnTheScreen();
     expect(screen.queryByText('Riverside')).toBeNull();
@@ -139,7 +140,7 @@ describe('task list', () => {
     await createLead(prospector, { sourceTask, intention: 'C' });
     await renderApp({ user: manager });
 
-    await pressControl('All tasks');
+    await pressButton('All tasks');
 
     expect(await screen.findByText('50% A/B · 1 visit · 0 signed')).toBeOnTheScreen();
   });
@@ -148,7 +149,7 @@ describe('task list', () => {
 describe("a manager's Task detail", () => {
   async function openTaskAsManager(task) {
     await renderApp({ user: manager });
-    await pressControl('All tasks');
+    await pressButton('All tasks');
     await openTask(task.title);
   }
 
@@ -169,7 +170,7 @@ describe("a manager's Task detail", () => {
     await createCheckIn(prospector, task);
     await openTaskAsManager(task);
 
-    await pressControl(/80 m from the point/);
+    await pressButton(/80 m from the point/);
 
     const source = { uri: `data:image/jpeg;base64,${SAMPLE_PHOTO.base64}` };
     await waitFor(() =>
@@ -180,15 +181,15 @@ describe("a manager's Task detail", () => {
 
 describe('a major account', () => {
   async function fillAccount() {
-    await pressControl('+ Major account');
-    await enterText('Company', ' 仁和医院 ');
-    await enterText('Headcount', '约1,800人');
+    await pressButton('+ Major account');
+    await fillField('Company', ' 仁和医院 ');
+    await fillField('Headcount', '约1,800人');
   }
 
   async function placePin() {
-    await pressControl('Place the pin');
+    await pressButton('Place the pin');
     await pressMap('Company location map', PROJECT_CENTER);
-    await pressControl('Done');
+    await pressButton('Done');
   }
 
   test('is saved offline and uploads with its task', async () => {
@@ -196,7 +197,7 @@ describe('a major account', () => {
     device.network.setIsOnline(false);
     await fillAccount();
     await placePin();
-    await pressControl('Save account');
+    await pressButton('Save account');
     await screen.findByText('Waiting to upload');
 
     device.network.setIsOnline(true);
@@ -213,7 +214,7 @@ describe('a major account', () => {
     await renderApp({ user: prospector });
     await fillAccount();
 
-    await pressControl('Save account');
+    await pressButton('Save account');
 
     expect(await screen.findByLabelText('Company location map')).toBeOnTheScreen();
   });
@@ -223,7 +224,7 @@ describe('a major account', () => {
     await renderApp({ user: prospector });
     await openTask(task.title);
 
-    await pressControl('Add lead');
+    await pressButton('Add lead');
 
     expect(await screen.findByRole('button', { name: 'Source task' })).toHaveTextContent(
       /Haitong Software/,
@@ -234,12 +235,12 @@ describe('a major account', () => {
     const task = await createMajorAccount(prospector);
     await renderApp({ user: prospector });
     await openTask(task.title);
-    await pressControl('Task actions');
-    await pressControl('Finish account');
-    await pressControl('Finish account');
+    await pressButton('Task actions');
+    await pressButton('Finish account');
+    await pressButton('Finish account');
     await screen.findByText('Finished');
 
-    await pressControl('Back');
+    await pressButton('Back');
 
     expect(await screen.findByText('No tasks today')).toBeOnTheScreen();
   });

@@ -1,15 +1,16 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../domain/time.js';
 import { readDocument } from '../../functions/src/database.js';
-import { openProfile, pressButton } from '../support/accountActions.js';
+import { openProfile } from '../support/accountSteps.js';
 import { callFunction } from '../support/callFunction.js';
 import { createMember, createStaffedProject } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
-import { addLead, waitForEmptyQueue } from '../support/queueHelpers.js';
+import { addLead, waitForEmptyQueue } from '../support/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
-import { startShift } from '../support/shiftHelpers.js';
+import { startShift } from '../support/shiftSteps.js';
 import { startServices } from '../support/startServices.js';
+import { pressButton, pressControl } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 let team;
@@ -75,7 +76,7 @@ describe('the Team screen', () => {
     const lead = await createLead(prospector);
     await pressButton('Li Na');
     await pressButton('Remove from team');
-    await userEvent.press(await screen.findByRole('radio', { name: 'Zhang Wei' }));
+    await pressControl('radio', 'Zhang Wei');
 
     await pressButton('Remove');
 

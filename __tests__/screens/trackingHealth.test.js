@@ -1,9 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../domain/time.js';
 import { createStaffedProject } from '../support/fixtures.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
-import { holdPosition, rewindClock, startShift } from '../support/shiftHelpers.js';
+import { holdPosition, rewindClock, startShift } from '../support/shiftSteps.js';
+import { pressButton } from '../support/userSteps.js';
 
 let device;
 let services;
@@ -14,10 +15,6 @@ async function renderOnShift(deviceOptions) {
   rewindClock(device);
   ({ services } = await renderApp({ user: prospector, device }));
   await startShift(services);
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function changeInBackground(applyChange) {

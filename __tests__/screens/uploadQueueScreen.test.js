@@ -8,11 +8,11 @@ import {
   saveDocument,
 } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
-import { pressButton } from '../support/leadSteps.js';
-import { addLead, getQueueItems, waitForEmptyQueue } from '../support/queueHelpers.js';
+import { addLead, getQueueItems, waitForEmptyQueue } from '../support/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
-import { rewindClock, startShift, walkDistance } from '../support/shiftHelpers.js';
+import { rewindClock, startShift, walkDistance } from '../support/shiftSteps.js';
 import { startProxy } from '../support/startServices.js';
+import { pressButton, pressText } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const PHONE = '13900001234';
@@ -33,10 +33,6 @@ beforeEach(async () => {
   await screen.findByRole('tab', { name: 'Home' });
   device.network.setIsOnline(false);
 });
-
-async function pressText(text) {
-  await userEvent.press(await screen.findByText(text));
-}
 
 async function reconnect() {
   device.network.setIsOnline(true);

@@ -11,8 +11,8 @@ import {
   getQueueItems,
   getUploadStates,
   waitForEmptyQueue,
-} from '../support/queueHelpers.js';
-import { moveNorth, startShift } from '../support/shiftHelpers.js';
+} from '../support/queueSteps.js';
+import { moveNorth, startShift } from '../support/shiftSteps.js';
 import { startServices } from '../support/startServices.js';
 import { MAJOR_ACCOUNT_VALUES, createTask } from '../support/taskFixtures.js';
 

@@ -5,7 +5,7 @@ import { getScope } from '../../domain/scope.js';
 import { createCsvExportService } from '../../src/services/csvExport/csvExport.service.js';
 import { createStaffedProject } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
-import { addLead } from '../support/queueHelpers.js';
+import { addLead } from '../support/queueSteps.js';
 import { readSharedCsv } from '../support/readSharedCsv.js';
 import { startProxy, startServices } from '../support/startServices.js';
 import { waitUntil } from '../support/waitUntil.js';

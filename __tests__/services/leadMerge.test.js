@@ -10,7 +10,7 @@ import {
   getQueueItems,
   getUploadStates,
   waitForEmptyQueue,
-} from '../support/queueHelpers.js';
+} from '../support/queueSteps.js';
 import { startServices } from '../support/startServices.js';
 
 const SUMMARY = 'Also met this customer: Ms Zhou, intention B.';

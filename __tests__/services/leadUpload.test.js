@@ -12,7 +12,7 @@ import {
   getQueueItems,
   getUploadStates,
   waitForEmptyQueue,
-} from '../support/queueHelpers.js';
+} from '../support/queueSteps.js';
 import { startServices } from '../support/startServices.js';
 
 let team;

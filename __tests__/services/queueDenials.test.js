@@ -15,8 +15,8 @@ import {
   getQueueItems,
   getUploadStates,
   waitForEmptyQueue,
-} from '../support/queueHelpers.js';
-import { readShiftDocuments, rewindClock } from '../support/shiftHelpers.js';
+} from '../support/queueSteps.js';
+import { readShiftDocuments, rewindClock } from '../support/shiftSteps.js';
 import { startServices } from '../support/startServices.js';
 import { waitUntil } from '../support/waitUntil.js';
 

@@ -3,8 +3,8 @@ import { range } from 'es-toolkit/math';
 import { decodeRouteSegment } from '../../domain/routeSegment.js';
 import { HOUR_MS } from '../../domain/time.js';
 import { PROJECT_CENTER, createStaffedProject } from '../support/fixtures.js';
-import { getQueueItems, waitForEmptyQueue } from '../support/queueHelpers.js';
-import { moveNorth, readShiftDocuments } from '../support/shiftHelpers.js';
+import { getQueueItems, waitForEmptyQueue } from '../support/queueSteps.js';
+import { moveNorth, readShiftDocuments } from '../support/shiftSteps.js';
 import { startProxy, startServices } from '../support/startServices.js';
 import { waitUntil } from '../support/waitUntil.js';
 

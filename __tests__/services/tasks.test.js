@@ -5,7 +5,7 @@ import { readDocument } from '../../functions/src/database.js';
 import { TASK_PAGE_SIZE, buildPastTasksQuery } from '../../src/services/queries/tasks.query.js';
 import { createDirector, createStaffedProject, createUniqueId } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
-import { getQueueItems, waitForEmptyQueue } from '../support/queueHelpers.js';
+import { getQueueItems, waitForEmptyQueue } from '../support/queueSteps.js';
 import { startServices } from '../support/startServices.js';
 import {
   MAJOR_ACCOUNT_VALUES,

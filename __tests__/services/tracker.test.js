@@ -4,14 +4,14 @@ import { readDocument } from '../../functions/src/database.js';
 import { buildServices } from '../support/buildServices.js';
 import { addCleanup } from '../support/cleanup.js';
 import { createStaffedProject, saveDocument } from '../support/fixtures.js';
-import { getQueueItems } from '../support/queueHelpers.js';
+import { getQueueItems } from '../support/queueSteps.js';
 import {
   holdPosition,
   readShiftDocuments,
   rewindClock,
   startShift,
   walkDistance,
-} from '../support/shiftHelpers.js';
+} from '../support/shiftSteps.js';
 import { startServices } from '../support/startServices.js';
 import { waitUntil } from '../support/waitUntil.js';
 

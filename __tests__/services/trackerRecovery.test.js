@@ -1,8 +1,8 @@
 import { createFakeDeviceCore } from '../../dev/device/createFakeDeviceCore.js';
 import { DAY_MS, MINUTE_MS } from '../../domain/time.js';
 import { createStaffedProject } from '../support/fixtures.js';
-import { waitForEmptyQueue } from '../support/queueHelpers.js';
-import { holdPosition, rewindClock, startShift } from '../support/shiftHelpers.js';
+import { waitForEmptyQueue } from '../support/queueSteps.js';
+import { holdPosition, rewindClock, startShift } from '../support/shiftSteps.js';
 import { startServices } from '../support/startServices.js';
 import { waitUntil } from '../support/waitUntil.js';
 

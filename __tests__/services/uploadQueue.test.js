@@ -12,7 +12,7 @@ import {
   getQueueItems,
   getUploadStates,
   waitForEmptyQueue,
-} from '../support/queueHelpers.js';
+} from '../support/queueSteps.js';
 import { startProxy, startServices } from '../support/startServices.js';
 import { waitUntil } from '../support/waitUntil.js';
 

@@ -1,18 +1,11 @@
 // What a user does and sees on the lead screens.
 
-import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
-export async function pressButton(name) {
-  const [button] = await screen.findAllByRole('button', { name });
-  await userEvent.press(button);
-}
-
-export async function enterText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+import { fillField, pressButton, pressControl } from './userSteps.js';
 
 export async function openLeadList() {
-  await userEvent.press(await screen.findByRole('tab', { name: 'Leads' }));
+  await pressControl('tab', 'Leads');
   await screen.findByLabelText('Search leads');
 }
 
@@ -22,8 +15,8 @@ export async function openAddLead() {
 }
 
 export async function fillLeadForm({ phone, name }) {
-  await enterText('Phone', phone);
-  await enterText('Name', name);
+  await fillField('Phone', phone);
+  await fillField('Name', name);
 }
 
 /** Fills in and saves the open form, and waits for Lead detail. */
@@ -40,7 +33,7 @@ export async function openLeadLink(device, leadId) {
 
 export async function submitFollowUp(note) {
   await pressButton('Add follow-up');
-  await enterText('Note', note);
+  await fillField('Note', note);
   await pressButton('Save follow-up');
 }
 

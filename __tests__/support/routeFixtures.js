@@ -6,7 +6,7 @@ import { buildShift } from '../../domain/shift.js';
 import { HOUR_MS, SECOND_MS } from '../../domain/time.js';
 import { getDatabase } from '../../functions/src/database.js';
 import { PROJECT_CENTER, createUniqueId, saveDocument } from './fixtures.js';
-import { moveNorth } from './shiftHelpers.js';
+import { moveNorth } from './shiftSteps.js';
 
 const POINT_INTERVAL_MS = 30 * SECOND_MS;
 

@@ -5,7 +5,7 @@ import { getTaskPoint } from '../../domain/task.js';
 import { HOUR_MS } from '../../domain/time.js';
 import { readDocuments } from '../../functions/src/database.js';
 import { PROJECT_CENTER, createUniqueId, saveDocument } from './fixtures.js';
-import { moveNorth } from './shiftHelpers.js';
+import { moveNorth } from './shiftSteps.js';
 
 export const MAJOR_ACCOUNT_VALUES = {
   companyName: 'Haitong Software',

@@ -1,15 +1,11 @@
 // What a user does on the task and check-in screens.
 
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getTaskPoint } from '../../domain/task.js';
 import { renderApp } from './renderApp.js';
-import { moveNorth, startShift } from './shiftHelpers.js';
-
-/** Waits until the control with `role` and `name` is enabled, and presses it. */
-export async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
+import { moveNorth, startShift } from './shiftSteps.js';
+import { pressButton } from './userSteps.js';
 
 /** `point` is in the map's own datum. */
 export async function pressMap(mapLabel, point) {
@@ -18,7 +14,7 @@ export async function pressMap(mapLabel, point) {
 }
 
 export async function openTask(title) {
-  await pressControl(new RegExp(title));
+  await pressButton(new RegExp(title));
   await screen.findByRole('heading', { name: title });
 }
 
@@ -32,8 +28,8 @@ export async function renderNearTask(user, task, distanceM, options) {
 
 /** Goes from Home or Task detail to the confirmation of the check-in photo. */
 export async function takeCheckInPhoto() {
-  await pressControl('Check in');
-  await pressControl('Open camera');
-  await pressControl('Take photo');
+  await pressButton('Check in');
+  await pressButton('Open camera');
+  await pressButton('Take photo');
   await screen.findByLabelText('Your check-in photo');
 }

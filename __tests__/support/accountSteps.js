@@ -1,17 +1,10 @@
 // What a user does on the sign-in, Join team and Profile screens.
 
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { fetchSentCode } from './accountFixtures.js';
+import { fillField, pressButton, pressControl } from './userSteps.js';
 import { waitUntil } from './waitUntil.js';
-
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-export async function fillField(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
 
 export async function submitPhone(text) {
   await fillField('Mobile number', text);
@@ -34,5 +27,5 @@ export async function startScanner(device) {
 }
 
 export async function openProfile() {
-  await userEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+  await pressControl('tab', 'Profile');
 }

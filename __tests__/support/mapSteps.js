@@ -1,13 +1,14 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from './renderApp.js';
+import { pressControl } from './userSteps.js';
 
 const TOUCH_EVENT = { nativeEvent: { locationX: 0, locationY: 0, pageX: 0, pageY: 0 } };
 
 /** Renders the app with the `renderApp` options and opens the Map tab. */
 export async function openLiveMap(options) {
   const app = await renderApp(options);
-  await userEvent.press(await screen.findByRole('tab', { name: 'Map' }));
+  await pressControl('tab', 'Map');
   await screen.findByTestId('live-map');
   return app;
 }
