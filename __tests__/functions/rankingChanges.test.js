@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '../../domain/time.js';
 import { getDatabase } from '../../functions/src/database.js';
-import { applyLeadChange } from '../../functions/src/rankings/applyLeadChange.js';
-import { applyUserChange } from '../../functions/src/rankings/applyUserChange.js';
+import { updateLeadRankings } from '../../functions/src/rankings/updateLeadRankings.js';
+import { updateUserRankings } from '../../functions/src/rankings/updateUserRankings.js';
 import {
   createMember,
   createStaffedProject,
@@ -23,7 +23,7 @@ let project, team, manager, prospector;
 
 async function updateUser(user, changes) {
   const updatedUser = await saveDocument('users', { ...user, ...changes });
-  await applyUserChange(user, updatedUser);
+  await updateUserRankings(user, updatedUser);
   return updatedUser;
 }
 
@@ -85,7 +85,7 @@ test('moves a visit when an earlier one is reported', async () => {
 test('counts a repeated event once', async () => {
   const lead = await createCountedLead(prospector);
 
-  await applyLeadChange(null, lead);
+  await updateLeadRankings(null, lead);
 
   expect(await readRanking(prospector)).toMatchObject({ leadCount: 1 });
 });
@@ -93,7 +93,7 @@ test('counts a repeated event once', async () => {
 test('counts overlapping deliveries of one event once', async () => {
   const lead = await saveDocument('leads', buildTestLead(prospector));
 
-  await Promise.all([applyLeadChange(null, lead), applyLeadChange(null, lead)]);
+  await Promise.all([updateLeadRankings(null, lead), updateLeadRankings(null, lead)]);
 
   expect(await readRanking(prospector)).toMatchObject({ leadCount: 1 });
 });
@@ -102,7 +102,7 @@ test('counts nothing when the creation event arrives after the deletion event', 
   const lead = await saveDocument('leads', buildTestLead(prospector));
   await updateCountedLead(lead, { deleted: true });
 
-  await applyLeadChange(null, lead);
+  await updateLeadRankings(null, lead);
 
   expect(await readRankings(project)).toEqual([]);
 });
@@ -187,7 +187,7 @@ test('reads nothing when no ranked field changed', async () => {
   const getAll = jest.spyOn(getDatabase(), 'getAll');
   const runTransaction = jest.spyOn(getDatabase(), 'runTransaction');
 
-  await applyLeadChange(lead, { ...lead, notes: 'Call back', ownerId: manager.id });
+  await updateLeadRankings(lead, { ...lead, notes: 'Call back', ownerId: manager.id });
 
   expect(getAll).not.toHaveBeenCalled();
   expect(runTransaction).not.toHaveBeenCalled();

@@ -4,7 +4,7 @@ import { WriteBatch } from 'firebase-admin/firestore';
 
 import { HOUR_MS } from '../../domain/time.js';
 import { getDatabase } from '../../functions/src/database.js';
-import { applyLeadChange } from '../../functions/src/rankings/applyLeadChange.js';
+import { updateLeadRankings } from '../../functions/src/rankings/updateLeadRankings.js';
 import { rebuildRankings } from '../../functions/src/rankings/rebuildRankings.js';
 import { createStaffedProject, createTeam, saveDocument } from '../support/fixtures.js';
 import { buildTestLead } from '../support/leadFixtures.js';
@@ -73,7 +73,7 @@ test('ignores an event that arrives after the rebuild counted its lead', async (
   const lead = await createUncountedLead(prospector);
   await rebuildRankings(project.id);
 
-  await applyLeadChange(null, lead);
+  await updateLeadRankings(null, lead);
 
   expect(await readRanking(prospector)).toMatchObject({ leadCount: 1 });
 });
@@ -158,7 +158,7 @@ describe('under repeated and reordered events', () => {
       }
       const dueDeliveries = deliveries.filter(({ dueStep }) => dueStep === step);
       for (const event of sortBy(dueDeliveries, ['delay'])) {
-        await applyLeadChange(event.before, event.after);
+        await updateLeadRankings(event.before, event.after);
       }
     }
   }

@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 
 import { readDocuments } from '../../functions/src/database.js';
-import { applyLeadChange } from '../../functions/src/rankings/applyLeadChange.js';
+import { updateLeadRankings } from '../../functions/src/rankings/updateLeadRankings.js';
 import { buildProjectRankingsQuery } from '../../functions/src/rankings/rankings.query.js';
 import { saveDocument } from './fixtures.js';
 import { buildTestLead } from './leadFixtures.js';
@@ -26,11 +26,11 @@ export async function readRanking(subject, periodType = 'day') {
 /** Saves a lead and delivers its event. */
 export async function createCountedLead(owner, overrides) {
   const lead = await saveDocument('leads', buildTestLead(owner, overrides));
-  await applyLeadChange(null, lead);
+  await updateLeadRankings(null, lead);
   return lead;
 }
 
 /** Saves `changes` to a lead and delivers the event. */
 export async function updateCountedLead(lead, changes) {
-  await applyLeadChange(lead, await saveDocument('leads', { ...lead, ...changes }));
+  await updateLeadRankings(lead, await saveDocument('leads', { ...lead, ...changes }));
 }
