@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useScannerPermission } from '../../hooks/useScannerPermission.js';
+import { useCameraPermission } from '../../hooks/useCameraPermission.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import CheckInFrame from './CheckInFrame.js';
@@ -16,7 +16,7 @@ import PhotoFrame from './PhotoFrame.js';
 export default function CameraStep({ task, onPhoto }) {
   const { t } = useTranslation('checkIn');
   const { camera, linking } = useDevice();
-  const { permission, requestPermission } = useScannerPermission();
+  const { permission, requestPermission } = useCameraPermission();
   const cameraRef = useRef(null);
   // 'starting', 'ready' or 'failed'.
   const [cameraState, setCameraState] = useState('starting');

@@ -8,7 +8,7 @@ import { Path, Svg } from 'react-native-svg';
 
 import { useDevice } from '../../context/DeviceContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
-import { useScannerPermission } from '../../hooks/useScannerPermission.js';
+import { useCameraPermission } from '../../hooks/useCameraPermission.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import OrDivider from '../auth/OrDivider.js';
 import AppText from '../ui/AppText.js';
@@ -55,7 +55,7 @@ export default function InviteScanner({ onScan }) {
   const { t } = useTranslation('team');
   const styles = useStyles(createStyles);
   const { linking } = useDevice();
-  const { permission, requestPermission } = useScannerPermission();
+  const { permission, requestPermission } = useCameraPermission();
   const [hasFailed, setHasFailed] = useState(false);
 
   if (permission?.status === 'denied') {

@@ -6,7 +6,7 @@ import { createErrorLogger } from '../utils/errorLogger.js';
 const logPermissionError = createErrorLogger('Reading the camera permission');
 
 /** `permission` is null until it is read. It is read again on return from the phone's settings. */
-export function useScannerPermission() {
+export function useCameraPermission() {
   const { appState, camera } = useDevice();
   const [permission, setPermission] = useState(null);
 
