@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { calculateDistanceM } from '../../domain/geo.js';
+import { formatPhone } from '../../domain/phone.js';
 import { MINUTE_MS } from '../../domain/time.js';
 import { getMemberColor } from '../../src/theme/memberColors.js';
 import { LIGHT_THEME } from '../../src/theme/themes.js';
@@ -129,6 +130,15 @@ describe('member details', () => {
     await userEvent.press(details.getByRole('button', { name: 'Call' }));
 
     expect(device.linking.getOpenedUrls()).toEqual([`tel:${prospector.phone}`]);
+  });
+
+  test('Call shows the number on a device without a dialer', async () => {
+    const { details, device } = await openMemberDetails();
+    jest.spyOn(device.linking, 'openDialer').mockRejectedValue(new Error('No dialer'));
+
+    await userEvent.press(details.getByRole('button', { name: 'Call' }));
+
+    expect(await details.findByText(new RegExp(formatPhone(prospector.phone)))).toBeOnTheScreen();
   });
 
   test("Replay route opens the member's day", async () => {

@@ -16,9 +16,8 @@ import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
 import SkeletonRows from '../components/ui/SkeletonRows.js';
 import TopBar from '../components/ui/TopBar.js';
-import { useDevice } from '../context/DeviceContext.js';
 import { useSession } from '../context/SessionContext.js';
-import { useAction } from '../hooks/useAction.js';
+import { useCallMember } from '../hooks/useCallMember.js';
 import { useStyles } from '../hooks/useStyles.js';
 import { useTeamRoster } from '../hooks/useTeamRoster.js';
 
@@ -39,13 +38,12 @@ function RosterPlaceholder({ isLoading, error, retry }) {
 export default function TeamScreen({ navigation }) {
   const { t } = useTranslation('team');
   const styles = useStyles(createStyles);
-  const { linking } = useDevice();
   const { profile, project } = useSession();
   const { scope, staff, shiftsByUserId, isStateKnown, ...status } = useTeamRoster();
   const [menuMember, setMenuMember] = useState(null);
   const [memberToRemove, setMemberToRemove] = useState(null);
   const [removal, setRemoval] = useState(null);
-  const call = useAction(linking.openDialer);
+  const { callMember, errorMessage } = useCallMember();
 
   function handleRemoved(result) {
     setMemberToRemove(null);
@@ -60,7 +58,7 @@ export default function TeamScreen({ navigation }) {
         subtitle={staff.length > 0 ? t('memberCount', { count: staff.length }) : null}
         style={styles.header}
       />
-      <ErrorText message={call.error ? t('members.callFailed') : null} />
+      <ErrorText message={errorMessage} />
       <InviteRow />
     </>
   );
@@ -95,7 +93,7 @@ export default function TeamScreen({ navigation }) {
       {menuMember ? (
         <MemberMenuSheet
           member={menuMember}
-          onCall={() => call.run(menuMember.phone)}
+          onCall={() => callMember(menuMember)}
           onRemove={() => setMemberToRemove(menuMember)}
           onClose={() => setMenuMember(null)}
         />

@@ -4,10 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { DAY_MS } from '../../../domain/time.js';
-import { useDevice } from '../../context/DeviceContext.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
-import { useAction } from '../../hooks/useAction.js';
+import { useCallMember } from '../../hooks/useCallMember.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import AppText from '../ui/AppText.js';
 import ErrorText from '../ui/ErrorText.js';
@@ -35,13 +34,12 @@ function getDestination({ kind, member, task, lead }) {
 export default function AlertRow({ alert, now }) {
   const { t } = useTranslation('attention');
   const navigation = useNavigation();
-  const { linking } = useDevice();
+  const { callMember, errorMessage } = useCallMember();
   const { tones } = useTheme();
   const { formatDuration } = useFormatters();
   const isDirector = useSession().profile.role === 'director';
   const { kind, member, task, lead, sinceAt = now, batteryLevel = 0 } = alert;
   const { icon, tone } = APPEARANCES[kind];
-  const call = useAction(() => linking.openDialer(member.phone));
 
   const problem = t(`kinds.${kind}`, {
     context: task && now <= task.endAt ? 'active' : undefined,
@@ -67,13 +65,13 @@ export default function AlertRow({ alert, now }) {
           <IconButton
             icon="call-outline"
             label={t('call', { name: member.displayName })}
-            onPress={call.run}
+            onPress={() => callMember(member)}
           />
         ) : null
       }
       onPress={() => navigation.navigate(...getDestination(alert))}
     >
-      {call.error ? <ErrorText message={t('callFailed', { phone: member.phone })} /> : null}
+      {errorMessage ? <ErrorText message={errorMessage} /> : null}
     </Row>
   );
 }

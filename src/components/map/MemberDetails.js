@@ -3,14 +3,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { formatPhone } from '../../../domain/phone.js';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time.js';
-import { useDevice } from '../../context/DeviceContext.js';
-import { useAction } from '../../hooks/useAction.js';
+import { useCallMember } from '../../hooks/useCallMember.js';
 import { useClockValue } from '../../hooks/useClock.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useMemberDay } from '../../hooks/useMemberDay.js';
 import { useMemberPresence } from '../../hooks/useMemberPresence.js';
+import { UNKNOWN_VALUE } from '../performance/metrics.js';
 import Banner from '../ui/Banner.js';
 import Button from '../ui/Button.js';
 import ButtonRow from '../ui/ButtonRow.js';
@@ -18,8 +17,6 @@ import StatRow from '../ui/StatRow.js';
 import DetailPanel from './DetailPanel.js';
 import MemberCircle from './MemberCircle.js';
 import MemberStateBadge from './MemberStateBadge.js';
-
-const NO_VALUE = '–';
 
 function SignalBadge({ state, lastPoint }) {
   const { t } = useTranslation('map');
@@ -36,19 +33,44 @@ function SignalBadge({ state, lastPoint }) {
   return <MemberStateBadge state={state} label={ageLabel} />;
 }
 
-export default function MemberDetails({ member, activity, onClose }) {
+function MemberActions({ member }) {
   const { t } = useTranslation('map');
   const navigation = useNavigation();
-  const { linking } = useDevice();
-  const { formatKilometers } = useFormatters();
-  const { route, lastPoint, state, color } = useMemberPresence(member);
-  const { taskTitle, leadCount, checkInCount } = useMemberDay(member, activity);
-  const call = useAction(() => linking.openDialer(member.phone));
-  const batteryLevel = lastPoint?.batteryLevel ?? null;
+  const { callMember, errorMessage } = useCallMember();
 
   function openReplay() {
     navigation.navigate('RouteReplay', { userId: member.id, userName: member.displayName });
   }
+
+  return (
+    <>
+      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      <ButtonRow>
+        <Button
+          variant="outline"
+          size="small"
+          icon="play-outline"
+          label={t('member.replay')}
+          onPress={openReplay}
+        />
+        <Button
+          variant="outline"
+          size="small"
+          icon="call-outline"
+          label={t('common:actions.call')}
+          onPress={() => callMember(member)}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+export default function MemberDetails({ member, activity, onClose }) {
+  const { t } = useTranslation('map');
+  const { formatKilometers } = useFormatters();
+  const { route, lastPoint, state, color } = useMemberPresence(member);
+  const { taskTitle, leadCount, checkInCount } = useMemberDay(member, activity);
+  const batteryLevel = lastPoint?.batteryLevel ?? null;
 
   return (
     <DetailPanel
@@ -68,37 +90,16 @@ export default function MemberDetails({ member, activity, onClose }) {
       ) : null}
       <StatRow
         items={[
-          { label: t('common:metrics.leadCount'), value: leadCount ?? NO_VALUE },
+          { label: t('common:metrics.leadCount'), value: leadCount ?? UNKNOWN_VALUE },
           { label: t('member.kilometers'), value: formatKilometers(route?.distanceM ?? 0) },
           { label: t('member.checkIns'), value: checkInCount },
           {
             label: t('member.battery'),
-            value: batteryLevel === null ? NO_VALUE : `${Math.round(batteryLevel * 100)}%`,
+            value: batteryLevel === null ? UNKNOWN_VALUE : `${Math.round(batteryLevel * 100)}%`,
           },
         ]}
       />
-      {call.error ? (
-        <Banner
-          tone="danger"
-          message={t('member.callFailed', { phone: formatPhone(member.phone) })}
-        />
-      ) : null}
-      <ButtonRow>
-        <Button
-          variant="outline"
-          size="small"
-          icon="play-outline"
-          label={t('member.replay')}
-          onPress={openReplay}
-        />
-        <Button
-          variant="outline"
-          size="small"
-          icon="call-outline"
-          label={t('common:actions.call')}
-          onPress={call.run}
-        />
-      </ButtonRow>
+      <MemberActions key={member.id} member={member} />
     </DetailPanel>
   );
 }

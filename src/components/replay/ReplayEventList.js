@@ -7,13 +7,12 @@ import { ScrollView, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import LoadError from '../app/LoadError.js';
+import { UNKNOWN_VALUE } from '../performance/metrics.js';
 import Banner from '../ui/Banner.js';
 import EmptyState from '../ui/EmptyState.js';
 import SkeletonRows from '../ui/SkeletonRows.js';
 import StatRow from '../ui/StatRow.js';
 import ReplayEventRow from './ReplayEventRow.js';
-
-const NO_VALUE = '–';
 
 function DayTotals({ replay: { day, error, retry } }) {
   const { t } = useTranslation('replay');
@@ -21,7 +20,7 @@ function DayTotals({ replay: { day, error, retry } }) {
   const { formatKilometers } = useFormatters();
   const isOffline = error?.reason === 'common:offline';
   const isRouteKnown = error === null || day.route.lastPoint !== null;
-  const formatTotal = (value) => (isRouteKnown ? value : NO_VALUE);
+  const formatTotal = (value) => (isRouteKnown ? value : UNKNOWN_VALUE);
 
   return (
     <View style={styles.totals}>

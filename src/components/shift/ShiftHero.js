@@ -12,6 +12,7 @@ import { useOwnRanking } from '../../hooks/useRanking.js';
 import { useRecordedLeads } from '../../hooks/useRecordedLeads.js';
 import { useStartShift } from '../../hooks/useStartShift.js';
 import { useActiveShift } from '../../hooks/useTracking.js';
+import { UNKNOWN_VALUE } from '../performance/metrics.js';
 import Button from '../ui/Button.js';
 import ButtonRow from '../ui/ButtonRow.js';
 import HeroCard from '../ui/HeroCard.js';
@@ -19,8 +20,6 @@ import StatRow from '../ui/StatRow.js';
 import ShiftStatus from './ShiftStatus.js';
 import StartShiftSheets from './StartShiftSheets.js';
 import StopShiftSheet from './StopShiftSheet.js';
-
-const NO_VALUE = '–';
 
 function TodayFigures({ shift, onOpenRoute }) {
   const { t } = useTranslation('shift');
@@ -38,12 +37,12 @@ function TodayFigures({ shift, onOpenRoute }) {
       <ShiftStatus shift={shift} route={route} onOpenRoute={onOpenRoute} />
       <StatRow
         items={[
-          { label: t('stats.leadsToday'), value: isLeadCountKnown ? leads.length : NO_VALUE },
+          { label: t('stats.leadsToday'), value: isLeadCountKnown ? leads.length : UNKNOWN_VALUE },
           {
             label: t('stats.distance'),
-            value: isDistanceKnown ? formatKilometers(route.distanceM) : NO_VALUE,
+            value: isDistanceKnown ? formatKilometers(route.distanceM) : UNKNOWN_VALUE,
           },
-          { label: t('stats.rank'), value: rank === null ? NO_VALUE : `#${rank}` },
+          { label: t('stats.rank'), value: rank === null ? UNKNOWN_VALUE : `#${rank}` },
         ]}
       />
     </>

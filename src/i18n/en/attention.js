@@ -11,7 +11,6 @@ export default {
     staleLead: 'Intention A, untouched for {{days}} days',
   },
   call: 'Call {{name}}',
-  callFailed: "This device can't make calls. The number is {{phone}}.",
   showMore: 'Show {{rowCount}} more',
   showLess: 'Show less',
   empty: { title: 'All clear', message: 'No problems with shifts, check-ins or A leads.' },

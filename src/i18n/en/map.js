@@ -34,7 +34,6 @@ export default {
     mocked: 'Mocked location',
     mockedMessage: 'Route may not be real',
     replay: 'Replay route',
-    callFailed: "This device can't make calls. The number is {{phone}}.",
   },
   checkIns: {
     marker: 'Check-in by {{name}} at {{time}}',

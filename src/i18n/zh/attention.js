@@ -11,7 +11,6 @@ export default {
     staleLead: 'A 类客户 {{days}} 天未跟进',
   },
   call: '致电{{name}}',
-  callFailed: '此设备无法拨打电话，号码为 {{phone}}。',
   showMore: '再显示 {{rowCount}} 条',
   showLess: '收起',
   empty: { title: '一切正常', message: '出勤、打卡和 A 类客户跟进均无异常。' },

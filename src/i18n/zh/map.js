@@ -33,7 +33,6 @@ export default {
     mocked: '虚拟定位',
     mockedMessage: '轨迹可能不真实',
     replay: '轨迹回放',
-    callFailed: '此设备无法拨打电话，号码是 {{phone}}。',
   },
   checkIns: {
     marker: '{{name}} {{time}} 的打卡',

@@ -58,7 +58,7 @@ export default {
     emptyMessage: '分享邀请，成员加入后会显示在这里。',
     since: '{{time}} 开始',
     route: '今日轨迹',
-    callFailed: '此设备无法拨打电话。',
+    callFailed: '此设备无法拨打电话，号码是 {{phone}}。',
     leads: '查看客户',
     remove: '移出团队',
   },

@@ -8,6 +8,7 @@ import { useTheme } from '../../../context/ThemeContext.js';
 import { useStyles } from '../../../hooks/useStyles.js';
 import { useOwnTaskResults, useTeamTaskResults } from '../../../hooks/useTaskResults.js';
 import LoadError from '../../app/LoadError.js';
+import { UNKNOWN_VALUE } from '../../performance/metrics.js';
 import AppText from '../../ui/AppText.js';
 import Card from '../../ui/Card.js';
 import SectionHeader from '../../ui/SectionHeader.js';
@@ -20,7 +21,7 @@ function ResultsCard({ results, target }) {
   const styles = useStyles(createStyles);
   const { leadCount, visitCount, signingCount } = results;
   const remainingCount = target - leadCount;
-  const qualifiedShare = leadCount === 0 ? '–' : `${calculateQualifiedPercent(results)}%`;
+  const qualifiedShare = leadCount === 0 ? UNKNOWN_VALUE : `${calculateQualifiedPercent(results)}%`;
 
   return (
     <Card style={styles.card}>
