@@ -4,10 +4,10 @@ import { groupBy } from 'es-toolkit/array';
 import { meanBy } from 'es-toolkit/math';
 
 import { EARTH_RADIUS_M, toRadians } from './geo.js';
+import { QUALIFIED_INTENTIONS } from './taskResults.js';
 
 export const MAX_BIN_COUNT = 80;
 
-const QUALIFIED_INTENTIONS = ['A', 'B'];
 const CELLS_ACROSS_REGION = 11;
 // The radius of the sparsest and of the densest bin, as a fraction of the cell size.
 const MIN_RADIUS_RATIO = 0.35;

@@ -35,8 +35,8 @@ export function useCheckIns({ scope, startAt, endAt, isPaused }) {
   return { checkIns, ...status };
 }
 
-/** Returns a prospector's latest check-ins to `taskId`, rejected ones included. Works offline. */
-export function useOwnCheckIns(taskId) {
+/** Returns a prospector's latest check-ins, rejected ones included. Works offline. */
+export function useLatestCheckIns() {
   const { profile } = useSession();
   const query =
     profile.role === 'prospector'
@@ -44,7 +44,12 @@ export function useOwnCheckIns(taskId) {
       : null;
   const { data = [] } = useLiveQuery(query, { isPersisted: true });
   const queuedCheckIns = useQueuedItems(['checkIn']).map(toQueuedCheckIn);
-  return mergeCheckIns(data, queuedCheckIns).filter((checkIn) => checkIn.taskId === taskId);
+  return mergeCheckIns(data, queuedCheckIns);
+}
+
+/** Returns the `useLatestCheckIns` results for `taskId`. */
+export function useOwnCheckIns(taskId) {
+  return useLatestCheckIns().filter((checkIn) => checkIn.taskId === taskId);
 }
 
 /** Returns the latest `checkIns` to `taskId` that the user may read. `isTruncated` at the limit. */
@@ -54,5 +59,5 @@ export function useTaskCheckIns(taskId) {
     buildTaskCheckInsQuery({ scope, taskId, limit: TASK_CHECK_IN_COUNT }),
   );
   const checkIns = mergeCheckIns(data, useOwnCheckIns(taskId));
-  return { checkIns, isTruncated: data.length === TASK_CHECK_IN_COUNT, ...status };
+  return { ...status, checkIns, isTruncated: data.length === TASK_CHECK_IN_COUNT };
 }

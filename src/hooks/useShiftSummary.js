@@ -1,25 +1,17 @@
 import { mergeCheckIns } from '../../domain/checkIn.js';
 import { getOwnScope } from '../../domain/scope.js';
 import { useSession } from '../context/SessionContext.js';
-import { buildLatestCheckInsQuery } from '../services/queries/checkIns.query.js';
-import { useCheckIns } from './useCheckIns.js';
+import { useCheckIns, useLatestCheckIns } from './useCheckIns.js';
 import { useDayRoute } from './useDayRoute.js';
-import { useLiveQuery } from './useLiveQuery.js';
 import { useOwnRanking } from './useRanking.js';
 import { useRecordedLeads } from './useRecordedLeads.js';
-
-// Equals the limit of `useOwnCheckIns`, so that both read one stored result.
-const STORED_CHECK_IN_COUNT = 10;
 
 function useCheckInCount({ startAt, endAt }) {
   const scope = getOwnScope(useSession().profile);
   const { checkIns } = useCheckIns({ scope, startAt, endAt });
-  const { data: storedCheckIns = [] } = useLiveQuery(
-    buildLatestCheckInsQuery({ scope, limit: STORED_CHECK_IN_COUNT }),
-    { isPersisted: true },
-  );
-  return mergeCheckIns(storedCheckIns, checkIns).filter(
-    ({ createdAt }) => createdAt >= startAt && createdAt < endAt,
+  const storedCheckIns = useLatestCheckIns();
+  return mergeCheckIns(checkIns, storedCheckIns).filter(
+    ({ createdAt, status }) => status !== 'rejected' && createdAt >= startAt && createdAt < endAt,
   ).length;
 }
 
