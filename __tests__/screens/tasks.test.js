@@ -45,6 +45,21 @@ function createTaskOnDay(dayOffset, title) {
 }
 
 describe("today's tasks", () => {
+  function createPageOfLaterTasks() {
+    return Promise.all(Array.from({ length: TASK_PAGE_SIZE }, () => createTaskOnDay(2, 'Later')));
+  }
+
+  async function restartOfflineOnNextDay(cachedTask) {
+    const { device, close } = await renderApp({ user: prospector });
+    await waitUntil(() => isCached(device, cachedTask.id));
+    await close();
+    const { portOverrides, setMode } = await startProxy('firestore');
+    setMode('down');
+    device.network.setIsOnline(false);
+    device.clock.advance(DAY_MS - 5 * HOUR_MS);
+    await renderApp({ device, portOverrides });
+  }
+
   test('include a task that spans several days', async () => {
     const schedule = { startAt: Date.now() - 2 * DAY_MS, endAt: Date.now() + 2 * DAY_MS };
     await createTask(manager, [prospector], { title: 'Home fair', ...schedule });
@@ -67,7 +82,7 @@ describe("today's tasks", () => {
 
   test('are complete when more than a page of tasks is planned ahead', async () => {
     await createTaskOnDay(0, 'Riverside');
-    await Promise.all(Array.from({ length: TASK_PAGE_SIZE }, () => createTaskOnDay(2, 'Later')));
+    await createPageOfLaterTasks();
 
     await renderApp({ user: prospector });
 
@@ -76,17 +91,33 @@ describe("today's tasks", () => {
 
   test('show on a cold start without a network on the next day', async () => {
     const task = await createTaskOnDay(1, 'Home fair');
-    const { device, close } = await renderApp({ user: prospector });
-    await waitUntil(() => isCached(device, task.id));
-    await close();
-    const { portOverrides, setMode } = await startProxy('firestore');
-    setMode('down');
-    device.network.setIsOnline(false);
-    device.clock.advance(DAY_MS - 5 * HOUR_MS);
 
-    await renderApp({ device, portOverrides });
+    await restartOfflineOnNextDay(task);
 
     expect(await screen.findByText('Home fair')).toBeOnTheScreen();
+  });
+
+  test('are complete offline when more than a page of tasks is planned ahead', async () => {
+    await createTaskOnDay(1, 'Home fair');
+    const [laterTask] = await createPageOfLaterTasks();
+
+    await restartOfflineOnNextDay(laterTask);
+
+    expect(await screen.findByText('Home fair')).toBeOnTheScreen();
+  });
+
+  test('do not count a rejected lead toward the target', async () => {
+    const sourceTask = await createTaskOnDay(0, 'Riverside');
+    const { phone } = await createLead(await createMember(team));
+    const { device, services } = await renderApp({ user: prospector });
+    await screen.findByLabelText('0 of 8 leads');
+    device.network.setIsOnline(false);
+    await addLead(services, { sourceTask, phone });
+    await screen.findByLabelText('1 of 8 leads');
+
+    device.network.setIsOnline(true);
+
+    expect(await screen.findByLabelText('0 of 8 leads')).toBeOnTheScreen();
   });
 
   test("count own and queued leads toward the target, and not a teammate's", async () => {

@@ -53,13 +53,13 @@ export function useTaskLeadCount(task, assigneeId) {
   return useServerCounts(task, assigneeId ?? 'team', fetchCount).data;
 }
 
-/** Returns `getResults(taskId)`, which gives the user's own results, queued leads included. */
+/** Returns `getResults(taskId)`, the user's own results. Queued leads count; rejected ones do not. */
 export function useOwnTaskResults() {
   const { userId } = useSession();
   const { leads } = useOwnLeads();
   return useMemo(() => {
     const leadsByTaskId = groupBy(
-      leads.filter((lead) => lead.createdBy === userId),
+      leads.filter((lead) => lead.createdBy === userId && !lead.rejection),
       (lead) => lead.sourceTaskId,
     );
     return (taskId) => countTaskResults(leadsByTaskId[taskId] ?? []);

@@ -26,14 +26,12 @@ function selectPage(descriptor, lastTask) {
   };
 }
 
-/** The assigned tasks that end last. It names no date, so its stored result serves any day. */
-export function buildLatestTasksQuery({ scope }) {
-  return { ...selectTasks(scope, 'assigned'), limit: TASK_PAGE_SIZE };
-}
-
-/** Every assigned task that ends after `startAt`. */
+/** Every assigned task that ends after `startAt`, soonest first: a full cache drops the tail. */
 export function buildRemainingTasksQuery({ scope, startAt }) {
-  return selectTasks(scope, 'assigned', [['endAt', '>', startAt]]);
+  return {
+    ...selectTasks(scope, 'assigned', [['endAt', '>', startAt]]),
+    orderBy: [['endAt', 'asc']],
+  };
 }
 
 /** The page after `lastTask` of the assigned tasks that ended by `endAt`. */
