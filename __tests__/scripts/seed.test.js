@@ -4,6 +4,7 @@ import { buildRoutes } from '../../dev/seed/routes.js';
 import { buildTasks } from '../../dev/seed/tasks.js';
 import { getAfternoonUtcOffsetMinutes } from '../../dev/seed/timeZone.js';
 import { LEAD_STATUSES } from '../../domain/leadStatus.js';
+import { getTaskPhase } from '../../domain/task.js';
 
 describe.each(['2027-01-04T00:00:00Z', '2027-03-31T23:59:59Z'])('a seed built at %s', (time) => {
   const nowMs = Date.parse(time);
@@ -25,11 +26,15 @@ describe.each(['2027-01-04T00:00:00Z', '2027-03-31T23:59:59Z'])('a seed built at
     expect(misdatedLeads).toEqual([]);
   });
 
-  test('gives Li Na a current route task and a current check-in task', () => {
+  test('gives Li Na an active route task, check-in task and major account', () => {
     const currentTasks = tasks.filter(
-      (task) => task.assigneeIds.includes('li-na') && task.startAt <= nowMs && nowMs < task.endAt,
+      (task) => task.assigneeIds.includes('li-na') && getTaskPhase(task, nowMs) === 'active',
     );
 
-    expect(currentTasks.map((task) => task.mode)).toEqual(['route', 'checkin']);
+    expect(currentTasks).toMatchObject([
+      { type: 'assigned', mode: 'route' },
+      { type: 'assigned', mode: 'checkin' },
+      { type: 'major_account' },
+    ]);
   });
 });

@@ -1,27 +1,24 @@
 import { createHash } from 'node:crypto';
 
+import { buildAttachment } from '../../domain/brochure.js';
 import { SAMPLE_BROCHURES } from '../brochures/sampleBrochures.js';
-import { PROJECT_ID, TEAMS } from './staff.js';
-
-const getChunksPath = (attachmentId) => `attachments/${attachmentId}/chunks`;
+import { getManager } from './staff.js';
 
 /** Returns the `attachments` documents and the one chunk of each, by collection path. */
 export function buildAttachments(calendar) {
   const attachments = SAMPLE_BROCHURES.map(({ id, title, bytes }, index) => ({
-    id,
-    projectId: PROJECT_ID,
-    createdBy: TEAMS[0].managerId,
-    title,
-    pdfPath: getChunksPath(id),
-    sizeBytes: bytes.length,
-    chunkCount: 1,
-    sha256: createHash('sha256').update(bytes).digest('hex'),
+    ...buildAttachment({
+      id,
+      creator: getManager('east'),
+      file: { name: `${title}.pdf`, sizeBytes: bytes.length },
+      sha256: createHash('sha256').update(bytes).digest('hex'),
+      createdAt: calendar.getTime(-6 - index, 10),
+    }),
     isComplete: true,
-    createdAt: calendar.getTime(-6 - index, 10),
   }));
-  const chunkEntries = SAMPLE_BROCHURES.map(({ id, bytes }) => [
-    getChunksPath(id),
-    [{ id: '0', data: Buffer.from(bytes) }],
+  const chunkEntries = attachments.map(({ pdfPath }, index) => [
+    pdfPath,
+    [{ id: '0', data: Buffer.from(SAMPLE_BROCHURES[index].bytes) }],
   ]);
   return { attachments, ...Object.fromEntries(chunkEntries) };
 }

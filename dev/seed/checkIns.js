@@ -1,56 +1,48 @@
-// An assignee checks in at the first route point inside the task's radius and time window.
+// An assignee checks in at the first route point at which the app would accept it.
 
-import { calculateDistanceM } from '../../domain/geo.js';
+import { buildCheckIn, evaluateFix, getTaskProblem } from '../../domain/checkIn.js';
+import { isMajorAccount } from '../../domain/task.js';
 import { createCheckInPhoto } from './checkInPhoto.js';
 import { createRandom } from './random.js';
+import { getUser } from './staff.js';
 
 function findArrivals(task, routes) {
-  const getDistanceM = (point) =>
-    calculateDistanceM(point, { lat: task.pointLat, lng: task.pointLng });
-  const isArrival = (point) =>
-    point.recordedAt >= task.startAt &&
-    point.recordedAt <= task.endAt &&
-    getDistanceM(point) <= task.radiusM;
-
-  return routes
-    .filter(({ shift }) => task.assigneeIds.includes(shift.userId))
-    .map(({ shift, points }) => ({ task, shift, point: points.find(isArrival) }))
-    .filter(({ point }) => point !== undefined)
-    .map((arrival) => ({ ...arrival, distanceM: Math.round(getDistanceM(arrival.point)) }));
+  // A finished task was still open during its time window.
+  const openTask = { ...task, status: 'open' };
+  return routes.flatMap(({ shift, points }) => {
+    const user = getUser(shift.userId);
+    const fix = points.find(
+      (point) =>
+        getTaskProblem(openTask, user, point.recordedAt) === null &&
+        evaluateFix(task, point).problem === null,
+    );
+    return fix ? [{ task, user, fix }] : [];
+  });
 }
 
 /** Returns the `checkIns` and `checkInPhotos` documents. */
 export async function buildCheckIns({ tasks, routes }) {
   const random = createRandom(3_000_017);
   const arrivals = tasks
-    .filter((task) => task.mode === 'checkin')
+    .filter((task) => !isMajorAccount(task))
     .flatMap((task) => findArrivals(task, routes));
 
   const checkIns = [];
   const checkInPhotos = [];
-  for (const { task, shift, point, distanceM } of arrivals) {
-    const { projectId, teamId, userId, userName } = shift;
-    const id = `${task.id}-${userId}`;
+  for (const { task, user, fix } of arrivals) {
     const { data, thumbnail } = await createCheckInPhoto(random);
-    checkInPhotos.push({ id, projectId, teamId, userId, data });
-    checkIns.push({
-      id,
-      projectId,
-      teamId,
-      userId,
-      userName,
-      taskId: task.id,
-      taskTitle: task.title,
-      lat: point.lat,
-      lng: point.lng,
-      accuracyM: point.accuracyM,
-      distanceM,
-      photoPath: `checkInPhotos/${id}`,
+    const checkIn = buildCheckIn({
+      id: `${task.id}-${user.id}`,
+      user,
+      task,
+      fix,
+      distanceM: evaluateFix(task, fix).distanceM,
       thumbnail,
-      status: 'uploaded',
-      createdAt: point.recordedAt,
-      uploadedAt: point.recordedAt,
+      createdAt: fix.recordedAt,
     });
+    const { id, projectId, teamId, userId } = checkIn;
+    checkIns.push({ ...checkIn, status: 'uploaded', uploadedAt: fix.recordedAt });
+    checkInPhotos.push({ id, projectId, teamId, userId, data });
   }
   return { checkIns, checkInPhotos };
 }

@@ -1,47 +1,19 @@
 // Advances a new lead to a status, with the follow-ups that would have led there.
 
-import { ERP_STATUSES, resolveLeadStatus } from '../../domain/leadStatus.js';
+import { applyErpEvent, buildOnSiteFollowUp } from '../../domain/erpLeadUpdate.js';
+import { applyLeadChange, toFollowUpChange } from '../../domain/leadChange.js';
+import { ERP_STATUSES } from '../../domain/leadStatus.js';
 import { BOOKING_FOLLOW_UP, LOST_FOLLOW_UP, ON_SITE_FOLLOW_UPS } from './leadTexts.js';
 
-function addFieldFollowUp({ lead, followUps }, { isLost, ...fields }) {
-  const { createdAt, nextAt, note } = fields;
+function buildOwnerFollowUp(lead, fields) {
   return {
-    lead: {
-      ...lead,
-      fieldStatus: isLost ? 'lost' : 'contacted',
-      fieldStatusAt: createdAt,
-      lostAt: isLost ? createdAt : null,
-      nextFollowUpAt: nextAt,
-      lastFollowUpAt: createdAt,
-      lastFollowUpNote: note,
-    },
-    followUps: [
-      ...followUps,
-      {
-        ...fields,
-        authorId: lead.ownerId,
-        authorName: lead.ownerName,
-        origin: 'field',
-        status: null,
-      },
-    ],
-  };
-}
-
-function addOnSiteEvent({ lead, followUps }, { status, createdAt }) {
-  return {
-    lead: { ...lead, erpStatus: status, erpStatusAt: createdAt, [`${status}At`]: createdAt },
-    followUps: [
-      ...followUps,
-      {
-        ...ON_SITE_FOLLOW_UPS[status],
-        authorId: null,
-        origin: 'onsite',
-        status,
-        nextAt: null,
-        createdAt,
-      },
-    ],
+    ...fields,
+    projectId: lead.projectId,
+    leadId: lead.id,
+    authorId: lead.ownerId,
+    authorName: lead.ownerName,
+    origin: 'field',
+    status: null,
   };
 }
 
@@ -50,30 +22,31 @@ function addOnSiteEvent({ lead, followUps }, { status, createdAt }) {
  * `updatedAt`. `followUp`, `{ method, note }`, and `nextAt` apply to the status "contacted".
  */
 export function buildLeadHistory(newLead, { status, updatedAt, followUp, nextAt }) {
-  let history = { lead: newLead, followUps: [] };
-  if (status === 'new') return history;
+  if (status === 'new') return { lead: newLead, followUps: [] };
 
   const stages = ERP_STATUSES.slice(0, ERP_STATUSES.indexOf(status) + 1);
   const intervalMs = Math.floor((updatedAt - newLead.createdAt) / (stages.length + 1));
-  const getEventTime = (eventIndex) => updatedAt - (stages.length - eventIndex) * intervalMs;
-
-  history = addFieldFollowUp(history, {
+  const contactedAt = updatedAt - stages.length * intervalMs;
+  const ownerFollowUp = buildOwnerFollowUp(newLead, {
     ...({ contacted: followUp, lost: LOST_FOLLOW_UP }[status] ?? BOOKING_FOLLOW_UP),
-    isLost: status === 'lost',
     nextAt: status === 'contacted' ? nextAt : null,
-    createdAt: getEventTime(0),
+    createdAt: contactedAt,
   });
-  for (const [stageIndex, stage] of stages.entries()) {
-    history = addOnSiteEvent(history, { status: stage, createdAt: getEventTime(stageIndex + 1) });
-  }
+  const erpEvents = stages.map((stage, index) => ({
+    status: stage,
+    followUp: ON_SITE_FOLLOW_UPS[stage],
+    updatedAt: contactedAt + (index + 1) * intervalMs,
+  }));
 
+  let lead = applyLeadChange(newLead, toFollowUpChange(ownerFollowUp));
+  if (status === 'lost') {
+    lead = applyLeadChange(lead, { kind: 'status', fieldStatus: 'lost', changedAt: contactedAt });
+  }
+  for (const event of erpEvents) lead = applyErpEvent(lead, event);
+
+  const followUps = [ownerFollowUp, ...erpEvents.map((event) => buildOnSiteFollowUp(lead, event))];
   return {
-    lead: { ...history.lead, status: resolveLeadStatus(history.lead), updatedAt },
-    followUps: history.followUps.map((entry, index) => ({
-      ...entry,
-      id: `${newLead.id}-${index + 1}`,
-      projectId: newLead.projectId,
-      leadId: newLead.id,
-    })),
+    lead,
+    followUps: followUps.map((entry, index) => ({ ...entry, id: `${lead.id}-${index + 1}` })),
   };
 }

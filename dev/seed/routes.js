@@ -15,8 +15,8 @@ const STOP_PROBABILITY = 0.08;
 // How today differs from an ordinary day. Guo Tao is assigned but has not started a shift.
 const ABSENT_USER_ID = 'guo-tao';
 const TODAY_OPTIONS_BY_USER_ID = {
-  'li-na': { startHour: 9.04, endHour: 11.95, gapHours: [10.4, 10.5] },
-  'zhang-wei': { startHour: 12.05, start: { column: 4, row: 1 }, gapHours: [12.5, 12.6] },
+  'li-na': { startHour: 9.04, endHour: 11.95, gapHours: [11.1, 11.2] },
+  'zhang-wei': { startHour: 12.05, start: { column: 4, row: 1 }, gapHours: [12.75, 12.85] },
   'yang-fan': { startHour: 10.5, start: { column: -1, row: 4 }, silenceMs: 18 * MINUTE_MS },
   'luo-xin': { startHour: 10.8, initialBatteryLevel: 0.26 },
   'liu-jia': { startHour: 11.2, start: { column: 0, row: 3 }, mockedHours: [12.6, 12.9] },

@@ -1,12 +1,8 @@
 // Fills empty emulators with Lakeview Residences in the middle of a working day.
 
 import { getAuth } from 'firebase-admin/auth';
-import { chunk } from 'es-toolkit/array';
 
-import { encodeDocument } from '../../domain/documentCodec.js';
-import { buildRouteSegments, buildTrackPoint } from '../../domain/routeSegment.js';
-import { HOUR_MS } from '../../domain/time.js';
-import { getAdminApp, getDatabase } from '../../functions/src/database.js';
+import { getAdminApp } from '../../functions/src/database.js';
 import { rebuildRankings } from '../../functions/src/rankings/rebuildRankings.js';
 import { importProject } from '../../scripts/commands/importProject.js';
 import { readJsonFile } from '../../scripts/readJsonFile.js';
@@ -15,47 +11,17 @@ import { buildAttachments } from './attachments.js';
 import { createCalendar } from './calendar.js';
 import { buildCheckIns } from './checkIns.js';
 import { buildLeads } from './leads.js';
+import { buildRouteDocuments } from './routeDocuments.js';
 import { buildRoutes } from './routes.js';
 import { USERS, buildStaff } from './staff.js';
 import { buildTasks } from './tasks.js';
 import { getAfternoonUtcOffsetMinutes } from './timeZone.js';
-
-const MAX_BATCH_SIZE = 500;
+import { writeCollections } from './writeCollections.js';
 
 async function sendHubCommand(ports, commandName) {
   const url = `${getLoopbackUrl(ports.hub)}/functions/${commandName}`;
   const response = await fetch(url, { method: 'PUT' });
   if (!response.ok) throw new Error(`PUT ${url} replied with status ${response.status}`);
-}
-
-/** Routes are drawn from segments, so only the latest point of an active shift is stored raw. */
-function buildRouteDocuments(routes) {
-  return {
-    shifts: routes.map(({ shift }) => shift),
-    routeSegments: routes.flatMap(({ shift, points }) =>
-      buildRouteSegments(shift, points).map((segment) => ({
-        ...segment,
-        uploadedAt: Math.min(segment.hourStartAt + HOUR_MS, points.at(-1).recordedAt),
-      })),
-    ),
-    trackPoints: routes
-      .filter(({ shift }) => shift.status === 'active')
-      .map(({ shift, points }) => buildTrackPoint(shift, points.at(-1)))
-      .map((trackPoint) => ({ ...trackPoint, uploadedAt: trackPoint.recordedAt })),
-  };
-}
-
-async function writeCollections(documentsByCollection) {
-  const database = getDatabase();
-  for (const [collection, documents] of Object.entries(documentsByCollection)) {
-    for (const batchDocuments of chunk(documents, MAX_BATCH_SIZE)) {
-      const batch = database.batch();
-      for (const document of batchDocuments) {
-        batch.set(database.collection(collection).doc(document.id), encodeDocument(document));
-      }
-      await batch.commit();
-    }
-  }
 }
 
 /** Seeds the emulators on `ports`. Returns the `routes` that `startLiveRoutes` continues. */

@@ -49,6 +49,10 @@ export function getUser(userId) {
   return USERS.find((user) => user.id === userId);
 }
 
+export function getManager(teamId) {
+  return getUser(TEAMS.find((team) => team.id === teamId).managerId);
+}
+
 /** Returns the `teams` and `users` documents. */
 export function buildStaff({ nowMs }) {
   const createdAt = nowMs - 30 * DAY_MS;

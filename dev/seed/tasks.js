@@ -1,10 +1,13 @@
-// Past, current and upcoming tasks, and the major accounts.
+// Past, current and upcoming tasks.
 
+import { DEFAULT_RADIUS_M, buildTask } from '../../domain/task.js';
+import { toTaskFields } from '../../domain/taskForm.js';
 import { DAY_MS } from '../../domain/time.js';
 import { convertFromGrid } from '../device/map/streetGrid.js';
 import { WORKDAY_OFFSETS, getDailyId } from './calendar.js';
 import { DISTRICTS, MALL_ENTRANCE, METRO_EXIT } from './locations.js';
-import { PROJECT_ID, TEAMS, getUser } from './staff.js';
+import { buildMajorAccounts } from './majorAccounts.js';
+import { USERS, getManager } from './staff.js';
 
 const AREA_MARGIN_BLOCKS = 0.35;
 
@@ -72,67 +75,30 @@ const SINGLE_TASKS = [
   },
 ];
 
-const MAJOR_ACCOUNTS = [
-  {
-    id: 'haitong-software',
-    createdBy: 'li-na',
-    gridPoint: { column: 1.5, row: -1.5 },
-    dayOffset: -3,
-    companyName: 'Haitong Software',
-    contact: 'Ms Qian, HR · 139 0000 8801',
-    headcount: 640,
-    address: 'Tower B, 88 Finance Street',
-    notes: 'The staff union wants a lunchtime talk and a group discount.',
-  },
-  {
-    id: 'renhe-hospital',
-    createdBy: 'zhang-wei',
-    gridPoint: { column: 5.5, row: -4.5 },
-    dayOffset: 0,
-    companyName: '仁和医院',
-    contact: '工会 马主任',
-    headcount: 1800,
-    address: '滨江路 210 号',
-    notes: '年轻医生较多，关注两居室。',
-  },
-];
-
-function formatArea({ west, east, north, south }) {
+function listVertices({ west, east, north, south }) {
   const [left, right] = [west - AREA_MARGIN_BLOCKS, east + AREA_MARGIN_BLOCKS];
   const [top, bottom] = [north - AREA_MARGIN_BLOCKS, south + AREA_MARGIN_BLOCKS];
-  const ring = [
-    [left, top],
-    [left, bottom],
-    [right, bottom],
-    [right, top],
-    [left, top],
-  ]
-    .map(([column, row]) => convertFromGrid({ column, row }))
-    .map(({ lat, lng }) => [lng, lat]);
-  return JSON.stringify({ type: 'Polygon', coordinates: [ring] });
+  return [
+    { column: left, row: top },
+    { column: left, row: bottom },
+    { column: right, row: bottom },
+    { column: right, row: top },
+  ].map(convertFromGrid);
 }
 
-function buildTask({ teamId = 'east', bounds, gridPoint, dayOffset, hours, ...fields }, calendar) {
-  const point = gridPoint ? convertFromGrid(gridPoint) : null;
+function buildAssignedTask(description, calendar) {
+  const { teamId = 'east', bounds, gridPoint, dayOffset, hours, status, ...values } = description;
   const [startAt, endAt] = hours.map((hour) => calendar.getTime(dayOffset, hour));
-  const createdAt = Math.min(startAt, calendar.nowMs) - DAY_MS;
-  return {
-    projectId: PROJECT_ID,
-    teamId,
-    createdBy: TEAMS.find((team) => team.id === teamId).managerId,
+  const location = bounds
+    ? { shape: 'polygon', vertices: listVertices(bounds), radiusM: DEFAULT_RADIUS_M }
+    : { shape: 'circle', point: convertFromGrid(gridPoint), radiusM: DEFAULT_RADIUS_M };
+  const task = buildTask({
+    ...toTaskFields({ ...values, location, startAt, endAt }, USERS),
     type: 'assigned',
-    area: bounds ? formatArea(bounds) : null,
-    pointLat: point?.lat ?? null,
-    pointLng: point?.lng ?? null,
-    radiusM: 200,
-    startAt,
-    endAt,
-    assigneeNames: fields.assigneeIds.map((userId) => getUser(userId).displayName),
-    status: dayOffset < 0 ? 'done' : 'open',
-    createdAt,
-    updatedAt: createdAt,
-    ...fields,
-  };
+    creator: getManager(teamId),
+    createdAt: Math.min(startAt, calendar.nowMs) - DAY_MS,
+  });
+  return { ...task, status: status ?? (dayOffset < 0 ? 'done' : 'open') };
 }
 
 function describeDistrictTasks({ id, teamId, titles, leadTarget, bounds, boundsByUserId }) {
@@ -149,41 +115,15 @@ function describeDistrictTasks({ id, teamId, titles, leadTarget, bounds, boundsB
   }));
 }
 
-function describeAccountTask({ id, createdBy, gridPoint, dayOffset, companyName }) {
-  return {
-    id,
-    createdBy,
-    type: 'major_account',
-    title: companyName,
-    mode: 'route',
-    gridPoint,
-    dayOffset,
-    hours: [9, 23],
-    leadTarget: 0,
-    assigneeIds: [createdBy],
-  };
-}
-
-function buildMajorAccount({ gridPoint, dayOffset, ...fields }, calendar) {
-  return {
-    ...fields,
-    ...convertFromGrid(gridPoint),
-    taskId: fields.id,
-    projectId: PROJECT_ID,
-    teamId: getUser(fields.createdBy).teamId,
-    createdAt: calendar.getTime(dayOffset, 9),
-  };
-}
-
 /** Returns the `tasks` and `majorAccounts` documents. */
 export function buildTasks(calendar) {
-  const descriptions = [
-    ...DISTRICTS.flatMap(describeDistrictTasks),
-    ...SINGLE_TASKS,
-    ...MAJOR_ACCOUNTS.map(describeAccountTask),
-  ];
+  const descriptions = [...DISTRICTS.flatMap(describeDistrictTasks), ...SINGLE_TASKS];
+  const accounts = buildMajorAccounts(calendar);
   return {
-    tasks: descriptions.map((description) => buildTask(description, calendar)),
-    majorAccounts: MAJOR_ACCOUNTS.map((account) => buildMajorAccount(account, calendar)),
+    tasks: [
+      ...descriptions.map((description) => buildAssignedTask(description, calendar)),
+      ...accounts.map(({ task }) => task),
+    ],
+    majorAccounts: accounts.map(({ majorAccount }) => majorAccount),
   };
 }
