@@ -211,6 +211,15 @@ describe("a member's day", () => {
     expect(await screen.findByText('09:08 · Lead added')).toBeOnTheScreen();
   });
 
+  test('includes a lead that has since passed to another owner', async () => {
+    await createMorningRoute();
+    await createLead(prospector, { createdAt: getTime(8), ownerId: manager.id });
+
+    await openMemberReplay(manager);
+
+    expect(await screen.findByText('09:08 · Lead added')).toBeOnTheScreen();
+  });
+
   test('flags mocked locations', async () => {
     await createRoute(prospector, project, { isMocked: true });
 

@@ -6,7 +6,7 @@ import { DAY_MS } from '../../domain/time.js';
 import { useSession } from '../context/SessionContext.js';
 import { useCheckIns } from './useCheckIns.js';
 import { useDayRoute } from './useDayRoute.js';
-import { useLeadsInRange } from './useLeadsInRange.js';
+import { useMemberLeads } from './useMemberLeads.js';
 import { useRecordedLeads } from './useRecordedLeads.js';
 
 /**
@@ -21,14 +21,13 @@ export function useReplayDay({ userId, dayStartAt }) {
   const { checkIns, ...checkInStatus } = useCheckIns({ scope, ...range });
   const ownLeadResult = useRecordedLeads(range);
   const isOwnDay = userId === profile.id;
-  const memberLeadResult = useLeadsInRange({ scope, ...range, isPaused: isOwnDay });
-  const { leads: ownedLeads, ...leadStatus } = isOwnDay ? ownLeadResult : memberLeadResult;
+  const memberLeadResult = useMemberLeads({ userId, ...range, isPaused: isOwnDay });
+  const { leads, ...leadStatus } = isOwnDay ? ownLeadResult : memberLeadResult;
 
   const day = useMemo(() => {
-    const leads = ownedLeads.filter((lead) => lead.createdBy === userId);
     const records = { route, stops: listStops(route), leads, checkIns };
     return { ...records, events: listReplayEvents(records) };
-  }, [route, ownedLeads, checkIns, userId]);
+  }, [route, leads, checkIns]);
 
   const statuses = [routeStatus, leadStatus, checkInStatus];
   const failedStatuses = statuses.filter((status) => status.error !== null);
