@@ -31,15 +31,9 @@ function groupByAssignee(tasks) {
   return groupBy(assignments, (assignment) => assignment.userId);
 }
 
-/** Returns the time of the newest point in `routesByUserId`, at most `now`. */
-export function getNewestPointAt(routesByUserId, now) {
-  const pointTimes = Object.values(routesByUserId).map((route) => route.lastPoint?.recordedAt ?? 0);
-  return Math.min(now, Math.max(0, ...pointTimes));
-}
-
 /**
  * Returns the alerts on `members`, most urgent and longest-standing first, then those on `leads`,
- * most recently touched first. See `listMemberAlerts` for `today`, `now` and `routesSyncedAt`.
+ * most recently touched first. `today` is the `{ startAt, endAt }` of the project's day.
  */
 export function listAlerts({
   members,
@@ -48,14 +42,16 @@ export function listAlerts({
   tasks,
   checkIns,
   leads,
-  ...times
+  today,
+  now,
 }) {
   const assignmentsByUserId = groupByAssignee(tasks);
   const checkInsByUserId = groupBy(checkIns, (checkIn) => checkIn.userId);
 
   const memberAlerts = members.flatMap((member) =>
     listMemberAlerts({
-      ...times,
+      today,
+      now,
       shift: shiftsByUserId[member.id] ?? null,
       route: routesByUserId[member.id] ?? null,
       // A member who has changed teams remains an assignee of the former team's tasks.
@@ -70,7 +66,7 @@ export function listAlerts({
     })),
   );
   const leadAlerts = leads
-    .filter((lead) => isLeadStale(lead, times.now))
+    .filter((lead) => isLeadStale(lead, now))
     .map((lead) => ({ id: lead.id, kind: 'staleLead', lead, sinceAt: lead.updatedAt }));
 
   return [

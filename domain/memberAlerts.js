@@ -30,34 +30,27 @@ function findRequiredTask({ tasks, today, now }) {
   );
 }
 
-function isOnShift({ shift, now }) {
-  return shift !== null && isShiftActive(shift, now);
-}
-
 /** Returns the last point of the member's active shift while it is recent, otherwise null. */
-function getLivePoint(memberDay) {
-  const { shift, route, routesSyncedAt } = memberDay;
+function getLivePoint({ shift, route, now }) {
   const lastPoint = route?.lastPoint;
-  if (!isOnShift(memberDay) || !lastPoint || lastPoint.recordedAt < shift.startedAt) return null;
-  return getMemberState({ shift, lastPoint }, routesSyncedAt) === 'onShift' ? lastPoint : null;
+  if (getMemberState({ shift, lastPoint }, now) !== 'onShift') return null;
+  return lastPoint && lastPoint.recordedAt >= shift.startedAt ? lastPoint : null;
 }
 
 function checkMockedLocation({ route }) {
   return route?.hasMockedPoints ? [{ kind: 'mockedLocation' }] : [];
 }
 
-function checkSignal(memberDay) {
-  const { shift, route, routesSyncedAt } = memberDay;
+function checkSignal({ shift, route, now }) {
   const lastPoint = route?.lastPoint;
-  if (!isOnShift(memberDay)) return [];
-  if (getMemberState({ shift, lastPoint }, routesSyncedAt) !== 'noSignal') return [];
+  if (getMemberState({ shift, lastPoint }, now) !== 'noSignal') return [];
   return [{ kind: 'noSignal', sinceAt: Math.max(shift.startedAt, lastPoint?.recordedAt ?? 0) }];
 }
 
 function checkAttendance(memberDay) {
-  const { shift, today } = memberDay;
+  const { shift, today, now } = memberDay;
   const task = findRequiredTask(memberDay);
-  if (!task || isOnShift(memberDay)) return [];
+  if (!task || (shift !== null && isShiftActive(shift, now))) return [];
   const hasFinishedForToday = shift !== null && task.endAt > today.endAt;
   if (hasFinishedForToday) return [];
   return [{ kind: 'notOnShift', task, sinceAt: getExpectedAt(task, today) }];
@@ -112,7 +105,7 @@ const RULES = [
 
 /**
  * `memberDay` has the member's latest `shift` and `route` (each can be null), their `tasks` and
- * `checkIns` of `today`, `now`, and the time up to which `route` is complete, `routesSyncedAt`.
+ * `checkIns` of `today`, and `now`.
  */
 export function listMemberAlerts(memberDay) {
   return RULES.flatMap((checkRule) => checkRule(memberDay));

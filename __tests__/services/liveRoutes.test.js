@@ -169,6 +169,18 @@ test.each([
   expect(feed.readDocuments).not.toContainEqual(expect.objectContaining({ uploadedAt }));
 });
 
+test('a resumed feed is not synced until it has caught up', async () => {
+  await savePoints(shift, walk.slice(0, 5));
+  const feed = await loadFeed(manager);
+  feed.unsubscribe();
+  await savePoints(shift, walk.slice(5));
+
+  feed.subscribe();
+  await waitUntil(() => feed.getState().isSynced);
+
+  expect(feed.getRoute(prospector).points).toHaveLength(9);
+});
+
 test('reports an unreachable server, and loads when it returns', async () => {
   await savePoints(shift, walk);
   const { portOverrides, setMode } = await startProxy('firestore');

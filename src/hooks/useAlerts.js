@@ -1,10 +1,8 @@
-import { clamp } from 'es-toolkit/math';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import { STALE_LEAD_AGE_MS, getNewestPointAt, listAlerts } from '../../domain/alerts.js';
+import { STALE_LEAD_AGE_MS, listAlerts } from '../../domain/alerts.js';
 import { getScope } from '../../domain/scope.js';
 import { HOUR_MS, SECOND_MS } from '../../domain/time.js';
-import { useDevice } from '../context/DeviceContext.js';
 import { useSession } from '../context/SessionContext.js';
 import { MAX_STALE_LEAD_COUNT, buildStaleLeadsQuery } from '../services/queries/alerts.query.js';
 import { useCheckIns } from './useCheckIns.js';
@@ -19,30 +17,6 @@ import { useTodayTasks } from './useTodayTasks.js';
 
 // Routes are sampled at this interval; a large project delivers several points a second.
 const EVALUATION_INTERVAL_MS = 5 * SECOND_MS;
-// The request timeout: by then a resumed route feed has either caught up or reported an error.
-const ROUTE_SYNC_TIMEOUT_MS = 30 * SECOND_MS;
-
-/**
- * Returns the time up to which the route feed is known to be complete, or Infinity while it is
- * live. A resumed feed holds its old routes until it has caught up; one that starts empty has none.
- */
-function useFeedSyncedAt({ isLoading, isReconnecting }, isPaused) {
-  const { clock } = useDevice();
-  const [syncedAt, setSyncedAt] = useState(isLoading && !isPaused ? Infinity : 0);
-  const isListening = !isPaused && !isReconnecting;
-
-  useEffect(() => {
-    if (!isListening) return undefined;
-    const timer = setTimeout(() => setSyncedAt(Infinity), ROUTE_SYNC_TIMEOUT_MS);
-    return () => {
-      clearTimeout(timer);
-      const stoppedAt = clock.now();
-      setSyncedAt((previousAt) => Math.min(previousAt, stoppedAt));
-    };
-  }, [clock, isListening]);
-
-  return syncedAt;
-}
 
 /**
  * Returns the `alerts` of the user's scope at `evaluatedAt`; they are null until first evaluated.
@@ -67,39 +41,19 @@ export function useAlerts() {
     buildStaleLeadsQuery({ scope, endAt: staleEndAt }),
     { isPaused },
   );
-  const feedSyncedAt = useFeedSyncedAt(routeStatus, isPaused);
 
-  const listenerStatuses = [memberStatus, shiftStatus, checkInStatus, leadStatus];
-  const statuses = [...listenerStatuses, taskStatus, routeStatus];
-  const hasFailed = statuses.some((status) => status.error || status.isReconnecting);
-  const canEvaluate =
-    !isPaused &&
-    !hasFailed &&
-    listenerStatuses.every((status) => status.isSynced) &&
-    !statuses.some((status) => status.isLoading);
+  const statuses = [memberStatus, taskStatus, shiftStatus, checkInStatus, routeStatus, leadStatus];
+  const canEvaluate = !isPaused && statuses.every((status) => status.isSynced);
 
   const result = useMemo(() => {
     if (!canEvaluate) return null;
-    const routesByUserId = getRoutesByUserId();
-    const routesSyncedAt = clamp(feedSyncedAt, getNewestPointAt(routesByUserId, now), now);
-    const records = { members, shiftsByUserId, routesByUserId, tasks, checkIns, leads };
+    const records = { members, shiftsByUserId, tasks, checkIns, leads };
     return {
-      alerts: listAlerts({ ...records, today, now, routesSyncedAt }),
+      alerts: listAlerts({ ...records, routesByUserId: getRoutesByUserId(), today, now }),
       evaluatedAt: now,
       isTruncated: leads.length === MAX_STALE_LEAD_COUNT,
     };
-  }, [
-    canEvaluate,
-    feedSyncedAt,
-    getRoutesByUserId,
-    members,
-    shiftsByUserId,
-    tasks,
-    checkIns,
-    leads,
-    today,
-    now,
-  ]);
+  }, [canEvaluate, getRoutesByUserId, members, shiftsByUserId, tasks, checkIns, leads, today, now]);
 
   const [lastResult, setLastResult] = useState({ alerts: null });
   if (result !== null && result.evaluatedAt !== lastResult.evaluatedAt) setLastResult(result);
@@ -107,7 +61,7 @@ export function useAlerts() {
   return {
     ...(result ?? lastResult),
     isOffline: !isConnected,
-    hasFailed,
+    hasFailed: statuses.some((status) => status.isReconnecting),
     retry: () => statuses.forEach((status) => status.retry()),
   };
 }

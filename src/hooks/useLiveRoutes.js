@@ -2,6 +2,7 @@
 
 import { useCallback, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '../context/ServicesContext.js';
 import { useIsConnected } from './useConnection.js';
@@ -14,6 +15,7 @@ export function useRouteFeed({ scope: { projectId, teamId, userId }, isPaused = 
   const scope = useMemo(() => ({ projectId, teamId, userId }), [projectId, teamId, userId]);
   const store = liveRoutes.getStore(scope);
   const isLoaded = useStore(store, (state) => state.isLoaded);
+  const isSynced = useStore(store, (state) => state.isSynced);
   const feedError = useStore(store, (state) => state.error);
 
   // An access change replaces `store`, and ends the subscription to the previous one.
@@ -27,6 +29,7 @@ export function useRouteFeed({ scope: { projectId, teamId, userId }, isPaused = 
     getRoutesByUserId: useCallback(() => store.getState().routesByUserId, [store]),
     isLoading: !isLoaded && failure === null,
     error: isLoaded ? null : failure,
+    isSynced: isSynced && isConnected,
     isReconnecting: failure !== null,
     retry: useCallback(() => liveRoutes.restart(scope), [liveRoutes, scope]),
   };
@@ -36,4 +39,12 @@ export function useRouteFeed({ scope: { projectId, teamId, userId }, isPaused = 
 export function useMemberRoute({ scope, userId }) {
   const store = useServices().liveRoutes.getStore(scope);
   return useStore(store, (state) => state.routesByUserId[userId] ?? null);
+}
+
+/** Returns the gaps in the routes of `members`, from the feed that a parent keeps up to date. */
+export function useMemberGaps({ scope, members }) {
+  const store = useServices().liveRoutes.getStore(scope);
+  const selectGaps = ({ routesByUserId }) =>
+    members.flatMap(({ id }) => routesByUserId[id]?.gaps ?? []);
+  return useStore(store, useShallow(selectGaps));
 }

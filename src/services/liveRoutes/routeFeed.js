@@ -11,7 +11,7 @@ import {
 } from '../queries/liveRoutes.query.js';
 import { createDayRoutes } from './dayRoutes.js';
 
-const INITIAL_STATE = { routesByUserId: {}, isLoaded: false, error: null };
+const INITIAL_STATE = { routesByUserId: {}, isLoaded: false, isSynced: false, error: null };
 const DAY_CHECK_INTERVAL_MS = SECOND_MS;
 
 export function createRouteFeed({ database, listeners, clock, scope, utcOffsetMinutes }) {
@@ -26,6 +26,7 @@ export function createRouteFeed({ database, listeners, clock, scope, utcOffsetMi
     store.setState({
       routesByUserId: hasChanges ? { ...routesByUserId, ...changedRoutes } : routesByUserId,
       isLoaded: true,
+      isSynced: true,
       error: null,
     });
   }
@@ -34,7 +35,7 @@ export function createRouteFeed({ database, listeners, clock, scope, utcOffsetMi
     const descriptor = buildUploadedPointsQuery({ scope, sinceAt: day.getCursor() });
     return listeners.listenToAdditions(descriptor, {
       onData: (points) => publishRoutes(day.addPoints(points)),
-      onError: (error) => store.setState({ error }),
+      onError: (error) => store.setState({ isSynced: false, error }),
     });
   }
 
@@ -80,6 +81,7 @@ export function createRouteFeed({ database, listeners, clock, scope, utcOffsetMi
     retryTimer.reset();
     connection.stopListener?.();
     connection = null;
+    store.setState({ isSynced: false });
   }
 
   function reconnect() {
