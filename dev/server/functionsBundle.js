@@ -6,6 +6,7 @@ import path from 'node:path';
 
 import { context } from 'esbuild';
 
+import { getFunctionsBuildOptions } from '../../scripts/functionsBuildOptions.js';
 import { SECRETS } from '../config.js';
 import { getFunctionParameters } from './environment.js';
 
@@ -25,14 +26,7 @@ export async function watchFunctions(outputDirectory, ports) {
   );
   await writeFile(path.join(outputDirectory, '.secret.local'), formatDotenv(SECRETS));
 
-  const bundler = await context({
-    entryPoints: ['functions/src/index.js'],
-    outfile: path.join(outputDirectory, 'lib/index.js'),
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    packages: 'external',
-  });
+  const bundler = await context(getFunctionsBuildOptions(outputDirectory));
   await bundler.rebuild();
   await bundler.watch();
   return { stop: () => bundler.dispose() };

@@ -5,4 +5,5 @@ const region = defineString('DEPLOY_REGION', {
   description: 'Region of every function. The app is built with the same value.',
 });
 
-setGlobalOptions({ region });
+// The loaded code alone takes nearly half of the default 256 MiB, and requests share an instance.
+setGlobalOptions({ region, memory: '512MiB' });

@@ -53,18 +53,12 @@ async function readLeadPoints(project) {
 }
 
 /** Returns `{ spots }` for the caller's project. */
-export const suggestSpots = defineCallable(
-  { inputSchema: z.object({}), memory: '512MiB' },
-  async ({ caller }) => {
-    if (!PERMITTED_ROLES.includes(caller.role) || caller.projectId === null) {
-      throw new HttpsError(
-        'permission-denied',
-        'caller must be a manager or director of a project',
-      );
-    }
-    const project = await readDocument(`projects/${caller.projectId}`);
-    const center = { lat: project.centerLat, lng: project.centerLng };
-    const places = await readPlaces(project);
-    return { spots: rankSpots({ center, places, leadPoints: await readLeadPoints(project) }) };
-  },
-);
+export const suggestSpots = defineCallable({ inputSchema: z.object({}) }, async ({ caller }) => {
+  if (!PERMITTED_ROLES.includes(caller.role) || caller.projectId === null) {
+    throw new HttpsError('permission-denied', 'caller must be a manager or director of a project');
+  }
+  const project = await readDocument(`projects/${caller.projectId}`);
+  const center = { lat: project.centerLat, lng: project.centerLng };
+  const places = await readPlaces(project);
+  return { spots: rankSpots({ center, places, leadPoints: await readLeadPoints(project) }) };
+});

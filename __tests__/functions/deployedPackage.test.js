@@ -1,0 +1,33 @@
+// Cloud Build installs functions/package.json alone, without the root's packages or lock file.
+
+import { isBuiltin } from 'node:module';
+
+import { mapValues } from 'es-toolkit/object';
+import { build } from 'esbuild';
+
+import functionsPackage from '../../functions/package.json';
+import lockFile from '../../package-lock.json';
+import { getFunctionsBuildOptions } from '../../scripts/functionsBuildOptions.js';
+
+const PACKAGE_NAME_PATTERN = /^(@[^/]+\/)?[^/]+/;
+
+async function listImportedPackages() {
+  const options = getFunctionsBuildOptions('functions');
+  const { metafile } = await build({ ...options, metafile: true, write: false });
+  return metafile.outputs[options.outfile].imports
+    .filter(({ path }) => !isBuiltin(path))
+    .map(({ path }) => path.match(PACKAGE_NAME_PATTERN)[0]);
+}
+
+test('declares exactly the packages that the bundle imports', async () => {
+  const declaredPackages = Object.keys(functionsPackage.dependencies);
+
+  expect(new Set(declaredPackages)).toEqual(new Set(await listImportedPackages()));
+});
+
+test('pins each package to the version that the tests run', () => {
+  const { dependencies } = functionsPackage;
+  const getLockedVersion = (_range, name) => lockFile.packages[`node_modules/${name}`].version;
+
+  expect(dependencies).toEqual(mapValues(dependencies, getLockedVersion));
+});
