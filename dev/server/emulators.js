@@ -3,12 +3,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createWriteStream, existsSync } from 'node:fs';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { FIREBASE_PROJECT_ID, LOOPBACK_HOST } from '../config.js';
+import { getEmulatorDirectory, getPlacesDirectory } from './environment.js';
 import { watchFunctions } from './functionsBundle.js';
 import { SetupError, isPortFree } from './prerequisites.js';
 
@@ -58,10 +59,11 @@ export async function isEmulatorSuiteRunning(ports) {
 }
 
 export async function startEmulators(ports) {
-  const workingDirectory = path.join('.cache', 'emulators', String(ports.preview));
+  const workingDirectory = getEmulatorDirectory(ports);
   const functionsDirectory = path.join(workingDirectory, 'functions');
   const logPath = path.join(workingDirectory, 'emulators.log');
   const bundler = await watchFunctions(functionsDirectory, ports);
+  await cp('dev/places', getPlacesDirectory(ports), { recursive: true });
 
   const configPath = getConfigPath(ports);
   await writeFile(configPath, JSON.stringify(createFirebaseConfig(functionsDirectory, ports)));

@@ -14,6 +14,16 @@ export function readPorts(defaultBasePort) {
   return getPorts(Number(process.env.FOOTFALL_BASE_PORT ?? defaultBasePort));
 }
 
+/** The Functions emulator does not reload code under a directory whose name starts with a dot. */
+export function getEmulatorDirectory(ports) {
+  return path.join('dist', 'emulators', String(ports.preview));
+}
+
+/** Holds a copy of dev/places, to which tests add their own files. */
+export function getPlacesDirectory(ports) {
+  return path.resolve(getEmulatorDirectory(ports), 'places');
+}
+
 /** Returns the non-secret Cloud Functions parameters of the local backend. */
 export function getFunctionParameters(ports) {
   return {
@@ -22,7 +32,7 @@ export function getFunctionParameters(ports) {
     ERP_URL: getLoopbackUrl(ports.erp),
     PASSKEY_RP_ID: 'localhost',
     PASSKEY_ORIGINS: `http://localhost:${ports.preview}`,
-    PLACES_DIRECTORY: path.resolve('dev/places'),
+    PLACES_DIRECTORY: getPlacesDirectory(ports),
   };
 }
 
