@@ -30,9 +30,14 @@ export function getZoomLevel(region, width) {
   return Math.floor(Math.log2((360 * width) / (TILE_SIZE * region.lngDelta)));
 }
 
+/** Returns the degrees of longitude that one screen point spans at `zoomLevel`. */
+export function getDegreesPerPoint(zoomLevel) {
+  return 360 / (TILE_SIZE * 2 ** zoomLevel);
+}
+
 /** Drops the `points` of a line that move it by less than one screen point at `zoomLevel`. */
 export function simplifyLine(points, zoomLevel) {
-  const toleranceDegrees = 360 / (TILE_SIZE * 2 ** zoomLevel);
+  const toleranceDegrees = getDegreesPerPoint(zoomLevel);
   const vertices = points.map(({ lat, lng }) => ({ x: lng, y: lat }));
   return simplify(vertices, toleranceDegrees).map(({ x, y }) => ({ lat: y, lng: x }));
 }

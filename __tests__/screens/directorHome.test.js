@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 
 import {
   createDirector,
@@ -11,7 +11,7 @@ import { createCountedLead, updateCountedLead } from '../support/rankingFixtures
 import { renderApp } from '../support/renderApp.js';
 import { createRoute } from '../support/routeFixtures.js';
 import { createTask } from '../support/taskFixtures.js';
-import { pressButton, pressText } from '../support/userSteps.js';
+import { pressButton, pressControl, pressText } from '../support/userSteps.js';
 
 let project;
 let team;
@@ -33,6 +33,10 @@ beforeEach(async () => {
     visitedAt: Date.now(),
   });
 });
+
+async function findSelectedMember() {
+  return within(await screen.findByTestId('map-details')).getByRole('heading');
+}
 
 test('the funnel totals every team', async () => {
   await renderApp({ user: director });
@@ -74,6 +78,20 @@ test("an alert names the member's team", async () => {
   expect(await screen.findByText('Mocked location · West Team')).toBeOnTheScreen();
 });
 
+test('an alert opens its member although the map was filtered to another team', async () => {
+  await createRoute(westMember, project, { isMocked: true });
+  await renderApp({ user: director });
+  await pressControl('tab', 'Map');
+  await pressButton('All teams · 1 on shift');
+  await pressControl('radio', 'East Team');
+  await screen.findByText('East Team · 0 on shift');
+  await pressControl('tab', 'Home');
+
+  await pressText('Mocked location · West Team');
+
+  expect(await findSelectedMember()).toHaveTextContent('Huang Lei');
+});
+
 describe('team overview', () => {
   async function openEastTeam() {
     await renderApp({ user: director });
@@ -105,13 +123,25 @@ describe('team overview', () => {
     expect(screen.queryByText('Chen Jing')).toBeNull();
   });
 
+  test('opens the map with only that team', async () => {
+    await Promise.all([createRoute(prospector, project), createRoute(westMember, project)]);
+    await openEastTeam();
+
+    await pressButton('Live map');
+
+    expect(await screen.findByText('East Team · 1 on shift')).toBeOnTheScreen();
+    expect(await screen.findByTestId(`member-marker-${prospector.id}`)).toBeOnTheScreen();
+    expect(screen.queryByTestId(`member-marker-${westMember.id}`)).toBeNull();
+  });
+
   test('a member opens on the map', async () => {
     await createRoute(prospector, project);
     await openEastTeam();
 
     await pressText('Li Na');
 
-    expect(await screen.findByLabelText('Replay route')).toBeOnTheScreen();
+    expect(await findSelectedMember()).toHaveTextContent('Li Na');
+    expect(screen.getByLabelText('Replay route')).toBeOnTheScreen();
   });
 
   test('says so when the team is archived meanwhile', async () => {

@@ -1,8 +1,12 @@
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { calculateDistanceM } from '../../domain/geo.js';
+import { getPeriodRange } from '../../domain/period.js';
 import { formatPhone } from '../../domain/phone.js';
+import { getScope } from '../../domain/scope.js';
 import { MINUTE_MS } from '../../domain/time.js';
+import { getStatusKey } from '../../src/services/cache/liveQueries.service.js';
+import { buildCheckInsQuery } from '../../src/services/queries/checkIns.query.js';
 import { getMemberColor } from '../../src/theme/memberColors.js';
 import { LIGHT_THEME } from '../../src/theme/themes.js';
 import {
@@ -41,7 +45,7 @@ async function openMemberDetails() {
 }
 
 describe('positions', () => {
-  test('draws a GPS position at its place on a GCJ-02 map', async () => {
+  test('converts a GPS position to the datum of a GCJ-02 map', async () => {
     await createRoute(prospector, project, { count: 1, start: { lat: 31.2304, lng: 121.4737 } });
     await openLiveMap({ user: manager });
 
@@ -159,6 +163,20 @@ describe('member details', () => {
   });
 });
 
+test("labels only the longer of two members' gaps at one position", async () => {
+  async function createRouteWithGap(member, durationMs) {
+    const endAt = Date.now();
+    const shift = await createRoute(member, project, { count: 1, endAt: endAt - durationMs });
+    await savePoints(shift, buildWalk({ count: 1, endAt }));
+  }
+  await createRouteWithGap(prospector, 4 * MINUTE_MS);
+  await createRouteWithGap(await createMember(team), 9 * MINUTE_MS);
+
+  await openLiveMap({ user: manager });
+
+  expect(await screen.findByText(/^Gap/)).toHaveTextContent('Gap · 9 min');
+});
+
 test("draws today's task areas", async () => {
   await createTask(manager, [prospector], { radiusM: 350 });
 
@@ -204,6 +222,18 @@ test('shows the points that arrived while another tab was open', async () => {
   await userEvent.press(screen.getByRole('tab', { name: 'Map' }));
 
   expect(await findMarker(prospector)).toBeOnTheScreen();
+});
+
+test('stops listening while the app is in the background', async () => {
+  const { device, services } = await openLiveMap({ user: manager });
+  const today = getPeriodRange('day', Date.now(), project.utcOffsetMinutes);
+  const statusKey = getStatusKey(buildCheckInsQuery({ scope: getScope(manager), ...today }));
+  const isListening = () => services.cache.queryClient.getQueryData(statusKey).isSynced;
+  await waitFor(() => expect(isListening()).toBe(true));
+
+  device.appState.setIsActive(false);
+
+  await waitFor(() => expect(isListening()).toBe(false));
 });
 
 test('opened offline, says so and loads when the network returns', async () => {

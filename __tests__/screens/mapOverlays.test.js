@@ -1,7 +1,7 @@
 import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getPeriodRange } from '../../domain/period.js';
 import { DAY_MS } from '../../domain/time.js';
@@ -9,6 +9,7 @@ import { createDirector, createStaffedProject } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
 import { openLiveMap, pressMarker } from '../support/mapSteps.js';
 import { createTestDevice } from '../support/renderApp.js';
+import { createTask } from '../support/taskFixtures.js';
 import { pressButton, pressControl } from '../support/userSteps.js';
 
 const MALL_POINT = { lat: 31.2404, lng: 121.4737 };
@@ -26,7 +27,7 @@ beforeEach(async () => {
 });
 
 describe('lead heat', () => {
-  test('draws leads from one place as one bin, with a legend', async () => {
+  test('draws leads from one position as one bin, with a legend', async () => {
     await Promise.all([createLead(prospector), createLead(prospector)]);
     await openLiveMap({ user: manager });
 
@@ -34,6 +35,16 @@ describe('lead heat', () => {
 
     expect(await screen.findByText('2 leads')).toBeOnTheScreen();
     expect(screen.getAllByTestId('heat-bin')).toHaveLength(1);
+  });
+
+  test('hides the task areas', async () => {
+    await createTask(manager, [prospector]);
+    await openLiveMap({ user: manager });
+    await screen.findByTestId('task-area');
+
+    await pressButton('Lead heat');
+
+    await waitFor(() => expect(screen.queryByTestId('task-area')).toBeNull());
   });
 
   test('"A/B only" leaves out C leads', async () => {

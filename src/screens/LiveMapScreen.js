@@ -1,7 +1,6 @@
 // Today's routes, tasks and check-ins for a manager or director, with lead heat and suggested
 // spots. The route params `teamId` and `userId` hold the selected team and member.
 
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +13,7 @@ import MapPanel from '../components/map/MapPanel.js';
 import SpotMarkers from '../components/map/SpotMarkers.js';
 import TeamLayers from '../components/map/TeamLayers.js';
 import { useSession } from '../context/SessionContext.js';
+import { useIsScreenVisible } from '../hooks/useIsScreenVisible.js';
 import { useLiveMapCamera } from '../hooks/useLiveMapCamera.js';
 import { useLiveMapPadding } from '../hooks/useLiveMapPadding.js';
 import { useMapOverlays } from '../hooks/useMapOverlays.js';
@@ -21,7 +21,7 @@ import { useTeamActivity } from '../hooks/useTeamActivity.js';
 
 export default function LiveMapScreen({ navigation, route: { params } }) {
   const { profile } = useSession();
-  const isPaused = !useIsFocused();
+  const isPaused = !useIsScreenVisible();
   const padding = useLiveMapPadding();
   const [region, setRegion] = useState(null);
   const [openCheckIns, setOpenCheckIns] = useState([]);
@@ -58,6 +58,7 @@ export default function LiveMapScreen({ navigation, route: { params } }) {
             activity={activity}
             selectedMember={selectedMember}
             isDimmed={suggestions.isShown && selectedMember === null}
+            hasTaskAreas={!heat.isShown}
             onSelectMember={selectMember}
             onOpenCheckIns={setOpenCheckIns}
             onZoomToPoints={(points) => mapRef.current.fitToPoints(points)}

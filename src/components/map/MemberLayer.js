@@ -15,7 +15,7 @@ import { MARKER_Z_INDEXES } from './zIndexes.js';
 const HALO_OPACITY = 0.3;
 const DIMMED_OPACITY = 0.4;
 
-function MemberLayer({ member, isSelected, isDimmed, hasGapLabels, onSelect }) {
+function MemberLayer({ member, isSelected, isDimmed, onSelect }) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const { route, lastPoint, state, color } = useMemberPresence(member);
@@ -31,7 +31,7 @@ function MemberLayer({ member, isSelected, isDimmed, hasGapLabels, onSelect }) {
         route={route}
         color={isSelected ? member.color : unselectedColor}
         isSelected={isSelected}
-        hasGapLabels={hasGapLabels}
+        isDimmed={isDimmed && !isSelected}
         testID={`route-leg-${member.id}`}
       />
       <MapMarker

@@ -1,11 +1,11 @@
-// The legs and gaps of a `buildRoute` result, with only the detail that the zoom level shows.
+// The legs and dashed gaps of a `buildRoute` result, with only the detail that the zoom level shows.
 
 import { useContext, useMemo } from 'react';
 
 import { simplifyLine } from '../../../domain/mapRegion.js';
+import { useTheme } from '../../context/ThemeContext.js';
 import MapPolyline from './MapPolyline.js';
 import { MapZoomContext } from './MapZoomContext.js';
-import RouteGap from './RouteGap.js';
 import { SHAPE_Z_INDEXES } from './zIndexes.js';
 
 // A short leg is cheap to draw, and is not sent to the native map again on each zoom.
@@ -25,9 +25,11 @@ export default function RouteLayer({
   route,
   color,
   isSelected = false,
-  hasGapLabels = true,
+  isDimmed = false,
   testID = 'route-leg',
 }) {
+  const { colors } = useTheme();
+
   return (
     <>
       {route.legs
@@ -37,13 +39,21 @@ export default function RouteLayer({
             key={leg[0].recordedAt}
             leg={leg}
             strokeColor={color}
-            strokeWidth={isSelected ? 5 : 3.5}
+            strokeWidth={isSelected ? 4.5 : 2.5}
             zIndex={isSelected ? SHAPE_Z_INDEXES.selectedRoute : SHAPE_Z_INDEXES.route}
             testID={testID}
           />
         ))}
       {route.gaps.map((gap) => (
-        <RouteGap key={gap.from.recordedAt} gap={gap} hasLabel={hasGapLabels} />
+        <MapPolyline
+          key={gap.from.recordedAt}
+          isDashed
+          points={[gap.from, gap.to]}
+          strokeColor={isDimmed ? colors.buttonBorder : colors.textSecondary}
+          strokeWidth={isSelected ? 3 : 2}
+          zIndex={SHAPE_Z_INDEXES.route}
+          testID="route-gap"
+        />
       ))}
     </>
   );

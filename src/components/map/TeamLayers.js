@@ -3,30 +3,35 @@
 import { useContext } from 'react';
 
 import { areAtSameSite } from '../../../domain/checkInClusters.js';
+import { getScope } from '../../../domain/scope.js';
+import { useSession } from '../../context/SessionContext.js';
+import { useMemberGaps } from '../../hooks/useLiveRoutes.js';
 import TaskAreaLayer from '../task/TaskAreaLayer.js';
 import CheckInMarkers from './CheckInMarkers.js';
+import GapLabels from './GapLabels.js';
 import { MapZoomContext } from './MapZoomContext.js';
 import MemberLayer from './MemberLayer.js';
 
-// Past these limits, gap labels would hide the map. The selected member's are always shown.
-const MAX_LABELLED_MEMBER_COUNT = 30;
+// In a wider view, gap labels would hide the routes. The selected member's are always shown.
 const MIN_LABEL_ZOOM_LEVEL = 14;
+
+function MemberGapLabels({ members }) {
+  const scope = getScope(useSession().profile);
+  return <GapLabels gaps={useMemberGaps({ scope, members })} />;
+}
 
 /** `isDimmed` leaves the foreground to another layer: only faded routes and positions remain. */
 export default function TeamLayers({
   activity: { members, tasks, checkIns },
   selectedMember,
   isDimmed,
+  hasTaskAreas,
   onSelectMember,
   onOpenCheckIns,
   onZoomToPoints,
 }) {
   const zoomLevel = useContext(MapZoomContext);
-  const areRoutesDimmed = isDimmed || selectedMember !== null;
-  const areAllGapsLabelled =
-    !areRoutesDimmed &&
-    zoomLevel >= MIN_LABEL_ZOOM_LEVEL &&
-    members.length <= MAX_LABELLED_MEMBER_COUNT;
+  const hasGapLabels = selectedMember !== null || (!isDimmed && zoomLevel >= MIN_LABEL_ZOOM_LEVEL);
   const shownTasks = tasks.filter(
     (task) => selectedMember === null || task.assigneeIds.includes(selectedMember.id),
   );
@@ -38,19 +43,21 @@ export default function TeamLayers({
 
   return (
     <>
-      {isDimmed
-        ? null
-        : shownTasks.map((task) => <TaskAreaLayer key={task.id} task={task} color="info" />)}
+      {hasTaskAreas && !isDimmed
+        ? shownTasks.map((task) => <TaskAreaLayer key={task.id} isMuted task={task} color="info" />)
+        : null}
       {members.map((member) => (
         <MemberLayer
           key={member.id}
           member={member}
           isSelected={member === selectedMember}
-          isDimmed={areRoutesDimmed}
-          hasGapLabels={areAllGapsLabelled || member === selectedMember}
+          isDimmed={isDimmed || selectedMember !== null}
           onSelect={onSelectMember}
         />
       ))}
+      {hasGapLabels ? (
+        <MemberGapLabels members={selectedMember ? [selectedMember] : members} />
+      ) : null}
       {isDimmed ? null : <CheckInMarkers checkIns={checkIns} onPress={openCluster} />}
     </>
   );

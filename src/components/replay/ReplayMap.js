@@ -8,6 +8,7 @@ import { useTheme } from '../../context/ThemeContext.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppMap from '../map/AppMap.js';
 import CheckInMarkers from '../map/CheckInMarkers.js';
+import GapLabels from '../map/GapLabels.js';
 import RouteLayer from '../map/RouteLayer.js';
 import IconButton from '../ui/IconButton.js';
 import { EventMarker, PositionMarker } from './ReplayMarkers.js';
@@ -41,6 +42,7 @@ export default function ReplayMap({
     <View style={styles.container}>
       <AppMap ref={mapRef} initialPoints={points} padding={MAP_PADDING} testID="replay-map">
         <RouteLayer isSelected route={day.route} color={colors.accent} />
+        <GapLabels gaps={day.route.gaps} />
         {day.events
           .filter(({ type, point }) => MARKED_EVENT_TYPES.includes(type) && point !== null)
           .map((event) => (

@@ -1,20 +1,21 @@
-// A dashed line across the part of a route that was not recorded, labelled with its duration.
+// The durations of route `gaps`, as far as their labels fit at the current zoom level.
 
+import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useTheme } from '../../context/ThemeContext.js';
+import { listGapLabels } from '../../../domain/gapLabels.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppText from '../ui/AppText.js';
 import MapMarker from './MapMarker.js';
-import MapPolyline from './MapPolyline.js';
-import { MARKER_Z_INDEXES, SHAPE_Z_INDEXES } from './zIndexes.js';
+import { MapZoomContext } from './MapZoomContext.js';
+import { MARKER_Z_INDEXES } from './zIndexes.js';
 
 // Raises the label above the line, and above the marker of a member who has not moved.
 const LABEL_BOTTOM_MARGIN = 60;
 
-function GapLabel({ gap: { from, to, durationMs } }) {
+const GapLabel = memo(function GapLabel({ lat, lng, durationMs }) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const { formatDuration } = useFormatters();
@@ -22,7 +23,7 @@ function GapLabel({ gap: { from, to, durationMs } }) {
 
   return (
     <MapMarker
-      point={{ lat: (from.lat + to.lat) / 2, lng: (from.lng + to.lng) / 2 }}
+      point={{ lat, lng }}
       redrawKey={label}
       zIndex={MARKER_Z_INDEXES.gapLabel}
       accessibilityLabel={label}
@@ -34,24 +35,14 @@ function GapLabel({ gap: { from, to, durationMs } }) {
       </View>
     </MapMarker>
   );
-}
+});
 
-export default function RouteGap({ gap, hasLabel }) {
-  const { colors } = useTheme();
+export default function GapLabels({ gaps }) {
+  const zoomLevel = useContext(MapZoomContext);
 
-  return (
-    <>
-      <MapPolyline
-        isDashed
-        points={[gap.from, gap.to]}
-        strokeColor={hasLabel ? colors.textSecondary : colors.buttonBorder}
-        strokeWidth={3}
-        zIndex={SHAPE_Z_INDEXES.route}
-        testID="route-gap"
-      />
-      {hasLabel ? <GapLabel gap={gap} /> : null}
-    </>
-  );
+  return listGapLabels(gaps, zoomLevel).map((label) => (
+    <GapLabel key={`${label.lat}/${label.lng}`} {...label} />
+  ));
 }
 
 const createStyles = ({ colors, radii, spacing }) => ({
