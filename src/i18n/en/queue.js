@@ -77,6 +77,8 @@ export default {
   errors: {
     denied:
       "The server didn't accept this. Check your phone's date and time and retry, or ask your manager.",
+    clockAhead:
+      "Your phone's date was in the future when you saved this. Set the date and time to automatic, then retry.",
     noAccess: "You're no longer in the team this was saved for. Join it again, then retry.",
     duplicateLead: 'This phone number is already a lead on this project.',
     leadDeleted: 'The lead was deleted before this could be uploaded.',

@@ -1,5 +1,6 @@
 // Uploads leads, their changes and follow-ups.
 
+import { clamp } from 'es-toolkit/math';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { getLeadPhoneId } from '../../../../domain/lead.js';
@@ -10,63 +11,74 @@ import {
   toFollowUpChange,
 } from '../../../../domain/leadChange.js';
 import { AppError } from '../../../../domain/appError.js';
+import { explainClockSkew, uploadWithCorrectedTime } from './clockSkew.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
+import { getUploadTeamId } from './uploadTeam.js';
 
 function assertLeadExists(lead, leadId) {
   if (lead === null || lead.deleted)
     throw new AppError('queue:leadDeleted', `Lead ${leadId} is deleted`);
 }
 
-function createLeadHandler({ database, session }) {
-  // A lead that was queued before a move to another team of the project goes to the new team.
-  function getCurrentTeamId(lead) {
-    const { profile } = session.store.getState();
-    return profile?.projectId === lead.projectId ? profile.teamId : lead.teamId;
+/** A corrected time that preceded the lead's last update would count as superseded. */
+function getChangeTime(lead, { savedAt, originalSavedAt }) {
+  return clamp(lead.updatedAt, savedAt, originalSavedAt);
+}
+
+function createLeadHandler({ database, device: { clock }, session }) {
+  function commitLead(lead, createdAt) {
+    const { id: leadId, projectId } = lead;
+    const times = { createdAt, fieldStatusAt: createdAt, updatedAt: createdAt };
+    return database.commitBatch((writer) => {
+      writer.set('leads', { ...lead, ...times, teamId: getUploadTeamId(session, lead) });
+      writer.set('leadPhones', { id: getLeadPhoneId(lead), projectId, leadId });
+    });
   }
 
   return {
     upload: ([{ payload: lead }]) =>
-      database.commitBatch((writer) => {
-        writer.set('leads', { ...lead, teamId: getCurrentTeamId(lead) });
-        writer.set('leadPhones', {
-          id: getLeadPhoneId(lead),
-          projectId: lead.projectId,
-          leadId: lead.id,
-        });
-      }),
+      uploadWithCorrectedTime({ clock, savedAt: lead.createdAt }, (savedAt) =>
+        commitLead(lead, savedAt),
+      ),
 
     findStoredIds: createStoredIdFinder(database, 'leads'),
 
     async explainDenial({ payload: lead }) {
       const reservation = await database.fetchDocument('leadPhones', getLeadPhoneId(lead));
-      return (
-        reservation && { reason: 'queue:duplicateLead', details: { leadId: reservation.leadId } }
-      );
+      if (reservation === null) return explainClockSkew({ session, savedAt: lead.createdAt });
+      return { reason: 'queue:duplicateLead', details: { leadId: reservation.leadId } };
     },
   };
 }
 
-function createLeadChangeHandler({ database }) {
+function createLeadChangeHandler({ database, device: { clock }, session }) {
+  function commitChange({ parentId: leadId, payload: change, isSuperseded }, savedAt) {
+    return database.runTransaction('leads', leadId, (writer, lead) => {
+      assertLeadExists(lead, leadId);
+      if (lead.ownerId !== change.userId) {
+        throw new AppError('queue:leadReassigned', `Lead ${leadId} has ownerId ${lead.ownerId}`, {
+          ownerName: lead.ownerName,
+        });
+      }
+      if (isSuperseded) throw new AppError('queue:superseded', `Lead ${leadId} has a later edit`);
+      if (change.kind === 'delete') {
+        if (!canDeleteLead(lead)) {
+          throw new AppError('queue:leadNotDeletable', `Lead ${leadId} has status ${lead.status}`);
+        }
+        writer.delete('leadPhones', getLeadPhoneId(lead));
+      }
+      const changedAt = getChangeTime(lead, { savedAt, originalSavedAt: change.changedAt });
+      writer.update('leads', { id: leadId, ...getChangedFields(lead, { ...change, changedAt }) });
+    });
+  }
+
   return {
-    upload: ([{ parentId: leadId, payload: change, isSuperseded }]) =>
-      database.runTransaction('leads', leadId, (writer, lead) => {
-        assertLeadExists(lead, leadId);
-        if (lead.ownerId !== change.userId) {
-          throw new AppError('queue:leadReassigned', `Lead ${leadId} has ownerId ${lead.ownerId}`, {
-            ownerName: lead.ownerName,
-          });
-        }
-        if (isSuperseded) throw new AppError('queue:superseded', `Lead ${leadId} has a later edit`);
-        if (change.kind === 'delete') {
-          if (!canDeleteLead(lead))
-            throw new AppError(
-              'queue:leadNotDeletable',
-              `Lead ${leadId} has status ${lead.status}`,
-            );
-          writer.delete('leadPhones', getLeadPhoneId(lead));
-        }
-        writer.update('leads', { id: leadId, ...getChangedFields(lead, change) });
-      }),
+    upload: ([item]) =>
+      uploadWithCorrectedTime({ clock, savedAt: item.payload.changedAt }, (savedAt) =>
+        commitChange(item, savedAt),
+      ),
+
+    explainDenial: ({ payload }) => explainClockSkew({ session, savedAt: payload.changedAt }),
 
     async findStoredIds([{ documentId, parentId: leadId, payload: change }]) {
       const lead = await database.fetchDocument('leads', leadId);
@@ -83,19 +95,29 @@ function createLeadChangeHandler({ database }) {
   };
 }
 
-function createFollowUpHandler({ database }) {
+function createFollowUpHandler({ database, device: { clock }, session }) {
+  function commitFollowUp(payload, savedAt) {
+    return database.runTransaction('leads', payload.leadId, (writer, lead) => {
+      assertLeadExists(lead, payload.leadId);
+      const createdAt = getChangeTime(lead, { savedAt, originalSavedAt: payload.createdAt });
+      const followUp = { ...payload, createdAt };
+      writer.set('followUps', followUp);
+      if (lead.ownerId === followUp.authorId) {
+        writer.update('leads', {
+          id: lead.id,
+          ...getChangedFields(lead, toFollowUpChange(followUp)),
+        });
+      }
+    });
+  }
+
   return {
-    upload: ([{ payload: followUp }]) =>
-      database.runTransaction('leads', followUp.leadId, (writer, lead) => {
-        assertLeadExists(lead, followUp.leadId);
-        writer.set('followUps', followUp);
-        if (lead.ownerId === followUp.authorId) {
-          writer.update('leads', {
-            id: lead.id,
-            ...getChangedFields(lead, toFollowUpChange(followUp)),
-          });
-        }
-      }),
+    upload: ([{ payload }]) =>
+      uploadWithCorrectedTime({ clock, savedAt: payload.createdAt }, (savedAt) =>
+        commitFollowUp(payload, savedAt),
+      ),
+
+    explainDenial: ({ payload }) => explainClockSkew({ session, savedAt: payload.createdAt }),
 
     findStoredIds: createStoredIdFinder(database, 'followUps'),
   };

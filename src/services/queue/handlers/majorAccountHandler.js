@@ -1,20 +1,26 @@
 // Uploads a major account together with its task.
 
+import { explainClockSkew, uploadWithCorrectedTime } from './clockSkew.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
+import { getUploadTeamId } from './uploadTeam.js';
 
-export function createMajorAccountHandler({ database, session }) {
+export function createMajorAccountHandler({ database, device: { clock }, session }) {
+  function commitAccount({ task, majorAccount }, createdAt) {
+    const teamId = getUploadTeamId(session, task);
+    return database.commitBatch((writer) => {
+      writer.set('tasks', { ...task, teamId, createdAt, startAt: createdAt, updatedAt: createdAt });
+      writer.set('majorAccounts', { ...majorAccount, teamId, createdAt });
+    });
+  }
+
   return {
-    upload([{ payload }]) {
-      const { task, majorAccount } = payload;
-      const { profile } = session.store.getState();
-      // An account that was queued before a move within the project goes to the new team.
-      const { teamId } = profile?.projectId === task.projectId ? profile : task;
-      return database.commitBatch((writer) => {
-        writer.set('tasks', { ...task, teamId });
-        writer.set('majorAccounts', { ...majorAccount, teamId });
-      });
-    },
+    upload: ([{ payload }]) =>
+      uploadWithCorrectedTime({ clock, savedAt: payload.task.createdAt }, (savedAt) =>
+        commitAccount(payload, savedAt),
+      ),
 
     findStoredIds: createStoredIdFinder(database, 'tasks'),
+
+    explainDenial: ({ payload }) => explainClockSkew({ session, savedAt: payload.task.createdAt }),
   };
 }
