@@ -12,6 +12,7 @@ jest.mock('expo-notifications', () => ({
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -95,6 +96,17 @@ test('lists a reminder with its time although the native trigger is relative', a
   ]);
 
   expect(await notifications.listReminders()).toEqual([REMINDER]);
+});
+
+test('dismisses the delivered reminders and no other notification', async () => {
+  Notifications.getPresentedNotificationsAsync.mockResolvedValue([
+    { request: { identifier: 'shift', content: { data: null } } },
+    { request: { identifier: REMINDER.id, content: { data: { url: REMINDER.url } } } },
+  ]);
+
+  await createNotifications().dismissReminders();
+
+  expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([[REMINDER.id]]);
 });
 
 test('returns the URL of the notification that launched the app only once', async () => {

@@ -1,6 +1,7 @@
 import { readDocuments } from '../../functions/src/database.js';
 import { signIn } from '../support/buildServices.js';
 import { createMember, createStaffedProject } from '../support/fixtures.js';
+import { createLead, readProjectLeads } from '../support/leadFixtures.js';
 import {
   addLead,
   getQueueItems,
@@ -9,13 +10,14 @@ import {
 } from '../support/queueSteps.js';
 import { startServices } from '../support/startServices.js';
 
+let project;
 let team;
 let prospector;
 let services;
 let storage;
 
 beforeEach(async () => {
-  ({ team, prospector } = await createStaffedProject());
+  ({ project, team, prospector } = await createStaffedProject());
   services = await startServices({ user: prospector });
   ({ storage } = services.device);
   services.device.network.setIsOnline(false);
@@ -51,6 +53,32 @@ test('a save whose write took effect but reported failure is absent after a rest
   await restartServices();
 
   expect(getQueueItems(services)).toEqual([]);
+});
+
+describe('while storage is full', () => {
+  async function uploadAndReadLeadNames() {
+    failStorageMethod('multiSet');
+    services.device.network.setIsOnline(true);
+    await services.queue.flush();
+    return (await readProjectLeads(project)).map((lead) => lead.name).sort();
+  }
+
+  test('every queued lead uploads and leaves the queue', async () => {
+    await addLead(services, { name: 'He Jun' });
+    await addLead(services, { name: 'Zhou Yan' });
+
+    expect(await uploadAndReadLeadNames()).toEqual(['He Jun', 'Zhou Yan']);
+    expect(getQueueItems(services)).toEqual([]);
+  });
+
+  test('a rejected lead blocks no later one', async () => {
+    const { phone } = await createLead(prospector, { name: 'He Jun' });
+    await addLead(services, { name: 'Mr He', phone });
+    await addLead(services, { name: 'Zhou Yan' });
+
+    expect(await uploadAndReadLeadNames()).toEqual(['He Jun', 'Zhou Yan']);
+    expect(getUploadStates(services)).toEqual(['rejected']);
+  });
 });
 
 test('the user stays signed in when the app starts with full storage', async () => {

@@ -12,7 +12,12 @@ export function createFakeNotifications(backingStorage) {
   const permission = createFakePermission({
     name: 'notifications',
     backingStorage,
-    initialState: { shiftNotification: null, reminders: [], initialUrl: null },
+    initialState: {
+      shiftNotification: null,
+      reminders: [],
+      deliveredReminders: [],
+      initialUrl: null,
+    },
   });
   const { store } = permission;
   const tapListeners = createListenerSet();
@@ -42,6 +47,9 @@ export function createFakeNotifications(backingStorage) {
     },
     async cancelReminder(id) {
       store.setState({ reminders: getOtherReminders(id) });
+    },
+    async dismissReminders() {
+      store.setState({ deliveredReminders: [] });
     },
     listReminders: async () => store.getState().reminders,
     async getInitialUrl() {

@@ -79,6 +79,15 @@ export function createNotifications() {
 
     cancelReminder: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
+    /** Removes the delivered reminders from the notification tray. */
+    async dismissReminders() {
+      for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+        if (request.content.data?.url) {
+          await Notifications.dismissNotificationAsync(request.identifier);
+        }
+      }
+    },
+
     async listReminders() {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
       return requests

@@ -51,7 +51,7 @@ export function useReminderScheduling() {
   const { reminders } = useServices();
   const { appState } = useDevice();
   const { language } = useTranslation().i18n;
-  const { leads, isLoading, error } = useOwnLeads();
+  const { leads, isTruncated, isLoading, error } = useOwnLeads();
   const permission = useReminderPermission();
   const hasLoaded = !isLoading && error === null;
   useInitialPermissionRequest(permission);
@@ -59,8 +59,9 @@ export function useReminderScheduling() {
   useEffect(() => {
     // A list that is still loading must not cancel the reminders of the previous run.
     if (!hasLoaded) return undefined;
-    reminders.syncReminders(leads);
+    const syncReminders = () => reminders.syncReminders(leads, { isTruncated });
+    syncReminders();
     // Leaving the app counts too: starting a shift can have granted the permission meanwhile.
-    return appState.subscribe(() => reminders.syncReminders(leads));
-  }, [reminders, appState, hasLoaded, leads, language, permission.permissionStatus]);
+    return appState.subscribe(syncReminders);
+  }, [reminders, appState, hasLoaded, leads, isTruncated, language, permission.permissionStatus]);
 }

@@ -70,37 +70,25 @@ function createCoreServices({ device, requestTimeoutMs, ...clientOptions }) {
 export function createServices(options) {
   const core = createCoreServices(options);
   const tracker = createTrackerService(core);
-  const liveRoutes = createLiveRoutesService(core);
   const leads = createLeadsService(core);
-  // The lifecycle resets these when the user's access changes.
-  const userScopedServices = {
+  const services = {
+    ...core,
+    tracker,
+    leads,
+    account: createAccountService({ ...core, tracker }),
     brochureDownloads: createBrochureDownloadsService(core),
     brochureUploads: createBrochureUploadsService(core),
     calls: createCallsService(core),
-    reminders: createRemindersService(core),
-  };
-  const { start, stop, handleBackgroundFixes } = createLifecycle({
-    ...core,
-    ...userScopedServices,
-    liveRoutes,
-    tracker,
-  });
-
-  return {
-    ...core,
-    ...userScopedServices,
-    start,
-    stop,
-    tracker: { ...tracker, handleFixes: handleBackgroundFixes },
-    account: createAccountService({ ...core, tracker }),
-    passkeys: createPasskeysService(core),
-    teams: createTeamsService({ ...core, tracker }),
-    tasks: createTasksService(core),
     checkIns: createCheckInsService({ ...core, tracker }),
-    leads,
-    leadMerge: createLeadMergeService({ ...core, leads }),
-    news: createNewsService(core),
     csvExport: createCsvExportService(core),
-    liveRoutes,
+    leadMerge: createLeadMergeService({ ...core, leads }),
+    liveRoutes: createLiveRoutesService(core),
+    news: createNewsService(core),
+    passkeys: createPasskeysService(core),
+    reminders: createRemindersService(core),
+    tasks: createTasksService(core),
+    teams: createTeamsService({ ...core, tracker }),
   };
+  const { start, stop, handleBackgroundFixes } = createLifecycle(services);
+  return { ...services, start, stop, tracker: { ...tracker, handleFixes: handleBackgroundFixes } };
 }

@@ -5,6 +5,7 @@ import pTimeout from 'p-timeout';
 
 import { resolveLanguage } from '../i18n/createI18n.js';
 import { createErrorLogger } from '../utils/errorLogger.js';
+import { createAccessCleanup } from './accessCleanup.js';
 
 // Android ends a background task invocation after 15 s.
 const BACKGROUND_FLUSH_TIMEOUT_MS = 10_000;
@@ -12,7 +13,8 @@ const BACKGROUND_FLUSH_TIMEOUT_MS = 10_000;
 export function createLifecycle(services) {
   const { device, firebaseApp, cache, connection, i18n, preferences, queue, session, tracker } =
     services;
-  const { brochureDownloads, brochureUploads, calls, reminders } = services;
+  const { brochureDownloads, calls, csvExport, liveRoutes } = services;
+  const accessCleanup = createAccessCleanup(services);
   let startup = null;
   let cleanups = [];
 
@@ -22,15 +24,6 @@ export function createLifecycle(services) {
       device.localization.getLanguageCode(),
     );
     if (language !== i18n.language) i18n.changeLanguage(language);
-  }
-
-  function handleAccessChange() {
-    cache.clear().catch(createErrorLogger('Clearing the cache'));
-    queue.open().catch(createErrorLogger('Opening the queue'));
-    brochureDownloads.deleteFilesExcept([]).catch(createErrorLogger('Deleting brochures'));
-    brochureUploads.clearUpload();
-    calls.clearCall();
-    reminders.syncReminders([]);
   }
 
   function handleAppStateChange(isActive) {
@@ -53,9 +46,11 @@ export function createLifecycle(services) {
     applyLanguage();
     await Promise.all([cache.restore(), queue.open(), brochureDownloads.restore()]);
     await tracker.start();
+    await accessCleanup.resumeCleanup();
+    await csvExport.deleteExports().catch(createErrorLogger('Deleting exports'));
     cleanups = [
       preferences.subscribe(applyLanguage),
-      session.subscribeToAccessChange(handleAccessChange),
+      session.store.subscribe(accessCleanup.handleSessionChange),
       device.appState.subscribe(handleAppStateChange),
       device.appState.subscribe(calls.handleAppStateChange),
       connection.store.subscribe(handleConnectionChange),
@@ -84,7 +79,7 @@ export function createLifecycle(services) {
 
     async stop() {
       for (const cleanup of cleanups) cleanup();
-      services.liveRoutes.stop();
+      liveRoutes.stop();
       session.stop();
       connection.stop();
       await tracker.stop();

@@ -1,12 +1,14 @@
 // Keeps the phone's pending notifications equal to the planned follow-ups of the user's leads.
 
 import { Mutex } from 'async-mutex';
-import { differenceBy, differenceWith } from 'es-toolkit/array';
+import { differenceBy, differenceWith, intersectionBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { createStore } from 'zustand/vanilla';
 
 import { selectReminderLeads } from '../../domain/reminder.js';
 import { createErrorLogger } from '../utils/errorLogger.js';
+
+const getId = ({ id }) => id;
 
 export function createRemindersService({ device: { clock, notifications }, i18n, session }) {
   const store = createStore(() => ({ permissionStatus: null }));
@@ -34,7 +36,7 @@ export function createRemindersService({ device: { clock, notifications }, i18n,
     return status;
   }
 
-  async function replaceReminders(leads) {
+  async function replaceReminders(leads, isTruncated) {
     const status = await refreshPermissionStatus();
     const pendingReminders = await notifications.listReminders();
     const reminders = selectReminderLeads({
@@ -43,7 +45,10 @@ export function createRemindersService({ device: { clock, notifications }, i18n,
       now: clock.now(),
     }).map(buildReminder);
 
-    for (const { id } of differenceBy(pendingReminders, reminders, (reminder) => reminder.id)) {
+    const knownReminders = isTruncated
+      ? intersectionBy(pendingReminders, leads, getId)
+      : pendingReminders;
+    for (const { id } of differenceBy(knownReminders, reminders, getId)) {
       await notifications.cancelReminder(id);
     }
     const channelName = i18n.t('shift:notification.reminderChannelName');
@@ -58,10 +63,20 @@ export function createRemindersService({ device: { clock, notifications }, i18n,
     store,
     refreshPermissionStatus,
 
-    /** Schedules the reminders of `leads` and cancels all others. Never rejects. */
-    syncReminders: (leads) =>
+    /** Cancels the pending reminders, and dismisses the delivered ones, which name customers. */
+    clearReminders: () =>
+      mutex.runExclusive(async () => {
+        await replaceReminders([], false);
+        await notifications.dismissReminders();
+      }),
+
+    /**
+     * Schedules the reminders of `leads` and cancels all others. With `isTruncated`, the reminder
+     * of a lead that is absent from `leads` stays. Never rejects.
+     */
+    syncReminders: (leads, { isTruncated }) =>
       mutex
-        .runExclusive(() => replaceReminders(leads))
+        .runExclusive(() => replaceReminders(leads, isTruncated))
         .catch(createErrorLogger('Scheduling reminders')),
   };
 }

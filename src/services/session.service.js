@@ -1,10 +1,14 @@
 // The signed-in user, their profile and their project. All three are stored on the phone, so a
 // cold start needs no network.
 
-import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import {
+  getIdTokenResult,
+  onAuthStateChanged,
+  signInWithCustomToken,
+  signOut,
+} from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
 
-import { getAccessKey } from '../../domain/scope.js';
 import { createErrorLogger } from '../utils/errorLogger.js';
 import { awaitRequest } from './firebase/errors.js';
 import { createStoredValue } from './storedValue.js';
@@ -84,11 +88,10 @@ export function createSessionService({ auth, listeners, connection, storage }) {
       stopDocumentListeners();
     },
 
-    /** Calls `listener` when the user, or their role, project or team, changes. */
-    subscribeToAccessChange(listener) {
-      return store.subscribe((session, previousSession) => {
-        if (getAccessKey(session) !== getAccessKey(previousSession)) listener();
-      });
+    /** Returns the server's time to the second, as the issue time of a new ID token. */
+    async fetchServerTime() {
+      const { issuedAtTime } = await awaitRequest(getIdTokenResult(auth.currentUser, true));
+      return Date.parse(issuedAtTime);
     },
 
     /** Returns true when requests carry the credentials of `userId`. */

@@ -4,7 +4,6 @@ import { createStore } from 'zustand/vanilla';
 
 import { AppError } from '../../domain/appError.js';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time.js';
-import { createErrorLogger } from '../utils/errorLogger.js';
 import { endShiftAndFlush } from './endShiftAndFlush.js';
 
 const LEAVE_FLUSH_TIMEOUT_MS = 30 * SECOND_MS;
@@ -16,16 +15,11 @@ export function createTeamsService({ functions, preferences, queue, session, tra
   const store = createStore(() => ({ shouldOpenInvite: false }));
   let isLeaving = false;
 
-  function handleTeamChange({ profile }, { profile: previousProfile }) {
+  function updateRemovalNotice(profile, previousProfile) {
     if (previousProfile === null || profile?.teamId === previousProfile.teamId) return;
-    const hasDeparted = profile?.teamId === null;
-    const wasRemoved = hasDeparted && !isLeaving;
+    const wasRemoved = profile?.teamId === null && !isLeaving;
     preferences.setState({ removedFromTeamName: wasRemoved ? previousProfile.teamName : null });
     isLeaving = false;
-    // Uploaded items are copies of customer records that the user may no longer read.
-    if (hasDeparted) {
-      queue.prune(queue.store.getState().items).catch(createErrorLogger('Pruning the queue'));
-    }
   }
 
   /** Returns `{ transferredLeadCount }`. */
@@ -37,11 +31,10 @@ export function createTeamsService({ functions, preferences, queue, session, tra
     );
   }
 
-  session.store.subscribe(handleTeamChange);
-
   return {
     store,
     removeMember,
+    updateRemovalNotice,
     validateInvite: (code) => functions.call('validateInvite', { code }),
     joinTeam: (code) => functions.call('joinTeam', { code }),
     regenerateInvite: () => functions.call('regenerateInvite'),

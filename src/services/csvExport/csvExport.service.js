@@ -33,9 +33,7 @@ export function createCsvExportService({
   }
 
   function deleteExports() {
-    return files
-      .deleteDirectory(files.getCacheUri(DIRECTORY_NAME))
-      .catch(createErrorLogger('Deleting exports'));
+    return files.deleteDirectory(files.getCacheUri(DIRECTORY_NAME));
   }
 
   function getLocale() {
@@ -50,7 +48,7 @@ export function createCsvExportService({
     const { signal } = controller;
     // A cancelled export can still be awaiting a page, so each has its own directory.
     const uri = files.getCacheUri(`${DIRECTORY_NAME}/${database.createId()}/${fileName}`);
-    await deleteExports();
+    await deleteExports().catch(createErrorLogger('Deleting exports'));
 
     try {
       const headerLine = formatCsvRows([columns.map((column) => column.header)]);
@@ -71,14 +69,10 @@ export function createCsvExportService({
     return !signal.aborted;
   }
 
-  session.subscribeToAccessChange(() => {
-    cancel();
-    deleteExports();
-  });
-
   return {
     /** Stops the running export, which then resolves to false and shares no file. */
     cancel,
+    deleteExports,
 
     /** Exports every lead of `filter`. Calls `onProgress({ rowCount, totalCount })` for each page. */
     async exportLeads(filter, { onProgress } = {}) {

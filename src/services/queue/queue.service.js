@@ -44,6 +44,11 @@ export function createQueueService({ storage, clock, session, connection, handle
     for (const item of items) await handlers[item.type].deleteFiles?.(item);
   }
 
+  function removeUploadedItems(userItems, items) {
+    const uploadedItems = items.filter((item) => item.uploaded);
+    return removeItems(userItems, uploadedItems);
+  }
+
   // A request that was sent with another user's credentials says nothing about the item.
   async function assertAuthenticatedAs(userId) {
     if (isStopped || !(await session.isAuthenticatedAs(userId))) {
@@ -60,6 +65,15 @@ export function createQueueService({ storage, clock, session, connection, handle
     if (supersededItems.length > 0) await userItems.update(supersededItems, { isSuperseded: true });
   }
 
+  async function keepUploadedItems(userItems, items) {
+    try {
+      await userItems.update(items, { uploaded: true });
+    } catch {
+      // Full storage refuses the mark but not a removal, which also frees space.
+      await removeItems(userItems, items);
+    }
+  }
+
   async function uploadNextBatch(userId) {
     const userItems = await loadItems(userId);
     const batch = selectNextBatch(userItems.getAll(), (type) => handlers[type].maxBatchSize ?? 1);
@@ -72,14 +86,14 @@ export function createQueueService({ storage, clock, session, connection, handle
       async markUploaded(items) {
         await markSupersededItems(userItems, items[0]);
         if (handler.isRemovedOnUpload) await removeItems(userItems, items);
-        else await userItems.update(items, { uploaded: true });
+        else await keepUploadedItems(userItems, items);
         publishState(userId, { lastUploadAt: clock.now(), hasFailed: false });
       },
       async markRejected(items, rejection) {
         await assertAuthenticatedAs(userId);
         // The denial can result from the previous credentials or team.
         if (openCount !== initialOpenCount) throw new Error(`Access of userId ${userId} changed`);
-        await userItems.update(items, { rejection });
+        await userItems.markRejected(items, rejection);
       },
     });
     return true;
@@ -144,10 +158,13 @@ export function createQueueService({ storage, clock, session, connection, handle
 
     /** Removes those of `items` that are uploaded. */
     async prune(items) {
-      await removeItems(
-        await loadItems(getUserId()),
-        items.filter((item) => item.uploaded),
-      );
+      await removeUploadedItems(await loadItems(getUserId()), items);
+    },
+
+    /** Removes every uploaded item of `userId`, who need not be signed in. */
+    async pruneAll(userId) {
+      const userItems = await loadItems(userId);
+      await removeUploadedItems(userItems, userItems.getAll());
     },
 
     /** Starts no further request, and resolves when the one in flight has settled. */

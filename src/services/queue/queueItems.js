@@ -48,6 +48,15 @@ export async function loadQueueItems({ storage, clock, userId, onChange }) {
     return (item) => documentIds.has(item.documentId);
   }
 
+  function updateItems(selectedItems, fields, writeItems) {
+    return applyChange(async () => {
+      const isSelected = createMatcher(selectedItems);
+      const nextItems = items.map((item) => (isSelected(item) ? { ...item, ...fields } : item));
+      await writeItems(nextItems.filter(isSelected));
+      return nextItems;
+    });
+  }
+
   return {
     getAll: () => items,
 
@@ -66,13 +75,13 @@ export async function loadQueueItems({ storage, clock, userId, onChange }) {
         return items.concat(newItems);
       }),
 
-    update: (selectedItems, fields) =>
-      applyChange(async () => {
-        const isSelected = createMatcher(selectedItems);
-        const nextItems = items.map((item) => (isSelected(item) ? { ...item, ...fields } : item));
-        await queueStorage.write(nextItems.filter(isSelected));
-        return nextItems;
-      }),
+    update: (selectedItems, fields) => updateItems(selectedItems, fields, queueStorage.write),
+
+    /** A rejection that cannot be stored must not block later items. A restart repeats the upload. */
+    markRejected: (selectedItems, rejection) =>
+      updateItems(selectedItems, { rejection }, (rejectedItems) =>
+        queueStorage.write(rejectedItems).catch(noop),
+      ),
 
     remove: (selectedItems) =>
       applyChange(async () => {
