@@ -38,7 +38,7 @@ test('restores a persisted query after a restart', async () => {
 });
 
 describe('with more data than one storage row holds', () => {
-  const leads = range(3000).map((index) => ({ index, notes: '三'.repeat(500) }));
+  const leads = range(3000).map((index) => ({ index, notes: '三'.repeat(500) + index }));
 
   beforeEach(async () => {
     await persistQuery('leads', leads);

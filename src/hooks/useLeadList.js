@@ -12,10 +12,10 @@ import { useLiveQuery } from './useLiveQuery.js';
 import { useOwnLeads } from './useOwnLeads.js';
 import { useQueuedItems } from './useQueuedItems.js';
 
-/** All of the user's own leads are on the phone, so they are filtered there. */
-function useOwnLeadList(filter, { leads: ownLeads, isLoading, error, retry }) {
+/** The user's own leads are not paged, so they are filtered on the phone. */
+function useOwnLeadList(filter, { leads: ownLeads, isTruncated, isLoading, error, retry }) {
   const leads = useMemo(() => selectListedLeads(ownLeads, filter), [ownLeads, filter]);
-  const isPartial = error !== null;
+  const isPartial = isTruncated || error !== null;
   const totalCount = isLoading || isPartial ? null : leads.length;
   return { leads, totalCount, isPartial, isLoading, error, retry };
 }

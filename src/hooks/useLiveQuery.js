@@ -19,10 +19,10 @@ export const OFFLINE_ERROR = new AppError('common:offline', 'No connection and n
  * `data` is undefined until the server or the stored cache has answered; until then either
  * `isLoading` or `error` is set. Once there is data it stays, and `isReconnecting` tells when it
  * has stopped updating. `isPersisted` keeps the data for an offline start, and `isPaused` stops
- * the listener.
+ * the listener. `isTruncated` means that `data` is a stored list that did not fit in the cache.
  */
 export function useLiveQuery(inlineDescriptor, { isPersisted = false, isPaused = false } = {}) {
-  const { liveQueries } = useServices();
+  const { cache, liveQueries } = useServices();
   const isConnected = useIsConnected();
   // Callers build a new descriptor on each render; only a change of value restarts the listener.
   const descriptorJson = JSON.stringify(inlineDescriptor);
@@ -54,6 +54,7 @@ export function useLiveQuery(inlineDescriptor, { isPersisted = false, isPaused =
     error: isWaiting ? failure : null,
     isSynced: status.isSynced && isConnected,
     isReconnecting: failure !== null,
+    isTruncated: cache.queryClient.getQueryState(getDataKey(descriptor))?.isInvalidated ?? false,
     retry,
   };
 }

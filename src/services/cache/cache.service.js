@@ -11,7 +11,7 @@ import { throttle } from 'es-toolkit/function';
 import { getAccessKey } from '../../../domain/scope.js';
 import { DAY_MS, SECOND_MS } from '../../../domain/time.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
-import { serializeCache } from './cacheSerializer.js';
+import { deserializeCache, serializeCache } from './cacheSerializer.js';
 
 const MAX_AGE_MS = 14 * DAY_MS;
 const SAVE_INTERVAL_MS = SECOND_MS;
@@ -33,6 +33,7 @@ export function createCacheService({ storage, session }) {
     storage,
     key: 'cache',
     serialize: serializeCache,
+    deserialize: deserializeCache,
     // The persister's own throttle cannot be cancelled, so it would write after `stop`.
     throttleTime: 0,
   });

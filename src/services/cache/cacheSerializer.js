@@ -1,8 +1,12 @@
-// Android cannot read back an AsyncStorage value over 2 MB, so the stored cache is cut to fit.
+// Android cannot read back an AsyncStorage value over 2 MB, so the stored cache is cut to fit. The
+// longest list, usually the user's leads, is stored as a table, which takes about half the space.
 
-import { sortBy } from 'es-toolkit/array';
+import { orderBy, zipObject } from 'es-toolkit/array';
+import { sum } from 'es-toolkit/math';
 
-export const MAX_CACHE_SIZE_BYTES = 1_800_000;
+const MAX_CACHE_SIZE_BYTES = 1_800_000;
+// The space that the other queries get however long the longest list is.
+const MIN_OTHER_QUERIES_SIZE_BYTES = 450_000;
 
 const textEncoder = new TextEncoder();
 
@@ -15,25 +19,72 @@ function countDocuments(query) {
   return Array.isArray(query.state.data) ? query.state.data.length : 0;
 }
 
-function replaceData(query, data) {
-  return { ...query, state: { ...query.state, data } };
+function replaceState(query, changes) {
+  return { ...query, state: { ...query.state, ...changes } };
 }
 
-/** Short results are stored first, so that the longest list is the one that loses its tail. */
-export function serializeCache(persistedClient) {
-  let remainingBytes = MAX_CACHE_SIZE_BYTES;
-  function reserveSpace(value) {
-    if (remainingBytes >= 0) remainingBytes -= measureSizeBytes(value);
-    return remainingBytes >= 0;
+/** A row holds only the fields that differ between `documents`; `template` has the others. */
+function packDocuments(documents) {
+  const [template] = documents;
+  const fieldNames = Object.keys(template).filter((name) =>
+    documents.some((document) => document[name] !== template[name]),
+  );
+  const rows = documents.map((document) => fieldNames.map((name) => document[name]));
+  return { template, fieldNames, rows };
+}
+
+function unpackDocuments({ template, fieldNames, rows }) {
+  return rows.map((row) => ({ ...template, ...zipObject(fieldNames, row) }));
+}
+
+function createSizeBudget(limitBytes) {
+  let usedBytes = 0;
+  return {
+    getUsedBytes: () => usedBytes,
+    reserveBytes(sizeBytes) {
+      if (usedBytes + sizeBytes > limitBytes) return false;
+      usedBytes += sizeBytes;
+      return true;
+    },
+  };
+}
+
+/** Returns those of `queries` that fit in `budget`, giving priority to the latest updated. */
+function selectQueries(queries, budget) {
+  return orderBy(queries, [({ state }) => state.dataUpdatedAt], ['desc']).filter((query) =>
+    budget.reserveBytes(measureSizeBytes(query)),
+  );
+}
+
+function packQueries(allQueries) {
+  const [listQuery, ...otherQueries] = orderBy(allQueries, [countDocuments], ['desc']);
+  if (listQuery === undefined || countDocuments(listQuery) === 0) {
+    return {
+      queries: selectQueries(allQueries, createSizeBudget(MAX_CACHE_SIZE_BYTES)),
+      list: null,
+    };
   }
 
-  const queries = [];
-  for (const query of sortBy(persistedClient.clientState.queries, [countDocuments])) {
-    if (countDocuments(query) === 0) {
-      if (reserveSpace(query)) queries.push(query);
-    } else if (reserveSpace(replaceData(query, []))) {
-      queries.push(replaceData(query, query.state.data.filter(reserveSpace)));
-    }
-  }
-  return JSON.stringify({ ...persistedClient, clientState: { mutations: [], queries } });
+  const { rows, ...columns } = packDocuments(listQuery.state.data);
+  const rowSizes = rows.map(measureSizeBytes);
+  const queryBudget = createSizeBudget(
+    Math.max(MAX_CACHE_SIZE_BYTES - sum(rowSizes), MIN_OTHER_QUERIES_SIZE_BYTES),
+  );
+  const queries = selectQueries(otherQueries, queryBudget);
+  const rowBudget = createSizeBudget(MAX_CACHE_SIZE_BYTES - queryBudget.getUsedBytes());
+  const storedRows = rows.filter((row, index) => rowBudget.reserveBytes(rowSizes[index]));
+  // A truncated list is marked as invalidated. The query client resets the mark on new data.
+  const isInvalidated = listQuery.state.isInvalidated || storedRows.length < rows.length;
+  const query = replaceState(listQuery, { data: null, isInvalidated });
+  return { queries, list: { ...columns, rows: storedRows, query } };
+}
+
+export function serializeCache({ clientState, ...header }) {
+  return JSON.stringify({ ...header, ...packQueries(clientState.queries) });
+}
+
+export function deserializeCache(json) {
+  const { queries, list, ...header } = JSON.parse(json);
+  if (list) queries.push(replaceState(list.query, { data: unpackDocuments(list) }));
+  return { ...header, clientState: { queries } };
 }
