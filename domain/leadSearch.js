@@ -39,16 +39,19 @@ function listSpellings(name, options) {
   return [initials, ...joinSuffixes(syllables)];
 }
 
-/** Returns the terms that find a lead: phone prefix, last four digits, pinyin, initials, part of the name. */
-export function buildSearchTokens({ name, phone }) {
-  const searchableTexts = [
-    phone,
-    phone.slice(-4),
+/** Returns the terms that find `name`: its pinyin, its initials and any part of it. */
+export function buildNameTokens(name) {
+  return [
     ...listSpellings(name, { surname: 'head', v: true }),
     ...listSpellings(name, { surname: 'all' }),
     ...joinSuffixes([...foldText(name)]),
-  ];
-  return [...new Set(searchableTexts.flatMap(listPrefixes))].slice(0, MAX_TOKEN_COUNT);
+  ].flatMap(listPrefixes);
+}
+
+/** Returns the terms that find a lead: a phone prefix, the last four digits, and those of its name. */
+export function buildSearchTokens({ name, phone }) {
+  const phoneTokens = [phone, phone.slice(-4)].flatMap(listPrefixes);
+  return [...new Set([...phoneTokens, ...buildNameTokens(name)])].slice(0, MAX_TOKEN_COUNT);
 }
 
 /** Returns the token to look up for `searchText`, or null when it has no letter or digit. */

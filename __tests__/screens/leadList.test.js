@@ -1,8 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 
 import { DAY_MS, HOUR_MS } from '../../domain/time.js';
-import { createDirector, createStaffedProject, createTeam } from '../support/fixtures.js';
+import { ServicesContext } from '../../src/context/ServicesContext.js';
+import { SessionProvider } from '../../src/context/SessionContext.js';
+import { useOwnLeads } from '../../src/hooks/useOwnLeads.js';
+import {
+  createDirector,
+  createMember,
+  createStaffedProject,
+  createTeam,
+} from '../support/fixtures.js';
 import { buildTestLead, createLead, saveLeadBatch } from '../support/leadFixtures.js';
 import { getListedNames, isCached, openLeadList } from '../support/leadSteps.js';
 import { renderApp } from '../support/renderApp.js';
@@ -12,11 +20,12 @@ import { waitUntil } from '../support/waitUntil.js';
 const CONTACTED = { status: 'contacted', fieldStatus: 'contacted' };
 
 let project;
+let team;
 let manager;
 let prospector;
 
 beforeEach(async () => {
-  ({ project, manager, prospector } = await createStaffedProject());
+  ({ project, team, manager, prospector } = await createStaffedProject());
 });
 
 async function renderList(options) {
@@ -69,6 +78,21 @@ describe('prospector', () => {
     await fillField('Search leads', 'zy');
 
     await waitFor(() => expect(getListedNames()).toEqual(['周燕']));
+  });
+
+  test('shares one sorted list of own leads between hooks', async () => {
+    await createLead(prospector);
+    const { services } = await renderApp({ user: prospector });
+    const wrapper = ({ children }) => (
+      <ServicesContext value={services}>
+        <SessionProvider>{children}</SessionProvider>
+      </ServicesContext>
+    );
+
+    const { result } = renderHook(() => [useOwnLeads().leads, useOwnLeads().leads], { wrapper });
+
+    await waitFor(() => expect(result.current[0]).toHaveLength(1));
+    expect(result.current[1]).toBe(result.current[0]);
   });
 
   test('offers to clear a search and a status that match nothing', async () => {
@@ -154,6 +178,17 @@ describe('manager', () => {
 
     await screen.findByText('All 1');
     expect(getListedNames()).toEqual(['Zhou Yan']);
+  });
+
+  test('searches the owners of a large team by initials', async () => {
+    await createMember(team, { displayName: '张伟' });
+    await Promise.all(range(6).map(() => createMember(team)));
+    await renderList({ user: manager });
+    await pressButton('All owners');
+
+    await fillField('Search by name or pinyin', 'zw');
+
+    await waitFor(() => expect(screen.getByRole('radio')).toHaveAccessibleName('张伟'));
   });
 
   test('sees the stored first page after an offline restart, marked as partial', async () => {

@@ -78,7 +78,6 @@ export default function LeadListScreen({ navigation }) {
         list={list}
         filter={filter}
         header={listHeader}
-
         isFiltered={isFiltered}
         onClearFilter={clearFilter}
         onAddLead={addLead}

@@ -58,6 +58,8 @@ export default [
       await capture('partial');
       await pressButton(page, t('leads:list.allOwners'));
       await capture('owners');
+      await page.getByLabel(t('leads:list.searchOptions')).fill('nobody');
+      await capture('no matching owner');
     },
   },
   {

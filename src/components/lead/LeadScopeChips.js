@@ -1,41 +1,12 @@
 // A supervisor's filters: the owner, and for a director also the team.
 
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useTeams } from '../../hooks/useTeams.js';
-import { getErrorMessage } from '../../utils/errorMessage.js';
-import Chip from '../ui/Chip.js';
 import ChipRow from '../ui/ChipRow.js';
-import OptionSheet from '../ui/OptionSheet.js';
-
-function FilterChip({ icon, title, options, value, error, onChange }) {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-
-  return (
-    <>
-      <Chip
-        icon={icon}
-        label={options.find((option) => option.value === value)?.label ?? title}
-        trailingIcon="chevron-down"
-        isSelected={value !== null}
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionSheet
-        isOpen={isOpen}
-        title={title}
-        message={getErrorMessage(t, error)}
-        options={options}
-        value={value}
-        onChange={onChange}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
-  );
-}
+import FilterChip from './FilterChip.js';
 
 /** `onChange` receives the changed `teamId` and `ownerId`. */
 export default function LeadScopeChips({ scope: { projectId, teamId, userId }, onChange }) {
