@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { buildInviteLink, formatInviteCode } from '../../domain/invite.js';
 import { readDocument } from '../../functions/src/database.js';
@@ -6,6 +7,7 @@ import { openProfile, startScanner } from '../support/accountSteps.js';
 import { updateFields } from '../support/accountFixtures.js';
 import { signIn } from '../support/buildServices.js';
 import { callFunction } from '../support/callFunction.js';
+import { addCleanup } from '../support/cleanup.js';
 import { createProject, createStaffedProject, createUser } from '../support/fixtures.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
 import { fillField, pressButton, pressControl } from '../support/userSteps.js';
@@ -81,6 +83,20 @@ describe('Join team', () => {
 
     expect(await screen.findByText(/Camera access is off/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Invite code')).toBeOnTheScreen();
+  });
+
+  test("Android's back button returns from the found team to the code", async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    addCleanup(platform.restore);
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await fillField('Invite code', team.inviteCode);
+    await pressButton('Find team');
+    await screen.findByText('East Team');
+
+    const [, handleBackPress] = addListener.mock.lastCall;
+    handleBackPress();
+
+    expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
   });
 
   test('refuses an invite that was regenerated before Join', async () => {
