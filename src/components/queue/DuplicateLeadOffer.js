@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useLead } from '../../hooks/useLead.js';
 import { useDuplicateMerge } from '../../hooks/useUploadQueue.js';
-import { useSession } from '../../context/SessionContext.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import LoadError from '../app/LoadError.js';
-import LeadRow from '../lead/LeadRow.js';
+import ExistingLeadRow from '../lead/ExistingLeadRow.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import ErrorText from '../ui/ErrorText.js';
@@ -20,8 +18,6 @@ export default function DuplicateLeadOffer({ entry, onMerged }) {
   const { t } = useTranslation('queue');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const { userId } = useSession();
-  const { formatDate } = useFormatters();
   const { leadId } = entry.rejection.details;
   const { lead, isLoading, error, retry } = useLead(leadId);
   const merge = useDuplicateMerge(entry, onMerged);
@@ -31,18 +27,11 @@ export default function DuplicateLeadOffer({ entry, onMerged }) {
   if (lead === null || lead.deleted)
     return <AppText variant="caption">{t('duplicate.deleted')}</AppText>;
 
-  const caption = t('leads:duplicate.caption', {
-    ownerName: lead.ownerId === userId ? t('leads:you') : lead.ownerName,
-    date: formatDate(lead.createdAt),
-  });
-
   return (
     <>
-      <LeadRow
+      <ExistingLeadRow
         lead={lead}
         leading={null}
-        caption={caption}
-        hasDivider={false}
         style={styles.lead}
         onPress={() => navigation.navigate('LeadDetail', { leadId })}
       />

@@ -1,10 +1,10 @@
 // Shares the invite card as an image, or copies its code.
 
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../context/DeviceContext.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useCopyText } from '../../hooks/useCopyText.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import Button from '../ui/Button.js';
 import ButtonRow from '../ui/ButtonRow.js';
@@ -12,16 +12,9 @@ import ErrorText from '../ui/ErrorText.js';
 
 export default function InviteActions({ code, cardRef }) {
   const { t } = useTranslation('team');
-  const { clipboard, haptics, sharing } = useDevice();
-  const [copiedCode, setCopiedCode] = useState(null);
-  const isCopied = copiedCode === code;
-
+  const { sharing } = useDevice();
   const share = useAction(() => sharing.shareView(cardRef, { dialogTitle: t('invite.action') }));
-  const copy = useAction(async () => {
-    await clipboard.writeText(code);
-    haptics.playSelection();
-    setCopiedCode(code);
-  });
+  const copy = useCopyText(code);
 
   return (
     <>
@@ -29,7 +22,7 @@ export default function InviteActions({ code, cardRef }) {
       <ButtonRow>
         <Button
           variant="outline"
-          label={t(isCopied ? 'invite.copied' : 'invite.copy')}
+          label={t(copy.isCopied ? 'invite.copied' : 'invite.copy')}
           onPress={() => copy.run()}
         />
         <Button label={t('invite.share')} isBusy={share.isBusy} onPress={() => share.run()} />
