@@ -3,15 +3,14 @@
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
+import { FOLLOW_UP_METHODS, MAX_NOTE_LENGTH } from './followUp.js';
 import { ERP_STATUSES } from './leadStatus.js';
 import { normalizePhone } from './phone.js';
 import { MINUTE_MS } from './time.js';
 
 const MAX_ID_LENGTH = 200;
-const MAX_NOTE_LENGTH = 2000;
 const MAX_AUTHOR_NAME_LENGTH = 80;
 const MAX_CLOCK_SKEW_MINUTES = 10;
-const FOLLOW_UP_METHODS = ['call', 'visit', 'message'];
 
 // The range excludes placeholders such as 0001-01-01, 1970-01-01 and 9999-12-31.
 const MIN_TIME_MS = Date.UTC(2000, 0);
@@ -55,7 +54,7 @@ function createTextSchema(maxLength) {
   return z
     .string('must be a string')
     .trim()
-    .max(maxLength, `must have at most ${maxLength} characters`);
+    .refine((text) => text.length <= maxLength, `must have at most ${maxLength} UTF-16 code units`);
 }
 
 const followUpSchema = z.object(

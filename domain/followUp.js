@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { DAY_MS, HOUR_MS } from './time.js';
 
 export const FOLLOW_UP_METHODS = ['call', 'visit', 'message'];
-const MAX_NOTE_LENGTH = 2000;
+export const MAX_NOTE_LENGTH = 2000;
 const DEFAULT_FOLLOW_UP_HOUR = 10;
 
 // The rules count UTF-16 code units, as `length` does. Zod's `max` counts code points.

@@ -72,6 +72,7 @@ describe('parseErpEvent', () => {
     ['no status or follow-up', { status: null }, /^status or followUp.method is required/],
     ['no usable customer', { erpCustomerId: null, phone: '021-5555' }, /^phone must be an 11/],
     ['a long note', { followUp: { note: 'x'.repeat(2001) } }, /^followUp.note .* 2000/],
+    ['a note of 1,001 emoji', { followUp: { note: '😀'.repeat(1001) } }, /^followUp.note .* 2000/],
   ])('refuses %s with the cause', (_description, overrides, expectedReason) => {
     expect(parseWith(overrides)).toEqual({
       event: null,
