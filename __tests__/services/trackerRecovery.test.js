@@ -1,16 +1,18 @@
 import { createFakeDeviceCore } from '../../dev/device/createFakeDeviceCore.js';
 import { DAY_MS, MINUTE_MS } from '../../domain/time.js';
+import { readDocument } from '../../functions/src/database.js';
 import { createStaffedProject } from '../support/fixtures.js';
 import { waitForEmptyQueue } from '../support/queueSteps.js';
 import { holdPosition, rewindClock, startShift } from '../support/shiftSteps.js';
 import { startServices } from '../support/startServices.js';
 import { waitUntil } from '../support/waitUntil.js';
 
+let prospector;
 let services;
 let device;
 
 beforeEach(async () => {
-  const { prospector } = await createStaffedProject();
+  ({ prospector } = await createStaffedProject());
   device = createFakeDeviceCore({ platform: 'ios' });
   services = await startServices({ user: prospector, device });
   rewindClock(device);
@@ -104,6 +106,36 @@ describe('interruptions', () => {
     await restartApp();
 
     expect(getTracking().interruption).toMatchObject({ endAt: getTracking().lastPoint.recordedAt });
+  });
+});
+
+describe('a shift that starts on a second phone', () => {
+  let firstShift;
+  let secondShift;
+
+  beforeEach(async () => {
+    firstShift = await startShift(services);
+    await waitForEmptyQueue(services);
+    const secondServices = await startServices({ user: prospector });
+    secondShift = await startShift(secondServices);
+    await waitForEmptyQueue(secondServices);
+  });
+
+  test('ends the earlier shift on the server at its own start', async () => {
+    expect(await readDocument(`shifts/${firstShift.id}`)).toMatchObject({
+      status: 'ended',
+      endedAt: secondShift.startedAt,
+    });
+  });
+
+  test('is active on the server', async () => {
+    expect(await readDocument(`shifts/${secondShift.id}`)).toMatchObject({ status: 'active' });
+  });
+
+  test('stops location updates on the first phone', async () => {
+    await waitUntil(() => getTracking().shift === null);
+
+    expect(device.location.store.getState().backgroundUpdates).toBeNull();
   });
 });
 

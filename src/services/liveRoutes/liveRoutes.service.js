@@ -36,14 +36,16 @@ export function createLiveRoutesService({ connection, database, device, listener
   }
 
   const cleanups = [
-    session.subscribeToAccessChange(dropFeeds),
     connection.store.subscribe(updateConnections),
     appState.subscribe(updateConnections),
     dropFeeds,
   ];
 
   return {
-    /** The state is `{ routesByUserId, isLoaded, error }`. An unchanged route keeps its identity. */
+    /**
+     * The state is `{ routesByUserId, isLoaded, isSynced, error }`. `isSynced` is false from a
+     * disconnection until the feed has caught up. An unchanged route keeps its identity.
+     */
     getStore: (scope) => getEntry(scope).feed.store,
 
     /** Keeps the store of `scope` up to date until the returned function is called. */
@@ -56,6 +58,8 @@ export function createLiveRoutesService({ connection, database, device, listener
         updateConnections();
       };
     },
+
+    dropFeeds,
 
     restart: (scope) => getEntry(scope).feed.reconnect(),
 

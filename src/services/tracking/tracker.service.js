@@ -20,6 +20,7 @@ import { GAP_THRESHOLD_MS } from '../../../domain/trackSampling.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
 import { createLocalRoute } from './localRoute.js';
 import { createLocationUpdates } from './locationUpdates.js';
+import { createRemoteEndDetector } from './remoteEndDetector.js';
 import { NO_RECORDING, createShiftRecorder } from './shiftRecorder.js';
 
 const INTERRUPTION_THRESHOLD_MS = 5 * MINUTE_MS;
@@ -29,11 +30,12 @@ const NOT_TRACKING = { mode: null, problem: null, lastFix: null, resumedAt: null
 
 const logTrackingError = createErrorLogger('Tracking');
 
-export function createTrackerService({ device, database, queue, session, i18n }) {
+export function createTrackerService({ device, database, listeners, queue, session, i18n }) {
   const { appState, clock, location } = device;
   const store = createStore(() => ({ ...NO_RECORDING, ...NOT_TRACKING }));
   const localRoute = createLocalRoute(device.storage);
   const recorder = createShiftRecorder({ device, queue, store, localRoute });
+  const remoteEnd = createRemoteEndDetector({ listeners, session, store });
   const onFix = (fix) => recordFixes([fix]).catch(logTrackingError);
   const updates = createLocationUpdates({ device, i18n, onFix });
   // Background task invocations overlap with each other and with the user's actions.
@@ -41,18 +43,12 @@ export function createTrackerService({ device, database, queue, session, i18n })
   let cleanups = [];
   let updatesStartedAt = 0;
 
-  function isRemovedFromTeam(shift) {
-    const { profile } = session.store.getState();
-    return profile?.id === shift.userId && profile.teamId !== shift.teamId;
-  }
-
   async function endShift() {
     const { shift } = store.getState();
     await updates.stop();
     store.setState(NOT_TRACKING);
     if (shift === null) return null;
-    // The server ends the shift of a member whom it removes.
-    const endedShift = isRemovedFromTeam(shift) ? null : await recorder.recordEnd();
+    const endedShift = remoteEnd.hasEnded(shift) ? null : await recorder.recordEnd();
     await recorder.clear();
     return endedShift;
   }
@@ -61,7 +57,7 @@ export function createTrackerService({ device, database, queue, session, i18n })
     const { shift } = store.getState();
     const { userId } = session.store.getState();
     return (
-      shift?.userId === userId && isShiftActive(shift, clock.now()) && !isRemovedFromTeam(shift)
+      shift?.userId === userId && isShiftActive(shift, clock.now()) && !remoteEnd.hasEnded(shift)
     );
   }
 
@@ -157,14 +153,10 @@ export function createTrackerService({ device, database, queue, session, i18n })
     await reconcile({ shouldRestart: true }).catch(logTrackingError);
   }
 
-  function handleAccessChange() {
-    refresh();
-    mutex.runExclusive(localRoute.clear).catch(logTrackingError);
-  }
-
   return {
     store,
     localRouteStore: localRoute.store,
+    clearLocalRoute: () => mutex.runExclusive(localRoute.clear),
     refresh,
     recordFixes,
     /** The caller requests the permissions first. */
@@ -182,7 +174,7 @@ export function createTrackerService({ device, database, queue, session, i18n })
       cleanups = [
         () => clearInterval(checkTimer),
         appState.subscribe(() => refresh()),
-        session.subscribeToAccessChange(handleAccessChange),
+        remoteEnd.subscribe(refresh),
       ];
       await refresh();
     },

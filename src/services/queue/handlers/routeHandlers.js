@@ -3,6 +3,8 @@
 import { arrayUnion, serverTimestamp } from 'firebase/firestore/lite';
 
 import { buildRouteSegments, buildTrackPoint } from '../../../../domain/routeSegment.js';
+import { getShiftEndAt } from '../../../../domain/shift.js';
+import { buildDayShiftsQuery } from '../../queries/shifts.query.js';
 import { buildShiftPointsQuery } from '../../queries/trackPoints.query.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
 
@@ -10,8 +12,26 @@ import { createStoredIdFinder } from './storedIdFinder.js';
 const MAX_POINTS_PER_BATCH = 450;
 
 function createShiftStartHandler({ database }) {
+  /** Ends the shifts that a previous installation or another phone left active. */
+  async function endEarlierShifts({ projectId, userId, dayKey, startedAt }) {
+    const isSuperseded = (shift) => shift.status === 'active' && shift.startedAt < startedAt;
+    const dayShifts = await database.fetchDocuments(
+      buildDayShiftsQuery({ scope: { projectId, userId }, dayKey }),
+    );
+    for (const { id } of dayShifts.filter(isSuperseded)) {
+      await database.runTransaction('shifts', id, (writer, shift) => {
+        if (!isSuperseded(shift)) return;
+        writer.update('shifts', { id, status: 'ended', endedAt: getShiftEndAt(shift, startedAt) });
+      });
+    }
+  }
+
   return {
-    upload: ([{ payload: shift }]) => database.commitBatch((writer) => writer.set('shifts', shift)),
+    async upload([{ payload: shift }]) {
+      await endEarlierShifts(shift);
+      await database.commitBatch((writer) => writer.set('shifts', shift));
+    },
+
     findStoredIds: createStoredIdFinder(database, 'shifts'),
   };
 }
