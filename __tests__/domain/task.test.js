@@ -30,7 +30,10 @@ describe('polygons', () => {
   });
 
   test('the largest polygon fits the stored field', () => {
-    const vertices = Array(MAX_VERTEX_COUNT).fill({ lat: -31.123456789, lng: -121.123456789 });
+    const vertices = Array.from({ length: MAX_VERTEX_COUNT }, (_, index) => ({
+      lat: -31.123456789 - index / 1000,
+      lng: -121.123456789,
+    }));
 
     expect(serializeArea(vertices).length).toBeLessThanOrEqual(8000);
   });
