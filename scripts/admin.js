@@ -4,18 +4,20 @@ import { Command } from 'commander';
 
 import { InputError } from '../domain/inputError.js';
 import { checkPlacesCommand } from './commands/checkPlaces.js';
-import { erpPushesCommand } from './commands/erpPushes.js';
 import { deleteUserCommand } from './commands/deleteUser.js';
+import { erpPushesCommand } from './commands/erpPushes.js';
 import { importProjectCommand } from './commands/importProject.js';
 import { printPasskeyFilesCommand } from './commands/printPasskeyFiles.js';
-import { transferTeamCommand } from './commands/transferTeam.js';
 import { rebuildRankingsCommand } from './commands/rebuildRankings.js';
+import { transferBrochuresCommand } from './commands/transferBrochures.js';
+import { transferTeamCommand } from './commands/transferTeam.js';
 
 const program = new Command('npm run admin --').description(
   'Operator commands for the Firebase project named by GCLOUD_PROJECT.',
 );
 program.addCommand(importProjectCommand);
 program.addCommand(transferTeamCommand);
+program.addCommand(transferBrochuresCommand);
 program.addCommand(deleteUserCommand);
 program.addCommand(printPasskeyFilesCommand);
 program.addCommand(checkPlacesCommand);

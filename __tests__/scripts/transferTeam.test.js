@@ -1,6 +1,7 @@
 import { getDatabase, readDocument } from '../../functions/src/database.js';
 import { transferTeam } from '../../scripts/commands/transferTeam.js';
 import { saveGrant } from '../support/accountFixtures.js';
+import { createBrochure } from '../support/brochureFixtures.js';
 import {
   createStaffedProject,
   createTeam,
@@ -72,6 +73,14 @@ test("passes on the previous manager's open tasks", async () => {
   await transferTo(newManager);
 
   expect(await readDocument(`tasks/${task.id}`)).toEqual({ ...task, createdBy: newManager.id });
+});
+
+test("passes on the previous manager's brochures", async () => {
+  const { id } = await createBrochure(manager);
+
+  await transferTo(newManager);
+
+  expect(await readDocument(`attachments/${id}`)).toMatchObject({ createdBy: newManager.id });
 });
 
 test('replaces the invite', async () => {

@@ -22,7 +22,8 @@ import { parsePhoneArgument } from '../phoneArgument.js';
 
 const HELP_TEXT = `
 A member's leads go to their manager. A team with members or leads needs transfer-team before its
-manager can be deleted. Leads, follow-ups, check-ins and rankings keep the user's name.`;
+manager can be deleted. Leads, follow-ups, check-ins and rankings keep the user's name.
+After deleting a manager or director, run transfer-brochures.`;
 
 async function removeFromTeam(user) {
   try {

@@ -14,13 +14,16 @@ import {
 } from '../../functions/src/database.js';
 import { getMembershipFields } from '../../functions/src/teams/membership.js';
 import { removeMember } from '../../functions/src/teams/removeMember.js';
+import {
+  buildCreatedAttachmentsQuery,
+  buildCreatedOpenTasksQuery,
+} from '../createdDocuments.query.js';
 import { parsePhoneArgument } from '../phoneArgument.js';
-import { buildCreatedOpenTasksQuery } from './transferTeam.query.js';
+import { replaceCreator } from '../replaceCreator.js';
 
-const TASK_PAGE_SIZE = 200;
 const HELP_TEXT = `
 The new manager must have signed in, be listed in the project's managerPhones, and have no team
-or be a prospector in this one. They receive the previous manager's leads and open tasks.`;
+or be a prospector in this one. They receive the previous manager's leads, open tasks and brochures.`;
 
 async function replaceManager({ from, to }, transaction) {
   const [previousManager] = await readDocuments(
@@ -54,23 +57,11 @@ async function replaceManager({ from, to }, transaction) {
   return { team, previousManager, newManager };
 }
 
-/** Only a task's creator can edit it, so open tasks follow the manager's role. */
-async function transferOpenTasks({ team, previousManager, newManager }) {
-  const query = buildCreatedOpenTasksQuery({
-    teamId: team.id,
-    userId: previousManager.id,
-    limit: TASK_PAGE_SIZE,
-  });
-  let taskCount;
-  do {
-    taskCount = await getDatabase().runTransaction(async (transaction) => {
-      const tasks = await readDocuments(query, transaction);
-      for (const task of tasks) {
-        updateDocument(`tasks/${task.id}`, { createdBy: newManager.id }, transaction);
-      }
-      return tasks.length;
-    });
-  } while (taskCount === TASK_PAGE_SIZE);
+/** Only the creator of a task or brochure can change it, so both follow the manager's role. */
+async function transferTasksAndBrochures({ team, previousManager, newManager }) {
+  const parameters = { projectId: team.projectId, teamId: team.id, userId: previousManager.id };
+  await replaceCreator(buildCreatedOpenTasksQuery(parameters), newManager.id);
+  await replaceCreator(buildCreatedAttachmentsQuery(parameters), newManager.id);
 }
 
 /** Passes the team managed by the phone number `from` to the phone number `to`. */
@@ -79,7 +70,7 @@ export async function transferTeam({ from, to }) {
   const transfer = await getDatabase().runTransaction((transaction) =>
     replaceManager({ from, to }, transaction),
   );
-  await transferOpenTasks(transfer);
+  await transferTasksAndBrochures(transfer);
   const { transferredLeadCount } = await removeMember({
     teamId: transfer.team.id,
     memberId: transfer.previousManager.id,

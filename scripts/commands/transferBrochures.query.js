@@ -1,0 +1,3 @@
+export function buildProjectAttachmentsQuery({ projectId }) {
+  return { collection: 'attachments', filters: [['projectId', '==', projectId]] };
+}
