@@ -12,8 +12,9 @@ import {
   buildUserByPhoneQuery,
 } from '../../functions/src/auth/accounts.query.js';
 import { getDatabase, readDocuments } from '../../functions/src/database.js';
+import { buildProjectByErpCodeQuery } from '../../functions/src/erp/erp.query.js';
 import { readJsonFile } from '../readJsonFile.js';
-import { buildProjectGrantsQuery, buildProjectsByErpCodeQuery } from './importProject.query.js';
+import { buildProjectGrantsQuery } from './importProject.query.js';
 
 const HELP_TEXT = `
 Example file:
@@ -31,11 +32,10 @@ Optional fields: utcOffsetMinutes (default 480) and mapDatum ("gcj02", the defau
 A phone number that the file no longer lists loses its role in the project.`;
 
 async function assertErpCodeAvailable(project, transaction) {
-  const projects = await readDocuments(buildProjectsByErpCodeQuery(project), transaction);
-  const otherProject = projects.find(({ id }) => id !== project.id);
-  if (otherProject) {
+  const [storedProject] = await readDocuments(buildProjectByErpCodeQuery(project), transaction);
+  if (storedProject && storedProject.id !== project.id) {
     throw new InputError(
-      `erpProjectCode "${project.erpProjectCode}" already belongs to the project with id "${otherProject.id}".`,
+      `erpProjectCode "${project.erpProjectCode}" already belongs to the project with id "${storedProject.id}".`,
     );
   }
 }

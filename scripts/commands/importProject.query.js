@@ -1,7 +1,3 @@
-export function buildProjectsByErpCodeQuery({ erpProjectCode }) {
-  return { collection: 'projects', filters: [['erpProjectCode', '==', erpProjectCode]] };
-}
-
 export function buildProjectGrantsQuery({ projectId }) {
   return { collection: 'grants', filters: [['projectId', '==', projectId]] };
 }
