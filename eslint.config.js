@@ -28,6 +28,68 @@ const NATIVE_PACKAGES = {
 const REACT_PACKAGES = { regex: '^react($|-)', message: 'This layer runs without React.' };
 const IO_PACKAGES = { regex: '^(firebase|node:)', message: 'domain/ performs no I/O.' };
 
+// Node.js and browsers have these, so no test fails on them. Neither Hermes nor Expo provides them.
+const HERMES_MESSAGE = 'Hermes does not implement this.';
+const MISSING_GLOBALS = [
+  'Atomics',
+  'Buffer',
+  'crypto',
+  'document',
+  'FinalizationRegistry',
+  'Iterator',
+  'localStorage',
+  'SharedArrayBuffer',
+  'Temporal',
+  'WebAssembly',
+];
+const MISSING_METHODS = ['getOrInsert', 'getOrInsertComputed', 'throwIfAborted', 'toSorted'];
+const MISSING_STATIC_MEMBERS = {
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+};
+const MISSING_PROPERTIES = [
+  ...MISSING_METHODS.map((property) => ({ property, message: HERMES_MESSAGE })),
+  ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) =>
+    properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
+  ),
+];
+const ITERATOR_HELPER_SYNTAX = {
+  selector:
+    'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
+  message: 'Hermes has no iterator helpers. Spread the iterator into an array.',
+};
+
+// __tests__/rules/indexes.test.js sees only the descriptors that *.query.js files return.
+const QUERY_CONVERTERS = ['src/services/firebase/createQuery.js', 'functions/src/database.js'];
+const QUERY_SYNTAX = [
+  'CallExpression[callee.property.name=/^(where|orderBy)$/]',
+  'ImportDeclaration[source.value=/firestore/] > [imported.name=/^(where|orderBy)$/]',
+  'ObjectExpression > Property[key.name=/^(filters|orderBy)$/][value.type="ArrayExpression"]',
+].map((selector) => ({
+  selector,
+  message: 'Filters and sort orders belong in a *.query.js file.',
+}));
+
+const VIEW_LITERAL_SYNTAX = [
+  {
+    selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+    message: 'Colors come from the theme.',
+  },
+  { selector: 'JSXText[value=/[A-Za-z]{2}/]', message: 'Interface text comes from i18next.' },
+];
+
 function restrictPackages(files, patterns) {
   return {
     files,
@@ -54,17 +116,24 @@ export default defineConfig([
   restrictPackages(['src/services/**'], [NATIVE_PACKAGES, REACT_PACKAGES]),
   restrictPackages(['domain/**'], [NATIVE_PACKAGES, REACT_PACKAGES, IO_PACKAGES]),
   {
-    files: ['src/{screens,components,navigation}/**'],
+    files: ['App.js', 'index.js', '{domain,src}/**'],
     rules: {
-      'no-restricted-syntax': [
+      'no-restricted-globals': [
         'error',
-        {
-          selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
-          message: 'Colors come from the theme.',
-        },
-        { selector: 'JSXText[value=/[A-Za-z]{2}/]', message: 'Interface text comes from i18next.' },
+        ...MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
       ],
+      'no-restricted-properties': ['error', ...MISSING_PROPERTIES],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER_SYNTAX],
     },
+  },
+  {
+    files: ['{src,functions,scripts}/**'],
+    ignores: ['**/*.query.js', ...QUERY_CONVERTERS],
+    rules: { 'no-restricted-syntax': ['error', ...QUERY_SYNTAX] },
+  },
+  {
+    files: ['src/{screens,components,navigation}/**'],
+    rules: { 'no-restricted-syntax': ['error', ...QUERY_SYNTAX, ...VIEW_LITERAL_SYNTAX] },
   },
   {
     files: ['*.config.{js,cjs}', '{__tests__,bench,dev,functions,plugins,scripts}/**'],
