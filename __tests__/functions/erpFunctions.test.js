@@ -6,9 +6,9 @@ import { SECRETS, getFunctionUrl } from '../../dev/config.js';
 import { postErpRequest } from '../../dev/server/fakeErpEvents.js';
 import { HOUR_MS } from '../../domain/time.js';
 import { buildErpEvent, postErpEvents, postOnSiteEvent } from '../support/erpClient.js';
-import { createFieldFollowUp, readLead, readMessageTypes } from '../support/erpFixtures.js';
+import { readLead, readMessageTypes } from '../support/erpFixtures.js';
 import { createStaffedProject } from '../support/fixtures.js';
-import { createLead } from '../support/leadFixtures.js';
+import { createFollowUp, createLead } from '../support/leadFixtures.js';
 import { ports } from '../support/ports.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -107,7 +107,7 @@ describe('pushFollowUpToErp', () => {
   test('delivers a field follow-up after its lead', async () => {
     const { project, lead } = await createStaffedLead();
 
-    await createFieldFollowUp(lead);
+    await createFollowUp(lead);
 
     await waitUntil(async () => (await readMessageTypes(project)).includes('followUp.created'));
     expect(await readMessageTypes(project)).toEqual(['lead.upserted', 'followUp.created']);

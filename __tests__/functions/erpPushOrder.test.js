@@ -10,14 +10,14 @@ import {
 import { buildErpEvent, readFakeErp } from '../support/erpClient.js';
 import {
   changeLead,
-  createFieldFollowUp,
   createProjectWithLead,
   createPushSettings,
-  isolateDatabasePerTest,
   pushNewLead,
   readLead,
   readMessageTypes,
 } from '../support/erpFixtures.js';
+import { isolateDatabasePerTest } from '../support/isolateDatabasePerTest.js';
+import { createFollowUp } from '../support/leadFixtures.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 let project, lead, settings;
@@ -97,13 +97,13 @@ describe('leads', () => {
 
 describe('follow-ups', () => {
   test("sends the lead first when the follow-up's trigger arrives first", async () => {
-    await handleFollowUpCreate(await createFieldFollowUp(lead), settings);
+    await handleFollowUpCreate(await createFollowUp(lead), settings);
 
     expect(await readMessageTypes(project)).toEqual(['lead.upserted', 'followUp.created']);
   });
 
   test('names the linked customer', async () => {
-    const followUp = await createFieldFollowUp(lead);
+    const followUp = await createFollowUp(lead);
 
     await handleFollowUpCreate(followUp, settings);
 
@@ -115,7 +115,7 @@ describe('follow-ups', () => {
   });
 
   test('keeps the message ID when a trigger repeats', async () => {
-    const followUp = await createFieldFollowUp(lead);
+    const followUp = await createFollowUp(lead);
 
     await handleFollowUpCreate(followUp, settings);
     await handleFollowUpCreate(followUp, settings);
@@ -124,7 +124,7 @@ describe('follow-ups', () => {
   });
 
   test('discards the unsent follow-ups of a deleted lead', async () => {
-    await handleFollowUpCreate(await createFieldFollowUp(lead), { ...settings, url: '' });
+    await handleFollowUpCreate(await createFollowUp(lead), { ...settings, url: '' });
 
     await handleLeadWrite(await changeLead(lead, { deleted: true }), settings);
 

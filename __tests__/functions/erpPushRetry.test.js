@@ -12,16 +12,15 @@ import { readFakeErp, setErpFailureMode } from '../support/erpClient.js';
 import {
   buildOwner,
   changeLead,
-  createFieldFollowUp,
   createProjectWithLead,
   createPushSettings,
-  isolateDatabasePerTest,
   pushNewLead,
   readJob,
   readLead,
   readMessageTypes,
 } from '../support/erpFixtures.js';
-import { createLead } from '../support/leadFixtures.js';
+import { isolateDatabasePerTest } from '../support/isolateDatabasePerTest.js';
+import { createFollowUp, createLead } from '../support/leadFixtures.js';
 
 let project, lead, settings;
 
@@ -68,7 +67,7 @@ describe('transient failures', () => {
 
   test('delivers a lead and then its follow-up after an outage of 5 days', async () => {
     await pushWithFailure({ type: 'status', status: 500 });
-    await handleFollowUpCreate(await createFieldFollowUp(lead), settings);
+    await handleFollowUpCreate(await createFollowUp(lead), settings);
     for (let day = 0; day < 5; day += 1) await runDueJobsAfter(DAY_MS);
 
     await restoreErp();
@@ -120,7 +119,7 @@ describe('transient failures', () => {
     await pushWithFailure({ type: 'random', seed: 1, failureRate: 0.5 });
     const followUpIds = [];
     while (followUpIds.length < 8) {
-      const followUp = await createFieldFollowUp(lead);
+      const followUp = await createFollowUp(lead);
       followUpIds.push(followUp.id);
       await handleFollowUpCreate(followUp, settings);
     }
@@ -165,7 +164,7 @@ describe('permanent refusals', () => {
     await pushWithFailure(REFUSAL);
     await restoreErp();
 
-    await handleFollowUpCreate(await createFieldFollowUp(lead), settings);
+    await handleFollowUpCreate(await createFollowUp(lead), settings);
     await handleLeadWrite(await changeLead(lead, { name: 'Chen Jingyi' }), settings);
 
     expect(await readMessageTypes(project)).toEqual(['lead.upserted', 'followUp.created']);
@@ -174,10 +173,10 @@ describe('permanent refusals', () => {
   test('keeps the refusal of one follow-up while it delivers the next', async () => {
     await pushNewLead(lead, settings);
     await setErpFailureMode(project, REFUSAL);
-    await handleFollowUpCreate(await createFieldFollowUp(lead), settings);
+    await handleFollowUpCreate(await createFollowUp(lead), settings);
     await restoreErp();
 
-    await handleFollowUpCreate(await createFieldFollowUp(lead), settings);
+    await handleFollowUpCreate(await createFollowUp(lead), settings);
 
     expect(await readMessageTypes(project)).toEqual(['lead.upserted', 'followUp.created']);
     expect((await readLead(lead)).erpPushError).toBe(PUSH_ERROR);

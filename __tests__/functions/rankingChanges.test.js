@@ -8,9 +8,9 @@ import {
   createTeam,
   saveDocument,
 } from '../support/fixtures.js';
+import { isolateDatabasePerTest } from '../support/isolateDatabasePerTest.js';
 import { buildTestLead } from '../support/leadFixtures.js';
 import {
-  connectWithoutTriggers,
   createCountedLead,
   readRanking,
   readRankings,
@@ -27,7 +27,7 @@ async function updateUser(user, changes) {
   return updatedUser;
 }
 
-beforeAll(connectWithoutTriggers);
+isolateDatabasePerTest();
 
 beforeEach(async () => {
   ({ project, team, manager, prospector } = await createStaffedProject({ utcOffsetMinutes: 480 }));

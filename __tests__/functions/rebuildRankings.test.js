@@ -7,9 +7,9 @@ import { getDatabase } from '../../functions/src/database.js';
 import { updateLeadRankings } from '../../functions/src/rankings/updateLeadRankings.js';
 import { rebuildRankings } from '../../functions/src/rankings/rebuildRankings.js';
 import { createStaffedProject, createTeam, saveDocument } from '../support/fixtures.js';
+import { isolateDatabasePerTest } from '../support/isolateDatabasePerTest.js';
 import { buildTestLead } from '../support/leadFixtures.js';
 import {
-  connectWithoutTriggers,
   createCountedLead,
   readRanking,
   readRankings,
@@ -26,7 +26,7 @@ function createUncountedLead(owner, overrides) {
   return saveDocument('leads', buildTestLead(owner, { createdAt: MONTH_END_AT, ...overrides }));
 }
 
-beforeAll(connectWithoutTriggers);
+isolateDatabasePerTest();
 
 test('counts leads whose events were never delivered', async () => {
   const { project, prospector } = await createBeijingProject();

@@ -1,15 +1,15 @@
 import { handleFollowUpCreate, runDueJobs } from '../../functions/src/erp/pushHandlers.js';
 import { setErpFailureMode } from '../support/erpClient.js';
 import {
-  createFieldFollowUp,
   createProjectWithLead,
   createPushSettings,
-  isolateDatabasePerTest,
   pushNewLead,
   readJob,
   readLead,
   readMessageTypes,
 } from '../support/erpFixtures.js';
+import { isolateDatabasePerTest } from '../support/isolateDatabasePerTest.js';
+import { createFollowUp } from '../support/leadFixtures.js';
 import { runAdminCommand } from '../support/runAdminCommand.js';
 
 const REFUSAL = { type: 'status', status: 422, message: 'Unknown sales channel' };
@@ -60,7 +60,7 @@ describe('erp-pushes retry', () => {
   test('lets the next run deliver a refused follow-up', async () => {
     const { project, lead } = await createPushedLead(NO_FAILURE);
     await setErpFailureMode(project, REFUSAL);
-    await handleFollowUpCreate(await createFieldFollowUp(lead), settings);
+    await handleFollowUpCreate(await createFollowUp(lead), settings);
     await setErpFailureMode(project, NO_FAILURE);
 
     await runAdminCommand(['erp-pushes', 'retry', lead.id]);

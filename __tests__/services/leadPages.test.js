@@ -7,8 +7,8 @@ import { createListenersService } from '../../src/services/firebase/listeners.se
 import { listenToLeadPages } from '../../src/services/leadPages.js';
 import { LEAD } from '../domain/support/leads.js';
 import { addCleanup } from '../support/cleanup.js';
-import { isolateDatabasePerTest } from '../support/erpFixtures.js';
 import { createUniqueId, saveDocument } from '../support/fixtures.js';
+import { isolateDatabasePerTest } from '../support/isolateDatabasePerTest.js';
 import { saveLeadBatch } from '../support/leadFixtures.js';
 import { ports } from '../support/ports.js';
 import { waitUntil } from '../support/waitUntil.js';

@@ -1,22 +1,12 @@
 // Fixtures for tests that call the ERP handlers directly.
 
-import { deleteApp } from 'firebase-admin/app';
-
-import { encodeDocument } from '../../domain/documentCodec.js';
 import { MINUTE_MS } from '../../domain/time.js';
-import { getAdminApp, getDatabase, readDocument } from '../../functions/src/database.js';
+import { readDocument } from '../../functions/src/database.js';
 import { handleLeadWrite } from '../../functions/src/erp/pushHandlers.js';
+import { updateFields } from './accountFixtures.js';
 import { FAKE_ERP_URL, readFakeErp } from './erpClient.js';
-import { createProject, createUniqueId, saveDocument } from './fixtures.js';
+import { createProject } from './fixtures.js';
 import { createLead } from './leadFixtures.js';
-
-/** Gives each test of the file its own emulated Firebase project, in which no trigger runs. */
-export function isolateDatabasePerTest() {
-  beforeEach(() => {
-    process.env.GCLOUD_PROJECT = `demo-${createUniqueId()}`;
-  });
-  afterEach(() => deleteApp(getAdminApp()));
-}
 
 export function buildOwner(project) {
   return { id: 'owner-1', displayName: 'Li Na', projectId: project.id, teamId: 'team-1' };
@@ -52,28 +42,12 @@ export function readJob(lead) {
 /** Writes `fields` to `lead` and returns the `{ before, after }` that a trigger would receive. */
 export async function changeLead(lead, fields) {
   const before = await readLead(lead);
-  await getDatabase().doc(`leads/${lead.id}`).update(encodeDocument(fields));
+  await updateFields(`leads/${lead.id}`, fields);
   return { before, after: { ...before, ...fields } };
 }
 
 export function pushNewLead(lead, settings) {
   return handleLeadWrite({ before: null, after: lead }, settings);
-}
-
-export function createFieldFollowUp(lead) {
-  return saveDocument('followUps', {
-    id: createUniqueId(),
-    projectId: lead.projectId,
-    leadId: lead.id,
-    authorId: lead.ownerId,
-    authorName: lead.ownerName,
-    origin: 'field',
-    method: 'call',
-    status: null,
-    note: 'Will visit on Saturday',
-    nextAt: null,
-    createdAt: Date.now(),
-  });
 }
 
 export async function readMessageTypes(project) {

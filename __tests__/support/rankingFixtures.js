@@ -1,15 +1,8 @@
-import { initializeApp } from 'firebase-admin/app';
-
 import { readDocuments } from '../../functions/src/database.js';
 import { updateLeadRankings } from '../../functions/src/rankings/updateLeadRankings.js';
 import { buildProjectRankingsQuery } from '../../functions/src/rankings/rankings.query.js';
 import { saveDocument } from './fixtures.js';
 import { buildTestLead } from './leadFixtures.js';
-
-/** Points the Admin SDK at an emulator project without triggers, so the test delivers each event. */
-export function connectWithoutTriggers() {
-  initializeApp({ projectId: 'demo-footfall-rankings' });
-}
 
 export function readRankings(project) {
   return readDocuments(buildProjectRankingsQuery({ projectId: project.id }));

@@ -1,12 +1,12 @@
 // Renders the real App against the emulators. Only the device is fake.
 
 import { render } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import App from '../../App.js';
 import { createFakeDevice } from '../../dev/device/createFakeDevice.js';
 import { addCleanup } from './cleanup.js';
 import { startServices } from './startServices.js';
-import { Platform } from 'react-native';
 
 export function createTestDevice(options) {
   return createFakeDevice({ platform: Platform.OS, ...options });
