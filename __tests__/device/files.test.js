@@ -32,6 +32,19 @@ describe.each([
     expect(await readText(uri)).toBe('abc');
   });
 
+  test('appends base64 as bytes', async () => {
+    await files.appendBase64(uri, 'YQ==');
+    await files.appendBase64(uri, 'YmM=');
+
+    expect(await readText(uri)).toBe('abc');
+  });
+
+  test('reads a file as base64', async () => {
+    await files.write(uri, 'abc');
+
+    expect(await files.readBase64(uri)).toBe('YWJj');
+  });
+
   test('cuts a range short at the end of the file', async () => {
     await files.write(uri, Uint8Array.of(1, 2, 3, 4));
 

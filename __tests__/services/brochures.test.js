@@ -179,7 +179,7 @@ describe('download', () => {
   });
 
   test('concurrent requests share one transfer', async () => {
-    const append = jest.spyOn(files, 'append');
+    const append = jest.spyOn(files, 'appendBase64');
 
     await Promise.all([downloads.fetchFile(attachment), downloads.fetchFile(attachment)]);
 

@@ -55,6 +55,11 @@ export function createFakeFiles(backingStorage) {
     await backingStorage.removeItem(FILE_KEY_PREFIX + uri);
   }
 
+  async function appendToFile(uri, content) {
+    await hydration;
+    await writeChunks(uri, [...(chunksByUri.get(uri) ?? []), toBytes(content)]);
+  }
+
   async function listDescendantUris(directoryUri) {
     await hydration;
     return [...chunksByUri.keys()].filter((uri) => uri.startsWith(`${directoryUri}/`));
@@ -66,13 +71,12 @@ export function createFakeFiles(backingStorage) {
     exists,
     getSize: async (uri) => ((await exists(uri)) ? getSizeBytes(chunksByUri.get(uri)) : null),
     readBytes: async (uri) => (await readFile(uri)).slice(),
+    readBase64: async (uri) => encodeBase64(await readFile(uri)),
     readRange: async (uri, { offset, length }) =>
       (await readFile(uri)).slice(offset, offset + length),
     write: (uri, content) => writeChunks(uri, [toBytes(content)]),
-    async append(uri, content) {
-      await hydration;
-      await writeChunks(uri, [...(chunksByUri.get(uri) ?? []), toBytes(content)]);
-    },
+    append: appendToFile,
+    appendBase64: (uri, base64) => appendToFile(uri, decodeBase64(base64)),
     async move(sourceUri, destinationUri) {
       await writeChunks(destinationUri, [await readFile(sourceUri)]);
       await deleteFile(sourceUri);

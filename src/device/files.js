@@ -24,6 +24,7 @@ export const files = {
   },
 
   readBytes: async (uri) => new File(uri).bytes(),
+  readBase64: async (uri) => new File(uri).base64(),
 
   async readRange(uri, { offset, length }) {
     // The default mode creates a missing file on Android.
@@ -38,6 +39,10 @@ export const files = {
 
   write: async (uri, content) => prepareDestination(uri).write(content),
   append: async (uri, content) => prepareDestination(uri).write(content, { append: true }),
+
+  async appendBase64(uri, base64) {
+    prepareDestination(uri).write(base64, { append: true, encoding: 'base64' });
+  },
 
   async move(sourceUri, destinationUri) {
     await new File(sourceUri).move(prepareDestination(destinationUri), { overwrite: true });

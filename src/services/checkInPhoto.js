@@ -1,7 +1,5 @@
 // Compresses a camera photo to the sizes that the rules accept.
 
-import { Bytes } from 'firebase/firestore/lite';
-
 import { AppError } from '../../domain/appError.js';
 
 const PHOTO_FORMAT = {
@@ -21,10 +19,6 @@ const THUMBNAIL_FORMAT = {
   ],
 };
 
-export async function readBase64(files, uri) {
-  return Bytes.fromUint8Array(await files.readBytes(uri)).toBase64();
-}
-
 /** Returns the URI of a temporary copy of `photo` in the first of `presets` that fits. */
 async function compressPhoto({ files, images }, photo, { maxSizeBytes, presets }) {
   for (const preset of presets) {
@@ -38,7 +32,7 @@ async function compressPhoto({ files, images }, photo, { maxSizeBytes, presets }
 /** Returns a thumbnail of `photo` as base64. */
 export async function createThumbnail(device, photo) {
   const uri = await compressPhoto(device, photo, THUMBNAIL_FORMAT);
-  const thumbnail = await readBase64(device.files, uri);
+  const thumbnail = await device.files.readBase64(uri);
   await device.files.delete(uri);
   return thumbnail;
 }

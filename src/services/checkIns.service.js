@@ -4,7 +4,7 @@ import { AppError } from '../../domain/appError.js';
 import { buildCheckIn, evaluateFix, getTaskProblem } from '../../domain/checkIn.js';
 import { getLocationProblem, isShiftActive } from '../../domain/shift.js';
 import { SECOND_MS } from '../../domain/time.js';
-import { createThumbnail, readBase64, storePhoto } from './checkInPhoto.js';
+import { createThumbnail, storePhoto } from './checkInPhoto.js';
 import { PHOTO_TIMEOUT_MS } from './queue/handlers/checkInHandler.js';
 
 const FIX_TIMEOUT_MS = 15 * SECOND_MS;
@@ -62,11 +62,8 @@ export function createCheckInsService({ device, database, queue, session, tracke
     /** Returns the photo as base64, from the phone while the check-in is in the queue. */
     async fetchPhoto({ id, photoFileName }) {
       const uri = photoFileName && files.getDocumentUri(photoFileName);
-      if (uri && (await files.exists(uri))) return readBase64(files, uri);
-      const photo = await database.fetchDocument('checkInPhotos', id, {
-        timeoutMs: PHOTO_TIMEOUT_MS,
-      });
-      return photo.data.toBase64();
+      if (uri && (await files.exists(uri))) return files.readBase64(uri);
+      return database.fetchBase64('checkInPhotos', id, { timeoutMs: PHOTO_TIMEOUT_MS });
     },
   };
 }

@@ -31,10 +31,9 @@ export function createBrochureChunks({ database, device: { files } }) {
   }
 
   async function fetchChunk({ pdfPath }, index) {
-    const document = await database.fetchDocument(pdfPath, String(index), REQUEST_OPTIONS);
-    if (document === null)
-      throw new AppError('brochures:corrupt', `${pdfPath}/${index} is missing`);
-    return document.data.toUint8Array();
+    const base64 = await database.fetchBase64(pdfPath, String(index), REQUEST_OPTIONS);
+    if (base64 === null) throw new AppError('brochures:corrupt', `${pdfPath}/${index} is missing`);
+    return base64;
   }
 
   return {
@@ -55,7 +54,7 @@ export function createBrochureChunks({ database, device: { files } }) {
     async downloadChunks(attachment, uri, onProgress) {
       for (const indexes of groupChunkIndexes(attachment, MAX_CONCURRENT_REQUESTS)) {
         const chunks = await Promise.all(indexes.map((index) => fetchChunk(attachment, index)));
-        for (const bytes of chunks) await files.append(uri, bytes);
+        for (const base64 of chunks) await files.appendBase64(uri, base64);
         onProgress((indexes.at(-1) + 1) / attachment.chunkCount);
       }
     },

@@ -13,7 +13,11 @@ const MAX_TRANSACTION_ATTEMPTS = 3;
 // Rules see the current document, so a commit that is based on a stale read can also be denied.
 const CONTENTION_CODES = ['aborted', 'failed-precondition', 'permission-denied'];
 
-export function createDatabaseService({ liteFirestore, requestTimeoutMs = REQUEST_TIMEOUT_MS }) {
+export function createDatabaseService({
+  liteFirestore,
+  restFirestore,
+  requestTimeoutMs = REQUEST_TIMEOUT_MS,
+}) {
   function getReference(collection, id) {
     return lite.doc(liteFirestore, collection, id);
   }
@@ -58,6 +62,12 @@ export function createDatabaseService({ liteFirestore, requestTimeoutMs = REQUES
       return decodeSnapshot(
         await sendRequest(lite.getDoc(getReference(collection, id)), timeoutMs),
       );
+    },
+
+    /** Returns the bytes field `data` as base64, or null when the document does not exist. */
+    async fetchBase64(collection, id, { timeoutMs } = {}) {
+      const fields = await sendRequest(restFirestore.fetchFields(`${collection}/${id}`), timeoutMs);
+      return fields?.data.bytesValue ?? null;
     },
 
     async fetchDocuments(descriptor) {

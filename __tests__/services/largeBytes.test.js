@@ -1,0 +1,88 @@
+import { randomBytes } from 'node:crypto';
+
+import { CHUNK_SIZE_BYTES } from '../../domain/brochure.js';
+import { readDocument } from '../../functions/src/database.js';
+import { computeSha256, createBrochure, createPdfBytes } from '../support/brochureFixtures.js';
+import { createStaffedProject, createUniqueId, saveDocument } from '../support/fixtures.js';
+import { startProxy, startServices } from '../support/startServices.js';
+
+// Other tests use the SDK's Node.js build, which has no limit on the size of a bytes field.
+jest.mock('firebase/firestore/lite', () => {
+  const { outputFiles } = jest.requireActual('esbuild').buildSync({
+    entryPoints: ['firebase/firestore/lite'],
+    bundle: true,
+    platform: 'neutral',
+    conditions: ['react-native'],
+    format: 'cjs',
+    external: ['@firebase/app'],
+    write: false,
+  });
+  const nativeBuild = {};
+  new Function('module', 'require', outputFiles[0].text)(nativeBuild, jest.requireActual);
+  return nativeBuild.exports;
+});
+
+let manager;
+let prospector;
+
+beforeEach(async () => {
+  ({ manager, prospector } = await createStaffedProject());
+});
+
+test('downloads a brochure that fills a whole chunk', async () => {
+  const bytes = createPdfBytes(CHUNK_SIZE_BYTES);
+  const attachment = await createBrochure(manager, { bytes });
+  const { brochureDownloads, device } = await startServices({ user: prospector });
+
+  const uri = await brochureDownloads.fetchFile(attachment);
+
+  expect(computeSha256(await device.files.readBytes(uri))).toBe(computeSha256(bytes));
+});
+
+test('uploads a brochure that fills a whole chunk', async () => {
+  const bytes = createPdfBytes(CHUNK_SIZE_BYTES);
+  const { brochureUploads, device } = await startServices({ user: manager });
+  const uri = await device.files.writeTemporaryFile('pdf', bytes);
+
+  const { pdfPath } = await brochureUploads.addBrochure({
+    uri,
+    name: 'Plans.pdf',
+    sizeBytes: bytes.length,
+  });
+
+  expect(computeSha256((await readDocument(`${pdfPath}/0`)).data)).toBe(computeSha256(bytes));
+});
+
+describe('the largest check-in photo', () => {
+  const data = randomBytes(512_000);
+  let id;
+
+  beforeEach(async () => {
+    const { projectId, teamId, id: userId } = prospector;
+    id = createUniqueId();
+    await saveDocument('checkInPhotos', { id, projectId, teamId, userId, data });
+  });
+
+  test('reaches the manager unchanged', async () => {
+    const { checkIns } = await startServices({ user: manager });
+
+    expect(await checkIns.fetchPhoto({ id })).toBe(data.toString('base64'));
+  });
+
+  test('is denied to the manager of another project', async () => {
+    const { checkIns } = await startServices({ user: (await createStaffedProject()).manager });
+
+    await expect(checkIns.fetchPhoto({ id })).rejects.toMatchObject({ code: 'permission-denied' });
+  });
+
+  test('is unreachable while the server is down', async () => {
+    const { portOverrides, setMode } = await startProxy('firestore');
+    const { checkIns } = await startServices({ user: manager, portOverrides });
+
+    setMode('down');
+
+    await expect(checkIns.fetchPhoto({ id })).rejects.toMatchObject({
+      reason: 'common:unreachable',
+    });
+  });
+});
