@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 
 import ErrorBoundary from './src/components/app/ErrorBoundary.js';
 import StartupLoader from './src/components/app/StartupLoader.js';
+import SystemAppearance from './src/components/app/SystemAppearance.js';
 import { DeviceContext } from './src/context/DeviceContext.js';
 import { ServicesContext } from './src/context/ServicesContext.js';
 import { SessionProvider } from './src/context/SessionContext.js';
@@ -23,6 +24,7 @@ export default function App({ device, services }) {
           <QueryClientProvider client={services.cache.queryClient}>
             <I18nextProvider i18n={services.i18n}>
               <ThemeProvider appearance={appearance}>
+                <SystemAppearance preference={appearance} />
                 <ErrorBoundary>
                   <StartupLoader>
                     <SessionProvider>

@@ -79,6 +79,17 @@ describe('Profile', () => {
     });
   });
 
+  test("applies the appearance to the system's dialogs and bars", async () => {
+    const { device } = await renderProfile();
+
+    await chooseSetting('Appearance', 'Dark');
+
+    expect(device.appearance.store.getState()).toEqual({
+      preference: 'dark',
+      windowColors: { isDark: true, backgroundColor: DARK_THEME.colors.background },
+    });
+  });
+
   test('has a way back for a user without a team', async () => {
     await renderApp({ user: await createUser() });
     await pressButton('Profile');

@@ -14,6 +14,7 @@ import { createFakeNotifications } from './fakeNotifications.js';
 import { createFakePasskeys } from './fakePasskeys.js';
 import { createFakeStorage, createMemoryStorage } from './fakeStorage.js';
 import {
+  createFakeAppearance,
   createFakeAppState,
   createFakeBattery,
   createFakeClipboard,
@@ -39,6 +40,7 @@ export function createFakeDeviceCore({
   const files = createFakeFiles(backingStorage);
 
   return {
+    appearance: createFakeAppearance(),
     appState,
     battery: createFakeBattery(),
     camera: createFakeCamera({ backingStorage, files }),

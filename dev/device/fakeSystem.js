@@ -58,6 +58,16 @@ export function createFakeLocalization(initialLanguageCode) {
   };
 }
 
+export function createFakeAppearance() {
+  const store = createStore(() => ({ preference: 'system', windowColors: null }));
+  return {
+    setPreference: (preference) => store.setState({ preference }),
+    setWindowColors: (windowColors) => store.setState({ windowColors }),
+
+    store,
+  };
+}
+
 export function createFakeSplash() {
   const store = createStore(() => ({ isVisible: true }));
   return { hide: () => store.setState({ isVisible: false }), store };

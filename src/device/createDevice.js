@@ -7,6 +7,7 @@ import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import MapView, { Circle, Marker, Polygon, Polyline } from 'react-native-maps';
 
+import { appearance } from './appearance.js';
 import { appState } from './appState.js';
 import { battery } from './battery.js';
 import { camera } from './camera.js';
@@ -39,6 +40,7 @@ export function createDevice() {
   SplashScreen.preventAutoHideAsync();
 
   return {
+    appearance,
     appState,
     battery,
     camera,
