@@ -19,6 +19,8 @@ import { useDeepLinks } from './useDeepLinks.js';
 
 const Stack = createNativeStackNavigator();
 const UPLOAD_BANNER = <UploadBanner />;
+// iOS 26 goes back on a swipe anywhere by default, which would take drags from sliders and maps.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 function createNavigationTheme({ colors, isDark }) {
   return {
@@ -51,7 +53,7 @@ export default function RootNavigator() {
     >
       <ScreenBannerContext value={UPLOAD_BANNER}>
         <BottomSheetModalProvider>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
             {Object.entries(getStackScreens(session)).map(([name, component]) => (
               <Stack.Screen key={name} name={name} component={component} getId={getScreenId} />
             ))}

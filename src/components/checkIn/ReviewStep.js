@@ -5,7 +5,7 @@ import { noop } from 'es-toolkit/function';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { useAndroidBack } from '../../hooks/useAndroidBack.js';
+import { useScreenBack } from '../../hooks/useScreenBack.js';
 import { useOwnCheckIns } from '../../hooks/useCheckIns.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useStyles } from '../../hooks/useStyles.js';
@@ -72,7 +72,7 @@ export default function ReviewStep({ task, draft }) {
 
   // Leaving deletes the camera's file, which the submission is still reading.
   usePreventRemove(submission.isBusy, noop);
-  useAndroidBack(isLocked ? null : retakePhoto);
+  useScreenBack(isLocked ? null : retakePhoto);
 
   const footer = (
     <>

@@ -1,8 +1,6 @@
 // The panel at the bottom of the Live map: the selected member or spot, or else their list.
 
-import { useIsFocused } from '@react-navigation/native';
-
-import { useAndroidBack } from '../../hooks/useAndroidBack.js';
+import { useScreenBack } from '../../hooks/useScreenBack.js';
 import MemberDetails from './MemberDetails.js';
 import MemberList from './MemberList.js';
 import SpotDetails from './SpotDetails.js';
@@ -15,7 +13,6 @@ export default function MapPanel({
   selectedMember,
   onSelectMember,
 }) {
-  const isFocused = useIsFocused();
   const isMemberOpen = selectedMember !== null && activity.isReady;
   const isSpotOpen = suggestions.selectedSpot !== null;
 
@@ -25,7 +22,7 @@ export default function MapPanel({
     else if (suggestions.isShown) suggestions.toggle();
   }
 
-  useAndroidBack(isFocused && (isMemberOpen || suggestions.isShown) ? closePanel : null);
+  useScreenBack(isMemberOpen || suggestions.isShown ? closePanel : null);
 
   if (isMemberOpen) {
     return <MemberDetails member={selectedMember} activity={activity} onClose={closePanel} />;

@@ -4,7 +4,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAndroidBack } from '../../hooks/useAndroidBack.js';
+import { useScreenBack } from '../../hooks/useScreenBack.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import Banner from '../ui/Banner.js';
 import Button from '../ui/Button.js';
@@ -24,7 +24,7 @@ export default function MapPickerFrame({
 }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  useAndroidBack(onClose);
+  useScreenBack(onClose);
 
   const footer = (
     <>

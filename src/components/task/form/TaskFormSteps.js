@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useAndroidBack } from '../../../hooks/useAndroidBack.js';
+import { useScreenBack } from '../../../hooks/useScreenBack.js';
 import { useIsOnline } from '../../../hooks/useConnection.js';
 import { useStyles } from '../../../hooks/useStyles.js';
 import { TASK_FORM_STEPS } from '../../../hooks/useTaskForm.js';
@@ -29,7 +29,7 @@ export default function TaskFormSteps({ form, isEditing, onOpenAreaEditor }) {
   const isOnline = useIsOnline();
   const { control, candidates, stepIndex, submission } = form;
   const step = TASK_FORM_STEPS[stepIndex];
-  useAndroidBack(stepIndex > 0 ? form.goToPreviousStep : null);
+  useScreenBack(stepIndex > 0 ? form.goToPreviousStep : null);
 
   const header = (
     <>
