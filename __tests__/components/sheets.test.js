@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
 import ConfirmSheet from '../../src/components/ui/ConfirmSheet.js';
 import MenuSheet from '../../src/components/ui/MenuSheet.js';
@@ -15,6 +15,21 @@ test('a closed sheet renders nothing', () => {
   renderComponent(<Sheet isOpen={false} title="Filters" />);
 
   expect(screen.toJSON()).toBeNull();
+});
+
+test('screen readers announce the title of an opened sheet', () => {
+  renderComponent(<Sheet isOpen title="Filters" />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Filters');
+});
+
+test("a sheet's scroll area ends above its footer while the keyboard is open", () => {
+  renderComponent(<ConfirmSheet isOpen confirmLabel="Save" />);
+  fireEvent(screen.getByText('Save'), 'layout', { nativeEvent: { layout: { height: 76 } } });
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+
+  expect(screen.getByTestId('sheet-viewport')).toHaveStyle({ marginBottom: 76 });
 });
 
 describe('the Android back button', () => {

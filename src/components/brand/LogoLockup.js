@@ -8,9 +8,9 @@ import LogoMark from './LogoMark.js';
 const PRODUCT_NAME = 'Footfall';
 const NAME_SIZE_RATIO = 0.72;
 
-export default function LogoLockup({ size = 32, style }) {
+export default function LogoLockup({ size = 32 }) {
   return (
-    <View style={[styles.lockup, style]}>
+    <View style={styles.lockup}>
       <LogoMark size={size} />
       <AppText
         variant="title"

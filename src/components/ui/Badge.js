@@ -9,13 +9,13 @@ import LiveDot from './LiveDot.js';
 
 const MAX_FONT_SCALE = 1.4;
 
-export default function Badge({ label, tone = 'neutral', hasDot = false, style }) {
+export default function Badge({ label, tone = 'neutral', hasDot = false }) {
   const styles = useStyles(createStyles);
   const { color, tint } = useTheme().tones[tone];
 
   return (
     // The outer row keeps the pill at its content width inside a column.
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <View style={[styles.pill, { backgroundColor: tint }]}>
         {hasDot ? <LiveDot tone={tone} /> : null}
         <AppText

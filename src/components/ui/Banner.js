@@ -3,6 +3,7 @@
 import { View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
@@ -20,6 +21,7 @@ export default function Banner({
   style,
 }) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { color, tint } = useTheme().tones[tone];
   const Container = onPress ? Touchable : View;
 
@@ -27,7 +29,12 @@ export default function Banner({
     <Container
       aria-live="polite"
       onPress={onPress}
-      style={[styles.banner, { backgroundColor: tint }, style]}
+      style={[
+        styles.banner,
+        isLargeText && styles.wrappingBanner,
+        { backgroundColor: tint },
+        style,
+      ]}
     >
       {icon ? <Icon name={icon} color={color} /> : null}
       <AppText variant="label" color={color} style={styles.text}>
@@ -45,7 +52,10 @@ export default function Banner({
       </AppText>
       {onPress ? <Icon name="chevron-forward" size={16} color={color} /> : null}
       {actionLabel ? (
-        <Touchable onPress={onAction} style={styles.action}>
+        <Touchable
+          onPress={onAction}
+          style={[styles.action, isLargeText && styles.fullWidthAction]}
+        >
           <AppText
             variant="label"
             weight="semibold"
@@ -69,6 +79,7 @@ const createStyles = ({ radii, sizes, spacing }) => ({
     paddingHorizontal: 14,
     borderRadius: radii.banner,
   },
+  wrappingBanner: { flexWrap: 'wrap', rowGap: 0 },
   text: { flex: 1, paddingVertical: spacing.md },
   action: {
     minWidth: sizes.touchTarget,
@@ -76,5 +87,6 @@ const createStyles = ({ radii, sizes, spacing }) => ({
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },
+  fullWidthAction: { width: '100%', maxWidth: '100%', paddingBottom: spacing.sm },
   actionLabel: { textDecorationLine: 'underline' },
 });

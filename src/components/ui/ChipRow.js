@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 
 import { useStyles } from '../../hooks/useStyles.js';
 
-export default function ChipRow({ ref, style, children }) {
+export default function ChipRow({ ref, children }) {
   const styles = useStyles(createStyles);
 
   return (
@@ -13,7 +13,7 @@ export default function ChipRow({ ref, style, children }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.row, style]}
+      style={styles.row}
       contentContainerStyle={styles.content}
     >
       {children}

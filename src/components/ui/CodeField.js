@@ -19,7 +19,6 @@ export default function CodeField({
   value,
   onChangeText,
   onComplete,
-  style,
   ...inputProps
 }) {
   const styles = useStyles(createStyles);
@@ -35,7 +34,7 @@ export default function CodeField({
   }
 
   return (
-    <Field label={label} hint={hint} error={error} style={style}>
+    <Field label={label} hint={hint} error={error}>
       <View>
         <View aria-hidden style={styles.cells}>
           {range(CODE_LENGTH).map((index) => (

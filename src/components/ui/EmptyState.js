@@ -2,6 +2,7 @@
 
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
@@ -16,17 +17,16 @@ export default function EmptyState({
   actionLabel,
   actionIcon,
   onAction,
-  isBusy,
   isCompact = false,
-  style,
 }) {
   const styles = useStyles(createStyles);
-  const buttonProps = { label: actionLabel, icon: actionIcon, isBusy, onPress: () => onAction() };
+  const isLargeText = useIsLargeText();
+  const buttonProps = { label: actionLabel, icon: actionIcon, onPress: () => onAction() };
 
   if (isCompact) {
     return (
-      <View aria-live="polite" style={[styles.compact, style]}>
-        <Illustration name={illustration} size={COMPACT_ILLUSTRATION_SIZE} />
+      <View aria-live="polite" style={styles.compact}>
+        {isLargeText ? null : <Illustration name={illustration} size={COMPACT_ILLUSTRATION_SIZE} />}
         <View style={styles.compactText}>
           <AppText variant="rowTitle">{title}</AppText>
           {message ? <AppText variant="caption">{message}</AppText> : null}
@@ -39,7 +39,7 @@ export default function EmptyState({
   }
 
   return (
-    <View aria-live="polite" style={[styles.full, style]}>
+    <View aria-live="polite" style={styles.full}>
       <Illustration name={illustration} />
       <View style={styles.text}>
         <AppText role="heading" variant="section" align="center">

@@ -2,6 +2,7 @@
 
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppText from './AppText.js';
 import Field from './Field.js';
@@ -9,7 +10,7 @@ import Icon from './Icon.js';
 import RadioOption from './RadioOption.js';
 
 // Without an icon, the label takes its place at display size, which suits a letter or a number.
-function OptionCard({ option, isChecked, onSelect }) {
+function OptionCard({ option, isChecked, onSelect, style }) {
   const styles = useStyles(createStyles);
   const { icon, label, caption } = option;
   const color = isChecked ? 'onAccent' : 'textPrimary';
@@ -19,7 +20,7 @@ function OptionCard({ option, isChecked, onSelect }) {
       aria-label={caption ? `${label}, ${caption}` : label}
       isChecked={isChecked}
       onSelect={onSelect}
-      style={[styles.card, isChecked && styles.checked]}
+      style={[styles.card, isChecked && styles.checked, style]}
     >
       {icon ? <Icon name={icon} size={22} color={color} style={styles.icon} /> : null}
       <AppText variant={icon ? 'button' : 'stat'} color={color} align="center">
@@ -36,16 +37,18 @@ function OptionCard({ option, isChecked, onSelect }) {
 
 export default function OptionCards({ label, options, value, onChange, ...fieldProps }) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
 
   return (
     <Field label={label} {...fieldProps}>
-      <View role="radiogroup" aria-label={label} style={styles.row}>
+      <View role="radiogroup" aria-label={label} style={isLargeText ? styles.column : styles.row}>
         {options.map((option) => (
           <OptionCard
             key={option.value}
             option={option}
             isChecked={option.value === value}
             onSelect={() => onChange(option.value)}
+            style={!isLargeText && styles.rowCell}
           />
         ))}
       </View>
@@ -55,8 +58,9 @@ export default function OptionCards({ label, options, value, onChange, ...fieldP
 
 const createStyles = ({ colors, radii, spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
+  column: { flexDirection: 'column', gap: spacing.sm },
+  rowCell: { flex: 1 },
   card: {
-    flex: 1,
     paddingHorizontal: 6,
     paddingVertical: 13,
     borderWidth: 1,

@@ -2,6 +2,7 @@
 
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppText from './AppText.js';
 import Touchable from './Touchable.js';
@@ -24,6 +25,8 @@ export default function Row({
   ...contentProps
 }) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
+  const maxLineCount = isLargeText ? 4 : 2;
   const Content = onPress ? Touchable : View;
 
   return (
@@ -31,14 +34,18 @@ export default function Row({
       <Content onPress={onPress} style={styles.content} {...contentProps}>
         {leading}
         <View style={styles.text}>
-          <View style={styles.titleLine}>
-            <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
+          <View style={[styles.titleLine, isLargeText && styles.wrappingLine]}>
+            <AppText
+              variant="rowTitle"
+              numberOfLines={maxLineCount}
+              style={isLargeText ? styles.wrappingTitle : styles.title}
+            >
               {title}
             </AppText>
             {titleTrailing}
           </View>
           {caption ? (
-            <AppText variant="caption" numberOfLines={2}>
+            <AppText variant="caption" numberOfLines={maxLineCount}>
               {caption}
             </AppText>
           ) : null}
@@ -65,6 +72,8 @@ const createStyles = ({ colors, sizes, spacing }) => ({
   text: { flex: 1, gap: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
+  wrappingLine: { flexWrap: 'wrap', rowGap: 0 },
+  wrappingTitle: { flexGrow: 1, flexShrink: 1 },
   details: { marginTop: 5 },
   trailing: { maxWidth: '50%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

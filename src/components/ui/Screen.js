@@ -17,7 +17,6 @@ export default function Screen({
   isScrollable = false,
   hasGutter = true,
   hasBanner = false,
-  refreshControl,
   contentStyle,
   children,
 }) {
@@ -44,7 +43,6 @@ export default function Screen({
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
             style={styles.content}
             contentContainerStyle={[styles.scrollContent, gutterStyle, contentStyle]}
           >

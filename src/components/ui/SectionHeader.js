@@ -6,11 +6,11 @@ import { useStyles } from '../../hooks/useStyles.js';
 import AppText from './AppText.js';
 import TextLink from './TextLink.js';
 
-export default function SectionHeader({ title, actionLabel, onAction, trailing, style }) {
+export default function SectionHeader({ title, actionLabel, onAction, trailing }) {
   const styles = useStyles(createStyles);
 
   return (
-    <View style={[styles.header, style]}>
+    <View style={styles.header}>
       <AppText role="heading" variant="section" style={styles.title}>
         {title}
       </AppText>

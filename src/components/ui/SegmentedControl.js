@@ -8,11 +8,11 @@ import RadioOption from './RadioOption.js';
 
 const MAX_FONT_SCALE = 1.5;
 
-export default function SegmentedControl({ label, options, value, onChange, style }) {
+export default function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles(createStyles);
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isChecked = option.value === value;
         return (

@@ -2,6 +2,7 @@
 
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
@@ -18,6 +19,7 @@ export default function SettingRow({
   ...containerProps
 }) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const Container = onPress ? Touchable : View;
   const color = isDanger ? 'danger' : 'textPrimary';
 
@@ -28,9 +30,10 @@ export default function SettingRow({
         <AppText weight="medium" color={color}>
           {title}
         </AppText>
+        {value && isLargeText ? <AppText color="textSecondary">{value}</AppText> : null}
         {caption ? <AppText variant="caption">{caption}</AppText> : null}
       </View>
-      {value ? (
+      {value && !isLargeText ? (
         <AppText color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
           {value}
         </AppText>

@@ -2,7 +2,7 @@
 
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -53,7 +53,7 @@ export const SHEET_PROPS = {
 
 // Each opening mounts its own modal. After unmounting, the library slides the last rendered
 // content out; `onCloseRef` is null by then, so a late dismissal cannot close the next sheet.
-function OpenSheet({ onClose, isDismissible = true, ...contentProps }) {
+function OpenSheet({ title, onClose, isDismissible = true, ...contentProps }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
@@ -72,6 +72,11 @@ function OpenSheet({ onClose, isDismissible = true, ...contentProps }) {
     modal.present();
     return () => modal.dismiss();
   }, []);
+
+  // A sheet is not a window, so screen readers do not notice it opening.
+  useEffect(() => {
+    if (title) AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   const requestClose = useCallback(() => onCloseRef.current?.(), []);
   const isClosing = useCallback(() => onCloseRef.current === null, []);
@@ -96,12 +101,12 @@ function OpenSheet({ onClose, isDismissible = true, ...contentProps }) {
     >
       <View
         role="dialog"
-        aria-label={contentProps.title}
+        aria-label={title}
         onAccessibilityEscape={requestClose}
         onStartShouldSetResponderCapture={isClosing}
         style={styles.dialog}
       >
-        <SheetContent {...contentProps} />
+        <SheetContent title={title} {...contentProps} />
       </View>
     </BottomSheetModal>
   );

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppText from './AppText.js';
 
@@ -12,10 +13,16 @@ export default function SheetContent({ title, message, footer, contentStyle, chi
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  // The platform scrolls the caret into the viewport, which must therefore end above the footer.
+  const viewportStyle = { marginBottom: useIsKeyboardVisible() ? footerHeight : 0 };
 
   return (
     <>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        style={viewportStyle}
+        testID="sheet-viewport"
+      >
         {title ? (
           <View style={styles.header}>
             <AppText role="heading" variant="section">

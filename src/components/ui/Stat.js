@@ -2,9 +2,10 @@
 
 import { clamp } from 'es-toolkit/math';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
+import { getMaxFontScale } from '../../theme/typography.js';
 import AppText from './AppText.js';
 
 const DIGIT_WIDTH_EM = 0.66;
@@ -23,7 +24,8 @@ export default function Stat({
   const [width, setWidth] = useState(0);
   const isLarge = size === 'large';
   const variant = isLarge ? 'largeTitle' : 'stat';
-  const maxFontSize = typography[variant].fontSize;
+  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale(variant));
+  const maxFontSize = typography[variant].fontSize * fontScale;
   const fittingFontSize = width > 0 ? width / (characterCount * DIGIT_WIDTH_EM) : maxFontSize;
 
   return (
@@ -38,8 +40,7 @@ export default function Stat({
         variant={variant}
         color={color}
         numberOfLines={1}
-        adjustsFontSizeToFit
-        style={{ fontSize: clamp(fittingFontSize, MIN_FONT_SIZE, maxFontSize) }}
+        style={{ fontSize: clamp(fittingFontSize, MIN_FONT_SIZE, maxFontSize) / fontScale }}
       >
         {value}
       </AppText>

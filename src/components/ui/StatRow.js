@@ -14,7 +14,7 @@ function getMaxLength(texts) {
   return Math.max(...texts.map((text) => text.length));
 }
 
-export default function StatRow({ items, style }) {
+export default function StatRow({ items }) {
   const { spacing } = useTheme();
   const { fontScale } = useWindowDimensions();
   const styles = useStyles(createStyles);
@@ -25,10 +25,7 @@ export default function StatRow({ items, style }) {
   const isGrid = width > 0 && maxWordLength * LABEL_CHARACTER_WIDTH * fontScale > columnWidth;
 
   return (
-    <View
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={[styles.row, style]}
-    >
+    <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.row}>
       {items.map(({ label, value, color }) => (
         <Stat
           key={label}

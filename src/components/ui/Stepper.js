@@ -1,4 +1,4 @@
-// A whole-number field between `min` and `max` that can be typed or stepped.
+// A whole-number field from 0 to `max` that can be typed or stepped.
 
 import { clamp } from 'es-toolkit/math';
 import { useState } from 'react';
@@ -11,24 +11,24 @@ import AppTextInput from './AppTextInput.js';
 import Field from './Field.js';
 import IconButton from './IconButton.js';
 
-export default function Stepper({ label, value, onChange, min = 0, max, step = 1, ...fieldProps }) {
+export default function Stepper({ label, value, onChange, max, ...fieldProps }) {
   const { t } = useTranslation('ui');
   const { haptics } = useDevice();
   const styles = useStyles(createStyles);
-  // Holds text that is empty or still below `min` while it is being typed.
-  const [partialText, setPartialText] = useState(null);
+  // A cleared input stays empty until it loses focus, although its value is 0.
+  const [isCleared, setIsCleared] = useState(false);
 
   function addToValue(amount) {
     haptics.playSelection();
-    setPartialText(null);
-    onChange(clamp(value + amount, min, max));
+    setIsCleared(false);
+    onChange(clamp(value + amount, 0, max));
   }
 
   function handleChangeText(text) {
     const digits = text.normalize('NFKC').trim();
     if (/^\d*$/.test(digits)) {
-      setPartialText(digits === '' || Number(digits) < min ? digits : null);
-      onChange(clamp(Number(digits), min, max));
+      setIsCleared(digits === '');
+      onChange(Math.min(Number(digits), max));
     }
   }
 
@@ -38,24 +38,24 @@ export default function Stepper({ label, value, onChange, min = 0, max, step = 1
         <IconButton
           icon="remove"
           label={t('decrease', { label })}
-          isDisabled={value <= min}
-          onPress={() => addToValue(-step)}
+          isDisabled={value <= 0}
+          onPress={() => addToValue(-1)}
         />
         <AppTextInput
           aria-label={label}
           variant="stat"
           inputMode="numeric"
           selectTextOnFocus
-          value={partialText ?? String(value)}
+          value={isCleared ? '' : String(value)}
           onChangeText={handleChangeText}
-          onBlur={() => setPartialText(null)}
+          onBlur={() => setIsCleared(false)}
           style={styles.input}
         />
         <IconButton
           icon="add"
           label={t('increase', { label })}
           isDisabled={value >= max}
-          onPress={() => addToValue(step)}
+          onPress={() => addToValue(1)}
         />
       </View>
     </Field>

@@ -9,20 +9,10 @@ import { useStyles } from '../../hooks/useStyles.js';
 import { applyOpacity } from '../../theme/colorMath.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
-import ButtonRow from './ButtonRow.js';
 import Icon from './Icon.js';
 import Sheet from './Sheet.js';
 
-/** `actionLabel` and `onAction` add a second button beside Done. */
-export default function SuccessSheet({
-  isOpen,
-  title,
-  message,
-  actionLabel,
-  onAction,
-  onClose,
-  children,
-}) {
+export default function SuccessSheet({ isOpen, title, message, onClose, children }) {
   const { t } = useTranslation('ui');
   const { haptics } = useDevice();
   const styles = useStyles(createStyles);
@@ -33,14 +23,7 @@ export default function SuccessSheet({
     }
   }, [haptics, isOpen]);
 
-  const footer = (
-    <ButtonRow>
-      {actionLabel ? (
-        <Button variant="outline" label={actionLabel} onPress={() => onAction()} />
-      ) : null}
-      <Button label={t('done')} onPress={() => onClose()} />
-    </ButtonRow>
-  );
+  const footer = <Button label={t('done')} onPress={() => onClose()} />;
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} footer={footer}>
