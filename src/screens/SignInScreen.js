@@ -51,6 +51,7 @@ export default function SignInScreen({ navigation }) {
         inputMode="tel"
         autoComplete="tel"
         returnKeyType="send"
+        inputAccessoryViewButtonLabel={t('signIn.sendCode')}
         onSubmitEditing={() => requestCode.run()}
       />
       <ServerActionButton action={requestCode} label={t('signIn.sendCode')} />

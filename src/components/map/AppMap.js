@@ -2,6 +2,7 @@
 
 import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { getEnclosingRegion, getZoomLevel } from '../../../domain/mapRegion.js';
 import { useDevice } from '../../context/DeviceContext.js';
@@ -12,6 +13,8 @@ import { MapZoomContext } from './MapZoomContext.js';
 
 const PROJECT_SPAN = { latDelta: 0.02, lngDelta: 0.02 };
 const CAMERA_DURATION_MS = 350;
+// The library replaces a duration of 0 with its default.
+const REDUCED_MOTION_DURATION_MS = 1;
 
 /**
  * Opens on `initialPoints`, or on the project when there are none, and fills its parent unless
@@ -36,6 +39,7 @@ export default function AppMap({
   const theme = useTheme();
   const { width } = useWindowDimensions();
   const { toCoordinate, toPoint } = useMapDatum();
+  const durationMs = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : CAMERA_DURATION_MS;
   const mapRef = useRef(null);
   const isReadyRef = useRef(false);
   const pendingMoveRef = useRef(null);
@@ -84,11 +88,11 @@ export default function AppMap({
     fitToPoints(points) {
       if (points.length === 0) return;
       const mapRegion = toMapRegion(getEnclosingRegion(points));
-      moveCamera((map) => map.animateToRegion(mapRegion, CAMERA_DURATION_MS));
+      moveCamera((map) => map.animateToRegion(mapRegion, durationMs));
     },
     centerOn(point) {
       const camera = { center: toCoordinate(point) };
-      moveCamera((map) => map.animateCamera(camera, { duration: CAMERA_DURATION_MS }));
+      moveCamera((map) => map.animateCamera(camera, { duration: durationMs }));
     },
   }));
 

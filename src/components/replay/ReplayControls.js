@@ -61,7 +61,7 @@ export default function ReplayControls({ playback, day }) {
           maximumTrackTintColor={colors.buttonBorder}
           thumbTintColor={colors.accent}
           accessibilityLabel={t('scrubber')}
-          aria-valuetext={formatTime(positionAt)}
+          accessibilityValue={{ text: formatTime(positionAt) }}
           style={styles.slider}
         />
         <AppText variant="footnote">{formatTime(endAt)}</AppText>

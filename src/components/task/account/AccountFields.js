@@ -34,6 +34,7 @@ export default function AccountFields({ control, setFocus, onOpenPinPicker }) {
         placeholder={t('account.headcountPlaceholder')}
         inputMode="numeric"
         enterKeyHint="done"
+        inputAccessoryViewButtonLabel={t('common:actions.done')}
       />
       <LocationField
         label={t('account.location')}
