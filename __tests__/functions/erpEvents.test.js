@@ -1,12 +1,8 @@
-import { readDocuments } from '../../functions/src/database.js';
+import { getDatabase, readDocuments } from '../../functions/src/database.js';
 import { applyEvents } from '../../functions/src/erp/applyEvents.js';
 import { buildErpEvent } from '../support/erpClient.js';
-import {
-  buildOwner,
-  createProjectWithLead,
-  isolateDatabasePerTest,
-  readLead,
-} from '../support/erpFixtures.js';
+import { buildOwner, changeLead, createProjectWithLead, readLead } from '../support/erpFixtures.js';
+import { isolateDatabasePerTest } from '../support/isolateDatabasePerTest.js';
 import { createLead } from '../support/leadFixtures.js';
 
 const TIME_10_00 = '2026-06-01T10:00:00+08:00';
@@ -154,6 +150,17 @@ describe('customer matching', () => {
     const event = buildErpEvent(project, lead, { erpCustomerId: 'c-88' });
 
     expect(await receiveEvents([event])).toEqual(['unknown_customer']);
+  });
+
+  test('stores nothing for a lead that is deleted after it was matched', async () => {
+    const { project, lead } = await createProjectWithLead();
+    jest.spyOn(getDatabase(), 'runTransaction').mockImplementationOnce(async (updateFunction) => {
+      await changeLead(lead, { deleted: true });
+      return getDatabase().runTransaction(updateFunction);
+    });
+
+    expect(await receiveEvents([buildErpEvent(project, lead)])).toEqual(['unknown_customer']);
+    expect(await readTimeline()).toEqual([]);
   });
 
   test('does not match a lead of another project', async () => {

@@ -34,7 +34,7 @@ function writeLeadEvents(transaction, { lead, events, nowMs }) {
   updateLead(transaction, lead, events.reduce(applyErpEvent, lead));
 }
 
-/** Writes those of `events` that have no receipt, in one transaction, and returns them. */
+/** Writes `events` in one transaction. Returns `[event, result]` for each that had no receipt. */
 function commitEvents(events, nowMs) {
   const database = getDatabase();
   return database.runTransaction(async (transaction) => {
@@ -45,39 +45,42 @@ function commitEvents(events, nowMs) {
 
     const eventsByLeadId = groupBy(newEvents, (event) => event.leadId);
     const snapshots = await readSnapshots(Object.keys(eventsByLeadId).map((id) => `leads/${id}`));
-    for (const lead of snapshots.map(decodeSnapshot)) {
-      writeLeadEvents(transaction, { lead, events: eventsByLeadId[lead.id], nowMs });
-    }
-    return newEvents;
+    return snapshots.map(decodeSnapshot).flatMap((lead) => {
+      const leadEvents = eventsByLeadId[lead.id];
+      // The owner can delete a lead after it was matched.
+      if (lead.deleted) return leadEvents.map((event) => [event, 'unknown_customer']);
+      writeLeadEvents(transaction, { lead, events: leadEvents, nowMs });
+      return leadEvents.map((event) => [event, 'applied']);
+    });
   });
 }
 
-/** Returns the events that were new. No two concurrent transactions share a lead. */
+/** Like `commitEvents`, for any number of events. No two concurrent transactions share a lead. */
 function commitEventsByLead(events, nowMs) {
   const leadGroups = Object.values(groupBy(events, (event) => event.leadId));
   return flatMapAsync(
     chunk(leadGroups, LEADS_PER_TRANSACTION),
     async (groups) => {
-      const newEvents = [];
+      const entries = [];
       for (const eventChunk of chunk(groups.flat(), EVENTS_PER_TRANSACTION)) {
-        newEvents.push(...(await commitEvents(eventChunk, nowMs)));
+        entries.push(...(await commitEvents(eventChunk, nowMs)));
       }
-      return newEvents;
+      return entries;
     },
     { concurrency: TRANSACTION_CONCURRENCY },
   );
 }
 
-function describeResult({ index, erpProjectCode, projectId, leadId }, isApplied) {
+function describeResult({ index, erpProjectCode, projectId, leadId }, commitResult) {
   if (projectId === null) {
     const reason = `erpProjectCode "${erpProjectCode}" matches no project`;
     return { index, result: 'invalid', reason };
   }
-  if (leadId === null) {
+  if (leadId === null || commitResult === 'unknown_customer') {
     const reason = 'no lead in the project has this erpCustomerId or phone';
     return { index, result: 'unknown_customer', reason };
   }
-  return { index, result: isApplied ? 'applied' : 'duplicate', reason: null };
+  return { index, result: commitResult ?? 'duplicate', reason: null };
 }
 
 /** Applies the unvalidated events `inputs`. Returns `{ eventId, result, reason }` for each, in order. */
@@ -88,11 +91,12 @@ export async function applyEvents(inputs, nowMs) {
   );
   const events = await matchEvents(validEntries.map(({ index, event }) => ({ index, ...event })));
   const matchedEvents = events.filter(({ leadId }) => leadId !== null);
-  const newEvents = new Set(await commitEventsByLead(uniqBy(matchedEvents, getReceiptPath), nowMs));
+  const distinctEvents = uniqBy(matchedEvents, getReceiptPath);
+  const commitResults = new Map(await commitEventsByLead(distinctEvents, nowMs));
 
   const results = [
     ...invalidEntries.map(({ index, reason }) => ({ index, result: 'invalid', reason })),
-    ...events.map((event) => describeResult(event, newEvents.has(event))),
+    ...events.map((event) => describeResult(event, commitResults.get(event))),
   ];
   return sortBy(results, ['index']).map(({ index, result, reason }) => ({
     eventId: inputs[index]?.eventId ?? null,
