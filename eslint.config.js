@@ -68,7 +68,7 @@ const MISSING_PROPERTIES = [
 const ITERATOR_HELPER_SYNTAX = {
   selector:
     'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
-  message: 'Hermes has no iterator helpers. Spread the iterator into an array.',
+  message: 'Hermes and Node.js 20 have no iterator helpers. Spread the iterator into an array.',
 };
 
 // __tests__/rules/indexes.test.js sees only the descriptors that *.query.js files return.
@@ -82,7 +82,11 @@ const QUERY_SYNTAX = [
   message: 'Filters and sort orders belong in a *.query.js file.',
 }));
 
-const VIEW_LITERAL_SYNTAX = [
+const VIEW_SYNTAX = [
+  {
+    selector: ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > [operator="&&"]',
+    message: 'A 0 or an empty string outside <Text> is an error on a phone. Use a ternary.',
+  },
   {
     selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
     message: 'Colors come from the theme.',
@@ -129,11 +133,13 @@ export default defineConfig([
   {
     files: ['{src,functions,scripts}/**'],
     ignores: ['**/*.query.js', ...QUERY_CONVERTERS],
-    rules: { 'no-restricted-syntax': ['error', ...QUERY_SYNTAX] },
+    rules: { 'no-restricted-syntax': ['error', ITERATOR_HELPER_SYNTAX, ...QUERY_SYNTAX] },
   },
   {
     files: ['src/{screens,components,navigation}/**'],
-    rules: { 'no-restricted-syntax': ['error', ...QUERY_SYNTAX, ...VIEW_LITERAL_SYNTAX] },
+    rules: {
+      'no-restricted-syntax': ['error', ITERATOR_HELPER_SYNTAX, ...QUERY_SYNTAX, ...VIEW_SYNTAX],
+    },
   },
   {
     files: ['*.config.{js,cjs}', '{__tests__,bench,dev,functions,plugins,scripts}/**'],
