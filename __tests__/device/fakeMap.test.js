@@ -30,12 +30,19 @@ test('presses a marker by its accessibility label', () => {
   expect(onPress).toHaveBeenCalledTimes(1);
 });
 
-test('reports a region centered on the fitted coordinates', () => {
+test('reports the region that the camera moved to', () => {
   const mapRef = createRef();
   const onRegionChangeComplete = jest.fn();
   render(<MapView ref={mapRef} onRegionChangeComplete={onRegionChangeComplete} />);
 
-  act(() => mapRef.current.fitToCoordinates([SOUTHWEST, NORTHEAST]));
+  act(() =>
+    mapRef.current.animateToRegion({
+      latitude: 31.23,
+      longitude: 121.48,
+      latitudeDelta: 0.02,
+      longitudeDelta: 0.02,
+    }),
+  );
 
   expect(onRegionChangeComplete.mock.lastCall[0]).toMatchObject({
     latitude: expect.closeTo(31.23, 6),

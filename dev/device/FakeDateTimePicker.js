@@ -3,7 +3,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
-import { getPeriodRange, toProjectDate } from '../../domain/period.js';
+import { toProjectDate } from '../../domain/period.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time.js';
 import PickerDialog from '../../src/device/PickerDialog.js';
 import { clampToRange } from '../../src/device/pickerRange.js';
@@ -24,7 +24,6 @@ const TIME_COLUMNS = [
 ];
 const COLUMNS_BY_MODE = {
   date: [DAY_COLUMN],
-  time: TIME_COLUMNS,
   datetime: [DAY_COLUMN, ...TIME_COLUMNS],
 };
 const ROW_STEPS = [-2, -1, 0, 1, 2];
@@ -70,17 +69,8 @@ export default function FakeDateTimePicker({
   });
   useEffect(() => confirmNextDate(), []);
 
-  // A time picker wraps around midnight and keeps its date.
-  function offsetSelection(offsetMs) {
-    if (mode !== 'time') {
-      return selectedAt + offsetMs;
-    }
-    const { startAt } = getPeriodRange('day', selectedAt, utcOffsetMinutes);
-    return startAt + ((selectedAt - startAt + offsetMs + DAY_MS) % DAY_MS);
-  }
-
   function renderCell({ unit, stepMs, formatValue }, stepCount) {
-    const timestampMs = offsetSelection(stepCount * stepMs);
+    const timestampMs = selectedAt + stepCount * stepMs;
     return (
       <Cell
         key={stepCount}

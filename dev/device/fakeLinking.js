@@ -20,7 +20,6 @@ export function createFakeLinking(initialUrl) {
     store,
     /** Delivers a deep link to the running app. */
     openUrl: listeners.emit,
-    setInitialUrl: (url) => store.setState({ initialUrl: url }),
     getOpenedUrls: () => store.getState().openedUrls,
   };
 }

@@ -15,7 +15,6 @@ const INITIAL_STATE = {
   requestAnswer: 'background',
   position: { lat: 31.2304, lng: 121.4737, accuracyM: 8, isMocked: false },
   hasSignal: true,
-  watcherCount: 0,
   // The options of the running background service, or null.
   backgroundUpdates: null,
   readCount: 0,
@@ -89,12 +88,7 @@ export function createFakeLocation({ backingStorage, platform, clock, appState }
     },
     async watchFixes(listener) {
       await assertPermission();
-      const unsubscribe = watchers.subscribe(listener);
-      store.setState({ watcherCount: watchers.getCount() });
-      return () => {
-        unsubscribe();
-        store.setState({ watcherCount: watchers.getCount() });
-      };
+      return watchers.subscribe(listener);
     },
     async startBackgroundUpdates(options) {
       await assertPermission();

@@ -30,8 +30,6 @@ export default function FakeMapView({
   onMapReady,
   onRegionChangeComplete,
   onPress,
-  onPanDrag,
-  onLayout,
   accessibilityLabel,
   testID,
   style,
@@ -48,26 +46,15 @@ export default function FakeMapView({
     () => insetRectangle({ x: 0, y: 0, ...size }, { top, right, bottom, left }),
     [size, top, right, bottom, left],
   );
-  const projection = useMemo(
-    () => createProjection(camera, insetRectangle(viewport, camera.edgePadding)),
-    [camera, viewport],
-  );
+  const projection = useMemo(() => createProjection(camera, viewport), [camera, viewport]);
   const context = useMemo(() => ({ projection, size }), [projection, size]);
 
   const getCoordinate = (screenPoint) => toCoordinate(projection.fromScreenPoint(screenPoint));
-  const createEvent = (position) => ({
-    nativeEvent: { coordinate: getCoordinate(position), position },
-  });
 
   useImperativeHandle(ref, () => ({
     animateToRegion: (region) => setCamera(getRegionBounds(region)),
     animateCamera: ({ center }) =>
-      setCamera((current) => ({ ...current, center: toPosition(center), isGesture: false })),
-    fitToCoordinates(coordinates, { edgePadding } = {}) {
-      if (coordinates.length === 0) return;
-      setCamera({ ...getRegionBounds(getEnclosingRegion(coordinates)), edgePadding });
-    },
-    coordinateForPoint: async (screenPoint) => getCoordinate(screenPoint),
+      setCamera((current) => ({ ...current, center: toPosition(center) })),
   }));
 
   const reportReady = useEffectEvent(() => onMapReady?.());
@@ -78,16 +65,15 @@ export default function FakeMapView({
   const reportRegion = useEffectEvent(() => {
     const farCorner = { x: viewport.x + viewport.width, y: viewport.y + viewport.height };
     const region = getEnclosingRegion([viewport, farCorner].map(getCoordinate));
-    onRegionChangeComplete?.(region, { isGesture: Boolean(camera.isGesture) });
+    onRegionChangeComplete?.(region);
   });
   useEffect(() => {
     if (!camera.isDragging) reportRegion();
   }, [camera, viewport]);
 
   const responderProps = useDragResponder({
-    onTap: ({ location }) => onPress?.(createEvent(location)),
-    onDrag({ location, movement }) {
-      onPanDrag?.(createEvent(location));
+    onTap: ({ location }) => onPress?.({ nativeEvent: { coordinate: getCoordinate(location) } }),
+    onDrag({ movement }) {
       if (!scrollEnabled) return;
       setCamera((current) => ({
         ...current,
@@ -100,18 +86,17 @@ export default function FakeMapView({
     },
     onDragEnd() {
       if (!scrollEnabled) return;
-      setCamera((current) => ({ ...current, isDragging: false, isGesture: true }));
+      setCamera((current) => ({ ...current, isDragging: false }));
     },
   });
 
   function handleWheel({ deltaY }) {
     const metersPerPoint = Math.exp(deltaY * ZOOM_PER_WHEEL_UNIT) / projection.scale;
-    const { width, height } = insetRectangle(viewport, camera.edgePadding);
+    const { width, height } = viewport;
     setCamera({
       ...camera,
       widthM: width * metersPerPoint,
       heightM: height * metersPerPoint,
-      isGesture: true,
     });
   }
 
@@ -119,7 +104,6 @@ export default function FakeMapView({
     const { width, height } = event.nativeEvent.layout;
     // A map on an inactive screen has no size in the browser.
     if (width > 0 && height > 0) setSize({ width, height });
-    onLayout?.(event);
   }
 
   return (

@@ -2,7 +2,6 @@
 
 import { useContext, useImperativeHandle, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Circle, Path, Svg } from 'react-native-svg';
 
 import { MapContext } from './MapContext.js';
 import { toCoordinate, toPosition } from './projection.js';
@@ -13,22 +12,11 @@ const NO_OFFSET = { x: 0, y: 0 };
 // Native maps draw every marker above every shape.
 const BASE_Z_INDEX = 1000;
 
-function DefaultPin({ color }) {
-  return (
-    <Svg width={28} height={38}>
-      <Path d="M14 38C8 28 0 22 0 14a14 14 0 0 1 28 0c0 8-8 14-14 24z" fill={color} />
-      <Circle cx={14} cy={14} r={5} fill="#FFFFFF" />
-    </Svg>
-  );
-}
-
 export default function FakeMarker({
   ref,
   coordinate,
   anchor = BOTTOM_CENTER,
   zIndex = 0,
-  opacity,
-  pinColor = '#E5483F',
   draggable = false,
   onPress,
   onDragEnd,
@@ -71,9 +59,9 @@ export default function FakeMarker({
       accessibilityRole={onPress ? 'button' : undefined}
       coordinate={coordinate}
       testID={testID}
-      style={[styles.marker, { opacity, transform, zIndex: BASE_Z_INDEX + zIndex }]}
+      style={[styles.marker, { transform, zIndex: BASE_Z_INDEX + zIndex }]}
     >
-      {children ?? <DefaultPin color={pinColor} />}
+      {children}
     </View>
   );
 }
