@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import LeadExportButton from '../components/csvExport/LeadExportButton.js';
 import LeadList from '../components/lead/LeadList.js';
 import LeadScopeChips from '../components/lead/LeadScopeChips.js';
+import LeadSearchField from '../components/lead/LeadSearchField.js';
 import LeadStatusChips from '../components/lead/LeadStatusChips.js';
 import Banner from '../components/ui/Banner.js';
 import IconButton from '../components/ui/IconButton.js';
 import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
-import SearchField from '../components/ui/SearchField.js';
 import { useSession } from '../context/SessionContext.js';
 import { useLeadFilter } from '../hooks/useLeadFilter.js';
 import { useLeadList } from '../hooks/useLeadList.js';
@@ -20,10 +20,11 @@ export default function LeadListScreen({ navigation }) {
   const { t } = useTranslation('leads');
   const styles = useStyles(createStyles);
   const { profile, project } = useSession();
-  const { filter, isFiltered, searchText, setSearchText, changeFilter, clearFilter } =
+  const { filter, isFiltered, clearCount, setSearchText, changeFilter, clearFilter } =
     useLeadFilter();
   const list = useLeadList(filter);
   const isSupervisor = profile.role !== 'prospector';
+  const isServerSearch = filter.scope.userId !== profile.id;
   const addLead = profile.role === 'director' ? null : () => navigation.navigate('AddLead');
   const hasErrorState = list.error !== null && list.leads.length === 0;
 
@@ -42,11 +43,10 @@ export default function LeadListScreen({ navigation }) {
         }
         style={styles.heading}
       />
-      <SearchField
-        label={t('list.search')}
-        placeholder={t('list.searchPlaceholder')}
-        value={searchText}
-        onChangeText={setSearchText}
+      <LeadSearchField
+        key={clearCount}
+        isDebounced={isServerSearch}
+        onSearch={setSearchText}
         style={styles.search}
       />
     </>
