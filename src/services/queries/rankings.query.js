@@ -27,7 +27,8 @@ export function buildSubjectRankingsQuery({
 }) {
   return selectRankings({ scope, periodType, subjectType }, [
     ...(subjectId ? [['subjectId', '==', subjectId]] : []),
-    ['periodKey', 'in', periodKeys],
+    // For one period of all subjects this equals `buildRankingsQuery`, so both share a listener.
+    periodKeys.length === 1 ? ['periodKey', '==', periodKeys[0]] : ['periodKey', 'in', periodKeys],
   ]);
 }
 
