@@ -7,6 +7,7 @@ import { FIREBASE_PROJECT_ID } from '../config.js';
 const BACKEND_URL_PATTERN = new RegExp(FIREBASE_PROJECT_ID);
 // The collection of a query or of a document path in a URL-encoded listen request.
 const LISTEN_COLLECTION_PATTERN = /(collectionId%22%3A%22|%2Fdocuments%2F)\w+/g;
+const CORS_HEADERS = { 'access-control-allow-origin': '*' };
 
 const stalledRoutesByPage = new WeakMap();
 
@@ -36,10 +37,17 @@ export function failBackend(page, filterText = '') {
     }
     return route.fulfill({
       status: 500,
-      headers: { 'access-control-allow-origin': '*' },
+      headers: CORS_HEADERS,
       json: { error: { status: 'INTERNAL', message: 'Injected failure' } },
     });
   });
+}
+
+/** Acknowledges writes without sending them, so that they appear uploaded and change nothing. */
+export function discardWrites(page) {
+  return interceptRequests(page, 'documents:commit', (route) =>
+    route.fulfill({ headers: CORS_HEADERS, json: {} }),
+  );
 }
 
 /** Removes every fault and sends the held requests. */

@@ -12,6 +12,7 @@ import { signIn, waitForApp } from './phoneActions.js';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const LOCALES = { en: 'en-US', zh: 'zh-CN' };
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+const ACTION_TIMEOUT_MS = 60_000;
 const NAVIGATION_TIMEOUT_MS = 180_000;
 
 export function launchBrowser() {
@@ -48,6 +49,7 @@ export async function openPreview(
     locale: LOCALES[language],
     deviceScaleFactor: 2,
   });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
   // Metro's sockets stay unanswered, so a source change does not reload the page.
   await page.routeWebSocket(/\/(hot|message)\b/, () => {});

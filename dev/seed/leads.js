@@ -48,7 +48,7 @@ const FEATURED_LEADS = [
 ];
 
 // Repeated values are picked more often.
-const LEAD_COUNTS_BY_USER_ID = { 'li-na': [3, 3, 4], 'zhang-wei': [2, 3, 4] };
+const LEAD_COUNTS_BY_USER_ID = { 'li-na': [3, 3, 4], 'zhang-wei': [3, 4, 5] };
 const DEFAULT_LEAD_COUNTS = [0, 1, 1, 1, 2, 2];
 const INTENTIONS = ['A', 'B', 'B', 'C', 'C'];
 const TODAY_STATUSES = ['new', 'new', 'new', 'contacted'];

@@ -1,14 +1,9 @@
 // The prospector's Home, the shift sheets, Tracking health and the shift summary. No shift reaches
 // the server: its uploads are held, or the phone is offline.
 
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time.js';
-import { createRandom } from '../../seed/random.js';
-import { createStreetWalker } from '../../seed/streetWalker.js';
+import { startWalkedShift } from '../shiftSteps.js';
 
 const DATA_DELAY_MS = 2500;
-const SHIFT_DURATION_MS = 1.25 * HOUR_MS;
-const FIX_INTERVAL_MS = 30 * SECOND_MS;
-const STEP_DISTANCE_M = 26;
 
 function pressButton({ page, t }, key) {
   return page
@@ -24,37 +19,10 @@ function setLocationPermission(page, changes) {
   }, changes);
 }
 
-function buildFixes(startedAt) {
-  const walker = createStreetWalker({
-    start: { column: 1, row: 1 },
-    bounds: { west: -3, east: 7, north: 0, south: 4 },
-    random: createRandom(7_000_003),
-  });
-  return Array.from({ length: SHIFT_DURATION_MS / FIX_INTERVAL_MS }, (_, index) => ({
-    ...walker.moveForward(STEP_DISTANCE_M),
-    accuracyM: 8,
-    isMocked: false,
-    recordedAt: startedAt + (index + 1) * FIX_INTERVAL_MS,
-  }));
-}
-
 async function walkShift({ page, stallBackend }) {
   await page.waitForTimeout(DATA_DELAY_MS);
   await stallBackend('documents:commit');
-  const startedAt = Date.now() - SHIFT_DURATION_MS;
-  await page.evaluate(
-    async (walk) => {
-      const { device, services } = window.footfall;
-      device.location.setPermission({ level: 'background' });
-      device.notifications.setPermission('granted');
-      device.location.setPosition(walk.fixes.at(-1));
-      device.clock.setNow(walk.startedAt);
-      await services.tracker.startShift();
-      device.clock.setNow(Date.now());
-      await services.tracker.recordFixes(walk.fixes);
-    },
-    { startedAt, fixes: buildFixes(startedAt) },
-  );
+  await startWalkedShift(page);
 }
 
 export default [

@@ -1,0 +1,49 @@
+// The pictures that the README shows.
+
+import { clickButton, clickTab } from '../accountSteps.js';
+import { startWalkedShift } from '../shiftSteps.js';
+import { waitForText } from '../taskSteps.js';
+
+export default [
+  {
+    name: 'prospector',
+    login: 'prospector',
+    async run({ page, capture, t, discardWrites, openLink }) {
+      await waitForText(page, 'Riverside office towers');
+      await waitForText(page, 'Zhao Min');
+      await discardWrites();
+      await startWalkedShift(page);
+      await page.evaluate(() => window.footfall.services.queue.flush());
+      await capture('home');
+
+      await openLink('footfall://leads/chen-jing');
+      await waitForText(page, 'Gao Yu');
+      await capture('lead detail');
+      await clickButton(page, t('ui:back'));
+
+      await clickButton(page, t('shift:hero.addLead'));
+      const getField = (name) => page.getByRole('textbox', { name: t(`leads:form.${name}`) });
+      await getField('phone').fill('13800138000');
+      await getField('name').fill('Qian Lu');
+      await getField('notes').fill('Three bedrooms. Free on Sunday.');
+      await page.getByRole('radio', { name: t('leads:intentions.A') }).click();
+      await waitForText(page, t('leads:duplicate.available'));
+      await capture('add lead');
+    },
+  },
+  {
+    name: 'manager',
+    login: 'manager',
+    async run({ page, capture, t }) {
+      await clickTab(page, t('tabs.Map'));
+      await page.getByTestId('member-marker-zhang-wei').click();
+      await waitForText(page, t('map:member.replay'));
+      await capture('live map');
+
+      await clickTab(page, t('tabs.Performance'));
+      await page.getByRole('radio', { name: t('periods.week') }).click();
+      await page.getByRole('progressbar', { name: t('ui:loading') }).waitFor({ state: 'hidden' });
+      await capture('performance');
+    },
+  },
+];

@@ -1,0 +1,78 @@
+// The main screens with 30 members, long names, six-digit counts and 200 ranking rows.
+
+import { once } from 'es-toolkit/function';
+
+import { createStressProject } from '../../seed/stressProject.js';
+import { TASK_TITLES, TEAM_NAMES } from '../../seed/stressTexts.js';
+import { clickButton, clickTab } from '../accountSteps.js';
+import { scrollToText } from '../taskSteps.js';
+
+const DATA_DELAY_MS = 1500;
+
+const getStressUsers = once(createStressProject);
+
+function createScene(role, run) {
+  return {
+    name: role,
+    login: async () => (await getStressUsers())[role],
+    run({ page, capture, t }) {
+      async function captureLoaded(stateName) {
+        await page.waitForTimeout(DATA_DELAY_MS);
+        await capture(stateName);
+      }
+      async function captureTab(tabName) {
+        await clickTab(page, t(`tabs.${tabName}`));
+        await captureLoaded(tabName);
+      }
+      return run({ page, t, captureLoaded, captureTab });
+    },
+  };
+}
+
+export default [
+  createScene('prospector', async ({ page, t, captureLoaded, captureTab }) => {
+    await captureTab('Home');
+    await scrollToText(page, t('tasks:today.title'));
+    await captureLoaded('tasks');
+    await captureTab('Performance');
+    await clickButton(page, t('performance:scope.showProject'));
+    const ownRank = t('performance:ownRank.member', { rank: '\\d+', total: 200 });
+    await page.getByRole('button', { name: new RegExp(ownRank) }).click();
+    await captureLoaded('own rank');
+    await captureTab('Profile');
+    await captureTab('Leads');
+    await page.getByTestId('lead-row').first().click();
+    await captureLoaded('lead');
+  }),
+  createScene('manager', async ({ page, t, captureLoaded, captureTab }) => {
+    await captureTab('Home');
+    await scrollToText(page, t('tasks:today.title'));
+    await captureLoaded('tasks');
+    await clickButton(page, TASK_TITLES[0]);
+    await captureLoaded('task');
+    await scrollToText(page, t('tasks:detail.assignees'));
+    await captureLoaded('assignees');
+    await clickButton(page, t('ui:back'));
+    await clickButton(page, t('team:invite.action'));
+    await captureLoaded('invite');
+    await clickButton(page, t('ui:back'));
+    await clickButton(page, TEAM_NAMES[0]);
+    await captureLoaded('team');
+    await clickButton(page, t('ui:back'));
+    await captureTab('Leads');
+    await captureTab('Map');
+    await page
+      .getByTestId(/^member-row-/)
+      .first()
+      .click();
+    await captureLoaded('member');
+  }),
+  createScene('director', async ({ page, captureLoaded, captureTab }) => {
+    await captureTab('Performance');
+    await captureTab('Home');
+    await scrollToText(page, TEAM_NAMES[0]);
+    await captureLoaded('teams');
+    await clickButton(page, TEAM_NAMES[0]);
+    await captureLoaded('team');
+  }),
+];
