@@ -72,7 +72,7 @@ export default function Preview() {
             />
             <PermissionSection device={phone.device} />
             <InputSection device={phone.device} />
-            <ErpSection />
+            <ErpSection session={phone.services.session} />
             <OutputSection device={phone.device} />
           </QueryClientProvider>
         )}

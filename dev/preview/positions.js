@@ -1,4 +1,4 @@
-// Named WGS-84 positions relative to Li Na's seeded tasks.
+// Named WGS-84 positions. The check-in and the task area are those of Li Na's seeded tasks.
 
 import { BLOCK_SIZE_M, convertFromGrid } from '../device/map/streetGrid.js';
 import { METRO_EXIT } from '../seed/locations.js';
@@ -12,4 +12,5 @@ export const POSITIONS = {
   farFromCheckIn: { label: '350 m from check-in', point: getPointNorthOfMetro(350) },
   insideArea: { label: 'Inside the task area', point: convertFromGrid({ column: 1, row: -2 }) },
   outsideArea: { label: 'Outside the task area', point: convertFromGrid({ column: -4, row: -2 }) },
+  projectCenter: { label: 'Project center', point: convertFromGrid({ column: 0, row: 0 }) },
 };

@@ -22,7 +22,7 @@
   position: relative;
   flex: none;
   width: 390px;
-  height: 844px;
+  height: clamp(568px, 100vh - 48px, 844px);
   overflow: hidden;
   border-radius: 48px;
   background: #14161d;

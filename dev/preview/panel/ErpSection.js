@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import projectFile from '../../project.json';
 import { ports } from '../ports.js';
@@ -10,13 +11,14 @@ import { requestJson } from './requestJson.js';
 const DEFAULT_CUSTOMER_PHONE = '13900002343';
 const LABELS_BY_STATUS = { visited: 'Visit', subscribed: 'Subscription', signed: 'Signing' };
 
-export default function ErpSection() {
+export default function ErpSection({ session }) {
+  const { erpProjectCode } = useStore(session.store).project ?? projectFile;
   const [phone, setPhone] = useState(DEFAULT_CUSTOMER_PHONE);
   const { mutate, data, error, isPending } = useMutation({
     mutationFn: (status) =>
       requestJson(ports.erp, '/events', {
         method: 'POST',
-        body: JSON.stringify({ erpProjectCode: projectFile.erpProjectCode, phone, status }),
+        body: JSON.stringify({ erpProjectCode, phone, status }),
       }),
   });
 

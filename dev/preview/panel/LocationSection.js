@@ -23,7 +23,7 @@ export default function LocationSection({ location, gps }) {
       />
       <Checkbox label="GPS signal" isChecked={hasSignal} onChange={location.setHasSignal} />
       <Checkbox
-        label="Mocked location"
+        label="Simulated location"
         isChecked={position.isMocked}
         onChange={(isMocked) => location.setPosition({ isMocked })}
       />

@@ -10,24 +10,34 @@ const LOCATION_OPTIONS = {
   denied: 'Denied',
 };
 
-function StatusSelect({ label, capability }) {
+function StatusSelect({ label, capability, onChange }) {
   const { permission } = useStore(capability.store);
   return (
     <Select
       label={label}
       value={permission.status}
       options={STATUS_OPTIONS}
-      onChange={capability.setPermission}
+      onChange={(status) => onChange(capability, status)}
     />
   );
 }
 
-export default function PermissionSection({ device: { location, camera, notifications } }) {
+export default function PermissionSection({
+  device: { appState, location, camera, notifications },
+}) {
   const { permission } = useStore(location.store);
+
+  // On a phone the user leaves the app to change a permission, and the app reads it on return.
+  function changePermission(capability, value) {
+    const wasActive = appState.getIsActive();
+    appState.setIsActive(false);
+    capability.setPermission(value);
+    appState.setIsActive(wasActive);
+  }
 
   // Later permission dialogs get the same answer, so the app cannot raise the chosen level.
   function setLocationLevel(level) {
-    location.setPermission({ level });
+    changePermission(location, { level });
     location.setRequestAnswer(level === 'undetermined' ? 'background' : level);
   }
 
@@ -42,15 +52,15 @@ export default function PermissionSection({ device: { location, camera, notifica
       <Checkbox
         label="Precise location"
         isChecked={permission.isPrecise}
-        onChange={(isPrecise) => location.setPermission({ isPrecise })}
+        onChange={(isPrecise) => changePermission(location, { isPrecise })}
       />
       <Checkbox
         label="Location services"
         isChecked={permission.areServicesEnabled}
-        onChange={(areServicesEnabled) => location.setPermission({ areServicesEnabled })}
+        onChange={(areServicesEnabled) => changePermission(location, { areServicesEnabled })}
       />
-      <StatusSelect label="Camera" capability={camera} />
-      <StatusSelect label="Notifications" capability={notifications} />
+      <StatusSelect label="Camera" capability={camera} onChange={changePermission} />
+      <StatusSelect label="Notifications" capability={notifications} onChange={changePermission} />
     </Section>
   );
 }
