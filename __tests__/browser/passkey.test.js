@@ -1,16 +1,8 @@
 import { addVirtualAuthenticator, clickButton, clickTab } from '../../dev/browser/accountSteps.js';
 import { getConsoleErrors } from '../../dev/browser/consoleErrors.js';
-import { fetchSentCode } from '../support/accountFixtures.js';
 import { createStaffedProject } from '../support/fixtures.js';
 import { openPhone } from '../support/openPhone.js';
-
-async function signInWithCode(page, phone) {
-  await page.getByLabel('Mobile number').fill(phone);
-  await clickButton(page, 'Send code');
-  const codeField = page.getByLabel('Verification code');
-  await codeField.waitFor();
-  await codeField.fill(await fetchSentCode(phone));
-}
+import { signInWithCode } from './userSteps.js';
 
 test('a passkey created after phone sign-in signs the user in without a number', async () => {
   const { prospector } = await createStaffedProject();
