@@ -3,6 +3,7 @@
 import { z } from 'zod';
 
 import { normalizePhone } from './phone.js';
+import { singleLineSchema } from './text.js';
 import { MINUTE_MS } from './time.js';
 
 export const PHONE_CODE_LENGTH = 6;
@@ -25,9 +26,7 @@ export const requestPhoneCodeSchema = z.object({ phone: phoneSchema });
 export const verifyPhoneCodeSchema = z.object({ phone: phoneSchema, code: phoneCodeSchema });
 
 export const displayNameFormSchema = z.object({
-  displayName: z
-    .string()
-    .trim()
+  displayName: singleLineSchema
     .min(1, 'auth:validation.nameRequired')
     .refine((name) => name.length <= MAX_DISPLAY_NAME_LENGTH, 'auth:validation.nameTooLong'),
 });

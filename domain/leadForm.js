@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { noteSchema } from './followUp.js';
 import { INTENTIONS } from './lead.js';
 import { normalizePhone } from './phone.js';
+import { singleLineSchema } from './text.js';
 import { MINUTE_MS } from './time.js';
 import { MAX_ACCURACY_M } from './trackSampling.js';
 
@@ -12,9 +13,7 @@ const MAX_NAME_LENGTH = 40;
 const MAX_FIX_AGE_MS = MINUTE_MS;
 
 export const editLeadSchema = z.object({
-  name: z
-    .string()
-    .trim()
+  name: singleLineSchema
     .min(1, 'leads:validation.nameRequired')
     .refine((name) => name.length <= MAX_NAME_LENGTH, 'leads:validation.nameTooLong'),
   intention: z.enum(INTENTIONS),

@@ -3,6 +3,7 @@
 import { z } from 'zod';
 
 import { DEFAULT_RADIUS_M, buildTask } from './task.js';
+import { singleLineSchema } from './text.js';
 import { DAY_MS } from './time.js';
 
 // Every task needs an `endAt`. An account ends when its creator finishes it.
@@ -32,9 +33,8 @@ function createTextSchema(maxLength, message) {
 }
 
 export const majorAccountSchema = z.object({
-  companyName: createTextSchema(80, 'tasks:validation.nameTooLong').min(
-    1,
-    'tasks:validation.companyRequired',
+  companyName: singleLineSchema.pipe(
+    createTextSchema(80, 'tasks:validation.nameTooLong').min(1, 'tasks:validation.companyRequired'),
   ),
   contact: createTextSchema(80, 'tasks:validation.nameTooLong'),
   headcount: z

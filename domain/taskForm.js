@@ -12,6 +12,7 @@ import {
   listTaskExtentPoints,
 } from './task.js';
 import { getPolygonProblem, parseArea, serializeArea } from './taskArea.js';
+import { singleLineSchema } from './text.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time.js';
 
 export const MAX_LEAD_TARGET = 999;
@@ -49,9 +50,7 @@ export function createTaskFormSchema({ members, minEndAt }) {
   const countMembers = (ids) => ids.filter((id) => memberIds.has(id)).length;
   return z
     .object({
-      title: z
-        .string()
-        .trim()
+      title: singleLineSchema
         .min(1, 'tasks:validation.titleRequired')
         .refine((title) => title.length <= MAX_TITLE_LENGTH, 'tasks:validation.nameTooLong'),
       mode: z.enum(['route', 'checkin']),

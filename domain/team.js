@@ -2,12 +2,12 @@
 
 import { z } from 'zod';
 
+import { singleLineSchema } from './text.js';
+
 export const MAX_TEAM_NAME_LENGTH = 40;
 
 export const createTeamSchema = z.object({
-  name: z
-    .string()
-    .overwrite((name) => name.replace(/\s+/g, ' ').trim())
+  name: singleLineSchema
     .min(1, 'team:validation.nameRequired')
     .refine((name) => name.length <= MAX_TEAM_NAME_LENGTH, 'team:validation.nameTooLong'),
   projectId: z.string('team:validation.projectRequired').min(1),
