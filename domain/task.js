@@ -48,12 +48,17 @@ export function getTaskPhase(task, now) {
   return now <= task.endAt ? 'active' : 'ended';
 }
 
-/** Returns the active assigned task that started last, or null. It is never a major account. */
-export function selectCurrentTask(tasks, now) {
+/**
+ * Returns the active assigned task that started last, or null. Tasks that contain `point` take
+ * precedence. The result is never a major account.
+ */
+export function selectCurrentTask(tasks, now, point = null) {
   const activeTasks = tasks.filter(
     (task) => !isMajorAccount(task) && getTaskPhase(task, now) === 'active',
   );
-  return maxBy(activeTasks, (task) => task.startAt) ?? null;
+  const containingTasks = activeTasks.filter((task) => point !== null && isInsideTask(task, point));
+  const candidates = containingTasks.length > 0 ? containingTasks : activeTasks;
+  return maxBy(candidates, (task) => task.startAt) ?? null;
 }
 
 /** Returns 'past', 'today' or 'upcoming'. A task belongs to every day that its window overlaps. */

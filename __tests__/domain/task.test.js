@@ -94,6 +94,25 @@ describe('selectCurrentTask', () => {
     expect(selectCurrentTask([TASK, laterTask], 150)).toBe(laterTask);
   });
 
+  test('prefers a task that contains the point to one that started later', () => {
+    const containingTask = { ...TASK, area: serializeArea(SQUARE) };
+    const distantTask = {
+      ...TASK,
+      startAt: 120,
+      area: null,
+      pointLat: 31.3,
+      pointLng: 121.5,
+      radiusM: 200,
+    };
+
+    const task = selectCurrentTask([containingTask, distantTask], 150, {
+      lat: 31.235,
+      lng: 121.475,
+    });
+
+    expect(task).toBe(containingTask);
+  });
+
   test.each([{ status: 'cancelled' }, { startAt: 160 }, { type: 'major_account' }])(
     'ignores a task with %o',
     (fields) => {

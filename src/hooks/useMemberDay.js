@@ -4,14 +4,16 @@ import { useIsScreenVisible } from './useIsScreenVisible.js';
 import { useMemberLeads } from './useMemberLeads.js';
 
 /** Returns the current `taskTitle` and today's counts of `member`. An unknown value is null. */
-export function useMemberDay(member, { tasks, checkIns }) {
+export function useMemberDay(member, { tasks, checkIns }, lastPoint) {
   const today = useToday();
   const isPaused = !useIsScreenVisible();
   const { leads, isLoading, error } = useMemberLeads({ userId: member.id, ...today, isPaused });
   const assignedTasks = tasks.filter((task) => task.assigneeIds.includes(member.id));
 
   return {
-    taskTitle: useClockValue((now) => selectCurrentTask(assignedTasks, now)?.title ?? null),
+    taskTitle: useClockValue(
+      (now) => selectCurrentTask(assignedTasks, now, lastPoint)?.title ?? null,
+    ),
     leadCount: isLoading || error ? null : leads.length,
     checkInCount: checkIns.filter((checkIn) => checkIn.userId === member.id).length,
   };

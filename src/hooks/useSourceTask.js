@@ -9,9 +9,9 @@ import { useTodayTasks } from './useTodayTasks.js';
 
 /**
  * Returns the `tasks` that a new lead can come from and the selected `task`, or null for none.
- * Until the user chooses, it is that of `initialTaskId`, or else the user's current task.
+ * Until the user chooses, it is that of `initialTaskId`, or else the current task at `point`.
  */
-export function useSourceTask(initialTaskId) {
+export function useSourceTask(initialTaskId, point) {
   const { profile } = useSession();
   const [openedAt] = useState(useDevice().clock.now);
   const [selectedTaskId, selectTask] = useState(initialTaskId);
@@ -23,7 +23,7 @@ export function useSourceTask(initialTaskId) {
   const ownTasks = tasks.filter((task) => task.assigneeIds.includes(profile.id));
   const task =
     selectedTaskId === undefined
-      ? selectCurrentTask(ownTasks, openedAt)
+      ? selectCurrentTask(ownTasks, openedAt, point)
       : tasks.find(({ id }) => id === selectedTaskId);
 
   return { tasks, task: task ?? null, selectTask };

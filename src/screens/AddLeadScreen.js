@@ -25,7 +25,7 @@ export default function AddLeadScreen({ navigation, route }) {
   const { t } = useTranslation('leads');
   const styles = useStyles(createStyles);
   const location = useSourceLocation();
-  const { tasks, task, selectTask } = useSourceTask(route.params?.sourceTaskId);
+  const { tasks, task, selectTask } = useSourceTask(route.params?.sourceTaskId, location.fix);
   const { leadId, control, setFocus, duplicateCheck, save, isSaved, hasUnsavedChanges } =
     useAddLeadForm({ sourceTask: task, sourcePoint: location.fix });
   const { existingLead } = duplicateCheck;

@@ -69,7 +69,7 @@ export default function MemberDetails({ member, activity, onClose }) {
   const { t } = useTranslation('map');
   const { formatKilometers } = useFormatters();
   const { route, lastPoint, state, color } = useMemberPresence(member);
-  const { taskTitle, leadCount, checkInCount } = useMemberDay(member, activity);
+  const { taskTitle, leadCount, checkInCount } = useMemberDay(member, activity, lastPoint);
   const batteryLevel = lastPoint?.batteryLevel ?? null;
 
   return (
