@@ -58,7 +58,7 @@ export default function RankingRow({ row, topScore, rowCount, tag, isOwn = false
 }
 
 const createStyles = ({ radii, spacing, tones }) => ({
-  tag: { maxWidth: '40%' },
+  tag: { maxWidth: '30%' },
   own: {
     marginHorizontal: -spacing.md,
     paddingHorizontal: spacing.md,

@@ -32,6 +32,7 @@ export default function Chip({
           weight="medium"
           color={color}
           numberOfLines={1}
+          ellipsizeMode="middle"
           style={styles.label}
         >
           {label}

@@ -71,7 +71,7 @@ const createStyles = ({ colors, sizes, spacing }) => ({
   },
   text: { flex: 1, gap: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   wrappingLine: { flexWrap: 'wrap', rowGap: 0 },
   wrappingTitle: { flexGrow: 1, flexShrink: 1 },
   details: { marginTop: 5 },

@@ -47,7 +47,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.surfaceInset,
   },
-  target: { flex: 1, paddingVertical: spacing.xs },
+  target: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
