@@ -58,6 +58,17 @@ async function submitTask() {
 }
 
 describe('a new task', () => {
+  test('opens the Area step of a check-in without an error', async () => {
+    await renderApp({ user: manager });
+    await pressButton('Assign task');
+    await fillField('Title', TITLE);
+    await pressControl('radio', /^Check-in/);
+
+    await goToStep('Area');
+
+    expect(screen.queryByText('Place a point on the map.')).not.toBeOnTheScreen();
+  });
+
   test('saves a hand-drawn polygon', async () => {
     await renderApp({ user: manager });
     await drawArea(/^Route/, [SOUTHWEST, SOUTHEAST, NORTHEAST]);

@@ -29,7 +29,7 @@ export function useTaskForm({ taskId, defaultValues }) {
   const [stepIndex, setStepIndex] = useState(0);
   // A task that has already ended can still be corrected.
   const schema = createTaskFormSchema({ members, minEndAt: taskId ? 0 : now });
-  const { control, formState, handleSubmit, trigger } = useForm({
+  const { clearErrors, control, formState, handleSubmit, trigger } = useForm({
     defaultValues,
     mode: 'onChange',
     resolver: zodResolver(schema),
@@ -37,8 +37,10 @@ export function useTaskForm({ taskId, defaultValues }) {
 
   async function goToNextStep() {
     const isValid = await trigger(STEP_FIELDS[TASK_FORM_STEPS[stepIndex]]);
-    if (isValid) setStepIndex(stepIndex + 1);
-    else haptics.playError();
+    if (!isValid) return haptics.playError();
+    // A change of mode validates the location before the user has seen its step.
+    clearErrors();
+    setStepIndex(stepIndex + 1);
   }
 
   function showFirstInvalidStep(errors) {
