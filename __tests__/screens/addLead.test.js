@@ -124,6 +124,13 @@ describe('source point', () => {
     expect(device.location.getReadCount()).toBe(0);
   });
 
+  test('is not mentioned to a manager, who has no shifts', async () => {
+    await renderForm({ user: manager });
+
+    await screen.findByRole('button', { name: 'Save lead' });
+    expect(screen.queryByText('Off shift · No location')).not.toBeOnTheScreen();
+  });
+
   test("is the tracker's recent fix", async () => {
     const { device, services } = await renderOnShift({ fixAgeMs: 0 });
     device.location.setHasSignal(false);

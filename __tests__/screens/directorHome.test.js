@@ -75,7 +75,7 @@ test("an alert names the member's team", async () => {
 
   await renderApp({ user: director });
 
-  expect(await screen.findByText('Mocked location · West Team')).toBeOnTheScreen();
+  expect(await screen.findByText('Simulated location · West Team')).toBeOnTheScreen();
 });
 
 test('an alert opens its member although the map was filtered to another team', async () => {
@@ -87,7 +87,7 @@ test('an alert opens its member although the map was filtered to another team', 
   await screen.findByText('East Team · 0 on shift');
   await pressControl('tab', 'Home');
 
-  await pressText('Mocked location · West Team');
+  await pressText('Simulated location · West Team');
 
   expect(await findSelectedMember()).toHaveTextContent('Huang Lei');
 });

@@ -125,7 +125,7 @@ describe('member details', () => {
 
     const { details } = await openMemberDetails();
 
-    expect(details.getByText('Mocked location')).toBeOnTheScreen();
+    expect(details.getByText('Simulated location')).toBeOnTheScreen();
   });
 
   test("Call dials the member's phone", async () => {
@@ -252,7 +252,7 @@ test('opened offline, says so and loads when the network returns', async () => {
 test('offers the invite to the manager of an empty team', async () => {
   await openLiveMap({ user: (await createTeam(project)).manager });
 
-  expect(await screen.findByRole('button', { name: 'Invite members' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Invite staff' })).toBeOnTheScreen();
 });
 
 test('a director sees every team and can filter to one', async () => {

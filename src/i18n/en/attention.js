@@ -1,7 +1,7 @@
 export default {
   title: 'Needs attention',
   kinds: {
-    mockedLocation: 'Mocked location',
+    mockedLocation: 'Simulated location',
     noSignal: 'No signal for {{duration}}',
     notOnShift: 'Not on shift',
     missedCheckIn: 'Missed check-in',

@@ -18,7 +18,7 @@ export default {
     count_other: '{{count}} people',
     emptyTitle: 'Nobody to show yet',
     emptyMessage: 'People appear here as soon as they join the team.',
-    invite: 'Invite members',
+    invite: 'Invite staff',
   },
   member: {
     marker: '{{name}}, {{state}}',
@@ -31,7 +31,7 @@ export default {
     kilometers: 'km',
     checkIns: 'Check-ins',
     battery: 'Battery',
-    mocked: 'Mocked location',
+    mocked: 'Simulated location',
     mockedMessage: 'Route may not be real',
     replay: 'Replay route',
   },

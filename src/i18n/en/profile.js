@@ -12,7 +12,7 @@ export default {
   team: 'Team',
   noTeam: 'None yet',
   trackingHealth: 'Tracking health',
-  routeHistory: 'My routes',
+  routeHistory: 'Route history',
   uploadQueue: 'Upload queue',
   name: 'Name',
   editName: {

@@ -26,7 +26,7 @@ export default {
     checkIn: 'Checked in',
   },
   open: { lead: 'Open {{name}}', checkIn: 'See the photo at {{name}}' },
-  mocked: 'Part of this route came from a mock-location app.',
+  mocked: 'Part of this route came from an app that simulates location.',
   partial: {
     offline: "You're offline. This is what is saved on this phone.",
     failed: "Part of this day didn't load.",

@@ -41,7 +41,7 @@ export default {
     approximate: '精确位置已关闭',
     noFix: '无法获取位置',
     inaccurate: '定位信号弱',
-    mocked: '检测到模拟定位',
+    mocked: '检测到虚拟定位',
     outsideRadius: '距离太远',
     notStarted: '{{time}} 开始打卡',
     windowEnded: '打卡已截止',

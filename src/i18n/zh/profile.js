@@ -8,7 +8,7 @@ export default {
   team: '团队',
   noTeam: '尚未加入',
   trackingHealth: '定位自检',
-  routeHistory: '我的轨迹',
+  routeHistory: '历史轨迹',
   uploadQueue: '上传队列',
   name: '姓名',
   editName: { title: '修改姓名', message: '已保存的记录仍显示原来的姓名。' },
