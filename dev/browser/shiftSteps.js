@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/time.js';
+import { HOUR_MS, SECOND_MS } from '../../domain/time.js';
 import { createRandom } from '../seed/random.js';
 import { createStreetWalker } from '../seed/streetWalker.js';
 

@@ -1,6 +1,7 @@
 // The prospector's Home, the shift sheets, Tracking health and the shift summary. No shift reaches
 // the server: its uploads are held, or the phone is offline.
 
+import { MINUTE_MS } from '../../../domain/time.js';
 import { startWalkedShift } from '../shiftSteps.js';
 
 const DATA_DELAY_MS = 2500;
