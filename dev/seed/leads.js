@@ -42,7 +42,7 @@ const FEATURED_LEADS = [
     taskId: 'haitong-software',
   },
   { name: 'Wu Lei', intention: 'A', status: 'signed', dayOffset: -12, updated: [-1, 15] },
-  { name: 'Xu Qing', intention: 'B', status: 'subscribed', dayOffset: -8, updated: [-2, 14] },
+  { name: 'Xu Qing', intention: 'B', status: 'subscribed', dayOffset: -8, updated: [0, 10.5] },
   { name: 'Ma Ke', intention: 'C', status: 'lost', dayOffset: -8, updated: [-5, 16] },
   { name: 'Tian Yuan', intention: 'A', status: 'new', dayOffset: -5 },
 ];
@@ -78,7 +78,8 @@ function pickStatus(dayOffset, random) {
 
 function describeRandomLead(route, random) {
   const status = pickStatus(route.dayOffset, random);
-  const updatedDayOffset = Math.min(0, route.dayOffset + random.nextInteger(1, 7));
+  const nextDayOffset = Math.min(0, route.dayOffset + 1);
+  const updatedDayOffset = random.nextInteger(nextDayOffset, 0);
   const updatedHour =
     route.dayOffset === 0 ? LAST_EVENT_HOUR : random.nextFloat(9, LAST_EVENT_HOUR);
   return {
