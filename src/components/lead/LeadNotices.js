@@ -26,7 +26,7 @@ export default function LeadNotices({ lead }) {
           tone="neutral"
           icon="person-outline"
           title={t('detail.ownedBy', { ownerName: lead.ownerName })}
-          message={t('detail.readOnly')}
+          message={t('detail.followUpsAllowed')}
         />
       )}
     </>

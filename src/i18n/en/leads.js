@@ -85,7 +85,7 @@ export default {
     messagesUnavailable: "This phone couldn't open its messaging app.",
     brochures: 'Brochures',
     ownedBy: "{{ownerName}}'s lead",
-    readOnly: 'You can add follow-ups',
+    followUpsAllowed: 'You can add follow-ups',
     erpRefused: 'The sales office system refused this lead',
     source: 'Source',
     sourceMap: 'Map of where this lead was added',

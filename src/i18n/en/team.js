@@ -67,7 +67,8 @@ export default {
   },
   removal: {
     title: 'Remove {{name}}?',
-    message: 'Their shift ends, they lose access to the project, and the invite code changes.',
+    message:
+      'Their shift and access end, tasks and major accounts that only they work on are cancelled, and the invite code changes.',
     recipient: 'Who takes their leads',
     self: '{{name}} (you)',
     confirm: 'Remove',

@@ -83,7 +83,7 @@ export default {
     messagesUnavailable: '无法打开本机的短信应用。',
     brochures: '楼书',
     ownedBy: '{{ownerName}}的客户',
-    readOnly: '你可以添加跟进',
+    followUpsAllowed: '你可以添加跟进',
     erpRefused: '案场系统未接收这位客户',
     source: '客户来源',
     sourceMap: '录入位置地图',

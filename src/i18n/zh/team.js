@@ -64,7 +64,8 @@ export default {
   },
   removal: {
     title: '将{{name}}移出团队？',
-    message: '对方的出勤将结束，无法再查看项目数据，邀请码也会更换。',
+    message:
+      '对方的出勤将结束，无法再查看项目数据；仅由其负责的任务和大客户将取消，邀请码也会更换。',
     recipient: '客户交接给',
     self: '{{name}}（我）',
     confirm: '移出',
