@@ -19,7 +19,8 @@
     sans-serif;
 }
 .phone-frame {
-  position: relative;
+  position: sticky;
+  top: 0;
   flex: none;
   width: 390px;
   height: clamp(568px, 100vh - 48px, 844px);
@@ -29,6 +30,12 @@
   box-shadow:
     0 0 0 10px #0b0c11,
     0 24px 60px #14161d55;
+}
+/* A short phone has no safe-area insets to keep content out of large corners. */
+@media (height < 828px) {
+  .phone-frame {
+    border-radius: 20px;
+  }
 }
 .phone-frame iframe {
   width: 100%;
