@@ -1,14 +1,13 @@
 // Ranks places to prospect. They are grouped in square tiles, and the leads around a tile are an
 // upper bound for each of its places, so a tile that cannot enter the result is skipped whole.
 
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { calculateDistanceM } from './geo.js';
 import { createPointCounter } from './pointGrid.js';
+import { NEARBY_RADIUS_M, SEARCH_RADIUS_M } from './spotRadii.js';
 import { projectCircle, projectPoint } from './spotsProjection.js';
 
-export const SEARCH_RADIUS_M = 3000;
-export const NEARBY_RADIUS_M = 300;
 const MAX_SPOT_COUNT = 10;
 // Exceeds the projection's distortion within the search radius.
 const MARGIN_M = 1;
@@ -57,7 +56,7 @@ function listTiles(allCandidates, countLeads) {
  * Returns the best `places` within SEARCH_RADIUS_M of `center`, ordered by more `leadPoints` within
  * NEARBY_RADIUS_M, then more other places within it, then less distance from `center`, then name.
  */
-export function rankSpots({ center, places, leadPoints }) {
+export function rankPlaces({ center, places, leadPoints }) {
   const getPosition = (point) => projectPoint(center, point);
   const countLeads = createPointCounter(leadPoints, getPosition, MAX_COUNTED_OFFSET_M);
   const countPlaces = createPointCounter(places, getPosition, MAX_COUNTED_OFFSET_M);

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { EARTH_RADIUS_M, toRadians } from '../../domain/geo.js';
-import { rankSpots } from '../../domain/spots.js';
-import { rankSpotsByBruteForce } from '../support/rankSpotsByBruteForce.js';
+import { rankPlaces } from '../../domain/spots.js';
+import { rankPlacesByBruteForce } from '../support/rankPlacesByBruteForce.js';
 
 const CENTER = { lat: 31.2304, lng: 121.4737 };
 const DEGREE_M = EARTH_RADIUS_M * toRadians(1);
@@ -19,7 +19,7 @@ function buildPlace(name, northM) {
 }
 
 function rankNames(places, leadPoints = []) {
-  return rankSpots({ center: CENTER, places, leadPoints }).map((spot) => spot.name);
+  return rankPlaces({ center: CENTER, places, leadPoints }).map((spot) => spot.name);
 }
 
 test('ranks lead count above place density', () => {
@@ -49,7 +49,7 @@ test('orders places at one position by name', () => {
 test('counts leads up to 300 m from a place, to the millimeter', () => {
   const leadPoints = [2599.999, 2600.001, 3199.999, 3200.001].map((northM) => offsetPoint(northM));
 
-  const [spot] = rankSpots({ center: CENTER, places: [buildPlace('Edge', 2900)], leadPoints });
+  const [spot] = rankPlaces({ center: CENTER, places: [buildPlace('Edge', 2900)], leadPoints });
 
   expect(spot.leadCount).toBe(2);
 });
@@ -57,7 +57,7 @@ test('counts leads up to 300 m from a place, to the millimeter', () => {
 test('counts a place beyond 3 km as a neighbor without suggesting it', () => {
   const places = [buildPlace('Inside', 2990), buildPlace('Outside', 3010)];
 
-  expect(rankSpots({ center: CENTER, places, leadPoints: [] })).toMatchObject([
+  expect(rankPlaces({ center: CENTER, places, leadPoints: [] })).toMatchObject([
     { name: 'Inside', nearbyPlaceCount: 1 },
   ]);
 });
@@ -94,7 +94,7 @@ test('agrees with nested haversine loops', () => {
     }));
     const input = { center, places, leadPoints: leadOffsets.map(toPoint) };
 
-    expect(rankSpots(input)).toEqual(rankSpotsByBruteForce(input));
+    expect(rankPlaces(input)).toEqual(rankPlacesByBruteForce(input));
   });
 
   fc.assert(property, { seed: 20270109, numRuns: 100 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { NEARBY_RADIUS_M } from '../../domain/spots.js';
+import { NEARBY_RADIUS_M } from '../../domain/spotRadii.js';
 import { useSession } from '../context/SessionContext.js';
 import { useFormatters } from './useFormatters.js';
 

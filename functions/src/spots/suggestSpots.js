@@ -9,7 +9,8 @@ import { z } from 'zod';
 
 import { AppError } from '../../../domain/appError.js';
 import { EARTH_RADIUS_M, toRadians } from '../../../domain/geo.js';
-import { NEARBY_RADIUS_M, SEARCH_RADIUS_M, rankSpots } from '../../../domain/spots.js';
+import { NEARBY_RADIUS_M, SEARCH_RADIUS_M } from '../../../domain/spotRadii.js';
+import { rankPlaces } from '../../../domain/spots.js';
 import { defineCallable } from '../callable.js';
 import { createQuery, readDocument } from '../database.js';
 import { readPlaceFile } from './readPlaceFile.js';
@@ -60,5 +61,5 @@ export const suggestSpots = defineCallable({ inputSchema: z.object({}) }, async 
   const project = await readDocument(`projects/${caller.projectId}`);
   const center = { lat: project.centerLat, lng: project.centerLng };
   const places = await readPlaces(project);
-  return { spots: rankSpots({ center, places, leadPoints: await readLeadPoints(project) }) };
+  return { spots: rankPlaces({ center, places, leadPoints: await readLeadPoints(project) }) };
 });

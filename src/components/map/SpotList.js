@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SEARCH_RADIUS_M } from '../../../domain/spots.js';
+import { SEARCH_RADIUS_M } from '../../../domain/spotRadii.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useSpotDescription } from '../../hooks/useSpotDescription.js';
 import { useStyles } from '../../hooks/useStyles.js';

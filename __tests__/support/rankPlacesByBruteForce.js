@@ -6,8 +6,8 @@ function countNearby(place, points) {
   return count;
 }
 
-/** The reference implementation of `rankSpots`: nested haversine loops. */
-export function rankSpotsByBruteForce({ center, places, leadPoints }) {
+/** The reference implementation of `rankPlaces`: nested haversine loops. */
+export function rankPlacesByBruteForce({ center, places, leadPoints }) {
   return places
     .filter((place) => calculateDistanceM(center, place) <= 3000)
     .map((place) => ({
