@@ -25,6 +25,10 @@ const NATIVE_PACKAGES = {
     '^(expo-(?!font$|linear-gradient$|status-bar$)|@react-native-async-storage/|@react-native-community/(?!slider$)|react-native-(maps|pdf|blob-util|passkeys|view-shot)$)',
   message: 'Native capabilities come from the device object; see src/device/.',
 };
+const BARREL_MODULES = {
+  regex: '^(date-fns(/locale)?|es-toolkit(/\\w+)?)$',
+  message: 'Metro bundles every export of a barrel module. Import the single function.',
+};
 const REACT_PACKAGES = { regex: '^react($|-)', message: 'This layer runs without React.' };
 const IO_PACKAGES = { regex: '^(firebase|node:)', message: 'domain/ performs no I/O.' };
 
@@ -98,7 +102,7 @@ function restrictPackages(files, patterns) {
   return {
     files,
     ignores: ['src/device/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: [BARREL_MODULES, ...patterns] }] },
   };
 }
 

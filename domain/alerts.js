@@ -1,6 +1,7 @@
 // What needs a supervisor's attention: `{ id, kind, sinceAt?, member?, task?, lead? }` each.
 
-import { groupBy, sortBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { listMemberAlerts } from './memberAlerts.js';
 import { DAY_MS } from './time.js';

@@ -1,6 +1,7 @@
 // The conditions of a check-in. firestore.rules enforces the task's conditions too.
 
-import { orderBy, unionBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { unionBy } from 'es-toolkit/array/unionBy';
 
 import { calculateDistanceM } from './geo.js';
 import { getTaskPoint } from './task.js';

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import Supercluster from 'supercluster';
 
 import { calculateDistanceM } from './geo.js';

@@ -1,7 +1,7 @@
 // A top-level field whose name ends in "At" is a Timestamp in Firestore and epoch milliseconds in
 // JavaScript. The full, lite and Admin SDKs all accept a Date, so one codec serves all three.
 
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 export function encodeField(fieldName, value) {
   return fieldName.endsWith('At') && typeof value === 'number' ? new Date(value) : value;

@@ -1,7 +1,7 @@
 // State transitions of an `erpJobs` document, which holds everything that one lead has yet to push.
 // A push is `{ version, followUpId }` with exactly one of the two set.
 
-import { without } from 'es-toolkit/array';
+import { without } from 'es-toolkit/array/without';
 
 import { MINUTE_MS, SECOND_MS } from './time.js';
 

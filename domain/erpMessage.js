@@ -1,6 +1,7 @@
 // The bodies of the messages that go to the ERP.
 
-import { mapValues, pick } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { pick } from 'es-toolkit/object/pick';
 
 import { encodeField } from './documentCodec.js';
 

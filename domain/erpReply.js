@@ -1,6 +1,6 @@
 // Classification of the ERP's reply to a push.
 
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 
 import { erpIdSchema } from './erpEvent.js';
 import { DAY_MS, SECOND_MS } from './time.js';

@@ -1,6 +1,6 @@
 // Conversion between the stages of the sales funnel, and the days that its charts cover.
 
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { getPeriodKeys, getPeriodRange } from './period.js';
 import { COUNT_FIELDS, sumCounts } from './ranking.js';

@@ -1,6 +1,6 @@
 // Chooses the route gaps whose labels fit on the map together.
 
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import { toRadians } from './geo.js';
 import { getDegreesPerPoint } from './mapRegion.js';

@@ -1,7 +1,7 @@
 // Bins lead source points into circles. Unlike a native heat map, they work on both platforms.
 
-import { groupBy } from 'es-toolkit/array';
-import { meanBy } from 'es-toolkit/math';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { meanBy } from 'es-toolkit/math/meanBy';
 
 import { EARTH_RADIUS_M, toRadians } from './geo.js';
 import { QUALIFIED_INTENTIONS } from './taskResults.js';

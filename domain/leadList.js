@@ -1,6 +1,7 @@
 // The rows of the lead list.
 
-import { orderBy, uniqBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { matchesLeadFilter } from './leadFilter.js';
 

@@ -1,6 +1,7 @@
 // A lead's field and on-site history as one list.
 
-import { orderBy, uniqBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { getUploadState } from './uploadOrder.js';
 

@@ -1,6 +1,6 @@
 // The rules that flag one member for a supervisor.
 
-import { takeRightWhile } from 'es-toolkit/array';
+import { takeRightWhile } from 'es-toolkit/array/takeRightWhile';
 
 import { getMemberState } from './memberState.js';
 import { isShiftActive } from './shift.js';

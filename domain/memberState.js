@@ -1,6 +1,7 @@
 // What a supervisor is told about a member's day.
 
-import { keyBy, sortBy } from 'es-toolkit/array';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { isShiftActive } from './shift.js';
 import { MINUTE_MS } from './time.js';

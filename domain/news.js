@@ -1,7 +1,7 @@
 // The stages that the ERP reported and the lead's owner has not seen. Stages are compared in place
 // of times, because the ERP can report an event days after it happened.
 
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import { ERP_STATUSES } from './leadStatus.js';
 import { DAY_MS } from './time.js';

@@ -1,6 +1,6 @@
 // Calendar periods in a project's time zone, independent of the phone's and the server's zone.
 
-import { UTCDate } from '@date-fns/utc';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { addWeeks } from 'date-fns/addWeeks';
@@ -20,7 +20,7 @@ export const PERIOD_TYPES = Object.keys(PERIOD_FUNCTIONS);
 
 /** Returns a date whose getters, and therefore date-fns, read the project's wall clock. */
 export function toProjectDate(timestampMs, utcOffsetMinutes) {
-  return new UTCDate(timestampMs + utcOffsetMinutes * MINUTE_MS);
+  return new UTCDateMini(timestampMs + utcOffsetMinutes * MINUTE_MS);
 }
 
 /** Inverse of `toProjectDate`. */

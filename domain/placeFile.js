@@ -1,6 +1,7 @@
 // Parses a place file: CSV as spreadsheets save it.
 
-import { maxBy, uniqBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import Papa from 'papaparse';
 
 import { InputError } from './inputError.js';

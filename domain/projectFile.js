@@ -1,6 +1,6 @@
 // The JSON file in which an operator describes a project and grants its roles.
 
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
 
 import { InputError } from './inputError.js';

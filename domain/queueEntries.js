@@ -1,6 +1,8 @@
 // Groups queue items into the entries that the Upload queue screen lists.
 
-import { groupBy, partition, sortBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { partition } from 'es-toolkit/array/partition';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { isRouteItem } from './queueSummary.js';
 

@@ -1,8 +1,8 @@
 // A ranking document totals the activities of one subject (a member or a team) in one period.
 // Its key is `{ projectId, periodType, periodKey, subjectType, subjectId }`.
 
-import { memoize } from 'es-toolkit/function';
-import { pickBy } from 'es-toolkit/object';
+import { memoize } from 'es-toolkit/function/memoize';
+import { pickBy } from 'es-toolkit/object/pickBy';
 
 import { PERIOD_TYPES, getPeriodKeys, getPeriodRange } from './period.js';
 import { calculateScore, sumCounts } from './ranking.js';

@@ -1,6 +1,6 @@
 // Planned follow-ups, and which of them get a local notification.
 
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 /** iOS keeps 64 pending notifications per app. The shift notification needs one of them. */
 export const MAX_REMINDER_COUNT = 63;

@@ -1,7 +1,7 @@
 // Turns one person's track points into the route that is drawn and measured.
 
-import { windowed } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { windowed } from 'es-toolkit/array/windowed';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { calculateDistanceM } from './geo.js';
 import { extractTracks, splitSequence } from './routeOutliers.js';

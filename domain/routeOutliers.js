@@ -1,6 +1,6 @@
 // Separates real movement from GPS jumps. A run is a sequence of points without a jump.
 
-import { maxBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 import { calculateDistanceM } from './geo.js';
 import { SECOND_MS } from './time.js';

@@ -1,6 +1,6 @@
 // The stops, events and positions over time of a `buildRoute` result.
 
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import sortedLastIndexBy from 'es-toolkit/compat/sortedLastIndexBy';
 
 import { calculateDistanceM } from './geo.js';

@@ -1,7 +1,7 @@
 // A route segment holds one hour of a shift's track points as compact strings, so the Live map
 // reads a few documents per member in place of one per point.
 
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { HOUR_MS } from './time.js';
 

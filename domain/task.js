@@ -1,6 +1,7 @@
 // When a task runs and where. A major account is a task that runs until its creator finishes it.
 
-import { maxBy, sortBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { EARTH_RADIUS_M, calculateDistanceM, toRadians } from './geo.js';
 import { isInsideArea, parseArea } from './taskArea.js';

@@ -2,8 +2,8 @@
 
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { kinks } from '@turf/kinks';
-import { uniqBy } from 'es-toolkit/array';
-import { round } from 'es-toolkit/math';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { round } from 'es-toolkit/math/round';
 
 const MIN_VERTEX_COUNT = 3;
 /** Keeps the GeoJSON string below the 8,000 characters that the rules allow. */

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit/math';
+import { round } from 'es-toolkit/math/round';
 import { getBatteryLevelAsync, isBatteryOptimizationEnabledAsync } from 'expo-battery';
 
 export const battery = {

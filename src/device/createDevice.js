@@ -1,7 +1,7 @@
 // The phone's capabilities behind one object. See docs/device.md.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import * as Clipboard from 'expo-clipboard';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';

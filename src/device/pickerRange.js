@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 
 /** Limits `timestampMs` to a date picker's range. Either bound may be absent. */
 export function clampToRange(timestampMs, { minimumAt, maximumAt }) {

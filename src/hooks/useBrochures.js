@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 

@@ -1,5 +1,5 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { unionBy } from 'es-toolkit/array';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { getScope } from '../../domain/scope.js';

@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { useServices } from '../context/ServicesContext.js';
 import { buildLeadsQuery } from '../services/queries/leads.query.js';

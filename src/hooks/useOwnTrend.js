@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { listChartDays, sumDayCounts } from '../../domain/funnel.js';
 import { getOwnSubject, sumCounts } from '../../domain/ranking.js';

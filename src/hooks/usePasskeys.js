@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import { useServices } from '../context/ServicesContext.js';
 import { useSession } from '../context/SessionContext.js';

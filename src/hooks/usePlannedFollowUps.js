@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { useMemo } from 'react';
 
 import { getDueGroup, listPlannedLeads } from '../../domain/reminder.js';

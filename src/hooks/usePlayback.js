@@ -1,7 +1,7 @@
 // `playback` is a store from `createPlaybackStore`, and `day` has a route of at least one point.
 
 import { useFocusEffect } from '@react-navigation/native';
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 

@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit/array';
+import { keyBy } from 'es-toolkit/array/keyBy';
 import { useState } from 'react';
 
 import { useSession } from '../context/SessionContext.js';

@@ -1,4 +1,4 @@
-import { unionBy } from 'es-toolkit/array';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { useState } from 'react';
 
 import { selectCurrentTask } from '../../domain/task.js';

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { zipObject } from 'es-toolkit/array';
+import { zipObject } from 'es-toolkit/array/zipObject';
 import { useEffect } from 'react';
 
 import { LEAD_STATUSES } from '../../domain/leadStatus.js';

@@ -1,6 +1,6 @@
 // Themed style sheets, shared by every instance of a component.
 
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext.js';

@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { orderBy, unionBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { useMemo } from 'react';
 
 import { getTaskDayGroup, sortBySchedule } from '../../domain/task.js';

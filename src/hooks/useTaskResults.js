@@ -2,7 +2,7 @@
 // counted on the server, so their cost does not grow with the number of leads.
 
 import { useQuery } from '@tanstack/react-query';
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { useMemo } from 'react';
 
 import { getTaskPhase } from '../../domain/task.js';

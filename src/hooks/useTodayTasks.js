@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { useMemo } from 'react';
 
 import { getTaskDayGroup, sortBySchedule } from '../../domain/task.js';

@@ -1,5 +1,5 @@
 import { getStateFromPath } from '@react-navigation/native';
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 
 const URL_PREFIX = 'footfall://';
 const PATH_CONFIG = { screens: { JoinTeam: 'join/:code', LeadDetail: 'leads/:leadId([\\w-]+)' } };

@@ -1,7 +1,7 @@
 // A live lead list that is read one page at a time. Each page has its own listener, which keeps
 // its cursors and its limit until the list stops, so loading a page reads no earlier one again.
 
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { LEAD_PAGE_SIZE, buildLeadPageQuery, getLeadCursor } from './queries/leads.query.js';
 

@@ -1,7 +1,8 @@
 // Finds leads, and saves leads, their changes and follow-ups to the upload queue. A form passes
 // the same `id` on every attempt, so repeated taps save one record.
 
-import { orderBy, uniqBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { buildLead, getLeadPhoneId } from '../../domain/lead.js';
 import { getDataKey } from './cache/liveQueries.service.js';

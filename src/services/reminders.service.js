@@ -1,8 +1,10 @@
 // Keeps the phone's pending notifications equal to the planned follow-ups of the user's leads.
 
 import { Mutex } from 'async-mutex';
-import { differenceBy, differenceWith, intersectionBy } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { differenceWith } from 'es-toolkit/array/differenceWith';
+import { intersectionBy } from 'es-toolkit/array/intersectionBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore } from 'zustand/vanilla';
 
 import { selectReminderLeads } from '../../domain/reminder.js';

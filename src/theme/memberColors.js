@@ -1,6 +1,8 @@
 // Route and marker colors. `colors.onAccent` is readable on each of them.
 
-import { groupBy, minBy, sortBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 export const MEMBER_COLORS = [
   '#E8743A',

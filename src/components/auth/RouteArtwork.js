@@ -1,6 +1,6 @@
 // The picture on Sign-in: a day's route through city blocks. It fills the height that is left.
 
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { StyleSheet, View } from 'react-native';
 import { Circle, G, Path, Rect, Svg } from 'react-native-svg';
 

@@ -1,7 +1,7 @@
 // Confirms the photo, then follows the saved check-in until it is uploaded or rejected.
 
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 

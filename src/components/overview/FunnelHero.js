@@ -1,6 +1,6 @@
 // The funnel of the project, or of `teamId`, for a period that the user picks.
 
-import { keyBy } from 'es-toolkit/array';
+import { keyBy } from 'es-toolkit/array/keyBy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

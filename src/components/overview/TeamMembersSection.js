@@ -1,6 +1,7 @@
 // The members of a `useTeamActivity` result with their state and their results for the period.
 
-import { keyBy, sortBy } from 'es-toolkit/array';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

@@ -1,6 +1,6 @@
 // Steps through, or picks one of, the days whose routes are still kept.
 
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,6 +1,6 @@
 // How to keep each manufacturer's battery saver from stopping a shift. This phone's is first.
 
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,7 +1,7 @@
 // Home's section of today's tasks and the newest open major accounts.
 
 import { useNavigation } from '@react-navigation/native';
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,6 +1,6 @@
 // Six digit cells under one invisible input, so that paste and SMS autofill work.
 
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 

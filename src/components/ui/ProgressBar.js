@@ -1,6 +1,6 @@
 // A thin accent bar. `progress` runs from 0 to 1; values outside that range are clamped.
 
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';

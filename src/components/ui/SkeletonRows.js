@@ -1,6 +1,6 @@
 // The loading state of a list of Rows.
 
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

@@ -1,6 +1,6 @@
 // A figure and its label. The figure shrinks to fit the width that the layout gives it.
 
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 

@@ -1,6 +1,6 @@
 // A whole-number field from 0 to `max` that can be typed or stepped.
 
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

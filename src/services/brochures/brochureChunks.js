@@ -1,7 +1,7 @@
 // Transfers the content of an attachment between a file and its chunk documents.
 
-import { chunk } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
 import { Bytes } from 'firebase/firestore/lite';
 
 import { AppError } from '../../../domain/appError.js';

@@ -1,8 +1,9 @@
 // The brochures that are stored on this phone. A file enters the directory only once verified, and
 // under the name that it is shared with.
 
-import { difference, union } from 'es-toolkit/array';
-import { omit } from 'es-toolkit/object';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
+import { omit } from 'es-toolkit/object/omit';
 import { createStore } from 'zustand/vanilla';
 
 import { AppError } from '../../../domain/appError.js';

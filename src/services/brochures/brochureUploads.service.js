@@ -2,7 +2,7 @@
 // and is incomplete meanwhile, so an interruption leaves a hidden document that names every chunk.
 
 import { Mutex } from 'async-mutex';
-import { attemptAsync } from 'es-toolkit/util';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 import { createStore } from 'zustand/vanilla';
 
 import {

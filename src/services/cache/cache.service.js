@@ -6,7 +6,7 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
-import { throttle } from 'es-toolkit/function';
+import { throttle } from 'es-toolkit/function/throttle';
 
 import { getAccessKey } from '../../../domain/scope.js';
 import { DAY_MS, SECOND_MS } from '../../../domain/time.js';

@@ -1,8 +1,9 @@
 // Android cannot read back an AsyncStorage value over 2 MB, so the stored cache is cut to fit. The
 // longest list, usually the user's leads, is stored as a table, which takes about half the space.
 
-import { orderBy, zipObject } from 'es-toolkit/array';
-import { sum } from 'es-toolkit/math';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { zipObject } from 'es-toolkit/array/zipObject';
+import { sum } from 'es-toolkit/math/sum';
 
 const MAX_CACHE_SIZE_BYTES = 1_800_000;
 // The space that the other queries get however long the longest list is.

@@ -1,6 +1,6 @@
 // Single reads and writes. Each reaches the server or throws; none is cached or buffered.
 
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import * as lite from 'firebase/firestore/lite';
 import pTimeout from 'p-timeout';
 

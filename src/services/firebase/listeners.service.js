@@ -1,7 +1,7 @@
 // Realtime listeners. Offline, Firestore reports an empty result from its cache, which is not the
 // server's answer, so those snapshots are never passed on as data.
 
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import * as full from 'firebase/firestore';
 
 import { decodeSnapshot } from '../../../domain/documentCodec.js';

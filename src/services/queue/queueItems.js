@@ -1,7 +1,7 @@
 // One user's queue items. Every change is written to storage before it appears in memory.
 
 import { Mutex } from 'async-mutex';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 
 import { AppError } from '../../../domain/appError.js';
 import { QUEUE_SCHEMA_VERSION, createQueueStorage } from './queueStorage.js';

@@ -1,8 +1,8 @@
 // One AsyncStorage key per item: an enqueue writes only its own item, and no value grows with the
 // length of the queue.
 
-import { chunk } from 'es-toolkit/array';
-import { attempt } from 'es-toolkit/util';
+import { chunk } from 'es-toolkit/array/chunk';
+import { attempt } from 'es-toolkit/util/attempt';
 
 export const QUEUE_SCHEMA_VERSION = 1;
 

@@ -8,7 +8,8 @@
 //   maxBatchSize           optional; 1 by default
 //   isRemovedOnUpload      optional; the items are not kept for screens once uploaded
 
-import { chunk, partition } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
+import { partition } from 'es-toolkit/array/partition';
 
 import { AppError } from '../../../domain/appError.js';
 import { isPermissionDenied } from '../firebase/errors.js';

@@ -1,7 +1,7 @@
 // The phone's copy of the latest day's route, one storage key per hour. A point leaves the queue
 // when it uploads, which can happen while no listener runs, so offline screens read this copy.
 
-import { unionBy } from 'es-toolkit/array';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { createStore } from 'zustand/vanilla';
 
 import { buildRouteSegments } from '../../../domain/routeSegment.js';

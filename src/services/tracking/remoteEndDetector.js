@@ -1,7 +1,7 @@
 // Detects that the running shift was ended elsewhere: by the server, which ends the shift of a
 // member whom it removes, or by another phone on which the user started a later shift.
 
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 
 /** `store` is the tracker's. */
 export function createRemoteEndDetector({ listeners, session, store }) {

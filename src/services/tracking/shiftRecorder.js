@@ -4,7 +4,7 @@
 // A shift's start and end are stored in the recording before they are queued. If the process ends or
 // a write fails in between, the next call queues them.
 
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 
 import { AppError } from '../../../domain/appError.js';
 import { getTrackPointId } from '../../../domain/routeSegment.js';

@@ -5,7 +5,7 @@
 // tracking; and the latest `interruption`, a span without fixes while the app was not open.
 
 import { Mutex } from 'async-mutex';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { createStore } from 'zustand/vanilla';
 
 import { AppError } from '../../../domain/appError.js';

@@ -1,7 +1,7 @@
 // Uploads leads, their changes and follow-ups.
 
-import { clamp } from 'es-toolkit/math';
-import { isEqual } from 'es-toolkit/predicate';
+import { clamp } from 'es-toolkit/math/clamp';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { getLeadPhoneId } from '../../../../domain/lead.js';
 import {
