@@ -4,6 +4,7 @@ import { openTask, openTaskList, pressButton, scrollToText, waitForText } from '
 
 const GROUPS = ['today', 'upcoming', 'past', 'accounts'];
 const COUNTS_DELAY_MS = 1000;
+const TASK_DOCUMENT_PATH = encodeURIComponent('/documents/tasks/');
 
 async function captureLoaded({ page, capture }, stateName) {
   await page.locator('[aria-busy=true]:visible').first().waitFor({ state: 'hidden' });
@@ -78,6 +79,29 @@ export default [
       await pressButton(page, t('tasks:menu.keepOpen'));
       await goOffline();
       await pressButton(page, t('tasks:menu.open'));
+      await capture('offline');
+    },
+  },
+  {
+    name: 'detailStates',
+    login: 'manager',
+    // A past task is not among the stored ones, so its detail needs the server.
+    async run(scene) {
+      const { page, capture, t, stallBackend, restoreBackend, failBackend, goOffline } = scene;
+      await openTaskList(scene);
+      await pressButton(page, t('tasks:list.groups.past'));
+      const rows = page.getByRole('button', { name: 'A/B' });
+      await rows.nth(1).waitFor();
+      await stallBackend(TASK_DOCUMENT_PATH);
+      await rows.first().click();
+      await capture('loading');
+      await restoreBackend();
+      await pressButton(page, t('ui:back'));
+      await failBackend(TASK_DOCUMENT_PATH);
+      await rows.nth(1).click();
+      await waitForText(page, t('loadError.title'));
+      await capture('error');
+      await goOffline();
       await capture('offline');
     },
   },
