@@ -1,24 +1,14 @@
 import { DAY_MS } from '../../domain/time.js';
+import { OTHER_PROJECT_ID, SUPERVISORS } from './support/actors.js';
 import {
-  MEMBERS_OF_ANY_PROJECT,
-  NOBODY,
-  OTHER_PROJECT_ID,
-  PROJECT_MEMBERS,
-  SUPERVISORS,
-} from './support/actors.js';
-import {
-  PROJECT_FILTER,
   buildActorCases,
   buildFieldSetCases,
-  buildFilterCases,
   buildTextCases,
   buildValueCases,
 } from './support/cases.js';
 import { buildTestAttachment } from './support/documents.js';
 import {
   attemptDelete,
-  attemptGet,
-  attemptList,
   attemptSet,
   attemptUpdate,
   seedDocument,
@@ -26,31 +16,6 @@ import {
 } from './support/requests.js';
 
 setUpRulesProject('attachments');
-
-describe('reading attachments', () => {
-  const attachment = buildTestAttachment({ isComplete: true });
-
-  beforeAll(() => seedDocument('attachments', attachment));
-
-  test.each(buildActorCases(PROJECT_MEMBERS))('%s: get by %s', async (expected, actorId) => {
-    expect(await attemptGet(actorId, 'attachments', attachment.id)).toBe(expected);
-  });
-
-  test.each(buildActorCases(MEMBERS_OF_ANY_PROJECT))(
-    '%s: get of a missing document by %s',
-    async (expected, actorId) => {
-      expect(await attemptGet(actorId, 'attachments', 'missing')).toBe(expected);
-    },
-  );
-
-  test.each([
-    ...buildFilterCases([PROJECT_FILTER], PROJECT_MEMBERS),
-    ...buildFilterCases([PROJECT_FILTER, ['isComplete', '==', true]], PROJECT_MEMBERS),
-    ...buildFilterCases([], NOBODY),
-  ])('%s: list by %s filtered on %s', async (expected, actorId, description, filters) => {
-    expect(await attemptList(actorId, 'attachments', filters)).toBe(expected);
-  });
-});
 
 describe('creating an attachment', () => {
   test.each(buildActorCases([...SUPERVISORS, 'otherManager']))(

@@ -1,12 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
-import { ACTOR_IDS, NOBODY, OWNER_AND_SUPERVISORS, TEAM_MEMBERS } from './support/actors.js';
-import {
-  PROJECT_FILTER,
-  buildActorCases,
-  buildFieldSetCases,
-  buildForgeryCases,
-} from './support/cases.js';
+import { ACTOR_IDS, TEAM_MEMBERS } from './support/actors.js';
+import { buildActorCases, buildFieldSetCases, buildForgeryCases } from './support/cases.js';
 import {
   buildTestCheckIn,
   buildTestPhoto,
@@ -15,11 +8,7 @@ import {
 } from './support/documents.js';
 import {
   attemptBatch,
-  attemptDelete,
-  attemptGet,
-  attemptList,
   attemptSet,
-  attemptUpdate,
   buildSet,
   seedDocument,
   setUpRulesProject,
@@ -30,39 +19,6 @@ function attemptCreate(actorId, checkIn, photo) {
 }
 
 setUpRulesProject('checkInPhotos');
-
-describe('a stored photo', () => {
-  const photo = buildTestPhoto({ id: randomUUID() });
-
-  beforeAll(() => seedDocument('checkInPhotos', photo));
-
-  test.each(buildActorCases(OWNER_AND_SUPERVISORS))('%s: get by %s', async (expected, actorId) => {
-    expect(await attemptGet(actorId, 'checkInPhotos', photo.id)).toBe(expected);
-  });
-
-  test("denied: get of a removed member's own document", async () => {
-    const { id } = await seedDocument(
-      'checkInPhotos',
-      buildTestPhoto({ id: randomUUID() }, { userId: 'removedMember' }),
-    );
-
-    expect(await attemptGet('removedMember', 'checkInPhotos', id)).toBe('denied');
-  });
-
-  test.each(buildActorCases(NOBODY))('%s: list by %s', async (expected, actorId) => {
-    expect(await attemptList(actorId, 'checkInPhotos', [PROJECT_FILTER])).toBe(expected);
-  });
-
-  test.each(buildActorCases(NOBODY))('%s: update by %s', async (expected, actorId) => {
-    expect(await attemptUpdate(actorId, 'checkInPhotos', photo.id, { data: createBytes(8) })).toBe(
-      expected,
-    );
-  });
-
-  test.each(buildActorCases(NOBODY))('%s: delete by %s', async (expected, actorId) => {
-    expect(await attemptDelete(actorId, 'checkInPhotos', photo.id)).toBe(expected);
-  });
-});
 
 describe('creating a photo with its check-in', () => {
   const task = buildTestTask({ assigneeIds: ACTOR_IDS });

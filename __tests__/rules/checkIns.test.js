@@ -1,19 +1,10 @@
 import { EARTH_RADIUS_M, toRadians } from '../../domain/geo.js';
+import { ACTOR_IDS, OTHER_TEAM_ID, TEAM_MEMBERS } from './support/actors.js';
 import {
-  ACTOR_IDS,
-  MEMBERS_OF_ANY_PROJECT,
-  NOBODY,
-  OTHER_TEAM_ID,
-  OWNER_AND_SUPERVISORS,
-  TEAM_MEMBERS,
-} from './support/actors.js';
-import {
-  PROJECT_FILTER,
   TRACKING_TIME_CASES,
   buildActorCases,
   buildFieldSetCases,
   buildForgeryCases,
-  buildScopedListCases,
   buildTextCases,
   buildValueCases,
 } from './support/cases.js';
@@ -26,11 +17,7 @@ import {
 } from './support/documents.js';
 import {
   attemptBatch,
-  attemptDelete,
-  attemptGet,
-  attemptList,
   attemptSet,
-  attemptUpdate,
   buildSet,
   seedDocument,
   setUpRulesProject,
@@ -49,53 +36,6 @@ function attemptCreate(actorId, checkIn) {
 }
 
 setUpRulesProject('checkIns');
-
-describe('a stored check-in', () => {
-  const checkIn = buildTestCheckIn(buildTestTask());
-
-  beforeAll(() => seedDocument('checkIns', checkIn));
-
-  test.each(buildActorCases(OWNER_AND_SUPERVISORS))('%s: get by %s', async (expected, actorId) => {
-    expect(await attemptGet(actorId, 'checkIns', checkIn.id)).toBe(expected);
-  });
-
-  test.each(buildActorCases(MEMBERS_OF_ANY_PROJECT))(
-    '%s: get of a missing document by %s',
-    async (expected, actorId) => {
-      expect(await attemptGet(actorId, 'checkIns', 'missing')).toBe(expected);
-    },
-  );
-
-  test("denied: get of a removed member's own document", async () => {
-    const { id } = await seedDocument(
-      'checkIns',
-      buildTestCheckIn(buildTestTask(), { userId: 'removedMember' }),
-    );
-
-    expect(await attemptGet('removedMember', 'checkIns', id)).toBe('denied');
-  });
-
-  test.each(buildScopedListCases(['userId', '==', 'owner']))(
-    '%s: list by %s filtered on %s',
-    async (expected, actorId, description, filters) => {
-      expect(await attemptList(actorId, 'checkIns', filters)).toBe(expected);
-    },
-  );
-
-  test("denied: list of a removed member's own documents", async () => {
-    const filters = [PROJECT_FILTER, ['userId', '==', 'removedMember']];
-
-    expect(await attemptList('removedMember', 'checkIns', filters)).toBe('denied');
-  });
-
-  test.each(buildActorCases(NOBODY))('%s: update by %s', async (expected, actorId) => {
-    expect(await attemptUpdate(actorId, 'checkIns', checkIn.id, { accuracyM: 5 })).toBe(expected);
-  });
-
-  test.each(buildActorCases(NOBODY))('%s: delete by %s', async (expected, actorId) => {
-    expect(await attemptDelete(actorId, 'checkIns', checkIn.id)).toBe(expected);
-  });
-});
 
 describe('creating a check-in', () => {
   const task = buildTestTask({ assigneeIds: ACTOR_IDS, startAt: 0 });

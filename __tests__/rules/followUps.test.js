@@ -1,30 +1,16 @@
-import { randomUUID } from 'node:crypto';
-
 import { DAY_MS } from '../../domain/time.js';
+import { OTHER_PROJECT_ID, PROJECT_MEMBERS } from './support/actors.js';
 import {
-  MEMBERS_OF_ANY_PROJECT,
-  NOBODY,
-  OTHER_PROJECT_ID,
-  PROJECT_ID,
-  PROJECT_MEMBERS,
-} from './support/actors.js';
-import {
-  PROJECT_FILTER,
   RECORD_TIME_CASES,
   buildActorCases,
   buildFieldSetCases,
-  buildFilterCases,
   buildTextCases,
   buildValueCases,
 } from './support/cases.js';
-import { buildTestLead } from './support/documents.js';
+import { buildTestFollowUp, buildTestLead } from './support/documents.js';
 import {
   attemptBatch,
-  attemptDelete,
-  attemptGet,
-  attemptList,
   attemptSet,
-  attemptUpdate,
   buildSet,
   buildUpdate,
   seedDocument,
@@ -32,79 +18,18 @@ import {
 } from './support/requests.js';
 
 const lead = buildTestLead();
-const LEAD_FILTER = ['leadId', '==', lead.id];
-
-function buildFollowUp(overrides) {
-  return {
-    id: randomUUID(),
-    projectId: PROJECT_ID,
-    leadId: lead.id,
-    authorId: 'owner',
-    authorName: 'Li Na',
-    origin: 'field',
-    method: 'call',
-    status: null,
-    note: 'Asked for floor plans',
-    nextAt: null,
-    createdAt: Date.now(),
-    ...overrides,
-  };
-}
 
 function attemptCreate(actorId, overrides) {
-  return attemptSet(actorId, 'followUps', buildFollowUp({ authorId: actorId, ...overrides }));
+  return attemptSet(
+    actorId,
+    'followUps',
+    buildTestFollowUp(lead, { authorId: actorId, ...overrides }),
+  );
 }
 
 setUpRulesProject('followUps');
 
 beforeAll(() => seedDocument('leads', lead));
-
-describe('a stored follow-up', () => {
-  const followUp = buildFollowUp();
-
-  beforeAll(() => seedDocument('followUps', followUp));
-
-  test.each(buildActorCases(PROJECT_MEMBERS))('%s: get by %s', async (expected, actorId) => {
-    expect(await attemptGet(actorId, 'followUps', followUp.id)).toBe(expected);
-  });
-
-  test.each(buildActorCases(MEMBERS_OF_ANY_PROJECT))(
-    '%s: get of a missing document by %s',
-    async (expected, actorId) => {
-      expect(await attemptGet(actorId, 'followUps', 'missing')).toBe(expected);
-    },
-  );
-
-  test("denied: get of a removed member's own document", async () => {
-    const { id } = await seedDocument('followUps', buildFollowUp({ authorId: 'removedMember' }));
-
-    expect(await attemptGet('removedMember', 'followUps', id)).toBe('denied');
-  });
-
-  test.each([
-    ...buildFilterCases([PROJECT_FILTER, LEAD_FILTER], PROJECT_MEMBERS),
-    ...buildFilterCases([PROJECT_FILTER], NOBODY),
-    ...buildFilterCases([LEAD_FILTER], NOBODY),
-  ])('%s: list by %s filtered on %s', async (expected, actorId, description, filters) => {
-    expect(await attemptList(actorId, 'followUps', filters)).toBe(expected);
-  });
-
-  test.each([
-    ['allowed', 'equals that of a queued lead', ['leadId', '==', 'missing']],
-    ['denied', 'has only a lower bound', ['leadId', '>', '0']],
-    ['denied', 'only excludes a value', ['leadId', '!=', 'missing']],
-  ])('%s: list where leadId %s', async (expected, description, filter) => {
-    expect(await attemptList('owner', 'followUps', [PROJECT_FILTER, filter])).toBe(expected);
-  });
-
-  test.each(buildActorCases(NOBODY))('%s: update by %s', async (expected, actorId) => {
-    expect(await attemptUpdate(actorId, 'followUps', followUp.id, { note: '' })).toBe(expected);
-  });
-
-  test.each(buildActorCases(NOBODY))('%s: delete by %s', async (expected, actorId) => {
-    expect(await attemptDelete(actorId, 'followUps', followUp.id)).toBe(expected);
-  });
-});
 
 describe('creating a follow-up', () => {
   test.each(buildActorCases(PROJECT_MEMBERS))('%s: create by %s', async (expected, actorId) => {
@@ -112,7 +37,7 @@ describe('creating a follow-up', () => {
   });
 
   test.each([
-    ...buildFieldSetCases(buildFollowUp()),
+    ...buildFieldSetCases(buildTestFollowUp(lead)),
     ...buildTextCases('authorName', 40),
     ...buildTextCases('note', 2000),
     ...buildValueCases('authorId', { denied: ['teammate', null] }),
@@ -147,7 +72,7 @@ describe('creating a follow-up', () => {
     '%s: create together with a lead update by %s',
     async (expected, actorId) => {
       const { id } = await seedDocument('leads', buildTestLead());
-      const followUp = buildFollowUp({ leadId: id, authorId: actorId });
+      const followUp = buildTestFollowUp(lead, { leadId: id, authorId: actorId });
       const writes = [
         buildSet('followUps', followUp),
         buildUpdate('leads', id, {

@@ -1,19 +1,15 @@
 import { getLeadPhoneId } from '../../domain/lead.js';
-import { NOBODY, OTHER_PROJECT_ID, PROJECT_MEMBERS, TEAM_MEMBERS } from './support/actors.js';
-import { PROJECT_FILTER, buildActorCases, buildFieldSetCases } from './support/cases.js';
+import { OTHER_PROJECT_ID, TEAM_MEMBERS } from './support/actors.js';
+import { buildActorCases, buildFieldSetCases } from './support/cases.js';
 import { buildTestLead, buildTestLeadPhone } from './support/documents.js';
+import { seedLead } from './support/leads.js';
 import {
   attemptBatch,
-  attemptDelete,
-  attemptGet,
-  attemptList,
   attemptSet,
-  attemptUpdate,
   buildDelete,
   buildSet,
   buildUpdate,
   seedDocument,
-  seedWrites,
   setUpRulesProject,
 } from './support/requests.js';
 
@@ -25,55 +21,6 @@ function attemptCreate(actorId, lead, overrides) {
 }
 
 setUpRulesProject('leadPhones');
-
-describe('a stored phone reservation', () => {
-  const lead = buildTestLead();
-  const reservation = buildTestLeadPhone(lead);
-
-  beforeAll(() => seedWrites([buildSet('leads', lead), buildSet('leadPhones', reservation)]));
-
-  test.each(buildActorCases(PROJECT_MEMBERS))('%s: get by %s', async (expected, actorId) => {
-    expect(await attemptGet(actorId, 'leadPhones', reservation.id)).toBe(expected);
-  });
-
-  test.each(buildActorCases(PROJECT_MEMBERS))(
-    '%s: get of an unreserved phone by %s',
-    async (expected, actorId) => {
-      expect(await attemptGet(actorId, 'leadPhones', getLeadPhoneId(buildTestLead()))).toBe(
-        expected,
-      );
-    },
-  );
-
-  test.each(buildActorCases(NOBODY))('%s: list by %s', async (expected, actorId) => {
-    expect(await attemptList(actorId, 'leadPhones', [PROJECT_FILTER])).toBe(expected);
-  });
-
-  test.each(buildActorCases(NOBODY))('%s: update by %s', async (expected, actorId) => {
-    expect(await attemptUpdate(actorId, 'leadPhones', reservation.id, { leadId: 'other' })).toBe(
-      expected,
-    );
-  });
-
-  test.each(buildActorCases(NOBODY))(
-    '%s: delete without the lead by %s',
-    async (expected, actorId) => {
-      expect(await attemptDelete(actorId, 'leadPhones', reservation.id)).toBe(expected);
-    },
-  );
-
-  test('denied: delete together with the soft delete of another lead', async () => {
-    const otherLead = await seedDocument('leads', buildTestLead());
-    const otherReservation = await seedDocument('leadPhones', buildTestLeadPhone(otherLead));
-    const writes = [
-      buildUpdate('leads', otherLead.id, { deleted: true }),
-      buildDelete('leadPhones', otherReservation.id),
-      buildDelete('leadPhones', reservation.id),
-    ];
-
-    expect(await attemptBatch('owner', writes)).toBe('denied');
-  });
-});
 
 describe('creating a phone reservation with its lead', () => {
   test.each(buildActorCases(TEAM_MEMBERS))('%s: create by %s', async (expected, actorId) => {
@@ -113,4 +60,16 @@ describe('creating a phone reservation with its lead', () => {
 
     expect(await attemptBatch('owner', writes)).toBe('denied');
   });
+});
+
+test('denied: delete together with the soft delete of another lead', async () => {
+  const lead = await seedLead();
+  const otherLead = await seedLead();
+  const writes = [
+    buildUpdate('leads', otherLead.id, { deleted: true }),
+    buildDelete('leadPhones', getLeadPhoneId(otherLead)),
+    buildDelete('leadPhones', getLeadPhoneId(lead)),
+  ];
+
+  expect(await attemptBatch('owner', writes)).toBe('denied');
 });

@@ -1,21 +1,11 @@
 import { HOUR_MS } from '../../domain/time.js';
+import { OTHER_PROJECT_ID, TEAM_MEMBERS } from './support/actors.js';
 import {
-  MEMBERS_OF_ANY_PROJECT,
-  NOBODY,
-  OTHER_PROJECT_ID,
-  PROJECT_MEMBERS,
-  SUPERVISORS,
-  TEAM_MEMBERS,
-} from './support/actors.js';
-import {
-  PROJECT_FILTER,
   RECORD_TIME_CASES,
-  TEAM_FILTER,
   buildActorCases,
   buildFieldSetCases,
   buildForgeryCases,
   buildPositionCases,
-  buildScopedListCases,
   buildTextCases,
   buildValueCases,
 } from './support/cases.js';
@@ -28,71 +18,13 @@ import {
   buildCreateWrites,
   seedLead,
 } from './support/leads.js';
-import {
-  attemptBatch,
-  attemptCount,
-  attemptDelete,
-  attemptGet,
-  attemptList,
-  attemptSet,
-  seedDocument,
-  setUpRulesProject,
-} from './support/requests.js';
+import { attemptBatch, attemptSet, setUpRulesProject } from './support/requests.js';
 
 function attemptCreate(actorId, lead) {
   return attemptBatch(actorId, buildCreateWrites(lead));
 }
 
 setUpRulesProject('leads');
-
-describe('a stored lead', () => {
-  const lead = buildTestLead();
-
-  beforeAll(() => seedDocument('leads', lead));
-
-  test.each(buildActorCases(PROJECT_MEMBERS))('%s: get by %s', async (expected, actorId) => {
-    expect(await attemptGet(actorId, 'leads', lead.id)).toBe(expected);
-  });
-
-  test.each(buildActorCases(MEMBERS_OF_ANY_PROJECT))(
-    '%s: get of a missing document by %s',
-    async (expected, actorId) => {
-      expect(await attemptGet(actorId, 'leads', 'missing')).toBe(expected);
-    },
-  );
-
-  test("denied: get of a removed member's own document", async () => {
-    const { id } = await seedDocument('leads', buildTestLead({ ownerId: 'removedMember' }));
-
-    expect(await attemptGet('removedMember', 'leads', id)).toBe('denied');
-  });
-
-  test.each(buildScopedListCases(['ownerId', '==', 'owner']))(
-    '%s: list by %s filtered on %s',
-    async (expected, actorId, description, filters) => {
-      expect(await attemptList(actorId, 'leads', filters)).toBe(expected);
-    },
-  );
-
-  test("denied: list of a removed member's own documents", async () => {
-    const filters = [PROJECT_FILTER, ['ownerId', '==', 'removedMember']];
-
-    expect(await attemptList('removedMember', 'leads', filters)).toBe('denied');
-  });
-
-  test.each(buildActorCases(SUPERVISORS))(
-    '%s: count of a search in the team by %s',
-    async (expected, actorId) => {
-      const filters = [PROJECT_FILTER, TEAM_FILTER, ['searchTokens', 'array-contains', 'chen']];
-
-      expect(await attemptCount(actorId, 'leads', filters)).toBe(expected);
-    },
-  );
-
-  test.each(buildActorCases(NOBODY))('%s: delete by %s', async (expected, actorId) => {
-    expect(await attemptDelete(actorId, 'leads', lead.id)).toBe(expected);
-  });
-});
 
 describe('creating a lead', () => {
   test.each(buildActorCases(TEAM_MEMBERS))('%s: create by %s', async (expected, actorId) => {

@@ -1,30 +1,15 @@
 import { DAY_MS, HOUR_MS } from '../../domain/time.js';
+import { TEAM_MEMBERS } from './support/actors.js';
 import {
-  MEMBERS_OF_ANY_PROJECT,
-  NOBODY,
-  OWNER_AND_SUPERVISORS,
-  TEAM_MEMBERS,
-} from './support/actors.js';
-import {
-  PROJECT_FILTER,
   TRACKING_TIME_CASES,
   buildActorCases,
   buildFieldSetCases,
   buildForgeryCases,
-  buildScopedListCases,
   buildTextCases,
   buildValueCases,
 } from './support/cases.js';
 import { PROJECT, buildTestShift } from './support/documents.js';
-import {
-  attemptDelete,
-  attemptGet,
-  attemptList,
-  attemptSet,
-  attemptUpdate,
-  seedDocument,
-  setUpRulesProject,
-} from './support/requests.js';
+import { attemptSet, attemptUpdate, seedDocument, setUpRulesProject } from './support/requests.js';
 
 function attemptEnd(actorId, shift, overrides) {
   return attemptUpdate(actorId, 'shifts', shift.id, {
@@ -35,46 +20,6 @@ function attemptEnd(actorId, shift, overrides) {
 }
 
 setUpRulesProject('shifts');
-
-describe('a stored shift', () => {
-  const shift = buildTestShift();
-
-  beforeAll(() => seedDocument('shifts', shift));
-
-  test.each(buildActorCases(OWNER_AND_SUPERVISORS))('%s: get by %s', async (expected, actorId) => {
-    expect(await attemptGet(actorId, 'shifts', shift.id)).toBe(expected);
-  });
-
-  test.each(buildActorCases(MEMBERS_OF_ANY_PROJECT))(
-    '%s: get of a missing document by %s',
-    async (expected, actorId) => {
-      expect(await attemptGet(actorId, 'shifts', 'missing')).toBe(expected);
-    },
-  );
-
-  test("denied: get of a removed member's own document", async () => {
-    const { id } = await seedDocument('shifts', buildTestShift({ userId: 'removedMember' }));
-
-    expect(await attemptGet('removedMember', 'shifts', id)).toBe('denied');
-  });
-
-  test.each(buildScopedListCases(['userId', '==', 'owner']))(
-    '%s: list by %s filtered on %s',
-    async (expected, actorId, description, filters) => {
-      expect(await attemptList(actorId, 'shifts', filters)).toBe(expected);
-    },
-  );
-
-  test("denied: list of a removed member's own documents", async () => {
-    const filters = [PROJECT_FILTER, ['userId', '==', 'removedMember']];
-
-    expect(await attemptList('removedMember', 'shifts', filters)).toBe('denied');
-  });
-
-  test.each(buildActorCases(NOBODY))('%s: delete by %s', async (expected, actorId) => {
-    expect(await attemptDelete(actorId, 'shifts', shift.id)).toBe(expected);
-  });
-});
 
 describe('starting a shift', () => {
   const { expiresAt } = buildTestShift();

@@ -4,28 +4,17 @@ import { range } from 'es-toolkit/math';
 import { deleteField } from 'firebase/firestore';
 
 import { DAY_MS } from '../../domain/time.js';
-import { MEMBERS_OF_ANY_PROJECT, NOBODY, OWNER_AND_SUPERVISORS } from './support/actors.js';
 import {
-  PROJECT_FILTER,
   RECORD_TIME_CASES,
   buildActorCases,
   buildFieldSetCases,
   buildForgeryCases,
   buildPositionCases,
-  buildScopedListCases,
   buildTextCases,
   buildValueCases,
 } from './support/cases.js';
 import { POSITION, buildTestMajorAccountTask, buildTestTask } from './support/documents.js';
-import {
-  attemptDelete,
-  attemptGet,
-  attemptList,
-  attemptSet,
-  attemptUpdate,
-  seedDocument,
-  setUpRulesProject,
-} from './support/requests.js';
+import { attemptSet, attemptUpdate, seedDocument, setUpRulesProject } from './support/requests.js';
 
 const AREA_FIELDS = { mode: 'route', area: '{"type":"Polygon"}', pointLat: null, pointLng: null };
 
@@ -37,43 +26,6 @@ function buildAssignees(count) {
 }
 
 setUpRulesProject('tasks');
-
-describe('a stored task', () => {
-  const task = buildTestTask({
-    assigneeIds: ['owner', 'removedMember'],
-    assigneeNames: ['Li Na', 'Wu Lei'],
-  });
-
-  beforeAll(() => seedDocument('tasks', task));
-
-  test.each(buildActorCases(OWNER_AND_SUPERVISORS))('%s: get by %s', async (expected, actorId) => {
-    expect(await attemptGet(actorId, 'tasks', task.id)).toBe(expected);
-  });
-
-  test.each(buildActorCases(MEMBERS_OF_ANY_PROJECT))(
-    '%s: get of a missing document by %s',
-    async (expected, actorId) => {
-      expect(await attemptGet(actorId, 'tasks', 'missing')).toBe(expected);
-    },
-  );
-
-  test.each(buildScopedListCases(['assigneeIds', 'array-contains', 'owner']))(
-    '%s: list by %s filtered on %s',
-    async (expected, actorId, description, filters) => {
-      expect(await attemptList(actorId, 'tasks', filters)).toBe(expected);
-    },
-  );
-
-  test("denied: list of a removed member's own documents", async () => {
-    const filters = [PROJECT_FILTER, ['assigneeIds', 'array-contains', 'removedMember']];
-
-    expect(await attemptList('removedMember', 'tasks', filters)).toBe('denied');
-  });
-
-  test.each(buildActorCases(NOBODY))('%s: delete by %s', async (expected, actorId) => {
-    expect(await attemptDelete(actorId, 'tasks', task.id)).toBe(expected);
-  });
-});
 
 describe('creating an assigned task', () => {
   test.each(buildActorCases(['manager']))('%s: create by %s', async (expected, actorId) => {

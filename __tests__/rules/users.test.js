@@ -1,74 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import { deleteField } from 'firebase/firestore';
 
-import {
-  NOBODY,
-  OTHER_PROJECT_ID,
-  OTHER_TEAM_ID,
-  OWNER_AND_SUPERVISORS,
-  PROJECT_ID,
-  SUPERVISORS,
-  USERS,
-} from './support/actors.js';
-import {
-  PROJECT_FILTER,
-  TEAM_FILTER,
-  buildActorCases,
-  buildFilterCases,
-  buildTextCases,
-  buildValueCases,
-} from './support/cases.js';
-import {
-  attemptDelete,
-  attemptGet,
-  attemptList,
-  attemptSet,
-  attemptUpdate,
-  setUpRulesProject,
-} from './support/requests.js';
+import { OTHER_PROJECT_ID, OTHER_TEAM_ID, PROJECT_ID, USERS } from './support/actors.js';
+import { buildActorCases, buildTextCases, buildValueCases } from './support/cases.js';
+import { attemptSet, attemptUpdate, setUpRulesProject } from './support/requests.js';
 
 setUpRulesProject('users');
-
-describe('reading users', () => {
-  test.each(buildActorCases(OWNER_AND_SUPERVISORS))(
-    '%s: get of a team member by %s',
-    async (expected, actorId) => {
-      expect(await attemptGet(actorId, 'users', 'owner')).toBe(expected);
-    },
-  );
-
-  test.each(buildActorCases(['teamless']))(
-    '%s: get of a user without a project by %s',
-    async (expected, actorId) => {
-      expect(await attemptGet(actorId, 'users', 'teamless')).toBe(expected);
-    },
-  );
-
-  test("allowed: get of the caller's own missing document", async () => {
-    expect(await attemptGet('newUser', 'users', 'newUser')).toBe('allowed');
-  });
-
-  test.each([
-    ...buildFilterCases([PROJECT_FILTER, TEAM_FILTER], SUPERVISORS),
-    ...buildFilterCases([PROJECT_FILTER], ['director']),
-    ...buildFilterCases([], NOBODY),
-  ])('%s: list by %s filtered on %s', async (expected, actorId, description, filters) => {
-    expect(await attemptList(actorId, 'users', filters)).toBe(expected);
-  });
-
-  test.each(buildActorCases(NOBODY))(
-    '%s: list of users without a project by %s',
-    async (expected, actorId) => {
-      const filters = [
-        ['projectId', '==', null],
-        ['teamId', '==', null],
-      ];
-
-      expect(await attemptList(actorId, 'users', filters)).toBe(expected);
-    },
-  );
-});
 
 describe('writing users', () => {
   test.each(buildActorCases(['owner']))(
@@ -112,13 +48,5 @@ describe('writing users', () => {
 
   test("denied: create of the caller's own document", async () => {
     expect(await attemptSet('newUser', 'users', { ...USERS[0], id: 'newUser' })).toBe('denied');
-  });
-
-  test.each(buildActorCases(NOBODY))('%s: create by %s', async (expected, actorId) => {
-    expect(await attemptSet(actorId, 'users', { ...USERS[0], id: randomUUID() })).toBe(expected);
-  });
-
-  test.each(buildActorCases(NOBODY))('%s: delete by %s', async (expected, actorId) => {
-    expect(await attemptDelete(actorId, 'users', 'owner')).toBe(expected);
   });
 });

@@ -1,18 +1,7 @@
 // Tables for `test.each`. A row is [expected outcome, description or actor ID, ...inputs].
 
 import { DAY_MS, MINUTE_MS } from '../../../domain/time.js';
-import {
-  ACTOR_IDS,
-  NOBODY,
-  OTHER_PROJECT_ID,
-  OTHER_TEAM_ID,
-  PROJECT_ID,
-  SUPERVISORS,
-  TEAM_ID,
-} from './actors.js';
-
-export const PROJECT_FILTER = ['projectId', '==', PROJECT_ID];
-export const TEAM_FILTER = ['teamId', '==', TEAM_ID];
+import { ACTOR_IDS, OTHER_PROJECT_ID, OTHER_TEAM_ID } from './actors.js';
 
 /** Rows of [expected, description, offsetMs] for times on leads, follow-ups, tasks and brochures. */
 export const RECORD_TIME_CASES = [
@@ -31,22 +20,6 @@ export const TRACKING_TIME_CASES = [
 /** Returns one row of [expected, actorId] per actor. */
 export function buildActorCases(allowedActorIds) {
   return ACTOR_IDS.map((id) => [allowedActorIds.includes(id) ? 'allowed' : 'denied', id]);
-}
-
-/** Returns one row of [expected, actorId, description, filters] per actor. */
-export function buildFilterCases(filters, allowedActorIds) {
-  const description = filters.map(([field]) => field).join(' and ') || 'nothing';
-  return buildActorCases(allowedActorIds).map((row) => [...row, description, filters]);
-}
-
-/** Returns the list cases of a collection that the owner, their manager and the director read. */
-export function buildScopedListCases(ownerFilter) {
-  return [
-    ...buildFilterCases([PROJECT_FILTER, ownerFilter], ['owner', 'director']),
-    ...buildFilterCases([PROJECT_FILTER, TEAM_FILTER], SUPERVISORS),
-    ...buildFilterCases([PROJECT_FILTER], ['director']),
-    ...buildFilterCases([], NOBODY),
-  ];
 }
 
 // The remaining functions return rows of [expected, description, field overrides].

@@ -7,6 +7,7 @@ import { Bytes, serverTimestamp } from 'firebase/firestore';
 import { getAfternoonUtcOffsetMinutes } from '../../../dev/seed/timeZone.js';
 import { buildLead, getLeadPhoneId } from '../../../domain/lead.js';
 import { getPeriodKeys, getPeriodRange } from '../../../domain/period.js';
+import { buildRouteSegments, buildTrackPoint } from '../../../domain/routeSegment.js';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time.js';
 import { PROJECT_ID, TEAM_SCOPE } from './actors.js';
 
@@ -119,7 +120,7 @@ export function buildTestShift({
 }
 
 /** Returns a point as the tracker records it, the input of `domain/routeSegment.js`. */
-export function buildTestPoint(recordedAt) {
+function buildRecordedPoint(recordedAt) {
   return {
     ...POSITION,
     accuracyM: 10,
@@ -128,6 +129,16 @@ export function buildTestPoint(recordedAt) {
     isMocked: false,
     followsGap: false,
   };
+}
+
+export function buildTestPoint(shift, recordedAt = shift.startedAt) {
+  const point = buildTrackPoint(shift, buildRecordedPoint(recordedAt));
+  return { ...point, uploadedAt: serverTimestamp() };
+}
+
+export function buildTestSegment(shift, recordedAt = shift.startedAt) {
+  const [segment] = buildRouteSegments(shift, [buildRecordedPoint(recordedAt)]);
+  return { ...segment, uploadedAt: serverTimestamp() };
 }
 
 export function buildTestLead({ createdAt = Date.now(), ...overrides } = {}) {
@@ -147,6 +158,23 @@ export function buildTestLead({ createdAt = Date.now(), ...overrides } = {}) {
 
 export function buildTestLeadPhone(lead, overrides) {
   return { id: getLeadPhoneId(lead), projectId: lead.projectId, leadId: lead.id, ...overrides };
+}
+
+export function buildTestFollowUp(lead, overrides) {
+  return {
+    id: randomUUID(),
+    projectId: PROJECT_ID,
+    leadId: lead.id,
+    authorId: 'owner',
+    authorName: 'Li Na',
+    origin: 'field',
+    method: 'call',
+    status: null,
+    note: 'Asked for floor plans',
+    nextAt: null,
+    createdAt: Date.now(),
+    ...overrides,
+  };
 }
 
 export function buildTestAttachment(overrides) {

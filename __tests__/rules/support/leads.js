@@ -1,4 +1,4 @@
-// Lead states and writes shared by leads.test.js and leadUpdates.test.js.
+// Lead states and writes shared by the tests of leads and their phone reservations.
 
 import { getLeadPhoneId } from '../../../domain/lead.js';
 import { DAY_MS, HOUR_MS } from '../../../domain/time.js';

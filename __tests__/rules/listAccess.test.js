@@ -1,0 +1,99 @@
+import { NOBODY, PROJECT_ID, PROJECT_MEMBERS, SUPERVISORS, TEAM_ID } from './support/actors.js';
+import { buildActorCases } from './support/cases.js';
+import { attemptCount, attemptList, setUpRulesProject } from './support/requests.js';
+import {
+  SERVER_COLLECTIONS,
+  STORED_DOCUMENTS,
+  seedStoredDocuments,
+} from './support/storedDocuments.js';
+
+const PROJECT_FILTER = ['projectId', '==', PROJECT_ID];
+const TEAM_FILTER = ['teamId', '==', TEAM_ID];
+const LEAD_FILTER = ['leadId', '==', STORED_DOCUMENTS.leads.id];
+const INVITE_FILTER = ['inviteCode', '==', STORED_DOCUMENTS.teams.inviteCode];
+const NO_MEMBERSHIP_FILTERS = [
+  ['projectId', '==', null],
+  ['teamId', '==', null],
+];
+
+setUpRulesProject('listAccess');
+
+beforeAll(seedStoredDocuments);
+
+describe.each([
+  ['checkIns', 'userId', '=='],
+  ['leads', 'ownerId', '=='],
+  ['routeSegments', 'userId', '=='],
+  ['shifts', 'userId', '=='],
+  ['tasks', 'assigneeIds', 'array-contains'],
+  ['trackPoints', 'userId', '=='],
+])('%s', (path, ownerField, operator) => {
+  describe.each([
+    ['of the owner', [PROJECT_FILTER, [ownerField, operator, 'owner']], ['owner', 'director']],
+    ['of the team', [PROJECT_FILTER, TEAM_FILTER], SUPERVISORS],
+    ['of the project', [PROJECT_FILTER], ['director']],
+    ['without a filter', [], NOBODY],
+  ])('%s', (description, filters, allowedActorIds) => {
+    test.each(buildActorCases(allowedActorIds))('%s: list by %s', async (expected, actorId) => {
+      expect(await attemptList(actorId, path, filters)).toBe(expected);
+    });
+  });
+
+  test("denied: list of a removed member's own documents", async () => {
+    const filters = [PROJECT_FILTER, [ownerField, operator, 'removedMember']];
+
+    expect(await attemptList('removedMember', path, filters)).toBe('denied');
+  });
+});
+
+describe.each([
+  ['attachments', 'of the project', [PROJECT_FILTER], PROJECT_MEMBERS],
+  ['attachments', 'if complete', [PROJECT_FILTER, ['isComplete', '==', true]], PROJECT_MEMBERS],
+  ['attachments', 'without a filter', [], NOBODY],
+  ['checkInPhotos', 'of the project', [PROJECT_FILTER], NOBODY],
+  ['followUps', 'of a lead in the project', [PROJECT_FILTER, LEAD_FILTER], PROJECT_MEMBERS],
+  ['followUps', 'of the project', [PROJECT_FILTER], NOBODY],
+  ['followUps', 'of a lead in any project', [LEAD_FILTER], NOBODY],
+  ['leadPhones', 'of the project', [PROJECT_FILTER], NOBODY],
+  ['majorAccounts', 'of the project', [PROJECT_FILTER], NOBODY],
+  ['passkeys', 'of the owner', [['userId', '==', 'owner']], ['owner']],
+  ['passkeys', 'of a removed member', [['userId', '==', 'removedMember']], ['removedMember']],
+  ['passkeys', 'without a filter', [], NOBODY],
+  ['projects', 'without a filter', [], NOBODY],
+  ['rankings', 'of the project', [PROJECT_FILTER], PROJECT_MEMBERS],
+  ['rankings', 'without a filter', [], NOBODY],
+  ['teams', 'of the project', [PROJECT_FILTER], ['director']],
+  ['teams', 'with an invite code', [INVITE_FILTER], NOBODY],
+  [
+    'trackPoints',
+    'since a time',
+    [PROJECT_FILTER, TEAM_FILTER, ['uploadedAt', '>=', 0]],
+    SUPERVISORS,
+  ],
+  ['users', 'of the team', [PROJECT_FILTER, TEAM_FILTER], SUPERVISORS],
+  ['users', 'of the project', [PROJECT_FILTER], ['director']],
+  ['users', 'without a project', NO_MEMBERSHIP_FILTERS, NOBODY],
+  ['users', 'without a filter', [], NOBODY],
+  ...SERVER_COLLECTIONS.map((path) => [path, 'of the project', [PROJECT_FILTER], NOBODY]),
+])('%s %s', (path, description, filters, allowedActorIds) => {
+  test.each(buildActorCases(allowedActorIds))('%s: list by %s', async (expected, actorId) => {
+    expect(await attemptList(actorId, path, filters)).toBe(expected);
+  });
+});
+
+test.each([
+  ['allowed', 'equals that of a queued lead', ['leadId', '==', 'missing']],
+  ['denied', 'has only a lower bound', ['leadId', '>', '0']],
+  ['denied', 'only excludes a value', ['leadId', '!=', 'missing']],
+])('%s: list of followUps where leadId %s', async (expected, description, filter) => {
+  expect(await attemptList('owner', 'followUps', [PROJECT_FILTER, filter])).toBe(expected);
+});
+
+test.each(buildActorCases(SUPERVISORS))(
+  "%s: count of a search in the team's leads by %s",
+  async (expected, actorId) => {
+    const filters = [PROJECT_FILTER, TEAM_FILTER, ['searchTokens', 'array-contains', 'chen']];
+
+    expect(await attemptCount(actorId, 'leads', filters)).toBe(expected);
+  },
+);
