@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { COUNT_FIELDS } from '../../../domain/ranking.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import Card from '../ui/Card.js';
 import Skeleton from '../ui/Skeleton.js';
@@ -27,12 +28,13 @@ function useHasInlineBars({ counts, dailyCounts }) {
 function MetricTile({ field, trend }) {
   const { t } = useTranslation('performance');
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const hasInlineBars = useHasInlineBars(trend);
   const metric = t(`common:metrics.${field}`);
   const values = trend.dailyCounts.map((counts) => counts[field]);
 
   return (
-    <Card style={styles.tile}>
+    <Card style={[styles.tile, isLargeText && styles.fullWidthTile]}>
       <Stat size="large" label={metric} value={trend.counts[field]} />
       <DailyBars
         values={values}
@@ -67,6 +69,7 @@ export default function MetricTiles({ trend }) {
 const createStyles = ({ spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.xs, paddingBottom: 10 },
+  fullWidthTile: { flexBasis: '100%' },
   inlineBars: { position: 'absolute', right: 13, bottom: 16, width: INLINE_BARS_WIDTH },
   labelSkeleton: { marginVertical: spacing.xs },
 });

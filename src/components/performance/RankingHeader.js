@@ -86,6 +86,6 @@ export default function RankingHeader({ ranking, onShowOwnRow }) {
 const createStyles = ({ spacing }) => ({
   controls: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   info: { marginLeft: -spacing.lg, marginRight: 'auto' },
-  scope: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  scopeName: { flex: 1 },
+  scope: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  scopeName: { flexGrow: 1, flexShrink: 1 },
 });

@@ -27,11 +27,23 @@ export default function Row({
   const styles = useStyles(createStyles);
   const isLargeText = useIsLargeText();
   const maxLineCount = isLargeText ? 4 : 2;
+  const isActionWrapping = isLargeText && Boolean(action);
   const Content = onPress ? Touchable : View;
 
   return (
-    <View style={[styles.row, hasDivider && styles.divider, style]}>
-      <Content onPress={onPress} style={styles.content} {...contentProps}>
+    <View
+      style={[
+        styles.row,
+        isActionWrapping && styles.wrappingRow,
+        hasDivider && styles.divider,
+        style,
+      ]}
+    >
+      <Content
+        onPress={onPress}
+        style={[styles.content, isActionWrapping && styles.wideContent]}
+        {...contentProps}
+      >
         {leading}
         <View style={styles.text}>
           <View style={[styles.titleLine, isLargeText && styles.wrappingLine]}>
@@ -60,6 +72,12 @@ export default function Row({
 
 const createStyles = ({ colors, sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  wrappingRow: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    paddingBottom: spacing.sm,
+  },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   content: {
     flex: 1,
@@ -69,6 +87,8 @@ const createStyles = ({ colors, sizes, spacing }) => ({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  // Leaves room for an icon button, and moves a text button to the next line.
+  wideContent: { flexBasis: '75%' },
   text: { flex: 1, gap: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1, minWidth: 0 },
