@@ -225,6 +225,6 @@ describe("a member's day", () => {
 
     await openMemberReplay(manager);
 
-    expect(await screen.findByText(/came from a mock-location app/)).toBeOnTheScreen();
+    expect(await screen.findByText(/came from an app that simulates location/)).toBeOnTheScreen();
   });
 });
