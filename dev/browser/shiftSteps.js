@@ -9,7 +9,7 @@ const STEP_DISTANCE_M = 26;
 function buildFixes(startedAt) {
   const walker = createStreetWalker({
     start: { column: 1, row: 1 },
-    bounds: { west: -3, east: 7, north: 0, south: 4 },
+    bounds: { west: 0, east: 6, north: -2, south: 2 },
     random: createRandom(7_000_003),
   });
   return Array.from({ length: SHIFT_DURATION_MS / FIX_INTERVAL_MS }, (_, index) => ({
