@@ -50,6 +50,7 @@ export default function InviteCard({ ref, team }) {
         <AppText
           selectable
           adjustsFontSizeToFit
+          allowFontScaling={false}
           numberOfLines={1}
           variant="largeTitle"
           align="center"

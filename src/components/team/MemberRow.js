@@ -33,7 +33,7 @@ export default function MemberRow({ member, scope, shift, isStateKnown, onPress 
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
       caption={getCaption()}
-      trailing={isStateKnown ? <MemberStateBadge state={state} /> : null}
+      titleTrailing={isStateKnown ? <MemberStateBadge state={state} /> : null}
       onPress={onPress}
     />
   );

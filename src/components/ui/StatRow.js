@@ -22,7 +22,8 @@ export default function StatRow({ items }) {
   const characterCount = getMaxLength(items.map(({ value }) => String(value)));
   const maxWordLength = getMaxLength(items.flatMap(({ label }) => label.split(' ')));
   const columnWidth = (width + spacing.sm) / items.length - spacing.sm;
-  const isGrid = width > 0 && maxWordLength * LABEL_CHARACTER_WIDTH * fontScale > columnWidth;
+  const maxWordWidth = maxWordLength * LABEL_CHARACTER_WIDTH * fontScale;
+  const isGrid = width > 0 && maxWordWidth > columnWidth;
 
   return (
     <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.row}>
@@ -33,7 +34,7 @@ export default function StatRow({ items }) {
           value={value}
           color={color}
           characterCount={characterCount}
-          style={isGrid ? styles.gridCell : styles.column}
+          style={isGrid ? [styles.gridCell, { minWidth: maxWordWidth }] : styles.column}
         />
       ))}
     </View>
@@ -43,5 +44,5 @@ export default function StatRow({ items }) {
 const createStyles = ({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   column: { flexBasis: 0 },
-  gridCell: { flexGrow: 0, flexBasis: '47%' },
+  gridCell: { flexBasis: '47%' },
 });
