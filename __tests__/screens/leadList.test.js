@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 
@@ -85,7 +86,9 @@ describe('prospector', () => {
     const { services } = await renderApp({ user: prospector });
     const wrapper = ({ children }) => (
       <ServicesContext value={services}>
-        <SessionProvider>{children}</SessionProvider>
+        <QueryClientProvider client={services.cache.queryClient}>
+          <SessionProvider>{children}</SessionProvider>
+        </QueryClientProvider>
       </ServicesContext>
     );
 
