@@ -3,7 +3,7 @@
 import { range } from 'es-toolkit/math/range';
 
 import { getPeriodKeys, getPeriodRange } from './period.js';
-import { COUNT_FIELDS, sumCounts } from './ranking.js';
+import { COUNT_FIELDS, decodeCounts, sumCounts } from './ranking.js';
 import { DAY_MS } from './time.js';
 
 const RECENT_DAY_COUNT = 7;
@@ -29,5 +29,7 @@ export function listChartDays(periodType, now, utcOffsetMinutes) {
 
 /** Returns the four counts of `dayKey`, totalled over `rankings`. */
 export function sumDayCounts(rankings, dayKey) {
-  return sumCounts(rankings.flatMap((ranking) => ranking.dailyCounts[dayKey] ?? []));
+  return sumCounts(
+    rankings.flatMap((ranking) => ranking.dailyCounts[dayKey] ?? []).map(decodeCounts),
+  );
 }

@@ -21,6 +21,16 @@ export function sumCounts(rows) {
   );
 }
 
+/** A day's counts are stored as one string, because the SDK decodes nested maps slowly. */
+export function encodeCounts(counts) {
+  return COUNT_FIELDS.map((field) => counts[field]).join(',');
+}
+
+export function decodeCounts(encodedCounts) {
+  const values = encodedCounts.split(',');
+  return Object.fromEntries(COUNT_FIELDS.map((field, index) => [field, Number(values[index])]));
+}
+
 /** Returns a copy of `rankings` ordered by higher score, then earlier last activity, then ID. */
 export function sortRankings(rankings) {
   return [...rankings].sort(

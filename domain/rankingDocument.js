@@ -2,10 +2,11 @@
 // Its key is `{ projectId, periodType, periodKey, subjectType, subjectId }`.
 
 import { memoize } from 'es-toolkit/function/memoize';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { pickBy } from 'es-toolkit/object/pickBy';
 
 import { PERIOD_TYPES, getPeriodKeys, getPeriodRange } from './period.js';
-import { calculateScore, sumCounts } from './ranking.js';
+import { calculateScore, encodeCounts, sumCounts } from './ranking.js';
 
 // A dayKey is already in the project's time zone, so no offset applies.
 const getPeriodKeysOfDay = memoize((dayKey) => getPeriodKeys(Date.parse(dayKey), 0));
@@ -85,6 +86,6 @@ export function buildRanking({ key, subject, dailyCounts, latestActivity }) {
     ...counts,
     score: calculateScore(counts),
     lastActivityAt: latestActivity.occurredAt,
-    dailyCounts,
+    dailyCounts: mapValues(dailyCounts, encodeCounts),
   };
 }

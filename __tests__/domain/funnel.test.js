@@ -26,9 +26,9 @@ test.each([
 
 test('totals one day over the rankings that have it', () => {
   const rankings = [
-    { dailyCounts: { '2027-02-01': COUNTS, '2027-02-02': COUNTS } },
-    { dailyCounts: { '2027-02-02': COUNTS } },
-    { dailyCounts: { '2027-02-01': COUNTS } },
+    { dailyCounts: { '2027-02-01': '20,10,2,1', '2027-02-02': '20,10,2,1' } },
+    { dailyCounts: { '2027-02-02': '20,10,2,1' } },
+    { dailyCounts: { '2027-02-01': '20,10,2,1' } },
   ];
 
   expect(sumDayCounts(rankings, '2027-02-02').leadCount).toBe(40);

@@ -61,10 +61,7 @@ test('counts a stage on the day of its own timestamp', async () => {
     signingCount: 0,
     score: 4,
     lastActivityAt: TUESDAY_AT + DAY_MS,
-    dailyCounts: {
-      '2027-01-05': { leadCount: 1, visitCount: 0, subscriptionCount: 0, signingCount: 0 },
-      '2027-01-06': { leadCount: 0, visitCount: 1, subscriptionCount: 0, signingCount: 0 },
-    },
+    dailyCounts: { '2027-01-05': '1,0,0,0', '2027-01-06': '0,1,0,0' },
   });
 });
 

@@ -1,9 +1,11 @@
 // Applies one lead's added and removed activities to the rankings.
 
 import { differenceBy } from 'es-toolkit/array';
+import { mapValues } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { decodeSnapshot } from '../../../domain/documentCodec.js';
+import { decodeCounts } from '../../../domain/ranking.js';
 import { findLatestActivity } from '../../../domain/rankingActivity.js';
 import {
   buildRanking,
@@ -47,10 +49,11 @@ export async function adjustRankings(transaction, change) {
     const added = change.added.filter((activity) => activities.includes(activity));
     const removed = change.removed.filter((activity) => activities.includes(activity));
     const remaining = await readLatestRemaining(transaction, stored, removed);
+    const storedCounts = mapValues(stored?.dailyCounts ?? {}, decodeCounts);
     const ranking = buildRanking({
       key,
       subject: subjectsById.get(key.subjectId),
-      dailyCounts: updateDailyCounts(stored?.dailyCounts ?? {}, { added, removed }),
+      dailyCounts: updateDailyCounts(storedCounts, { added, removed }),
       latestActivity: findLatestActivity(remaining === null ? added : [remaining, ...added]),
     });
     writes.push({ snapshot, ranking });
