@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -23,7 +23,7 @@ function toQueuedPoint({ payload }) {
  * Returns the `route` (see `buildRoute`) of `userId` on one day, or of its shift `shiftId`. What
  * this phone recorded is included with or without a connection; the status is the server query's.
  */
-export function useDayRoute({ userId, dayStartAt, shiftId = null }) {
+export function useDayRoute({ userId, dayStartAt, shiftId = null, isPaused = false }) {
   const { clock } = useDevice();
   const { queue, tracker } = useServices();
   const { profile, project } = useSession();
@@ -32,6 +32,7 @@ export function useDayRoute({ userId, dayStartAt, shiftId = null }) {
 
   const { data: serverSegments, ...status } = useLiveQuery(
     buildDaySegmentsQuery({ scope: { ...getScope(profile), userId }, dayKey }),
+    { isPaused },
   );
   const localSegments = useStore(
     tracker.localRouteStore,

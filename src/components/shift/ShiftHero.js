@@ -8,6 +8,7 @@ import { useSession } from '../../context/SessionContext.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useDayRoute } from '../../hooks/useDayRoute.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import { useOwnRanking } from '../../hooks/useRanking.js';
 import { useRecordedLeads } from '../../hooks/useRecordedLeads.js';
 import { useStartShift } from '../../hooks/useStartShift.js';
@@ -26,7 +27,13 @@ function TodayFigures({ shift, onOpenRoute }) {
   const { userId } = useSession();
   const { formatKilometers } = useFormatters();
   const today = useToday();
-  const { route, isLoading: isRouteLoading } = useDayRoute({ userId, dayStartAt: today.startAt });
+  // A listener would download the current hour's segment again after each uploaded point.
+  const isPaused = !useIsScreenVisible();
+  const { route, isLoading: isRouteLoading } = useDayRoute({
+    userId,
+    dayStartAt: today.startAt,
+    isPaused,
+  });
   const { leads, isLoading: areLeadsLoading } = useRecordedLeads(today);
   const { rank } = useOwnRanking('day');
   const isLeadCountKnown = !areLeadsLoading || leads.length > 0;
