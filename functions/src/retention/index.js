@@ -3,7 +3,8 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import { purgeExpiredRoutes } from './purgeExpiredRoutes.js';
 
+// One run a day could not delete a day's points of thousands of prospectors before its timeout.
 export const purgeRoutePoints = onSchedule(
-  { schedule: 'every day 03:00', timeZone: 'Asia/Shanghai', timeoutSeconds: 1800, retryCount: 3 },
+  { schedule: 'every 60 minutes', timeoutSeconds: 1800 },
   async () => logInfo('Purged expired route data', await purgeExpiredRoutes(Date.now())),
 );
