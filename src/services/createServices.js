@@ -42,13 +42,15 @@ function createCoreServices({ device, requestTimeoutMs, ...clientOptions }) {
   const session = createSessionService({ ...clients, listeners, connection, storage });
   const cache = createCacheService({ storage, session });
 
-  const handlerDependencies = { database, device, session };
+  const getQueueItems = () => queue.store.getState().items;
+  const handlerDependencies = { database, device, session, getQueueItems };
   const handlers = {
     ...createLeadHandlers(handlerDependencies),
     ...createRouteHandlers(handlerDependencies),
     checkIn: createCheckInHandler(handlerDependencies),
     majorAccount: createMajorAccountHandler(handlerDependencies),
   };
+  const queue = createQueueService({ storage, clock, session, connection, handlers });
 
   return {
     device,
@@ -60,7 +62,7 @@ function createCoreServices({ device, requestTimeoutMs, ...clientOptions }) {
     cache,
     functions: createFunctionsService(clients),
     liveQueries: createLiveQueriesService({ listeners, queryClient: cache.queryClient }),
-    queue: createQueueService({ storage, clock, session, connection, handlers }),
+    queue,
     preferences: createPreferencesStore(storage),
     i18n: createI18n(),
   };

@@ -11,10 +11,16 @@ import { createStoredIdFinder } from './storedIdFinder.js';
 // A batch holds 500 writes, and the points of one shift fall into at most 25 segments.
 const MAX_POINTS_PER_BATCH = 450;
 
-function createShiftStartHandler({ database }) {
+function createShiftStartHandler({ database, getQueueItems }) {
+  // A rejected end can still be retried, and it holds the real `endedAt`.
+  function hasQueuedEnd(shift) {
+    return getQueueItems().some((item) => item.type === 'shiftEnd' && item.parentId === shift.id);
+  }
+
   /** Ends the shifts that a previous installation or another phone left active. */
   async function endEarlierShifts({ projectId, userId, dayKey, startedAt }) {
-    const isSuperseded = (shift) => shift.status === 'active' && shift.startedAt < startedAt;
+    const isSuperseded = (shift) =>
+      shift.status === 'active' && shift.startedAt < startedAt && !hasQueuedEnd(shift);
     const dayShifts = await database.fetchDocuments(
       buildDayShiftsQuery({ scope: { projectId, userId }, dayKey }),
     );
