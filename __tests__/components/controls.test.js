@@ -12,6 +12,10 @@ import SkeletonRows from '../../src/components/ui/SkeletonRows.js';
 import TabBar from '../../src/navigation/TabBar.js';
 import { renderComponent } from './renderComponent.js';
 
+afterEach(() => {
+  jest.useRealTimers();
+});
+
 test('a busy button ignores presses', async () => {
   const onPress = jest.fn();
   renderComponent(<Button label="Save" isBusy onPress={onPress} />);
@@ -62,6 +66,8 @@ test.each([
 });
 
 test('pressing a tab selects it', async () => {
+  // The navigator sets state in a timer, which a slow run would fire outside act().
+  jest.useFakeTimers();
   const Tab = createBottomTabNavigator();
   renderComponent(
     <NavigationContainer>
