@@ -2,7 +2,7 @@ import { createFakeDeviceCore } from '../../dev/device/createFakeDeviceCore.js';
 import { DAY_MS, MINUTE_MS } from '../../domain/time.js';
 import { readDocument } from '../../functions/src/database.js';
 import { createStaffedProject } from '../support/fixtures.js';
-import { waitForEmptyQueue } from '../support/queueSteps.js';
+import { getQueueItems, waitForEmptyQueue } from '../support/queueSteps.js';
 import { holdPosition, rewindClock, startShift } from '../support/shiftSteps.js';
 import { startServices } from '../support/startServices.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -132,8 +132,22 @@ describe('a shift that starts on a second phone', () => {
     expect(await readDocument(`shifts/${secondShift.id}`)).toMatchObject({ status: 'active' });
   });
 
+  async function uploadLatePoint() {
+    device.clock.setNow(secondShift.startedAt + MINUTE_MS);
+    await device.location.emitFix();
+    await waitForEmptyQueue(services);
+  }
+
+  test("rejects the first phone's later points with the cause", async () => {
+    await uploadLatePoint();
+
+    expect(getQueueItems(services).at(-1).rejection.reason).toBe('queue:shiftEnded');
+  });
+
   test('stops location updates on the first phone', async () => {
-    await waitUntil(() => getTracking().shift === null);
+    await uploadLatePoint();
+
+    await device.location.emitFix();
 
     expect(device.location.store.getState().backgroundUpdates).toBeNull();
   });

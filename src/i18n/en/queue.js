@@ -80,6 +80,8 @@ export default {
     clockAhead:
       "Your phone's date was in the future when you saved this. Set the date and time to automatic, then retry.",
     noAccess: "You're no longer in the team this was saved for. Join it again, then retry.",
+    shiftEnded:
+      'This shift had already ended, for example because you started one on another phone.',
     duplicateLead: 'This phone number is already a lead on this project.',
     leadDeleted: 'The lead was deleted before this could be uploaded.',
     leadReassigned: 'This lead now belongs to {{ownerName}}, so only they can change it.',

@@ -70,6 +70,7 @@ export default {
     denied: '服务器未接受这条记录。请检查手机的日期和时间后重试，或联系经理。',
     clockAhead: '保存时手机的日期快了。请将日期和时间改为自动设置后重试。',
     noAccess: '你已不在保存这条记录时的团队。请重新加入后重试。',
+    shiftEnded: '这次出勤当时已经结束，例如你在另一部手机上开始了新的出勤。',
     duplicateLead: '该手机号已是本项目的客户。',
     leadDeleted: '上传前该客户已被删除。',
     leadReassigned: '该客户已转给{{ownerName}}，只有对方可以修改。',

@@ -1,7 +1,7 @@
 // Uploads one batch and decides what a refusal means. A handler has:
 //   upload(items)          writes the items in one atomic request
 //   findStoredIds(items)   returns the document IDs of those that are already on the server
-//   findDeniedIds(items)   optional; returns the document IDs of those that are sure to be denied
+//   findDenial(items)      optional; returns `{ reason, items }` for those sure to be denied, or null
 //   explainDenial(item)    optional; returns `{ reason, details }` for a denied item, or null
 //   supersedes(item, old)  optional; true when a retry of the item `old` would overwrite `item`
 //   deleteFiles(item)      optional; runs when the item leaves the queue
@@ -9,6 +9,7 @@
 //   isRemovedOnUpload      optional; the items are not kept for screens once uploaded
 
 import { chunk } from 'es-toolkit/array/chunk';
+import { difference } from 'es-toolkit/array/difference';
 import { partition } from 'es-toolkit/array/partition';
 
 import { AppError } from '../../../domain/appError.js';
@@ -52,12 +53,18 @@ async function findStoredIds(handler, items) {
 }
 
 /** Bisection costs four requests per denied item, so the handler names those that it can first. */
-async function isolateDeniedItems(handler, items, outcomes) {
-  const deniedIds = new Set(await handler.findDeniedIds?.(items));
-  const [deniedItems, otherItems] = partition(items, (item) => deniedIds.has(item.documentId));
-  if (deniedItems.length > 0) await outcomes.markRejected(deniedItems, GENERIC_REJECTION);
-  for (const half of chunk(otherItems, Math.ceil(items.length / 2))) {
-    await uploadBatch(handler, half, outcomes);
+async function isolateDeniedItems(handler, items, refusal, outcomes) {
+  const denial = await handler.findDenial?.(items);
+  if (denial) {
+    await outcomes.markRejected(denial.items, { reason: denial.reason, details: {} });
+    const otherItems = difference(items, denial.items);
+    if (otherItems.length > 0) await uploadBatch(handler, otherItems, outcomes);
+  } else if (items.length === 1) {
+    await outcomes.markRejected(items, await describeRefusal(handler, items[0], refusal));
+  } else {
+    for (const half of chunk(items, Math.ceil(items.length / 2))) {
+      await uploadBatch(handler, half, outcomes);
+    }
   }
 }
 
@@ -74,9 +81,7 @@ export async function uploadBatch(handler, items, outcomes) {
   if (storedItems.length > 0) {
     await outcomes.markUploaded(storedItems);
     if (missingItems.length > 0) await uploadBatch(handler, missingItems, outcomes);
-  } else if (items.length === 1) {
-    await outcomes.markRejected(items, await describeRefusal(handler, items[0], refusal));
   } else {
-    await isolateDeniedItems(handler, items, outcomes);
+    await isolateDeniedItems(handler, items, refusal, outcomes);
   }
 }

@@ -30,12 +30,12 @@ const NOT_TRACKING = { mode: null, problem: null, lastFix: null, resumedAt: null
 
 const logTrackingError = createErrorLogger('Tracking');
 
-export function createTrackerService({ device, database, listeners, queue, session, i18n }) {
+export function createTrackerService({ device, database, queue, session, i18n }) {
   const { appState, clock, location } = device;
   const store = createStore(() => ({ ...NO_RECORDING, ...NOT_TRACKING }));
   const localRoute = createLocalRoute(device.storage);
   const recorder = createShiftRecorder({ device, queue, store, localRoute });
-  const remoteEnd = createRemoteEndDetector({ listeners, session, store });
+  const remoteEnd = createRemoteEndDetector({ queue, session });
   const onFix = (fix) => recordFixes([fix]).catch(logTrackingError);
   const updates = createLocationUpdates({ device, i18n, onFix });
   // Background task invocations overlap with each other and with the user's actions.
@@ -171,11 +171,7 @@ export function createTrackerService({ device, database, listeners, queue, sessi
       const checkTimer = setInterval(() => {
         if (store.getState().shift !== null) refresh({ shouldRestart: false });
       }, CHECK_INTERVAL_MS);
-      cleanups = [
-        () => clearInterval(checkTimer),
-        appState.subscribe(() => refresh()),
-        remoteEnd.subscribe(refresh),
-      ];
+      cleanups = [() => clearInterval(checkTimer), appState.subscribe(() => refresh())];
       await refresh();
     },
 

@@ -90,13 +90,15 @@ function createTrackPointHandler({ database }) {
       return storedPoints.map((point) => point.id);
     },
 
-    async findDeniedIds(items) {
+    async findDenial(items) {
       const { id, teamId, userId } = items[0].payload.shift;
       const user = await database.fetchDocument('users', userId);
-      const shift = user?.teamId === teamId ? await database.fetchDocument('shifts', id) : null;
-      const isDenied = ({ payload }) =>
-        shift === null || payload.point.recordedAt > (shift.endedAt ?? shift.expiresAt);
-      return items.filter(isDenied).map((item) => item.documentId);
+      if (user?.teamId !== teamId) return { reason: 'queue:noAccess', items };
+      const shift = await database.fetchDocument('shifts', id);
+      if (shift === null) return { reason: 'queue:denied', items };
+      const endAt = shift.endedAt ?? shift.expiresAt;
+      const lateItems = items.filter((item) => item.payload.point.recordedAt > endAt);
+      return lateItems.length > 0 ? { reason: 'queue:shiftEnded', items: lateItems } : null;
     },
   };
 }
