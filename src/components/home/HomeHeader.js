@@ -12,6 +12,8 @@ import Avatar from '../ui/Avatar.js';
 import ScreenHeader from '../ui/ScreenHeader.js';
 import Touchable from '../ui/Touchable.js';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export default function HomeHeader() {
   const { t } = useTranslation('shift');
   const navigation = useNavigation();
@@ -25,7 +27,8 @@ export default function HomeHeader() {
     <ScreenHeader
       overline={`${profile.teamName ?? project.name} · ${formatWeekdayDate(today.startAt)}`}
       headline={t(`header.${dayPeriod}`)}
-      accentText={profile.displayName}
+      // Family and given name wrap together.
+      accentText={profile.displayName.replace(' ', NO_BREAK_SPACE)}
       trailing={
         <Touchable
           aria-label={t('header.openProfile')}

@@ -1,5 +1,6 @@
 // Rejected entries, then waiting ones, and the sheets that they open.
 
+import { partition } from 'es-toolkit/array/partition';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,9 +19,16 @@ export default function QueueList({ entries, header }) {
   const openSheet = (name, { sequence }) => setSheet({ name, sequence });
   const closeSheet = () => setSheet(null);
 
+  const [rejectedEntries, waitingEntries] = partition(entries, (entry) => entry.rejection !== null);
+  // Routes have their own group, so that each group's count equals the banner's.
+  const [routeEntries, recordEntries] = partition(
+    waitingEntries,
+    (entry) => entry.type === 'route',
+  );
   const groups = [
-    { title: t('uploadState.rejected'), items: entries.filter((entry) => entry.rejection) },
-    { title: t('uploadState.pending'), items: entries.filter((entry) => !entry.rejection) },
+    { title: t('uploadState.rejected'), items: rejectedEntries },
+    { title: t('uploadState.pending'), items: recordEntries },
+    { title: t('banner.routeQueued'), items: routeEntries },
   ];
 
   function renderEntry(entry) {
