@@ -23,9 +23,9 @@ function getBuildEnvironment(ports) {
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: projectId,
     EXPO_PUBLIC_FUNCTIONS_REGION: functionsRegion,
     EXPO_PUBLIC_EMULATOR_HOST: emulators.host,
-    EXPO_PUBLIC_AUTH_EMULATOR_PORT: String(emulators.authPort),
-    EXPO_PUBLIC_FIRESTORE_EMULATOR_PORT: String(emulators.firestorePort),
-    EXPO_PUBLIC_FUNCTIONS_EMULATOR_PORT: String(emulators.functionsPort),
+    EXPO_PUBLIC_EMULATOR_AUTH_PORT: String(emulators.authPort),
+    EXPO_PUBLIC_EMULATOR_FIRESTORE_PORT: String(emulators.firestorePort),
+    EXPO_PUBLIC_EMULATOR_FUNCTIONS_PORT: String(emulators.functionsPort),
   };
 }
 

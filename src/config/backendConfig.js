@@ -6,9 +6,9 @@ function readEmulatorConfig() {
   if (!host) return null;
   return {
     host,
-    authPort: Number(process.env.EXPO_PUBLIC_AUTH_EMULATOR_PORT),
-    firestorePort: Number(process.env.EXPO_PUBLIC_FIRESTORE_EMULATOR_PORT),
-    functionsPort: Number(process.env.EXPO_PUBLIC_FUNCTIONS_EMULATOR_PORT),
+    authPort: Number(process.env.EXPO_PUBLIC_EMULATOR_AUTH_PORT),
+    firestorePort: Number(process.env.EXPO_PUBLIC_EMULATOR_FIRESTORE_PORT),
+    functionsPort: Number(process.env.EXPO_PUBLIC_EMULATOR_FUNCTIONS_PORT),
   };
 }
 
