@@ -8,7 +8,7 @@ import { MINUTE_MS } from './time.js';
 
 export const PHONE_CODE_LENGTH = 6;
 export const PHONE_CODE_RESEND_INTERVAL_MS = MINUTE_MS;
-export const MAX_DISPLAY_NAME_LENGTH = 40;
+const MAX_DISPLAY_NAME_LENGTH = 40;
 
 const phoneSchema = z
   .string()

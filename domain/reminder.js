@@ -3,7 +3,7 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
 
 /** iOS keeps 64 pending notifications per app. The shift notification needs one of them. */
-export const MAX_REMINDER_COUNT = 63;
+const MAX_REMINDER_COUNT = 63;
 
 const CLOSED_STATUSES = ['signed', 'lost'];
 

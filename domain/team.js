@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { singleLineSchema } from './text.js';
 
-export const MAX_TEAM_NAME_LENGTH = 40;
+const MAX_TEAM_NAME_LENGTH = 40;
 
 export const createTeamSchema = z.object({
   name: singleLineSchema
