@@ -13,6 +13,12 @@ import ScreenHeader from '../ui/ScreenHeader.js';
 import Touchable from '../ui/Touchable.js';
 
 const NO_BREAK_SPACE = '\u00a0';
+// What one line of the headline holds on a screen 320 wide.
+const MAX_UNWRAPPED_NAME_LENGTH = 13;
+
+function preventNameWrap(name) {
+  return name.length > MAX_UNWRAPPED_NAME_LENGTH ? name : name.replaceAll(' ', NO_BREAK_SPACE);
+}
 
 export default function HomeHeader() {
   const { t } = useTranslation('shift');
@@ -27,8 +33,7 @@ export default function HomeHeader() {
     <ScreenHeader
       overline={`${profile.teamName ?? project.name} · ${formatWeekdayDate(today.startAt)}`}
       headline={t(`header.${dayPeriod}`)}
-      // Family and given name wrap together.
-      accentText={profile.displayName.replace(' ', NO_BREAK_SPACE)}
+      accentText={preventNameWrap(profile.displayName)}
       trailing={
         <Touchable
           aria-label={t('header.openProfile')}
