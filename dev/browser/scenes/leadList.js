@@ -85,7 +85,7 @@ export default [
     async run({ page, capture, t, failBackend }) {
       await failBackend('leads');
       await openList({ page, t });
-      await page.getByText(t('loadError.title')).waitFor();
+      await page.getByText(t('loadError.title')).last().waitFor();
       await capture();
     },
   },
