@@ -6,7 +6,7 @@ import { DEFAULT_RADIUS_M, buildTask } from './task.js';
 import { singleLineSchema } from './text.js';
 import { DAY_MS } from './time.js';
 
-// Every task needs an `endAt`. An account ends when its creator finishes it.
+// Every task needs an `endAt`. An account ends when its owner finishes it.
 const ACCOUNT_DURATION_MS = 3650 * DAY_MS;
 const MAX_HEADCOUNT = 1_000_000;
 const UNIT_MULTIPLIERS = { '': 1, 百: 100, k: 1000, 千: 1000, w: 10_000, 万: 10_000 };

@@ -1,4 +1,4 @@
-// When a task runs and where. A major account is a task that runs until its creator finishes it.
+// When a task runs and where. A major account is a task that runs until its owner finishes it.
 
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { sortBy } from 'es-toolkit/array/sortBy';

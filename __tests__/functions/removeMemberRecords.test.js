@@ -3,6 +3,7 @@ import { getDatabase, readDocument } from '../../functions/src/database.js';
 import { removeMember } from '../../functions/src/teams/removeMember.js';
 import { createStaffedProject, createUniqueId, saveDocument } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
+import { createMajorAccount } from '../support/taskFixtures.js';
 
 let team;
 let manager;
@@ -126,6 +127,40 @@ test('keeps the assignees of a finished task', async () => {
   await removeProspector();
 
   expect(await readDocument(`tasks/${task.id}`)).toEqual(task);
+});
+
+describe('a major account', () => {
+  test('passes to the recipient of the leads while it is open', async () => {
+    const { id } = await createMajorAccount(prospector);
+
+    await removeProspector();
+
+    expect(await readDocument(`majorAccounts/${id}`)).toMatchObject({ createdBy: manager.id });
+    expect(await readDocument(`tasks/${id}`)).toMatchObject({
+      status: 'open',
+      createdBy: manager.id,
+      assigneeIds: [manager.id],
+      assigneeNames: [manager.displayName],
+    });
+  });
+
+  test('keeps its owner once it is finished', async () => {
+    const openTask = await createMajorAccount(prospector);
+    const task = await saveDocument('tasks', { ...openTask, status: 'done' });
+
+    await removeProspector();
+
+    expect(await readDocument(`tasks/${task.id}`)).toEqual(task);
+  });
+
+  test('is cancelled when the manager who received it closes the team', async () => {
+    const { id } = await createMajorAccount(prospector);
+    await removeProspector();
+
+    await removeMember({ teamId: team.id, memberId: manager.id });
+
+    expect(await readDocument(`tasks/${id}`)).toMatchObject({ status: 'cancelled' });
+  });
 });
 
 test('ends the active shift', async () => {

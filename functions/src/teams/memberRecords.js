@@ -1,7 +1,7 @@
 // The leads, open tasks and active shifts that refer to a departing member.
 
-import { clamp } from 'es-toolkit/math';
-
+import { getShiftEndAt } from '../../../domain/shift.js';
+import { isMajorAccount } from '../../../domain/task.js';
 import { readDocuments, updateDocument } from '../database.js';
 import {
   buildMemberActiveShiftsQuery,
@@ -9,8 +9,8 @@ import {
   buildMemberOpenTasksQuery,
 } from './teams.query.js';
 
-// One page of each of the three collections fits the 500 writes of a transaction.
-const PAGE_SIZE = 150;
+// One page each of leads, tasks, major accounts and shifts fits the 500 writes of a transaction.
+const PAGE_SIZE = 120;
 
 export async function readMemberRecords({ teamId, memberId, pageSize = PAGE_SIZE }, transaction) {
   const parameters = { teamId, userId: memberId, limit: pageSize };
@@ -31,6 +31,14 @@ function getTaskChanges({ assigneeIds, assigneeNames }, memberId) {
   };
 }
 
+/** The rules give the right to read and finish a major account to its `createdBy`. */
+function transferMajorAccount({ id }, { recipient, updatedAt }, transaction) {
+  const owner = { createdBy: recipient.id };
+  const assignees = { assigneeIds: [recipient.id], assigneeNames: [recipient.displayName] };
+  updateDocument(`tasks/${id}`, { ...owner, ...assignees, updatedAt }, transaction);
+  updateDocument(`majorAccounts/${id}`, owner, transaction);
+}
+
 /** Updates every record so that `readMemberRecords` no longer returns it. */
 export function releaseMemberRecords(
   { leads, tasks, shifts },
@@ -46,12 +54,18 @@ export function releaseMemberRecords(
     };
     updateDocument(`leads/${lead.id}`, changes, transaction);
   }
+  // The default recipient is the manager, who is also the member when the team is archived.
+  const hasRecipient = recipient.id !== memberId;
   for (const task of tasks) {
-    const changes = { ...getTaskChanges(task, memberId), updatedAt: now };
-    updateDocument(`tasks/${task.id}`, changes, transaction);
+    if (isMajorAccount(task) && hasRecipient) {
+      transferMajorAccount(task, { recipient, updatedAt: now }, transaction);
+    } else {
+      const changes = { ...getTaskChanges(task, memberId), updatedAt: now };
+      updateDocument(`tasks/${task.id}`, changes, transaction);
+    }
   }
   for (const shift of shifts) {
-    const changes = { status: 'ended', endedAt: clamp(now, shift.startedAt, shift.expiresAt) };
+    const changes = { status: 'ended', endedAt: getShiftEndAt(shift, now) };
     updateDocument(`shifts/${shift.id}`, changes, transaction);
   }
 }

@@ -68,8 +68,8 @@ export default {
   removal: {
     title: 'Remove {{name}}?',
     message:
-      'Their shift and access end, tasks and major accounts that only they work on are cancelled, and the invite code changes.',
-    recipient: 'Who takes their leads',
+      'Their shift and access end, tasks assigned only to them are cancelled, and the invite code changes.',
+    recipient: 'Who takes their leads and major accounts',
     self: '{{name}} (you)',
     confirm: 'Remove',
     doneTitle: '{{name}} was removed',
@@ -80,7 +80,7 @@ export default {
     action: 'Leave team',
     title: 'Leave {{teamName}}?',
     prospector:
-      'Your shift ends, anything queued uploads first, and your leads go to your manager. You need an invite to come back.',
+      'Your shift ends, anything queued uploads first, and your leads and major accounts go to your manager. You need an invite to come back.',
     manager:
       'The team closes and its invite stops working. This is possible only when it has no members and no leads.',
     confirm: 'Leave',

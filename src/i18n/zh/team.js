@@ -64,9 +64,8 @@ export default {
   },
   removal: {
     title: '将{{name}}移出团队？',
-    message:
-      '对方的出勤将结束，无法再查看项目数据；仅由其负责的任务和大客户将取消，邀请码也会更换。',
-    recipient: '客户交接给',
+    message: '对方的出勤将结束，无法再查看项目数据；仅由其负责的任务将取消，邀请码也会更换。',
+    recipient: '客户和大客户交接给',
     self: '{{name}}（我）',
     confirm: '移出',
     doneTitle: '已移出{{name}}',
@@ -75,7 +74,7 @@ export default {
   leave: {
     action: '退出团队',
     title: '退出{{teamName}}？',
-    prospector: '将先结束出勤并上传待传内容，你的客户会交接给经理。再次加入需要邀请。',
+    prospector: '将先结束出勤并上传待传内容，你的客户和大客户会交接给经理。再次加入需要邀请。',
     manager: '团队将解散，邀请随即失效。只有团队没有成员和客户时才能退出。',
     confirm: '退出',
   },
