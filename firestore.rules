@@ -121,6 +121,10 @@ service cloud.firestore {
         && isText(request.resource.data.displayName, 1, 40);
     }
 
+    match /formerMembers/{formerMemberId} {
+      allow list: if isSupervisor(resource.data);
+    }
+
     match /passkeys/{credentialId} {
       allow read, delete: if isCaller(resource.data.userId);
     }

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../../domain/time.js';
+import { DAY_MS, HOUR_MS } from '../../domain/time.js';
 import { getDatabase, readDocument } from '../../functions/src/database.js';
 import { removeMember } from '../../functions/src/teams/removeMember.js';
 import { createStaffedProject, createUniqueId, saveDocument } from '../support/fixtures.js';
@@ -179,4 +179,25 @@ test('ends an expired shift at its expiry', async () => {
   await removeProspector();
 
   expect(await readDocument(`shifts/${id}`)).toMatchObject({ status: 'ended', endedAt: expiresAt });
+});
+
+describe('the former member document', () => {
+  function readFormerMember() {
+    return readDocument(`formerMembers/${team.id}_${prospector.id}`);
+  }
+
+  test('expires 90 days after the last shift', async () => {
+    await saveActiveShift(Date.now() - 9 * DAY_MS);
+    const { startedAt } = await saveActiveShift(Date.now() - 2 * DAY_MS);
+
+    await removeProspector();
+
+    expect(await readFormerMember()).toMatchObject({ expiresAt: startedAt + 90 * DAY_MS });
+  });
+
+  test('is not created for a member without a shift', async () => {
+    await removeProspector();
+
+    expect(await readFormerMember()).toBeNull();
+  });
 });

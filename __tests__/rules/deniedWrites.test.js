@@ -18,6 +18,7 @@ setUpRulesProject('deniedWrites');
 beforeAll(seedStoredDocuments);
 
 describe.each([
+  ['formerMembers', 'userId'],
   ['passkeys', 'userId'],
   ['projects', null],
   ['rankings', 'subjectId'],
@@ -37,6 +38,7 @@ describe.each([
   ['checkInPhotos', { data: createBytes(8) }],
   ['checkIns', { accuracyM: 5 }],
   ['followUps', { note: '' }],
+  ['formerMembers', { userName: 'Renamed' }],
   ['leadPhones', { leadId: 'other' }],
   ['majorAccounts', { headcount: 5 }],
   ['passkeys', { counter: 0 }],
@@ -55,6 +57,7 @@ describe.each([
   'checkInPhotos',
   'checkIns',
   'followUps',
+  'formerMembers',
   // Permitted only together with the soft deletion of its lead.
   'leadPhones',
   'leads',

@@ -27,6 +27,7 @@ describe.each([
   ['checkInPhotos', OWNER_AND_SUPERVISORS],
   ['checkIns', OWNER_AND_SUPERVISORS],
   ['followUps', PROJECT_MEMBERS],
+  ['formerMembers', NOBODY],
   ['leadPhones', PROJECT_MEMBERS],
   ['leads', PROJECT_MEMBERS],
   ['majorAccounts', OWNER_AND_SUPERVISORS],

@@ -24,7 +24,7 @@ export default function RouteReplayScreen({ navigation, route: { params } }) {
   const isOwnRoute = useSession().userId === userId;
   const today = useToday();
   const mapRef = useRef(null);
-  const [dayStartAt, setDayStartAt] = useState(today.startAt);
+  const [dayStartAt, setDayStartAt] = useState(params.dayStartAt ?? today.startAt);
   const [openCheckIn, setOpenCheckIn] = useState(null);
   const [playback] = useState(createPlaybackStore);
   const replay = useReplayDay({ userId, dayStartAt });

@@ -7,6 +7,7 @@ import LoadError from '../components/app/LoadError.js';
 import FunnelHero from '../components/overview/FunnelHero.js';
 import StatusSection from '../components/overview/StatusSection.js';
 import TeamActivity from '../components/overview/TeamActivity.js';
+import FormerMembersSection from '../components/team/FormerMembersSection.js';
 import Button from '../components/ui/Button.js';
 import ButtonRow from '../components/ui/ButtonRow.js';
 import EmptyState from '../components/ui/EmptyState.js';
@@ -63,6 +64,7 @@ function TeamDetails({ team, periodType, navigation }) {
         onOpenTasks={() => navigation.navigate('TaskList')}
       />
       <StatusSection teamId={team.id} onOpenStatus={(status) => openTab('Leads', { status })} />
+      <FormerMembersSection teamId={team.id} />
     </>
   );
 }

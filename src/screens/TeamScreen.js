@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import LoadError from '../components/app/LoadError.js';
+import FormerMembersSection from '../components/team/FormerMembersSection.js';
 import InviteRow from '../components/team/InviteRow.js';
 import MemberMenuSheet from '../components/team/MemberMenuSheet.js';
 import MemberRow from '../components/team/MemberRow.js';
@@ -87,6 +88,7 @@ export default function TeamScreen({ navigation }) {
         )}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={<RosterPlaceholder {...status} />}
+        ListFooterComponent={<FormerMembersSection teamId={profile.teamId} />}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />

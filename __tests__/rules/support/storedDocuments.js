@@ -41,6 +41,7 @@ export const STORED_DOCUMENTS = {
   checkInPhotos: buildTestPhoto(checkIn),
   checkIns: checkIn,
   followUps: buildTestFollowUp(lead),
+  formerMembers: { id: 'east_removedMember', ...TEAM_SCOPE, userId: 'removedMember' },
   leadPhones: buildTestLeadPhone(lead),
   leads: lead,
   majorAccounts: buildTestMajorAccount(buildTestMajorAccountTask('owner')),

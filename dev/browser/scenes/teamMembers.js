@@ -1,5 +1,6 @@
 import { createMember, createProject, createTeam } from '../../../__tests__/support/fixtures.js';
 import { createLead } from '../../../__tests__/support/leadFixtures.js';
+import { createRoute } from '../../../__tests__/support/routeFixtures.js';
 import { clickButton, clickTab } from '../accountSteps.js';
 
 async function openTeam({ page, t }) {
@@ -31,10 +32,11 @@ export default [
   {
     name: 'lastMember',
     async login() {
-      const { team, manager } = await createTeam(await createProject(), {
-        inviteExpiresAt: Date.now(),
-      });
-      await createLead(await createMember(team));
+      const project = await createProject();
+      const { team, manager } = await createTeam(project, { inviteExpiresAt: Date.now() });
+      const member = await createMember(team);
+      await createLead(member);
+      await createRoute(member, project);
       return manager;
     },
     async run({ page, capture, t }) {
@@ -47,6 +49,9 @@ export default [
       await clickButton(page, t('team:removal.confirm'));
       await page.getByText(t('team:removal.doneTitle', { name: 'Li Na' })).waitFor();
       await capture('removed');
+      await clickButton(page, t('ui:dismiss'));
+      await page.getByRole('button', { name: 'Li Na' }).scrollIntoViewIfNeeded();
+      await capture('former member');
     },
   },
   {

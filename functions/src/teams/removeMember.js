@@ -5,6 +5,7 @@
 import { AppError } from '../../../domain/appError.js';
 import { readGrantedRoleFields } from '../auth/accounts.js';
 import { getDatabase, readDocument, readDocuments, updateDocument } from '../database.js';
+import { saveFormerMember } from './formerMembers.js';
 import { generateInvite } from './invites.js';
 import { readMemberRecords, releaseMemberRecords } from './memberRecords.js';
 import { buildTeamUsersQuery } from './teams.query.js';
@@ -54,6 +55,7 @@ async function removePage(removal, transaction) {
   if (records.isLastPage) {
     const userChanges = await prepareUserChanges(member, transaction);
     const teamChanges = await prepareTeamChanges(team, removal, transaction);
+    await saveFormerMember(member, transaction);
     updateDocument(`users/${memberId}`, userChanges, transaction);
     if (teamChanges !== null) updateDocument(`teams/${teamId}`, teamChanges, transaction);
   }

@@ -41,3 +41,15 @@ export function buildMemberActiveShiftsQuery({ teamId, userId, limit }) {
     limit,
   };
 }
+
+export function buildMemberLastShiftQuery({ teamId, userId }) {
+  return {
+    collection: 'shifts',
+    filters: [
+      ['teamId', '==', teamId],
+      ['userId', '==', userId],
+    ],
+    orderBy: [['startedAt', 'desc']],
+    limit: 1,
+  };
+}

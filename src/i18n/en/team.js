@@ -65,6 +65,11 @@ export default {
     leads: 'View leads',
     remove: 'Remove from team',
   },
+  former: {
+    title: 'Former members',
+    retention: 'You can replay each of their routes for {{days}} days.',
+    lastShift: 'Last shift · {{day}}',
+  },
   removal: {
     title: 'Remove {{name}}?',
     message:

@@ -62,6 +62,11 @@ export default {
     leads: '查看客户',
     remove: '移出团队',
   },
+  former: {
+    title: '已离队成员',
+    retention: '每条轨迹保留 {{days}} 天，期间可以回放。',
+    lastShift: '最后出勤 · {{day}}',
+  },
   removal: {
     title: '将{{name}}移出团队？',
     message: '对方的出勤将结束，无法再查看项目数据；仅由其负责的任务将取消，邀请码也会更换。',
