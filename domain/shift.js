@@ -28,6 +28,11 @@ export function getShiftEndAt(shift, now) {
   return shift.endedAt ?? Math.min(Math.max(now, shift.startedAt), shift.expiresAt);
 }
 
+/** Returns when `shift` ended, or when it expires if it has not been stopped. */
+export function getLatestShiftEndAt(shift) {
+  return shift.endedAt ?? shift.expiresAt;
+}
+
 export function isFixWithinShift(shift, { recordedAt }, now) {
   return (
     recordedAt >= shift.startedAt &&

@@ -3,6 +3,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getLatestShiftEndAt } from '../../../domain/shift.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useMemberPresence } from '../../hooks/useMemberPresence.js';
 import Badge from '../ui/Badge.js';
@@ -19,7 +20,7 @@ function MemberListRow({ member, hasTeamName, onSelect }) {
   function describeShift() {
     if (state === 'notStarted') return t('member.noShift');
     if (state === 'shiftEnded') {
-      return t('member.ended', { time: formatTime(shift.endedAt ?? shift.expiresAt) });
+      return t('member.ended', { time: formatTime(getLatestShiftEndAt(shift)) });
     }
     if (state === 'noSignal' && lastPoint !== null) {
       return t('member.lastSeen', { time: formatTime(lastPoint.recordedAt) });

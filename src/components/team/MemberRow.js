@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getMemberState } from '../../../domain/memberState.js';
 import { formatPhone } from '../../../domain/phone.js';
+import { getLatestShiftEndAt } from '../../../domain/shift.js';
 import { useClockValue } from '../../hooks/useClock.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useMemberRoute } from '../../hooks/useLiveRoutes.js';
@@ -23,7 +24,7 @@ export default function MemberRow({ member, scope, shift, isStateKnown, onPress 
     const startTime = formatTime(shift.startedAt);
     const period =
       state === 'shiftEnded'
-        ? `${startTime}–${formatTime(shift.endedAt ?? shift.expiresAt)}`
+        ? `${startTime}–${formatTime(getLatestShiftEndAt(shift))}`
         : t('members.since', { time: startTime });
     return `${period} · ${formatDistance(route?.distanceM ?? 0)}`;
   }

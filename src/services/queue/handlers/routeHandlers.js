@@ -3,7 +3,7 @@
 import { arrayUnion, serverTimestamp } from 'firebase/firestore/lite';
 
 import { buildRouteSegments, buildTrackPoint } from '../../../../domain/routeSegment.js';
-import { getShiftEndAt } from '../../../../domain/shift.js';
+import { getLatestShiftEndAt, getShiftEndAt } from '../../../../domain/shift.js';
 import { buildDayShiftsQuery } from '../../queries/shifts.query.js';
 import { buildShiftPointsQuery } from '../../queries/trackPoints.query.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
@@ -96,7 +96,7 @@ function createTrackPointHandler({ database }) {
       if (user?.teamId !== teamId) return { reason: 'queue:noAccess', items };
       const shift = await database.fetchDocument('shifts', id);
       if (shift === null) return { reason: 'queue:denied', items };
-      const endAt = shift.endedAt ?? shift.expiresAt;
+      const endAt = getLatestShiftEndAt(shift);
       const lateItems = items.filter((item) => item.payload.point.recordedAt > endAt);
       return lateItems.length > 0 ? { reason: 'queue:shiftEnded', items: lateItems } : null;
     },
