@@ -15,7 +15,7 @@ import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
 import TextLink from '../components/ui/TextLink.js';
 import { useIsOnline } from '../hooks/useConnection.js';
-import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
+import { useIsKeyboardVisible } from '../hooks/useKeyboard.js';
 import { useSignIn } from '../hooks/useSignIn.js';
 import { useStyles } from '../hooks/useStyles.js';
 import { getErrorMessage } from '../utils/errorMessage.js';

@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
+import { useIsKeyboardVisible } from '../../hooks/useKeyboard.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import ServerActionButton from '../app/ServerActionButton.js';
 import Banner from '../ui/Banner.js';

@@ -2,10 +2,11 @@
 
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles } from '../../hooks/useStyles.js';
+import KeyboardInsetView from './KeyboardInsetView.js';
 
 /** The app-wide element that screens with `hasBanner` show. It sets its own bottom margin. */
 export const ScreenBannerContext = createContext(null);
@@ -28,13 +29,7 @@ export default function Screen({
   const gutterStyle = hasGutter && styles.gutter;
 
   return (
-    // An edge-to-edge Android window does not resize for the keyboard, so both platforms pad.
-    // The keyboard covers the bottom inset, which the negative offset takes out of that padding.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={styles.screen}
-    >
+    <KeyboardInsetView bottomInset={bottomInset} style={styles.screen}>
       <View style={[styles.safeArea, { marginTop: insets.top, marginBottom: bottomInset }]}>
         <View style={styles.gutter}>
           {hasBanner ? banner : null}
@@ -53,7 +48,7 @@ export default function Screen({
         )}
         {footer ? <View style={[styles.footer, styles.gutter]}>{footer}</View> : null}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 

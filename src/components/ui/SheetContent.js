@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
+import { useIsKeyboardVisible } from '../../hooks/useKeyboard.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppText from './AppText.js';
 

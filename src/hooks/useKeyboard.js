@@ -11,3 +11,8 @@ function subscribeToKeyboard(listener) {
 export function useIsKeyboardVisible() {
   return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
 }
+
+/** Returns the y coordinate of the keyboard's top edge, or null while it is hidden. */
+export function useKeyboardTop() {
+  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.metrics()?.screenY ?? null);
+}
