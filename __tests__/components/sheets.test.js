@@ -88,3 +88,9 @@ test('a success sheet plays one haptic per opening', () => {
 
   expect(device.haptics.playSuccess).toHaveBeenCalledTimes(1);
 });
+
+test('screen readers announce a success sheet', () => {
+  renderComponent(<SuccessSheet isOpen title="Account saved" />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Account saved');
+});

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -12,6 +11,7 @@ import UploadBanner from '../components/app/UploadBanner.js';
 import PasskeyOfferSheet from '../components/auth/PasskeyOfferSheet.js';
 import InviteRefusalSheet from '../components/team/InviteRefusalSheet.js';
 import { ScreenBannerContext } from '../components/ui/Screen.js';
+import SheetProvider from '../components/ui/SheetProvider.js';
 import { useSession } from '../context/SessionContext.js';
 import { useTheme } from '../context/ThemeContext.js';
 import { getStackScreens } from './stackScreens.js';
@@ -52,7 +52,7 @@ export default function RootNavigator() {
       onStateChange={openPendingLink}
     >
       <ScreenBannerContext value={UPLOAD_BANNER}>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
             {Object.entries(getStackScreens(session)).map(([name, component]) => (
               <Stack.Screen key={name} name={name} component={component} getId={getScreenId} />
@@ -60,7 +60,7 @@ export default function RootNavigator() {
           </Stack.Navigator>
           <PasskeyOfferSheet />
           {hasPendingInvite ? <InviteRefusalSheet onClose={discardPendingLink} /> : null}
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </ScreenBannerContext>
     </NavigationContainer>
   );

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useDevice } from '../context/DeviceContext.js';
+import { sheetStore } from '../store/sheetStore.js';
 import { createErrorLogger } from '../utils/errorLogger.js';
 import { parseDeepLink } from './deepLinks.js';
 
@@ -23,10 +24,14 @@ export function useDeepLinks(navigationRef) {
     const route = pendingRouteRef.current;
     if (route === null || !navigationRef.isReady()) return;
     if (!navigationRef.getRootState().routeNames.includes(route.name)) return;
+    // An open sheet would stay above the new screen, with the actions of the previous one.
+    if (sheetStore.getState().sheetIds.length > 0) return;
     setPendingRoute(null);
     // JoinTeam is the root of its stack, and `navigate` from Profile would push a second one.
     navigationRef.navigate(route.name, route.params, { pop: route.name === 'JoinTeam' });
   }, [navigationRef, setPendingRoute]);
+
+  useEffect(() => sheetStore.subscribe(openPendingLink), [openPendingLink]);
 
   useEffect(() => {
     function handleUrl(url) {

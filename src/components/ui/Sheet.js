@@ -2,7 +2,7 @@
 
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,19 +10,10 @@ import { useAndroidBack } from '../../hooks/useAndroidBack.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import SheetBackdrop from './SheetBackdrop.js';
 import SheetContent from './SheetContent.js';
+import { SheetLayer } from './SheetProvider.js';
 
 const ANIMATION_CONFIG = { duration: 260, easing: Easing.out(Easing.cubic) };
 const MIN_SCRIM_HEIGHT = 44;
-
-function ModalContainer({ children }) {
-  const styles = useStyles(createStyles);
-
-  return (
-    <View aria-modal style={[StyleSheet.absoluteFill, styles.container]}>
-      {children}
-    </View>
-  );
-}
 
 // The library's own background and handle are announced by screen readers, in English.
 function Background({ style }) {
@@ -53,7 +44,7 @@ export const SHEET_PROPS = {
 
 // Each opening mounts its own modal. After unmounting, the library slides the last rendered
 // content out; `onCloseRef` is null by then, so a late dismissal cannot close the next sheet.
-function OpenSheet({ title, onClose, isDismissible = true, ...contentProps }) {
+function OpenSheet({ title, label = title, onClose, isDismissible = true, ...contentProps }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
@@ -75,8 +66,8 @@ function OpenSheet({ title, onClose, isDismissible = true, ...contentProps }) {
 
   // A sheet is not a window, so screen readers do not notice it opening.
   useEffect(() => {
-    if (title) AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+    if (label) AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
 
   const requestClose = useCallback(() => onCloseRef.current?.(), []);
   const isClosing = useCallback(() => onCloseRef.current === null, []);
@@ -95,13 +86,13 @@ function OpenSheet({ title, onClose, isDismissible = true, ...contentProps }) {
       enablePanDownToClose={isDismissible}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
-      containerComponent={ModalContainer}
+      containerComponent={SheetLayer}
       backdropComponent={renderBackdrop}
       onDismiss={requestClose}
     >
       <View
         role="dialog"
-        aria-label={title}
+        aria-label={label}
         onAccessibilityEscape={requestClose}
         onStartShouldSetResponderCapture={isClosing}
         style={styles.dialog}
@@ -115,6 +106,7 @@ function OpenSheet({ title, onClose, isDismissible = true, ...contentProps }) {
 /**
  * The scrim, Android's back button and a downward swipe call `onClose`. With
  * `isDismissible={false}` the swipe is off, and `onClose` can keep the sheet open to ask first.
+ * `label` names a sheet without a `title` for screen readers.
  * `children` render in a portal: they see the app's providers, but not the screen's.
  */
 export default function Sheet({ isOpen, ...sheetProps }) {
@@ -122,7 +114,6 @@ export default function Sheet({ isOpen, ...sheetProps }) {
 }
 
 const createStyles = ({ colors, radii, spacing }) => ({
-  container: { pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

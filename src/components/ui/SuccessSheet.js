@@ -26,8 +26,8 @@ export default function SuccessSheet({ isOpen, title, message, onClose, children
   const footer = <Button label={t('done')} onPress={() => onClose()} />;
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} footer={footer}>
-      <View aria-live="polite" style={styles.summary}>
+    <Sheet isOpen={isOpen} label={title} onClose={onClose} footer={footer}>
+      <View style={styles.summary}>
         <View style={styles.check}>
           <Icon name="checkmark" size={34} color="onAccent" />
         </View>
