@@ -3,15 +3,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useLiveRegion } from '../../hooks/useLiveRegion.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 import ExistingLeadRow from './ExistingLeadRow.js';
 
 export default function DuplicateLeadCard({ lead, onPress }) {
   const { t } = useTranslation('leads');
+  const liveRegionProps = useLiveRegion(t('duplicate.title'));
 
   return (
-    <Card aria-live="polite" style={styles.card}>
+    <Card {...liveRegionProps} style={styles.card}>
       <AppText variant="label" weight="semibold" color="warning">
         {t('duplicate.title')}
       </AppText>

@@ -4,10 +4,14 @@ import { View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
 import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { useLiveRegion } from '../../hooks/useLiveRegion.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
+
+// The other tones are standing notes, which screen readers reach in order.
+const ANNOUNCED_TONES = ['danger', 'warning', 'success'];
 
 /** Pass `onPress` to make the whole banner a button, or `actionLabel` and `onAction`, not both. */
 export default function Banner({
@@ -23,11 +27,13 @@ export default function Banner({
   const styles = useStyles(createStyles);
   const isLargeText = useIsLargeText();
   const { color, tint } = useTheme().tones[tone];
+  const text = [title, message].filter(Boolean).join(', ');
+  const liveRegionProps = useLiveRegion(ANNOUNCED_TONES.includes(tone) ? text : null);
   const Container = onPress ? Touchable : View;
 
   return (
     <Container
-      aria-live="polite"
+      {...liveRegionProps}
       onPress={onPress}
       style={[
         styles.banner,

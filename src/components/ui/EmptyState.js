@@ -3,6 +3,7 @@
 import { View } from 'react-native';
 
 import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { useLiveRegion } from '../../hooks/useLiveRegion.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
@@ -21,11 +22,12 @@ export default function EmptyState({
 }) {
   const styles = useStyles(createStyles);
   const isLargeText = useIsLargeText();
+  const liveRegionProps = useLiveRegion(isCompact ? null : title);
   const buttonProps = { label: actionLabel, icon: actionIcon, onPress: () => onAction() };
 
   if (isCompact) {
     return (
-      <View aria-live="polite" style={styles.compact}>
+      <View style={styles.compact}>
         {isLargeText ? null : <Illustration name={illustration} size={COMPACT_ILLUSTRATION_SIZE} />}
         <View style={styles.compactText}>
           <AppText variant="rowTitle">{title}</AppText>
@@ -39,7 +41,7 @@ export default function EmptyState({
   }
 
   return (
-    <View aria-live="polite" style={styles.full}>
+    <View {...liveRegionProps} style={styles.full}>
       <Illustration name={illustration} />
       <View style={styles.text}>
         <AppText role="heading" variant="section" align="center">
