@@ -46,6 +46,12 @@ describe('CodeField', () => {
     expect(enterCode(text)).toHaveBeenCalledWith('123456');
   });
 
+  test('keeps the caret, without which Android offers no Paste', () => {
+    enterCode('');
+
+    expect(screen.getByLabelText('Code')).not.toHaveProp('caretHidden');
+  });
+
   test('does not submit five digits', () => {
     expect(enterCode('12345')).not.toHaveBeenCalled();
   });

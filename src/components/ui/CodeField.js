@@ -58,7 +58,6 @@ export default function CodeField({
           onBlur={() => setIsFocused(false)}
           inputMode="numeric"
           autoComplete="one-time-code"
-          caretHidden
           style={[StyleSheet.absoluteFill, styles.input]}
           {...inputProps}
         />
@@ -81,6 +80,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
   },
   active: { borderWidth: 2, borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
-  // iOS delivers no touches to a view whose opacity is below 0.01.
+  // iOS delivers no touches to a view whose opacity is below 0.01. The opacity also hides the
+  // caret: with `caretHidden`, Android offers no Paste on a long press.
   input: { opacity: 0.02, color: 'transparent' },
 });
