@@ -37,6 +37,6 @@ test.each([1, 1.4])('at font scale %d a six-digit figure fits its column', (font
 
   fireEvent(screen.getByRole('group'), 'layout', { nativeEvent: { layout: { width: 80 } } });
 
-  const { fontSize } = StyleSheet.flatten(screen.getByText('123456').props.style);
-  expect(fontSize * fontScale).toBeCloseTo(20.2, 1);
+  const { fontSize } = StyleSheet.flatten(screen.getByText('123,456').props.style);
+  expect(fontSize * fontScale).toBeCloseTo(17.3, 1);
 });

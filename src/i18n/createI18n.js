@@ -3,11 +3,14 @@ import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
 
+import { formatNumber } from '../utils/formatNumber.js';
 import en from './en/index.js';
 import zh from './zh/index.js';
 
 const RESOURCES = { en, zh };
 const DEFAULT_LANGUAGE = 'en';
+// With `alwaysFormat`, every number in a text has thousands separators.
+const NUMBER_FORMATTER = { type: 'formatter', format: formatNumber };
 
 /** Returns the interface language for the `preference` 'system', 'en' or 'zh'. */
 export function resolveLanguage(preference, phoneLanguageCode) {
@@ -17,7 +20,7 @@ export function resolveLanguage(preference, phoneLanguageCode) {
 
 export function createI18n(language = DEFAULT_LANGUAGE) {
   const i18n = createInstance();
-  i18n.init({
+  i18n.use(NUMBER_FORMATTER).init({
     lng: language,
     fallbackLng: DEFAULT_LANGUAGE,
     resources: RESOURCES,
@@ -25,7 +28,7 @@ export function createI18n(language = DEFAULT_LANGUAGE) {
     defaultNS: 'common',
     initAsync: false,
     // React Native renders strings as text, so HTML escaping would only corrupt names.
-    interpolation: { escapeValue: false },
+    interpolation: { escapeValue: false, alwaysFormat: true },
   });
   return i18n;
 }

@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LEAD_STATUSES } from '../../../domain/leadStatus.js';
+import { formatNumber } from '../../utils/formatNumber.js';
 import Chip from '../ui/Chip.js';
 import ChipRow from '../ui/ChipRow.js';
 
@@ -27,7 +28,7 @@ export default function LeadStatusChips({ value, totalCount, onChange }) {
 
   function getLabel(status) {
     const name = status === null ? t('list.allStatuses') : t(`common:leadStatus.${status}`);
-    return status === value && totalCount !== null ? `${name} ${totalCount}` : name;
+    return status === value && totalCount !== null ? `${name} ${formatNumber(totalCount)}` : name;
   }
 
   return (

@@ -9,6 +9,7 @@ import { COUNT_FIELDS, sumCounts } from '../../../domain/ranking.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useAttendance } from '../../hooks/useAttendance.js';
 import { useStyles } from '../../hooks/useStyles.js';
+import { formatNumber } from '../../utils/formatNumber.js';
 import LoadError from '../app/LoadError.js';
 import PeriodControl from '../performance/PeriodControl.js';
 import { METRIC_TONES, UNKNOWN_VALUE, formatRate } from '../performance/metrics.js';
@@ -36,7 +37,7 @@ function FunnelStage({ field, value, rate, progress }) {
           </AppText>
         )}
         <AppText variant="section" style={styles.value}>
-          {value}
+          {formatNumber(value)}
         </AppText>
       </View>
       <ProgressBar progress={progress} color={color} style={styles.bar} />

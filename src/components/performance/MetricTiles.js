@@ -6,6 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { COUNT_FIELDS } from '../../../domain/ranking.js';
 import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useStyles } from '../../hooks/useStyles.js';
+import { formatNumber } from '../../utils/formatNumber.js';
 import Card from '../ui/Card.js';
 import Skeleton from '../ui/Skeleton.js';
 import Stat from '../ui/Stat.js';
@@ -20,8 +21,8 @@ const TILE_INSET = 57;
 
 function useHasInlineBars({ counts, dailyCounts }) {
   const { width, fontScale } = useWindowDimensions();
-  const digitCount = String(Math.max(...Object.values(counts))).length;
-  const requiredWidth = digitCount * DIGIT_WIDTH * fontScale + INLINE_BARS_WIDTH;
+  const characterCount = formatNumber(Math.max(...Object.values(counts))).length;
+  const requiredWidth = characterCount * DIGIT_WIDTH * fontScale + INLINE_BARS_WIDTH;
   return dailyCounts.length <= MAX_INLINE_BAR_COUNT && requiredWidth <= width / 2 - TILE_INSET;
 }
 

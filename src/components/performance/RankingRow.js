@@ -3,6 +3,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useStyles } from '../../hooks/useStyles.js';
+import { formatNumber } from '../../utils/formatNumber.js';
 import AppText from '../ui/AppText.js';
 import ProgressBar from '../ui/ProgressBar.js';
 import Row from '../ui/Row.js';
@@ -44,7 +45,7 @@ export default function RankingRow({ row, topScore, rowCount, tag, isOwn = false
               {tag}
             </AppText>
           ) : null}
-          <AppText variant="section">{score}</AppText>
+          <AppText variant="section">{formatNumber(score)}</AppText>
         </>
       }
       caption={caption}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { isTaskQueued } from '../../../domain/task.js';
 import { useStyles } from '../../hooks/useStyles.js';
+import { formatNumber } from '../../utils/formatNumber.js';
 import AppText from '../ui/AppText.js';
 import IconCircle from '../ui/IconCircle.js';
 import ProgressBar from '../ui/ProgressBar.js';
@@ -22,8 +23,8 @@ export function LeadCount({ leadCount, target }) {
     return <AppText variant="caption">{t('leadCount', { count: leadCount })}</AppText>;
   return (
     <AppText variant="rowTitle" aria-label={t('leadProgress', { leadCount, target })}>
-      {leadCount}
-      <AppText variant="label" color="textSecondary">{` / ${target}`}</AppText>
+      {formatNumber(leadCount)}
+      <AppText variant="label" color="textSecondary">{` / ${formatNumber(target)}`}</AppText>
     </AppText>
   );
 }

@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
 import { getMaxFontScale } from '../../theme/typography.js';
+import { formatNumber } from '../../utils/formatNumber.js';
 import AppText from './AppText.js';
 
 const DIGIT_WIDTH_EM = 0.66;
@@ -17,7 +18,7 @@ export default function Stat({
   label,
   size = 'regular',
   color,
-  characterCount = String(value).length,
+  characterCount = formatNumber(value).length,
   style,
 }) {
   const { typography } = useTheme();
@@ -42,7 +43,7 @@ export default function Stat({
         numberOfLines={1}
         style={{ fontSize: clamp(fittingFontSize, MIN_FONT_SIZE, maxFontSize) / fontScale }}
       >
-        {value}
+        {formatNumber(value)}
       </AppText>
       <AppText variant="caption">{label}</AppText>
     </View>

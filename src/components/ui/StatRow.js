@@ -6,6 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
 import { useStyles } from '../../hooks/useStyles.js';
+import { formatNumber } from '../../utils/formatNumber.js';
 import Stat from './Stat.js';
 
 const LABEL_CHARACTER_WIDTH = 6.7;
@@ -19,7 +20,7 @@ export default function StatRow({ items }) {
   const { fontScale } = useWindowDimensions();
   const styles = useStyles(createStyles);
   const [width, setWidth] = useState(0);
-  const characterCount = getMaxLength(items.map(({ value }) => String(value)));
+  const characterCount = getMaxLength(items.map(({ value }) => formatNumber(value)));
   const maxWordLength = getMaxLength(items.flatMap(({ label }) => label.split(' ')));
   const columnWidth = (width + spacing.sm) / items.length - spacing.sm;
   const maxWordWidth = maxWordLength * LABEL_CHARACTER_WIDTH * fontScale;

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../hooks/useFormatters.js';
 import { useMajorAccount } from '../../../hooks/useTask.js';
+import { formatNumber } from '../../../utils/formatNumber.js';
 import LoadError from '../../app/LoadError.js';
 import SkeletonRows from '../../ui/SkeletonRows.js';
-import { joinCaption } from '../taskPresentation.js';
 import DetailGrid from './DetailGrid.js';
 
 export default function AccountDetails({ task }) {
-  const { t, i18n } = useTranslation('tasks');
+  const { t } = useTranslation('tasks');
   const { formatDay } = useFormatters();
   const { majorAccount, error, retry } = useMajorAccount(task.id);
 
@@ -25,14 +25,9 @@ export default function AccountDetails({ task }) {
   return (
     <DetailGrid
       items={[
-        {
-          label: t('account.headcount'),
-          value: majorAccount.headcount.toLocaleString(i18n.language),
-        },
-        {
-          label: t('account.addedBy'),
-          value: joinCaption([task.assigneeNames[0], formatDay(majorAccount.createdAt)]),
-        },
+        { label: t('account.headcount'), value: formatNumber(majorAccount.headcount) },
+        { label: t('account.owner'), value: task.assigneeNames[0] },
+        { label: t('account.added'), value: formatDay(majorAccount.createdAt) },
         { label: t('account.contact'), value: majorAccount.contact, isFullWidth: true },
         { label: t('account.address'), value: majorAccount.address, isFullWidth: true },
         { label: t('account.notes'), value: majorAccount.notes, isFullWidth: true },
