@@ -2,6 +2,8 @@
 
 import { randomUUID } from 'node:crypto';
 
+import { readAsStringAsync } from 'expo-file-system/legacy';
+
 import { createFakeDeviceCore } from '../../dev/device/createFakeDeviceCore.js';
 import { files as nativeFiles } from '../../src/device/files.js';
 
@@ -87,4 +89,12 @@ describe.each([
   test('ignores the deletion of a missing file', async () => {
     await expect(files.delete(uri)).resolves.toBeUndefined();
   });
+});
+
+test('the native adapter lets the file system encode a range', async () => {
+  await nativeFiles.readBase64Range('file:///plans.pdf', { offset: 0, length: 3 });
+
+  // Android reads the whole file unless it receives both `position` and `length`.
+  const expectedOptions = { encoding: 'base64', position: 0, length: 3 };
+  expect(readAsStringAsync).toHaveBeenCalledWith('file:///plans.pdf', expectedOptions);
 });

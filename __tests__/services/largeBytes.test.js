@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
+import { Bytes } from 'firebase/firestore/lite';
+
 import { CHUNK_SIZE_BYTES } from '../../domain/brochure.js';
 import { readDocument } from '../../functions/src/database.js';
 import { computeSha256, createBrochure, createPdfBytes } from '../support/brochureFixtures.js';
@@ -39,18 +41,28 @@ test('downloads a brochure that fills a whole chunk', async () => {
   expect(computeSha256(await device.files.readBytes(uri))).toBe(computeSha256(bytes));
 });
 
-test('uploads a brochure that fills a whole chunk', async () => {
+describe('uploading a brochure that fills a whole chunk', () => {
   const bytes = createPdfBytes(CHUNK_SIZE_BYTES);
-  const { brochureUploads, device } = await startServices({ user: manager });
-  const uri = await device.files.writeTemporaryFile('pdf', bytes);
 
-  const { pdfPath } = await brochureUploads.addBrochure({
-    uri,
-    name: 'Plans.pdf',
-    sizeBytes: bytes.length,
+  async function uploadBrochure() {
+    const { brochureUploads, device } = await startServices({ user: manager });
+    const uri = await device.files.writeTemporaryFile('pdf', bytes);
+    return brochureUploads.addBrochure({ uri, name: 'Plans.pdf', sizeBytes: bytes.length });
+  }
+
+  test('stores it unchanged', async () => {
+    const { pdfPath } = await uploadBrochure();
+
+    expect(computeSha256((await readDocument(`${pdfPath}/0`)).data)).toBe(computeSha256(bytes));
   });
 
-  expect(computeSha256((await readDocument(`${pdfPath}/0`)).data)).toBe(computeSha256(bytes));
+  test("does not use the SDK's JavaScript encoder", async () => {
+    const encoders = ['fromUint8Array', 'fromBase64String'].map((name) => jest.spyOn(Bytes, name));
+
+    await uploadBrochure();
+
+    expect(encoders.map((encoder) => encoder.mock.calls.length)).toEqual([0, 0]);
+  });
 });
 
 describe('the largest check-in photo', () => {

@@ -39,6 +39,10 @@ export function createFakeFiles(backingStorage) {
     return chunksByUri.get(uri)[0];
   }
 
+  async function readRange(uri, { offset, length }) {
+    return (await readFile(uri)).slice(offset, offset + length);
+  }
+
   async function writeChunks(uri, chunks) {
     await hydration;
     chunksByUri.set(uri, chunks);
@@ -72,8 +76,8 @@ export function createFakeFiles(backingStorage) {
     getSize: async (uri) => ((await exists(uri)) ? getSizeBytes(chunksByUri.get(uri)) : null),
     readBytes: async (uri) => (await readFile(uri)).slice(),
     readBase64: async (uri) => encodeBase64(await readFile(uri)),
-    readRange: async (uri, { offset, length }) =>
-      (await readFile(uri)).slice(offset, offset + length),
+    readRange,
+    readBase64Range: async (uri, range) => encodeBase64(await readRange(uri, range)),
     write: (uri, content) => writeChunks(uri, [toBytes(content)]),
     append: appendToFile,
     appendBase64: (uri, base64) => appendToFile(uri, decodeBase64(base64)),

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readAsStringAsync } from 'expo-file-system/legacy';
 
 function prepareDestination(uri) {
   const file = new File(uri);
@@ -25,6 +26,10 @@ export const files = {
 
   readBytes: async (uri) => new File(uri).bytes(),
   readBase64: async (uri) => new File(uri).base64(),
+
+  // `File` encodes only whole files.
+  readBase64Range: (uri, { offset, length }) =>
+    readAsStringAsync(uri, { encoding: 'base64', position: offset, length }),
 
   async readRange(uri, { offset, length }) {
     // The default mode creates a missing file on Android.

@@ -2,7 +2,6 @@
 
 import { chunk } from 'es-toolkit/array/chunk';
 import { range } from 'es-toolkit/math/range';
-import { Bytes } from 'firebase/firestore/lite';
 
 import { AppError } from '../../../domain/appError.js';
 import { CHUNK_SIZE_BYTES } from '../../../domain/brochure.js';
@@ -23,11 +22,8 @@ export function createBrochureChunks({ database, device: { files } }) {
   async function uploadChunk({ pdfPath, sizeBytes }, uri, index) {
     const offset = index * CHUNK_SIZE_BYTES;
     const length = Math.min(CHUNK_SIZE_BYTES, sizeBytes - offset);
-    const data = Bytes.fromUint8Array(await files.readRange(uri, { offset, length }));
-    await database.commitBatch(
-      (writer) => writer.set(pdfPath, { id: String(index), data }),
-      REQUEST_OPTIONS,
-    );
+    const base64 = await files.readBase64Range(uri, { offset, length });
+    await database.saveBase64(pdfPath, { id: String(index), base64 }, REQUEST_OPTIONS);
   }
 
   async function fetchChunk({ pdfPath }, index) {

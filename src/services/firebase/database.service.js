@@ -70,6 +70,12 @@ export function createDatabaseService({
       return fields?.data.bytesValue ?? null;
     },
 
+    /** Sets a document whose only field, `data`, holds the bytes of `base64`. */
+    async saveBase64(collection, { id, base64 }, { timeoutMs } = {}) {
+      const fields = { data: { bytesValue: base64 } };
+      await sendRequest(restFirestore.setFields(`${collection}/${id}`, fields), timeoutMs);
+    },
+
     async fetchDocuments(descriptor) {
       const snapshot = await sendRequest(
         lite.getDocs(createQuery(lite, liteFirestore, descriptor)),

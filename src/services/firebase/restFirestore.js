@@ -1,5 +1,6 @@
-// Reads documents through Firestore's REST API, which leaves bytes as base64. The SDK's React Native
-// build decodes bytes with one function argument each, and Hermes' stack holds 131,072 values.
+// Transfers documents through Firestore's REST API, which leaves bytes as base64. The SDK's React
+// Native build decodes bytes with one function argument each, and Hermes' stack holds 131,072
+// values. It encodes them in three JavaScript loops over every byte, which block the interface.
 
 import { FirebaseError } from 'firebase/app';
 
@@ -15,24 +16,35 @@ export function createRestFirestore(auth, { projectId, emulators }) {
     : 'https://firestore.googleapis.com';
   const rootPath = `projects/${projectId}/databases/(default)/documents`;
 
+  async function postRequest(methodName, body) {
+    await auth.authStateReady();
+    const response = await fetch(`${origin}/v1/${rootPath}:${methodName}`, {
+      method: 'POST',
+      headers: {
+        Authorization: `Bearer ${await auth.currentUser.getIdToken()}`,
+        'Content-Type': 'application/json',
+      },
+      body: JSON.stringify(body),
+    }).catch(throwUnavailable);
+    if (!response.ok) {
+      const code = response.status === HTTP_FORBIDDEN ? 'permission-denied' : 'unavailable';
+      throw new FirebaseError(code, `${methodName} failed with HTTP ${response.status}`);
+    }
+    return response.json().catch(throwUnavailable);
+  }
+
   return {
     /** Returns the typed values of the document at `path` by field name, or null when it is missing. */
     async fetchFields(path) {
-      await auth.authStateReady();
-      const response = await fetch(`${origin}/v1/${rootPath}:batchGet`, {
-        method: 'POST',
-        headers: {
-          Authorization: `Bearer ${await auth.currentUser.getIdToken()}`,
-          'Content-Type': 'application/json',
-        },
-        body: JSON.stringify({ documents: [`${rootPath}/${path}`] }),
-      }).catch(throwUnavailable);
-      if (!response.ok) {
-        const code = response.status === HTTP_FORBIDDEN ? 'permission-denied' : 'unavailable';
-        throw new FirebaseError(code, `Reading ${path} failed with HTTP ${response.status}`);
-      }
-      const [{ found }] = await response.json().catch(throwUnavailable);
+      const [{ found }] = await postRequest('batchGet', { documents: [`${rootPath}/${path}`] });
       return found?.fields ?? null;
+    },
+
+    /** Replaces the document at `path` with the typed values `fields`. */
+    async setFields(path, fields) {
+      await postRequest('commit', {
+        writes: [{ update: { name: `${rootPath}/${path}`, fields } }],
+      });
     },
   };
 }
