@@ -1,14 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { readDocument } from '../../functions/src/database.js';
-import {
-  createMember,
-  createStaffedProject,
-  createUniqueId,
-  saveDocument,
-} from '../support/fixtures.js';
+import { signIn } from '../support/buildServices.js';
+import { addCleanup } from '../support/cleanup.js';
+import { createMember, createStaffedProject, saveDocument } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
-import { addLead, getQueueItems, waitForEmptyQueue } from '../support/queueSteps.js';
+import { addFollowUp, addLead, getQueueItems, uploadQueue } from '../support/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { rewindClock, startShift, walkDistance } from '../support/shiftSteps.js';
 import { startProxy } from '../support/startServices.js';
@@ -16,6 +14,7 @@ import { pressButton, pressText } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const PHONE = '13900001234';
+const STORAGE_STATUS = /^Uploads can't use your phone's storage/;
 
 let team;
 let prospector;
@@ -34,9 +33,13 @@ beforeEach(async () => {
   device.network.setIsOnline(false);
 });
 
-async function reconnect() {
-  device.network.setIsOnline(true);
-  await waitForEmptyQueue(services);
+/** Android reads the text of a live region. iOS has none, and needs an announcement. */
+function isAnnounced({ props: { children: text } }) {
+  if (Platform.OS === 'ios') {
+    return AccessibilityInfo.announceForAccessibility.mock.calls.flat().includes(text);
+  }
+  const regions = screen.UNSAFE_queryAllByProps({ 'aria-live': 'polite' });
+  return regions.some((region) => within(region).queryByText(text) !== null);
 }
 
 describe('waiting items', () => {
@@ -85,13 +88,52 @@ describe('waiting items', () => {
   });
 });
 
+describe("a failure of the phone's storage", () => {
+  function failStorage(...methodNames) {
+    for (const methodName of methodNames) {
+      jest.spyOn(device.storage, methodName).mockRejectedValue(new Error('SQLITE_IOERR'));
+    }
+  }
+
+  test('is named in the banner', async () => {
+    await addLead(services);
+    failStorage('multiSet', 'multiRemove');
+
+    device.network.setIsOnline(true);
+
+    expect(await screen.findByText('Phone storage problem')).toBeOnTheScreen();
+  });
+
+  test('reaches screen readers on the open Upload queue', async () => {
+    await addLead(services);
+    await pressText('1 queued');
+    failStorage('multiSet', 'multiRemove');
+
+    device.network.setIsOnline(true);
+
+    expect(isAnnounced(await screen.findByText(STORAGE_STATUS))).toBe(true);
+  });
+
+  test('does not show an unreadable queue as uploaded', async () => {
+    const warning = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    addCleanup(() => warning.mockRestore());
+    failStorage('getAllKeys');
+    device.network.setIsOnline(true);
+    await signIn(services, await createMember(team));
+
+    await pressText('Phone storage problem');
+
+    expect(await screen.findByText(STORAGE_STATUS)).toBeOnTheScreen();
+  });
+});
+
 describe('a rejected change', () => {
   let lead;
 
   beforeEach(async () => {
     lead = await createLead(await createMember(team, { displayName: 'Zhang Wei' }));
     await services.leads.setFieldStatus(lead, 'lost');
-    await reconnect();
+    await uploadQueue(services);
     await pressText('1 not uploaded');
   });
 
@@ -123,14 +165,8 @@ describe('a lead rejected as a duplicate', () => {
   beforeEach(async () => {
     await createLead(await createMember(team, { displayName: 'Zhang Wei' }), { phone: PHONE });
     leadId = await addLead(services, { phone: PHONE, notes: 'Wants a garden' });
-    await services.leads.addFollowUp({
-      id: createUniqueId(),
-      leadId,
-      method: 'call',
-      note: 'Coming on Sunday',
-      nextAt: null,
-    });
-    await reconnect();
+    await addFollowUp(services, { leadId, note: 'Coming on Sunday' });
+    await uploadQueue(services);
   });
 
   test('offers the existing lead with its owner, status and date', async () => {
@@ -178,7 +214,7 @@ describe('a lead rejected as a duplicate', () => {
 test('a user who was removed from the team can still read their lead', async () => {
   await addLead(services, { phone: PHONE });
   await saveDocument('users', { ...prospector, projectId: null, teamId: null, teamName: null });
-  await reconnect();
+  await uploadQueue(services);
   await waitUntil(() => screen.queryByRole('tab', { name: 'Home' }) === null);
 
   await pressText('1 not uploaded');

@@ -129,6 +129,17 @@ describe('uploading', () => {
     expect(getQueueItems(services)[0].rejection.reason).toBe('checkIn:photoMissing');
   });
 
+  test('an unreadable photo file rejects the check-in, and later items upload', async () => {
+    await addCheckIn();
+    await addLead(services);
+    jest.spyOn(device.files, 'readBytes').mockRejectedValue(new Error('EIO'));
+
+    await uploadQueue();
+
+    expect(getUploadStates(services)).toEqual(['rejected', 'uploaded']);
+    expect(getQueueItems(services)[0].rejection.reason).toBe('queue:photoUnreadable');
+  });
+
   test('a check-in to a queued major account uploads after it', async () => {
     await services.tasks.addMajorAccount(createUniqueId(), MAJOR_ACCOUNT_VALUES);
     await addCheckIn(getQueueItems(services)[0].payload.task);

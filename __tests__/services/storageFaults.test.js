@@ -6,6 +6,7 @@ import {
   addLead,
   getQueueItems,
   getUploadStates,
+  uploadQueue,
   waitForEmptyQueue,
 } from '../support/queueSteps.js';
 import { startServices } from '../support/startServices.js';
@@ -78,6 +79,18 @@ describe('while storage is full', () => {
 
     expect(await uploadAndReadLeadNames()).toEqual(['He Jun', 'Zhou Yan']);
     expect(getUploadStates(services)).toEqual(['rejected']);
+  });
+
+  test('Retry uploads a rejected lead', async () => {
+    await addLead(services, { name: 'He Jun' });
+    const denial = { code: 'permission-denied' };
+    jest.spyOn(services.database, 'commitBatch').mockRejectedValueOnce(denial);
+    await uploadQueue(services);
+    failStorageMethod('multiSet');
+
+    await services.queue.retry(getQueueItems(services));
+
+    expect(await readProjectLeads(project)).toMatchObject([{ name: 'He Jun' }]);
   });
 });
 

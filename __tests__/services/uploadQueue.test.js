@@ -108,7 +108,7 @@ describe('when the phone is online and the server is not', () => {
     });
     setMode(mode);
     const leadId = await addLead(services);
-    await waitUntil(() => services.queue.store.getState().hasFailed);
+    await waitUntil(() => services.queue.store.getState().failure === 'unreachable');
     return { services, leadId, setMode };
   }
 

@@ -18,6 +18,12 @@ export async function addLead(services, overrides = {}) {
   return values.id;
 }
 
+/** Saves a follow-up as its form does. `values` must include `leadId`. */
+export function addFollowUp(services, values) {
+  const defaults = { id: createUniqueId(), method: 'call', note: 'Called', nextAt: null };
+  return services.leads.addFollowUp({ ...defaults, ...values });
+}
+
 export function getQueueItems(services) {
   return services.queue.store.getState().items;
 }
@@ -29,4 +35,10 @@ export function getUploadStates(services) {
 /** Waits until each item is uploaded, rejected, or held by a rejected one. */
 export function waitForEmptyQueue(services, options) {
   return waitUntil(() => listUploadableItems(getQueueItems(services)).length === 0, options);
+}
+
+/** Takes the phone online and waits for the result of each upload. */
+export function uploadQueue(services) {
+  services.device.network.setIsOnline(true);
+  return waitForEmptyQueue(services);
 }

@@ -10,11 +10,11 @@ export function useQueuedItems(types) {
   return useStore(useServices().queue.store, selectItems);
 }
 
-/** Returns the counts of `summarizeQueue`, and whether the last attempt to upload failed. */
+/** Returns the counts of `summarizeQueue`, and the queue's `failure`. */
 export function useQueueSummary() {
-  const selectSummary = useShallow(({ items, hasFailed }) => ({
+  const selectSummary = useShallow(({ items, failure }) => ({
     ...summarizeQueue(items),
-    hasFailed,
+    failure,
   }));
   return useStore(useServices().queue.store, selectSummary);
 }

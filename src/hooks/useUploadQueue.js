@@ -15,12 +15,12 @@ import { useAction } from './useAction.js';
 import { useClockValue } from './useClock.js';
 import { useQueuedItems } from './useQueuedItems.js';
 
-/** Returns the `entries` of `listQueueEntries`, `hasFailed`, and the `uploadNow` action. */
+/** Returns the `entries` of `listQueueEntries`, the queue's `failure`, and the `uploadNow` action. */
 export function useUploadQueue() {
   const { queue } = useServices();
-  const { items, hasFailed } = useStore(queue.store);
+  const { items, failure } = useStore(queue.store);
   const entries = useMemo(() => listQueueEntries(items), [items]);
-  return { entries, hasFailed, uploadNow: useAction(queue.flush) };
+  return { entries, failure, uploadNow: useAction(queue.flush) };
 }
 
 /** Returns `describeQueueItem` for one item. Without a project, times are in the phone's zone. */

@@ -1,21 +1,26 @@
 // What is saved on this phone and has not reached the server. It needs no team or project.
 
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import QueueList from '../components/queue/QueueList.js';
 import AppText from '../components/ui/AppText.js';
 import Button from '../components/ui/Button.js';
 import EmptyState from '../components/ui/EmptyState.js';
+import ErrorState from '../components/ui/ErrorState.js';
 import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
 import TopBar from '../components/ui/TopBar.js';
 import { useIsOnline } from '../hooks/useConnection.js';
+import { useLiveRegion } from '../hooks/useLiveRegion.js';
 import { useUploadQueue } from '../hooks/useUploadQueue.js';
 
-function UploadFooter({ hasFailed, uploadNow }) {
+function UploadFooter({ failure, uploadNow }) {
   const { t } = useTranslation('queue');
   const isOnline = useIsOnline();
-  const onlineStatusKey = hasFailed ? 'status.unreachable' : 'status.uploading';
+  const status = isOnline ? (failure ?? 'uploading') : 'offline';
+  const statusText = t(`status.${status}`);
+  const liveRegionProps = useLiveRegion(statusText);
 
   return (
     <>
@@ -26,16 +31,18 @@ function UploadFooter({ hasFailed, uploadNow }) {
         isDisabled={!isOnline}
         onPress={() => uploadNow.run()}
       />
-      <AppText aria-live="polite" variant="caption" align="center">
-        {t(isOnline ? onlineStatusKey : 'status.offline')}
-      </AppText>
+      <View {...liveRegionProps}>
+        <AppText variant="caption" align="center">
+          {statusText}
+        </AppText>
+      </View>
     </>
   );
 }
 
 export default function UploadQueueScreen({ navigation }) {
   const { t } = useTranslation('queue');
-  const { entries, hasFailed, uploadNow } = useUploadQueue();
+  const { entries, failure, uploadNow } = useUploadQueue();
   const topBar = <TopBar onBack={navigation.goBack} />;
   const heading = <ScreenHeader overline={t('overline')} headline={t('headline')} />;
 
@@ -43,7 +50,15 @@ export default function UploadQueueScreen({ navigation }) {
     return (
       <Screen isScrollable header={topBar}>
         {heading}
-        <EmptyState illustration="queue" title={t('empty.title')} message={t('empty.message')} />
+        {failure === 'storage' ? (
+          <ErrorState
+            title={t('storageFailure')}
+            message={t('status.storage')}
+            onRetry={() => uploadNow.run()}
+          />
+        ) : (
+          <EmptyState illustration="queue" title={t('empty.title')} message={t('empty.message')} />
+        )}
       </Screen>
     );
   }
@@ -53,9 +68,7 @@ export default function UploadQueueScreen({ navigation }) {
     <Screen
       header={topBar}
       hasGutter={false}
-      footer={
-        hasWaitingEntries ? <UploadFooter hasFailed={hasFailed} uploadNow={uploadNow} /> : null
-      }
+      footer={hasWaitingEntries ? <UploadFooter failure={failure} uploadNow={uploadNow} /> : null}
     >
       <QueueList entries={entries} header={heading} />
     </Screen>

@@ -1,4 +1,11 @@
+import { AppError } from '../../domain/appError.js';
+
 const SCHEMA_VERSION = 1;
+
+/** Rethrows a failure of the phone's storage as an AppError. */
+export function throwStorageError(error) {
+  throw new AppError('common:storageFailed', `Storage request failed: ${error.message}`);
+}
 
 /** Returns accessors for one JSON value under `key`. `read` returns null when there is none. */
 export function createStoredValue(storage, key) {

@@ -28,10 +28,14 @@ function getBannerProps(t, { summary, isOnline, isUploadSlow }) {
       message: queuedTitle ?? t('banner.review'),
     };
   }
+  if (summary.failure === 'storage') {
+    const message = t('queue:storageFailure');
+    return { tone: 'danger', icon: 'alert-circle-outline', title: queuedTitle, message };
+  }
   const warningProps = { tone: 'warning', icon: 'cloud-offline-outline', title: queuedTitle };
   if (!isOnline) return { ...warningProps, message: t('banner.offline') };
   if (queuedTitle === null) return null;
-  if (summary.hasFailed) return { ...warningProps, message: t('banner.unreachable') };
+  if (summary.failure !== null) return { ...warningProps, message: t('banner.unreachable') };
   if (!isUploadSlow) return null;
   return {
     tone: 'info',

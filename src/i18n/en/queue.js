@@ -6,7 +6,9 @@ export default {
   copied: 'Copied',
   dependents: 'Waiting with it',
   distanceFromPoint: '{{distance}} from the point',
+  storageFailure: 'Phone storage problem',
   status: {
+    storage: "Uploads can't use your phone's storage. Free up space or restart the phone.",
     offline: "You're offline. These upload when signal returns.",
     unreachable: "Can't reach the server. Footfall keeps trying.",
     uploading: 'Uploading, oldest first.',
@@ -29,7 +31,7 @@ export default {
     shiftStart: 'Shift start',
     shiftEnd: 'Shift end',
     points_one: '{{count}} point',
-    points_other: '{{count, number}} points',
+    points_other: '{{count}} points',
   },
   fields: {
     name: 'Name',
@@ -79,7 +81,10 @@ export default {
       "The server didn't accept this. Check your phone's date and time and retry, or ask your manager.",
     clockAhead:
       "Your phone's date was in the future when you saved this. Set the date and time to automatic, then retry.",
-    noAccess: "You're no longer in the team this was saved for. Join it again, then retry.",
+    noAccess:
+      "You're no longer in the team this was saved for. It uploads by itself if you join again.",
+    photoUnreadable:
+      "The photo couldn't be read from your phone's storage. Restart the phone, then retry.",
     shiftEnded:
       'This shift had already ended, for example because you started one on another phone.',
     duplicateLead: 'This phone number is already a lead on this project.',

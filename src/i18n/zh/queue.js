@@ -6,7 +6,9 @@ export default {
   copied: '已复制',
   dependents: '一同等待上传',
   distanceFromPoint: '距打卡点 {{distance}}',
+  storageFailure: '手机存储异常',
   status: {
+    storage: '无法读写手机存储，上传已暂停。请清理空间或重启手机。',
     offline: '当前无网络，恢复信号后会自动上传。',
     unreachable: '无法连接服务器，会继续自动重试。',
     uploading: '正在按保存顺序上传。',
@@ -25,7 +27,7 @@ export default {
   route: {
     shiftStart: '开始出勤',
     shiftEnd: '结束出勤',
-    points_other: '{{count, number}} 个轨迹点',
+    points_other: '{{count}} 个轨迹点',
   },
   fields: {
     name: '姓名',
@@ -69,7 +71,8 @@ export default {
   errors: {
     denied: '服务器未接受这条记录。请检查手机的日期和时间后重试，或联系经理。',
     clockAhead: '保存时手机的日期快了。请将日期和时间改为自动设置后重试。',
-    noAccess: '你已不在保存这条记录时的团队。请重新加入后重试。',
+    noAccess: '你已不在保存这条记录时的团队。重新加入后会自动上传。',
+    photoUnreadable: '无法从手机存储读取照片。请重启手机后重试。',
     shiftEnded: '这次出勤当时已经结束，例如你在另一部手机上开始了新的出勤。',
     duplicateLead: '该手机号已是本项目的客户。',
     leadDeleted: '上传前该客户已被删除。',

@@ -15,6 +15,16 @@ export function isPermissionDenied(error) {
   return error.code === 'permission-denied';
 }
 
+/** Returns the result of `request`, or `fallback` when the rules deny it. */
+export async function recoverFromDenial(request, fallback) {
+  try {
+    return await request;
+  } catch (error) {
+    if (isPermissionDenied(error)) return fallback;
+    throw error;
+  }
+}
+
 /** Converts a Firebase error that a user can act on to an AppError. Returns any other unchanged. */
 function convertFirebaseError(error) {
   if (error.name === 'TimeoutError' || UNREACHABLE_CODES.includes(error.code)) {

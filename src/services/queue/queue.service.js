@@ -5,12 +5,25 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
+import {
+  NO_ACCESS_REJECTION,
+  hasRegainedAccess,
+  hasUploadAccess,
+} from '../../../domain/uploadAccess.js';
 import { listDependentItems, selectNextBatch } from '../../../domain/uploadOrder.js';
+import { createErrorLogger } from '../../utils/errorLogger.js';
 import { createBackoffTimer } from '../backoff.js';
 import { loadQueueItems } from './queueItems.js';
 import { uploadBatch } from './uploadBatch.js';
 
-const EMPTY_STATE = { items: [], lastUploadAt: null, hasFailed: false };
+// `failure` is what stopped the last flush: 'storage', 'unreachable' or null.
+const EMPTY_STATE = { items: [], lastUploadAt: null, failure: null };
+
+const logFileError = createErrorLogger("Deleting a queue item's files");
+
+function getFailure(error) {
+  return error.reason === 'common:storageFailed' ? 'storage' : 'unreachable';
+}
 
 export function createQueueService({ storage, clock, session, connection, handlers }) {
   const store = createStore(() => EMPTY_STATE);
@@ -20,6 +33,7 @@ export function createQueueService({ storage, clock, session, connection, handle
   let waitingFlush = null;
   let isStopped = false;
   let openCount = 0;
+  let rejectionCount = 0;
 
   function getUserId() {
     return session.store.getState().userId;
@@ -41,7 +55,7 @@ export function createQueueService({ storage, clock, session, connection, handle
 
   async function removeItems(userItems, items) {
     await userItems.remove(items);
-    for (const item of items) await handlers[item.type].deleteFiles?.(item);
+    for (const item of items) await handlers[item.type].deleteFiles?.(item).catch(logFileError);
   }
 
   function removeUploadedItems(userItems, items) {
@@ -74,8 +88,7 @@ export function createQueueService({ storage, clock, session, connection, handle
     }
   }
 
-  async function uploadNextBatch(userId) {
-    const userItems = await loadItems(userId);
+  async function uploadNextBatch(userId, userItems) {
     const batch = selectNextBatch(userItems.getAll(), (type) => handlers[type].maxBatchSize ?? 1);
     if (batch.length === 0) return false;
 
@@ -87,13 +100,15 @@ export function createQueueService({ storage, clock, session, connection, handle
         await markSupersededItems(userItems, items[0]);
         if (handler.isRemovedOnUpload) await removeItems(userItems, items);
         else await keepUploadedItems(userItems, items);
-        publishState(userId, { lastUploadAt: clock.now(), hasFailed: false });
+        publishState(userId, { lastUploadAt: clock.now(), failure: null });
       },
       async markRejected(items, rejection) {
         await assertAuthenticatedAs(userId);
         // The denial can result from the previous credentials or team.
         if (openCount !== initialOpenCount) throw new Error(`Access of userId ${userId} changed`);
-        await userItems.markRejected(items, rejection);
+        const hasAccess = hasUploadAccess(items[0], session.store.getState().profile);
+        await userItems.setRejection(items, hasAccess ? rejection : NO_ACCESS_REJECTION);
+        rejectionCount += 1;
       },
     });
     return true;
@@ -101,12 +116,14 @@ export function createQueueService({ storage, clock, session, connection, handle
 
   async function uploadAll() {
     const userId = getUserId();
+    if (isStopped || userId === null) return;
     try {
-      if (isStopped || userId === null || !(await connection.refreshIsOnline())) return;
-      while (await uploadNextBatch(userId)) retryTimer.reset();
-      publishState(userId, { hasFailed: false });
-    } catch {
-      publishState(userId, { hasFailed: true });
+      const userItems = await loadItems(userId);
+      const isOnline = await connection.refreshIsOnline();
+      while (isOnline && (await uploadNextBatch(userId, userItems))) retryTimer.reset();
+      publishState(userId, { failure: null });
+    } catch (error) {
+      publishState(userId, { failure: getFailure(error) });
       if (!isStopped) retryTimer.schedule(flush);
     }
   }
@@ -123,15 +140,24 @@ export function createQueueService({ storage, clock, session, connection, handle
   return {
     store,
     flush,
+    getRejectionCount: () => rejectionCount,
 
-    /** Shows the signed-in user's items, and only theirs, and starts to upload them. */
+    /**
+     * Shows the signed-in user's items, and only theirs, and starts to upload them, including those
+     * that were rejected while the user lacked their present membership.
+     */
     async open() {
-      const userId = getUserId();
+      const { userId, profile } = session.store.getState();
       openCount += 1;
       store.setState(EMPTY_STATE);
       if (userId === null) return;
-      publishState(userId, { items: (await loadItems(userId)).getAll() });
-      flush();
+      try {
+        const userItems = await loadItems(userId);
+        publishState(userId, { items: userItems.getAll() });
+        await userItems.clearRejections((item) => hasRegainedAccess(item, profile));
+      } finally {
+        flush();
+      }
     },
 
     /**
@@ -146,7 +172,7 @@ export function createQueueService({ storage, clock, session, connection, handle
 
     async retry(items) {
       const userItems = await loadItems(getUserId());
-      await userItems.update(items, { rejection: null });
+      await userItems.setRejection(items, null);
       await flush();
     },
 

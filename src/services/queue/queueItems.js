@@ -3,25 +3,21 @@
 import { Mutex } from 'async-mutex';
 import { noop } from 'es-toolkit/function/noop';
 
-import { AppError } from '../../../domain/appError.js';
+import { throwStorageError } from '../storedValue.js';
 import { QUEUE_SCHEMA_VERSION, createQueueStorage } from './queueStorage.js';
 
 /** Reads the items of `userId`. `onChange(items)` is called with them, and after each change. */
 export async function loadQueueItems({ storage, clock, userId, onChange }) {
   const queueStorage = createQueueStorage(storage, userId);
   const mutex = new Mutex();
-  let { items, lastSequence } = await queueStorage.readAll();
+  let { items, lastSequence } = await queueStorage.readAll().catch(throwStorageError);
   const queuedIds = new Set(items.map((item) => item.documentId));
   onChange(items);
 
   /** `writeChange` writes to storage and returns the next list of items. */
   function applyChange(writeChange) {
     return mutex.runExclusive(async () => {
-      try {
-        items = await writeChange();
-      } catch (error) {
-        throw new AppError('common:storageFailed', `Queue storage write failed: ${error.message}`);
-      }
+      items = await writeChange().catch(throwStorageError);
       onChange(items);
     });
   }
@@ -48,13 +44,18 @@ export async function loadQueueItems({ storage, clock, userId, onChange }) {
     return (item) => documentIds.has(item.documentId);
   }
 
-  function updateItems(selectedItems, fields, writeItems) {
+  function updateItems(isSelected, fields, writeItems) {
     return applyChange(async () => {
-      const isSelected = createMatcher(selectedItems);
-      const nextItems = items.map((item) => (isSelected(item) ? { ...item, ...fields } : item));
-      await writeItems(nextItems.filter(isSelected));
-      return nextItems;
+      const changedItems = items.filter(isSelected).map((item) => ({ ...item, ...fields }));
+      await writeItems(changedItems);
+      return items.map((item) => (isSelected(item) ? { ...item, ...fields } : item));
     });
+  }
+
+  /** Full storage must not block uploads. After a restart the item has its stored `rejection`. */
+  function setRejection(isSelected, rejection) {
+    const writeItems = (changedItems) => queueStorage.write(changedItems).catch(noop);
+    return updateItems(isSelected, { rejection }, writeItems);
   }
 
   return {
@@ -75,13 +76,14 @@ export async function loadQueueItems({ storage, clock, userId, onChange }) {
         return items.concat(newItems);
       }),
 
-    update: (selectedItems, fields) => updateItems(selectedItems, fields, queueStorage.write),
+    update: (selectedItems, fields) =>
+      updateItems(createMatcher(selectedItems), fields, queueStorage.write),
 
-    /** A rejection that cannot be stored must not block later items. A restart repeats the upload. */
-    markRejected: (selectedItems, rejection) =>
-      updateItems(selectedItems, { rejection }, (rejectedItems) =>
-        queueStorage.write(rejectedItems).catch(noop),
-      ),
+    setRejection: (selectedItems, rejection) =>
+      setRejection(createMatcher(selectedItems), rejection),
+
+    /** `isSelected` runs after the changes in progress, so it also sees their rejections. */
+    clearRejections: (isSelected) => setRejection(isSelected, null),
 
     remove: (selectedItems) =>
       applyChange(async () => {

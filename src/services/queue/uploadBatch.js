@@ -1,8 +1,8 @@
 // Uploads one batch and decides what a refusal means. A handler has:
 //   upload(items)          writes the items in one atomic request
 //   findStoredIds(items)   returns the document IDs of those that are already on the server
-//   findDenial(items)      optional; returns `{ reason, items }` for those sure to be denied, or null
-//   explainDenial(item)    optional; returns `{ reason, details }` for a denied item, or null
+//   explainDenial(items)   optional; returns `{ reason, details, deniedItems }`, or null when the
+//                          cause is unknown. By default `details` is empty and all items are denied
 //   supersedes(item, old)  optional; true when a retry of the item `old` would overwrite `item`
 //   deleteFiles(item)      optional; runs when the item leaves the queue
 //   maxBatchSize           optional; 1 by default
@@ -13,10 +13,10 @@ import { difference } from 'es-toolkit/array/difference';
 import { partition } from 'es-toolkit/array/partition';
 
 import { AppError } from '../../../domain/appError.js';
-import { isPermissionDenied } from '../firebase/errors.js';
+import { NO_ACCESS_REJECTION } from '../../../domain/uploadAccess.js';
+import { isPermissionDenied, recoverFromDenial } from '../firebase/errors.js';
 
-const GENERIC_REJECTION = { reason: 'queue:denied', details: {} };
-const NO_ACCESS_REJECTION = { reason: 'queue:noAccess', details: {} };
+const UNKNOWN_DENIAL = { reason: 'queue:denied' };
 // Firestore lite reports the server's INVALID_ARGUMENT, an HTTP 400, as "failed-precondition".
 const INVALID_REQUEST_CODES = ['invalid-argument', 'failed-precondition'];
 
@@ -26,9 +26,10 @@ function isRefusal(error) {
   return isPermissionDenied(error) || INVALID_REQUEST_CODES.includes(error.code);
 }
 
-async function describeRefusal(handler, item, error) {
+async function explainRefusal(handler, items, error) {
   if (error instanceof AppError) return { reason: error.reason, details: error.details };
-  return (await handler.explainDenial?.(item)) ?? GENERIC_REJECTION;
+  if (!handler.explainDenial) return null;
+  return recoverFromDenial(handler.explainDenial(items), NO_ACCESS_REJECTION);
 }
 
 /** Returns the refusal of the upload, or null on success. Throws a transient failure. */
@@ -42,45 +43,35 @@ async function attemptUpload(handler, items) {
   }
 }
 
-/** Returns null when the user may no longer read the project. */
-async function findStoredIds(handler, items) {
-  try {
-    return new Set(await handler.findStoredIds(items));
-  } catch (error) {
-    if (isPermissionDenied(error)) return null;
-    throw error;
-  }
-}
-
 /** Bisection costs four requests per denied item, so the handler names those that it can first. */
 async function isolateDeniedItems(handler, items, refusal, outcomes) {
-  const denial = await handler.findDenial?.(items);
-  if (denial) {
-    await outcomes.markRejected(denial.items, { reason: denial.reason, details: {} });
-    const otherItems = difference(items, denial.items);
-    if (otherItems.length > 0) await uploadBatch(handler, otherItems, outcomes);
-  } else if (items.length === 1) {
-    await outcomes.markRejected(items, await describeRefusal(handler, items[0], refusal));
-  } else {
+  const denial = await explainRefusal(handler, items, refusal);
+  if (denial === null && items.length > 1) {
     for (const half of chunk(items, Math.ceil(items.length / 2))) {
       await uploadBatch(handler, half, outcomes);
     }
+    return;
   }
+  const { reason, details = {}, deniedItems = items } = denial ?? UNKNOWN_DENIAL;
+  await outcomes.markRejected(deniedItems, { reason, details });
+  await uploadBatch(handler, difference(items, deniedItems), outcomes);
 }
 
 /** Reports each of `items` to `markUploaded` or `markRejected`, or throws a transient failure. */
 export async function uploadBatch(handler, items, outcomes) {
+  if (items.length === 0) return;
   const refusal = await attemptUpload(handler, items);
   if (refusal === null) return outcomes.markUploaded(items);
 
   // After a lost response, the rules deny the repeated write although the data is saved.
-  const storedIds = await findStoredIds(handler, items);
+  const storedIds = await recoverFromDenial(handler.findStoredIds(items), null);
   if (storedIds === null) return outcomes.markRejected(items, NO_ACCESS_REJECTION);
 
-  const [storedItems, missingItems] = partition(items, (item) => storedIds.has(item.documentId));
+  const storedIdSet = new Set(storedIds);
+  const [storedItems, missingItems] = partition(items, (item) => storedIdSet.has(item.documentId));
   if (storedItems.length > 0) {
     await outcomes.markUploaded(storedItems);
-    if (missingItems.length > 0) await uploadBatch(handler, missingItems, outcomes);
+    await uploadBatch(handler, missingItems, outcomes);
   } else {
     await isolateDeniedItems(handler, items, refusal, outcomes);
   }

@@ -6,12 +6,11 @@
 
 import { pick } from 'es-toolkit/object/pick';
 
-import { AppError } from '../../../domain/appError.js';
 import { getTrackPointId } from '../../../domain/routeSegment.js';
 import { getShiftEndAt } from '../../../domain/shift.js';
 import { isAfterGap, shouldRecordPoint } from '../../../domain/trackSampling.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
-import { createStoredValue } from '../storedValue.js';
+import { createStoredValue, throwStorageError } from '../storedValue.js';
 
 export const NO_RECORDING = {
   shift: null,
@@ -29,11 +28,7 @@ export function createShiftRecorder({ device, queue, store, localRoute }) {
   /** Applies `changes` only once they are stored. */
   async function commitRecording(changes) {
     const recording = { ...pick(store.getState(), Object.keys(NO_RECORDING)), ...changes };
-    try {
-      await storedRecording.write(recording);
-    } catch (error) {
-      throw new AppError('common:storageFailed', `Recording write failed: ${error.message}`);
-    }
+    await storedRecording.write(recording).catch(throwStorageError);
     store.setState(changes);
   }
 

@@ -48,7 +48,7 @@ export function createTrackerService({ device, database, queue, session, i18n })
     await updates.stop();
     store.setState(NOT_TRACKING);
     if (shift === null) return null;
-    const endedShift = remoteEnd.hasEnded(shift) ? null : await recorder.recordEnd();
+    const endedShift = remoteEnd.hasEndedOnServer(shift) ? null : await recorder.recordEnd();
     await recorder.clear();
     return endedShift;
   }

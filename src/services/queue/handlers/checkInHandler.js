@@ -5,7 +5,7 @@ import { Bytes, serverTimestamp } from 'firebase/firestore/lite';
 import { AppError } from '../../../../domain/appError.js';
 import { evaluateFix, getTaskProblem } from '../../../../domain/checkIn.js';
 import { MINUTE_MS } from '../../../../domain/time.js';
-import { isPermissionDenied } from '../../firebase/errors.js';
+import { recoverFromDenial } from '../../firebase/errors.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
 
 /** The largest photo is 683 KB as base64, which takes this long at 30 kbit/s. */
@@ -13,7 +13,7 @@ export const PHOTO_TIMEOUT_MS = 3 * MINUTE_MS;
 
 /** `task` is null when `user` cannot read it. */
 function findDenialCause(checkIn, task, user) {
-  if (task === null || checkIn.teamId !== user.teamId) return 'notAssigned';
+  if (task === null) return 'notAssigned';
   // The rules accept a check-in that precedes the closing of its task.
   const status = checkIn.createdAt <= task.updatedAt ? 'open' : task.status;
   const taskProblem = getTaskProblem({ ...task, status }, user, checkIn.createdAt);
@@ -29,16 +29,10 @@ export function createCheckInHandler({ database, device: { files }, session }) {
     if (!(await files.getSize(uri))) {
       throw new AppError('checkIn:photoMissing', `File ${photoFileName} is missing or empty`);
     }
-    return Bytes.fromUint8Array(await files.readBytes(uri));
-  }
-
-  async function fetchReadableTask(taskId) {
-    try {
-      return await database.fetchDocument('tasks', taskId);
-    } catch (error) {
-      if (isPermissionDenied(error)) return null;
-      throw error;
-    }
+    const bytes = await files.readBytes(uri).catch((error) => {
+      throw new AppError('queue:photoUnreadable', `Reading ${photoFileName}: ${error.message}`);
+    });
+    return Bytes.fromUint8Array(bytes);
   }
 
   return {
@@ -60,10 +54,10 @@ export function createCheckInHandler({ database, device: { files }, session }) {
 
     findStoredIds: createStoredIdFinder(database, 'checkIns'),
 
-    async explainDenial({ payload: checkIn }) {
+    async explainDenial([{ payload: checkIn }]) {
       const { profile } = session.store.getState();
-      const task = await fetchReadableTask(checkIn.taskId);
-      return { reason: `checkIn:${findDenialCause(checkIn, task, profile)}`, details: {} };
+      const task = await recoverFromDenial(database.fetchDocument('tasks', checkIn.taskId), null);
+      return { reason: `checkIn:${findDenialCause(checkIn, task, profile)}` };
     },
 
     deleteFiles: ({ payload }) => files.delete(files.getDocumentUri(payload.photoFileName)),

@@ -18,8 +18,8 @@ export async function uploadWithCorrectedTime({ clock, savedAt }, upload) {
   }
 }
 
-/** Returns the rejection for a `savedAt` that the rules deny, otherwise null. */
+/** Returns the denial for a `savedAt` that the rules deny, otherwise null. */
 export async function explainClockSkew({ session, savedAt }) {
   const skewMs = savedAt - (await session.fetchServerTime());
-  return skewMs > MAX_CLOCK_SKEW_MS ? { reason: 'queue:clockAhead', details: {} } : null;
+  return skewMs > MAX_CLOCK_SKEW_MS ? { reason: 'queue:clockAhead' } : null;
 }

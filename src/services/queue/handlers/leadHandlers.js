@@ -43,7 +43,7 @@ function createLeadHandler({ database, device: { clock }, session }) {
 
     findStoredIds: createStoredIdFinder(database, 'leads'),
 
-    async explainDenial({ payload: lead }) {
+    async explainDenial([{ payload: lead }]) {
       const reservation = await database.fetchDocument('leadPhones', getLeadPhoneId(lead));
       if (reservation === null) return explainClockSkew({ session, savedAt: lead.createdAt });
       return { reason: 'queue:duplicateLead', details: { leadId: reservation.leadId } };
@@ -78,7 +78,7 @@ function createLeadChangeHandler({ database, device: { clock }, session }) {
         commitChange(item, savedAt),
       ),
 
-    explainDenial: ({ payload }) => explainClockSkew({ session, savedAt: payload.changedAt }),
+    explainDenial: ([{ payload }]) => explainClockSkew({ session, savedAt: payload.changedAt }),
 
     async findStoredIds([{ documentId, parentId: leadId, payload: change }]) {
       const lead = await database.fetchDocument('leads', leadId);
@@ -117,7 +117,7 @@ function createFollowUpHandler({ database, device: { clock }, session }) {
         commitFollowUp(payload, savedAt),
       ),
 
-    explainDenial: ({ payload }) => explainClockSkew({ session, savedAt: payload.createdAt }),
+    explainDenial: ([{ payload }]) => explainClockSkew({ session, savedAt: payload.createdAt }),
 
     findStoredIds: createStoredIdFinder(database, 'followUps'),
   };

@@ -21,6 +21,7 @@ export function createMajorAccountHandler({ database, device: { clock }, session
 
     findStoredIds: createStoredIdFinder(database, 'tasks'),
 
-    explainDenial: ({ payload }) => explainClockSkew({ session, savedAt: payload.task.createdAt }),
+    explainDenial: ([{ payload }]) =>
+      explainClockSkew({ session, savedAt: payload.task.createdAt }),
   };
 }

@@ -4,6 +4,7 @@ import { arrayUnion, serverTimestamp } from 'firebase/firestore/lite';
 
 import { buildRouteSegments, buildTrackPoint } from '../../../../domain/routeSegment.js';
 import { getLatestShiftEndAt, getShiftEndAt } from '../../../../domain/shift.js';
+import { NO_ACCESS_REJECTION } from '../../../../domain/uploadAccess.js';
 import { buildDayShiftsQuery } from '../../queries/shifts.query.js';
 import { buildShiftPointsQuery } from '../../queries/trackPoints.query.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
@@ -90,15 +91,15 @@ function createTrackPointHandler({ database }) {
       return storedPoints.map((point) => point.id);
     },
 
-    async findDenial(items) {
+    async explainDenial(items) {
       const { id, teamId, userId } = items[0].payload.shift;
       const user = await database.fetchDocument('users', userId);
-      if (user?.teamId !== teamId) return { reason: 'queue:noAccess', items };
+      if (user?.teamId !== teamId) return NO_ACCESS_REJECTION;
       const shift = await database.fetchDocument('shifts', id);
-      if (shift === null) return { reason: 'queue:denied', items };
+      if (shift === null) return { reason: 'queue:denied' };
       const endAt = getLatestShiftEndAt(shift);
-      const lateItems = items.filter((item) => item.payload.point.recordedAt > endAt);
-      return lateItems.length > 0 ? { reason: 'queue:shiftEnded', items: lateItems } : null;
+      const deniedItems = items.filter((item) => item.payload.point.recordedAt > endAt);
+      return deniedItems.length > 0 ? { reason: 'queue:shiftEnded', deniedItems } : null;
     },
   };
 }
