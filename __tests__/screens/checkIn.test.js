@@ -81,6 +81,40 @@ describe('position', () => {
     expect(await screen.findByText('120 m')).toBeOnTheScreen();
   });
 
+  test('the distance follows a prospector who walks into range', async () => {
+    const { device } = await renderNearTask(prospector, task, 350);
+    await pressButton('Check in');
+    await screen.findByText('Too far');
+
+    await device.location.emitFix(moveNorth(PROJECT_CENTER, 190));
+
+    expect(await screen.findByText('190 m')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Open camera' })).toBeEnabled();
+  });
+
+  test('an inaccurate fix on the way keeps the last distance', async () => {
+    const { device } = await renderNearTask(prospector, task, 350);
+    await pressButton('Check in');
+    await screen.findByText('Too far');
+
+    await device.location.emitFix(moveNorth(PROJECT_CENTER, 300));
+    await device.location.emitFix({ ...moveNorth(PROJECT_CENTER, 100), accuracyM: 150 });
+
+    await screen.findByText(/100 m away/, { includeHiddenElements: true });
+    expect(await screen.findByText('300 m')).toBeOnTheScreen();
+  });
+
+  test('"Weak GPS signal" clears with the next accurate fix', async () => {
+    const { device } = await renderNearTask(prospector, task, 80);
+    device.location.setPosition({ accuracyM: 150 });
+    await pressButton('Check in');
+    await screen.findByText('Weak GPS signal');
+
+    await device.location.emitFix({ accuracyM: 10 });
+
+    expect(await screen.findByText('In range')).toBeOnTheScreen();
+  });
+
   test('refuses a photo that is confirmed outside the radius', async () => {
     const { device } = await renderNearTask(prospector, task, 80);
     await takeCheckInPhoto();

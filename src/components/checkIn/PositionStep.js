@@ -1,4 +1,4 @@
-// Takes a new fix and shows the distance to the task's point. The camera opens only in range.
+// Shows the distance to the task's point as the user walks. The camera opens only in range.
 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -37,16 +37,19 @@ function DistanceSummary({ task, position }) {
   const { problem, distanceM } = position;
   const isInRange = problem === null;
   return (
-    <View aria-live="polite" style={styles.summary}>
+    <View style={styles.summary}>
       <AppText variant="overline">{t('position.distanceLabel')}</AppText>
       <View style={styles.distance}>
         <AppText variant="display" color={isInRange ? 'textPrimary' : 'danger'}>
           {formatDistance(distanceM)}
         </AppText>
-        <Badge
-          label={t(isInRange ? 'position.inRange' : 'problemTitles.outsideRadius')}
-          tone={isInRange ? 'success' : 'danger'}
-        />
+        <View aria-live="polite">
+          <Badge
+            hasDot
+            label={t(isInRange ? 'position.inRange' : 'problemTitles.outsideRadius')}
+            tone={isInRange ? 'success' : 'danger'}
+          />
+        </View>
       </View>
       <AppText color="textSecondary">
         {t(isInRange ? 'position.inRangeMessage' : 'errors.outsideRadius', {

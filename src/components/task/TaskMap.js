@@ -1,5 +1,7 @@
 // A still map of a task's area.
 
+import { useEffect, useEffectEvent, useRef } from 'react';
+
 import { getTaskPoint, listTaskExtentPoints } from '../../../domain/task.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppMap from '../map/AppMap.js';
@@ -11,11 +13,17 @@ export default function TaskMap({ task, icon, extraPoints = [], style, children,
   const styles = useStyles(createStyles);
   const point = getTaskPoint(task);
   const points = [...listTaskExtentPoints(task), ...extraPoints];
+  const pointsJson = JSON.stringify(points);
+  const mapRef = useRef(null);
+
+  const fitMap = useEffectEvent(() => mapRef.current.fitToPoints(points));
+  useEffect(() => {
+    fitMap();
+  }, [pointsJson]);
 
   return (
-    // The key fits the map again when the points change.
     <AppMap
-      key={JSON.stringify(points)}
+      ref={mapRef}
       isInteractive={false}
       initialPoints={points}
       testID="task-map"
