@@ -16,22 +16,30 @@ import { useIsOnline } from './useConnection.js';
 import { useIsScreenVisible } from './useIsScreenVisible.js';
 import { OFFLINE_ERROR } from './useLiveQuery.js';
 import { useOwnLeads } from './useOwnLeads.js';
+import { useRanking } from './useRanking.js';
 
 const STALE_TIME_MS = 15 * SECOND_MS;
 const REFETCH_INTERVAL_MS = MINUTE_MS;
 
-// Firestore has no listener for counts, so those of an active task are polled while on screen.
+// Firestore has no listener for counts. They are read again when the team's live score changes, and
+// those of an active task are also polled, for edits that score nothing, such as a new intention.
 function useServerCounts(task, countName, queryFn) {
   const isOnline = useIsOnline();
   const isVisible = useIsScreenVisible();
   const isActive = useClockValue((now) => getTaskPhase(task, now) === 'active');
+  const { rows } = useRanking({ periodType: 'day', subjectType: 'team', isPaused: !isVisible });
+  const teamScore = rows.find((row) => row.subjectId === task.teamId)?.score ?? 0;
+  const countKey = `${task.id}/${countName}`;
   const {
     data = null,
     error,
     refetch,
   } = useQuery({
-    queryKey: ['taskCounts', task.id, countName],
+    queryKey: ['taskCounts', countKey, teamScore],
     queryFn,
+    // A recycled list row must not show the counts of its previous task.
+    placeholderData: (previousCounts, previousQuery) =>
+      previousQuery?.queryKey[1] === countKey ? previousCounts : undefined,
     enabled: isOnline && isVisible,
     staleTime: STALE_TIME_MS,
     refetchInterval: isActive && REFETCH_INTERVAL_MS,
