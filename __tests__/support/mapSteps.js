@@ -17,3 +17,11 @@ export function pressMarker(marker) {
   fireEvent(marker, 'responderGrant', TOUCH_EVENT);
   fireEvent(marker, 'responderRelease', TOUCH_EVENT);
 }
+
+/** Drags `marker` by `x` and `y` screen points. */
+export function dragMarker(marker, { x, y }) {
+  const endEvent = { nativeEvent: { ...TOUCH_EVENT.nativeEvent, pageX: x, pageY: y } };
+  fireEvent(marker, 'responderGrant', TOUCH_EVENT);
+  fireEvent(marker, 'responderMove', endEvent);
+  fireEvent(marker, 'responderRelease', endEvent);
+}

@@ -35,3 +35,8 @@ export async function takeCheckInPhoto() {
   await pressButton('Take photo');
   await screen.findByLabelText('Your check-in photo');
 }
+
+export async function goToNextStep(stepName) {
+  await pressButton('Next');
+  await screen.findByRole('progressbar', { name: new RegExp(stepName) });
+}

@@ -20,13 +20,13 @@ const STEP_FIELDS = {
 export const TASK_FORM_STEPS = Object.keys(STEP_FIELDS);
 
 /** The state of the Assign task form. It edits `taskId`, or creates a task when that is undefined. */
-export function useTaskForm({ taskId, defaultValues }) {
+export function useTaskForm({ taskId, defaultValues, initialStep = 'details' }) {
   const { haptics } = useDevice();
   const now = useNow();
   const { members: teamMembers, ...status } = useMembers({ scope: getScope(useSession().profile) });
   const members = teamMembers.filter(({ role }) => role === 'prospector');
   const submission = useSaveTask(taskId);
-  const [stepIndex, setStepIndex] = useState(0);
+  const [stepIndex, setStepIndex] = useState(TASK_FORM_STEPS.indexOf(initialStep));
   // A task that has already ended can still be corrected.
   const schema = createTaskFormSchema({ members, minEndAt: taskId ? 0 : now });
   const { clearErrors, control, formState, handleSubmit, trigger } = useForm({

@@ -11,8 +11,8 @@ function StoredTaskForm({ taskId, sourceTaskId, now }) {
   const { task, ...status } = useTask(taskId ?? sourceTaskId);
 
   if (task === null) return <TaskPlaceholder {...status} />;
-  const defaultValues = taskId ? getTaskValues(task) : getDuplicateTaskValues(task, now);
-  return <TaskForm taskId={taskId} defaultValues={defaultValues} />;
+  if (taskId) return <TaskForm taskId={taskId} defaultValues={getTaskValues(task)} />;
+  return <TaskForm defaultValues={getDuplicateTaskValues(task, now)} initialStep="schedule" />;
 }
 
 export default function TaskAssignScreen({ route }) {

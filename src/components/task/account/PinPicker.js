@@ -52,7 +52,12 @@ export default function PinPicker({ point, onChange, onClose }) {
         onPress={placePin}
       >
         {point ? (
-          <PinMarker point={point} icon={TASK_KIND_STYLES.account.icon} onDragEnd={placePin} />
+          <PinMarker
+            point={point}
+            icon={TASK_KIND_STYLES.account.icon}
+            accessibilityLabel={t('area.pin')}
+            onDragEnd={placePin}
+          />
         ) : null}
       </AppMap>
     </MapPickerFrame>

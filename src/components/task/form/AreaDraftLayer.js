@@ -54,13 +54,19 @@ function PolygonDraft({ location, onChange }) {
 
 /** `onChange` receives the changed fields of `location`. */
 export default function AreaDraftLayer({ location, onChange }) {
+  const { t } = useTranslation('tasks');
+
   if (location.shape === 'polygon') return <PolygonDraft location={location} onChange={onChange} />;
   if (location.point === null) return null;
 
   return (
     <>
       <TaskAreaLayer task={toLocationFields(location)} />
-      <PinMarker point={location.point} onDragEnd={(point) => onChange({ point })} />
+      <PinMarker
+        point={location.point}
+        accessibilityLabel={t('area.pin')}
+        onDragEnd={(point) => onChange({ point })}
+      />
     </>
   );
 }

@@ -24,6 +24,12 @@ export default function AreaEditor({ location, canDrawPolygon, onChange, onClose
   const extentPoints = listLocationExtentPoints(location);
   const isAtVertexLimit = shape === 'polygon' && vertices.length >= MAX_VERTEX_COUNT;
 
+  function getHintName() {
+    if (isAtVertexLimit) return 'vertexLimit';
+    // Native maps start a drag only after a long press, which users do not discover.
+    return shape === 'polygon' && problem === null ? 'moveVertex' : shape;
+  }
+
   function applyEdit(changes) {
     haptics.playSelection();
     setUndoStack([...undoStack, { shape, vertices, point }]);
@@ -80,7 +86,7 @@ export default function AreaEditor({ location, canDrawPolygon, onChange, onClose
   return (
     <MapPickerFrame
       title={t('area.title')}
-      hint={t(`area.hints.${isAtVertexLimit ? 'vertexLimit' : shape}`)}
+      hint={t(`area.hints.${getHintName()}`)}
       error={problem === 'selfIntersecting' ? t('validation.selfIntersecting') : null}
       rail={rail}
       controls={controls}

@@ -10,10 +10,10 @@ import UnsavedChangesGuard from '../../app/UnsavedChangesGuard.js';
 import AreaEditor from './AreaEditor.js';
 import TaskFormSteps from './TaskFormSteps.js';
 
-export default function TaskForm({ taskId, defaultValues }) {
+export default function TaskForm({ taskId, defaultValues, initialStep }) {
   const navigation = useNavigation();
   const { haptics } = useDevice();
-  const form = useTaskForm({ taskId, defaultValues });
+  const form = useTaskForm({ taskId, defaultValues, initialStep });
   const mode = useWatch({ control: form.control, name: 'mode' });
   const { field: location } = useController({ control: form.control, name: 'location' });
   const [isAreaEditorOpen, setIsAreaEditorOpen] = useState(false);

@@ -29,11 +29,24 @@ export default function TaskFormSteps({ form, isEditing, onOpenAreaEditor }) {
   const isOnline = useIsOnline();
   const { control, candidates, stepIndex, submission } = form;
   const step = TASK_FORM_STEPS[stepIndex];
+  const isLastStep = step === TASK_FORM_STEPS.at(-1);
   useScreenBack(stepIndex > 0 ? form.goToPreviousStep : null);
 
+  const submitProps = {
+    isBusy: submission.isBusy,
+    isDisabled: !isOnline || candidates.members.length === 0,
+    onPress: form.submit,
+  };
+  const saveButton = (
+    <Button variant="outline" size="small" label={t('common:actions.save')} {...submitProps} />
+  );
   const header = (
     <>
-      <TopBar title={t(isEditing ? 'form.editTitle' : 'assign')} onClose={navigation.goBack} />
+      <TopBar
+        title={t(isEditing ? 'form.editTitle' : 'assign')}
+        onClose={navigation.goBack}
+        trailing={isEditing && !isLastStep ? saveButton : null}
+      />
       <StepProgress
         steps={TASK_FORM_STEPS.map((name) => t(`form.steps.${name}`))}
         currentIndex={stepIndex}
@@ -56,13 +69,8 @@ export default function TaskFormSteps({ form, isEditing, onOpenAreaEditor }) {
             onPress={form.goToPreviousStep}
           />
         ) : null}
-        {step === TASK_FORM_STEPS.at(-1) ? (
-          <Button
-            label={t(isEditing ? 'form.saveChanges' : 'assign')}
-            isBusy={submission.isBusy}
-            isDisabled={!isOnline || candidates.members.length === 0}
-            onPress={form.submit}
-          />
+        {isLastStep ? (
+          <Button label={t(isEditing ? 'form.saveChanges' : 'assign')} {...submitProps} />
         ) : (
           <Button label={t('form.next')} onPress={form.goToNextStep} />
         )}
