@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NEARBY_RADIUS_M } from '../../domain/spotRadii.js';
 import { useSession } from '../context/SessionContext.js';
+import { preventLineBreaks } from '../utils/preventLineBreaks.js';
 import { useFormatters } from './useFormatters.js';
 
 /** Returns the `location` and `reason` texts of `spot`, and `assignTask`, which only a manager has. */
@@ -26,7 +27,7 @@ export function useSpotDescription(spot) {
     ].join(' · '),
     reason: [
       t('spots.leads', { count: spot.leadCount, distance: formatDistance(NEARBY_RADIUS_M) }),
-      t('spots.places', { count: spot.nearbyPlaceCount }),
+      preventLineBreaks(t('spots.places', { count: spot.nearbyPlaceCount })),
     ].join(' · '),
     assignTask: role === 'manager' ? assignTask : null,
   };

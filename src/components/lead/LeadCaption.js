@@ -6,9 +6,9 @@ import { summarizeLead } from '../../../domain/leadSummary.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useNow } from '../../hooks/useClock.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { preventLineBreaks } from '../../utils/preventLineBreaks.js';
 import AppText from '../ui/AppText.js';
 
-const NO_BREAK_SPACE = '\u00a0';
 const RELATIVE_DAY_KEYS = { '-1': 'row.yesterday', 0: 'row.today', 1: 'row.tomorrow' };
 
 function describeLead(lead, { t, formatters, now }) {
@@ -24,7 +24,7 @@ function describeLead(lead, { t, formatters, now }) {
     return { text: t('row.addedToday', { time: formatters.formatTime(timestampMs) }) };
   }
 
-  const age = formatters.formatAge(timestampMs, now).replaceAll(' ', NO_BREAK_SPACE);
+  const age = preventLineBreaks(formatters.formatAge(timestampMs, now));
   if (note !== null) return { text: `${note.replace(/\s+/g, ' ')} · ${age}` };
   const dayKey = RELATIVE_DAY_KEYS[dayOffset];
   const day = dayKey ? t(dayKey) : formatters.formatDate(timestampMs);
