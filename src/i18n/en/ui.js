@@ -7,7 +7,7 @@ export default {
   dismiss: 'Dismiss',
   done: 'Done',
   errorMessage: 'Check your connection and try again.',
-  errorTitle: "Couldn't load this",
+  errorTitle: "This didn't load",
   increase: 'Increase {{label}}',
   loading: 'Loading',
   optionalLabel: '{{label}} · optional',
