@@ -34,7 +34,7 @@ export default {
   empty: {
     today: {
       title: 'No tasks today',
-      own: 'You can still start a shift and add leads.',
+      own: 'Shifts and leads work without a task.',
       team: "Today's tasks and their progress appear here.",
     },
     upcoming: {
