@@ -1,7 +1,6 @@
 // The leads, open tasks and active shifts that refer to a departing member.
 
 import { getShiftEndAt } from '../../../domain/shift.js';
-import { isMajorAccount } from '../../../domain/task.js';
 import { readDocuments, updateDocument } from '../database.js';
 import {
   buildMemberActiveShiftsQuery,
@@ -57,7 +56,7 @@ export function releaseMemberRecords(
   // The default recipient is the manager, who is also the member when the team is archived.
   const hasRecipient = recipient.id !== memberId;
   for (const task of tasks) {
-    if (isMajorAccount(task) && hasRecipient) {
+    if (task.type === 'major_account' && hasRecipient) {
       transferMajorAccount(task, { recipient, updatedAt: now }, transaction);
     } else {
       const changes = { ...getTaskChanges(task, memberId), updatedAt: now };
