@@ -2,23 +2,19 @@
 
 import { z } from 'zod';
 
-import { normalizePhone } from './phone.js';
-import { singleLineSchema } from './text.js';
+import { createPhoneSchema } from './phone.js';
+import { createMaxLengthCheck, normalizeCharacters, singleLineSchema } from './text.js';
 import { MINUTE_MS } from './time.js';
 
 export const PHONE_CODE_LENGTH = 6;
 export const PHONE_CODE_RESEND_INTERVAL_MS = MINUTE_MS;
 const MAX_DISPLAY_NAME_LENGTH = 40;
 
-const phoneSchema = z
-  .string()
-  .transform(normalizePhone)
-  .pipe(z.string('auth:validation.phoneInvalid'));
+const phoneSchema = createPhoneSchema('auth:validation.phoneInvalid');
 
 const phoneCodeSchema = z
   .string()
-  .normalize('NFKC')
-  .overwrite((text) => text.replace(/[\s-]/g, ''))
+  .overwrite((text) => normalizeCharacters(text).replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${PHONE_CODE_LENGTH}}$`), 'auth:validation.codeInvalid');
 
 export const requestPhoneCodeSchema = z.object({ phone: phoneSchema });
@@ -28,5 +24,5 @@ export const verifyPhoneCodeSchema = z.object({ phone: phoneSchema, code: phoneC
 export const displayNameFormSchema = z.object({
   displayName: singleLineSchema
     .min(1, 'auth:validation.nameRequired')
-    .refine((name) => name.length <= MAX_DISPLAY_NAME_LENGTH, 'auth:validation.nameTooLong'),
+    .check(createMaxLengthCheck(MAX_DISPLAY_NAME_LENGTH, 'auth:validation.nameTooLong')),
 });

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { FOLLOW_UP_METHODS, MAX_NOTE_LENGTH } from './followUp.js';
 import { ERP_STATUSES } from './leadStatus.js';
 import { normalizePhone } from './phone.js';
+import { createMaxLengthCheck } from './text.js';
 import { MINUTE_MS } from './time.js';
 
 const MAX_ID_LENGTH = 200;
@@ -54,7 +55,7 @@ function createTextSchema(maxLength) {
   return z
     .string('must be a string')
     .trim()
-    .refine((text) => text.length <= maxLength, `must have at most ${maxLength} UTF-16 code units`);
+    .check(createMaxLengthCheck(maxLength, `must have at most ${maxLength} UTF-16 code units`));
 }
 
 const followUpSchema = z.object(

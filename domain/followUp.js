@@ -2,17 +2,17 @@
 
 import { z } from 'zod';
 
+import { createMaxLengthCheck } from './text.js';
 import { DAY_MS, HOUR_MS } from './time.js';
 
 export const FOLLOW_UP_METHODS = ['call', 'visit', 'message'];
 export const MAX_NOTE_LENGTH = 2000;
 const DEFAULT_FOLLOW_UP_HOUR = 10;
 
-// The rules count UTF-16 code units, as `length` does. Zod's `max` counts code points.
 export const noteSchema = z
   .string()
   .trim()
-  .refine((note) => note.length <= MAX_NOTE_LENGTH, 'leads:validation.noteTooLong');
+  .check(createMaxLengthCheck(MAX_NOTE_LENGTH, 'leads:validation.noteTooLong'));
 
 export const followUpFormSchema = z.object({
   method: z.enum(FOLLOW_UP_METHODS),
@@ -23,4 +23,13 @@ export const followUpFormSchema = z.object({
 /** Returns 10:00 on the day that is `dayCount` days after the one starting at `todayStartAt`. */
 export function getDefaultNextAt(todayStartAt, dayCount) {
   return todayStartAt + dayCount * DAY_MS + DEFAULT_FOLLOW_UP_HOUR * HOUR_MS;
+}
+
+/**
+ * Returns the next date that the form starts with. The owner's follow-up replaces the lead's date,
+ * so a date after `today` is repeated; a date that is due is fulfilled by this follow-up.
+ */
+export function getInitialNextAt({ lead, authorId, today }) {
+  const isUpcoming = lead.nextFollowUpAt !== null && lead.nextFollowUpAt >= today.endAt;
+  return authorId === lead.ownerId && isUpcoming ? lead.nextFollowUpAt : null;
 }

@@ -2,6 +2,7 @@
 
 import { z } from 'zod';
 
+import { normalizeCharacters } from './text.js';
 import { DAY_MS } from './time.js';
 
 // Without 0, 1, I, L, O and U, which are misread as one another or as V.
@@ -22,8 +23,6 @@ const EMBEDDED_CODE_PATTERNS = [
   `\\b(${MIXED_GROUP})[ -]?(${MIXED_GROUP})\\b`,
   `(?:code(?: is)?|码[是为]?)[\\s:]*(${GROUP})[ -]?(${GROUP})\\b`,
 ].map((source) => new RegExp(source, 'gi'));
-const INVISIBLE_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
-const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
 
 /** Returns true when `parseInviteCode` finds `code` in a message without a link or a label. */
 export function isDistinctiveInviteCode(code) {
@@ -44,11 +43,7 @@ export function formatInviteCode(code) {
  * Returns null when there is none, or when several different codes are equally likely.
  */
 export function parseInviteCode(text) {
-  const normalizedText = text
-    .normalize('NFKC')
-    .replace(INVISIBLE_PATTERN, '')
-    .replace(DASH_PATTERN, '-')
-    .toUpperCase();
+  const normalizedText = normalizeCharacters(text).toUpperCase();
   const compactText = normalizedText.replace(/[\s-]/g, '');
   if (CODE_PATTERN.test(compactText)) return compactText;
 

@@ -4,8 +4,8 @@ import { z } from 'zod';
 
 import { noteSchema } from './followUp.js';
 import { INTENTIONS } from './lead.js';
-import { normalizePhone } from './phone.js';
-import { singleLineSchema } from './text.js';
+import { createPhoneSchema } from './phone.js';
+import { createMaxLengthCheck, singleLineSchema } from './text.js';
 import { MINUTE_MS } from './time.js';
 import { MAX_ACCURACY_M } from './trackSampling.js';
 
@@ -15,13 +15,13 @@ const MAX_FIX_AGE_MS = MINUTE_MS;
 export const editLeadSchema = z.object({
   name: singleLineSchema
     .min(1, 'leads:validation.nameRequired')
-    .refine((name) => name.length <= MAX_NAME_LENGTH, 'leads:validation.nameTooLong'),
+    .check(createMaxLengthCheck(MAX_NAME_LENGTH, 'leads:validation.nameTooLong')),
   intention: z.enum(INTENTIONS),
   notes: noteSchema,
 });
 
 export const addLeadSchema = editLeadSchema.extend({
-  phone: z.string().transform(normalizePhone).pipe(z.string('leads:validation.phoneInvalid')),
+  phone: createPhoneSchema('leads:validation.phoneInvalid'),
 });
 
 /** Returns true when `fix`, which can be null, shows where the form was opened at `openedAt`. */

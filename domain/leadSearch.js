@@ -3,6 +3,7 @@
 import { pinyin } from 'pinyin-pro';
 
 import { normalizePhone } from './phone.js';
+import { normalizeCharacters } from './text.js';
 
 const MAX_TOKEN_LENGTH = 12;
 const MAX_TOKEN_COUNT = 400;
@@ -56,6 +57,7 @@ export function buildSearchTokens({ name, phone }) {
 
 /** Returns the token to look up for `searchText`, or null when it has no letter or digit. */
 export function toSearchToken(searchText) {
-  const term = normalizePhone(searchText) ?? foldText(searchText.replace(/^\s*\+86/, ''));
+  const localText = normalizeCharacters(searchText).replace(/^\s*\+86/, '');
+  const term = normalizePhone(searchText) ?? foldText(localText);
   return listPrefixes(term).at(-1) ?? null;
 }

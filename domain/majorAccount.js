@@ -3,7 +3,7 @@
 import { z } from 'zod';
 
 import { DEFAULT_RADIUS_M, buildTask } from './task.js';
-import { singleLineSchema } from './text.js';
+import { createMaxLengthCheck, singleLineSchema } from './text.js';
 import { DAY_MS } from './time.js';
 
 // Every task needs an `endAt`. An account ends when its owner finishes it.
@@ -24,12 +24,8 @@ export function parseHeadcount(text) {
   return Math.round(Number(digits.replaceAll(',', '')) * UNIT_MULTIPLIERS[unit]);
 }
 
-// The rules count UTF-16 code units, as `length` does.
 function createTextSchema(maxLength, message) {
-  return z
-    .string()
-    .trim()
-    .refine((text) => text.length <= maxLength, message);
+  return z.string().trim().check(createMaxLengthCheck(maxLength, message));
 }
 
 export const majorAccountSchema = z.object({

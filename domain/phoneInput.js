@@ -3,7 +3,8 @@
 import { formatPhone, normalizePhone } from './phone.js';
 
 const PARTIAL_PHONE_PATTERN = /^1\d{0,10}$/;
-const SURROUNDING_TEXT_PATTERN = /^\D*(\d(?:.*\d)?)\D*$/;
+// The plus sign is part of the number: without it, "+1 415 555 0132" has a valid form.
+const SURROUNDING_TEXT_PATTERN = /^\D*?(\+? ?\d(?:.*\d)?)\D*$/;
 
 /** Like `normalizePhone`, and ignores words around the number, as in "Tel: 138 0000 0000 (Chen)". */
 function extractPhone(text) {

@@ -12,7 +12,7 @@ import {
   listTaskExtentPoints,
 } from './task.js';
 import { getPolygonProblem, parseArea, serializeArea } from './taskArea.js';
-import { singleLineSchema } from './text.js';
+import { createMaxLengthCheck, singleLineSchema } from './text.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time.js';
 
 export const MAX_LEAD_TARGET = 999;
@@ -52,7 +52,7 @@ export function createTaskFormSchema({ members, minEndAt }) {
     .object({
       title: singleLineSchema
         .min(1, 'tasks:validation.titleRequired')
-        .refine((title) => title.length <= MAX_TITLE_LENGTH, 'tasks:validation.nameTooLong'),
+        .check(createMaxLengthCheck(MAX_TITLE_LENGTH, 'tasks:validation.nameTooLong')),
       mode: z.enum(['route', 'checkin']),
       leadTarget: z.int().min(0).max(MAX_LEAD_TARGET),
       location: locationSchema,

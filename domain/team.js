@@ -2,13 +2,13 @@
 
 import { z } from 'zod';
 
-import { singleLineSchema } from './text.js';
+import { createMaxLengthCheck, singleLineSchema } from './text.js';
 
 const MAX_TEAM_NAME_LENGTH = 40;
 
 export const createTeamSchema = z.object({
   name: singleLineSchema
     .min(1, 'team:validation.nameRequired')
-    .refine((name) => name.length <= MAX_TEAM_NAME_LENGTH, 'team:validation.nameTooLong'),
+    .check(createMaxLengthCheck(MAX_TEAM_NAME_LENGTH, 'team:validation.nameTooLong')),
   projectId: z.string('team:validation.projectRequired').min(1),
 });

@@ -1,4 +1,27 @@
+// Text as people type or paste it.
+
 import { z } from 'zod';
 
-/** A name or title, trimmed and with each run of whitespace reduced to one space. */
-export const singleLineSchema = z.string().overwrite((text) => text.replace(/\s+/g, ' ').trim());
+// Zero-width spaces and the direction marks that contact apps add. Emoji need the two joiners.
+const INVISIBLE_MARK_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
+const JOINER_PATTERN = /\u200c|\u200d/g;
+const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
+
+/** Removes invisible characters, and converts full-width characters and dashes to ASCII. */
+export function normalizeCharacters(text) {
+  return text
+    .normalize('NFKC')
+    .replace(INVISIBLE_MARK_PATTERN, '')
+    .replace(JOINER_PATTERN, '')
+    .replace(DASH_PATTERN, '-');
+}
+
+/** A name or title, trimmed, without invisible marks, and with single spaces as whitespace. */
+export const singleLineSchema = z
+  .string()
+  .overwrite((text) => text.replace(INVISIBLE_MARK_PATTERN, '').replace(/\s+/g, ' ').trim());
+
+/** The rules count UTF-16 code units, as `length` does. Zod's `max` counts code points. */
+export function createMaxLengthCheck(maxLength, message) {
+  return z.refine((text) => text.length <= maxLength, message);
+}

@@ -16,7 +16,7 @@ describe('assertBrochureFile', () => {
     ['an empty file', '', 0, 'brochures:emptyFile'],
     ['a ZIP archive named as a PDF', 'PK\x03\x04', 5000, 'brochures:notPdf'],
     ['a PDF one byte over 30 MB', '%PDF-1.7', MAX_BROCHURE_SIZE_BYTES + 1, 'brochures:tooLarge'],
-  ])('refuses %s by name', (_name, header, sizeBytes, reason) => {
+  ])('refuses %s by name', (description, header, sizeBytes, reason) => {
     expect(() => validateFile(header, sizeBytes)).toThrow(
       expect.objectContaining({ reason, details: { name: 'Plans.pdf' } }),
     );

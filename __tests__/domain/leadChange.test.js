@@ -13,8 +13,12 @@ function applyChanges(...changes) {
   return changes.reduce(applyLeadChange, LEAD);
 }
 
-test('the first follow-up makes a new lead contacted and sets its next date', () => {
-  expect(applyChanges(FOLLOW_UP)).toMatchObject({ status: 'contacted', nextFollowUpAt: 9000 });
+test('the first follow-up makes a new lead contacted', () => {
+  expect(applyChanges(FOLLOW_UP).status).toBe('contacted');
+});
+
+test("a follow-up sets the lead's next date", () => {
+  expect(applyChanges(FOLLOW_UP).nextFollowUpAt).toBe(9000);
 });
 
 test('a follow-up without a next date clears the planned one', () => {

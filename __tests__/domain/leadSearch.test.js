@@ -15,6 +15,7 @@ test.each([
   ['José', 'jose'],
   ['Chen Jing', '139 00'],
   ['Chen Jing', '２４１７'],
+  ['Chen Jing', '＋86 139'],
   ['Chen Jing', '+86 139-0000-2417'],
 ])('finds "%s" by "%s"', (name, searchText) => {
   expect(buildSearchTokens({ name, phone: PHONE })).toContain(toSearchToken(searchText));

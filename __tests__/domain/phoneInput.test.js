@@ -48,3 +48,10 @@ test('a paste with two numbers picks neither', () => {
 
   expect(formatPhoneInput(text, '')).toBe(text);
 });
+
+test.each(['+1 415 555 0132', 'Tel: +1 (415) 555-0132'])(
+  'pasting the foreign number %j does not turn it into a mainland one',
+  (text) => {
+    expect(formatPhoneInput(text, '')).toBe(text);
+  },
+);

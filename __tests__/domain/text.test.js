@@ -4,12 +4,26 @@ import { majorAccountSchema } from '../../domain/majorAccount.js';
 import { createTaskFormSchema } from '../../domain/taskForm.js';
 import { createTeamSchema } from '../../domain/team.js';
 
-test.each([
+describe.each([
   ['a display name', displayNameFormSchema.shape.displayName],
   ["a team's name", createTeamSchema.shape.name],
   ["a lead's name", addLeadSchema.shape.name],
   ["a company's name", majorAccountSchema.shape.companyName],
   ["a task's title", createTaskFormSchema({ members: [], minEndAt: 0 }).shape.title],
-])('reduces the whitespace in %s to single spaces', (_fieldName, schema) => {
-  expect(schema.parse(' Qin \u3000 Hao\nJr\t')).toBe('Qin Hao Jr');
+])('%s', (description, schema) => {
+  test('has its whitespace reduced to single spaces', () => {
+    expect(schema.parse(' Qin \u3000 Hao\nJr\t\u3000')).toBe('Qin Hao Jr');
+  });
+
+  test('loses the direction marks of a contact app', () => {
+    expect(schema.parse('\u202dQin Hao\u202c')).toBe('Qin Hao');
+  });
+
+  test('keeps an emoji sequence whole', () => {
+    expect(schema.parse('👩\u200d💼')).toBe('👩\u200d💼');
+  });
+
+  test('cannot be invisible', () => {
+    expect(schema.safeParse('\u200b').success).toBe(false);
+  });
 });
