@@ -58,8 +58,12 @@ export function buildLead({
   };
 }
 
-/** Returns true when `profile` added `lead` or supervises its team, and can therefore read its task. */
-export function canOpenSourceTask(lead, { id, role, teamId }) {
+/**
+ * Returns true when the user can read the task of `lead`: they added the lead, supervise its team,
+ * or have the task among their `accountTasks`, as after taking over from a departed member.
+ */
+export function canOpenSourceTask(lead, { id, role, teamId }, accountTasks) {
   const isSupervisor = role === 'director' || (role === 'manager' && teamId === lead.teamId);
-  return lead.sourceTaskId !== null && (isSupervisor || lead.createdBy === id);
+  const hasAccount = accountTasks.some((task) => task.id === lead.sourceTaskId);
+  return lead.sourceTaskId !== null && (isSupervisor || lead.createdBy === id || hasAccount);
 }

@@ -43,5 +43,5 @@ test.each([
   [{ id: 'other', role: 'manager', teamId: 'other' }, false],
   [{ id: 'other', role: 'director', teamId: null }, true],
 ])('canOpenSourceTask for %j is %s', (profile, expected) => {
-  expect(canOpenSourceTask(LEAD, profile)).toBe(expected);
+  expect(canOpenSourceTask(LEAD, profile, [])).toBe(expected);
 });

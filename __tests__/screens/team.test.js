@@ -10,7 +10,8 @@ import { addLead, waitForEmptyQueue } from '../support/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { startShift } from '../support/shiftSteps.js';
 import { startServices } from '../support/startServices.js';
-import { pressButton, pressControl } from '../support/userSteps.js';
+import { createMajorAccount } from '../support/taskFixtures.js';
+import { pressButton, pressControl, pressText } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 let team;
@@ -82,6 +83,35 @@ describe('the Team screen', () => {
 
     await screen.findByText('Li Na was removed');
     expect(await readDocument(`leads/${lead.id}`)).toMatchObject({ ownerId: colleague.id });
+  });
+});
+
+describe("the colleague who takes a removed member's leads", () => {
+  let device;
+  let lead;
+
+  beforeEach(async () => {
+    const colleague = await createMember(team, { displayName: 'Zhang Wei' });
+    lead = await createLead(prospector, { sourceTask: await createMajorAccount(prospector) });
+    const removal = { memberId: prospector.id, leadRecipientId: colleague.id };
+    await callFunction(manager, 'removeTeamMember', removal);
+    ({ device } = await renderApp({ user: colleague }));
+  });
+
+  test('opens their major account from Home', async () => {
+    await pressText('Haitong Software');
+
+    expect(await screen.findByText('Ms Qian, HR')).toBeOnTheScreen();
+  });
+
+  test('opens their major account from a lead', async () => {
+    await screen.findByText('Haitong Software');
+    await device.linking.openUrl(`footfall://leads/${lead.id}`);
+    await screen.findByRole('heading', { name: lead.name });
+
+    await pressButton(/Haitong Software/);
+
+    expect(await screen.findByText('Ms Qian, HR')).toBeOnTheScreen();
   });
 });
 

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { canOpenSourceTask } from '../../../domain/lead.js';
 import { useSession } from '../../context/SessionContext.js';
+import { useCurrentTasks } from '../../hooks/useCurrentTasks.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppMap from '../map/AppMap.js';
 import PinMarker from '../map/PinMarker.js';
@@ -19,7 +20,8 @@ export default function LeadSource({ lead }) {
   const { t } = useTranslation('leads');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const canOpenTask = canOpenSourceTask(lead, useSession().profile);
+  const { accountTasks } = useCurrentTasks();
+  const canOpenTask = canOpenSourceTask(lead, useSession().profile, accountTasks);
   const point = lead.sourceLat === null ? null : { lat: lead.sourceLat, lng: lead.sourceLng };
 
   function openTask() {
