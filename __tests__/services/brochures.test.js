@@ -170,6 +170,14 @@ describe('download', () => {
     await expect(download).rejects.toMatchObject({ reason: 'brochures:corrupt' });
   });
 
+  test("names the phone's full storage as the cause of a failure", async () => {
+    jest.spyOn(files, 'appendBase64').mockRejectedValue(new Error('ENOSPC'));
+
+    const download = downloads.fetchFile(attachment);
+
+    await expect(download).rejects.toMatchObject({ reason: 'common:storageFailed' });
+  });
+
   test('ignores the partial file of a terminated download', async () => {
     await files.write(files.getCacheUri(`brochures/${attachment.id}.part`), '%PDF-1.4');
 

@@ -6,6 +6,7 @@ import { range } from 'es-toolkit/math/range';
 import { AppError } from '../../../domain/appError.js';
 import { CHUNK_SIZE_BYTES } from '../../../domain/brochure.js';
 import { MINUTE_MS } from '../../../domain/time.js';
+import { throwStorageError } from '../storedValue.js';
 
 const MAX_CONCURRENT_REQUESTS = 3;
 // Three chunks are 3.7 MB as base64, which takes this long at 165 kbit/s.
@@ -50,7 +51,7 @@ export function createBrochureChunks({ database, device: { files } }) {
     async downloadChunks(attachment, uri, onProgress) {
       for (const indexes of groupChunkIndexes(attachment, MAX_CONCURRENT_REQUESTS)) {
         const chunks = await Promise.all(indexes.map((index) => fetchChunk(attachment, index)));
-        for (const base64 of chunks) await files.appendBase64(uri, base64);
+        for (const base64 of chunks) await files.appendBase64(uri, base64).catch(throwStorageError);
         onProgress((indexes.at(-1) + 1) / attachment.chunkCount);
       }
     },

@@ -8,14 +8,11 @@ import { BYTE_ORDER_MARK, formatCsvRows } from '../../../domain/csv.js';
 import { getPeriodKeys } from '../../../domain/period.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
 import { buildLeadPageQuery, buildLeadsQuery, getLeadCursor } from '../queries/leads.query.js';
+import { throwStorageError } from '../storedValue.js';
 import { buildLeadColumns, buildRankingColumns } from './columns.js';
 
 const PAGE_SIZE = 500;
 const DIRECTORY_NAME = 'exports';
-
-function throwStorageError(error) {
-  throw new AppError('common:storageFailed', `Writing the export failed: ${error.message}`);
-}
 
 export function createCsvExportService({
   database,
