@@ -10,6 +10,7 @@ import {
   addLead,
   getQueueItems,
   getUploadStates,
+  uploadQueue,
   waitForEmptyQueue,
 } from '../support/queueSteps.js';
 import { moveNorth, startShift } from '../support/shiftSteps.js';
@@ -36,11 +37,6 @@ async function addCheckIn(checkInTask = task) {
   const photo = await device.camera.capturePhoto();
   await services.checkIns.addCheckIn({ id, task: checkInTask, photo });
   return id;
-}
-
-async function uploadQueue() {
-  device.network.setIsOnline(true);
-  await waitForEmptyQueue(services);
 }
 
 function listPhotoFiles() {
@@ -83,7 +79,7 @@ describe('saving', () => {
     };
 
     await addCheckIn();
-    await uploadQueue();
+    await uploadQueue(services);
 
     expect(getUploadStates(services)).toEqual(['uploaded']);
   });
@@ -94,7 +90,7 @@ describe('uploading', () => {
     device.location.setPosition(moveNorth(PROJECT_CENTER, 200.49));
 
     const id = await addCheckIn();
-    await uploadQueue();
+    await uploadQueue(services);
 
     expect(await readDocument(`checkIns/${id}`)).toMatchObject({ distanceM: 200 });
   });
@@ -104,7 +100,7 @@ describe('uploading', () => {
     await services.stop();
     services = await startServices({ device });
 
-    await uploadQueue();
+    await uploadQueue(services);
 
     expect(await readDocument(`checkIns/${id}`)).toMatchObject({ status: 'uploaded' });
   });
@@ -113,38 +109,44 @@ describe('uploading', () => {
     const id = await addCheckIn();
     const storedPhoto = await services.checkIns.fetchPhoto(getQueueItems(services)[0].payload);
 
-    await uploadQueue();
+    await uploadQueue(services);
 
     expect(await services.checkIns.fetchPhoto({ id })).toBe(storedPhoto);
   });
 
-  test('a missing photo file rejects the check-in, and later items upload', async () => {
-    await addCheckIn();
-    await addLead(services);
-    await device.files.deleteDirectory(device.files.getDocumentUri('checkIns'));
+  describe.each([
+    [
+      'missing',
+      'checkIn:photoMissing',
+      (files) => files.deleteDirectory(files.getDocumentUri('checkIns')),
+    ],
+    [
+      'unreadable',
+      'queue:photoUnreadable',
+      (files) => jest.spyOn(files, 'readBytes').mockRejectedValue(new Error('EIO')),
+    ],
+  ])('a photo file that is %s', (description, expectedReason, injectFault) => {
+    beforeEach(async () => {
+      await addCheckIn();
+      await addLead(services);
+      await injectFault(device.files);
+      await uploadQueue(services);
+    });
 
-    await uploadQueue();
+    test('rejects the check-in with the cause', () => {
+      expect(getQueueItems(services)[0].rejection.reason).toBe(expectedReason);
+    });
 
-    expect(getUploadStates(services)).toEqual(['rejected', 'uploaded']);
-    expect(getQueueItems(services)[0].rejection.reason).toBe('checkIn:photoMissing');
-  });
-
-  test('an unreadable photo file rejects the check-in, and later items upload', async () => {
-    await addCheckIn();
-    await addLead(services);
-    jest.spyOn(device.files, 'readBytes').mockRejectedValue(new Error('EIO'));
-
-    await uploadQueue();
-
-    expect(getUploadStates(services)).toEqual(['rejected', 'uploaded']);
-    expect(getQueueItems(services)[0].rejection.reason).toBe('queue:photoUnreadable');
+    test('blocks no later item', () => {
+      expect(getUploadStates(services)).toEqual(['rejected', 'uploaded']);
+    });
   });
 
   test('a check-in to a queued major account uploads after it', async () => {
     await services.tasks.addMajorAccount(createUniqueId(), MAJOR_ACCOUNT_VALUES);
     await addCheckIn(getQueueItems(services)[0].payload.task);
 
-    await uploadQueue();
+    await uploadQueue(services);
 
     expect(getUploadStates(services)).toEqual(['uploaded', 'uploaded']);
   });
@@ -153,7 +155,7 @@ describe('uploading', () => {
     await addCheckIn();
     await saveDocument('tasks', { ...task, status: 'cancelled', updatedAt: Date.now() + 1 });
 
-    await uploadQueue();
+    await uploadQueue(services);
 
     expect(getUploadStates(services)).toEqual(['uploaded']);
   });
@@ -169,7 +171,7 @@ describe('uploading', () => {
     await saveDocument('tasks', { ...task, ...changes });
     await addCheckIn();
 
-    await uploadQueue();
+    await uploadQueue(services);
 
     expect(getQueueItems(services)[0].rejection.reason).toBe(`checkIn:${expected}`);
   });
@@ -178,7 +180,7 @@ describe('uploading', () => {
     device.clock.advance(HOUR_MS);
     await addCheckIn();
 
-    await uploadQueue();
+    await uploadQueue(services);
 
     expect(getQueueItems(services)[0].rejection.reason).toBe('checkIn:clockAhead');
   });
@@ -201,7 +203,7 @@ describe('the photo file', () => {
 
   test('is deleted when the uploaded check-in is pruned', async () => {
     await addCheckIn();
-    await uploadQueue();
+    await uploadQueue(services);
 
     await services.queue.prune(getQueueItems(services));
 

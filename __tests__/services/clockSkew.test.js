@@ -1,9 +1,10 @@
 import { DAY_MS } from '../../domain/time.js';
 import { readDocument } from '../../functions/src/database.js';
-import { PROJECT_CENTER, createStaffedProject, createUniqueId } from '../support/fixtures.js';
+import { createStaffedProject, createUniqueId } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
-import { addLead, getQueueItems, waitForEmptyQueue } from '../support/queueSteps.js';
+import { addFollowUp, addLead, getQueueItems, waitForEmptyQueue } from '../support/queueSteps.js';
 import { startServices } from '../support/startServices.js';
+import { MAJOR_ACCOUNT_VALUES } from '../support/taskFixtures.js';
 
 const CLOCK_SKEW_MS = 3 * DAY_MS;
 
@@ -23,7 +24,7 @@ async function saveLead() {
 async function saveFollowUp() {
   const id = createUniqueId();
   const { id: leadId } = await createLead(prospector);
-  await services.leads.addFollowUp({ id, leadId, method: 'call', note: 'Called', nextAt: null });
+  await addFollowUp(services, { id, leadId });
   return `followUps/${id}`;
 }
 
@@ -35,14 +36,7 @@ async function saveStatusChange(leadOverrides) {
 
 async function saveMajorAccount() {
   const id = createUniqueId();
-  await services.tasks.addMajorAccount(id, {
-    companyName: 'Haitong Software',
-    contact: '',
-    headcount: 200,
-    address: '',
-    point: PROJECT_CENTER,
-    notes: '',
-  });
+  await services.tasks.addMajorAccount(id, MAJOR_ACCOUNT_VALUES);
   return `tasks/${id}`;
 }
 

@@ -1,14 +1,11 @@
 import { readDocument, readDocuments } from '../../functions/src/database.js';
+import { createMember, createStaffedProject, createUniquePhone } from '../support/fixtures.js';
 import {
-  createMember,
-  createStaffedProject,
-  createUniqueId,
-  createUniquePhone,
-} from '../support/fixtures.js';
-import {
+  addFollowUp,
   addLead,
   getQueueItems,
   getUploadStates,
+  uploadQueue,
   waitForEmptyQueue,
 } from '../support/queueSteps.js';
 import { startServices } from '../support/startServices.js';
@@ -19,11 +16,6 @@ const EXPECTED_NOTES = [`${SUMMARY}\nWants a garden`, 'Coming on Sunday'];
 let services;
 let existingLead;
 let duplicateId;
-
-async function reconnect(userServices) {
-  userServices.device.network.setIsOnline(true);
-  await waitForEmptyQueue(userServices);
-}
 
 function mergeDuplicate() {
   return services.leadMerge.mergeDuplicate(getQueueItems(services)[0], existingLead);
@@ -53,19 +45,13 @@ beforeEach(async () => {
     intention: 'B',
     notes: 'Wants a garden',
   });
-  await services.leads.addFollowUp({
-    id: createUniqueId(),
-    leadId: duplicateId,
-    method: 'call',
-    note: 'Coming on Sunday',
-    nextAt: null,
-  });
-  await reconnect(firstServices);
+  await addFollowUp(services, { leadId: duplicateId, note: 'Coming on Sunday' });
+  await uploadQueue(firstServices);
   existingLead = await readDocument(`leads/${existingId}`);
 });
 
 test("adds the second user's notes and follow-ups to the existing lead", async () => {
-  await reconnect(services);
+  await uploadQueue(services);
 
   await mergeDuplicate();
 
@@ -76,7 +62,7 @@ test("adds the second user's notes and follow-ups to the existing lead", async (
 test('keeps edited notes of the maximum length whole', async () => {
   const notes = 'n'.repeat(2000);
   await services.leads.editLead({ id: duplicateId }, { name: 'Ms Zhou', intention: 'B', notes });
-  await reconnect(services);
+  await uploadQueue(services);
 
   await mergeDuplicate();
 
@@ -84,7 +70,7 @@ test('keeps edited notes of the maximum length whole', async () => {
 });
 
 test('keeps the duplicate when the phone cannot store the merge', async () => {
-  await reconnect(services);
+  await uploadQueue(services);
   services.device.storage.failNextWrite();
 
   await expect(mergeDuplicate()).rejects.toMatchObject({ reason: 'common:storageFailed' });
@@ -93,7 +79,7 @@ test('keeps the duplicate when the phone cannot store the merge', async () => {
 });
 
 test('adds nothing twice when a merge is repeated after a restart', async () => {
-  await reconnect(services);
+  await uploadQueue(services);
   jest.spyOn(services.device.storage, 'multiRemove').mockRejectedValueOnce(new Error('Terminated'));
   await expect(mergeDuplicate()).rejects.toThrow('Terminated');
   await waitForEmptyQueue(services);

@@ -1,17 +1,13 @@
 import { HOUR_MS } from '../../domain/time.js';
 import { readDocument } from '../../functions/src/database.js';
-import {
-  createMember,
-  createStaffedProject,
-  createUniqueId,
-  saveDocument,
-} from '../support/fixtures.js';
+import { createMember, createStaffedProject, saveDocument } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
 import {
+  addFollowUp,
   addLead,
   getQueueItems,
   getUploadStates,
-  waitForEmptyQueue,
+  uploadQueue,
 } from '../support/queueSteps.js';
 import { startServices } from '../support/startServices.js';
 
@@ -26,19 +22,8 @@ beforeEach(async () => {
 });
 
 async function uploadAndReadLead(leadId) {
-  services.device.network.setIsOnline(true);
-  await waitForEmptyQueue(services);
+  await uploadQueue(services);
   return readDocument(`leads/${leadId}`);
-}
-
-function addFollowUp(leadId) {
-  return services.leads.addFollowUp({
-    id: createUniqueId(),
-    leadId,
-    method: 'call',
-    note: 'Called',
-    nextAt: null,
-  });
 }
 
 function saveErpStatus(lead, erpStatus, erpStatusAt) {
@@ -54,7 +39,7 @@ function saveErpStatus(lead, erpStatus, erpStatusAt) {
 test("the owner's first follow-up on a queued lead makes it contacted", async () => {
   const leadId = await addLead(services);
 
-  await addFollowUp(leadId);
+  await addFollowUp(services, { leadId, note: 'Called' });
 
   expect(await uploadAndReadLead(leadId)).toMatchObject({
     status: 'contacted',
@@ -65,7 +50,7 @@ test("the owner's first follow-up on a queued lead makes it contacted", async ()
 test("a teammate's follow-up leaves the lead unchanged", async () => {
   const lead = await createLead(await createMember(team));
 
-  await addFollowUp(lead.id);
+  await addFollowUp(services, { leadId: lead.id });
 
   expect(await uploadAndReadLead(lead.id)).toMatchObject({ status: 'new', lastFollowUpAt: null });
   expect(getUploadStates(services)).toEqual(['uploaded']);

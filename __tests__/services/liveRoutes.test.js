@@ -181,19 +181,29 @@ test('a resumed feed is not synced until it has caught up', async () => {
   expect(feed.getRoute(prospector).points).toHaveLength(9);
 });
 
-test('reports an unreachable server, and loads when it returns', async () => {
-  await savePoints(shift, walk);
-  const { portOverrides, setMode } = await startProxy('firestore');
-  const feed = await createFeedProbe(manager, { portOverrides });
-  setMode('down');
-  feed.subscribe();
-  const error = await waitUntil(() => feed.getState().error);
+describe('with an unreachable server', () => {
+  let proxy;
+  let feed;
 
-  setMode('up');
-  await feed.waitForPointCount(9);
+  beforeEach(async () => {
+    await savePoints(shift, walk);
+    proxy = await startProxy('firestore');
+    feed = await createFeedProbe(manager, { portOverrides: proxy.portOverrides });
+    proxy.setMode('down');
+    feed.subscribe();
+    await waitUntil(() => feed.getState().error);
+  });
 
-  expect(error.reason).toBe('common:unreachable');
-  expect(feed.getState().error).toBeNull();
+  test('reports the cause', () => {
+    expect(feed.getState().error.reason).toBe('common:unreachable');
+  });
+
+  test('loads when the server returns', async () => {
+    proxy.setMode('up');
+    await feed.waitForPointCount(9);
+
+    expect(feed.getState().error).toBeNull();
+  });
 });
 
 test("starts a new day at the project's midnight", async () => {

@@ -14,6 +14,7 @@ import {
   addLead,
   getQueueItems,
   getUploadStates,
+  uploadQueue,
   waitForEmptyQueue,
 } from '../support/queueSteps.js';
 import { readShiftDocuments, rewindClock } from '../support/shiftSteps.js';
@@ -138,8 +139,7 @@ describe('with 60 queued points', () => {
 
   async function uploadAndCountCommits() {
     const commitBatch = jest.spyOn(services.database, 'commitBatch');
-    services.device.network.setIsOnline(true);
-    await waitForEmptyQueue(services);
+    await uploadQueue(services);
     return commitBatch.mock.calls.length;
   }
 

@@ -115,6 +115,17 @@ test('uploads a version 1 lead with its edit and follow-up', async () => {
   });
 });
 
+test('uploads a version 1 lead that was rejected before its user joined again', async () => {
+  const payload = buildLeadPayload(createUniqueId());
+  const rejection = { reason: 'queue:noAccess', details: {} };
+
+  await uploadStoredEntries([
+    { type: 'lead', documentId: payload.id, parentId: null, payload, rejection },
+  ]);
+
+  expect(await readDocument(`leads/${payload.id}`)).toMatchObject({ name: 'Zhou Yan' });
+});
+
 test('uploads a version 1 shift with its point and end', async () => {
   const { utcOffsetMinutes } = project;
   const shift = {

@@ -38,8 +38,7 @@ async function restartServices() {
 }
 
 async function uploadAndReadShifts() {
-  services.device.network.setIsOnline(true);
-  await waitForEmptyQueue(services);
+  await uploadQueue(services);
   return readDocuments({ collection: 'shifts', filters: [['userId', '==', prospector.id]] });
 }
 

@@ -153,14 +153,20 @@ describe('off shift', () => {
     });
   });
 
-  test('records nothing from the first fix after 23:59 and stops the service', async () => {
-    const shift = await startShift(services);
-    device.clock.setNow(shift.expiresAt);
+  describe('the first fix after 23:59', () => {
+    beforeEach(async () => {
+      const shift = await startShift(services);
+      device.clock.setNow(shift.expiresAt);
+      await device.location.emitFix();
+    });
 
-    await device.location.emitFix();
+    test('is not recorded', () => {
+      expect(getPoints()).toHaveLength(1);
+    });
 
-    expect(getPoints()).toHaveLength(1);
-    expect(device.location.store.getState().backgroundUpdates).toBeNull();
+    test('stops the location service', () => {
+      expect(device.location.store.getState().backgroundUpdates).toBeNull();
+    });
   });
 });
 
