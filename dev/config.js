@@ -28,6 +28,7 @@ const PORT_NAMES = [
   'logging',
   'eventarc',
   'tasks',
+  'firestoreUpstream',
 ];
 
 /** Returns the port of each local service, numbered consecutively from `basePort`. */

@@ -1,16 +1,12 @@
 import { range } from 'es-toolkit/math';
-import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 
-import { LOOPBACK_HOST } from '../../dev/config.js';
-import { createListenersService } from '../../src/services/firebase/listeners.service.js';
 import { listenToLeadPages } from '../../src/services/leadPages.js';
 import { LEAD } from '../domain/support/leads.js';
 import { addCleanup } from '../support/cleanup.js';
+import { createOwnerListeners } from '../support/createOwnerListeners.js';
 import { createUniqueId, saveDocument } from '../support/fixtures.js';
 import { isolateDatabasePerTest } from '../support/isolateDatabasePerTest.js';
 import { saveLeadBatch } from '../support/leadFixtures.js';
-import { ports } from '../support/ports.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const SHARED_CREATED_AT = 5000;
@@ -26,20 +22,6 @@ async function saveLeads(leadCount, createdAt) {
   const ids = range(leadCount).map(createUniqueId);
   await saveLeadBatch(ids.map((id) => ({ ...LEAD, id, createdAt })));
   savedIds.push(...ids);
-}
-
-// The emulator skips the rules for the token 'owner'.
-function createListeners() {
-  const app = initializeApp({ projectId: process.env.GCLOUD_PROJECT }, createUniqueId());
-  const fullFirestore = getFirestore(app);
-  connectFirestoreEmulator(fullFirestore, LOOPBACK_HOST, ports.firestore, {
-    mockUserToken: 'owner',
-  });
-  addCleanup(() => {
-    pages.stop();
-    return deleteApp(app);
-  });
-  return createListenersService({ fullFirestore });
 }
 
 function waitForLeadCount(leadCount) {
@@ -61,13 +43,14 @@ beforeEach(async () => {
   savedIds = [];
   results = [];
   await saveLeads(110, SHARED_CREATED_AT);
-  const listeners = createListeners();
+  const listeners = createOwnerListeners();
   listenToQuery = jest.spyOn(listeners, 'listenToQuery');
   pages = listenToLeadPages(
     listeners,
     { scope: { projectId: LEAD.projectId } },
     { onData: (result) => results.push(result), onError: console.error },
   );
+  addCleanup(pages.stop);
   await waitForLeadCount(50);
 });
 

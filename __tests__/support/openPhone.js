@@ -1,7 +1,5 @@
 // Opens the preview that `npm test` serves for browser tests. Each test file has one Chromium.
 
-import './retryListenerTests.js';
-
 import { launchBrowser, openPreview } from '../../dev/browser/driver.js';
 import { getPreviewUrl } from '../../dev/server/metro.js';
 import { addCleanup } from './cleanup.js';

@@ -1,7 +1,5 @@
 // The app without React, for service tests. Everything stops after each test.
 
-import './retryListenerTests.js';
-
 import { createFakeDeviceCore } from '../../dev/device/createFakeDeviceCore.js';
 import { startNetworkProxy } from '../../dev/server/networkProxy.js';
 import { buildServices, signIn } from './buildServices.js';

@@ -21,8 +21,6 @@ export async function openTask(title) {
 /** Renders the app of `user`, who is on shift `distanceM` north of the point of `task`. */
 export async function renderNearTask(user, task, distanceM, options) {
   const app = await renderApp({ user, ...options });
-  // Starting the shift writes, which the emulator mishandles while Home's listeners register.
-  await screen.findByText(task.title);
   await startShift(app.services);
   app.device.location.setPosition(moveNorth(getTaskPoint(task), distanceM));
   return app;

@@ -17,14 +17,14 @@ const READY_MESSAGE = 'All emulators ready';
 // The emulator starts one Node.js process per concurrent invocation.
 const MAX_PARALLEL_INVOCATIONS = 4;
 
-function createFirebaseConfig(functionsDirectory, ports) {
+function createFirebaseConfig(functionsDirectory, ports, firestorePort) {
   const createAddress = (port) => ({ host: LOOPBACK_HOST, port });
   return {
     firestore: { rules: 'firestore.rules' },
     functions: { source: functionsDirectory, runtime: 'nodejs22' },
     emulators: {
       auth: createAddress(ports.auth),
-      firestore: { ...createAddress(ports.firestore), websocketPort: ports.firestoreWebSocket },
+      firestore: { ...createAddress(firestorePort), websocketPort: ports.firestoreWebSocket },
       functions: createAddress(ports.functions),
       hub: createAddress(ports.hub),
       logging: createAddress(ports.logging),
@@ -58,7 +58,8 @@ export async function isEmulatorSuiteRunning(ports) {
   return existsSync(getConfigPath(ports)) && !(await isPortFree(ports.hub));
 }
 
-export async function startEmulators(ports) {
+/** The Firestore emulator listens on `firestorePort`; its clients connect to `ports.firestore`. */
+export async function startEmulators(ports, firestorePort) {
   const workingDirectory = getEmulatorDirectory(ports);
   const functionsDirectory = path.join(workingDirectory, 'functions');
   const logPath = path.join(workingDirectory, 'emulators.log');
@@ -66,7 +67,8 @@ export async function startEmulators(ports) {
   await cp('dev/places', getPlacesDirectory(ports), { recursive: true });
 
   const configPath = getConfigPath(ports);
-  await writeFile(configPath, JSON.stringify(createFirebaseConfig(functionsDirectory, ports)));
+  const config = createFirebaseConfig(functionsDirectory, ports, firestorePort);
+  await writeFile(configPath, JSON.stringify(config));
   // The CLI registers a suite in TMPDIR by project ID, which concurrent suites share.
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'footfall-'));
 

@@ -8,7 +8,7 @@ import { context } from 'esbuild';
 
 import { getFunctionsBuildOptions } from '../../scripts/functionsBuildOptions.js';
 import { SECRETS } from '../config.js';
-import { getFunctionParameters } from './environment.js';
+import { getEmulatorEnvironment, getFunctionParameters } from './environment.js';
 
 function formatDotenv(variables) {
   return Object.entries(variables)
@@ -26,7 +26,12 @@ export async function watchFunctions(outputDirectory, ports) {
   );
   await writeFile(path.join(outputDirectory, '.secret.local'), formatDotenv(SECRETS));
 
-  const bundler = await context(getFunctionsBuildOptions(outputDirectory));
+  // The CLI sets this variable to the emulator's own port, and ignores it in .env.local.
+  const { FIRESTORE_EMULATOR_HOST } = getEmulatorEnvironment(ports);
+  const bundler = await context({
+    ...getFunctionsBuildOptions(outputDirectory),
+    banner: { js: `process.env.FIRESTORE_EMULATOR_HOST = '${FIRESTORE_EMULATOR_HOST}';` },
+  });
   await bundler.rebuild();
   await bundler.watch();
   return { stop: () => bundler.dispose() };

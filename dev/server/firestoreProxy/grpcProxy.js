@@ -1,0 +1,65 @@
+// Forwards gRPC: the Admin SDK, and the client SDK under Node.js.
+
+import { once } from 'node:events';
+import { connect, constants, createServer } from 'node:http2';
+import { buffer } from 'node:stream/consumers';
+
+import { forwardListenRequests } from './listenStream.js';
+
+const COMMIT_PATH_PATTERN = /\/(Commit|BatchWrite)$/;
+const LISTEN_PATH_PATTERN = /\/Listen$/;
+// At the default of 10 MB, a session refuses streams while it buffers a large response.
+const MAX_SESSION_MEMORY_MB = 1000;
+
+/** Starts the client's call on the emulator and forwards its response. Returns the new stream. */
+function openEmulatorStream(emulatorSession, clientStream, requestHeaders) {
+  const emulatorStream = emulatorSession.request(requestHeaders);
+  let trailers = {};
+  emulatorStream.on('trailers', (headers) => {
+    trailers = headers;
+  });
+  emulatorStream.on('response', (headers, flags) => {
+    if (clientStream.closed || clientStream.destroyed) return;
+    // An error response can consist of headers alone.
+    const endStream = Boolean(flags & constants.NGHTTP2_FLAG_END_STREAM);
+    clientStream.respond(headers, { endStream, waitForTrailers: !endStream });
+  });
+  // Without backpressure, a client that has stopped reading cannot hold the lock.
+  emulatorStream.on('data', (chunk) => clientStream.write(chunk));
+  emulatorStream.on('end', () => clientStream.end());
+  emulatorStream.on('error', (error) => clientStream.destroy(error));
+  clientStream.on('wantTrailers', () => clientStream.sendTrailers(trailers));
+  clientStream.on('close', () => emulatorStream.close(constants.NGHTTP2_CANCEL));
+  return emulatorStream;
+}
+
+async function forwardCall({ emulatorSession, clientStream, headers, lock }) {
+  const openStream = () => openEmulatorStream(emulatorSession, clientStream, headers);
+
+  if (LISTEN_PATH_PATTERN.test(headers[':path'])) {
+    forwardListenRequests(clientStream, openStream(), lock);
+  } else if (COMMIT_PATH_PATTERN.test(headers[':path'])) {
+    const body = await buffer(clientStream.iterator({ destroyOnReturn: false }));
+    await lock.runCommit(() => once(openStream().end(body), 'close'));
+  } else {
+    clientStream.pipe(openStream());
+  }
+}
+
+export function createGrpcProxy({ emulatorUrl, lock }) {
+  return createServer({ maxSessionMemory: MAX_SESSION_MEMORY_MB }).on(
+    'session',
+    (clientSession) => {
+      const emulatorSession = connect(emulatorUrl, { maxSessionMemory: MAX_SESSION_MEMORY_MB });
+      emulatorSession.on('error', () => clientSession.destroy());
+      emulatorSession.on('close', () => clientSession.destroy());
+      clientSession.on('close', () => emulatorSession.destroy());
+      clientSession.on('stream', (clientStream, headers) => {
+        clientStream.on('error', () => clientStream.destroy());
+        forwardCall({ emulatorSession, clientStream, headers, lock }).catch((error) =>
+          clientStream.destroy(error),
+        );
+      });
+    },
+  );
+}

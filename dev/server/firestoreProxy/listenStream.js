@@ -1,0 +1,77 @@
+// Holds the lock from each request of a gRPC Listen stream until the emulator has answered it.
+
+import protobuf from 'protobufjs';
+
+// The fields of google.firestore.v1 that identify a request and its answer.
+const { root } = protobuf.parse(`
+  syntax = "proto3";
+  message Target { int32 target_id = 5; }
+  message ListenRequest { Target add_target = 2; int32 remove_target = 3; }
+  message TargetChange { int32 type = 1; repeated int32 target_ids = 2; }
+  message ListenResponse { TargetChange target_change = 2; }
+`);
+const ListenRequest = root.lookupType('ListenRequest');
+const ListenResponse = root.lookupType('ListenResponse');
+const CHANGE_TYPES = { noChange: 0, remove: 2, current: 3 };
+
+// A compression flag and a 32-bit message length.
+const FRAME_HEADER_BYTES = 5;
+
+/** Calls `onFrame(frame, message)` for each gRPC frame of `stream`. */
+function readFrames(stream, messageType, onFrame) {
+  let bytes = Buffer.alloc(0);
+  stream.on('data', (chunk) => {
+    bytes = Buffer.concat([bytes, chunk]);
+    while (bytes.length >= FRAME_HEADER_BYTES) {
+      const frameLength = FRAME_HEADER_BYTES + bytes.readUInt32BE(1);
+      if (bytes.length < frameLength) return;
+      const frame = bytes.subarray(0, frameLength);
+      bytes = bytes.subarray(frameLength);
+      onFrame(frame, messageType.decode(frame.subarray(FRAME_HEADER_BYTES)));
+    }
+  });
+}
+
+export function forwardListenRequests(clientStream, emulatorStream, lock) {
+  const activeTargetIds = new Set();
+  let pendingRequest = null;
+
+  function handleTargetChange({ type, targetIds }) {
+    if (type === CHANGE_TYPES.remove) {
+      for (const targetId of targetIds) activeTargetIds.delete(targetId);
+    } else if (type === CHANGE_TYPES.current) {
+      for (const targetId of targetIds) activeTargetIds.add(targetId);
+    }
+    if (pendingRequest === null) return;
+
+    // An addition ends with the snapshot after CURRENT, or with REMOVE when the rules deny it.
+    const { targetId, isAddition, resolve } = pendingRequest;
+    const isAdded = isAddition && type === CHANGE_TYPES.noChange && activeTargetIds.has(targetId);
+    const isRemoved = type === CHANGE_TYPES.remove && targetIds.includes(targetId);
+    if (isAdded || isRemoved) resolve();
+  }
+
+  async function sendRequest(frame, { addTarget, removeTarget }) {
+    if (emulatorStream.closed || emulatorStream.readableEnded) return;
+    emulatorStream.write(frame);
+    const isAddition = addTarget !== null;
+    const targetId = isAddition ? addTarget.targetId : removeTarget;
+    // The emulator does not answer the removal of a target that it has removed itself.
+    if (!isAddition && !activeTargetIds.has(targetId)) return;
+    await new Promise((resolve) => {
+      pendingRequest = { targetId, isAddition, resolve };
+    });
+    pendingRequest = null;
+  }
+
+  readFrames(emulatorStream, ListenResponse, (frame, { targetChange }) => {
+    if (targetChange !== null) handleTargetChange(targetChange);
+  });
+  emulatorStream.on('end', () => pendingRequest?.resolve());
+  emulatorStream.on('close', () => pendingRequest?.resolve());
+
+  readFrames(clientStream, ListenRequest, (frame, request) => {
+    lock.runTargetChange(() => sendRequest(frame, request));
+  });
+  clientStream.on('end', () => lock.runTargetChange(() => emulatorStream.end()));
+}
