@@ -3,7 +3,10 @@ import { Dimensions, StyleSheet } from 'react-native';
 
 import OptionCards from '../../src/components/ui/OptionCards.js';
 import Row from '../../src/components/ui/Row.js';
+import SegmentedControl from '../../src/components/ui/SegmentedControl.js';
 import Stat from '../../src/components/ui/Stat.js';
+import StatRow from '../../src/components/ui/StatRow.js';
+import { TYPOGRAPHY, getMaxFontScale } from '../../src/theme/typography.js';
 import { renderComponent } from './renderComponent.js';
 
 function renderAtFontScale(fontScale, element) {
@@ -39,4 +42,31 @@ test.each([1, 1.4])('at font scale %d a six-digit figure fits its column', (font
 
   const { fontSize } = StyleSheet.flatten(screen.getByText('123,456').props.style);
   expect(fontSize * fontScale).toBeCloseTo(17.3, 1);
+});
+
+test('only a segment whose label can wrap at a space gives up width', () => {
+  const options = ['Today', 'This week'].map((label) => ({ label, value: label }));
+
+  renderAtFontScale(2, <SegmentedControl options={options} />);
+
+  expect(screen.getByRole('radio', { name: 'Today' })).not.toHaveStyle({ flexShrink: 1 });
+  expect(screen.getByRole('radio', { name: 'This week' })).toHaveStyle({ flexShrink: 1 });
+});
+
+test.each([
+  ['body', 30],
+  ['input', 32],
+  ['section', 32],
+  ['title', 39.2],
+])('%s text grows to at most %d points', (variant, expectedSize) => {
+  expect(TYPOGRAPHY[variant].fontSize * getMaxFontScale(variant)).toBeCloseTo(expectedSize);
+});
+
+test('at font scale 2 a Chinese label of four characters gets the width for one line', () => {
+  const items = ['今日获客', '步行公里', '团队排名'].map((label) => ({ label, value: 1 }));
+  renderAtFontScale(2, <StatRow items={items} />);
+
+  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 280 } } });
+
+  expect(screen.getByRole('group', { name: /今日获客/ })).toHaveStyle({ minWidth: 104 });
 });

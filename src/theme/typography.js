@@ -1,5 +1,11 @@
 // Text variants, and the choice between Geist and the system font.
 
+import { clamp } from 'es-toolkit/math/clamp';
+
+/** The limit on the system font scale for titles, and for labels that must stay on one line. */
+export const COMPACT_FONT_SCALE = 1.4;
+const MAX_SCALED_READING_SIZE = 32;
+
 const FONT_FAMILIES = {
   regular: 'Geist_400Regular',
   medium: 'Geist_500Medium',
@@ -58,7 +64,7 @@ export function getTextStyle({ variant, weight, text }) {
   return { ...style, fontFamily, fontWeight: 'normal' };
 }
 
-/** Returns the limit on the system font scale: 200% for reading sizes, less for titles. */
+/** Returns the limit on the system font scale: 200% for reading sizes, less for larger ones. */
 export function getMaxFontScale(variant) {
-  return TYPOGRAPHY[variant].fontSize > TYPOGRAPHY.section.fontSize ? 1.4 : 2;
+  return clamp(MAX_SCALED_READING_SIZE / TYPOGRAPHY[variant].fontSize, COMPACT_FONT_SCALE, 2);
 }

@@ -2,6 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { INTENTION_TONES } from '../../theme/tones.js';
 import IconCircle from '../ui/IconCircle.js';
 import Row from '../ui/Row.js';
@@ -18,6 +19,8 @@ export default function LeadRow({
 }) {
   const { t } = useTranslation('leads');
   const { intention } = lead;
+  // Large text needs the whole width, so the badge goes under the caption.
+  const badgeProps = useIsLargeText() ? { children: trailing } : { trailing };
 
   return (
     <Row
@@ -30,8 +33,8 @@ export default function LeadRow({
       }
       title={lead.name}
       caption={caption}
-      trailing={trailing}
       action={action}
+      {...badgeProps}
       {...rowProps}
     />
   );

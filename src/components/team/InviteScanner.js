@@ -10,6 +10,7 @@ import { useDevice } from '../../context/DeviceContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useCameraPermission } from '../../hooks/useCameraPermission.js';
 import { useStyles } from '../../hooks/useStyles.js';
+import { COMPACT_FONT_SCALE } from '../../theme/typography.js';
 import OrDivider from '../auth/OrDivider.js';
 import AppText from '../ui/AppText.js';
 import Banner from '../ui/Banner.js';
@@ -44,7 +45,13 @@ function Viewfinder({ onScan, onMountError }) {
           />
         </Svg>
       </View>
-      <AppText variant="label" color="onMedia" align="center" style={styles.hint}>
+      <AppText
+        variant="label"
+        color="onMedia"
+        align="center"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.hint}
+      >
         {t('join.scanHint')}
       </AppText>
     </View>

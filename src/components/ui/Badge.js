@@ -4,10 +4,9 @@ import { View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
 import { useStyles } from '../../hooks/useStyles.js';
+import { COMPACT_FONT_SCALE } from '../../theme/typography.js';
 import AppText from './AppText.js';
 import LiveDot from './LiveDot.js';
-
-const MAX_FONT_SCALE = 1.4;
 
 export default function Badge({ label, tone = 'neutral', hasDot = false }) {
   const styles = useStyles(createStyles);
@@ -22,7 +21,7 @@ export default function Badge({ label, tone = 'neutral', hasDot = false }) {
           variant="badge"
           color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.label}
         >
           {label}

@@ -3,6 +3,7 @@
 import { View } from 'react-native';
 
 import { useStyles } from '../../hooks/useStyles.js';
+import { COMPACT_FONT_SCALE } from '../../theme/typography.js';
 import AppText from './AppText.js';
 import Headline from './Headline.js';
 
@@ -22,7 +23,7 @@ export default function ScreenHeader({
     <View style={[styles.header, style]}>
       <View style={styles.text}>
         {overline ? (
-          <AppText variant="overline" numberOfLines={2}>
+          <AppText variant="overline" numberOfLines={2} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {overline}
           </AppText>
         ) : null}

@@ -3,10 +3,9 @@
 import { View } from 'react-native';
 
 import { useStyles } from '../../hooks/useStyles.js';
+import { COMPACT_FONT_SCALE } from '../../theme/typography.js';
 import AppText from './AppText.js';
 import RadioOption from './RadioOption.js';
-
-const MAX_FONT_SCALE = 1.5;
 
 export default function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles(createStyles);
@@ -20,7 +19,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             key={option.value}
             isChecked={isChecked}
             onSelect={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, option.label.includes(' ') && styles.wrappingTarget]}
           >
             <View style={[styles.segment, isChecked && styles.checked]}>
               <AppText
@@ -28,7 +27,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
                 weight={isChecked ? 'semibold' : 'medium'}
                 color={isChecked ? 'textPrimary' : 'textSecondary'}
                 align="center"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               >
                 {option.label}
               </AppText>
@@ -47,7 +46,9 @@ const createStyles = ({ colors, radii, spacing }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.surfaceInset,
   },
-  target: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  target: { flexGrow: 1, paddingVertical: spacing.xs },
+  // A label of one word would break in the middle.
+  wrappingTarget: { flexShrink: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

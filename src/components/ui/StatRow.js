@@ -6,13 +6,15 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
 import { useStyles } from '../../hooks/useStyles.js';
+import { containsChinese } from '../../theme/typography.js';
 import { formatNumber } from '../../utils/formatNumber.js';
 import Stat from './Stat.js';
 
-const LABEL_CHARACTER_WIDTH = 6.7;
+const LATIN_CHARACTER_WIDTH = 6.7;
+const CHINESE_CHARACTER_WIDTH = 13;
 
-function getMaxLength(texts) {
-  return Math.max(...texts.map((text) => text.length));
+function estimateWordWidth(word) {
+  return word.length * (containsChinese(word) ? CHINESE_CHARACTER_WIDTH : LATIN_CHARACTER_WIDTH);
 }
 
 export default function StatRow({ items }) {
@@ -20,10 +22,10 @@ export default function StatRow({ items }) {
   const { fontScale } = useWindowDimensions();
   const styles = useStyles(createStyles);
   const [width, setWidth] = useState(0);
-  const characterCount = getMaxLength(items.map(({ value }) => formatNumber(value)));
-  const maxWordLength = getMaxLength(items.flatMap(({ label }) => label.split(' ')));
+  const characterCount = Math.max(...items.map(({ value }) => formatNumber(value).length));
+  const words = items.flatMap(({ label }) => label.split(' '));
   const columnWidth = (width + spacing.sm) / items.length - spacing.sm;
-  const maxWordWidth = maxWordLength * LABEL_CHARACTER_WIDTH * fontScale;
+  const maxWordWidth = Math.max(...words.map(estimateWordWidth)) * fontScale;
   const isGrid = width > 0 && maxWordWidth > columnWidth;
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useStyles } from '../../hooks/useStyles.js';
+import { COMPACT_FONT_SCALE } from '../../theme/typography.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
@@ -19,7 +20,12 @@ export default function TopBar({ onBack, onClose, title, trailing }) {
       {onClose ? <IconButton icon="close" label={t('close')} onPress={() => onClose()} /> : null}
       <View style={styles.title}>
         {title ? (
-          <AppText role="heading" variant="rowTitle" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="rowTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {title}
           </AppText>
         ) : null}
