@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createDirector, createStaffedProject } from '../support/fixtures.js';
 import { addLead } from '../support/queueSteps.js';
@@ -25,6 +26,14 @@ describe('tabs', () => {
     await renderApp({ user: manager });
 
     expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
+  });
+
+  test("the bar has the role from which the platform's screen reader counts tabs", async () => {
+    await renderApp({ user: prospector });
+
+    const { role, accessibilityRole } = (await screen.findByTestId('tab-bar')).props;
+
+    expect(role ?? accessibilityRole).toBe(Platform.select({ android: 'tablist', ios: 'tabbar' }));
   });
 
   test('a director lands on Home without a team', async () => {

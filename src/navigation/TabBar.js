@@ -1,6 +1,6 @@
 // The bottom tab bar. Each screen's options supply `title` and `tabBarIconName`.
 
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import AppText from '../components/ui/AppText.js';
 import Icon from '../components/ui/Icon.js';
@@ -8,6 +8,11 @@ import Touchable from '../components/ui/Touchable.js';
 import { useStyles } from '../hooks/useStyles.js';
 
 const MAX_FONT_SCALE = 1.15;
+// iOS has no trait for a tab. VoiceOver infers it from a parent with the tab bar trait.
+const BAR_ROLE_PROPS = Platform.select({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 function Tab({ title, iconName, isSelected, onPress }) {
   const styles = useStyles(createStyles);
@@ -18,6 +23,8 @@ function Tab({ title, iconName, isSelected, onPress }) {
       role="tab"
       aria-label={title}
       aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
       onPress={onPress}
       style={styles.tab}
     >
@@ -50,7 +57,11 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      {...BAR_ROLE_PROPS}
+      testID="tab-bar"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map((route, index) => {
         const { title, tabBarIconName } = descriptors[route.key].options;
         const isSelected = index === state.index;
