@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useCheckInPosition } from '../../hooks/useCheckIn.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useLiveRegion } from '../../hooks/useLiveRegion.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import { useTrackingSettings } from '../../hooks/useTrackingSettings.js';
 import MapMarker from '../map/MapMarker.js';
@@ -18,6 +19,18 @@ import CheckInFrame from './CheckInFrame.js';
 import CheckInProblem from './CheckInProblem.js';
 
 const SETTINGS_PROBLEMS = ['servicesOff', 'denied', 'approximate'];
+
+function RangeBadge({ isInRange }) {
+  const { t } = useTranslation('checkIn');
+  const label = t(isInRange ? 'position.inRange' : 'problemTitles.outsideRadius');
+  const liveRegionProps = useLiveRegion(label);
+
+  return (
+    <View {...liveRegionProps}>
+      <Badge hasDot label={label} tone={isInRange ? 'success' : 'danger'} />
+    </View>
+  );
+}
 
 function DistanceSummary({ task, position }) {
   const { t } = useTranslation('checkIn');
@@ -43,13 +56,7 @@ function DistanceSummary({ task, position }) {
         <AppText variant="display" color={isInRange ? 'textPrimary' : 'danger'}>
           {formatDistance(distanceM)}
         </AppText>
-        <View aria-live="polite">
-          <Badge
-            hasDot
-            label={t(isInRange ? 'position.inRange' : 'problemTitles.outsideRadius')}
-            tone={isInRange ? 'success' : 'danger'}
-          />
-        </View>
+        <RangeBadge isInRange={isInRange} />
       </View>
       <AppText color="textSecondary">
         {t(isInRange ? 'position.inRangeMessage' : 'errors.outsideRadius', {
