@@ -2,7 +2,7 @@
 
 import { DAY_MS } from '../../domain/time.js';
 
-export const PROJECT_ID = 'lakeview';
+const PROJECT_ID = 'lakeview';
 
 export const TEAMS = [
   { id: 'east', name: 'East Team', managerId: 'wang-fang', inviteCode: 'EAST7K2M' },
