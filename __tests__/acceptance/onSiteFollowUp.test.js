@@ -32,6 +32,7 @@ test('a visit posted by the ERP makes the open lead visited and adds an on-site 
     /VisitOn-site.*Gao Yu/,
   );
   expect(await screen.findByRole('progressbar', { name: /Visited/ })).toBeOnTheScreen();
+  expect(await readLead(lead)).toMatchObject({ status: 'visited' });
 });
 
 test('a status posted without a note is credited to the sales office', async () => {

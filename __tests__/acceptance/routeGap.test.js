@@ -7,6 +7,7 @@ import { waitForEmptyQueue } from '../support/queueSteps.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
 import { holdPosition, rewindClock, walkDistance } from '../support/shiftSteps.js';
 import { startShiftFromHome } from '../support/startShiftFromHome.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 /** Records a shift with 5 minutes in the background, then opens the manager's map. */
 async function showBackgroundedShift(level) {
@@ -16,7 +17,8 @@ async function showBackgroundedShift(level) {
   const app = await renderApp({ user: prospector, device });
   async function setIsActive(isActive) {
     device.appState.setIsActive(isActive);
-    await app.services.tracker.refresh({ shouldRestart: false });
+    const expectedMode = isActive || level === 'background' ? level : null;
+    await waitUntil(() => app.services.tracker.store.getState().mode === expectedMode);
   }
 
   await startShiftFromHome(app, { level });

@@ -19,6 +19,7 @@ test("a check-in at 80 m with a photo uploads and shows its thumbnail on the man
   expect(await readProjectDocuments('checkIns', project)).toMatchObject([
     { taskId: task.id, userId: prospector.id, distanceM: 80, status: 'uploaded' },
   ]);
+  expect(await readProjectDocuments('checkInPhotos', project)).toHaveLength(1);
 
   await close();
   await renderApp({ user: manager });
