@@ -55,6 +55,7 @@ function createPlugins({ usageStrings, googleMapsApiKey }) {
         recordAudioAndroid: false,
       },
     ],
+    './plugins/withoutBackgroundFetch.cjs',
     './plugins/withoutPushEntitlement.cjs',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
     ['expo-localization', { supportedLocales: Object.keys(LOCALES) }],
