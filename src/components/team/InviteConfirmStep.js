@@ -1,11 +1,10 @@
 // The second step of Join team: the team that an invite belongs to, and the Join button.
 
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAndroidBack } from '../../hooks/useAndroidBack.js';
 import { useJoinTeam } from '../../hooks/useMembership.js';
+import { useScreenBack } from '../../hooks/useScreenBack.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import ServerActionButton from '../app/ServerActionButton.js';
 import AppText from '../ui/AppText.js';
@@ -22,7 +21,7 @@ export default function InviteConfirmStep({ invite, onCancel }) {
   const { t } = useTranslation('team');
   const styles = useStyles(createStyles);
   const join = useJoinTeam(invite.code);
-  useAndroidBack(useIsFocused() && !join.isBusy ? onCancel : null);
+  useScreenBack(join.isBusy ? null : onCancel);
 
   return (
     <Screen
