@@ -1,4 +1,5 @@
-// Chooses the route gaps whose labels fit on the map together.
+// Places the labels of route gaps so that they overlap neither each other nor a marker. Sizes and
+// offsets are in screen points, with `y` increasing downward.
 
 import { orderBy } from 'es-toolkit/array/orderBy';
 
@@ -7,26 +8,61 @@ import { getDegreesPerPoint } from './mapRegion.js';
 
 export const MAX_LABEL_COUNT = 30;
 
-// The longest label and its margin, in screen points.
-const LABEL_WIDTH = 124;
-const LABEL_HEIGHT = 28;
+const LABEL_SIZE = { x: 104, y: 24 };
+const MARKER_SIZE = { x: 40, y: 40 };
+// Above and below the gap's line. Each clears a marker on that line.
+const LABEL_OFFSETS_Y = [-34, 34];
+// Positions along the gap, in order of preference.
+const GAP_FRACTIONS = [0.5, 0.25, 0.75, 0, 1];
+// `zoomLevel` is rounded down, so a distance on screen is up to twice the calculated one.
+const SCALE_LIMITS = [1, 2];
 
-function areOverlapping(left, right, zoomLevel) {
+/** A box is `{ lat, lng, offsetY, size }`. */
+function areOverlapping(box, otherBox, zoomLevel) {
   const lngPerPoint = getDegreesPerPoint(zoomLevel);
-  const latPerPoint = lngPerPoint * Math.cos(toRadians(left.lat));
+  const latPerPoint = lngPerPoint * Math.cos(toRadians(box.lat));
+
+  function isOverlappingOnAxis(axis, anchorDelta, offsetDelta) {
+    const clearance = (box.size[axis] + otherBox.size[axis]) / 2;
+    const centerDeltas = SCALE_LIMITS.map((scale) => anchorDelta * scale + offsetDelta);
+    return Math.min(...centerDeltas) < clearance && Math.max(...centerDeltas) > -clearance;
+  }
+
   return (
-    Math.abs(left.lng - right.lng) < LABEL_WIDTH * lngPerPoint &&
-    Math.abs(left.lat - right.lat) < LABEL_HEIGHT * latPerPoint
+    isOverlappingOnAxis('x', (otherBox.lng - box.lng) / lngPerPoint, 0) &&
+    isOverlappingOnAxis('y', (box.lat - otherBox.lat) / latPerPoint, otherBox.offsetY - box.offsetY)
   );
 }
 
-/** Returns `{ lat, lng, durationMs }` labels. Of two that would overlap, the longer gap's is kept. */
-export function listGapLabels(gaps, zoomLevel) {
+function listCandidateBoxes({ from, to }) {
+  return GAP_FRACTIONS.flatMap((fraction) =>
+    LABEL_OFFSETS_Y.map((offsetY) => ({
+      lat: from.lat + (to.lat - from.lat) * fraction,
+      lng: from.lng + (to.lng - from.lng) * fraction,
+      offsetY,
+      size: LABEL_SIZE,
+    })),
+  );
+}
+
+/**
+ * Returns `{ lat, lng, offsetY, durationMs }` labels. Of gaps that are close together only the
+ * longest has a label, and a gap that is surrounded by markers has none.
+ */
+export function listGapLabels({ gaps, markerPoints, zoomLevel }) {
+  const markers = markerPoints.map(({ lat, lng }) => ({ lat, lng, offsetY: 0, size: MARKER_SIZE }));
   const labels = [];
-  for (const { from, to, durationMs } of orderBy(gaps, ['durationMs'], ['desc'])) {
-    const label = { lat: (from.lat + to.lat) / 2, lng: (from.lng + to.lng) / 2, durationMs };
-    if (!labels.some((other) => areOverlapping(label, other, zoomLevel))) labels.push(label);
+  const isFree = (box) =>
+    ![...markers, ...labels].some((otherBox) => areOverlapping(box, otherBox, zoomLevel));
+  const isNearLabelledGap = (box) =>
+    labels.some((label) => areOverlapping({ ...box, offsetY: label.offsetY }, label, zoomLevel));
+
+  for (const gap of orderBy(gaps, ['durationMs'], ['desc'])) {
+    const candidates = listCandidateBoxes(gap);
+    if (isNearLabelledGap(candidates[0])) continue;
+    const box = candidates.find(isFree);
+    if (box) labels.push({ ...box, durationMs: gap.durationMs });
     if (labels.length === MAX_LABEL_COUNT) break;
   }
-  return labels;
+  return labels.map(({ size, ...label }) => label);
 }

@@ -2,7 +2,6 @@
 
 import { useCallback, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '../context/ServicesContext.js';
 import { useIsConnected } from './useConnection.js';
@@ -41,10 +40,7 @@ export function useMemberRoute({ scope, userId }) {
   return useStore(store, (state) => state.routesByUserId[userId] ?? null);
 }
 
-/** Returns the gaps in the routes of `members`, from the feed that a parent keeps up to date. */
-export function useMemberGaps({ scope, members }) {
-  const store = useServices().liveRoutes.getStore(scope);
-  const selectGaps = ({ routesByUserId }) =>
-    members.flatMap(({ id }) => routesByUserId[id]?.gaps ?? []);
-  return useStore(store, useShallow(selectGaps));
+/** Returns every route, by user ID, from the feed that a parent keeps up to date. */
+export function useRoutesByUserId(scope) {
+  return useStore(useServices().liveRoutes.getStore(scope), (state) => state.routesByUserId);
 }

@@ -1,4 +1,4 @@
-// The durations of route `gaps`, as far as their labels fit at the current zoom level.
+// The durations of route `gaps`, as far as their labels fit between the markers on `markerPoints`.
 
 import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +12,12 @@ import MapMarker from './MapMarker.js';
 import { MapZoomContext } from './MapZoomContext.js';
 import { MARKER_Z_INDEXES } from './zIndexes.js';
 
-// Raises the label above the line, and above the marker of a member who has not moved.
-const LABEL_BOTTOM_MARGIN = 60;
+// A marker is centered on its point, so a margin moves the label by half of its size.
+function getOffsetMargin(offsetY) {
+  return offsetY > 0 ? { marginTop: 2 * offsetY } : { marginBottom: -2 * offsetY };
+}
 
-const GapLabel = memo(function GapLabel({ lat, lng, durationMs }) {
+const GapLabel = memo(function GapLabel({ lat, lng, offsetY, durationMs }) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const { formatDuration } = useFormatters();
@@ -24,11 +26,11 @@ const GapLabel = memo(function GapLabel({ lat, lng, durationMs }) {
   return (
     <MapMarker
       point={{ lat, lng }}
-      redrawKey={label}
+      redrawKey={`${label}/${offsetY}`}
       zIndex={MARKER_Z_INDEXES.gapLabel}
       accessibilityLabel={label}
     >
-      <View style={styles.label}>
+      <View style={[styles.label, getOffsetMargin(offsetY)]}>
         <AppText variant="footnote" weight="medium" color="textPrimary" allowFontScaling={false}>
           {label}
         </AppText>
@@ -37,17 +39,16 @@ const GapLabel = memo(function GapLabel({ lat, lng, durationMs }) {
   );
 });
 
-export default function GapLabels({ gaps }) {
+export default function GapLabels({ gaps, markerPoints }) {
   const zoomLevel = useContext(MapZoomContext);
 
-  return listGapLabels(gaps, zoomLevel).map((label) => (
+  return listGapLabels({ gaps, markerPoints, zoomLevel }).map((label) => (
     <GapLabel key={`${label.lat}/${label.lng}`} {...label} />
   ));
 }
 
 const createStyles = ({ colors, radii, spacing }) => ({
   label: {
-    marginBottom: LABEL_BOTTOM_MARGIN,
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderWidth: 1,

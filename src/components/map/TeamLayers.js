@@ -5,7 +5,7 @@ import { useContext } from 'react';
 import { areAtSameSite } from '../../../domain/checkInClusters.js';
 import { getScope } from '../../../domain/scope.js';
 import { useSession } from '../../context/SessionContext.js';
-import { useMemberGaps } from '../../hooks/useLiveRoutes.js';
+import { useRoutesByUserId } from '../../hooks/useLiveRoutes.js';
 import TaskAreaLayer from '../task/TaskAreaLayer.js';
 import CheckInMarkers from './CheckInMarkers.js';
 import GapLabels from './GapLabels.js';
@@ -15,9 +15,13 @@ import MemberLayer from './MemberLayer.js';
 // In a wider view, gap labels would hide the routes. The selected member's are always shown.
 const MIN_LABEL_ZOOM_LEVEL = 14;
 
-function MemberGapLabels({ members }) {
-  const scope = getScope(useSession().profile);
-  return <GapLabels gaps={useMemberGaps({ scope, members })} />;
+function MemberGapLabels({ members, selectedMember, checkIns }) {
+  const routesByUserId = useRoutesByUserId(getScope(useSession().profile));
+  const labelledMembers = selectedMember ? [selectedMember] : members;
+  const gaps = labelledMembers.flatMap(({ id }) => routesByUserId[id]?.gaps ?? []);
+  const lastPoints = members.flatMap(({ id }) => routesByUserId[id]?.lastPoint ?? []);
+
+  return <GapLabels gaps={gaps} markerPoints={[...lastPoints, ...checkIns]} />;
 }
 
 /** `isDimmed` leaves the foreground to another layer: only faded routes and positions remain. */
@@ -56,7 +60,7 @@ export default function TeamLayers({
         />
       ))}
       {hasGapLabels ? (
-        <MemberGapLabels members={selectedMember ? [selectedMember] : members} />
+        <MemberGapLabels members={members} selectedMember={selectedMember} checkIns={checkIns} />
       ) : null}
       {isDimmed ? null : <CheckInMarkers checkIns={checkIns} onPress={openCluster} />}
     </>

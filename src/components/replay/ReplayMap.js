@@ -30,6 +30,14 @@ export default function ReplayMap({
   const styles = useStyles(createStyles);
   const { points } = day.route;
   const routeStartAt = points[0]?.recordedAt ?? null;
+  const markedEvents = day.events.filter(
+    ({ type, point }) => MARKED_EVENT_TYPES.includes(type) && point !== null,
+  );
+  const markerPoints = [
+    ...markedEvents.map(({ point }) => point),
+    ...day.checkIns,
+    ...points.slice(-1),
+  ];
 
   const fitRoute = () => mapRef.current.fitToPoints(points);
   // The camera moves for another day's route, and not when today's grows.
@@ -42,12 +50,10 @@ export default function ReplayMap({
     <View style={styles.container}>
       <AppMap ref={mapRef} initialPoints={points} padding={MAP_PADDING} testID="replay-map">
         <RouteLayer isSelected route={day.route} color={colors.accent} />
-        <GapLabels gaps={day.route.gaps} />
-        {day.events
-          .filter(({ type, point }) => MARKED_EVENT_TYPES.includes(type) && point !== null)
-          .map((event) => (
-            <EventMarker key={event.id} event={event} onPress={onPressEvent} />
-          ))}
+        <GapLabels gaps={day.route.gaps} markerPoints={markerPoints} />
+        {markedEvents.map((event) => (
+          <EventMarker key={event.id} event={event} onPress={onPressEvent} />
+        ))}
         <CheckInMarkers checkIns={day.checkIns} onPress={(checkIn) => onPressCheckIn(checkIn)} />
         {routeStartAt === null ? null : (
           <PositionMarker playback={playback} day={day} userName={userName} />
