@@ -82,7 +82,7 @@ describe('positions', () => {
     await Promise.all([savePoints(shift, walk.slice(0, 2)), createRoute(teammate, project)]);
     await openLiveMap({ user: manager });
     await findRow(teammate);
-    await userEvent.press(screen.getByRole('button', { name: 'Show everyone' }));
+    await pressButton('Show everyone');
     const teammateProps = getLegProps(teammate);
 
     await savePoints(shift, walk.slice(2));
@@ -216,10 +216,10 @@ test('shows the points that arrived while another tab was open', async () => {
   const shift = await createShift(prospector, project);
   await openLiveMap({ user: manager });
   await findRow(prospector);
-  await userEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+  await pressControl('tab', 'Profile');
   await savePoints(shift, buildWalk());
 
-  await userEvent.press(screen.getByRole('tab', { name: 'Map' }));
+  await pressControl('tab', 'Map');
 
   expect(await findMarker(prospector)).toBeOnTheScreen();
 });

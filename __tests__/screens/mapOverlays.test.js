@@ -67,10 +67,21 @@ describe('lead heat', () => {
     await pressButton('Lead heat');
     await screen.findByText('No leads with a location in this period');
 
-    await pressButton('This week');
     await pressControl('radio', 'This month');
 
     expect(await screen.findByText('1 lead')).toBeOnTheScreen();
+  });
+
+  test('Close hides it and returns to the members', async () => {
+    await createLead(prospector);
+    await openLiveMap({ user: manager });
+    await pressButton('Lead heat');
+    await screen.findByTestId('heat-bin');
+
+    await pressButton('Close');
+
+    expect(await screen.findByRole('heading', { name: 'Members' })).toBeOnTheScreen();
+    expect(screen.queryByTestId('heat-bin')).toBeNull();
   });
 
   test('replaces the suggestions when the place data fails', async () => {

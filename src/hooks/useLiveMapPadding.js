@@ -3,16 +3,17 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const CHIP_ROW_HEIGHT = 56;
-const MAX_PANEL_HEIGHT = 236;
+const RAIL_WIDTH = 44;
+export const MAX_PANEL_HEIGHT = 236;
 const MAX_PANEL_RATIO = 0.35;
 
 /**
- * Returns the edges of the Live map that its chips and its collapsed panel cover. It is the same
+ * Returns the edges of the Live map that its controls and its collapsed panel cover. It is the same
  * for every panel, because a change of padding cancels a camera animation on Android.
  */
 export function useLiveMapPadding() {
   const top = useSafeAreaInsets().top + CHIP_ROW_HEIGHT;
   const { height } = useWindowDimensions();
   const bottom = Math.min(MAX_PANEL_HEIGHT, Math.round(height * MAX_PANEL_RATIO));
-  return useMemo(() => ({ top, right: 0, bottom, left: 0 }), [top, bottom]);
+  return useMemo(() => ({ top, right: RAIL_WIDTH, bottom, left: 0 }), [top, bottom]);
 }

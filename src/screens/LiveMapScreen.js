@@ -83,6 +83,7 @@ export default function LiveMapScreen({ navigation, route: { params } }) {
       />
       <MapPanel
         activity={activity}
+        heat={heat}
         suggestions={suggestions}
         hasTeamNames={teamId === null}
         selectedMember={selectedMember}

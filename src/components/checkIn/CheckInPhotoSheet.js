@@ -14,8 +14,9 @@ import CheckInStatus from './CheckInStatus.js';
 import PhotoFrame from './PhotoFrame.js';
 
 const PHOTO_HEIGHT_RATIO = 0.5;
+const BACKDROP_BLUR_RADIUS = 12;
 
-// The thumbnail is shown until the photo has loaded.
+// The thumbnail is shown until the photo has loaded, and fills the frame around it.
 function PhotoDetails({ checkIn }) {
   const { t } = useTranslation('checkIn');
   const { colors } = useTheme();
@@ -27,6 +28,12 @@ function PhotoDetails({ checkIn }) {
   return (
     <View style={styles.details}>
       <PhotoFrame height={height * PHOTO_HEIGHT_RATIO}>
+        <Image
+          aria-hidden
+          source={{ uri: `data:image/jpeg;base64,${checkIn.thumbnail}` }}
+          blurRadius={BACKDROP_BLUR_RADIUS}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
         <Image
           accessible
           aria-label={t('photoLabel', { userName: checkIn.userName })}
@@ -69,6 +76,7 @@ export default function CheckInPhotoSheet({ checkIn, onClose }) {
 
 const createStyles = ({ spacing }) => ({
   details: { gap: spacing.md },
+  backdrop: { opacity: 0.6 },
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,7 +2,7 @@
 
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { useLiveMapPadding } from '../../hooks/useLiveMapPadding.js';
 import { useStyles } from '../../hooks/useStyles.js';
@@ -10,16 +10,23 @@ import AppText from '../ui/AppText.js';
 import IconButton from '../ui/IconButton.js';
 import { SHEET_PROPS } from '../ui/Sheet.js';
 
+// A narrower panel omits `leading` and tightens its spacing, to leave room for the map.
+const MIN_REGULAR_WIDTH = 360;
+
 export default function DetailPanel({ leading, title, caption, badge, onClose, children }) {
   const { t } = useTranslation('ui');
   const styles = useStyles(createStyles);
   const padding = useLiveMapPadding();
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
 
   return (
     <BottomSheet {...SHEET_PROPS} topInset={padding.top} enablePanDownToClose onClose={onClose}>
-      <BottomSheetScrollView contentContainerStyle={styles.content} testID="map-details">
+      <BottomSheetScrollView
+        contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
+        testID="map-details"
+      >
         <View style={styles.header}>
-          {leading}
+          {isCompact ? null : leading}
           <View style={styles.heading}>
             <View style={styles.titleLine}>
               <AppText role="heading" variant="section" numberOfLines={2} style={styles.title}>
@@ -52,6 +59,7 @@ const createStyles = ({ spacing }) => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
+  compactContent: { gap: 10, paddingTop: 0, paddingBottom: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   heading: { flex: 1, gap: 1 },
   titleLine: {

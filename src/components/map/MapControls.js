@@ -1,4 +1,4 @@
-// What floats over the top of the Live map: chips and notices on the left, the rail on the right.
+// The controls over the Live map: the team and notices on the left, the rail on the right.
 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,8 +8,6 @@ import { useDevice } from '../../context/DeviceContext.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import Banner from '../ui/Banner.js';
 import IconButton from '../ui/IconButton.js';
-import HeatChips from './HeatChips.js';
-import HeatLegend from './HeatLegend.js';
 import TeamChip from './TeamChip.js';
 
 function RailButton({ onPress, ...buttonProps }) {
@@ -39,16 +37,21 @@ export default function MapControls({
   return (
     <View style={[styles.controls, { top: insets.top }]}>
       <View style={styles.column}>
-        <View style={styles.chips}>
-          <TeamChip
-            activity={activity}
-            teamId={teamId}
-            onSelectTeam={onSelectTeam}
-            onFitToTeam={onFitToTeam}
+        <TeamChip
+          activity={activity}
+          teamId={teamId}
+          onSelectTeam={onSelectTeam}
+          onFitToTeam={onFitToTeam}
+        />
+        {heat.isShown && heat.error !== null ? (
+          <Banner
+            tone="danger"
+            title={t('heat.failed')}
+            actionLabel={t('common:actions.retry')}
+            onAction={heat.retry}
+            style={styles.banner}
           />
-          {heat.isShown ? <HeatChips heat={heat} /> : null}
-          {heat.isShown ? <HeatLegend heat={heat} /> : null}
-        </View>
+        ) : null}
         {activity.isReconnecting ? (
           <Banner
             tone="warning"
@@ -90,13 +93,6 @@ const createStyles = ({ shadows, spacing }) => ({
     pointerEvents: 'box-none',
   },
   column: { flex: 1, gap: spacing.xs, pointerEvents: 'box-none' },
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
   banner: { boxShadow: shadows.floating },
   rail: { gap: 10, pointerEvents: 'box-none' },
 });

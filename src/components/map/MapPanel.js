@@ -1,6 +1,7 @@
-// The panel at the bottom of the Live map: the selected member or spot, or else their list.
+// The panel at the bottom of the Live map: the selection, else the open overlay, else the members.
 
 import { useScreenBack } from '../../hooks/useScreenBack.js';
+import HeatPanel from './HeatPanel.js';
 import MemberDetails from './MemberDetails.js';
 import MemberList from './MemberList.js';
 import SpotDetails from './SpotDetails.js';
@@ -8,6 +9,7 @@ import SpotList from './SpotList.js';
 
 export default function MapPanel({
   activity,
+  heat,
   suggestions,
   hasTeamNames,
   selectedMember,
@@ -20,14 +22,16 @@ export default function MapPanel({
     if (isMemberOpen) onSelectMember(null);
     else if (isSpotOpen) suggestions.selectSpot(null);
     else if (suggestions.isShown) suggestions.toggle();
+    else if (heat.isShown) heat.toggle();
   }
 
-  useScreenBack(isMemberOpen || suggestions.isShown ? closePanel : null);
+  useScreenBack(isMemberOpen || suggestions.isShown || heat.isShown ? closePanel : null);
 
   if (isMemberOpen) {
     return <MemberDetails member={selectedMember} activity={activity} onClose={closePanel} />;
   }
   if (isSpotOpen) return <SpotDetails spot={suggestions.selectedSpot} onClose={closePanel} />;
   if (suggestions.isShown) return <SpotList suggestions={suggestions} onClose={closePanel} />;
+  if (heat.isShown) return <HeatPanel heat={heat} onClose={closePanel} />;
   return <MemberList activity={activity} hasTeamNames={hasTeamNames} onSelect={onSelectMember} />;
 }

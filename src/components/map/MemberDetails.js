@@ -10,6 +10,7 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { useMemberDay } from '../../hooks/useMemberDay.js';
 import { useMemberPresence } from '../../hooks/useMemberPresence.js';
 import { UNKNOWN_VALUE } from '../performance/metrics.js';
+import AppText from '../ui/AppText.js';
 import Banner from '../ui/Banner.js';
 import Button from '../ui/Button.js';
 import ButtonRow from '../ui/ButtonRow.js';
@@ -71,23 +72,21 @@ export default function MemberDetails({ member, activity, onClose }) {
   const { route, lastPoint, state, color } = useMemberPresence(member);
   const { taskTitle, leadCount, checkInCount } = useMemberDay(member, activity, lastPoint);
   const batteryLevel = lastPoint?.batteryLevel ?? null;
+  const taskCaption = taskTitle ?? t('member.noTask');
+  const mockedWarning = (
+    <AppText key="mocked" variant="caption" weight="semibold" color="danger">
+      {t('member.mocked')}
+    </AppText>
+  );
 
   return (
     <DetailPanel
       leading={<MemberCircle name={member.displayName} color={color} />}
       title={member.displayName}
-      caption={taskTitle ?? t('member.noTask')}
+      caption={route?.hasMockedPoints ? [mockedWarning, ` · ${taskCaption}`] : taskCaption}
       badge={<SignalBadge state={state} lastPoint={lastPoint} />}
       onClose={onClose}
     >
-      {route?.hasMockedPoints ? (
-        <Banner
-          tone="danger"
-          icon="warning-outline"
-          title={t('member.mocked')}
-          message={t('member.mockedMessage')}
-        />
-      ) : null}
       <StatRow
         items={[
           { label: t('common:metrics.leadCount'), value: leadCount ?? UNKNOWN_VALUE },

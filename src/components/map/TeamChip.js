@@ -44,5 +44,5 @@ export default function TeamChip({ activity, teamId, onSelectTeam, onFitToTeam }
 }
 
 const styles = StyleSheet.create({
-  chip: { maxWidth: '100%' },
+  chip: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

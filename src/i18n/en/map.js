@@ -32,7 +32,6 @@ export default {
     checkIns: 'Check-ins',
     battery: 'Battery',
     mocked: 'Simulated location',
-    mockedMessage: 'Route may not be real',
     replay: 'Replay route',
   },
   checkIns: {
@@ -42,7 +41,6 @@ export default {
   },
   heat: {
     toggle: 'Lead heat',
-    choosePeriod: 'Show leads from',
     qualifiedOnly: 'A/B only',
     fewer: 'Fewer',
     more: 'More',

@@ -31,7 +31,6 @@ export default {
     checkIns: '打卡',
     battery: '电量',
     mocked: '虚拟定位',
-    mockedMessage: '轨迹可能不真实',
     replay: '轨迹回放',
   },
   checkIns: {
@@ -40,7 +39,6 @@ export default {
   },
   heat: {
     toggle: '客户热力图',
-    choosePeriod: '选择获客时间',
     qualifiedOnly: '仅 A/B 类',
     fewer: '少',
     more: '多',
@@ -58,7 +56,7 @@ export default {
     distance: '距项目 {{distance}}',
     leads_other: '{{distance}}内有 {{count}} 位 A/B 类客户',
     places_other: '周边 {{count}} 个场所',
-    assign: '在这里派任务',
+    assign: '在此派发任务',
     emptyTitle: '暂无可推荐的拓客点',
     emptyMessage: '项目周边 {{distance}}内还没有收录场所。',
     unavailableTitle: '暂时无法推荐',

@@ -1,0 +1,70 @@
+// The heat layer's lead count, filters and color scale.
+
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext.js';
+import { useStyles } from '../../hooks/useStyles.js';
+import { applyOpacity } from '../../theme/colorMath.js';
+import PeriodControl from '../performance/PeriodControl.js';
+import AppText from '../ui/AppText.js';
+import Chip from '../ui/Chip.js';
+import IconCircle from '../ui/IconCircle.js';
+import DetailPanel from './DetailPanel.js';
+
+const HORIZONTAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
+const SCALE_START_OPACITY = 0.15;
+
+function describeLeads(t, { points, isTruncated, isLoading, error }) {
+  const count = points.length;
+  if (error !== null) return null;
+  if (isLoading) return t('heat.loading');
+  if (count === 0) return t('heat.empty');
+  return isTruncated ? t('heat.truncated', { count }) : t('heat.count', { count });
+}
+
+export default function HeatPanel({ heat, onClose }) {
+  const { t } = useTranslation('map');
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+
+  return (
+    <DetailPanel
+      leading={<IconCircle icon="flame" tone="accent" />}
+      title={t('heat.toggle')}
+      caption={describeLeads(t, heat)}
+      onClose={onClose}
+    >
+      <PeriodControl value={heat.periodType} onChange={heat.setPeriodType} />
+      <View style={styles.legend}>
+        <Chip
+          label={t('heat.qualifiedOnly')}
+          isSelected={heat.isQualifiedOnly}
+          onPress={() => heat.setIsQualifiedOnly(!heat.isQualifiedOnly)}
+        />
+        <View aria-hidden style={styles.scale}>
+          <AppText variant="footnote">{t('heat.fewer')}</AppText>
+          <LinearGradient
+            {...HORIZONTAL}
+            colors={[applyOpacity(colors.accent, SCALE_START_OPACITY), colors.accent]}
+            style={styles.gradient}
+          />
+          <AppText variant="footnote">{t('heat.more')}</AppText>
+        </View>
+      </View>
+    </DetailPanel>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  scale: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  gradient: { width: 72, height: 8, borderRadius: 4 },
+});
