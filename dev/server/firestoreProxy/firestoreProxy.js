@@ -6,24 +6,12 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
-import { Semaphore } from 'async-mutex';
-
 import { LOOPBACK_HOST, getLoopbackUrl } from '../../config.js';
 import { createGrpcProxy } from './grpcProxy.js';
+import { createLock } from './lock.js';
 import { createRestProxy } from './restProxy.js';
 
 const HTTP2_PREFACE = 'PRI * HTTP/2.0';
-const MAX_CONCURRENT_COMMITS = 1000;
-
-function createLock() {
-  const semaphore = new Semaphore(MAX_CONCURRENT_COMMITS);
-  return {
-    // A running commit may wait for another transaction's commit, so commits overtake the queue.
-    runCommit: (callback) => semaphore.runExclusive(callback, { priority: 1 }),
-    runTargetChange: (callback) =>
-      semaphore.runExclusive(callback, { weight: MAX_CONCURRENT_COMMITS }),
-  };
-}
 
 /** Serves gRPC and HTTP/1.1 on `port`, as the emulator does on `emulatorPort`. */
 export async function startFirestoreProxy(port, emulatorPort) {

@@ -1,0 +1,33 @@
+// A readers-writer lock: commits run together, and a target change runs alone.
+
+import { Semaphore } from 'async-mutex';
+
+const MAX_CONCURRENT_COMMITS = 1000;
+// Longer than the emulator's transaction lock timeout of 2 s.
+const MAX_OVERTAKING_MS = 3000;
+
+export function createLock() {
+  const semaphore = new Semaphore(MAX_CONCURRENT_COMMITS);
+  const targetChangeQueuedTimes = [];
+
+  function isTargetChangeStarving() {
+    const [oldestQueuedAt = Date.now()] = targetChangeQueuedTimes;
+    return Date.now() - oldestQueuedAt > MAX_OVERTAKING_MS;
+  }
+
+  return {
+    /** Overtakes queued target changes, because a running commit may be waiting for this one. */
+    runCommit(callback) {
+      return semaphore.runExclusive(callback, { priority: isTargetChangeStarving() ? 0 : 1 });
+    },
+
+    runTargetChange(callback) {
+      targetChangeQueuedTimes.push(Date.now());
+      function dequeueAndRun() {
+        targetChangeQueuedTimes.shift();
+        return callback();
+      }
+      return semaphore.runExclusive(dequeueAndRun, { weight: MAX_CONCURRENT_COMMITS });
+    },
+  };
+}
