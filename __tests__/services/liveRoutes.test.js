@@ -77,6 +77,28 @@ test('reads segments in place of the earlier points', async () => {
   expect(feed.readDocuments.length).toBeLessThanOrEqual(5);
 });
 
+describe('after more than 5 minutes of uploads', () => {
+  let feed;
+
+  beforeEach(async () => {
+    await savePoints(shift, walk.slice(0, 5), Date.now() - 6 * MINUTE_MS);
+    feed = await loadFeed(manager);
+    await savePoints(shift, walk.slice(5, 7));
+    await feed.waitForListenerCount(2);
+  });
+
+  test('the listener no longer holds the earlier points', () => {
+    expect(listTimes(feed.getLastListenerResult()).sort()).toEqual(listTimes(walk.slice(5, 7)));
+  });
+
+  test('the route continues with every point', async () => {
+    await savePoints(shift, walk.slice(7));
+    await feed.waitForPointCount(9);
+
+    expect(listTimes(feed.getRoute(prospector).points)).toEqual(listTimes(walk));
+  });
+});
+
 test('late points close the gap that they belong to', async () => {
   await savePoints(shift, [...walk.slice(0, 2), ...walk.slice(7)]);
   const feed = await loadFeed(manager);

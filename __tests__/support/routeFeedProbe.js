@@ -11,7 +11,7 @@ export async function createFeedProbe(user, { afterFetch, portOverrides } = {}) 
   const { fetchDocuments } = database;
   const { listenToAdditions } = listeners;
   const readDocuments = [];
-  const syncedDescriptors = new Set();
+  const resultsByDescriptor = new Map();
 
   database.fetchDocuments = async (descriptor) => {
     const documents = await fetchDocuments(descriptor);
@@ -23,7 +23,10 @@ export async function createFeedProbe(user, { afterFetch, portOverrides } = {}) 
     listenToAdditions(descriptor, {
       onData(documents) {
         readDocuments.push(...documents);
-        syncedDescriptors.add(descriptor);
+        resultsByDescriptor.set(descriptor, [
+          ...(resultsByDescriptor.get(descriptor) ?? []),
+          ...documents,
+        ]);
         onData(documents);
       },
       onError,
@@ -41,8 +44,8 @@ export async function createFeedProbe(user, { afterFetch, portOverrides } = {}) 
       waitUntil(() =>
         Object.values(getState().routesByUserId).some(({ points }) => points.length >= count),
       ),
-    // On the emulator, a listener can miss a write that commits while it is being registered.
-    waitForListenerCount: (count) => waitUntil(() => syncedDescriptors.size >= count),
+    waitForListenerCount: (count) => waitUntil(() => resultsByDescriptor.size >= count),
+    getLastListenerResult: () => [...resultsByDescriptor.values()].at(-1),
   };
 }
 

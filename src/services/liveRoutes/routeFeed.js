@@ -3,7 +3,7 @@
 
 import { createStore } from 'zustand/vanilla';
 
-import { SECOND_MS } from '../../../domain/time.js';
+import { MINUTE_MS, SECOND_MS } from '../../../domain/time.js';
 import { createBackoffTimer } from '../backoff.js';
 import {
   buildChangedSegmentsQuery,
@@ -13,6 +13,8 @@ import { createDayRoutes } from './dayRoutes.js';
 
 const INITIAL_STATE = { routesByUserId: {}, isLoaded: false, isSynced: false, error: null };
 const DAY_CHECK_INTERVAL_MS = SECOND_MS;
+// The SDK holds a listener's whole result in memory, so one listener must not span the day.
+const MAX_LISTENER_SPAN_MS = 5 * MINUTE_MS;
 
 export function createRouteFeed({ database, listeners, clock, scope, utcOffsetMinutes }) {
   const store = createStore(() => INITIAL_STATE);
@@ -32,9 +34,15 @@ export function createRouteFeed({ database, listeners, clock, scope, utcOffsetMi
   }
 
   function listenToPoints() {
-    const descriptor = buildUploadedPointsQuery({ scope, sinceAt: day.getCursor() });
-    return listeners.listenToAdditions(descriptor, {
-      onData: (points) => publishRoutes(day.addPoints(points)),
+    const sinceAt = day.getCursor();
+    const descriptor = buildUploadedPointsQuery({ scope, sinceAt });
+    connection.stopListener?.();
+    connection.stopListener = listeners.listenToAdditions(descriptor, {
+      onData(points) {
+        const changedRoutes = day.addPoints(points);
+        if (day.getCursor() - sinceAt > MAX_LISTENER_SPAN_MS) listenToPoints();
+        publishRoutes(changedRoutes);
+      },
       onError: (error) => store.setState({ isSynced: false, error }),
     });
   }
@@ -46,7 +54,7 @@ export function createRouteFeed({ database, listeners, clock, scope, utcOffsetMi
       );
       if (connection !== ownConnection) return;
       const changedRoutes = day.addSegments(segments);
-      connection.stopListener = listenToPoints();
+      listenToPoints();
       publishRoutes(changedRoutes);
     } catch (error) {
       if (connection !== ownConnection) return;
