@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit/math';
 
+import { addCleanup } from '../support/cleanup.js';
 import { createOwnerListeners } from '../support/createOwnerListeners.js';
 import { createUniqueId, saveDocument } from '../support/fixtures.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -14,7 +15,8 @@ test('a listener receives a write that commits while it starts', async () => {
 
   function listenAndSave(id) {
     const onData = (document) => document && receivedIds.add(id);
-    listenToDocument({ collection: 'proxyChecks', id }, { onData });
+    const target = { collection: 'proxyChecks', id };
+    addCleanup(listenToDocument(target, { onData, onError: console.error }));
     savedIds.add(id);
     return saveDocument('proxyChecks', { id });
   }
