@@ -1,4 +1,4 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import {
   createDirector,
@@ -95,7 +95,7 @@ test('an alert opens its member although the map was filtered to another team', 
 describe('team overview', () => {
   async function openEastTeam() {
     await renderApp({ user: director });
-    await userEvent.press(await screen.findByLabelText(/^Rank 2, East Team/));
+    await pressButton(/^Rank 2, East Team/);
     await screen.findByText('Managed by Wang Fang');
   }
 
@@ -114,10 +114,23 @@ describe('team overview', () => {
     expect(await screen.findByText('Metro exit 3 booth')).toBeOnTheScreen();
   });
 
+  test("opens only that team's tasks", async () => {
+    const north = await createTeam(project, { name: 'North Team' });
+    await createTask(north.manager, [await createMember(north.team)], { title: 'North station' });
+    await createTask(manager, [prospector]);
+    await openEastTeam();
+
+    await pressButton('All tasks');
+
+    await screen.findByRole('button', { name: 'Upcoming' });
+    expect(await screen.findByText('Metro exit 3 booth')).toBeOnTheScreen();
+    expect(screen.queryByText('North station')).toBeNull();
+  });
+
   test("opens only that team's leads", async () => {
     await openEastTeam();
 
-    await userEvent.press(screen.getByLabelText('View leads'));
+    await pressButton('View leads');
 
     expect(await screen.findByText('Zhou Yan')).toBeOnTheScreen();
     expect(screen.queryByText('Chen Jing')).toBeNull();

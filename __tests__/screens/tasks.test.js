@@ -160,7 +160,6 @@ describe('task list', () => {
     await createTask(west.manager, [await createMember(west.team)], { title: 'West station' });
     await createTaskOnDay(0, 'Riverside');
     await renderApp({ user: await createDirector(project) });
-    await pressButton(/East Team/);
     await pressButton('Project tasks');
 
     await pressButton('All teams');
@@ -213,6 +212,14 @@ describe("a manager's Task detail", () => {
     await updateCountedLead(lead, { status: 'visited', visitedAt: Date.now() });
 
     expect(await screen.findByLabelText('Visits: 1')).toBeOnTheScreen();
+  });
+
+  test('opens an assignee on the map', async () => {
+    await openTaskAsManager(await createTask(manager, [prospector]));
+
+    await pressButton(/Li Na/);
+
+    expect(await screen.findByTestId('map-details')).toHaveTextContent(/Li Na/);
   });
 
   test("opens a check-in's full photo", async () => {

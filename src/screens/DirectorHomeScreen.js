@@ -24,6 +24,7 @@ export default function DirectorHomeScreen({ navigation }) {
       <TeamsSection
         ranking={ranking}
         onOpenTeam={(teamId) => navigation.navigate('TeamOverview', { teamId, periodType })}
+        onOpenTasks={() => navigation.navigate('TaskList')}
       />
       <StatusSection onOpenStatus={(status) => navigation.navigate('Leads', { status })} />
       <AttentionSection />

@@ -26,16 +26,16 @@ export default function TaskDetailScreen({ navigation, route }) {
 
   if (task === null) return <TaskPlaceholder {...status} />;
 
+  const isOpenToday = task.status === 'open' && getTaskDayGroup(task, today) === 'today';
+
+  function openMap(userId) {
+    navigation.popTo('Tabs', { screen: 'Map', params: { teamId: task.teamId, userId } });
+  }
+
   function renderFooter() {
-    if (task.status !== 'open' || getTaskDayGroup(task, today) !== 'today') return null;
+    if (!isOpenToday) return null;
     if (isProspector) return <AssigneeActions task={task} />;
-    return (
-      <Button
-        icon="map-outline"
-        label={t('detail.openMap')}
-        onPress={() => navigation.popTo('Tabs', { screen: 'Map', params: { teamId: task.teamId } })}
-      />
-    );
+    return <Button icon="map-outline" label={t('detail.openMap')} onPress={() => openMap(null)} />;
   }
 
   return (
@@ -48,7 +48,9 @@ export default function TaskDetailScreen({ navigation, route }) {
       {isMajorAccount(task) ? <AccountDetails task={task} /> : null}
       {isProspector ? <OwnTaskResults task={task} /> : <TeamTaskResults task={task} />}
       {task.mode === 'checkin' ? <TaskCheckIns task={task} /> : null}
-      {isMajorAccount(task) ? null : <TaskAssignees task={task} />}
+      {isMajorAccount(task) ? null : (
+        <TaskAssignees task={task} onOpenAssignee={isOpenToday ? openMap : undefined} />
+      )}
     </Screen>
   );
 }

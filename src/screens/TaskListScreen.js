@@ -21,11 +21,11 @@ const ADD_ACTIONS = {
   manager: { labelKey: 'assign', routeName: 'TaskAssign', groups: ['today', 'upcoming'] },
 };
 
-export default function TaskListScreen({ navigation }) {
+export default function TaskListScreen({ navigation, route }) {
   const { t } = useTranslation('tasks');
   const { profile, project } = useSession();
   const [selectedGroup, setSelectedGroup] = useState('today');
-  const [teamId, setTeamId] = useState(null);
+  const [teamId, setTeamId] = useState(route.params?.teamId ?? null);
   const scope = teamId ? { projectId: project.id, teamId } : getScope(profile);
   const addAction = ADD_ACTIONS[profile.role];
   const openForm = () => navigation.navigate(addAction.routeName);

@@ -61,7 +61,7 @@ function TeamDetails({ team, periodType, navigation }) {
         teamId={team.id}
         periodType={periodType}
         onOpenMember={(userId) => openTab('Map', { userId })}
-        onOpenTasks={() => navigation.navigate('TaskList')}
+        onOpenTasks={() => navigation.navigate('TaskList', { teamId: team.id })}
       />
       <StatusSection teamId={team.id} onOpenStatus={(status) => openTab('Leads', { status })} />
       <FormerMembersSection teamId={team.id} />

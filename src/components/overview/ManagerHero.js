@@ -86,7 +86,11 @@ export default function ManagerHero() {
           label={t('assignTask')}
           onPress={() => navigation.navigate('TaskAssign')}
         />
-        <Button variant="outline" label={t('liveMap')} onPress={() => navigation.navigate('Map')} />
+        <Button
+          variant="outline"
+          label={t('common:tabs.Map')}
+          onPress={() => navigation.navigate('Map')}
+        />
       </ButtonRow>
     </HeroCard>
   );

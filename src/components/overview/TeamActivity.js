@@ -31,7 +31,7 @@ export default function TeamActivity({ teamId, periodType, onOpenMember, onOpenT
       <TeamMembersSection members={members} ranking={ranking} onOpenMember={onOpenMember} />
       <SectionHeader
         title={t('tasks:today.title')}
-        actionLabel={t('team.projectTasks')}
+        actionLabel={t('tasks:today.allTasks')}
         onAction={onOpenTasks}
       />
       {tasks.length === 0 ? (

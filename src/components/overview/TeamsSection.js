@@ -60,12 +60,16 @@ function TeamRows({ ranking, onOpenTeam }) {
   ));
 }
 
-export default function TeamsSection({ ranking, onOpenTeam }) {
+export default function TeamsSection({ ranking, onOpenTeam, onOpenTasks }) {
   const { t } = useTranslation('home');
 
   return (
     <View>
-      <SectionHeader title={t('teams.title')} />
+      <SectionHeader
+        title={t('teams.title')}
+        actionLabel={t('projectTasks')}
+        onAction={onOpenTasks}
+      />
       <TeamRows ranking={ranking} onOpenTeam={onOpenTeam} />
     </View>
   );

@@ -16,6 +16,7 @@ export default {
     message: 'They scan your code to join. Then you can assign tasks and follow their routes.',
     action: 'Show invite code',
   },
+  projectTasks: 'Project tasks',
   funnel: 'Sales funnel',
   statuses: { title: 'Customers by status', onSite: 'On-site', field: 'Field' },
   teams: {
@@ -29,7 +30,6 @@ export default {
     members: 'Members',
     noMembersTitle: 'No members yet',
     noMembersMessage: "Prospectors join by scanning the manager's invite.",
-    projectTasks: 'Project tasks',
     noTasksTitle: 'No tasks today',
     noTasksMessage: 'Tasks appear here when the manager assigns them.',
     closedTitle: 'This team has closed',
