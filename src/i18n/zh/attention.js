@@ -13,6 +13,6 @@ export default {
   call: '致电{{name}}',
   showMore: '再显示 {{rowCount}} 条',
   showLess: '收起',
-  empty: { title: '一切正常', message: '出勤、打卡和 A 类客户跟进均无异常。' },
+  empty: { title: '一切正常', message: '出勤、打卡和客户跟进均无异常。' },
   offline: { title: '异常提醒已暂停', message: '提醒依赖实时数据，恢复联网后自动更新。' },
 };

@@ -27,6 +27,6 @@ export default {
   },
   open: { lead: '查看{{name}}', checkIn: '查看{{name}}的打卡照片' },
   mocked: '部分轨迹来自虚拟定位软件。',
-  partial: { offline: '当前无网络，仅显示保存在本机的内容。', failed: '当天的部分内容加载失败。' },
+  partial: { offline: '当前无网络，仅显示保存在本机的内容。', failed: '部分内容加载失败。' },
   empty: { title: '这一天没有轨迹', message: '轨迹只在出勤时记录，保留 90 天。换一天看看吧。' },
 };
