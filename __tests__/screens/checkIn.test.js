@@ -60,9 +60,9 @@ describe('position', () => {
       'Open settings',
       (location) => location.setPermission({ level: 'denied' }),
     ],
-  ])('shows "%s" with "%s"', async (title, actionLabel, causeProblem) => {
+  ])('shows "%s" with "%s"', async (title, actionLabel, injectFault) => {
     const { device } = await renderNearTask(prospector, task, 80);
-    causeProblem(device.location);
+    injectFault(device.location);
 
     await pressButton('Check in');
 

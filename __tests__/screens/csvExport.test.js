@@ -1,11 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createStaffedProject } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
 import { createCountedLead } from '../support/rankingFixtures.js';
 import { readSharedCsv } from '../support/readSharedCsv.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
-import { pressControl } from '../support/userSteps.js';
+import { pressButton, pressControl } from '../support/userSteps.js';
 
 let manager;
 let prospector;
@@ -17,7 +17,7 @@ beforeEach(async () => {
 async function openLeadExport() {
   const app = await renderApp({ user: manager });
   await pressControl('tab', 'Leads');
-  await userEvent.press(await screen.findByLabelText('Export leads'));
+  await pressButton('Export leads');
   return app;
 }
 
@@ -25,7 +25,7 @@ test("shares the team's leads from the lead list", async () => {
   await createLead(prospector, { name: '陈静' });
   const { device } = await openLeadExport();
 
-  await userEvent.press(await screen.findByLabelText('Export CSV'));
+  await pressButton('Export CSV');
 
   expect(await readSharedCsv(device)).toMatchObject([{ Name: '陈静', Owner: 'Li Na' }]);
 });
@@ -33,7 +33,7 @@ test("shares the team's leads from the lead list", async () => {
 test('says when there is no lead to export', async () => {
   await openLeadExport();
 
-  await userEvent.press(await screen.findByLabelText('Export CSV'));
+  await pressButton('Export CSV');
 
   expect(await screen.findByText(/no leads to export/)).toBeOnTheScreen();
 });
@@ -54,7 +54,7 @@ test('shares the ranking in Chinese', async () => {
   await pressControl('tab', '业绩');
   await screen.findByLabelText(/^第 1 名/);
 
-  await userEvent.press(screen.getByLabelText('导出排行榜'));
+  await pressButton('导出排行榜');
 
   expect(await readSharedCsv(device)).toMatchObject([
     { 名次: '1', 姓名: 'Li Na', 获客: '1', 到访: '1', 积分: '4' },

@@ -7,7 +7,7 @@ import { createCountedLead } from '../support/rankingFixtures.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
 import { buildWalk, createRoute, savePoints } from '../support/routeFixtures.js';
 import { createTask } from '../support/taskFixtures.js';
-import { pressText } from '../support/userSteps.js';
+import { pressButton, pressText } from '../support/userSteps.js';
 
 let project;
 let team;
@@ -47,7 +47,7 @@ test('a team without members is offered its invite in place of Assign task', asy
 });
 
 describe('Needs attention', () => {
-  test('flags a silent member by the clock alone', async () => {
+  test('flags a member without signal by the clock alone', async () => {
     await createRoute(prospector, project);
     const { device } = await renderApp({ user: manager });
     await screen.findByText('All clear');
@@ -87,7 +87,7 @@ describe('Needs attention', () => {
     expect(screen.queryByText(/^No signal/)).toBeNull();
   });
 
-  test('a silent member stays flagged after the app returns from the background', async () => {
+  test('a member without signal stays flagged after the app returns from the background', async () => {
     await createRoute(prospector, project, { endAt: Date.now() - HOUR_MS });
     const { device } = await renderApp({ user: manager });
     await screen.findByText(/^No signal/);
@@ -122,7 +122,7 @@ describe('Needs attention', () => {
     await createStaleLead({ name: 'Tian Yuan' });
     await renderApp({ user: manager });
 
-    await userEvent.press(await screen.findByText('Intention A, untouched for 4 days'));
+    await pressText('Intention A, untouched for 4 days');
 
     expect(await screen.findByRole('heading', { name: 'Tian Yuan' })).toBeOnTheScreen();
   });
@@ -131,7 +131,7 @@ describe('Needs attention', () => {
     await createTask(manager, [prospector], { mode: 'route' });
     const { device } = await renderApp({ user: manager });
 
-    await userEvent.press(await screen.findByLabelText('Call Li Na'));
+    await pressButton('Call Li Na');
 
     expect(device.linking.getOpenedUrls()).toEqual([`tel:${prospector.phone}`]);
   });
@@ -139,10 +139,10 @@ describe('Needs attention', () => {
   test('a long list shows four rows until it is expanded', async () => {
     await Promise.all(Array.from({ length: 6 }, () => createStaleLead()));
     await renderApp({ user: manager });
-    const showMore = await screen.findByLabelText('Show 2 more');
+    const showMoreLink = await screen.findByLabelText('Show 2 more');
     expect(screen.getAllByText(/^Intention A, untouched/)).toHaveLength(4);
 
-    await userEvent.press(showMore);
+    await userEvent.press(showMoreLink);
 
     expect(screen.getAllByText(/^Intention A, untouched/)).toHaveLength(6);
   });

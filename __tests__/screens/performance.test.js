@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getPeriodRange } from '../../domain/period.js';
 import { DAY_MS, MINUTE_MS } from '../../domain/time.js';
@@ -10,7 +10,7 @@ import {
 } from '../support/fixtures.js';
 import { createCountedLead } from '../support/rankingFixtures.js';
 import { renderApp } from '../support/renderApp.js';
-import { pressControl } from '../support/userSteps.js';
+import { pressButton, pressControl } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 let project;
@@ -59,7 +59,7 @@ describe('with results in two teams', () => {
   test("the whole project's ranking names each person's team", async () => {
     await openPerformance({ user: prospector });
 
-    await userEvent.press(await screen.findByLabelText('See whole project'));
+    await pressButton('See whole project');
 
     expect(await screen.findByLabelText(/^Rank 1, Huang Lei, score 4, West/)).toBeOnTheScreen();
   });
@@ -67,7 +67,7 @@ describe('with results in two teams', () => {
   test('Teams ranks the teams', async () => {
     await openPerformance({ user: prospector });
 
-    await userEvent.press(await screen.findByLabelText('Teams'));
+    await pressButton('Teams');
 
     expect(await screen.findByLabelText(/^Rank 2, East Team, score 2, Your/)).toBeOnTheScreen();
   });

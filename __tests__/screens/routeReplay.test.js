@@ -20,24 +20,24 @@ beforeEach(async () => {
 });
 
 /** Returns the time `minute` minutes after 09:00 in the project. */
-function getTime(minute, dayOffset = 0) {
+function getMorningTime(minute, dayOffset = 0) {
   const { startAt } = getPeriodRange('day', Date.now(), project.utcOffsetMinutes);
   return startAt + dayOffset * DAY_MS + 9 * HOUR_MS + minute * MINUTE_MS;
 }
 
 /** Saves 800 m from 09:00 to 09:40, with a stop from 09:05 to 09:15 and a gap until 09:35. */
 async function createMorningRoute(dayOffset = 0) {
-  const shift = await createShift(prospector, project, { startedAt: getTime(0, dayOffset) });
-  const buildPart = (northM, endMinute, options) =>
+  const shift = await createShift(prospector, project, { startedAt: getMorningTime(0, dayOffset) });
+  const buildSegment = (northM, endMinute, options) =>
     buildWalk({
       start: moveNorth(PROJECT_CENTER, northM),
-      endAt: getTime(endMinute, dayOffset),
+      endAt: getMorningTime(endMinute, dayOffset),
       ...options,
     });
   await savePoints(shift, [
-    ...buildPart(0, 5, { count: 11 }),
-    ...buildPart(400, 15, { count: 20, stepM: 0 }),
-    ...buildPart(700, 40, { count: 11 }),
+    ...buildSegment(0, 5, { count: 11 }),
+    ...buildSegment(400, 15, { count: 20, stepM: 0 }),
+    ...buildSegment(700, 40, { count: 11 }),
   ]);
 }
 
@@ -55,7 +55,7 @@ async function renderOffline() {
   return app;
 }
 
-function getStatus() {
+function getStatusLine() {
   return screen.getByTestId('replay-status');
 }
 
@@ -71,7 +71,7 @@ describe("a prospector's own day", () => {
   });
 
   test('shows a lead in the list and on the map', async () => {
-    await createLead(prospector, { createdAt: getTime(8) });
+    await createLead(prospector, { createdAt: getMorningTime(8) });
 
     await openOwnReplay();
 
@@ -80,7 +80,7 @@ describe("a prospector's own day", () => {
   });
 
   test('opens a lead from its row', async () => {
-    await createLead(prospector, { createdAt: getTime(8) });
+    await createLead(prospector, { createdAt: getMorningTime(8) });
     await openOwnReplay();
 
     await pressButton('Open Chen Jing');
@@ -90,7 +90,7 @@ describe("a prospector's own day", () => {
 
   test('shows a check-in in the list and on the map', async () => {
     const task = await createTask(manager, [prospector]);
-    await createCheckIn(prospector, task, { createdAt: getTime(1) });
+    await createCheckIn(prospector, task, { createdAt: getMorningTime(1) });
 
     await openOwnReplay();
 
@@ -103,7 +103,7 @@ describe("a prospector's own day", () => {
 
     fireEvent(await screen.findByLabelText('Time of day'), 'valueChange', 0.5);
 
-    await waitFor(() => expect(getStatus()).toHaveTextContent('09:20No location recorded'));
+    await waitFor(() => expect(getStatusLine()).toHaveTextContent('09:20No location recorded'));
   });
 
   test('a row moves the replay to its event', async () => {
@@ -111,7 +111,7 @@ describe("a prospector's own day", () => {
 
     await pressText('Stopped for 10 min');
 
-    await waitFor(() => expect(getStatus()).toHaveTextContent('09:05Stopped'));
+    await waitFor(() => expect(getStatusLine()).toHaveTextContent('09:05Stopped'));
   });
 
   test('plays on from the selected time and stops at the end', async () => {
@@ -120,7 +120,7 @@ describe("a prospector's own day", () => {
 
     await pressButton('Play');
 
-    await waitFor(() => expect(getStatus()).toHaveTextContent('09:40Last position'));
+    await waitFor(() => expect(getStatusLine()).toHaveTextContent('09:40Last position'));
     expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
   });
 
@@ -155,7 +155,7 @@ describe('choosing a day', () => {
   test('reaches the oldest kept day and no further', async () => {
     await createMorningRoute(-89);
     const { device } = await openOwnReplay();
-    device.pickers.setNextDate(getTime(0, -89));
+    device.pickers.setNextDate(getMorningTime(0, -89));
 
     await pressButton('Choose a day: Today');
 
@@ -203,7 +203,7 @@ describe("a member's day", () => {
 
   test.each(['manager', 'director'])('opens for a %s, with its leads', async (role) => {
     await createMorningRoute();
-    await createLead(prospector, { createdAt: getTime(8) });
+    await createLead(prospector, { createdAt: getMorningTime(8) });
 
     await openMemberReplay(role === 'manager' ? manager : await createDirector(project));
 
@@ -213,7 +213,7 @@ describe("a member's day", () => {
 
   test('includes a lead that has since passed to another owner', async () => {
     await createMorningRoute();
-    await createLead(prospector, { createdAt: getTime(8), ownerId: manager.id });
+    await createLead(prospector, { createdAt: getMorningTime(8), ownerId: manager.id });
 
     await openMemberReplay(manager);
 
