@@ -70,3 +70,15 @@ test('at font scale 2 a Chinese label of four characters gets the width for one 
 
   expect(screen.getByRole('group', { name: /今日获客/ })).toHaveStyle({ minWidth: 104 });
 });
+
+test('figures that would be unreadable in four columns form two', () => {
+  const items = ['Leads', 'Visits', 'Signed', 'Score'].map((label) => ({
+    label,
+    value: 1_172_470,
+  }));
+  renderAtFontScale(1, <StatRow items={items} />);
+
+  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 310 } } });
+
+  expect(screen.getByRole('group', { name: /Score/ })).toHaveStyle({ flexBasis: '47%' });
+});

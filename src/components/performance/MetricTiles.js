@@ -19,24 +19,29 @@ const DIGIT_WIDTH = 23;
 // The part of half the window that the gutter, the gap and a tile's padding take.
 const TILE_INSET = 57;
 
-function useHasInlineBars({ counts, dailyCounts }) {
+function useHasInlineBars(characterCount, barCount) {
   const { width, fontScale } = useWindowDimensions();
-  const characterCount = formatNumber(Math.max(...Object.values(counts))).length;
   const requiredWidth = characterCount * DIGIT_WIDTH * fontScale + INLINE_BARS_WIDTH;
-  return dailyCounts.length <= MAX_INLINE_BAR_COUNT && requiredWidth <= width / 2 - TILE_INSET;
+  return barCount <= MAX_INLINE_BAR_COUNT && requiredWidth <= width / 2 - TILE_INSET;
 }
 
 function MetricTile({ field, trend }) {
   const { t } = useTranslation('performance');
   const styles = useStyles(createStyles);
   const isLargeText = useIsLargeText();
-  const hasInlineBars = useHasInlineBars(trend);
+  const characterCount = formatNumber(Math.max(...Object.values(trend.counts))).length;
+  const hasInlineBars = useHasInlineBars(characterCount, trend.dailyCounts.length);
   const metric = t(`common:metrics.${field}`);
   const values = trend.dailyCounts.map((counts) => counts[field]);
 
   return (
     <Card style={[styles.tile, isLargeText && styles.fullWidthTile]}>
-      <Stat size="large" label={metric} value={trend.counts[field]} />
+      <Stat
+        size="large"
+        label={metric}
+        value={trend.counts[field]}
+        characterCount={characterCount}
+      />
       <DailyBars
         values={values}
         todayIndex={trend.todayIndex}

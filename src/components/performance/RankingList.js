@@ -33,7 +33,6 @@ function RankingPlaceholder({ ranking: { isLoading, error, retry } }) {
 }
 
 export default function RankingList({ ranking, header }) {
-  const { t } = useTranslation('performance');
   const navigation = useNavigation();
   const { profile } = useSession();
   const styles = useStyles(createStyles);
@@ -60,7 +59,7 @@ export default function RankingList({ ranking, header }) {
           row={row}
           topScore={rows[0].score}
           rowCount={rows.length}
-          tag={isOwn ? t(`ownTag.${row.subjectType}`) : getTeamName(row)}
+          teamName={getTeamName(row)}
           isOwn={isOwn}
           onPress={isSupervised ? () => openSubject(row) : undefined}
         />

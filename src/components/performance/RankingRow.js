@@ -11,18 +11,26 @@ import { UNKNOWN_VALUE, formatCounts } from './metrics.js';
 
 const RANK_DIGIT_WIDTH = 17;
 
-/** `rowCount` sizes the rank column. `tag` is a short text beside the name. */
-export default function RankingRow({ row, topScore, rowCount, tag, isOwn = false, ...rowProps }) {
+/** `rowCount` sizes the rank column. `teamName` is optional. */
+export default function RankingRow({
+  row,
+  topScore,
+  rowCount,
+  teamName,
+  isOwn = false,
+  ...rowProps
+}) {
   const { t } = useTranslation('performance');
   const styles = useStyles(createStyles);
   const { rank, score, subjectName } = row;
-  const caption = rank === null ? t('noResults') : formatCounts(t, row);
+  const ownTag = isOwn ? t(`ownTag.${row.subjectType}`) : null;
+  const countsText = rank === null ? t('noResults') : formatCounts(t, row);
   const summary = rank === null ? subjectName : t('rowLabel', { rank, name: subjectName, score });
 
   return (
     <Row
       accessible
-      aria-label={[summary, tag, caption].filter(Boolean).join(', ')}
+      aria-label={[summary, ownTag, teamName, countsText].filter(Boolean).join(', ')}
       leading={
         <AppText
           variant="stat"
@@ -35,24 +43,24 @@ export default function RankingRow({ row, topScore, rowCount, tag, isOwn = false
       title={subjectName}
       titleTrailing={
         <>
-          {tag ? (
-            <AppText
-              variant={isOwn ? 'badge' : 'footnote'}
-              color={isOwn ? 'accentText' : 'textSecondary'}
-              numberOfLines={1}
-              style={styles.tag}
-            >
-              {tag}
+          {ownTag ? (
+            <AppText variant="badge" color="accentText" numberOfLines={1} style={styles.tag}>
+              {ownTag}
             </AppText>
           ) : null}
           <AppText variant="section">{formatNumber(score)}</AppText>
         </>
       }
-      caption={caption}
+      caption={teamName || countsText}
       hasDivider={!isOwn}
       style={isOwn && styles.own}
       {...rowProps}
     >
+      {teamName ? (
+        <AppText variant="caption" style={styles.counts}>
+          {countsText}
+        </AppText>
+      ) : null}
       <ProgressBar progress={score / topScore} isMuted={rank !== 1 && !isOwn} />
     </Row>
   );
@@ -60,6 +68,7 @@ export default function RankingRow({ row, topScore, rowCount, tag, isOwn = false
 
 const createStyles = ({ radii, spacing, tones }) => ({
   tag: { maxWidth: '30%' },
+  counts: { marginTop: -spacing.xs, marginBottom: 5 },
   own: {
     marginHorizontal: -spacing.md,
     paddingHorizontal: spacing.md,

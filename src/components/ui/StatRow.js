@@ -1,5 +1,5 @@
 // Equal columns of figures at one font size. `items` is `[{ label, value, color }]`.
-// The row becomes a two-column grid when a word of a label would not fit its column.
+// The row becomes a two-column grid when a figure or a word of a label would not fit its column.
 
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -12,6 +12,7 @@ import Stat from './Stat.js';
 
 const LATIN_CHARACTER_WIDTH = 6.7;
 const CHINESE_CHARACTER_WIDTH = 13;
+const MIN_DIGIT_WIDTH = 10;
 
 function estimateWordWidth(word) {
   return word.length * (containsChinese(word) ? CHINESE_CHARACTER_WIDTH : LATIN_CHARACTER_WIDTH);
@@ -26,7 +27,8 @@ export default function StatRow({ items }) {
   const words = items.flatMap(({ label }) => label.split(' '));
   const columnWidth = (width + spacing.sm) / items.length - spacing.sm;
   const maxWordWidth = Math.max(...words.map(estimateWordWidth)) * fontScale;
-  const isGrid = width > 0 && maxWordWidth > columnWidth;
+  const isGrid =
+    width > 0 && Math.max(maxWordWidth, characterCount * MIN_DIGIT_WIDTH) > columnWidth;
 
   return (
     <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.row}>
