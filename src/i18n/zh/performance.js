@@ -20,18 +20,18 @@ export default {
     subscriptionCount: '认购 {{count}}',
     signingCount: '签约 {{count}}',
   },
-  empty: { title: '还没有人上榜', message: '登记本期第一位客户，即可登上榜首。' },
+  empty: { title: '还没有人上榜', message: '录入本期第一位客户，即可登上榜首。' },
   score: {
     title: '积分规则',
     tieBreak: '积分相同时，先达到该积分的排名靠前。',
     activities: {
-      leadCount: '每登记一位客户',
+      leadCount: '每录入一位客户',
       visitCount: '每位客户到访',
       subscriptionCount: '每位客户认购',
       signingCount: '每位客户签约',
     },
     points_other: '{{count}} 分',
-    credit: '到访、认购和签约以案场记录为准，计入发生当天，积分归登记该客户的人。',
+    credit: '到访、认购和签约以案场记录为准，计入发生当天，积分归录入该客户的人。',
     rates:
       '转化率为本阶段与上一阶段的数量之比。往期客户在本期转化，或客户跳过某一阶段时，可能显示为 100%+。',
   },

@@ -3,7 +3,7 @@ export default {
   figures: {
     title: { prospector: '本月业绩', manager: '团队本月业绩', director: '项目本月业绩' },
     rank: { prospector: '团队第 {{rank}} 名', manager: '项目第 {{rank}} 名' },
-    score: '得分',
+    score: '积分',
   },
   team: '团队',
   noTeam: '尚未加入',
