@@ -67,13 +67,13 @@ export function createFormatters({ t, language, utcOffsetMinutes, todayStartAt }
     return formatDay(timestampMs);
   }
 
-  /** "6 min" or "4h 26m". */
+  /** "6 min", "4h" or "4h 26m". */
   function formatDuration(durationMs) {
     const totalMinutes = Math.max(0, Math.floor(durationMs / MINUTE_MS));
     const parts = { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 };
-    return parts.hours === 0
-      ? t('common:units.minutes', parts)
-      : t('common:units.hoursAndMinutes', parts);
+    if (parts.hours === 0) return t('common:units.minutes', parts);
+    if (parts.minutes === 0) return t('common:units.hours', parts);
+    return t('common:units.hoursAndMinutes', parts);
   }
 
   /** "5.8" */

@@ -45,6 +45,7 @@ export default {
   patterns: { date: 'd MMM', dateWithYear: 'd MMM y', weekdayDate: 'EEE d MMM' },
   units: {
     minutes: '{{minutes}} min',
+    hours: '{{hours}}h',
     hoursAndMinutes: '{{hours}}h {{minutes}}m',
     meters: '{{meters}} m',
     kilometers: '{{kilometers}} km',

@@ -39,6 +39,7 @@ export default {
   patterns: { date: 'M月d日', dateWithYear: 'y年M月d日', weekdayDate: 'M月d日 EEE' },
   units: {
     minutes: '{{minutes}} 分钟',
+    hours: '{{hours}} 小时',
     hoursAndMinutes: '{{hours}}小时{{minutes}}分',
     meters: '{{meters}} 米',
     kilometers: '{{kilometers}} 公里',
