@@ -77,6 +77,7 @@ describe('the Team screen', () => {
     const lead = await createLead(prospector);
     await pressButton('Li Na');
     await pressButton('Remove from team');
+    await pressText('Wang Fang (you)');
     await pressControl('radio', 'Zhang Wei');
 
     await pressButton('Remove');

@@ -29,6 +29,7 @@ function RosterPlaceholder({ isLoading, error, retry }) {
   if (error) return <LoadError error={error} onRetry={retry} />;
   return (
     <EmptyState
+      isCompact
       illustration="team"
       title={t('members.emptyTitle')}
       message={t('members.emptyMessage')}

@@ -20,6 +20,9 @@ export default [
       await capture('member');
       await clickButton(page, t('team:members.remove'));
       await capture('remove');
+      await page.getByRole('button', { name: t('team:removal.recipient') }).click();
+      await capture('recipient');
+      await page.getByRole('radio', { name: 'Li Na' }).click();
       await clickButton(page, t('actions.cancel'));
       await goOffline();
       await capture('offline');
@@ -49,9 +52,6 @@ export default [
       await clickButton(page, t('team:removal.confirm'));
       await page.getByText(t('team:removal.doneTitle', { name: 'Li Na' })).waitFor();
       await capture('removed');
-      await clickButton(page, t('ui:dismiss'));
-      await page.getByRole('button', { name: 'Li Na' }).scrollIntoViewIfNeeded();
-      await capture('former member');
     },
   },
   {

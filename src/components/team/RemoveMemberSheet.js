@@ -2,50 +2,54 @@
 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useSession } from '../../context/SessionContext.js';
 import { useMemberRemoval } from '../../hooks/useMembership.js';
 import ServerActionSheet from '../app/ServerActionSheet.js';
-import AppText from '../ui/AppText.js';
-import Avatar from '../ui/Avatar.js';
-import CheckRow from '../ui/CheckRow.js';
+import OptionSheet from '../ui/OptionSheet.js';
+import PressableField from '../ui/PressableField.js';
 
 /** `staff` is every member except the manager. */
 export default function RemoveMemberSheet({ member, staff, onRemoved, onClose }) {
   const { t } = useTranslation('team');
   const { profile } = useSession();
   const [recipient, setRecipient] = useState(profile);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const remove = useMemberRemoval({ member, recipient, onRemoved });
   const candidates = [profile, ...staff.filter(({ id }) => id !== member.id)];
 
-  function getTitle({ id, displayName }) {
+  function getLabel({ id, displayName }) {
     return id === profile.id ? t('removal.self', { name: displayName }) : displayName;
   }
 
   return (
-    <ServerActionSheet
-      isDanger
-      action={remove}
-      title={t('removal.title', { name: member.displayName })}
-      message={t('removal.message')}
-      confirmLabel={t('removal.confirm')}
-      onClose={onClose}
-    >
-      <AppText variant="overline">{t('removal.recipient')}</AppText>
-      <View role="radiogroup" aria-label={t('removal.recipient')}>
-        {candidates.map((candidate) => (
-          <CheckRow
-            key={candidate.id}
-            role="radio"
-            leading={<Avatar name={candidate.displayName} size={34} />}
-            title={getTitle(candidate)}
-            isChecked={candidate.id === recipient.id}
-            isDisabled={remove.isBusy}
-            onChange={() => setRecipient(candidate)}
-          />
-        ))}
-      </View>
-    </ServerActionSheet>
+    <>
+      <ServerActionSheet
+        isDanger
+        action={remove}
+        title={t('removal.title', { name: member.displayName })}
+        message={t('removal.message')}
+        confirmLabel={t('removal.confirm')}
+        onClose={onClose}
+      >
+        <PressableField
+          label={t('removal.recipient')}
+          value={getLabel(recipient)}
+          isDisabled={remove.isBusy}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </ServerActionSheet>
+      <OptionSheet
+        isOpen={isPickerOpen}
+        title={t('removal.pickerTitle')}
+        options={candidates.map((candidate) => ({
+          value: candidate.id,
+          label: getLabel(candidate),
+        }))}
+        value={recipient.id}
+        onChange={(recipientId) => setRecipient(candidates.find(({ id }) => id === recipientId))}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
   );
 }

@@ -20,7 +20,7 @@ export default {
     askForNewInvite: 'Ask your manager for a new one.',
     foundHeadline: 'Is this your <accent>team</accent>?',
     invitedTo: "You're invited to",
-    trackingNote: 'Your manager sees only the routes that you walk on shift.',
+    trackingNote: 'Your manager sees your route. It is recorded only on shift.',
     confirm: 'Join',
     useAnother: 'Use another invite',
     refusalTitle: "You can't use this invite",
@@ -67,14 +67,15 @@ export default {
   },
   former: {
     title: 'Former members',
-    retention: 'You can replay each of their routes for {{days}} days.',
+    retention: 'Each route is kept for {{days}} days.',
     lastShift: 'Last shift · {{day}}',
   },
   removal: {
     title: 'Remove {{name}}?',
     message:
       'Their shift and access end, tasks assigned only to them are cancelled, and the invite code changes.',
-    recipient: 'Who takes their leads and major accounts',
+    recipient: 'Leads and major accounts go to',
+    pickerTitle: 'Who takes over?',
     self: '{{name}} (you)',
     confirm: 'Remove',
     doneTitle: '{{name}} was removed',
