@@ -183,6 +183,17 @@ describe('a lead rejected as a duplicate', () => {
     expect(await screen.findByText('Follow-up · Coming on Sunday')).toBeOnTheScreen();
   });
 
+  test('is copied with its follow-up, which does not repeat the customer', async () => {
+    await pressText('1 not uploaded');
+    await pressText('Zhou Yan');
+
+    await pressButton('Copy');
+
+    expect(await device.clipboard.readText()).toMatch(
+      /\nFollow-up · .*\nMethod: Call\nNotes: Coming on Sunday$/,
+    );
+  });
+
   test('merges into the existing lead with one tap', async () => {
     await pressText('1 not uploaded');
 

@@ -1,7 +1,7 @@
 // What is saved on this phone and has not reached the server. It needs no team or project.
 
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import QueueList from '../components/queue/QueueList.js';
 import AppText from '../components/ui/AppText.js';
@@ -44,7 +44,9 @@ export default function UploadQueueScreen({ navigation }) {
   const { t } = useTranslation('queue');
   const { entries, failure, uploadNow } = useUploadQueue();
   const topBar = <TopBar onBack={navigation.goBack} />;
-  const heading = <ScreenHeader overline={t('overline')} headline={t('headline')} />;
+  const heading = (
+    <ScreenHeader overline={t('overline')} headline={t('headline')} style={styles.heading} />
+  );
 
   if (entries.length === 0) {
     return (
@@ -74,3 +76,7 @@ export default function UploadQueueScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { marginBottom: 0 },
+});

@@ -90,6 +90,20 @@ export default [
     },
   },
   {
+    name: 'storage failure',
+    login: 'newMember',
+    async run({ page, capture, t }) {
+      await page.evaluate(async () => {
+        const { queue } = window.footfall.services;
+        await queue.flush();
+        queue.store.setState({ failure: 'storage' });
+      });
+      await capture('banner');
+      await pressButton(page, t('queue:storageFailure'));
+      await capture();
+    },
+  },
+  {
     name: 'no team',
     login: 'teamlessProspector',
     async run({ page, capture, t }) {

@@ -1,5 +1,7 @@
 // Everything that a queue entry and its dependent items contain. Open while mounted.
 
+import { differenceWith } from 'es-toolkit/array/differenceWith';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,6 +12,16 @@ import ButtonRow from '../ui/ButtonRow.js';
 import Card from '../ui/Card.js';
 import Sheet from '../ui/Sheet.js';
 import CopyButton from './CopyButton.js';
+
+/** A dependent item omits the fields that `entry` already shows, such as the customer's name. */
+function describeEntry(entry, describeItem) {
+  const entryDescription = describeItem(entry);
+  const dependentDescriptions = entry.dependentItems.map(describeItem).map((description) => ({
+    ...description,
+    fields: differenceWith(description.fields, entryDescription.fields, isEqual),
+  }));
+  return [entryDescription, ...dependentDescriptions];
+}
 
 function formatDescription({ heading, fields }) {
   return [heading, ...fields.map(({ label, value }) => `${label}: ${value}`)].join('\n');
@@ -37,7 +49,7 @@ function ItemContent({ heading, fields }) {
 export default function EntryDetailsSheet({ entry, describeItem, onDiscard, onClose }) {
   const { t } = useTranslation('queue');
   const styles = useStyles(createStyles);
-  const descriptions = [entry, ...entry.dependentItems].map(describeItem);
+  const descriptions = describeEntry(entry, describeItem);
 
   const footer = (
     <ButtonRow>
