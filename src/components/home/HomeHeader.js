@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { getDayPeriod } from '../../../domain/dayPeriod.js';
+import { getGreetingName, preventLineBreaks } from '../../../domain/longName.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useClockValue, useToday } from '../../hooks/useClock.js';
@@ -11,14 +12,6 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import Avatar from '../ui/Avatar.js';
 import ScreenHeader from '../ui/ScreenHeader.js';
 import Touchable from '../ui/Touchable.js';
-
-const NO_BREAK_SPACE = '\u00a0';
-// What one line of the headline holds on a screen 320 wide.
-const MAX_UNWRAPPED_NAME_LENGTH = 13;
-
-function preventNameWrap(name) {
-  return name.length > MAX_UNWRAPPED_NAME_LENGTH ? name : name.replaceAll(' ', NO_BREAK_SPACE);
-}
 
 export default function HomeHeader() {
   const { t } = useTranslation('shift');
@@ -28,12 +21,13 @@ export default function HomeHeader() {
   const { formatWeekdayDate } = useFormatters();
   const today = useToday();
   const dayPeriod = useClockValue((now) => getDayPeriod(now, project.utcOffsetMinutes));
+  const name = getGreetingName(profile.displayName);
 
   return (
     <ScreenHeader
       overline={`${profile.teamName ?? project.name} · ${formatWeekdayDate(today.startAt)}`}
-      headline={t(`header.${dayPeriod}`)}
-      accentText={preventNameWrap(profile.displayName)}
+      headline={name ? t(`header.${dayPeriod}`) : t(`header.withoutName.${dayPeriod}`)}
+      accentText={name && preventLineBreaks(name)}
       trailing={
         <Touchable
           aria-label={t('header.openProfile')}

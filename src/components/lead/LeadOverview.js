@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PIPELINE_STATUSES } from '../../../domain/leadStatus.js';
+import { isLongName } from '../../../domain/longName.js';
 import { formatPhone } from '../../../domain/phone.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import { INTENTION_TONES } from '../../theme/tones.js';
@@ -23,7 +24,7 @@ export default function LeadOverview({ lead }) {
         <Badge label={t('intentionLevel', { intention })} tone={INTENTION_TONES[intention]} />
         <LeadStatusBadge status={status} />
       </View>
-      <AppText role="heading" variant="largeTitle">
+      <AppText role="heading" variant={isLongName(lead.name) ? 'title' : 'largeTitle'}>
         {lead.name}
       </AppText>
       <AppText selectable color="textSecondary">

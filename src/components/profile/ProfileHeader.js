@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { isLongName } from '../../../domain/longName.js';
 import { formatPhone } from '../../../domain/phone.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useStyles } from '../../hooks/useStyles.js';
@@ -17,7 +18,7 @@ export default function ProfileHeader() {
     <View style={styles.header}>
       <Avatar name={displayName} tone="accent" size={72} />
       <View style={styles.text}>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={isLongName(displayName) ? 'section' : 'title'}>
           {displayName}
         </AppText>
         <View style={styles.details}>

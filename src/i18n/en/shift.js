@@ -3,6 +3,11 @@ export default {
     morning: 'Morning, ',
     afternoon: 'Afternoon, ',
     evening: 'Evening, ',
+    withoutName: {
+      morning: 'Good <accent>morning</accent>',
+      afternoon: 'Good <accent>afternoon</accent>',
+      evening: 'Good <accent>evening</accent>',
+    },
     openProfile: 'Open your profile',
   },
   notification: {

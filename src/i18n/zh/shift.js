@@ -3,6 +3,11 @@ export default {
     morning: '早上好，',
     afternoon: '下午好，',
     evening: '晚上好，',
+    withoutName: {
+      morning: '早上好',
+      afternoon: '下午好',
+      evening: '晚上好',
+    },
     openProfile: '打开我的资料',
   },
   notification: {
