@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor, within } from '@testing-library/react-nativ
 
 import { MINUTE_MS } from '../../domain/time.js';
 import { readDocument } from '../../functions/src/database.js';
-import { PROJECT_CENTER, createStaffedProject } from '../support/fixtures.js';
+import { PROJECT_CENTER, createStaffedProject, saveDocument } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
 import { addLead, waitForEmptyQueue } from '../support/queueSteps.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
@@ -51,6 +51,14 @@ describe('Home', () => {
     expect(screen.getByText(/^East Team · /)).toBeOnTheScreen();
   });
 
+  test('greets without a name that is too long for one line', async () => {
+    device.clock.setNow(Date.now());
+
+    await saveDocument('users', { ...prospector, displayName: 'Venkatanarasimharaju' });
+
+    expect(await screen.findByText('Good afternoon')).toBeOnTheScreen();
+  });
+
   test('the avatar opens Profile', async () => {
     await pressButtons('Open your profile');
 
@@ -71,6 +79,17 @@ describe('Home', () => {
     await addLead(app.services);
 
     expect(await screen.findByLabelText('Leads today: 2')).toBeOnTheScreen();
+  });
+
+  test('shows a dash, not zero, for figures that could not be loaded', async () => {
+    await app.close();
+    await device.storage.removeItem('cache');
+
+    await restartOffline();
+
+    await screen.findAllByText(/when you have signal again/);
+    expect(screen.getByLabelText('Leads today: –')).toBeOnTheScreen();
+    expect(screen.getByLabelText('km walked: –')).toBeOnTheScreen();
   });
 
   test('shows the rank in the team', async () => {
@@ -110,7 +129,7 @@ describe('starting a shift', () => {
   });
 
   test('asks for foreground location, background location, then notifications', async () => {
-    const requests = [
+    const requestSpies = [
       jest.spyOn(device.location, 'requestForegroundPermission'),
       jest.spyOn(device.location, 'requestBackgroundPermission'),
       jest.spyOn(device.notifications, 'requestPermission'),
@@ -118,9 +137,11 @@ describe('starting a shift', () => {
 
     await startShiftFromHome(app);
 
-    const [first, second, third] = requests.map(({ mock }) => mock.invocationCallOrder[0]);
-    expect(first).toBeLessThan(second);
-    expect(second).toBeLessThan(third);
+    const [foregroundCallIndex, backgroundCallIndex, notificationCallIndex] = requestSpies.map(
+      ({ mock }) => mock.invocationCallOrder[0],
+    );
+    expect(foregroundCallIndex).toBeLessThan(backgroundCallIndex);
+    expect(backgroundCallIndex).toBeLessThan(notificationCallIndex);
   });
 
   test('starts although notifications are denied', async () => {
@@ -149,17 +170,22 @@ describe('starting a shift', () => {
     ['Allow location to start', { level: 'denied' }, 'app-settings:'],
     ['Turn on precise location', { isPrecise: false }, 'app-settings:'],
     ['Location is switched off', { areServicesEnabled: false }, 'locationServices'],
-  ])('refuses with "%s" and links to settings', async (title, permission, expectedPage) => {
-    device.location.setPermission(permission);
-    await pressButtons('Start shift', 'Continue');
-    await screen.findByText(title);
+  ])(
+    'refuses with "%s" and links to settings',
+    async (title, permission, expectedSettingsTarget) => {
+      device.location.setPermission(permission);
+      await pressButtons('Start shift', 'Continue');
+      await screen.findByText(title);
 
-    await pressButtons('Open settings');
+      await pressButtons('Open settings');
 
-    const { openedSettings } = device.system.store.getState();
-    expect([...device.linking.getOpenedUrls(), ...openedSettings]).toEqual([expectedPage]);
-    expect(getShift()).toBeNull();
-  });
+      const { openedSettings } = device.system.store.getState();
+      expect([...device.linking.getOpenedUrls(), ...openedSettings]).toEqual([
+        expectedSettingsTarget,
+      ]);
+      expect(getShift()).toBeNull();
+    },
+  );
 
   test('says why when the shift cannot be stored', async () => {
     await pressButtons('Start shift', 'Continue');

@@ -22,6 +22,10 @@ import ShiftStatus from './ShiftStatus.js';
 import StartShiftSheets from './StartShiftSheets.js';
 import StopShiftSheet from './StopShiftSheet.js';
 
+function hasLoaded({ isLoading, error }) {
+  return !isLoading && error === null;
+}
+
 function TodayFigures({ shift, onOpenRoute }) {
   const { t } = useTranslation('shift');
   const { userId } = useSession();
@@ -29,15 +33,15 @@ function TodayFigures({ shift, onOpenRoute }) {
   const today = useToday();
   // A listener would download the current hour's segment again after each uploaded point.
   const isPaused = !useIsScreenVisible();
-  const { route, isLoading: isRouteLoading } = useDayRoute({
+  const { route, ...routeStatus } = useDayRoute({
     userId,
     dayStartAt: today.startAt,
     isPaused,
   });
-  const { leads, isLoading: areLeadsLoading } = useRecordedLeads(today);
+  const { leads, ...leadsStatus } = useRecordedLeads(today);
   const { rank } = useOwnRanking('day');
-  const isLeadCountKnown = !areLeadsLoading || leads.length > 0;
-  const isDistanceKnown = !isRouteLoading || route.lastPoint !== null;
+  const isLeadCountKnown = hasLoaded(leadsStatus) || leads.length > 0;
+  const isDistanceKnown = hasLoaded(routeStatus) || route.lastPoint !== null;
 
   return (
     <>
