@@ -7,9 +7,12 @@ import { useOwnLeads } from './useOwnLeads.js';
 
 const EMPTY_GROUPS = { overdue: [], today: [], upcoming: [] };
 
-/** Returns the user's leads that have a next follow-up, earliest first, as `leadsByGroup`. */
+/**
+ * Returns the user's leads that have a next follow-up, earliest first, as `leadsByGroup`.
+ * `isPartial` means that the server may have others.
+ */
 export function usePlannedFollowUps() {
-  const { leads, isLoading, error, retry } = useOwnLeads();
+  const { leads, isTruncated, isLoading, error, retry } = useOwnLeads();
   const today = useToday();
   const leadsByGroup = useMemo(
     () => ({
@@ -18,5 +21,5 @@ export function usePlannedFollowUps() {
     }),
     [leads, today],
   );
-  return { leadsByGroup, isLoading, error, retry };
+  return { leadsByGroup, isPartial: isTruncated || error !== null, isLoading, error, retry };
 }

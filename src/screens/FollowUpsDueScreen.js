@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import GroupedList from '../components/app/GroupedList.js';
 import LoadError from '../components/app/LoadError.js';
+import PartialListBanner from '../components/lead/PartialListBanner.js';
 import DueLeadRow from '../components/reminder/DueLeadRow.js';
 import ReminderPermissionBanner from '../components/reminder/ReminderPermissionBanner.js';
 import EmptyState from '../components/ui/EmptyState.js';
@@ -19,7 +20,7 @@ export default function FollowUpsDueScreen({ navigation }) {
   const { t } = useTranslation('reminders');
   const { formatWeekdayDate } = useFormatters();
   const today = useToday();
-  const { leadsByGroup, isLoading, error, retry } = usePlannedFollowUps();
+  const { leadsByGroup, isPartial, isLoading, error, retry } = usePlannedFollowUps();
   const groups = Object.entries(leadsByGroup).map(([group, items]) => ({
     title: t(`list.groups.${group}`),
     items,
@@ -32,6 +33,7 @@ export default function FollowUpsDueScreen({ navigation }) {
   function renderEmptyState() {
     if (isLoading) return <SkeletonRows />;
     if (error) return <LoadError error={error} onRetry={retry} />;
+    if (isPartial) return <PartialListBanner />;
     return (
       <EmptyState
         illustration="leads"
@@ -58,6 +60,7 @@ export default function FollowUpsDueScreen({ navigation }) {
           <>
             {heading}
             <ReminderPermissionBanner />
+            {isPartial ? <PartialListBanner /> : null}
           </>
         }
         getKey={(lead) => lead.id}

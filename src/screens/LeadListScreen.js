@@ -7,7 +7,7 @@ import LeadList from '../components/lead/LeadList.js';
 import LeadScopeChips from '../components/lead/LeadScopeChips.js';
 import LeadSearchField from '../components/lead/LeadSearchField.js';
 import LeadStatusChips from '../components/lead/LeadStatusChips.js';
-import Banner from '../components/ui/Banner.js';
+import PartialListBanner from '../components/lead/PartialListBanner.js';
 import IconButton from '../components/ui/IconButton.js';
 import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
@@ -60,15 +60,7 @@ export default function LeadListScreen({ navigation }) {
         onChange={(status) => changeFilter({ status })}
       />
       {isSupervisor ? <LeadScopeChips scope={filter.scope} onChange={changeFilter} /> : null}
-      {list.isPartial && !hasErrorState ? (
-        <Banner
-          tone="neutral"
-          icon="phone-portrait-outline"
-          title={t('list.partialTitle')}
-          message={t('list.partialMessage')}
-          style={styles.notice}
-        />
-      ) : null}
+      {list.isPartial && !hasErrorState ? <PartialListBanner /> : null}
     </>
   );
 
@@ -89,5 +81,4 @@ export default function LeadListScreen({ navigation }) {
 const createStyles = ({ spacing }) => ({
   heading: { marginBottom: 10 },
   search: { marginBottom: spacing.sm },
-  notice: { marginVertical: spacing.xs },
 });

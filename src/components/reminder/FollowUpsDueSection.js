@@ -4,10 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useSession } from '../../context/SessionContext.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { usePlannedFollowUps } from '../../hooks/usePlannedFollowUps.js';
-import { useSession } from '../../context/SessionContext.js';
 import LoadError from '../app/LoadError.js';
+import PartialListBanner from '../lead/PartialListBanner.js';
 import EmptyState from '../ui/EmptyState.js';
 import SectionHeader from '../ui/SectionHeader.js';
 import SkeletonRows from '../ui/SkeletonRows.js';
@@ -30,34 +31,31 @@ export default function FollowUpsDueSection() {
   const { t } = useTranslation('reminders');
   const navigation = useNavigation();
   const { role } = useSession().profile;
-  const { leadsByGroup, isLoading, error, retry } = usePlannedFollowUps();
+  const { leadsByGroup, isPartial, isLoading, error, retry } = usePlannedFollowUps();
   const dueLeads = [...leadsByGroup.overdue, ...leadsByGroup.today];
   const plannedCount = dueLeads.length + leadsByGroup.upcoming.length;
   // Most managers own no leads.
   if (role !== 'prospector' && plannedCount === 0) return null;
 
-  function renderContent() {
-    if (dueLeads.length > 0) {
-      return dueLeads
-        .slice(0, MAX_ROW_COUNT)
-        .map((lead) => <DueLeadRow key={lead.id} lead={lead} />);
-    }
-    if (error) return <LoadError isCompact error={error} onRetry={retry} />;
-    return isLoading ? (
-      <SkeletonRows count={2} />
-    ) : (
-      <NothingDue nextLead={leadsByGroup.upcoming[0]} />
-    );
+  function renderStatus() {
+    const isEmpty = dueLeads.length === 0;
+    if (isEmpty && isLoading) return <SkeletonRows count={2} />;
+    if (isEmpty && error) return <LoadError isCompact error={error} onRetry={retry} />;
+    if (isPartial) return <PartialListBanner />;
+    return isEmpty ? <NothingDue nextLead={leadsByGroup.upcoming[0]} /> : null;
   }
 
   return (
     <View>
       <SectionHeader
         title={t('due.title')}
-        actionLabel={plannedCount > 0 ? t('seeAll', { total: plannedCount }) : null}
+        actionLabel={plannedCount > 0 ? t('seeAll', { count: plannedCount }) : null}
         onAction={() => navigation.navigate('FollowUpsDue')}
       />
-      {renderContent()}
+      {dueLeads.slice(0, MAX_ROW_COUNT).map((lead) => (
+        <DueLeadRow key={lead.id} lead={lead} />
+      ))}
+      {renderStatus()}
     </View>
   );
 }

@@ -18,7 +18,7 @@ export default function ReminderPermissionBanner() {
       title={t('permission.title')}
       message={getErrorMessage(t, enable.error) ?? t('permission.message')}
       actionLabel={t(
-        permissionStatus === 'denied' ? 'common:actions.openSettings' : 'permission.enable',
+        permissionStatus === 'denied' ? 'shift:warnings.settings' : 'permission.enable',
       )}
       onAction={() => enable.run()}
     />

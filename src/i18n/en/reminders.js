@@ -1,5 +1,6 @@
 export default {
-  seeAll: 'See all {{total}}',
+  seeAll_one: 'See all',
+  seeAll_other: 'See all {{count}}',
   due: {
     title: 'Follow-ups due',
     overdue_one: '{{count}} day overdue',
@@ -16,7 +17,7 @@ export default {
   },
   permission: {
     title: 'Reminders are off',
-    message: 'They need notifications.',
+    message: 'Allow notifications.',
     enable: 'Turn on',
   },
   notification: { title: 'Follow up with {{name}}', body: 'You planned a follow-up for now.' },
@@ -25,7 +26,7 @@ export default {
     message: 'You can reach {{name}} on this number.',
   },
   news: {
-    title: 'News from the sales office',
+    title: 'Sales office news',
     clear: 'Clear',
     more: '{{total}} more',
     stages: {

@@ -1,16 +1,16 @@
 export default {
-  seeAll: '全部 {{total}} 位',
+  seeAll_other: '全部 {{count}} 位',
   due: {
     title: '待跟进',
     overdue_other: '逾期 {{count}} 天',
     call: '致电{{name}}',
     emptyTitle: '今天没有待跟进的客户',
-    emptyMessage: '写跟进时选择下次跟进时间，到时会提醒你。',
+    emptyMessage: '写跟进时选好日期，到时会提醒你。',
     next: '下一位：{{name}} · {{time}}',
   },
   list: {
     headline: '跟进<accent>计划</accent>',
-    groups: { overdue: '已逾期', today: '今天', upcoming: '之后' },
+    groups: { overdue: '已逾期', today: '今天', upcoming: '后续安排' },
     emptyTitle: '暂无跟进计划',
   },
   permission: { title: '提醒未开启', message: '需要允许通知', enable: '开启' },
