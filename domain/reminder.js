@@ -7,11 +7,13 @@ const MAX_REMINDER_COUNT = 63;
 
 const CLOSED_STATUSES = ['signed', 'lost'];
 
+export function isLeadClosed(lead) {
+  return CLOSED_STATUSES.includes(lead.status);
+}
+
 /** Returns the open `leads` that have a next follow-up, earliest first. */
 export function listPlannedLeads(leads) {
-  const plannedLeads = leads.filter(
-    (lead) => lead.nextFollowUpAt !== null && !CLOSED_STATUSES.includes(lead.status),
-  );
+  const plannedLeads = leads.filter((lead) => lead.nextFollowUpAt !== null && !isLeadClosed(lead));
   return sortBy(plannedLeads, ['nextFollowUpAt']);
 }
 

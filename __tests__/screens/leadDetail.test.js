@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { DAY_MS } from '../../domain/time.js';
+import { DAY_MS, HOUR_MS } from '../../domain/time.js';
 import { changeLead, readLead } from '../support/erpFixtures.js';
 import { createStaffedProject, createUniqueId } from '../support/fixtures.js';
 import { createFollowUp, createLead } from '../support/leadFixtures.js';
@@ -101,6 +101,54 @@ describe('follow-up', () => {
     await screen.findByText(/^Next · /);
     await waitForEmptyQueue(services);
     expect(await readLead(lead)).toMatchObject({ nextFollowUpAt: nextAt });
+  });
+
+  test("keeps the lead's upcoming date", async () => {
+    const nextFollowUpAt = Date.now() + 5 * DAY_MS;
+    await changeLead(lead, { nextFollowUpAt });
+    const { services } = await renderDetail();
+
+    await submitFollowUp('Sent floor plans');
+
+    await screen.findByRole('listitem', { name: /Sent floor plans/ });
+    await waitForEmptyQueue(services);
+    expect(await readLead(lead)).toMatchObject({ status: 'contacted', nextFollowUpAt });
+  });
+
+  test('clears a date that is due today', async () => {
+    await changeLead(lead, { nextFollowUpAt: Date.now() + HOUR_MS });
+    const { services } = await renderDetail();
+
+    await submitFollowUp('Sent floor plans');
+
+    await screen.findByRole('listitem', { name: /Sent floor plans/ });
+    await waitForEmptyQueue(services);
+    expect(await readLead(lead)).toMatchObject({ nextFollowUpAt: null });
+  });
+
+  test('tells a non-owner that a next date sets no reminder', async () => {
+    await renderDetail({ user: manager });
+
+    await pressButton('Add follow-up');
+
+    expect(await screen.findByText(/Only the lead's owner can set a reminder/)).toBeOnTheScreen();
+  });
+
+  test('tells the owner of a signed lead that a next date sets no reminder', async () => {
+    await changeLead(lead, { status: 'signed' });
+    await renderDetail();
+
+    await pressButton('Add follow-up');
+
+    expect(await screen.findByText(/Signed and lost leads have no reminders/)).toBeOnTheScreen();
+  });
+
+  test("shows a non-owner's next date to the owner on the timeline", async () => {
+    await createFollowUp(lead, { authorId: manager.id, nextAt: Date.now() + DAY_MS });
+
+    await renderDetail();
+
+    expect(await screen.findByText(/^Next follow-up: Tomorrow/)).toBeOnTheScreen();
   });
 
   test('on a queued lead is marked as waiting and makes the lead contacted', async () => {

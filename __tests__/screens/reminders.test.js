@@ -1,17 +1,19 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../domain/time.js';
 import { createStaffedProject, saveDocument } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
+import { openLeadLink } from '../support/leadSteps.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
-import { pressButton } from '../support/userSteps.js';
+import { fillField, pressButton } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 
+let manager;
 let prospector;
 let device;
 
 beforeEach(async () => {
-  ({ prospector } = await createStaffedProject());
+  ({ manager, prospector } = await createStaffedProject());
   device = createTestDevice();
 });
 
@@ -69,7 +71,7 @@ describe('follow-ups due', () => {
     await createPlannedLead('Xu Qing', 3);
     await renderHome();
 
-    await pressButton('See all 1');
+    await pressButton('See all');
 
     expect(await screen.findByRole('button', { name: 'Call Xu Qing' })).toBeOnTheScreen();
   });
@@ -108,8 +110,8 @@ describe('permission', () => {
     await createPlannedLead('Sun Hao', 0);
     await renderHome();
     await completeCall('Sun Hao');
-    await userEvent.paste(await screen.findByLabelText('Note'), 'Ask about the loan');
-    await userEvent.press(screen.getByText('Tomorrow'));
+    await fillField('Note', 'Ask about the loan');
+    await pressButton('Tomorrow');
     expect((await device.notifications.getPermission()).status).toBe('undetermined');
 
     await pressButton('Save follow-up');
@@ -117,10 +119,25 @@ describe('permission', () => {
     await waitFor(() => expect(listReminders()).toMatchObject([{ body: 'Ask about the loan' }]));
   });
 
+  test("is not requested for a next date on another user's lead", async () => {
+    const lead = await createLead(manager);
+    await renderHome();
+    await openLeadLink(device, lead.id);
+    await pressButton('Add follow-up');
+    await fillField('Note', 'Ask about the loan');
+    await pressButton('Tomorrow');
+    device.network.setIsOnline(false);
+
+    await pressButton('Save follow-up');
+
+    await screen.findByText('Waiting to upload');
+    expect((await device.notifications.getPermission()).status).toBe('undetermined');
+  });
+
   test('can be granted from the list', async () => {
     await createPlannedLead('Xu Qing', 3);
     await renderHome();
-    await pressButton('See all 1');
+    await pressButton('See all');
 
     await pressButton('Turn on');
 

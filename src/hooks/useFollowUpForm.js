@@ -2,24 +2,32 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { followUpFormSchema } from '../../domain/followUp.js';
+import { followUpFormSchema, getInitialNextAt } from '../../domain/followUp.js';
 import { useDevice } from '../context/DeviceContext.js';
 import { useServices } from '../context/ServicesContext.js';
+import { useSession } from '../context/SessionContext.js';
 import { useAction } from './useAction.js';
+import { useToday } from './useClock.js';
 
 /** Returns the form's `control` and `isDirty`, and the `save` action, which ends with `onSaved()`. */
-export function useFollowUpForm({ leadId, initialMethod, onSaved }) {
+export function useFollowUpForm({ lead, initialMethod, onSaved }) {
   const { database, leads } = useServices();
   const { haptics } = useDevice();
+  const { userId } = useSession();
+  const today = useToday();
   const [id] = useState(database.createId);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(followUpFormSchema),
-    defaultValues: { method: initialMethod, note: '', nextAt: null },
+    defaultValues: {
+      method: initialMethod,
+      note: '',
+      nextAt: getInitialNextAt({ lead, authorId: userId, today }),
+    },
   });
 
   const save = useAction(
     handleSubmit(async (values) => {
-      await leads.addFollowUp({ ...values, id, leadId });
+      await leads.addFollowUp({ ...values, id, leadId: lead.id });
       haptics.playSuccess();
       onSaved();
     }),

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { listPlannedLeads } from '../../domain/reminder.js';
 import { useDevice } from '../context/DeviceContext.js';
 import { useServices } from '../context/ServicesContext.js';
 import { useAction } from './useAction.js';
@@ -29,13 +30,14 @@ export function useReminderPermission() {
   return { permissionStatus, enable };
 }
 
-/** Asks for the permission once, when the user first saves a follow-up with a next date. */
-function useInitialPermissionRequest({ permissionStatus, enable }) {
+/** Asks for the permission once, when the user first saves a next date on one of `ownLeads`. */
+function useInitialPermissionRequest({ permissionStatus, enable }, ownLeads) {
   const [hasAsked, setHasAsked] = usePreference('hasAskedReminderPermission');
-  const hasSavedNextDate = useQueuedItems(['followUp']).some(
-    (item) => item.payload.nextAt !== null,
-  );
-  const shouldAsk = hasSavedNextDate && permissionStatus === 'undetermined' && !hasAsked;
+  const followedUpLeadIds = new Set(useQueuedItems(['followUp']).map((item) => item.parentId));
+  const shouldAsk =
+    permissionStatus === 'undetermined' &&
+    !hasAsked &&
+    listPlannedLeads(ownLeads).some((lead) => followedUpLeadIds.has(lead.id));
 
   const requestPermission = useEffectEvent(() => {
     setHasAsked(true);
@@ -54,7 +56,7 @@ export function useReminderScheduling() {
   const { leads, isTruncated, isLoading, error } = useOwnLeads();
   const permission = useReminderPermission();
   const hasLoaded = !isLoading && error === null;
-  useInitialPermissionRequest(permission);
+  useInitialPermissionRequest(permission, leads);
 
   useEffect(() => {
     // A list that is still loading must not cancel the reminders of the previous run.

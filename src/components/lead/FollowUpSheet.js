@@ -21,11 +21,7 @@ function OpenFollowUpSheet({ lead, initialMethod = 'call', onClose }) {
   const { t } = useTranslation('leads');
   const styles = useStyles(createStyles);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { control, isDirty, save } = useFollowUpForm({
-    leadId: lead.id,
-    initialMethod,
-    onSaved: onClose,
-  });
+  const { control, isDirty, save } = useFollowUpForm({ lead, initialMethod, onSaved: onClose });
   const { value: method, onChange: setMethod } = useController({ control, name: 'method' }).field;
   const { value: nextAt, onChange: setNextAt } = useController({ control, name: 'nextAt' }).field;
 
@@ -67,7 +63,7 @@ function OpenFollowUpSheet({ lead, initialMethod = 'call', onClose }) {
           label={t('followUp.note')}
           placeholder={t('followUp.notePlaceholder')}
         />
-        <NextFollowUpField value={nextAt} onChange={setNextAt} />
+        <NextFollowUpField lead={lead} value={nextAt} onChange={setNextAt} />
       </Sheet>
       <DiscardChangesSheet
         isOpen={isConfirmingDiscard}

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { getDefaultNextAt } from '../../../domain/followUp.js';
+import { isLeadClosed } from '../../../domain/reminder.js';
+import { useSession } from '../../context/SessionContext.js';
 import { useNow, useToday } from '../../hooks/useClock.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useStyles } from '../../hooks/useStyles.js';
@@ -19,12 +21,21 @@ const QUICK_CHOICES = [
   { labelKey: 'followUp.inOneWeek', dayCount: 7 },
 ];
 
-export default function NextFollowUpField({ value, onChange }) {
+/** Returns why a date on `lead` would set no reminder, or null when it would set one. */
+function useNoReminderHint(lead) {
+  const { t } = useTranslation('leads');
+  const { userId } = useSession();
+  if (isLeadClosed(lead)) return t('followUp.noReminder.closed');
+  return lead.ownerId === userId ? null : t('followUp.noReminder.notOwner');
+}
+
+export default function NextFollowUpField({ lead, value, onChange }) {
   const { t } = useTranslation('leads');
   const styles = useStyles(createStyles);
   const { formatTime, formatWeekdayDate } = useFormatters();
   const today = useToday();
   const now = useNow();
+  const hint = useNoReminderHint(lead);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function openPicker() {
@@ -55,6 +66,7 @@ export default function NextFollowUpField({ value, onChange }) {
         placeholder={t('followUp.nextPlaceholder')}
         value={value === null ? null : `${formatWeekdayDate(value)} ${formatTime(value)}`}
         action={value === null ? null : clearButton}
+        hint={hint}
         onPress={openPicker}
       />
       <View style={styles.choices}>

@@ -23,21 +23,18 @@ const KIND_ICONS = {
   signed: 'ribbon-outline',
 };
 const UPLOAD_MARKS = {
-  pending: { name: 'cloud-upload-outline', color: 'warning' },
-  rejected: { name: 'alert-circle-outline', color: 'danger' },
+  pending: { icon: 'cloud-upload-outline', color: 'warning' },
+  rejected: { icon: 'alert-circle-outline', color: 'danger' },
 };
 
-function UploadMark({ uploadState }) {
-  const { t } = useTranslation();
+function IconCaption({ icon, color, text }) {
   const styles = useStyles(createStyles);
-  const mark = UPLOAD_MARKS[uploadState];
-  if (!mark) return null;
 
   return (
-    <View style={styles.uploadMark}>
-      <Icon {...mark} size={15} />
-      <AppText variant="caption" weight="medium" color={mark.color}>
-        {t(`uploadState.${uploadState}`)}
+    <View style={styles.iconCaption}>
+      <Icon name={icon} color={color} size={15} />
+      <AppText variant="caption" weight="medium" color={color} style={styles.text}>
+        {text}
       </AppText>
     </View>
   );
@@ -50,6 +47,7 @@ export default function TimelineEntry({ entry }) {
   const { formatDayTime } = useFormatters();
   const kind = entry.isCreation ? 'added' : (entry.status ?? entry.method);
   const tone = ORIGIN_TONES[entry.origin];
+  const uploadMark = UPLOAD_MARKS[entry.uploadState];
   const authorName =
     entry.authorId === profile.id ? t('you') : (entry.authorName ?? t('timeline.salesOffice'));
 
@@ -61,14 +59,23 @@ export default function TimelineEntry({ entry }) {
       </View>
       <View style={[styles.content, !entry.isCreation && styles.spacedContent]}>
         <View style={styles.titleLine}>
-          <AppText variant="rowTitle" style={styles.title}>
+          <AppText variant="rowTitle" style={styles.text}>
             {t(`timeline.kinds.${kind}`)}
           </AppText>
           <Badge label={t(`origins.${entry.origin}`)} tone={tone} />
         </View>
         {entry.note ? <AppText selectable>{entry.note}</AppText> : null}
         <AppText variant="caption">{`${authorName} · ${formatDayTime(entry.createdAt)}`}</AppText>
-        <UploadMark uploadState={entry.uploadState} />
+        {entry.nextAt ? (
+          <IconCaption
+            icon="calendar-outline"
+            color="textSecondary"
+            text={t('timeline.planned', { time: formatDayTime(entry.nextAt) })}
+          />
+        ) : null}
+        {uploadMark ? (
+          <IconCaption {...uploadMark} text={t(`common:uploadState.${entry.uploadState}`)} />
+        ) : null}
       </View>
     </View>
   );
@@ -81,6 +88,6 @@ const createStyles = ({ colors, spacing }) => ({
   content: { flex: 1, gap: 2 },
   spacedContent: { paddingBottom: spacing.lg },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
-  uploadMark: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flex: 1 },
+  iconCaption: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -107,6 +107,7 @@ export default {
       subscribed: '认购',
       signed: '签约',
     },
+    planned: '下次跟进：{{time}}',
     salesOffice: '售楼处',
     incomplete: '之前的跟进记录暂时无法加载。',
   },
@@ -132,6 +133,10 @@ export default {
     next: '下次跟进',
     nextPlaceholder: '选择日期',
     clearNext: '清除日期',
+    noReminder: {
+      notOwner: '仅写入跟进记录。只有客户归属人能设置提醒。',
+      closed: '仅写入跟进记录。已签约或已流失的客户不再提醒。',
+    },
     inThreeDays: '3 天后',
     inOneWeek: '一周后',
     save: '保存跟进',
