@@ -11,8 +11,8 @@ import { startProxy } from '../support/startServices.js';
 import { createTask } from '../support/taskFixtures.js';
 import { fillField, pressButton, pressControl, pressText } from '../support/userSteps.js';
 
-const VALUES = { phone: '13800138000', name: 'Zhou Yan' };
-const PHONE_ERROR = 'Enter an 11-digit mobile number starting with 1.';
+const FORM_VALUES = { phone: '13800138000', name: 'Zhou Yan' };
+const INVALID_PHONE_MESSAGE = 'Enter an 11-digit mobile number starting with 1.';
 
 let project;
 let manager;
@@ -28,7 +28,7 @@ async function renderForm(options) {
   return app;
 }
 
-async function saveAndReadLead(services, values = VALUES) {
+async function saveAndReadLead(services, values = FORM_VALUES) {
   await submitLeadForm(values);
   await waitForEmptyQueue(services);
   const [lead] = await readProjectLeads(project);
@@ -63,7 +63,7 @@ test('shows each missing value beside its field', async () => {
 
   await pressButton('Save lead');
 
-  expect(await screen.findByText(PHONE_ERROR)).toBeOnTheScreen();
+  expect(await screen.findByText(INVALID_PHONE_MESSAGE)).toBeOnTheScreen();
   expect(screen.getByText("Enter the customer's name.")).toBeOnTheScreen();
 });
 
@@ -72,12 +72,12 @@ test('flags an incomplete phone when the user leaves the field', async () => {
 
   await userEvent.type(await screen.findByLabelText('Phone'), '1380013');
 
-  expect(await screen.findByText(PHONE_ERROR)).toBeOnTheScreen();
+  expect(await screen.findByText(INVALID_PHONE_MESSAGE)).toBeOnTheScreen();
 });
 
 test('asks before closing a filled form', async () => {
   await renderForm();
-  await fillLeadForm(VALUES);
+  await fillLeadForm(FORM_VALUES);
 
   await pressButton('Close');
 
@@ -91,6 +91,13 @@ describe('source task', () => {
     await screen.findByText(task.title);
 
     expect(await saveAndReadLead(services)).toMatchObject({ sourceTaskId: task.id });
+  });
+
+  test('is not asked of a user without tasks', async () => {
+    await renderForm();
+
+    await screen.findByRole('button', { name: 'Save lead' });
+    expect(screen.queryByRole('button', { name: 'Source task' })).toBeNull();
   });
 
   test('can be cleared', async () => {
@@ -169,7 +176,7 @@ describe('failures', () => {
     await renderForm({ portOverrides });
     setMode('down');
 
-    await fillField('Phone', VALUES.phone);
+    await fillField('Phone', FORM_VALUES.phone);
 
     expect(await screen.findByText(/Couldn't check for a duplicate/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save lead' })).toBeEnabled();
@@ -180,14 +187,14 @@ describe('failures', () => {
     await renderForm({ portOverrides, requestTimeoutMs: 1000 });
     setMode('hang');
 
-    await submitLeadForm(VALUES);
+    await submitLeadForm(FORM_VALUES);
 
     expect(screen.getByText('Waiting to upload')).toBeOnTheScreen();
   });
 
   test('a storage failure keeps the form open with its values and an error', async () => {
     const { device } = await renderForm();
-    await fillLeadForm(VALUES);
+    await fillLeadForm(FORM_VALUES);
     jest.spyOn(device.storage, 'multiSet').mockRejectedValueOnce(new Error('SQLITE_FULL'));
 
     await pressButton('Save lead');
@@ -200,7 +207,7 @@ describe('failures', () => {
   test('three taps on Save queue one lead', async () => {
     const { device, services } = await renderForm();
     device.network.setIsOnline(false);
-    await fillLeadForm(VALUES);
+    await fillLeadForm(FORM_VALUES);
     const saveButton = screen.getByRole('button', { name: 'Save lead' });
 
     fireEvent.press(saveButton);

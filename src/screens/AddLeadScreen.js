@@ -71,7 +71,9 @@ export default function AddLeadScreen({ navigation, route }) {
         />
         {existingLead ? <DuplicateLeadCard lead={existingLead} onPress={openExistingLead} /> : null}
         <LeadFields control={control}>
-          <SourceTaskField tasks={tasks} task={task} onChange={selectTask} />
+          {tasks.length > 0 ? (
+            <SourceTaskField tasks={tasks} task={task} onChange={selectTask} />
+          ) : null}
         </LeadFields>
       </View>
       <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />

@@ -1,13 +1,11 @@
 // Add lead. Shifts and leads are saved offline, so the seeded project does not change.
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
+import { clickButton, clickTab } from '../accountSteps.js';
 
 async function openForm({ page, t }) {
-  await page.getByRole('tab', { name: t('tabs.Leads') }).click();
+  await clickTab(page, t('tabs.Leads'));
   await page.getByTestId('lead-row').first().waitFor();
-  await pressButton(page, t('leads:addLead'));
+  await clickButton(page, t('leads:addLead'));
 }
 
 function getField({ page, t }, fieldName) {
@@ -29,7 +27,7 @@ export default [
     async run({ page, capture, t }) {
       await openForm({ page, t });
       await capture('empty');
-      await pressButton(page, t('leads:form.saveLead'));
+      await clickButton(page, t('leads:form.saveLead'));
       await capture('invalid');
       await getField({ page, t }, 'phone').fill('+86 139-0000-2417');
       await page.getByText(t('leads:duplicate.title')).waitFor();
@@ -38,7 +36,7 @@ export default [
       await getField({ page, t }, 'name').fill('Qian Lu');
       await page.getByText(t('leads:duplicate.available')).waitFor();
       await capture('filled');
-      await pressButton(page, t('leads:form.sourceTask'));
+      await clickButton(page, t('leads:form.sourceTask'));
       await capture('tasks');
     },
   },
@@ -47,15 +45,15 @@ export default [
     login: 'prospector',
     async run({ page, capture, t, goOffline }) {
       await openForm({ page, t });
-      await page.getByText(t('leads:form.noTask')).waitFor({ state: 'hidden' });
+      await page.getByText(t('leads:form.sourceTask')).waitFor();
       await goOffline();
       await startShift(page);
       await getField({ page, t }, 'phone').pressSequentially('13800138000');
       await getField({ page, t }, 'name').and(page.locator(':focus')).fill('Qian Lu');
       await capture();
-      await pressButton(page, t('leads:form.saveLead'));
+      await clickButton(page, t('leads:form.saveLead'));
       await capture('saved');
-      await pressButton(page, t('ui:back'));
+      await clickButton(page, t('ui:back'));
       await capture('list');
     },
   },
