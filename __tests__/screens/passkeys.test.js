@@ -28,8 +28,8 @@ beforeEach(async () => {
 });
 
 function setAuthenticatorStatus(status) {
-  const respond = () => ({ status, credential: null });
-  device.passkeys.setAuthenticator({ create: respond, get: respond });
+  const createResponse = () => ({ status, credential: null });
+  device.passkeys.setAuthenticator({ create: createResponse, get: createResponse });
 }
 
 async function registerPasskey() {
@@ -127,6 +127,14 @@ describe('the Passkeys screen', () => {
     await pressButton('Add a passkey');
 
     expect(await screen.findByText('Not used yet')).toBeOnTheScreen();
+  });
+
+  test("dates a passkey in the app's day-first format", async () => {
+    await registerPasskey();
+
+    await openPasskeys();
+
+    expect(await screen.findByText(/^Added \d{1,2} \w{3} \d{4}$/)).toBeOnTheScreen();
   });
 
   test('says when the phone already has a passkey', async () => {

@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { formatPhone } from '../../domain/phone.js';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time.js';
 import { enterSentCode, submitPhone } from '../support/accountSteps.js';
 import { fetchSentCode, requestCode, updateFields } from '../support/accountFixtures.js';
@@ -26,7 +27,7 @@ async function openCodeScreen(options) {
   return app;
 }
 
-async function enterWrongCode() {
+async function enterIncorrectCode() {
   const sentCode = await fetchSentCode(phone);
   await fillField('Verification code', sentCode === '000000' ? '111111' : '000000');
 }
@@ -39,6 +40,14 @@ describe('the mobile number', () => {
     await enterSentCode(phone);
 
     expect(await screen.findByLabelText('Your name')).toBeOnTheScreen();
+  });
+
+  test('is grouped as it is typed', async () => {
+    await renderApp();
+
+    await userEvent.type(await screen.findByLabelText('Mobile number'), '13800138000');
+
+    expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue('138 0013 8000');
   });
 
   test('is refused when it is too short', async () => {
@@ -97,7 +106,7 @@ describe('the mobile number', () => {
 
     await pressButton('Change number');
 
-    expect(await screen.findByLabelText('Mobile number')).toHaveDisplayValue(phone);
+    expect(await screen.findByLabelText('Mobile number')).toHaveDisplayValue(formatPhone(phone));
   });
 });
 
@@ -105,7 +114,7 @@ describe('the code', () => {
   test('is cleared when it is wrong, with the number of tries left', async () => {
     await openCodeScreen();
 
-    await enterWrongCode();
+    await enterIncorrectCode();
 
     expect(await screen.findByText("That code isn't right. Tries left: 4.")).toBeOnTheScreen();
     expect(screen.getByLabelText('Verification code')).toHaveDisplayValue('');
@@ -115,7 +124,7 @@ describe('the code', () => {
     await openCodeScreen();
     await updateFields(`phoneCodes/${phone}`, { remainingAttemptCount: 1 });
 
-    await enterWrongCode();
+    await enterIncorrectCode();
 
     expect(await screen.findByText(/Too many wrong tries/)).toBeOnTheScreen();
   });

@@ -25,7 +25,7 @@ export default function PasskeysScreen({ navigation }) {
 
   function renderList() {
     if (isLoading) return <SkeletonRows count={2} />;
-    if (error) return <LoadError error={error} onRetry={retry} />;
+    if (error) return <LoadError isCompact error={error} onRetry={retry} />;
     if (passkeys.length === 0) {
       return (
         <EmptyState

@@ -1,8 +1,10 @@
 // The first screen: request a code for a mobile number, or sign in with a passkey.
 
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { formatPhoneInput } from '../../domain/phoneInput.js';
 import ServerActionButton from '../components/app/ServerActionButton.js';
 import BrandBar from '../components/auth/BrandBar.js';
 import OrDivider from '../components/auth/OrDivider.js';
@@ -32,6 +34,10 @@ export default function SignInScreen({ navigation }) {
   const { control, requestCode, signInWithPasskey } = useSignIn({
     onCodeRequested: (codeRequest) => navigation.navigate('PhoneCode', codeRequest),
   });
+  const { value: phoneText, onChange: setPhoneText } = useController({
+    control,
+    name: 'phone',
+  }).field;
 
   return (
     <Screen isScrollable header={<BrandBar />} contentStyle={styles.content}>
@@ -52,6 +58,7 @@ export default function SignInScreen({ navigation }) {
         autoComplete="tel"
         returnKeyType="send"
         inputAccessoryViewButtonLabel={t('signIn.sendCode')}
+        onChangeText={(text) => setPhoneText(formatPhoneInput(text, phoneText))}
         onSubmitEditing={() => requestCode.run()}
       />
       <ServerActionButton action={requestCode} label={t('signIn.sendCode')} />

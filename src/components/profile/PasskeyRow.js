@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 
 import AppText from '../ui/AppText.js';
@@ -6,13 +7,12 @@ import IconCircle from '../ui/IconCircle.js';
 import Row from '../ui/Row.js';
 
 export default function PasskeyRow({ passkey, onRemove }) {
-  const { t, i18n } = useTranslation('profile');
+  const { t } = useTranslation('profile');
   const { deviceName, createdAt, lastUsedAt } = passkey;
 
   // A user without a team has no project, so these dates are in the phone's time zone.
   function formatDate(timestampMs) {
-    const options = { year: 'numeric', month: 'short', day: 'numeric' };
-    return new Date(timestampMs).toLocaleDateString(i18n.language, options);
+    return format(timestampMs, t('common:patterns.dateWithYear'));
   }
 
   return (
