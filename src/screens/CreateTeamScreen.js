@@ -24,8 +24,10 @@ export default function CreateTeamScreen() {
     if (isLoading) {
       return (
         <>
-          <Skeleton height={60} style={styles.field} />
-          <Skeleton height={60} style={styles.field} />
+          <Skeleton width="30%" style={styles.label} />
+          <Skeleton height={36} />
+          <Skeleton width="30%" style={styles.label} />
+          <Skeleton height={36} />
         </>
       );
     }
@@ -48,5 +50,5 @@ export default function CreateTeamScreen() {
 }
 
 const createStyles = ({ spacing }) => ({
-  field: { marginTop: spacing.field },
+  label: { marginTop: spacing.field, marginBottom: spacing.md },
 });

@@ -23,7 +23,7 @@ export default function InviteRefusalSheet({ onClose }) {
       isOpen
       title={t('join.refusalTitle')}
       message={t(refusalKey, { teamName: profile.teamName })}
-      footer={<Button variant="outline" label={t('common:actions.done')} onPress={onClose} />}
+      footer={<Button variant="outline" label={t('ui:close')} onPress={onClose} />}
       onClose={onClose}
     />
   );

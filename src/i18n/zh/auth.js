@@ -20,7 +20,7 @@ export default {
   },
   name: {
     headline: '怎么<accent>称呼</accent>你？',
-    subtitle: '姓名会显示在客户、地图和排行榜中。',
+    subtitle: '姓名会显示在客户记录、地图和排行榜中。',
     label: '你的姓名',
     placeholder: '真实姓名',
     submit: '继续',
@@ -28,7 +28,7 @@ export default {
   loadingAccount: '正在加载账号',
   passkeyOffer: {
     title: '下次登录免验证码',
-    message: '创建通行密钥后，用指纹、面容或锁屏密码即可登录。',
+    message: '有了通行密钥，可用指纹、面容或锁屏密码登录。',
     accept: '创建通行密钥',
     decline: '暂不',
   },

@@ -43,7 +43,7 @@ export default {
   },
   privacy: {
     title: 'Footfall 会记录什么',
-    headline: '会<accent>记录</accent>什么',
+    headline: '哪些信息会被<accent>记录</accent>',
     subtitle: '未出勤时，绝不读取你的位置。',
     visibleTo: '谁能看到',
     keptFor: '保存期限',
