@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { HOUR_MS } from '../../domain/time.js';
-import { createStaffedProject } from '../support/fixtures.js';
+import { createStaffedProject, createTeam } from '../support/fixtures.js';
 import { dragMarker } from '../support/mapSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { startShift } from '../support/shiftSteps.js';
@@ -108,6 +108,17 @@ describe('a new task', () => {
     await screen.findByText('Uploaded');
     const [checkIn] = await readProjectDocuments('checkIns', project);
     expect(checkIn.distanceM).toBeLessThan(5);
+  });
+
+  test('offers the invite when the team has nobody to assign', async () => {
+    await renderApp({ user: (await createTeam(project)).manager });
+    await pressButton('All tasks');
+    await fillDetailsAndArea();
+    await goToNextStep('Assignees');
+
+    await pressButton('Invite staff');
+
+    expect(await screen.findByRole('button', { name: 'Copy code' })).toBeOnTheScreen();
   });
 
   test('cannot be assigned offline, and says why', async () => {

@@ -9,6 +9,9 @@ import Field from '../ui/Field.js';
 import Icon from '../ui/Icon.js';
 import Touchable from '../ui/Touchable.js';
 
+// The action label covers the bottom of the map.
+const MAP_PADDING = { top: 0, right: 0, bottom: 40, left: 0 };
+
 /** The preview fits `points` and draws `children`, which are map layers. */
 export default function LocationField({
   points,
@@ -27,7 +30,12 @@ export default function LocationField({
         onPress={onPress}
         style={[styles.frame, { height }, Boolean(fieldProps.error) && styles.invalid]}
       >
-        <AppMap isInteractive={false} initialPoints={points} testID="location-preview">
+        <AppMap
+          isInteractive={false}
+          initialPoints={points}
+          padding={MAP_PADDING}
+          testID="location-preview"
+        >
           {children}
         </AppMap>
         <View style={styles.action}>

@@ -29,7 +29,7 @@ export default {
     },
     team: 'Team',
     allTeams: 'All teams',
-    groups: { today: 'Today', upcoming: 'Upcoming', past: 'Past', accounts: 'Major accounts' },
+    groups: { today: 'Today', upcoming: 'Upcoming', past: 'Past', accounts: 'Accounts' },
   },
   empty: {
     today: {
@@ -115,7 +115,7 @@ export default {
     title: 'Title',
     titlePlaceholder: 'Street, mall or event',
     mode: 'Mode',
-    modeCaptions: { route: 'Walk an area', checkin: 'Photo at a fixed point' },
+    modeCaptions: { route: 'Walk an area', checkin: 'Photo at a point' },
     leadTarget: 'Lead target per person',
     leadTargetHint: 'Use 0 for no target.',
     start: 'Starts',
@@ -126,7 +126,7 @@ export default {
     selectAll: 'Select all',
     selectNone: 'Clear',
     noMembersTitle: 'No one to assign yet',
-    noMembersMessage: 'Share your team invite from Home. People appear here as they join.',
+    noMembersMessage: 'People appear here as they join.',
   },
   area: {
     title: 'Task area',
@@ -141,7 +141,7 @@ export default {
     pin: 'Pin',
     hints: {
       polygon: 'Tap the corners of the area in order.',
-      moveVertex: 'Tap to add a corner. Hold one to drag it.',
+      moveVertex: 'Hold a corner to drag it.',
       circle: 'Tap the map to place the point.',
       vertexLimit: "That's the most corners an area can have.",
     },
@@ -166,7 +166,7 @@ export default {
     save: 'Save account',
     placePin: 'Place the pin',
     movePin: 'Move the pin',
-    pinHint: "Tap the company's entrance on the map.",
+    pinHint: "Tap the company's entrance.",
     pinMapLabel: 'Company location map',
     useOwnPosition: 'Put the pin where I am',
   },

@@ -66,7 +66,7 @@ export default {
     taskFinished: '任务已完成，不能再打卡。',
     taskCancelled: '任务已取消，不能再打卡。',
     notAssigned: '你已不是这个任务的执行人。',
-    notCheckInTask: '任务已改为轨迹方式，无需打卡。',
+    notCheckInTask: '任务已改为轨迹拓客，无需打卡。',
     taskRescheduled: '任务时间已修改，这次打卡不在新的时间段内。',
     taskMoved: '打卡点或半径已修改，这次打卡不在新的范围内。',
     clockAhead: '手机时间似乎偏快，请改为自动设置后重新打卡。',

@@ -1,5 +1,5 @@
 export default {
-  kinds: { route: '轨迹', checkin: '定点打卡', account: '大客户' },
+  kinds: { route: '轨迹拓客', checkin: '定点打卡', account: '大客户' },
   phases: {
     upcoming: '未开始',
     active: '进行中',
@@ -47,7 +47,7 @@ export default {
     },
     accounts: {
       title: '还没有大客户',
-      own: '添加有团购潜力的单位，集中管理它的客户。',
+      own: '添加有团购潜力的单位，集中管理客户。',
       team: '拓客专员添加的单位会显示在这里。',
     },
   },
@@ -123,12 +123,12 @@ export default {
     selectAll: '全选',
     selectNone: '清空',
     noMembersTitle: '还没有可派的成员',
-    noMembersMessage: '请在首页分享团队邀请，成员加入后会显示在这里。',
+    noMembersMessage: '成员加入后会显示在这里。',
   },
   area: {
     title: '任务区域',
     shape: '区域形状',
-    shapes: { polygon: '手绘区域', circle: '定点加半径' },
+    shapes: { polygon: '手绘区域', circle: '圆形范围' },
     choose: '在地图上选择',
     change: '在地图上修改',
     mapLabel: '任务区域地图',

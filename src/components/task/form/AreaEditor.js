@@ -14,6 +14,8 @@ import AreaDraftLayer from './AreaDraftLayer.js';
 import RadiusSlider from './RadiusSlider.js';
 
 const SHAPES = ['polygon', 'circle'];
+// Keeps the corners of an existing area clear of the hint and the buttons.
+const MAP_PADDING = { top: 56, right: 44, bottom: 0, left: 0 };
 
 export default function AreaEditor({ location, canDrawPolygon, onChange, onClose }) {
   const { t } = useTranslation('tasks');
@@ -95,6 +97,7 @@ export default function AreaEditor({ location, canDrawPolygon, onChange, onClose
     >
       <AppMap
         initialPoints={extentPoints}
+        padding={MAP_PADDING}
         accessibilityLabel={t('area.mapLabel')}
         onPress={handleMapPress}
       >

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { xor } from 'es-toolkit/array/xor';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ import TextLink from '../../ui/TextLink.js';
 
 export default function AssigneesStep({ control, candidates }) {
   const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
   const { field, fieldState } = useController({ control, name: 'assigneeIds' });
   const { value: assigneeIds, onChange } = field;
   const { members, isLoading, error, retry } = candidates;
@@ -23,9 +25,13 @@ export default function AssigneesStep({ control, candidates }) {
   if (members.length === 0) {
     return (
       <EmptyState
+        isCompact
         illustration="team"
         title={t('form.noMembersTitle')}
         message={t('form.noMembersMessage')}
+        actionLabel={t('team:invite.action')}
+        actionIcon="qr-code-outline"
+        onAction={() => navigation.navigate('Invite')}
       />
     );
   }

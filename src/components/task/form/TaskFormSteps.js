@@ -56,10 +56,11 @@ export default function TaskFormSteps({ form, isEditing, onOpenAreaEditor }) {
   );
   const footer = (
     <>
-      {isOnline ? null : (
+      {isOnline ? (
+        <ErrorText message={getErrorMessage(t, submission.error)} />
+      ) : (
         <Banner tone="warning" icon="cloud-offline-outline" message={t('common:needsConnection')} />
       )}
-      <ErrorText message={getErrorMessage(t, submission.error)} />
       <ButtonRow>
         {stepIndex > 0 ? (
           <Button
