@@ -169,6 +169,15 @@ describe('task list', () => {
     expect(screen.queryByText('Riverside')).toBeNull();
   });
 
+  test("shows a director each task's team", async () => {
+    await createTaskOnDay(0, 'Riverside');
+    await renderApp({ user: await createDirector(project) });
+
+    await pressButton('Project tasks');
+
+    expect(await screen.findByText(/^East Team · .* · Li Na$/)).toBeOnTheScreen();
+  });
+
   test("shows a manager each task's results", async () => {
     const sourceTask = await createTaskOnDay(0, 'Riverside');
     await createLead(prospector, { sourceTask, intention: 'A', visitedAt: Date.now() });
@@ -220,6 +229,16 @@ describe("a manager's Task detail", () => {
     await pressButton(/Li Na/);
 
     expect(await screen.findByTestId('map-details')).toHaveTextContent(/Li Na/);
+  });
+
+  test("omits the upload status of a member's check-in", async () => {
+    const task = await createTask(manager, [prospector]);
+    await createCheckIn(prospector, task);
+
+    await openTaskAsManager(task);
+
+    await screen.findByText(/80 m from the point/);
+    expect(screen.queryByText('Uploaded')).toBeNull();
   });
 
   test("opens a check-in's full photo", async () => {

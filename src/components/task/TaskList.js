@@ -6,6 +6,7 @@ import { useSession } from '../../context/SessionContext.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import { useTaskList } from '../../hooks/useTaskList.js';
 import { useOwnTaskResults } from '../../hooks/useTaskResults.js';
+import { useTeams } from '../../hooks/useTeams.js';
 import LoadError from '../app/LoadError.js';
 import SkeletonRows from '../ui/SkeletonRows.js';
 import NoTasks from './NoTasks.js';
@@ -20,13 +21,16 @@ export default function TaskList({ group, scope, emptyAction }) {
   const { role } = useSession().profile;
   const { tasks, isLoading, error, loadMore, retry } = useTaskList({ group, scope });
   const getResults = useOwnTaskResults();
+  const { teams } = useTeams();
   const isEmpty = tasks.length === 0;
 
   function renderTask({ item: task }) {
     if (role === 'prospector') {
       return <OwnTaskRow task={task} leadCount={getResults(task.id).leadCount} />;
     }
-    return group === 'upcoming' ? <TaskProgressRow task={task} /> : <TaskResultsRow task={task} />;
+    const TeamRow = group === 'upcoming' ? TaskProgressRow : TaskResultsRow;
+    const team = scope.teamId ? null : teams.find(({ id }) => id === task.teamId);
+    return <TeamRow task={task} teamName={team?.name} />;
   }
 
   function renderStatus() {

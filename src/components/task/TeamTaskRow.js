@@ -11,11 +11,12 @@ import Skeleton from '../ui/Skeleton.js';
 import TaskRow from './TaskRow.js';
 import { formatTaskWindow, joinCaption } from './taskPresentation.js';
 
-function TeamTaskRow({ task, leadCount = null, children }) {
+function TeamTaskRow({ task, teamName, leadCount = null, children }) {
   const { t } = useTranslation('tasks');
   const formatters = useFormatters();
   const count = task.assigneeNames.length;
   const caption = joinCaption([
+    teamName,
     isMajorAccount(task) ? t('kinds.account') : formatTaskWindow(task, formatters),
     count === 1 ? task.assigneeNames[0] : t('assigneeCount', { count }),
     task.status === 'done' && t('phases.done'),
@@ -28,8 +29,8 @@ function TeamTaskRow({ task, leadCount = null, children }) {
   );
 }
 
-export function TaskProgressRow({ task }) {
-  return <TeamTaskRow task={task} leadCount={useTaskLeadCount(task)} />;
+export function TaskProgressRow({ task, teamName }) {
+  return <TeamTaskRow task={task} teamName={teamName} leadCount={useTaskLeadCount(task)} />;
 }
 
 function ResultsSummary({ results, error }) {
@@ -49,11 +50,11 @@ function ResultsSummary({ results, error }) {
   );
 }
 
-export function TaskResultsRow({ task }) {
+export function TaskResultsRow({ task, teamName }) {
   const { results, error } = useTeamTaskResults(task);
 
   return (
-    <TeamTaskRow task={task} leadCount={results?.leadCount}>
+    <TeamTaskRow task={task} teamName={teamName} leadCount={results?.leadCount}>
       {results?.leadCount === 0 ? null : <ResultsSummary results={results} error={error} />}
     </TeamTaskRow>
   );

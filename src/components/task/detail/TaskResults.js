@@ -7,6 +7,7 @@ import { calculateQualifiedPercent, calculateTeamTarget } from '../../../../doma
 import { useTheme } from '../../../context/ThemeContext.js';
 import { useStyles } from '../../../hooks/useStyles.js';
 import { useOwnTaskResults, useTeamTaskResults } from '../../../hooks/useTaskResults.js';
+import { preventLineBreaks } from '../../../utils/preventLineBreaks.js';
 import LoadError from '../../app/LoadError.js';
 import { UNKNOWN_VALUE } from '../../performance/metrics.js';
 import AppText from '../../ui/AppText.js';
@@ -28,9 +29,9 @@ function ResultsCard({ results, target }) {
       <StatRow
         items={[
           { label: t('common:metrics.leadCount'), value: leadCount },
-          { label: t('results.qualifiedShare'), value: qualifiedShare },
           { label: t('common:metrics.visitCount'), value: visitCount },
           { label: t('common:metrics.signingCount'), value: signingCount },
+          { label: preventLineBreaks(t('results.qualifiedShare')), value: qualifiedShare },
         ]}
       />
       {target > 0 ? (
