@@ -1,11 +1,15 @@
+import { noop } from 'es-toolkit/function';
+
 import { readDocument } from '../../functions/src/database.js';
 import { getMembershipFields } from '../../functions/src/teams/membership.js';
 import {
   createProject,
+  createSignInToken,
   createStaffedProject,
   createTeam,
   saveDocument,
 } from '../support/fixtures.js';
+import { createLead } from '../support/leadFixtures.js';
 import {
   addFollowUp,
   addLead,
@@ -135,4 +139,16 @@ describe('a shift that was rejected after a removal', () => {
 
     expect(getQueueItems(services)[0].rejection.reason).toBe('queue:noAccess');
   });
+});
+
+test('a lead that is denied before the profile has loaded stays pending', async () => {
+  await addLead(services, { phone: (await createLead(prospector)).phone });
+  await services.session.signOut();
+  jest.spyOn(services.listeners, 'listenToDocument').mockReturnValue(noop);
+  services.device.network.setIsOnline(true);
+
+  await services.session.signInWithToken(await createSignInToken(prospector));
+  await services.queue.flush();
+
+  expect(getQueueItems(services)).toMatchObject([{ uploaded: false, rejection: null }]);
 });

@@ -104,9 +104,12 @@ export function createQueueService({ storage, clock, session, connection, handle
       },
       async markRejected(items, rejection) {
         await assertAuthenticatedAs(userId);
-        // The denial can result from the previous credentials or team.
-        if (openCount !== initialOpenCount) throw new Error(`Access of userId ${userId} changed`);
-        const hasAccess = hasUploadAccess(items[0], session.store.getState().profile);
+        const { profile } = session.store.getState();
+        // The denial can result from the previous credentials or team. A new profile flushes again.
+        if (profile === null || openCount !== initialOpenCount) {
+          throw new Error(`Access of userId ${userId} changed or is not known yet`);
+        }
+        const hasAccess = hasUploadAccess(items[0], profile);
         await userItems.setRejection(items, hasAccess ? rejection : NO_ACCESS_REJECTION);
         rejectionCount += 1;
       },
