@@ -12,6 +12,8 @@ import IconButton from '../components/ui/IconButton.js';
 import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
 import { useSession } from '../context/SessionContext.js';
+import { useIsLargeText } from '../hooks/useIsLargeText.js';
+import { useIsKeyboardVisible } from '../hooks/useKeyboard.js';
 import { useLeadFilter } from '../hooks/useLeadFilter.js';
 import { useLeadList } from '../hooks/useLeadList.js';
 import { useStyles } from '../hooks/useStyles.js';
@@ -23,6 +25,8 @@ export default function LeadListScreen({ navigation }) {
   const { filter, isFiltered, clearCount, setSearchText, changeFilter, clearFilter } =
     useLeadFilter();
   const list = useLeadList(filter);
+  const isLargeText = useIsLargeText();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isSupervisor = profile.role !== 'prospector';
   const isServerSearch = filter.scope.userId !== profile.id;
   const addLead = profile.role === 'director' ? null : () => navigation.navigate('AddLead');
@@ -41,7 +45,7 @@ export default function LeadListScreen({ navigation }) {
             ) : null}
           </>
         }
-        style={styles.heading}
+        style={isLargeText && isKeyboardVisible ? styles.hiddenHeading : styles.heading}
       />
       <LeadSearchField
         key={clearCount}
@@ -80,5 +84,7 @@ export default function LeadListScreen({ navigation }) {
 
 const createStyles = ({ spacing }) => ({
   heading: { marginBottom: 10 },
+  // Between a heading in large text and the keyboard, no search result would be visible.
+  hiddenHeading: { display: 'none' },
   search: { marginBottom: spacing.sm },
 });
