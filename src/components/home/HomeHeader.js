@@ -25,7 +25,7 @@ export default function HomeHeader() {
 
   return (
     <ScreenHeader
-      overline={`${profile.teamName ?? project.name} · ${formatWeekdayDate(today.startAt)}`}
+      overline={`${profile.teamName ?? project.name} · ${preventLineBreaks(formatWeekdayDate(today.startAt))}`}
       headline={name ? t(`header.${dayPeriod}`) : t(`header.withoutName.${dayPeriod}`)}
       accentText={name && preventLineBreaks(name)}
       trailing={
