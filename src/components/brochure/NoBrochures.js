@@ -11,15 +11,17 @@ import SkeletonRows from '../ui/SkeletonRows.js';
 export default function NoBrochures({ status: { isLoading, error, retry }, isCompact }) {
   const { t } = useTranslation('brochures');
   const { profile } = useSession();
+  const canAdd = canAddBrochure(profile);
 
   if (isLoading) return <SkeletonRows count={2} />;
-  if (error) return <LoadError isCompact={isCompact} error={error} onRetry={retry} />;
+  // The full-size Retry button would compete with the accent "Add brochure" button.
+  if (error) return <LoadError isCompact={isCompact || canAdd} error={error} onRetry={retry} />;
   return (
     <EmptyState
       isCompact={isCompact}
       illustration="document"
       title={t('empty.title')}
-      message={t(canAddBrochure(profile) ? 'empty.managerMessage' : 'empty.message')}
+      message={t(canAdd ? 'empty.managerMessage' : 'empty.message')}
     />
   );
 }
