@@ -1,16 +1,18 @@
 // The brochure list and the PDF viewer. The upload is stalled, so the seed does not change.
 
-const TITLE = 'Floor plans and prices';
+import { createBrochure } from '../../../__tests__/support/brochureFixtures.js';
+import { createStaffedProject } from '../../../__tests__/support/fixtures.js';
+import { getDatabase } from '../../../functions/src/database.js';
+import { clickButton } from '../accountSteps.js';
+import { waitForText } from '../taskSteps.js';
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
+const BROCHURE_TITLE = 'Floor plans and prices';
 
 async function addFile({ page, t }, file) {
   await page.evaluate(({ name, text }) => {
     window.footfall.device.pickers.setNextFile({ name, bytes: new TextEncoder().encode(text) });
   }, file);
-  await pressButton(page, t('brochures:upload.add'));
+  await clickButton(page, t('brochures:upload.add'));
 }
 
 export default [
@@ -27,24 +29,24 @@ export default [
       stallBackend,
       restoreBackend,
     }) {
-      await page.getByText(TITLE).waitFor();
+      await page.getByText(BROCHURE_TITLE).waitFor();
       await goOffline();
-      await pressButton(page, TITLE);
+      await clickButton(page, BROCHURE_TITLE);
       await capture('offline');
       await goOnline();
       await failBackend('chunks');
-      await pressButton(page, t('ui:retry'));
+      await clickButton(page, t('ui:retry'));
       await page.getByRole('button', { name: t('ui:retry') }).waitFor();
       await capture('error');
       await restoreBackend();
       await stallBackend('chunks');
-      await pressButton(page, t('ui:retry'));
+      await clickButton(page, t('ui:retry'));
       await capture('downloading');
       await restoreBackend();
       await page.getByTestId('pdf-view').waitFor();
       await capture();
-      await pressButton(page, t('ui:close'));
-      await page.getByText(TITLE).first().scrollIntoViewIfNeeded();
+      await clickButton(page, t('ui:close'));
+      await page.getByText(BROCHURE_TITLE).first().scrollIntoViewIfNeeded();
       await capture('home');
     },
   },
@@ -52,15 +54,55 @@ export default [
     name: 'manager',
     login: 'manager',
     async run({ page, capture, t, stallBackend }) {
-      await pressButton(page, t('brochures:manage'));
-      await pressButton(page, t('brochures:remove.action', { title: TITLE }));
+      await clickButton(page, t('brochures:manage'));
+      await clickButton(page, t('brochures:remove.action', { title: BROCHURE_TITLE }));
       await capture('remove');
-      await pressButton(page, t('ui:cancel'));
+      await clickButton(page, t('ui:cancel'));
       await addFile({ page, t }, { name: 'January prices.pdf', text: 'Unit,Price' });
       await capture('refused');
       await stallBackend(':commit');
       await addFile({ page, t }, { name: 'January prices.pdf', text: '%PDF-1.7' });
       await capture('uploading');
+    },
+  },
+  {
+    name: 'removed',
+    login: null,
+    async run({ page, capture, t, signIn }) {
+      const { manager } = await createStaffedProject();
+      const brochure = await createBrochure(manager);
+      await signIn(manager);
+      await clickButton(page, t('brochures:manage'));
+      await clickButton(page, brochure.title);
+      await page.getByTestId('pdf-view').waitFor();
+      await getDatabase().doc(`attachments/${brochure.id}`).delete();
+      await waitForText(page, t('brochures:viewer.removedTitle'));
+      await capture();
+      await clickButton(page, t('ui:close'));
+      await capture('empty list');
+    },
+  },
+  {
+    name: 'loading',
+    login: null,
+    async run({ page, capture, t, signIn, stallBackend, goOffline }) {
+      await stallBackend('collectionId');
+      await signIn('manager');
+      await clickButton(page, t('brochures:manage'));
+      await capture();
+      await goOffline();
+      await capture('offline');
+    },
+  },
+  {
+    name: 'error',
+    login: null,
+    async run({ page, capture, t, signIn, failBackend }) {
+      await failBackend('collectionId');
+      await signIn('manager');
+      await clickButton(page, t('brochures:manage'));
+      await waitForText(page, t('loadError.title'));
+      await capture();
     },
   },
 ];

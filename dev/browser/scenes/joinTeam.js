@@ -1,5 +1,11 @@
 import { createProject, createUser } from '../../../__tests__/support/fixtures.js';
-import { clickButton } from '../accountSteps.js';
+import { clickButton, clickTab } from '../accountSteps.js';
+
+async function openInvite({ page, t }) {
+  await clickTab(page, t('tabs.Profile'));
+  await clickButton(page, t('profile:team'));
+  await clickButton(page, t('team:invite.action'));
+}
 
 export default [
   {
@@ -69,15 +75,37 @@ export default [
   {
     name: 'createError',
     login: null,
-    async run({ capture, signIn, failBackend }) {
+    async run({ capture, signIn, failBackend, goOffline }) {
       await failBackend('batchGet');
       await signIn('teamlessManager');
       await capture();
+      await goOffline();
+      await capture('offline');
     },
   },
   {
     name: 'createWithoutGrant',
     login: () => createUser({ role: 'manager' }),
     run: ({ capture }) => capture(),
+  },
+  {
+    name: 'inviteLoading',
+    login: null,
+    async run({ page, capture, t, signIn, stallBackend }) {
+      await stallBackend('teams');
+      await signIn('manager');
+      await openInvite({ page, t });
+      await capture();
+    },
+  },
+  {
+    name: 'inviteError',
+    login: null,
+    async run({ page, capture, t, signIn, failBackend }) {
+      await failBackend('teams');
+      await signIn('manager');
+      await openInvite({ page, t });
+      await capture();
+    },
   },
 ];

@@ -1,8 +1,12 @@
 // Lead detail, its sheets, and Edit lead.
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
+import { setErpFailureMode } from '../../../__tests__/support/erpClient.js';
+import { createStaffedProject } from '../../../__tests__/support/fixtures.js';
+import { createLead } from '../../../__tests__/support/leadFixtures.js';
+import { clickButton } from '../accountSteps.js';
+import { scrollToText, waitForText } from '../taskSteps.js';
+
+const ERP_REFUSAL = { type: 'status', status: 422, message: 'Customer is registered to an agency' };
 
 function waitForTimeline({ page, t }) {
   return page
@@ -21,17 +25,18 @@ export default [
       await waitForTimeline({ page, t });
       await capture();
       await goOffline();
-      await pressButton(page, t('leads:addFollowUp'));
+      await clickButton(page, t('leads:addFollowUp'));
       await capture('empty follow-up');
       await page.getByRole('textbox').fill('Comparing the 118 m² and 132 m² layouts.');
-      await pressButton(page, t('leads:followUp.inThreeDays'));
+      await clickButton(page, t('leads:followUp.inThreeDays'));
       await capture('follow-up');
-      await pressButton(page, t('leads:followUp.save'));
-      await page.getByText(t('leads:form.sourceTask')).scrollIntoViewIfNeeded();
+      await clickButton(page, t('leads:followUp.save'));
+      await waitForText(page, t('uploadState.pending'));
+      await scrollToText(page, t('leads:timeline.title'));
       await capture('queued');
-      await pressButton(page, t('leads:detail.more'));
+      await clickButton(page, t('leads:detail.more'));
       await capture('menu');
-      await pressButton(page, t('leads:menu.edit'));
+      await clickButton(page, t('leads:menu.edit'));
       await capture('edit');
     },
   },
@@ -40,11 +45,11 @@ export default [
     login: 'prospector',
     async run({ page, capture, t, openLink, goOffline }) {
       await openLink('footfall://leads/zhou-yan');
-      await pressButton(page, t('leads:detail.more'));
+      await clickButton(page, t('leads:detail.more'));
       await goOffline();
-      await pressButton(page, t('leads:menu.delete'));
+      await clickButton(page, t('leads:menu.delete'));
       await capture();
-      await pressButton(page, t('leads:menu.confirmDelete'));
+      await clickButton(page, t('leads:menu.confirmDelete'));
       await page.getByRole('tab').first().waitFor();
       await openLink('footfall://leads/zhou-yan');
       await capture('done');
@@ -55,17 +60,48 @@ export default [
   {
     name: 'manager',
     login: 'manager',
-    async run({ page, capture, t, openLink, stallBackend, restoreBackend, failBackend }) {
+    async run({ page, capture, t, openLink, stallBackend, restoreBackend }) {
       await stallBackend('wu-lei');
       await openLink('footfall://leads/wu-lei');
       await capture('loading');
       await restoreBackend();
       await waitForTimeline({ page, t });
       await capture();
-      await failBackend('unknown-lead');
-      await openLink('footfall://leads/unknown-lead');
-      await page.getByRole('heading', { name: t('loadError.title') }).waitFor();
+      await openLink('footfall://leads/chen-jing');
+      await waitForText(page, 'Chen Jing');
+      await clickButton(page, t('leads:addFollowUp'));
+      await capture('follow-up');
+    },
+  },
+  {
+    name: 'erpRefusal',
+    login: null,
+    async run({ page, capture, t, signIn, openLink }) {
+      const { project, prospector } = await createStaffedProject();
+      await setErpFailureMode(project, ERP_REFUSAL);
+      const lead = await createLead(prospector, {
+        name: 'Alexandria Featherstonehaugh',
+        sourcePoint: null,
+      });
+      await signIn(prospector);
+      await openLink(`footfall://leads/${lead.id}`);
+      await waitForText(page, t('leads:detail.erpRefused'));
+      await capture();
+    },
+  },
+  {
+    name: 'unavailable',
+    login: 'newMember',
+    async run({ page, capture, t, openLink, failBackend, goOffline }) {
+      await openLink('footfall://leads/missing-lead');
+      await waitForText(page, t('leads:detail.missingTitle'));
+      await capture('missing');
+      await failBackend('failing-lead');
+      await openLink('footfall://leads/failing-lead');
+      await waitForText(page, t('loadError.title'));
       await capture('error');
+      await goOffline();
+      await capture('offline');
     },
   },
 ];

@@ -1,13 +1,14 @@
 // The Leads tab for each role and in each state.
 
+import { clickTab } from '../accountSteps.js';
+import { pressButton } from '../taskSteps.js';
+
 const SCROLL_STEP_COUNT = 15;
+const SCROLL_STEP_PX = 2000;
+const SCROLL_DELAY_MS = 300;
 
 function openList({ page, t }) {
-  return page.getByRole('tab', { name: t('tabs.Leads') }).click();
-}
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
+  return clickTab(page, t('tabs.Leads'));
 }
 
 function waitForCount({ page, t }) {
@@ -18,8 +19,8 @@ async function scrollToLastPage(page) {
   const list = page.getByTestId('lead-list');
   await list.hover();
   for (let step = 0; step < SCROLL_STEP_COUNT; step += 1) {
-    await page.mouse.wheel(0, 2000);
-    await page.waitForTimeout(300);
+    await page.mouse.wheel(0, SCROLL_STEP_PX);
+    await page.waitForTimeout(SCROLL_DELAY_MS);
   }
   await list.getByRole('progressbar').waitFor({ state: 'detached' });
 }

@@ -63,6 +63,22 @@ export default [
     },
   },
   {
+    name: 'loading',
+    login: null,
+    async run({ page, capture, t, signIn, stallBackend, goOffline }) {
+      await stallBackend('collectionId');
+      await signIn('newMember');
+      await clickTab(page, t('tabs.Profile'));
+      await capture();
+      await clickButton(page, t('profile:passkeys.title'));
+      await capture('passkeys');
+      await goOffline();
+      await capture('passkeys offline');
+      await clickButton(page, t('ui:back'));
+      await capture('offline');
+    },
+  },
+  {
     name: 'error',
     login: null,
     async run({ page, capture, t, signIn, failBackend }) {

@@ -1,5 +1,37 @@
 // Follow-ups due, news, and the sheets that follow a call.
 
+import { createStaffedProject, createUniqueId } from '../../../__tests__/support/fixtures.js';
+import { buildTestLead } from '../../../__tests__/support/leadFixtures.js';
+import { DAY_MS } from '../../../domain/time.js';
+import { clickButton } from '../accountSteps.js';
+import { scrollToText } from '../taskSteps.js';
+
+/** Home links to the list only while a follow-up is planned, so one is queued and then cleared. */
+async function captureWithoutServerLeads({ page, capture, t, signIn, stallBackend }) {
+  const { prospector } = await createStaffedProject();
+  const lead = { ...buildTestLead(prospector), sourceTask: null, sourcePoint: null };
+  const followUp = {
+    id: createUniqueId(),
+    leadId: lead.id,
+    method: 'call',
+    note: 'Send floor plans',
+    nextAt: Date.now() + DAY_MS,
+  };
+  await stallBackend('documents:commit');
+  await signIn(prospector);
+  await scrollToText(page, t('reminders:due.title'));
+  await capture('home');
+  await page.evaluate((values) => window.footfall.services.leads.addLead(values), lead);
+  await page.evaluate((values) => window.footfall.services.leads.addFollowUp(values), followUp);
+  await clickButton(page, t('reminders:seeAll', { count: 1 }));
+  await capture('queued');
+  await page.evaluate(
+    (values) => window.footfall.services.leads.setFieldStatus(values, 'lost'),
+    lead,
+  );
+  await capture('list');
+}
+
 export default [
   {
     name: 'due',
@@ -16,11 +48,13 @@ export default [
       await capture('list');
       await callButton.last().click();
       await page.evaluate(() => {
+        window.footfall.device.notifications.setPermission('denied');
         window.footfall.device.appState.setIsActive(false);
         window.footfall.device.appState.setIsActive(true);
       });
       await capture('after call');
-      await page.getByRole('button', { name: t('actions.cancel') }).click();
+      await clickButton(page, t('actions.cancel'));
+      await capture('notifications denied');
       await page.evaluate(() => {
         window.footfall.device.linking.openDialer = () => Promise.reject(new Error('No dialer'));
       });
@@ -28,12 +62,23 @@ export default [
       await capture('no dialer');
     },
   },
+  { name: 'empty', login: null, run: captureWithoutServerLeads },
   {
-    name: 'empty',
-    login: 'newMember',
-    async run({ page, capture, t }) {
-      await page.getByText(t('reminders:due.emptyMessage')).scrollIntoViewIfNeeded();
-      await capture();
+    name: 'loading',
+    login: null,
+    async run(scene) {
+      await scene.stallBackend('collectionId');
+      await captureWithoutServerLeads(scene);
+      await scene.goOffline();
+      await scene.capture('offline');
+    },
+  },
+  {
+    name: 'error',
+    login: null,
+    async run(scene) {
+      await scene.failBackend('collectionId');
+      await captureWithoutServerLeads(scene);
     },
   },
 ];

@@ -1,17 +1,17 @@
 // The prospector's Home, the shift sheets, Tracking health and the shift summary. No shift reaches
 // the server: its uploads are held, or the phone is offline.
 
+import { createStaffedProject, saveDocument } from '../../../__tests__/support/fixtures.js';
 import { MINUTE_MS } from '../../../domain/time.js';
+import { clickButton } from '../accountSteps.js';
 import { startWalkedShift } from '../shiftSteps.js';
 
-const DATA_DELAY_MS = 2500;
-
-function pressButton({ page, t }, key) {
-  return page
-    .getByRole('button', { name: t(key) })
-    .last()
-    .click();
-}
+const HOME_LOAD_DELAY_MS = 2500;
+const LONG_NAMES = {
+  words: 'Alexandria Montgomery-Featherstone',
+  chinese: '阿卜杜热合曼·买买提艾力',
+  'one word': 'Venkatanarasimharaju',
+};
 
 function setLocationPermission(page, changes) {
   return page.evaluate((permission) => {
@@ -20,8 +20,8 @@ function setLocationPermission(page, changes) {
   }, changes);
 }
 
-async function walkShift({ page, stallBackend }) {
-  await page.waitForTimeout(DATA_DELAY_MS);
+async function startUnsentShift({ page, stallBackend }) {
+  await page.waitForTimeout(HOME_LOAD_DELAY_MS);
   await stallBackend('documents:commit');
   await startWalkedShift(page);
 }
@@ -30,36 +30,34 @@ export default [
   {
     name: 'start',
     login: 'prospector',
-    async run(scene) {
-      const { page, capture, t } = scene;
-      await page.waitForTimeout(DATA_DELAY_MS);
+    async run({ page, capture, t }) {
+      await page.waitForTimeout(HOME_LOAD_DELAY_MS);
       await capture('off shift');
       await page.getByText(t('shift:links.healthCaption')).scrollIntoViewIfNeeded();
       await capture('end of home');
-      await pressButton(scene, 'shift:hero.start');
+      await clickButton(page, t('shift:hero.start'));
       await capture('intro');
-      await pressButton(scene, 'shift:intro.confirm');
+      await clickButton(page, t('shift:intro.confirm'));
       await capture('background');
     },
   },
   {
     name: 'blocked',
     login: 'newMember',
-    async run(scene) {
-      const { page, capture } = scene;
-      await page.waitForTimeout(DATA_DELAY_MS);
+    async run({ page, capture, t }) {
+      await page.waitForTimeout(HOME_LOAD_DELAY_MS);
       await capture('empty home');
       await setLocationPermission(page, { level: 'denied' });
-      await pressButton(scene, 'shift:hero.start');
-      await pressButton(scene, 'shift:intro.confirm');
+      await clickButton(page, t('shift:hero.start'));
+      await clickButton(page, t('shift:intro.confirm'));
       await capture('denied');
       for (const [stateName, permission] of [
         ['approximate', { level: 'foreground', isPrecise: false }],
         ['services off', { areServicesEnabled: false }],
       ]) {
-        await pressButton(scene, 'shift:notNow');
+        await clickButton(page, t('shift:notNow'));
         await setLocationPermission(page, permission);
-        await pressButton(scene, 'shift:hero.start');
+        await clickButton(page, t('shift:hero.start'));
         await capture(stateName);
       }
     },
@@ -68,14 +66,15 @@ export default [
     name: 'active',
     login: 'prospector',
     async run(scene) {
-      await walkShift(scene);
-      await scene.capture('home');
-      await pressButton(scene, 'shift:hero.stop');
-      await scene.capture('stop');
-      await pressButton(scene, 'shift:stop.confirm');
-      await scene.capture('summary');
+      const { page, capture, t } = scene;
+      await startUnsentShift(scene);
+      await capture('home');
+      await clickButton(page, t('shift:hero.stop'));
+      await capture('stop');
+      await clickButton(page, t('shift:stop.confirm'));
+      await capture('summary');
       await scene.goOffline();
-      await scene.capture('offline summary');
+      await capture('offline summary');
     },
   },
   {
@@ -83,7 +82,7 @@ export default [
     login: 'prospector',
     async run(scene) {
       const { page, capture, t } = scene;
-      await walkShift(scene);
+      await startUnsentShift(scene);
       await scene.goOffline();
       await setLocationPermission(page, { level: 'foreground' });
       await capture('foreground');
@@ -96,7 +95,7 @@ export default [
       }, 20 * MINUTE_MS);
       await setLocationPermission(page, { level: 'denied' });
       await capture('revoked after interruption');
-      await pressButton(scene, 'shift:interruption.prompt');
+      await page.getByText(t('shift:interruption.prompt')).click();
       await capture('health');
       await page.getByText(t('shift:manufacturers.openSettings')).scrollIntoViewIfNeeded();
       await capture('health steps');
@@ -106,14 +105,38 @@ export default [
     name: 'healthy',
     login: null,
     async run(scene) {
-      const { page, capture } = scene;
+      const { page, capture, t } = scene;
       await scene.stallBackend('routeSegments');
       await scene.signIn('prospector');
       await capture('loading home');
       await setLocationPermission(page, { level: 'background' });
       await page.evaluate(() => window.footfall.device.notifications.setPermission('granted'));
-      await pressButton(scene, 'shift:links.health');
+      await clickButton(page, t('shift:links.health'));
       await capture();
+    },
+  },
+  {
+    name: 'unavailableHome',
+    login: null,
+    async run({ page, capture, t, signIn, failBackend, goOffline }) {
+      await failBackend('collectionId');
+      await signIn('prospector');
+      await page.getByText(t('loadError.title')).first().waitFor();
+      await capture('error');
+      await goOffline();
+      await capture('offline');
+    },
+  },
+  {
+    name: 'longName',
+    login: null,
+    async run({ capture, signIn }) {
+      const { prospector } = await createStaffedProject();
+      await signIn(prospector);
+      for (const [stateName, displayName] of Object.entries(LONG_NAMES)) {
+        await saveDocument('users', { ...prospector, displayName });
+        await capture(stateName);
+      }
     },
   },
 ];
