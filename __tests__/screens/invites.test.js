@@ -86,14 +86,14 @@ describe('Join team', () => {
   });
 
   test("Android's back button returns from the found team to the code", async () => {
-    const platform = jest.replaceProperty(Platform, 'OS', 'android');
-    addCleanup(platform.restore);
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const platformOverride = jest.replaceProperty(Platform, 'OS', 'android');
+    addCleanup(platformOverride.restore);
+    const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
     await fillField('Invite code', team.inviteCode);
     await pressButton('Find team');
     await screen.findByText('East Team');
 
-    const [, handleBackPress] = addListener.mock.lastCall;
+    const [, handleBackPress] = addListenerSpy.mock.lastCall;
     handleBackPress();
 
     expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();

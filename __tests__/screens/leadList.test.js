@@ -18,7 +18,7 @@ import { renderApp } from '../support/renderApp.js';
 import { fillField, pressButton, pressControl } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 
-const CONTACTED = { status: 'contacted', fieldStatus: 'contacted' };
+const CONTACTED_FIELDS = { status: 'contacted', fieldStatus: 'contacted' };
 
 let project;
 let team;
@@ -56,8 +56,8 @@ describe('prospector', () => {
     const now = Date.now();
     await createLead(prospector, { status: 'visited', visitedAt: now - 2.5 * HOUR_MS });
     await createLead(prospector, { status: 'signed', signedAt: now - DAY_MS });
-    await createLead(prospector, { ...CONTACTED, nextFollowUpAt: now });
-    await createLead(prospector, { ...CONTACTED, nextFollowUpAt: now - 2 * DAY_MS });
+    await createLead(prospector, { ...CONTACTED_FIELDS, nextFollowUpAt: now });
+    await createLead(prospector, { ...CONTACTED_FIELDS, nextFollowUpAt: now - 2 * DAY_MS });
 
     await renderList({ user: prospector });
 
@@ -162,7 +162,7 @@ describe('manager', () => {
 
   test('filters by status', async () => {
     await createLead(prospector, { name: 'Zhou Yan' });
-    await createLead(prospector, { name: 'Sun Hao', ...CONTACTED });
+    await createLead(prospector, { name: 'Sun Hao', ...CONTACTED_FIELDS });
     await renderList({ user: manager });
 
     await pressButton('Contacted');
