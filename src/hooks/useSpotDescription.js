@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NEARBY_RADIUS_M } from '../../domain/spotRadii.js';
 import { useSession } from '../context/SessionContext.js';
+import { joinCaption } from '../utils/joinCaption.js';
 import { preventLineBreaks } from '../utils/preventLineBreaks.js';
 import { useFormatters } from './useFormatters.js';
 
@@ -21,14 +22,14 @@ export function useSpotDescription(spot) {
   }
 
   return {
-    location: [
+    location: joinCaption([
       t(`spots.categories.${spot.category}`),
       t('spots.distance', { distance: formatDistance(spot.distanceM) }),
-    ].join(' · '),
-    reason: [
+    ]),
+    reason: joinCaption([
       t('spots.leads', { count: spot.leadCount, distance: formatDistance(NEARBY_RADIUS_M) }),
       preventLineBreaks(t('spots.places', { count: spot.nearbyPlaceCount })),
-    ].join(' · '),
+    ]),
     assignTask: role === 'manager' ? assignTask : null,
   };
 }

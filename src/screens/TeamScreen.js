@@ -1,6 +1,5 @@
 // A manager's members with their state today, the invite, and removal.
 
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +10,7 @@ import MemberMenuSheet from '../components/team/MemberMenuSheet.js';
 import MemberRow from '../components/team/MemberRow.js';
 import RemovalResultBanner from '../components/team/RemovalResultBanner.js';
 import RemoveMemberSheet from '../components/team/RemoveMemberSheet.js';
+import AppList from '../components/ui/AppList.js';
 import EmptyState from '../components/ui/EmptyState.js';
 import ErrorText from '../components/ui/ErrorText.js';
 import Screen from '../components/ui/Screen.js';
@@ -75,7 +75,7 @@ export default function TeamScreen({ navigation }) {
       header={<TopBar onBack={navigation.goBack} />}
       footer={footer}
     >
-      <FlashList
+      <AppList
         data={staff}
         keyExtractor={(member) => member.id}
         renderItem={({ item: member }) => (
@@ -90,7 +90,6 @@ export default function TeamScreen({ navigation }) {
         ListHeaderComponent={listHeader}
         ListEmptyComponent={<RosterPlaceholder {...status} />}
         ListFooterComponent={<FormerMembersSection teamId={profile.teamId} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
       {menuMember ? (

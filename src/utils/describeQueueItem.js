@@ -1,6 +1,7 @@
 // The content of a queue item, or of a route entry, as text.
 
 import { formatPhone } from '../../domain/phone.js';
+import { joinCaption } from './joinCaption.js';
 
 function formatPosition({ lat, lng }) {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
@@ -90,7 +91,7 @@ function describeRoute(route, { t, formatters }) {
     route.pointCount > 0 && t('route.points', { count: route.pointCount }),
     route.hasShiftEnd && t('route.shiftEnd'),
   ];
-  const content = parts.filter(Boolean).join(' · ');
+  const content = joinCaption(parts);
   return {
     icon: 'walk-outline',
     kind: t('kinds.route'),
@@ -119,7 +120,7 @@ export function describeQueueItem({ type, payload, queuedAt }, context) {
   return {
     icon,
     title,
-    caption: captionParts.join(' · ').replace(/\s+/g, ' '),
+    caption: joinCaption(captionParts).replace(/\s+/g, ' '),
     heading: `${kind} · ${formatters.formatDayTime(queuedAt)}`,
     fields: Object.entries(values)
       .filter(([, value]) => value)

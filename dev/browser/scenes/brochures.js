@@ -35,12 +35,12 @@ export default [
       await capture('offline');
       await goOnline();
       await failBackend('chunks');
-      await clickButton(page, t('ui:retry'));
-      await page.getByRole('button', { name: t('ui:retry') }).waitFor();
+      await clickButton(page, t('common:actions.retry'));
+      await page.getByRole('button', { name: t('common:actions.retry') }).waitFor();
       await capture('error');
       await restoreBackend();
       await stallBackend('chunks');
-      await clickButton(page, t('ui:retry'));
+      await clickButton(page, t('common:actions.retry'));
       await capture('downloading');
       await restoreBackend();
       await page.getByTestId('pdf-view').waitFor();
@@ -57,7 +57,7 @@ export default [
       await clickButton(page, t('brochures:manage'));
       await clickButton(page, t('brochures:remove.action', { title: BROCHURE_TITLE }));
       await capture('remove');
-      await clickButton(page, t('ui:cancel'));
+      await clickButton(page, t('common:actions.cancel'));
       await addFile({ page, t }, { name: 'January prices.pdf', text: 'Unit,Price' });
       await capture('refused');
       await stallBackend(':commit');

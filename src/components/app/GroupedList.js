@@ -1,12 +1,9 @@
 // A virtualized list of `groups`, each `{ title, items }`. An empty group is omitted.
 
-import { FlashList } from '@shopify/flash-list';
-
 import { useStyles } from '../../hooks/useStyles.js';
+import AppList from '../ui/AppList.js';
 import Badge from '../ui/Badge.js';
 import SectionHeader from '../ui/SectionHeader.js';
-
-const POSITION_MAINTENANCE = { disabled: true };
 
 export default function GroupedList({ groups, header, getKey, renderItem }) {
   const styles = useStyles(createStyles);
@@ -24,13 +21,12 @@ export default function GroupedList({ groups, header, getKey, renderItem }) {
   }
 
   return (
-    <FlashList
+    <AppList
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={POSITION_MAINTENANCE}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,18 +1,16 @@
 // The rows of a `list` from useLeadList, under `header`. Other props go to the empty state.
 
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { memo, useEffect, useRef } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { useStyles } from '../../hooks/useStyles.js';
 import LoadError from '../app/LoadError.js';
+import AppList from '../ui/AppList.js';
 import SkeletonRows from '../ui/SkeletonRows.js';
 import LeadListEmptyState from './LeadListEmptyState.js';
 import LeadRow from './LeadRow.js';
 
-// The list is newest first, so a new lead must appear at the top and not above the viewport.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 // On a shorter screen, a full-size empty state would push its button out of view.
 const MIN_FULL_SIZE_HEIGHT = 740;
 
@@ -53,7 +51,7 @@ export default function LeadList({ list, filter, header, ...emptyStateProps }) {
   }, [filter]);
 
   return (
-    <FlashList
+    <AppList
       ref={listRef}
       testID="lead-list"
       data={list.leads}
@@ -64,7 +62,6 @@ export default function LeadList({ list, filter, header, ...emptyStateProps }) {
       ListFooterComponent={list.hasMore ? <SkeletonRows count={2} /> : null}
       onEndReached={list.loadNextPage}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

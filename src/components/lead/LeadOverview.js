@@ -8,6 +8,7 @@ import { isLongName } from '../../../domain/longName.js';
 import { formatPhone } from '../../../domain/phone.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import { INTENTION_TONES } from '../../theme/tones.js';
+import { joinCaption } from '../../utils/joinCaption.js';
 import AppText from '../ui/AppText.js';
 import Badge from '../ui/Badge.js';
 import StepProgress from '../ui/StepProgress.js';
@@ -28,7 +29,7 @@ export default function LeadOverview({ lead }) {
         {lead.name}
       </AppText>
       <AppText selectable color="textSecondary">
-        {[formatPhone(lead.phone), lead.sourceTaskTitle].filter(Boolean).join(' · ')}
+        {joinCaption([formatPhone(lead.phone), lead.sourceTaskTitle])}
       </AppText>
       <StepProgress
         steps={PIPELINE_STATUSES.map((step) => t(`common:leadStatus.${step}`))}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getLatestShiftEndAt } from '../../../domain/shift.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useMemberPresence } from '../../hooks/useMemberPresence.js';
+import { joinCaption } from '../../utils/joinCaption.js';
 import Badge from '../ui/Badge.js';
 import Row from '../ui/Row.js';
 import MemberCircle from './MemberCircle.js';
@@ -39,7 +40,7 @@ function MemberListRow({ member, hasTeamName, onSelect }) {
       leading={<MemberCircle name={member.displayName} color={color} />}
       title={member.displayName}
       titleTrailing={<MemberStateBadge state={state} />}
-      caption={captionParts.filter(Boolean).join(' · ')}
+      caption={joinCaption(captionParts)}
       onPress={() => onSelect(member.id)}
       testID={`member-row-${member.id}`}
     >

@@ -1,7 +1,6 @@
 // The virtualized rows of a `useRankingSelection` result, below a scrolling `header`.
 
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,13 +8,11 @@ import { View } from 'react-native';
 import { useSession } from '../../context/SessionContext.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import LoadError from '../app/LoadError.js';
+import AppList from '../ui/AppList.js';
 import EmptyState from '../ui/EmptyState.js';
 import SkeletonRows from '../ui/SkeletonRows.js';
 import RankingHeader from './RankingHeader.js';
 import RankingRow from './RankingRow.js';
-
-// Rows change order as scores change, and the list must not scroll to follow one.
-const CONTENT_POSITION = { disabled: true };
 
 function RankingPlaceholder({ ranking: { isLoading, error, retry } }) {
   const { t } = useTranslation('performance');
@@ -68,12 +65,11 @@ export default function RankingList({ ranking, header }) {
   }
 
   return (
-    <FlashList
+    <AppList
       ref={listRef}
       data={rows}
       keyExtractor={(row) => row.subjectId}
       renderItem={renderRow}
-      maintainVisibleContentPosition={CONTENT_POSITION}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.gutter}>

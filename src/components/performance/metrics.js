@@ -2,6 +2,7 @@
 
 import { COUNT_FIELDS } from '../../../domain/ranking.js';
 import { LEAD_STATUS_TONES } from '../../theme/tones.js';
+import { joinCaption } from '../../utils/joinCaption.js';
 import { preventLineBreaks } from '../../utils/preventLineBreaks.js';
 
 export const UNKNOWN_VALUE = '–';
@@ -24,5 +25,5 @@ export function formatRate(rate) {
 /** "31 leads · 8 visits · 3 subscribed · 2 signed" */
 export function formatCounts(t, counts) {
   const formatCount = (field) => t(`performance:counts.${field}`, { count: counts[field] });
-  return COUNT_FIELDS.map(formatCount).map(preventLineBreaks).join(' · ');
+  return joinCaption(COUNT_FIELDS.map(formatCount).map(preventLineBreaks));
 }

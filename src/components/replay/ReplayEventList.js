@@ -1,6 +1,5 @@
 // The day's totals and events, or its loading, empty and error states.
 
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import LoadError from '../app/LoadError.js';
 import { UNKNOWN_VALUE } from '../performance/metrics.js';
+import AppList from '../ui/AppList.js';
 import Banner from '../ui/Banner.js';
 import EmptyState from '../ui/EmptyState.js';
 import SkeletonRows from '../ui/SkeletonRows.js';
@@ -79,12 +79,11 @@ export default function ReplayEventList({ replay, onSeek, onOpen }) {
     );
   }
   return (
-    <FlashList
+    <AppList
       data={events}
       keyExtractor={(event) => event.id}
       renderItem={({ item }) => <ReplayEventRow event={item} onSeek={onSeek} onOpen={onOpen} />}
       ListHeaderComponent={<DayTotals replay={replay} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

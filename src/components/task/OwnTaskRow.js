@@ -8,11 +8,12 @@ import { getTaskPoint, isMajorAccount } from '../../../domain/task.js';
 import { useCheckInState } from '../../hooks/useCheckInState.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useTrackingState } from '../../hooks/useTracking.js';
+import { joinCaption } from '../../utils/joinCaption.js';
 import { CHECK_IN_TONES } from '../checkIn/CheckInStatus.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import TaskRow from './TaskRow.js';
-import { formatTaskWindow, getTaskKind, joinCaption } from './taskPresentation.js';
+import { formatTaskWindow, getTaskKind } from './taskPresentation.js';
 
 export default function OwnTaskRow({ task, leadCount }) {
   const { t } = useTranslation('tasks');

@@ -1,19 +1,16 @@
 // The tasks of one `group`. Past tasks and major accounts load page by page.
 
-import { FlashList } from '@shopify/flash-list';
-
 import { useSession } from '../../context/SessionContext.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import { useTaskList } from '../../hooks/useTaskList.js';
 import { useOwnTaskResults } from '../../hooks/useTaskResults.js';
 import { useTeams } from '../../hooks/useTeams.js';
 import LoadError from '../app/LoadError.js';
+import AppList from '../ui/AppList.js';
 import SkeletonRows from '../ui/SkeletonRows.js';
 import NoTasks from './NoTasks.js';
 import OwnTaskRow from './OwnTaskRow.js';
 import { TaskProgressRow, TaskResultsRow } from './TeamTaskRow.js';
-
-const POSITION_MAINTENANCE = { disabled: true };
 
 /** `emptyAction` holds the action props of the empty state. */
 export default function TaskList({ group, scope, emptyAction }) {
@@ -40,13 +37,12 @@ export default function TaskList({ group, scope, emptyAction }) {
   }
 
   return (
-    <FlashList
+    <AppList
       data={tasks}
       keyExtractor={(task) => task.id}
       renderItem={renderTask}
       ListFooterComponent={renderStatus()}
       onEndReached={loadMore}
-      maintainVisibleContentPosition={POSITION_MAINTENANCE}
       contentContainerStyle={styles.content}
     />
   );

@@ -6,10 +6,11 @@ import { isMajorAccount } from '../../../domain/task.js';
 import { calculateQualifiedPercent, calculateTeamTarget } from '../../../domain/taskResults.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useTaskLeadCount, useTeamTaskResults } from '../../hooks/useTaskResults.js';
+import { joinCaption } from '../../utils/joinCaption.js';
 import AppText from '../ui/AppText.js';
 import Skeleton from '../ui/Skeleton.js';
 import TaskRow from './TaskRow.js';
-import { formatTaskWindow, joinCaption } from './taskPresentation.js';
+import { formatTaskWindow } from './taskPresentation.js';
 
 function TeamTaskRow({ task, teamName, leadCount = null, children }) {
   const { t } = useTranslation('tasks');

@@ -21,8 +21,3 @@ export function formatTaskWindow({ startAt, endAt }, { getDayOffset, formatTime,
   }
   return `${dayOffset === 0 ? formatTime(startAt) : formatDayTime(startAt)}–${formatTime(endAt)}`;
 }
-
-/** Joins the truthy `parts` of a caption. */
-export function joinCaption(parts) {
-  return parts.filter(Boolean).join(' · ');
-}

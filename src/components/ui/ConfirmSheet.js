@@ -18,7 +18,7 @@ export default function ConfirmSheet({
   onClose,
   ...sheetProps
 }) {
-  const { t } = useTranslation('ui');
+  const { t } = useTranslation('common');
 
   function handleClose() {
     if (!isBusy) {
@@ -32,7 +32,7 @@ export default function ConfirmSheet({
       <ButtonRow>
         <Button
           variant="outline"
-          label={cancelLabel ?? t('cancel')}
+          label={cancelLabel ?? t('actions.cancel')}
           isDisabled={isBusy}
           onPress={handleClose}
         />

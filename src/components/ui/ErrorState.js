@@ -12,7 +12,7 @@ export default function ErrorState({ title, message, onRetry, ...emptyStateProps
       illustration="error"
       title={title ?? t('errorTitle')}
       message={message ?? t('errorMessage')}
-      actionLabel={onRetry ? t('retry') : null}
+      actionLabel={onRetry ? t('common:actions.retry') : null}
       actionIcon="refresh"
       onAction={onRetry}
       {...emptyStateProps}

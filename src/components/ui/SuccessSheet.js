@@ -13,7 +13,7 @@ import Icon from './Icon.js';
 import Sheet from './Sheet.js';
 
 export default function SuccessSheet({ isOpen, title, message, onClose, children }) {
-  const { t } = useTranslation('ui');
+  const { t } = useTranslation('common');
   const { haptics } = useDevice();
   const styles = useStyles(createStyles);
 
@@ -23,7 +23,7 @@ export default function SuccessSheet({ isOpen, title, message, onClose, children
     }
   }, [haptics, isOpen]);
 
-  const footer = <Button label={t('done')} onPress={() => onClose()} />;
+  const footer = <Button label={t('actions.done')} onPress={() => onClose()} />;
 
   return (
     <Sheet isOpen={isOpen} label={title} onClose={onClose} footer={footer}>

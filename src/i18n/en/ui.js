@@ -1,16 +1,13 @@
 export default {
   back: 'Back',
-  cancel: 'Cancel',
   clearSearch: 'Clear search',
   close: 'Close',
   decrease: 'Decrease {{label}}',
   dismiss: 'Dismiss',
-  done: 'Done',
   errorMessage: 'Check your connection and try again.',
   errorTitle: "This didn't load",
   increase: 'Increase {{label}}',
   loading: 'Loading',
   optionalLabel: '{{label}} · optional',
-  retry: 'Retry',
   step: 'Step {{current}} of {{total}}: {{label}}',
 };

@@ -1,0 +1,4 @@
+/** Joins the truthy `parts` of a caption. */
+export function joinCaption(parts) {
+  return parts.filter(Boolean).join(' · ');
+}
