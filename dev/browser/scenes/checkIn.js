@@ -18,6 +18,15 @@ async function startShift({ page, t }) {
   await waitForText(page, t('checkIn:position.distanceLabel'));
 }
 
+function changeLocationSettings(page, permission) {
+  return page.evaluate((changes) => {
+    const { appState, location } = window.footfall.device;
+    appState.setIsActive(false);
+    location.setPermission(changes);
+    appState.setIsActive(true);
+  }, permission);
+}
+
 export default [
   {
     name: 'valid',
@@ -40,23 +49,39 @@ export default [
     },
   },
   {
+    name: 'location',
+    login: 'prospector',
+    async run(scene) {
+      const { page, capture, t } = scene;
+      await openCheckIn(scene, 'farFromCheckIn');
+      await startShift(scene);
+      await changeLocationSettings(page, { level: 'denied' });
+      await waitForText(page, t('checkIn:problemTitles.denied'));
+      await capture('denied');
+      await page.evaluate(() => {
+        window.footfall.device.location.getCurrentFix = () => new Promise(() => {});
+      });
+      await changeLocationSettings(page, { level: 'background' });
+      await waitForText(page, t('checkIn:position.locating'));
+      await capture('loading');
+    },
+  },
+  {
     name: 'refused',
     login: 'prospector',
     async run(scene) {
       const { page, capture, t, moveTo } = scene;
       const setIsMocked = (isMocked) =>
-        page.evaluate((fields) => window.footfall.device.location.setPosition(fields), {
+        page.evaluate((fields) => window.footfall.device.location.emitFix(fields), {
           isMocked,
         });
       await openCheckIn(scene, 'farFromCheckIn');
       await startShift(scene);
       await capture('outsideRadius');
       await setIsMocked(true);
-      await pressButton(page, t('checkIn:position.measureAgain'));
       await capture('mocked');
       await setIsMocked(false);
       await moveTo('nearCheckIn');
-      await pressButton(page, t('checkIn:position.measureAgain'));
       await page.evaluate(() => window.footfall.device.camera.setRequestAnswer('denied'));
       await pressButton(page, t('checkIn:camera.open'));
       await capture('cameraDenied');

@@ -1,18 +1,16 @@
 // The Live map for a manager and a director.
 
 import { createProject, createTeam } from '../../../__tests__/support/fixtures.js';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
+import { clickTab } from '../accountSteps.js';
+import { pressButton, waitForText } from '../taskSteps.js';
 
 function openMapTab({ page, t }) {
-  return page.getByRole('tab', { name: t('tabs.Map') }).click();
+  return clickTab(page, t('tabs.Map'));
 }
 
-async function openLoadedMap(context) {
-  await openMapTab(context);
-  await context.page.getByTestId('member-marker-zhang-wei').waitFor();
+async function openLoadedMap(scene) {
+  await openMapTab(scene);
+  await scene.page.getByTestId('member-marker-zhang-wei').waitFor();
 }
 
 async function createEmptyTeamManager() {
@@ -23,9 +21,9 @@ export default [
   {
     name: 'manager',
     login: 'manager',
-    async run(context) {
-      const { page, capture, goOffline, t } = context;
-      await openLoadedMap(context);
+    async run(scene) {
+      const { page, capture, goOffline, t } = scene;
+      await openLoadedMap(scene);
       await capture();
       await pressButton(page, t('map:panel.expand'));
       await capture('members');
@@ -43,20 +41,20 @@ export default [
   {
     name: 'check-ins',
     login: 'manager',
-    async run(context) {
-      await openLoadedMap(context);
-      await context.page.getByTestId('check-in-marker').first().click();
-      await context.capture();
+    async run(scene) {
+      await openLoadedMap(scene);
+      await scene.page.getByTestId('check-in-marker').first().click();
+      await scene.capture();
     },
   },
   {
     name: 'overlays',
     login: 'manager',
-    async run(context) {
-      const { page, capture, t } = context;
-      await openLoadedMap(context);
+    async run(scene) {
+      const { page, capture, t } = scene;
+      await openLoadedMap(scene);
       await pressButton(page, t('map:heat.toggle'));
-      await page.getByText(t('map:heat.more'), { exact: true }).waitFor();
+      await page.getByTestId('heat-bin').first().waitFor({ state: 'attached' });
       await capture('heat');
       await pressButton(page, t('map:heat.toggle'));
       await pressButton(page, t('map:spots.toggle'));
@@ -67,11 +65,27 @@ export default [
     },
   },
   {
+    name: 'overlay faults',
+    login: 'manager',
+    async run(scene) {
+      const { page, capture, t } = scene;
+      await openLoadedMap(scene);
+      await scene.failBackend('leads');
+      await pressButton(page, t('map:heat.toggle'));
+      await waitForText(page, t('map:heat.failed'));
+      await capture('heat error');
+      await pressButton(page, t('ui:close'));
+      await scene.stallBackend('suggestSpots');
+      await pressButton(page, t('map:spots.toggle'));
+      await capture('spots loading');
+    },
+  },
+  {
     name: 'director',
     login: 'director',
-    async run(context) {
-      const { page, capture, t } = context;
-      await openLoadedMap(context);
+    async run(scene) {
+      const { page, capture, t } = scene;
+      await openLoadedMap(scene);
       await capture();
       await page.getByRole('button', { name: t('map:allTeams') }).click();
       await capture('team filter');
@@ -80,9 +94,9 @@ export default [
   {
     name: 'empty',
     login: createEmptyTeamManager,
-    async run(context) {
-      const { page, capture, t } = context;
-      await openMapTab(context);
+    async run(scene) {
+      const { page, capture, t } = scene;
+      await openMapTab(scene);
       await page.getByText(t('map:members.emptyMessage')).waitFor();
       await capture();
       await pressButton(page, t('map:spots.toggle'));
@@ -93,23 +107,23 @@ export default [
   {
     name: 'loading',
     login: null,
-    async run(context) {
-      await context.stallBackend('routeSegments');
-      await context.signIn('manager');
-      await openMapTab(context);
-      await context.capture();
-      await context.goOffline();
-      await context.capture('offline');
+    async run(scene) {
+      await scene.stallBackend('routeSegments');
+      await scene.signIn('manager');
+      await openMapTab(scene);
+      await scene.capture();
+      await scene.goOffline();
+      await scene.capture('offline');
     },
   },
   {
     name: 'error',
     login: null,
-    async run(context) {
-      await context.failBackend('routeSegments');
-      await context.signIn('manager');
-      await openMapTab(context);
-      await context.capture();
+    async run(scene) {
+      await scene.failBackend('routeSegments');
+      await scene.signIn('manager');
+      await openMapTab(scene);
+      await scene.capture();
     },
   },
 ];

@@ -1,8 +1,8 @@
 // The manager's and the director's Home, and a team as its director sees it.
 
 import { createDirector, createProject, createTeam } from '../../../__tests__/support/fixtures.js';
-
-const DATA_DELAY_MS = 3000;
+import { waitForText } from '../taskSteps.js';
+import { waitForData } from '../waitForData.js';
 
 function scrollToSection(page, name) {
   return page
@@ -10,19 +10,36 @@ function scrollToSection(page, name) {
     .evaluate((heading) => heading.scrollIntoView());
 }
 
+function createFaultScene(login, collection) {
+  return {
+    name: `${login} faults`,
+    login: null,
+    async run({ page, capture, t, signIn, restartApp, failBackend, restoreBackend, stallBackend }) {
+      await failBackend(collection);
+      await signIn(login);
+      await waitForText(page, t('loadError.title'));
+      await capture('error');
+      await restoreBackend();
+      await stallBackend();
+      await restartApp();
+      await capture('loading');
+    },
+  };
+}
+
 export default [
   {
     name: 'manager',
     login: 'manager',
     async run({ page, capture, t, goOffline }) {
-      const showMore = page.getByRole('button', {
+      const showMoreLink = page.getByRole('button', {
         name: new RegExp(t('attention:showMore', { rowCount: '\\d+' })),
       });
-      await showMore.waitFor();
+      await showMoreLink.waitFor();
       await capture();
       await scrollToSection(page, t('tasks:today.title'));
       await capture('tasks');
-      await showMore.click();
+      await showMoreLink.click();
       await scrollToSection(page, t('attention:title'));
       await capture('alerts');
       await page.mouse.wheel(0, -5000);
@@ -38,38 +55,34 @@ export default [
       await capture();
     },
   },
-  {
-    name: 'faults',
-    login: 'manager',
-    async run({ page, capture, restartApp, failBackend, restoreBackend, stallBackend }) {
-      await failBackend('routeSegments');
-      await restartApp();
-      await page.waitForTimeout(DATA_DELAY_MS);
-      await capture('error');
-      await restoreBackend();
-      await stallBackend();
-      await restartApp();
-      await capture('loading');
-    },
-  },
+  createFaultScene('manager', 'routeSegments'),
   {
     name: 'director',
     login: 'director',
     async run({ page, capture, t, goOffline }) {
       await page.getByRole('radio', { name: t('periods.week') }).click();
-      await page.waitForTimeout(DATA_DELAY_MS);
+      await waitForData(page);
       await capture();
       await scrollToSection(page, t('home:statuses.title'));
       await capture('statuses');
-      const firstTeam = t('performance:rowLabel', { rank: 1, name: '.+', score: '\\d+' });
-      await page.getByRole('button', { name: new RegExp(firstTeam) }).click();
-      await page.waitForTimeout(DATA_DELAY_MS);
+      const firstTeamLabel = t('performance:rowLabel', { rank: 1, name: '.+', score: '\\d+' });
+      await page.getByRole('button', { name: new RegExp(firstTeamLabel) }).click();
+      await waitForData(page);
       await capture('team');
       await scrollToSection(page, t('tasks:today.title'));
       await capture('team tasks');
       await goOffline();
       await page.getByRole('radio', { name: t('periods.month') }).click();
       await capture('team offline');
+    },
+  },
+  createFaultScene('director', 'rankings'),
+  {
+    name: 'no teams',
+    login: async () => createDirector(await createProject()),
+    async run({ page, capture, t }) {
+      await waitForText(page, t('home:teams.emptyTitle'));
+      await capture();
     },
   },
   {
@@ -80,10 +93,10 @@ export default [
       return createDirector(project);
     },
     async run({ page, capture }) {
-      await page.waitForTimeout(DATA_DELAY_MS);
+      await waitForData(page);
       await capture();
       await page.getByRole('button', { name: 'East Team' }).click();
-      await page.waitForTimeout(DATA_DELAY_MS);
+      await waitForData(page);
       await capture('team');
     },
   },

@@ -1,21 +1,17 @@
 // Performance for each role, and the lead export.
 
 import { createStaffedProject } from '../../../__tests__/support/fixtures.js';
+import { clickTab } from '../accountSteps.js';
+import { pressButton, waitForText } from '../taskSteps.js';
+import { waitForData } from '../waitForData.js';
 
-const DATA_DELAY_MS = 1500;
-
-async function openTab(page, t, tabName) {
-  await page.getByRole('tab', { name: t(`tabs.${tabName}`) }).click();
-  await page.waitForTimeout(DATA_DELAY_MS);
+async function openPerformance(page, t) {
+  await clickTab(page, t('tabs.Performance'));
+  await waitForData(page);
 }
 
-async function pressControl(page, role, name) {
-  await page.getByRole(role, { name }).click();
-  await page.waitForTimeout(DATA_DELAY_MS);
-}
-
-function waitForRanking(page, t) {
-  return page.getByRole('progressbar', { name: t('ui:loading') }).waitFor({ state: 'hidden' });
+function selectPeriod(page, name) {
+  return page.getByRole('radio', { name }).click();
 }
 
 export default [
@@ -23,17 +19,18 @@ export default [
     name: 'manager',
     login: 'manager',
     async run({ page, capture, t, goOffline }) {
-      await openTab(page, t, 'Performance');
-      await pressControl(page, 'radio', t('periods.week'));
-      await waitForRanking(page, t);
+      await openPerformance(page, t);
+      await selectPeriod(page, t('periods.week'));
+      await waitForData(page);
       await capture('week');
-      await pressControl(page, 'button', t('performance:score.title'));
+      await pressButton(page, t('performance:score.title'));
       await capture('score');
-      await pressControl(page, 'button', t('actions.done'));
-      await page.getByRole('button', { name: t('performance:subjects.team'), exact: true }).click();
+      await pressButton(page, t('actions.done'));
+      await pressButton(page, t('performance:subjects.team'));
+      await waitForData(page);
       await goOffline();
       await capture('teams offline');
-      await pressControl(page, 'radio', t('periods.month'));
+      await selectPeriod(page, t('periods.month'));
       await capture('offline without figures');
     },
   },
@@ -41,15 +38,15 @@ export default [
     name: 'prospector',
     login: async () => ({ id: 'luo-xin' }),
     async run({ page, capture, t }) {
-      await openTab(page, t, 'Performance');
-      await waitForRanking(page, t);
+      await openPerformance(page, t);
       await capture('today');
-      await pressControl(page, 'radio', t('periods.month'));
-      await pressControl(page, 'button', t('performance:scope.showProject'));
-      await waitForRanking(page, t);
+      await selectPeriod(page, t('periods.month'));
+      await pressButton(page, t('performance:scope.showProject'));
+      await waitForData(page);
       await capture('month');
       const ownRank = t('performance:ownRank.member', { rank: '\\d+', total: '\\d+' });
-      await pressControl(page, 'button', new RegExp(ownRank));
+      await pressButton(page, new RegExp(ownRank));
+      await waitForData(page);
       await capture('own row');
     },
   },
@@ -57,9 +54,9 @@ export default [
     name: 'director',
     login: 'director',
     async run({ page, capture, t }) {
-      await openTab(page, t, 'Performance');
-      await pressControl(page, 'radio', t('periods.month'));
-      await waitForRanking(page, t);
+      await openPerformance(page, t);
+      await selectPeriod(page, t('periods.month'));
+      await waitForData(page);
       await capture('month');
     },
   },
@@ -67,15 +64,15 @@ export default [
     name: 'states',
     login: async () => (await createStaffedProject()).prospector,
     async run({ page, capture, t, failBackend, restoreBackend, stallBackend }) {
-      await openTab(page, t, 'Performance');
-      await waitForRanking(page, t);
+      await openPerformance(page, t);
       await capture('empty');
       await failBackend('rankings');
-      await pressControl(page, 'radio', t('periods.month'));
+      await selectPeriod(page, t('periods.month'));
+      await waitForText(page, t('loadError.title'));
       await capture('error');
       await restoreBackend();
       await stallBackend();
-      await pressControl(page, 'button', t('actions.retry'));
+      await pressButton(page, t('actions.retry'));
       await capture('loading');
     },
   },
@@ -83,18 +80,20 @@ export default [
     name: 'export',
     login: 'manager',
     async run({ page, capture, t, failBackend, restoreBackend, stallBackend, goOffline }) {
-      await openTab(page, t, 'Leads');
-      await pressControl(page, 'button', t('csvExport:leads.title'));
+      await clickTab(page, t('tabs.Leads'));
+      await waitForData(page);
+      await pressButton(page, t('csvExport:leads.title'));
       await failBackend('runAggregationQuery');
-      await pressControl(page, 'button', t('csvExport:leads.action'));
+      await pressButton(page, t('csvExport:leads.action'));
+      await waitForText(page, t('actions.retry'));
       await capture('error');
       await restoreBackend();
       await stallBackend('runQuery');
-      await pressControl(page, 'button', t('actions.retry'));
+      await pressButton(page, t('actions.retry'));
       await capture('running');
-      await pressControl(page, 'button', t('actions.cancel'));
+      await pressButton(page, t('actions.cancel'));
       await goOffline();
-      await pressControl(page, 'button', t('csvExport:leads.title'));
+      await pressButton(page, t('csvExport:leads.title'));
       await capture('offline');
     },
   },

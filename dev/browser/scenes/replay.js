@@ -1,21 +1,18 @@
 // Route replay: a prospector's own days in each state, and a member's day for supervisors.
 
 import { DAY_MS } from '../../../domain/time.js';
+import { clickTab } from '../accountSteps.js';
+import { pressButton } from '../taskSteps.js';
+import { waitForData } from '../waitForData.js';
 
-const DATA_DELAY_MS = 1500;
-
-function pressButton({ page, t }, key, values) {
-  return page.getByRole('button', { name: t(key, values), exact: true }).click();
-}
-
-async function waitForRoute({ page }) {
+async function waitForRoute(page) {
   await page.getByTestId('replay-status').waitFor();
-  await page.waitForTimeout(DATA_DELAY_MS);
+  await waitForData(page);
 }
 
-async function openOwnRoute(scene) {
-  await pressButton(scene, 'shift:hero.openRoute');
-  await waitForRoute(scene);
+async function openOwnRoute({ page, t }) {
+  await pressButton(page, t('shift:hero.openRoute'));
+  await waitForRoute(page);
 }
 
 function createSupervisorScene(login) {
@@ -24,10 +21,10 @@ function createSupervisorScene(login) {
     login,
     async run(scene) {
       const { page, t } = scene;
-      await page.getByRole('tab', { name: t('tabs.Map') }).click();
+      await clickTab(page, t('tabs.Map'));
       await page.getByRole('button', { name: '刘佳' }).last().dispatchEvent('click');
-      await pressButton(scene, 'map:member.replay');
-      await waitForRoute(scene);
+      await pressButton(page, t('map:member.replay'));
+      await waitForRoute(page);
       await scene.capture();
     },
   };
@@ -43,15 +40,15 @@ export default [
       await capture('today');
       await page.getByTestId('replay-event').nth(4).click();
       await capture('event');
-      await pressButton(scene, 'replay:previousDay');
-      await waitForRoute(scene);
-      await pressButton(scene, 'replay:play');
+      await pressButton(page, t('replay:previousDay'));
+      await waitForRoute(page);
+      await pressButton(page, t('replay:play'));
       await capture('playing');
       await page.evaluate(
         (timestampMs) => window.footfall.device.pickers.setNextDate(timestampMs),
         Date.now() - 60 * DAY_MS,
       );
-      await pressButton(scene, 'replay:chooseDay', { day: t('time.yesterday') });
+      await pressButton(page, t('replay:chooseDay', { day: t('time.yesterday') }));
       await page.getByText(t('replay:empty.title')).waitFor();
       await capture('empty');
     },
@@ -63,12 +60,12 @@ export default [
       const { page, capture, t } = scene;
       await openOwnRoute(scene);
       await scene.failBackend('routeSegments');
-      await pressButton(scene, 'replay:previousDay');
+      await pressButton(page, t('replay:previousDay'));
       await page.getByRole('button', { name: t('actions.retry') }).waitFor();
       await capture('error');
       await scene.restoreBackend();
       await scene.stallBackend('routeSegments');
-      await pressButton(scene, 'replay:previousDay');
+      await pressButton(page, t('replay:previousDay'));
       await capture('loading');
       await scene.goOffline();
       await capture('offline');

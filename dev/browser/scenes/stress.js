@@ -6,8 +6,7 @@ import { createStressProject } from '../../seed/stressProject.js';
 import { TASK_TITLES, TEAM_NAMES } from '../../seed/stressTexts.js';
 import { clickButton, clickTab } from '../accountSteps.js';
 import { scrollToText } from '../taskSteps.js';
-
-const DATA_DELAY_MS = 1500;
+import { waitForData } from '../waitForData.js';
 
 const getStressUsers = once(createStressProject);
 
@@ -17,7 +16,7 @@ function createScene(role, run) {
     login: async () => (await getStressUsers())[role],
     run({ page, capture, t }) {
       async function captureLoaded(stateName) {
-        await page.waitForTimeout(DATA_DELAY_MS);
+        await waitForData(page);
         await capture(stateName);
       }
       async function captureTab(tabName) {

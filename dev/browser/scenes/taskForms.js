@@ -1,14 +1,22 @@
 // Assign task and Major account. Nothing is uploaded, so the seeded project does not change.
 
-import { openTaskList, pressButton, pressMap, waitForText } from '../taskSteps.js';
+import { createProject, createTeam } from '../../../__tests__/support/fixtures.js';
+import {
+  dragMarker,
+  openTask,
+  openTaskList,
+  pressButton,
+  pressMap,
+  waitForText,
+} from '../taskSteps.js';
 
-const CORNERS = [
+const VERTICES = [
   [0.2, 0.3],
   [0.75, 0.25],
   [0.8, 0.6],
   [0.3, 0.75],
 ];
-const CROSSING_CORNER = [0.92, 0.42];
+const CROSSING_VERTEX = [0.92, 0.42];
 
 async function openAreaStep({ page, t }, mode) {
   await page.getByLabel(t('tasks:form.title')).fill('Sunrise Mall forecourt');
@@ -20,7 +28,7 @@ export default [
   {
     name: 'route',
     login: 'manager',
-    async run({ page, capture, t, goOffline }) {
+    async run({ page, capture, t, failBackend, goOffline }) {
       await openTaskList({ page, t });
       await pressButton(page, t('tasks:assign'));
       await capture('details');
@@ -29,10 +37,12 @@ export default [
       await pressButton(page, t('tasks:form.next'));
       await capture('noArea');
       await pressButton(page, t('tasks:area.choose'));
-      await pressMap(page, t('tasks:area.mapLabel'), [...CORNERS, CROSSING_CORNER]);
+      await pressMap(page, t('tasks:area.mapLabel'), [...VERTICES, CROSSING_VERTEX]);
       await capture('crossing');
       await pressButton(page, t('tasks:area.undo'));
       await capture('polygon');
+      await dragMarker(page, t('tasks:area.vertex', { number: 4 }), { x: -50, y: -90 });
+      await capture('dragged');
       await pressButton(page, t('actions.done'));
       await capture('area');
       await pressButton(page, t('tasks:form.next'));
@@ -42,20 +52,42 @@ export default [
       await pressButton(page, t('tasks:assign'));
       await capture('noAssignee');
       await page.getByRole('checkbox').first().click();
+      await failBackend('documents:');
+      await pressButton(page, t('tasks:assign'));
+      await page.getByRole('alert').waitFor();
+      await capture('error');
       await goOffline();
       await capture('offline');
     },
   },
   {
     name: 'point',
-    login: 'manager',
+    login: async () => (await createTeam(await createProject())).manager,
     async run({ page, capture, t }) {
       await openTaskList({ page, t });
       await pressButton(page, t('tasks:assign'));
       await openAreaStep({ page, t }, 'checkin');
       await pressButton(page, t('tasks:area.choose'));
       await pressMap(page, t('tasks:area.mapLabel'), [[0.5, 0.5]]);
-      await capture('editor');
+      await dragMarker(page, t('tasks:area.pin'), { x: 70, y: 40 });
+      await capture('dragged');
+      await pressButton(page, t('actions.done'));
+      await pressButton(page, t('tasks:form.next'));
+      await waitForText(page, t('tasks:form.start'));
+      await pressButton(page, t('tasks:form.next'));
+      await waitForText(page, t('tasks:form.noMembersTitle'));
+      await capture('noMembers');
+    },
+  },
+  {
+    name: 'edit',
+    login: 'manager',
+    async run({ page, capture, t }) {
+      await openTask({ page, t }, 'Riverside office towers');
+      await pressButton(page, t('tasks:menu.open'));
+      await pressButton(page, t('tasks:menu.edit'));
+      await waitForText(page, t('tasks:form.leadTarget'));
+      await capture();
     },
   },
   {

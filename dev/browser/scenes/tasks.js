@@ -1,14 +1,13 @@
 // Today's tasks, the task list and Task detail.
 
 import { openTask, openTaskList, pressButton, scrollToText, waitForText } from '../taskSteps.js';
+import { waitForData } from '../waitForData.js';
 
 const GROUPS = ['today', 'upcoming', 'past', 'accounts'];
-const COUNTS_DELAY_MS = 1000;
 const TASK_DOCUMENT_PATH = encodeURIComponent('/documents/tasks/');
 
 async function captureLoaded({ page, capture }, stateName) {
-  await page.locator('[aria-busy=true]:visible').first().waitFor({ state: 'hidden' });
-  await page.waitForTimeout(COUNTS_DELAY_MS);
+  await waitForData(page);
   await capture(stateName);
 }
 
@@ -30,8 +29,7 @@ export default [
     name: 'projectList',
     login: 'director',
     async run(scene) {
-      await scene.page.getByRole('button', { name: 'East Team' }).first().click();
-      await pressButton(scene.page, scene.t('home:team.projectTasks'));
+      await pressButton(scene.page, scene.t('home:projectTasks'));
       await captureLoaded(scene);
     },
   },
@@ -72,6 +70,8 @@ export default [
       const { page, capture, t, goOffline } = scene;
       await openTask(scene, 'Riverside office towers');
       await captureLoaded(scene, 'top');
+      await scrollToText(page, t('tasks:detail.assignees'));
+      await capture('assignees');
       await pressButton(page, t('tasks:menu.open'));
       await capture('menu');
       await pressButton(page, t('tasks:menu.cancel.action'));
