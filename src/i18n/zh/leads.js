@@ -57,7 +57,7 @@ export default {
     namePlaceholder: '全名或称呼，如周女士',
     intention: '意向等级',
     sourceTask: '来源任务',
-    noTask: '不关联任务',
+    noTask: '无关联任务',
     notes: '备注',
     notesPlaceholder: '预算、户型、方便联系的时间',
     saveLead: '保存客户',
