@@ -3,6 +3,7 @@
 import { clickButton, clickTab } from '../accountSteps.js';
 import { startWalkedShift } from '../shiftSteps.js';
 import { waitForText } from '../taskSteps.js';
+import { waitForData } from '../waitForData.js';
 
 export default [
   {
@@ -42,7 +43,7 @@ export default [
 
       await clickTab(page, t('tabs.Performance'));
       await page.getByRole('radio', { name: t('periods.week') }).click();
-      await page.getByRole('progressbar', { name: t('ui:loading') }).waitFor({ state: 'hidden' });
+      await waitForData(page);
       await capture('performance');
     },
   },

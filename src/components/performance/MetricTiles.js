@@ -54,20 +54,26 @@ function MetricTile({ field, trend }) {
 }
 
 export default function MetricTiles({ trend }) {
+  const { t } = useTranslation('ui');
   const styles = useStyles(createStyles);
 
-  return (
-    <View style={styles.grid}>
-      {COUNT_FIELDS.map((field) =>
-        trend.isLoading ? (
+  if (trend.isLoading) {
+    return (
+      <View accessible role="progressbar" aria-busy aria-label={t('loading')} style={styles.grid}>
+        {COUNT_FIELDS.map((field) => (
           <Card key={field} style={styles.tile}>
             <Skeleton width="55%" height={12} style={styles.labelSkeleton} />
             <Skeleton width="38%" height={35} />
           </Card>
-        ) : (
-          <MetricTile key={field} field={field} trend={trend} />
-        ),
-      )}
+        ))}
+      </View>
+    );
+  }
+  return (
+    <View style={styles.grid}>
+      {COUNT_FIELDS.map((field) => (
+        <MetricTile key={field} field={field} trend={trend} />
+      ))}
     </View>
   );
 }
