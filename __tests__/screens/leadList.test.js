@@ -12,6 +12,7 @@ import {
   createStaffedProject,
   createTeam,
 } from '../support/fixtures.js';
+import { isolateDatabasePerTest } from '../support/isolateDatabasePerTest.js';
 import { buildTestLead, createLead, saveLeadBatch } from '../support/leadFixtures.js';
 import { getListedNames, isCached, openLeadList } from '../support/leadSteps.js';
 import { renderApp } from '../support/renderApp.js';
@@ -24,6 +25,8 @@ let project;
 let team;
 let manager;
 let prospector;
+
+isolateDatabasePerTest();
 
 beforeEach(async () => {
   ({ project, team, manager, prospector } = await createStaffedProject());

@@ -1,8 +1,11 @@
 import { QUEUE_OPERATIONS } from '../../bench/soak/operationMix.js';
 import { createFixtures, runFaultSequence } from '../../bench/soak/runFaultSequence.js';
 import { MINUTE_MS } from '../../domain/time.js';
+import { isolateDatabasePerTest } from '../support/isolateDatabasePerTest.js';
 
 jest.setTimeout(10 * MINUTE_MS);
+
+isolateDatabasePerTest();
 
 beforeEach(() => {
   // The app logs a warning for each injected failure of a background write.

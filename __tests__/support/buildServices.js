@@ -16,7 +16,10 @@ export function buildServices(device, { portOverrides = {}, requestTimeoutMs } =
   if (!appNamesByDevice.has(device)) appNamesByDevice.set(device, createUniqueId());
   const services = createServices({
     device,
-    backendConfig: getEmulatorBackendConfig({ ...ports, ...portOverrides }),
+    backendConfig: {
+      ...getEmulatorBackendConfig({ ...ports, ...portOverrides }),
+      projectId: process.env.GCLOUD_PROJECT,
+    },
     authPersistence: createFakeAuthPersistence(createAuthStorage(device.storage)),
     appName: appNamesByDevice.get(device),
     requestTimeoutMs,

@@ -31,7 +31,7 @@ export async function createLead(owner, overrides) {
   return saveDocument('leads', lead);
 }
 
-/** Saves `leads` in one commit. Many concurrent commits corrupt the emulator's listen streams. */
+/** Saves `leads` in one commit, without their phone reservations. */
 export async function saveLeadBatch(leads) {
   const batch = getDatabase().batch();
   for (const lead of leads) batch.set(getDatabase().doc(`leads/${lead.id}`), encodeDocument(lead));
