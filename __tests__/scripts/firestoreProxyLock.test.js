@@ -1,10 +1,12 @@
-import { createLock } from '../../dev/server/firestoreProxy/lock.js';
+import { createLockRegistry } from '../../dev/server/firestoreProxy/lock.js';
 
+let getLock;
 let lock;
 
 beforeEach(() => {
   jest.useFakeTimers();
-  lock = createLock();
+  getLock = createLockRegistry();
+  lock = getLock('projects/demo-a/databases/(default)');
 });
 
 afterEach(() => jest.useRealTimers());
@@ -54,4 +56,12 @@ test('a target change that has waited over 3 s starts before later commits', asy
   await jest.advanceTimersByTimeAsync(0);
 
   expect(targetChange.isStarted).toBe(true);
+});
+
+test('a REST path has the lock of its database', () => {
+  expect(getLock('/v1/projects/demo-a/databases/(default)/documents:commit')).toBe(lock);
+});
+
+test('another project has another lock', () => {
+  expect(getLock('projects/demo-b/databases/(default)')).not.toBe(lock);
 });

@@ -8,14 +8,14 @@ import { createServer } from 'node:net';
 
 import { LOOPBACK_HOST, getLoopbackUrl } from '../../config.js';
 import { createGrpcProxy } from './grpcProxy.js';
-import { createLock } from './lock.js';
+import { createLockRegistry } from './lock.js';
 import { createRestProxy } from './restProxy.js';
 
 const HTTP2_PREFACE = 'PRI * HTTP/2.0';
 
 /** Serves gRPC and HTTP/1.1 on `port`, as the emulator does on `emulatorPort`. */
 export async function startFirestoreProxy(port, emulatorPort) {
-  const options = { emulatorUrl: getLoopbackUrl(emulatorPort), lock: createLock() };
+  const options = { emulatorUrl: getLoopbackUrl(emulatorPort), getLock: createLockRegistry() };
   const grpcProxy = createGrpcProxy(options);
   const restProxy = createRestProxy(options);
   const sockets = new Set();

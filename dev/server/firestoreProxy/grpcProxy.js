@@ -33,20 +33,21 @@ function openEmulatorStream(emulatorSession, clientStream, requestHeaders) {
   return emulatorStream;
 }
 
-async function forwardCall({ emulatorSession, clientStream, headers, lock }) {
+async function forwardCall({ emulatorSession, clientStream, headers, getLock }) {
+  const databaseName = headers['google-cloud-resource-prefix'];
   const openStream = () => openEmulatorStream(emulatorSession, clientStream, headers);
 
   if (LISTEN_PATH_PATTERN.test(headers[':path'])) {
-    forwardListenRequests(clientStream, openStream(), lock);
+    forwardListenRequests(clientStream, openStream(), getLock(databaseName));
   } else if (COMMIT_PATH_PATTERN.test(headers[':path'])) {
     const body = await buffer(clientStream.iterator({ destroyOnReturn: false }));
-    await lock.runCommit(() => once(openStream().end(body), 'close'));
+    await getLock(databaseName).runCommit(() => once(openStream().end(body), 'close'));
   } else {
     clientStream.pipe(openStream());
   }
 }
 
-export function createGrpcProxy({ emulatorUrl, lock }) {
+export function createGrpcProxy({ emulatorUrl, getLock }) {
   return createServer({ maxSessionMemory: MAX_SESSION_MEMORY_MB }).on(
     'session',
     (clientSession) => {
@@ -56,7 +57,7 @@ export function createGrpcProxy({ emulatorUrl, lock }) {
       clientSession.on('close', () => emulatorSession.destroy());
       clientSession.on('stream', (clientStream, headers) => {
         clientStream.on('error', () => clientStream.destroy());
-        forwardCall({ emulatorSession, clientStream, headers, lock }).catch((error) =>
+        forwardCall({ emulatorSession, clientStream, headers, getLock }).catch((error) =>
           clientStream.destroy(error),
         );
       });

@@ -1,12 +1,13 @@
 // A readers-writer lock: commits run together, and a target change runs alone.
 
 import { Semaphore } from 'async-mutex';
+import { memoize } from 'es-toolkit/function';
 
 const MAX_CONCURRENT_COMMITS = 1000;
 // Longer than the emulator's transaction lock timeout of 2 s.
 const MAX_OVERTAKING_MS = 3000;
 
-export function createLock() {
+function createLock() {
   const semaphore = new Semaphore(MAX_CONCURRENT_COMMITS);
   const targetChangeQueuedTimes = [];
 
@@ -30,4 +31,11 @@ export function createLock() {
       return semaphore.runExclusive(dequeueAndRun, { weight: MAX_CONCURRENT_COMMITS });
     },
   };
+}
+
+/** Returns `getLock(resourceName)`: the lock of the project in "…projects/ID/databases/…". */
+export function createLockRegistry() {
+  return memoize(createLock, {
+    getCacheKey: (resourceName) => /projects\/([^/]+)/.exec(resourceName)[1],
+  });
 }

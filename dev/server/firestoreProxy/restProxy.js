@@ -8,7 +8,7 @@ import { once } from 'node:events';
 const COMMIT_PATH_PATTERN = /:(commit|batchWrite)$/;
 const WEB_CHANNEL_LISTEN_PATH = '/google.firestore.v1.Firestore/Listen/channel';
 
-export function createRestProxy({ emulatorUrl, lock }) {
+export function createRestProxy({ emulatorUrl, getLock }) {
   async function forwardRequest(request, response) {
     const { method, headers } = request;
     const url = new URL(`${emulatorUrl}${request.url}`);
@@ -23,8 +23,12 @@ export function createRestProxy({ emulatorUrl, lock }) {
 
     function fetchResponseUnderLock() {
       if (method !== 'POST') return fetchResponse();
-      if (COMMIT_PATH_PATTERN.test(url.pathname)) return lock.runCommit(fetchResponse);
-      if (url.pathname === WEB_CHANNEL_LISTEN_PATH) return lock.runTargetChange(fetchResponse);
+      if (COMMIT_PATH_PATTERN.test(url.pathname)) {
+        return getLock(url.pathname).runCommit(fetchResponse);
+      }
+      if (url.pathname === WEB_CHANNEL_LISTEN_PATH) {
+        return getLock(url.searchParams.get('database')).runTargetChange(fetchResponse);
+      }
       return fetchResponse();
     }
 
