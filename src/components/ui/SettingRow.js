@@ -34,7 +34,7 @@ export default function SettingRow({
         {caption ? <AppText variant="caption">{caption}</AppText> : null}
       </View>
       {value && !isLargeText ? (
-        <AppText color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
+        <AppText color="textSecondary" align="right" style={styles.value}>
           {value}
         </AppText>
       ) : null}
