@@ -2,10 +2,8 @@
 
 // In Latin letters, beside an avatar on a screen 320 wide. A Chinese character counts as two.
 const MAX_LINE_WIDTH = 13;
-const DOUBLE_WIDTH_PATTERN = /[\u2e80-\ud7ff\uf900-\ufaff]/g;
+export const DOUBLE_WIDTH_PATTERN = /[\u2e80-\ud7ff\uf900-\ufaff]/g;
 const WORD_SEPARATOR_PATTERN = /[\s·•・]/;
-const NO_BREAK_SPACE = '\u00a0';
-const WORD_JOINER = '\u2060';
 
 export function isLongName(name) {
   const doubleWidthCount = name.match(DOUBLE_WIDTH_PATTERN)?.length ?? 0;
@@ -16,9 +14,4 @@ export function isLongName(name) {
 export function getGreetingName(displayName) {
   const [firstWord] = displayName.split(WORD_SEPARATOR_PATTERN);
   return [displayName, firstWord].find((name) => !isLongName(name)) || null;
-}
-
-/** Returns `name` without the line break opportunities at spaces and between Chinese characters. */
-export function preventLineBreaks(name) {
-  return name.replaceAll(' ', NO_BREAK_SPACE).replace(DOUBLE_WIDTH_PATTERN, `$&${WORD_JOINER}`);
 }

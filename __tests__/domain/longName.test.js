@@ -1,4 +1,5 @@
-import { getGreetingName, preventLineBreaks } from '../../domain/longName.js';
+import { getGreetingName } from '../../domain/longName.js';
+import { preventLineBreaks } from '../../src/utils/preventLineBreaks.js';
 
 test.each(['Li Na', '欧阳娜娜'])('keeps the short name %s', (displayName) => {
   expect(getGreetingName(displayName)).toBe(displayName);
