@@ -29,7 +29,6 @@ function openEmulatorStream(emulatorSession, clientStream, requestHeaders) {
   emulatorStream.on('end', () => clientStream.end());
   emulatorStream.on('error', (error) => clientStream.destroy(error));
   clientStream.on('wantTrailers', () => clientStream.sendTrailers(trailers));
-  clientStream.on('close', () => emulatorStream.close(constants.NGHTTP2_CANCEL));
   return emulatorStream;
 }
 
@@ -43,7 +42,8 @@ async function forwardCall({ emulatorSession, clientStream, headers, getLock }) 
     const body = await buffer(clientStream.iterator({ destroyOnReturn: false }));
     await getLock(databaseName).runCommit(() => once(openStream().end(body), 'close'));
   } else {
-    clientStream.pipe(openStream());
+    const emulatorStream = clientStream.pipe(openStream());
+    clientStream.on('close', () => emulatorStream.close(constants.NGHTTP2_CANCEL));
   }
 }
 
@@ -54,7 +54,8 @@ export function createGrpcProxy({ emulatorUrl, getLock }) {
       const emulatorSession = connect(emulatorUrl, { maxSessionMemory: MAX_SESSION_MEMORY_MB });
       emulatorSession.on('error', () => clientSession.destroy());
       emulatorSession.on('close', () => clientSession.destroy());
-      clientSession.on('close', () => emulatorSession.destroy());
+      // The commits and Listen streams of a disconnected client still end under the lock.
+      clientSession.on('close', () => emulatorSession.close());
       clientSession.on('stream', (clientStream, headers) => {
         clientStream.on('error', () => clientStream.destroy());
         forwardCall({ emulatorSession, clientStream, headers, getLock }).catch((error) =>

@@ -1,5 +1,8 @@
-// Holds the lock from each request of a gRPC Listen stream until the emulator has answered it.
+// Holds the lock from each request of a gRPC Listen stream, and its end, until the emulator answers.
 
+import { finished } from 'node:stream/promises';
+
+import { noop } from 'es-toolkit/function';
 import protobuf from 'protobufjs';
 
 // The fields of google.firestore.v1 that identify a request and its answer.
@@ -34,6 +37,7 @@ function readFrames(stream, messageType, onFrame) {
 
 export function forwardListenRequests(clientStream, emulatorStream, lock) {
   const activeTargetIds = new Set();
+  const emulatorEnded = finished(emulatorStream, { writable: false }).catch(noop);
   let pendingRequest = null;
 
   function handleTargetChange({ type, targetIds }) {
@@ -52,26 +56,32 @@ export function forwardListenRequests(clientStream, emulatorStream, lock) {
   }
 
   async function sendRequest(frame, { addTarget, removeTarget }) {
-    if (emulatorStream.closed || emulatorStream.readableEnded) return;
+    if (!emulatorStream.writable) return;
     emulatorStream.write(frame);
     const isAddition = addTarget !== null;
     const targetId = isAddition ? addTarget.targetId : removeTarget;
     // The emulator does not answer the removal of a target that it has removed itself.
     if (!isAddition && !activeTargetIds.has(targetId)) return;
-    await new Promise((resolve) => {
+    const answered = new Promise((resolve) => {
       pendingRequest = { targetId, isAddition, resolve };
     });
+    await Promise.race([answered, emulatorEnded]);
     pendingRequest = null;
+  }
+
+  async function endStream() {
+    emulatorStream.end();
+    await emulatorEnded;
   }
 
   readFrames(emulatorStream, ListenResponse, (frame, { targetChange }) => {
     if (targetChange !== null) handleTargetChange(targetChange);
   });
-  emulatorStream.on('end', () => pendingRequest?.resolve());
-  emulatorStream.on('close', () => pendingRequest?.resolve());
 
   readFrames(clientStream, ListenRequest, (frame, request) => {
     lock.runTargetChange(() => sendRequest(frame, request));
   });
-  clientStream.on('end', () => lock.runTargetChange(() => emulatorStream.end()));
+  finished(clientStream, { writable: false })
+    .catch(noop)
+    .then(() => lock.runTargetChange(endStream));
 }
