@@ -2,6 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 
+import { formatPhone } from '../../domain/phone.js';
 import LoadError from '../components/app/LoadError.js';
 import CreateTeamForm from '../components/team/CreateTeamForm.js';
 import TeamlessBar from '../components/team/TeamlessBar.js';
@@ -35,7 +36,7 @@ export default function CreateTeamScreen() {
       <EmptyState
         illustration="team"
         title={t('create.noGrantTitle')}
-        message={t('create.noGrantMessage', { phone })}
+        message={t('create.noGrantMessage', { phone: formatPhone(phone) })}
       />
     );
   }
