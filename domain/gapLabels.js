@@ -1,6 +1,7 @@
 // Places the labels of route gaps so that they overlap neither each other nor a marker. Sizes and
 // offsets are in screen points, with `y` increasing downward.
 
+import { minBy } from 'es-toolkit/array/minBy';
 import { orderBy } from 'es-toolkit/array/orderBy';
 
 import { toRadians } from './geo.js';
@@ -47,20 +48,23 @@ function listCandidateBoxes({ from, to }) {
 
 /**
  * Returns `{ lat, lng, offsetY, durationMs }` labels. Of gaps that are close together only the
- * longest has a label, and a gap that is surrounded by markers has none.
+ * longest has a label. A gap that is surrounded by markers has one only when `isSingleRoute`.
  */
-export function listGapLabels({ gaps, markerPoints, zoomLevel }) {
+export function listGapLabels({ gaps, markerPoints, zoomLevel, isSingleRoute = false }) {
   const markers = markerPoints.map(({ lat, lng }) => ({ lat, lng, offsetY: 0, size: MARKER_SIZE }));
   const labels = [];
-  const isFree = (box) =>
-    ![...markers, ...labels].some((otherBox) => areOverlapping(box, otherBox, zoomLevel));
+  const countOverlaps = (box, otherBoxes) =>
+    otherBoxes.filter((otherBox) => areOverlapping(box, otherBox, zoomLevel)).length;
   const isNearLabelledGap = (box) =>
     labels.some((label) => areOverlapping({ ...box, offsetY: label.offsetY }, label, zoomLevel));
 
   for (const gap of orderBy(gaps, ['durationMs'], ['desc'])) {
     const candidates = listCandidateBoxes(gap);
     if (isNearLabelledGap(candidates[0])) continue;
-    const box = candidates.find(isFree);
+    const unusedBoxes = candidates.filter((candidate) => countOverlaps(candidate, labels) === 0);
+    const box = isSingleRoute
+      ? minBy(unusedBoxes, (candidate) => countOverlaps(candidate, markers))
+      : unusedBoxes.find((candidate) => countOverlaps(candidate, markers) === 0);
     if (box) labels.push({ ...box, durationMs: gap.durationMs });
     if (labels.length === MAX_LABEL_COUNT) break;
   }

@@ -73,3 +73,16 @@ test('markers around the midpoint move the label along the gap', () => {
 test('a gap that is surrounded by markers has no label', () => {
   expect(listLabelsBetween([NORTH_MARKER, SOUTH_MARKER])).toEqual([]);
 });
+
+test('on a single route, a surrounded gap has its label on the side with fewer markers', () => {
+  const markerPoints = [NORTH_MARKER, NORTH_MARKER, SOUTH_MARKER];
+
+  const labels = listGapLabels({
+    gaps: [SHORT_GAP],
+    markerPoints,
+    zoomLevel: 16,
+    isSingleRoute: true,
+  });
+
+  expect(labels).toMatchObject([{ offsetY: 34 }]);
+});

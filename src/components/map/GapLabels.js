@@ -39,10 +39,10 @@ const GapLabel = memo(function GapLabel({ lat, lng, offsetY, durationMs }) {
   );
 });
 
-export default function GapLabels({ gaps, markerPoints }) {
+export default function GapLabels({ gaps, markerPoints, isSingleRoute }) {
   const zoomLevel = useContext(MapZoomContext);
 
-  return listGapLabels({ gaps, markerPoints, zoomLevel }).map((label) => (
+  return listGapLabels({ gaps, markerPoints, zoomLevel, isSingleRoute }).map((label) => (
     <GapLabel key={`${label.lat}/${label.lng}`} {...label} />
   ));
 }

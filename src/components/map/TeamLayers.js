@@ -21,7 +21,13 @@ function MemberGapLabels({ members, selectedMember, checkIns }) {
   const gaps = labelledMembers.flatMap(({ id }) => routesByUserId[id]?.gaps ?? []);
   const lastPoints = members.flatMap(({ id }) => routesByUserId[id]?.lastPoint ?? []);
 
-  return <GapLabels gaps={gaps} markerPoints={[...lastPoints, ...checkIns]} />;
+  return (
+    <GapLabels
+      gaps={gaps}
+      markerPoints={[...lastPoints, ...checkIns]}
+      isSingleRoute={labelledMembers.length === 1}
+    />
+  );
 }
 
 /** `isDimmed` leaves the foreground to another layer: only faded routes and positions remain. */
