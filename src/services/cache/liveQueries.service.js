@@ -1,6 +1,7 @@
 // Feeds the cache from Firestore listeners, with one listener per distinct descriptor.
 
 import { hashKey } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 export function getDataKey(descriptor) {
   return ['liveData', descriptor];
@@ -20,10 +21,15 @@ export function createLiveQueriesService({ listeners, queryClient }) {
     const setStatus = (status) => queryClient.setQueryData(getStatusKey(descriptor), status);
     const listen =
       descriptor.id === undefined ? listeners.listenToQuery : listeners.listenToDocument;
+    let isFirstResult = true;
     setStatus(CONNECTING_STATUS);
     return listen(descriptor, {
       onData(data) {
-        queryClient.setQueryData(getDataKey(descriptor), data);
+        // A resumed listener often repeats the cached data, which must not render screens again.
+        queryClient.setQueryData(getDataKey(descriptor), (cachedData) =>
+          isFirstResult && isEqual(cachedData, data) ? cachedData : data,
+        );
+        isFirstResult = false;
         setStatus(SYNCED_STATUS);
       },
       onError: (error) => setStatus({ isSynced: false, error }),
