@@ -1,7 +1,6 @@
 // The Firestore emulator writes to a Listen stream both from a commit and from a target change (a
 // listener that starts or stops), without synchronization. When the two overlap, it drops the
-// commit's change or corrupts the stream. This proxy forwards every byte unchanged and only keeps
-// the two from overlapping.
+// commit's change or corrupts the stream. This proxy keeps the two from overlapping.
 
 import { once } from 'node:events';
 import { createServer } from 'node:net';

@@ -11,18 +11,25 @@ const LISTEN_PATH_PATTERN = /\/Listen$/;
 // At the default of 10 MB, a session refuses streams while it buffers a large response.
 const MAX_SESSION_MEMORY_MB = 1000;
 
+// The emulator closes a transaction whose read has waited 2 s for a lock. The Admin SDK starts such a
+// transaction again only when the error has hosted Firestore's words, "transaction has expired".
+function translateStatus(headers) {
+  if (headers['grpc-message'] !== 'Transaction is invalid or closed.') return headers;
+  return { ...headers, 'grpc-message': 'The transaction has expired.' };
+}
+
 /** Starts the client's call on the emulator and forwards its response. Returns the new stream. */
 function openEmulatorStream(emulatorSession, clientStream, requestHeaders) {
   const emulatorStream = emulatorSession.request(requestHeaders);
   let trailers = {};
   emulatorStream.on('trailers', (headers) => {
-    trailers = headers;
+    trailers = translateStatus(headers);
   });
   emulatorStream.on('response', (headers, flags) => {
     if (clientStream.closed || clientStream.destroyed) return;
     // An error response can consist of headers alone.
     const endStream = Boolean(flags & constants.NGHTTP2_FLAG_END_STREAM);
-    clientStream.respond(headers, { endStream, waitForTrailers: !endStream });
+    clientStream.respond(translateStatus(headers), { endStream, waitForTrailers: !endStream });
   });
   // Without backpressure, a client that has stopped reading cannot hold the lock.
   emulatorStream.on('data', (chunk) => clientStream.write(chunk));
