@@ -39,7 +39,7 @@ function createNativeProject(platform) {
 const nodeProject = {
   ...sharedOptions,
   displayName: 'node',
-  testMatch: ['<rootDir>/__tests__/{browser,domain,functions,rules,scripts,services}/**/*.test.js'],
+  testMatch: ['<rootDir>/__tests__/{browser,dev,domain,functions,rules,scripts,services}/**/*.test.js'],
   transform: {
     '\\.js$': [
       'babel-jest',
