@@ -7,7 +7,10 @@ import { DeviceContext } from '../../src/context/DeviceContext.js';
 import { createI18n } from '../../src/i18n/createI18n.js';
 
 export function renderComponent(element) {
-  const device = { haptics: { playSelection: jest.fn(), playSuccess: jest.fn() } };
+  const device = {
+    accessibility: { moveFocus: jest.fn() },
+    haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
+  };
   const i18n = createI18n();
 
   function Providers({ children }) {

@@ -1,34 +1,26 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act } from '@testing-library/react-native';
-import { pull } from 'es-toolkit/array';
-import { BackHandler, Platform } from 'react-native';
 
 import Screen from '../../src/components/ui/Screen.js';
 import { useScreenBack } from '../../src/hooks/useScreenBack.js';
+import { mockAndroidBack } from '../support/mockAndroidBack.js';
 import { renderComponent } from './renderComponent.js';
 
 const Stack = createNativeStackNavigator();
 const navigationRef = createNavigationContainerRef();
-const backListeners = [];
 const onBack = jest.fn();
+
+let pressBack;
 
 function FormScreen() {
   useScreenBack(onBack);
   return null;
 }
 
-function pressBack() {
-  act(() => backListeners.findLast((listener) => listener()));
-}
-
 beforeEach(() => {
   onBack.mockClear();
-  jest.replaceProperty(Platform, 'OS', 'android');
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((eventName, listener) => {
-    backListeners.push(listener);
-    return { remove: () => pull(backListeners, [listener]) };
-  });
+  pressBack = mockAndroidBack();
   renderComponent(
     <NavigationContainer ref={navigationRef}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -42,7 +34,7 @@ beforeEach(() => {
 });
 
 test('a focused screen handles the back button', () => {
-  pressBack();
+  act(pressBack);
 
   expect(onBack).toHaveBeenCalledTimes(1);
 });
@@ -50,7 +42,7 @@ test('a focused screen handles the back button', () => {
 test('the back button closes a screen that a link opened over a form', () => {
   act(() => navigationRef.navigate('LeadDetail'));
 
-  pressBack();
+  act(pressBack);
 
   expect(navigationRef.getCurrentRoute().name).toBe('Form');
   expect(onBack).not.toHaveBeenCalled();

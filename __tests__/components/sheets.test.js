@@ -1,15 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import ConfirmSheet from '../../src/components/ui/ConfirmSheet.js';
 import MenuSheet from '../../src/components/ui/MenuSheet.js';
 import Sheet from '../../src/components/ui/Sheet.js';
 import SuccessSheet from '../../src/components/ui/SuccessSheet.js';
+import { mockAndroidBack } from '../support/mockAndroidBack.js';
 import { renderComponent } from './renderComponent.js';
-
-afterEach(() => {
-  jest.restoreAllMocks();
-});
 
 test('a closed sheet renders nothing', () => {
   renderComponent(<Sheet isOpen={false} title="Filters" />);
@@ -17,10 +14,41 @@ test('a closed sheet renders nothing', () => {
   expect(screen.toJSON()).toBeNull();
 });
 
-test('screen readers announce the title of an opened sheet', () => {
-  renderComponent(<Sheet isOpen title="Filters" />);
+describe("the screen reader's focus", () => {
+  function finishOpeningAnimation() {
+    fireEvent(screen.getByRole('heading'), 'change', 0);
+  }
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Filters');
+  function listFocusedTexts({ accessibility }) {
+    return accessibility.moveFocus.mock.calls.map(([view]) => view.props.children);
+  }
+
+  test.each([
+    ['sheet', Sheet],
+    ['success sheet', SuccessSheet],
+  ])('moves to the title of an opened %s', (description, Component) => {
+    const { device } = renderComponent(<Component isOpen title="Checked in" />);
+
+    finishOpeningAnimation();
+
+    expect(listFocusedTexts(device)).toEqual(['Checked in']);
+  });
+
+  test('does not move while the sheet is still off screen', () => {
+    const { device } = renderComponent(<Sheet isOpen title="Filters" />);
+
+    expect(listFocusedTexts(device)).toEqual([]);
+  });
+
+  test('returns to a title that changes', () => {
+    const { device } = renderComponent(<Sheet isOpen title="Sign out?" />);
+    finishOpeningAnimation();
+    device.accessibility.moveFocus.mockClear();
+
+    screen.rerender(<Sheet isOpen title="2 items are still queued" />);
+
+    expect(listFocusedTexts(device)).toEqual(['2 items are still queued']);
+  });
 });
 
 test("a sheet's scroll area ends above its footer while the keyboard is open", () => {
@@ -33,15 +61,11 @@ test("a sheet's scroll area ends above its footer while the keyboard is open", (
 });
 
 describe('the Android back button', () => {
-  beforeEach(() => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-    jest.spyOn(BackHandler, 'addEventListener');
-  });
+  let pressBack;
 
-  function pressBack() {
-    const [, listener] = BackHandler.addEventListener.mock.lastCall;
-    return listener();
-  }
+  beforeEach(() => {
+    pressBack = mockAndroidBack();
+  });
 
   test('closes the sheet without leaving the screen', () => {
     const onClose = jest.fn();
@@ -87,10 +111,4 @@ test('a success sheet plays one haptic per opening', () => {
   screen.rerender(<SuccessSheet isOpen title="Checked in" message="Uploaded" />);
 
   expect(device.haptics.playSuccess).toHaveBeenCalledTimes(1);
-});
-
-test('screen readers announce a success sheet', () => {
-  renderComponent(<SuccessSheet isOpen title="Account saved" />);
-
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Account saved');
 });

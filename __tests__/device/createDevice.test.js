@@ -1,6 +1,6 @@
 import { getBatteryLevelAsync } from 'expo-battery';
 import { startActivityAsync } from 'expo-intent-launcher';
-import { Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Linking, Platform } from 'react-native';
 
 import { createFakeDevice } from '../../dev/device/createFakeDevice.js';
 import { createDevice } from '../../src/device/createDevice.js';
@@ -32,6 +32,14 @@ test('the fake offers every member of the real device', () => {
   expect(listMembers(createFakeDevice())).toEqual(
     expect.arrayContaining(listMembers(createDevice())),
   );
+});
+
+test("moves the screen reader's focus with an accessibility event", () => {
+  const view = {};
+
+  createDevice().accessibility.moveFocus(view);
+
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(view, 'focus');
 });
 
 test.each([

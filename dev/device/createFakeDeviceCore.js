@@ -40,6 +40,7 @@ export function createFakeDeviceCore({
   const files = createFakeFiles(backingStorage);
 
   return {
+    accessibility: { moveFocus() {} },
     appearance: createFakeAppearance(),
     appState,
     battery: createFakeBattery(),

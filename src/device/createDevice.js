@@ -7,6 +7,7 @@ import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import MapView, { Circle, Marker, Polygon, Polyline } from 'react-native-maps';
 
+import { accessibility } from './accessibility.js';
 import { appearance } from './appearance.js';
 import { appState } from './appState.js';
 import { battery } from './battery.js';
@@ -40,6 +41,7 @@ export function createDevice() {
   SplashScreen.preventAutoHideAsync();
 
   return {
+    accessibility,
     appearance,
     appState,
     battery,

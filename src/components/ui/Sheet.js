@@ -1,8 +1,8 @@
 // A modal bottom sheet that is as tall as its content and is controlled by `isOpen`.
 
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef } from 'react';
-import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +14,7 @@ import { SheetLayer } from './SheetProvider.js';
 
 const ANIMATION_CONFIG = { duration: 260, easing: Easing.out(Easing.cubic) };
 const MIN_SCRIM_HEIGHT = 44;
+const OPEN_INDEX = 0;
 
 // The library's own background and handle are announced by screen readers, in English.
 function Background({ style }) {
@@ -44,11 +45,13 @@ export const SHEET_PROPS = {
 
 // Each opening mounts its own modal. After unmounting, the library slides the last rendered
 // content out; `onCloseRef` is null by then, so a late dismissal cannot close the next sheet.
-function OpenSheet({ title, label = title, onClose, isDismissible = true, ...contentProps }) {
+function OpenSheet({ title, onClose, isDismissible = true, ...contentProps }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
   const onCloseRef = useRef(null);
+  // Screen readers cannot focus a view until it has slid onto the screen.
+  const [isPresented, setIsPresented] = useState(false);
 
   useEffect(() => {
     onCloseRef.current = onClose;
@@ -64,11 +67,9 @@ function OpenSheet({ title, label = title, onClose, isDismissible = true, ...con
     return () => modal.dismiss();
   }, []);
 
-  // A sheet is not a window, so screen readers do not notice it opening.
-  useEffect(() => {
-    if (label) AccessibilityInfo.announceForAccessibility(label);
-  }, [label]);
-
+  const handleChange = useCallback((index) => {
+    if (index === OPEN_INDEX) setIsPresented(true);
+  }, []);
   const requestClose = useCallback(() => onCloseRef.current?.(), []);
   const isClosing = useCallback(() => onCloseRef.current === null, []);
   const renderBackdrop = useCallback(
@@ -88,16 +89,17 @@ function OpenSheet({ title, label = title, onClose, isDismissible = true, ...con
       keyboardBlurBehavior="restore"
       containerComponent={SheetLayer}
       backdropComponent={renderBackdrop}
+      onChange={handleChange}
       onDismiss={requestClose}
     >
       <View
         role="dialog"
-        aria-label={label}
+        aria-label={title}
         onAccessibilityEscape={requestClose}
         onStartShouldSetResponderCapture={isClosing}
         style={styles.dialog}
       >
-        <SheetContent title={title} {...contentProps} />
+        <SheetContent title={title} isPresented={isPresented} {...contentProps} />
       </View>
     </BottomSheetModal>
   );
@@ -106,7 +108,7 @@ function OpenSheet({ title, label = title, onClose, isDismissible = true, ...con
 /**
  * The scrim, Android's back button and a downward swipe call `onClose`. With
  * `isDismissible={false}` the swipe is off, and `onClose` can keep the sheet open to ask first.
- * `label` names a sheet without a `title` for screen readers.
+ * `Header` replaces the component that draws `title` and `message`, and must attach `titleRef`.
  * `children` render in a portal: they see the app's providers, but not the screen's.
  */
 export default function Sheet({ isOpen, ...sheetProps }) {

@@ -12,10 +12,29 @@ import Button from './Button.js';
 import Icon from './Icon.js';
 import Sheet from './Sheet.js';
 
+function SuccessHeader({ title, titleRef, message }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.check}>
+        <Icon name="checkmark" size={34} color="onAccent" />
+      </View>
+      <AppText ref={titleRef} accessible role="heading" variant="title" align="center">
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
 export default function SuccessSheet({ isOpen, title, message, onClose, children }) {
   const { t } = useTranslation('common');
   const { haptics } = useDevice();
-  const styles = useStyles(createStyles);
 
   useEffect(() => {
     if (isOpen) {
@@ -26,27 +45,21 @@ export default function SuccessSheet({ isOpen, title, message, onClose, children
   const footer = <Button label={t('actions.done')} onPress={() => onClose()} />;
 
   return (
-    <Sheet isOpen={isOpen} label={title} onClose={onClose} footer={footer}>
-      <View style={styles.summary}>
-        <View style={styles.check}>
-          <Icon name="checkmark" size={34} color="onAccent" />
-        </View>
-        <AppText role="heading" variant="title" align="center">
-          {title}
-        </AppText>
-        {message ? (
-          <AppText color="textSecondary" align="center">
-            {message}
-          </AppText>
-        ) : null}
-      </View>
+    <Sheet
+      isOpen={isOpen}
+      Header={SuccessHeader}
+      title={title}
+      message={message}
+      onClose={onClose}
+      footer={footer}
+    >
       {children}
     </Sheet>
   );
 }
 
 const createStyles = ({ colors, radii, spacing }) => ({
-  summary: { gap: 6, paddingBottom: spacing.sm },
+  header: { gap: 6, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
   check: {
     width: 68,
     height: 68,

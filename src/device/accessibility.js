@@ -1,0 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
+export const accessibility = {
+  moveFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+};
