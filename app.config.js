@@ -56,6 +56,7 @@ function createPlugins({ usageStrings, googleMapsApiKey }) {
       },
     ],
     './plugins/withoutBackgroundFetch.cjs',
+    './plugins/withoutLaunchLinkReplay.cjs',
     './plugins/withoutPushEntitlement.cjs',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
     ['expo-localization', { supportedLocales: Object.keys(LOCALES) }],

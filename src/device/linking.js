@@ -1,10 +1,19 @@
 import * as Linking from 'expo-linking';
 
 export const linking = {
-  getInitialUrl: () => Linking.getInitialURL(),
+  // `getInitialURL` repeats the launch link on every call, and on Android misses a link that is
+  // tapped after the system has killed the process.
+  async getInitialUrl() {
+    const url = Linking.getLinkingURL();
+    Linking.clearInitialURL();
+    return url;
+  },
 
   subscribe(listener) {
-    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      Linking.clearInitialURL();
+      listener(url);
+    });
     return () => subscription.remove();
   },
 
