@@ -7,11 +7,16 @@ import SegmentedControl from '../../src/components/ui/SegmentedControl.js';
 import Stat from '../../src/components/ui/Stat.js';
 import StatRow from '../../src/components/ui/StatRow.js';
 import { TYPOGRAPHY, getMaxFontScale } from '../../src/theme/typography.js';
+import { preventLineBreaks } from '../../src/utils/preventLineBreaks.js';
 import { renderComponent } from './renderComponent.js';
 
 function renderAtFontScale(fontScale, element) {
   Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
   renderComponent(element);
+}
+
+function setLayoutWidth(element, width) {
+  fireEvent(element, 'layout', { nativeEvent: { layout: { width } } });
 }
 
 test.each([
@@ -38,7 +43,7 @@ test.each([
 test.each([1, 1.4])('at font scale %d a six-digit figure fits its column', (fontScale) => {
   renderAtFontScale(fontScale, <Stat label="Leads" value={123456} />);
 
-  fireEvent(screen.getByRole('group'), 'layout', { nativeEvent: { layout: { width: 80 } } });
+  setLayoutWidth(screen.getByRole('group'), 80);
 
   const { fontSize } = StyleSheet.flatten(screen.getByText('123,456').props.style);
   expect(fontSize * fontScale).toBeCloseTo(17.3, 1);
@@ -66,9 +71,18 @@ test('at font scale 2 a Chinese label of four characters gets the width for one 
   const items = ['今日获客', '步行公里', '团队排名'].map((label) => ({ label, value: 1 }));
   renderAtFontScale(2, <StatRow items={items} />);
 
-  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 280 } } });
+  setLayoutWidth(screen.root, 280);
 
   expect(screen.getByRole('group', { name: /今日获客/ })).toHaveStyle({ minWidth: 104 });
+});
+
+test('a label that mixes Latin letters, Chinese and word joiners keeps four columns', () => {
+  const labels = ['获客', preventLineBreaks('A/B 占比'), '到访', '签约'];
+  renderAtFontScale(1, <StatRow items={labels.map((label) => ({ label, value: 1 }))} />);
+
+  setLayoutWidth(screen.root, 246);
+
+  expect(screen.getByRole('group', { name: /获客/ })).toHaveStyle({ flexBasis: 0 });
 });
 
 test('figures that would be unreadable in four columns form two', () => {
@@ -78,7 +92,7 @@ test('figures that would be unreadable in four columns form two', () => {
   }));
   renderAtFontScale(1, <StatRow items={items} />);
 
-  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 310 } } });
+  setLayoutWidth(screen.root, 310);
 
   expect(screen.getByRole('group', { name: /Score/ })).toHaveStyle({ flexBasis: '47%' });
 });

@@ -2,6 +2,8 @@
 
 import { clamp } from 'es-toolkit/math/clamp';
 
+import { containsChinese } from '../../domain/textWidth.js';
+
 /** The limit on the system font scale for titles, and for labels that must stay on one line. */
 export const COMPACT_FONT_SCALE = 1.4;
 const MAX_SCALED_READING_SIZE = 32;
@@ -21,8 +23,6 @@ const SYSTEM_FONT_WEIGHTS = {
   [FONT_FAMILIES.bold]: '700',
   [FONT_FAMILIES.mono]: '400',
 };
-
-const CHINESE_PATTERN = /[\u3400-\u9fff\uf900-\ufaff\u{20000}-\u{323af}]/u;
 
 function buildVariant(weight, fontSize, lineHeight, letterSpacing = 0) {
   return { fontFamily: FONT_FAMILIES[weight], fontSize, lineHeight, letterSpacing };
@@ -44,10 +44,6 @@ export const TYPOGRAPHY = {
   overline: { ...buildVariant('mono', 12, 16, 0.96), textTransform: 'uppercase' },
   badge: { ...buildVariant('mono', 12, 16, 0.48), textTransform: 'uppercase' },
 };
-
-export function containsChinese(text) {
-  return CHINESE_PATTERN.test(text);
-}
 
 /**
  * Returns the style of `variant` for `text`; `weight` overrides the variant's own. Geist has no

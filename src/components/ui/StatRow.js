@@ -4,29 +4,24 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { estimateWidthEm } from '../../../domain/textWidth.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useStyles } from '../../hooks/useStyles.js';
-import { containsChinese } from '../../theme/typography.js';
 import { formatNumber } from '../../utils/formatNumber.js';
 import Stat from './Stat.js';
 
-const LATIN_CHARACTER_WIDTH = 6.7;
-const CHINESE_CHARACTER_WIDTH = 13;
 const MIN_DIGIT_WIDTH = 10;
 
-function estimateWordWidth(word) {
-  return word.length * (containsChinese(word) ? CHINESE_CHARACTER_WIDTH : LATIN_CHARACTER_WIDTH);
-}
-
 export default function StatRow({ items }) {
-  const { spacing } = useTheme();
+  const { spacing, typography } = useTheme();
   const { fontScale } = useWindowDimensions();
   const styles = useStyles(createStyles);
   const [width, setWidth] = useState(0);
   const characterCount = Math.max(...items.map(({ value }) => formatNumber(value).length));
   const words = items.flatMap(({ label }) => label.split(' '));
   const columnWidth = (width + spacing.sm) / items.length - spacing.sm;
-  const maxWordWidth = Math.max(...words.map(estimateWordWidth)) * fontScale;
+  const labelFontSize = typography.caption.fontSize * fontScale;
+  const maxWordWidth = Math.max(...words.map(estimateWidthEm)) * labelFontSize;
   const isGrid =
     width > 0 && Math.max(maxWordWidth, characterCount * MIN_DIGIT_WIDTH) > columnWidth;
 
