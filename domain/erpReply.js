@@ -3,6 +3,7 @@
 import { attempt } from 'es-toolkit/util/attempt';
 
 import { erpIdSchema } from './erpEvent.js';
+import { formatErpReason } from './erpReason.js';
 import { DAY_MS, SECOND_MS } from './time.js';
 
 // These statuses describe the endpoint's configuration or load, not the message.
@@ -26,8 +27,7 @@ function describeReply(status, body) {
   const message = typeof body?.message === 'string' ? body.message : '';
   // The reason is printed in terminals, so control characters are removed.
   const text = message.replace(/[\s\p{Cc}]+/gu, ' ').trim();
-  if (text === '') return `HTTP ${status}`;
-  return `${text.slice(0, MAX_REASON_LENGTH).toWellFormed()} (HTTP ${status})`;
+  return formatErpReason(text.slice(0, MAX_REASON_LENGTH).toWellFormed(), status);
 }
 
 export function buildFailedOutcome(reason, retryAfterMs = 0) {

@@ -2,9 +2,24 @@
 
 import { useTranslation } from 'react-i18next';
 
+import { getErpMessage } from '../../../domain/erpReason.js';
 import { useSession } from '../../context/SessionContext.js';
 import RejectedLeadNotice from '../queue/RejectedLeadNotice.js';
 import Banner from '../ui/Banner.js';
+
+function ErpRefusalNotice({ reason }) {
+  const { t } = useTranslation('leads');
+  const lines = [getErpMessage(reason), t('detail.erpRefusedAdvice')];
+
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      title={t('detail.erpRefused')}
+      message={lines.filter(Boolean).join('\n')}
+    />
+  );
+}
 
 export default function LeadNotices({ lead }) {
   const { t } = useTranslation('leads');
@@ -13,14 +28,7 @@ export default function LeadNotices({ lead }) {
   return (
     <>
       {lead.rejection ? <RejectedLeadNotice lead={lead} /> : null}
-      {lead.erpPushError === null ? null : (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          title={t('detail.erpRefused')}
-          message={lead.erpPushError}
-        />
-      )}
+      {lead.erpPushError === null ? null : <ErpRefusalNotice reason={lead.erpPushError} />}
       {lead.ownerId === profile.id ? null : (
         <Banner
           tone="neutral"

@@ -3,7 +3,7 @@ export default {
   addFollowUp: '添加跟进',
   you: '我',
   intentionLevel: '{{intention}} 类意向',
-  intentions: { A: '可约到访', B: '有意向', C: '随便看看' },
+  intentions: { A: '可约到访', B: '有意向', C: '暂时观望' },
   methods: { call: '电话', visit: '面访', message: '消息' },
   origins: { field: '外拓', onsite: '案场' },
   row: {
@@ -85,13 +85,14 @@ export default {
     ownedBy: '{{ownerName}}的客户',
     followUpsAllowed: '你可以添加跟进',
     erpRefused: '案场系统未接收这位客户',
+    erpRefusedAdvice: '客户记录仍然保留，请核对信息或联系案场。',
     source: '客户来源',
     sourceMap: '录入位置地图',
     noSourcePoint: '录入时未记录位置。',
     deletedTitle: '这位客户已被删除',
     deletedMessage: '该手机号可以重新录入。',
     missingTitle: '找不到这位客户',
-    missingMessage: '可能还未上传，或已被放弃。',
+    missingMessage: '这条记录可能还未上传，或已被丢弃。',
     backToLeads: '返回客户列表',
   },
   timeline: {
@@ -108,7 +109,7 @@ export default {
       signed: '签约',
     },
     planned: '下次跟进：{{time}}',
-    salesOffice: '售楼处',
+    salesOffice: '案场销售',
     incomplete: '之前的跟进记录暂时无法加载。',
   },
   menu: {
