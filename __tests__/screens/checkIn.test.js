@@ -54,7 +54,7 @@ describe('position', () => {
   test.each([
     ['Simulated location', 'Check again', (location) => location.setPosition({ isMocked: true })],
     ['Weak GPS signal', 'Check again', (location) => location.setPosition({ accuracyM: 150 })],
-    ["Can't find your position", 'Check again', (location) => location.setHasSignal(false)],
+    ["Can't find your location", 'Check again', (location) => location.setHasSignal(false)],
     [
       'Location access is off',
       'Open settings',

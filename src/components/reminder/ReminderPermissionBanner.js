@@ -18,7 +18,7 @@ export default function ReminderPermissionBanner() {
       title={t('permission.title')}
       message={getErrorMessage(t, enable.error) ?? t('permission.message')}
       actionLabel={t(
-        permissionStatus === 'denied' ? 'shift:warnings.settings' : 'permission.enable',
+        permissionStatus === 'denied' ? 'common:actions.settings' : 'permission.enable',
       )}
       onAction={() => enable.run()}
     />

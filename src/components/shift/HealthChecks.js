@@ -45,7 +45,9 @@ export default function HealthChecks() {
         <HealthCheckRow
           key={check.id}
           check={check}
-          actionLabel={check.state === 'undetermined' ? t('health.allow') : t('warnings.settings')}
+          actionLabel={
+            check.state === 'undetermined' ? t('health.allow') : t('common:actions.settings')
+          }
           onAction={() => repair.run(check)}
         />
       ))}

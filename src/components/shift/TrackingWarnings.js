@@ -33,7 +33,7 @@ export default function TrackingWarnings() {
 
   const healthAction = { onPress: () => navigation.navigate('TrackingHealth') };
   const settingsAction = {
-    actionLabel: t('warnings.settings'),
+    actionLabel: t('common:actions.settings'),
     onAction: () => openSettings.run(warning),
   };
 

@@ -72,7 +72,7 @@ export default function InviteScanner({ onScan }) {
         tone="warning"
         icon="videocam-off-outline"
         message={t('join.cameraDenied')}
-        actionLabel={t(canAskAgain ? 'common:actions.retry' : 'shift:warnings.settings')}
+        actionLabel={t(canAskAgain ? 'common:actions.retry' : 'common:actions.settings')}
         onAction={canAskAgain ? requestPermission : () => linking.openAppSettings()}
       />
     );

@@ -33,7 +33,7 @@ export default {
     decline: 'Not now',
   },
   validation: {
-    phoneInvalid: 'Enter an 11-digit mobile number that starts with 1.',
+    phoneInvalid: 'Enter an 11-digit mobile number starting with 1.',
     codeInvalid: 'Enter the 6 digits from the text message.',
     nameRequired: 'Enter your name.',
     nameTooLong: 'Use at most 40 characters.',
@@ -45,7 +45,7 @@ export default {
     tooManyAttempts: 'Too many wrong tries. Request a new code.',
     dailyLimitReached:
       'This number has had too many codes in 24 hours. Use a passkey, or try again tomorrow.',
-    tooManyRequests: 'There have been too many requests. Try again in 10 minutes.',
+    tooManyRequests: 'Too many sign-in attempts. Try again in 10 minutes.',
     smsFailed: "We couldn't send the text message. Check the number and try again.",
     passkeyCancelled: 'No passkey was used. Sign in with your mobile number instead.',
     passkeyMissing:

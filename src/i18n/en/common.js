@@ -7,6 +7,7 @@ export default {
     share: 'Share',
     call: 'Call',
     signOut: 'Sign out',
+    settings: 'Settings',
     openSettings: 'Open settings',
   },
   tabs: {

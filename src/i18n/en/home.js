@@ -18,7 +18,7 @@ export default {
   },
   projectTasks: 'Project tasks',
   funnel: 'Sales funnel',
-  statuses: { title: 'Customers by status', onSite: 'On-site', field: 'Field' },
+  statuses: { title: 'Leads by status', onSite: 'On-site', field: 'Field' },
   teams: {
     title: 'Teams',
     emptyTitle: 'No teams yet',

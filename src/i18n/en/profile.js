@@ -59,7 +59,7 @@ export default {
     route: {
       title: 'Your route',
       description:
-        'On shift, your position and battery level every 30 seconds or 25 meters, and whether the position was simulated. A shift ends at 23:59 at the latest.',
+        'On shift, your location and battery level every 30 seconds or 25 meters, and whether the location was simulated. A shift ends at 23:59 at the latest.',
       visibleTo: 'You, your manager and the director',
       keptFor: '{{days}} days',
     },

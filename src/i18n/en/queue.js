@@ -4,7 +4,7 @@ export default {
   uploadNow: 'Upload now',
   copy: 'Copy',
   copied: 'Copied',
-  dependents: 'Waiting with it',
+  dependents: 'Also waiting',
   distanceFromPoint: '{{distance}} from the point',
   storageFailure: 'Phone storage problem',
   status: {
@@ -41,9 +41,9 @@ export default {
     task: 'Task',
     status: 'Status',
     method: 'Method',
-    nextFollowUp: 'Next date',
+    nextFollowUp: 'Next follow-up',
     distance: 'Distance',
-    position: 'Position',
+    position: 'Location',
     companyName: 'Company',
     contact: 'Contact',
     headcount: 'Headcount',
@@ -88,8 +88,9 @@ export default {
     shiftEnded:
       'This shift had already ended, for example because you started one on another phone.',
     duplicateLead: 'This phone number is already a lead on this project.',
-    leadDeleted: 'The lead was deleted before this could be uploaded.',
-    leadReassigned: 'This lead now belongs to {{ownerName}}, so only they can change it.',
+    leadDeleted:
+      'The lead was deleted before this could be uploaded. Copy anything you still need, then discard this.',
+    leadReassigned: 'This lead now belongs to {{ownerName}}, so ask them to make this change.',
     superseded:
       'You edited this lead again later. Copy anything you still need, then discard this.',
     leadNotDeletable: "This lead is no longer new, so it can't be deleted.",

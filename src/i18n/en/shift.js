@@ -24,7 +24,7 @@ export default {
     visibility: {
       title: 'Who sees your route',
       message:
-        "You, your manager and the project's directors. Teammates can't. It's deleted after 90 days.",
+        "You, your manager and the project's directors. Colleagues can't. It's deleted after 90 days.",
     },
     offShift: {
       title: 'Only on shift',
@@ -80,11 +80,10 @@ export default {
     cancel: 'Keep going',
   },
   warnings: {
-    settings: 'Settings',
     denied: { title: 'Route paused', message: 'Location access was turned off during your shift.' },
     approximate: { title: 'Route paused', message: 'Precise location is off for Footfall.' },
     servicesOff: { title: 'Route paused', message: "Your phone's location is switched off." },
-    stale: { title: 'No GPS signal', message: "Your route isn't being recorded." },
+    stale: { title: 'No GPS signal', message: "Your route isn't being recorded. Move outdoors." },
     inaccurate: {
       title: 'Weak GPS signal',
       message: 'Your route continues once you are outdoors.',
@@ -152,7 +151,7 @@ export default {
     },
     fix: {
       title: 'Last location',
-      offShift: 'None is taken off shift',
+      offShift: 'Not recorded off shift',
       paused: 'Paused until location is available again',
       searching: 'Looking for GPS…',
       recent: '{{age}} · ±{{accuracyM}} m',
@@ -161,7 +160,7 @@ export default {
     },
     upload: {
       title: 'Last upload',
-      idle: 'Nothing is overdue',
+      idle: 'Up to date',
       recent: '{{age}}',
       delayed: 'Waiting since {{time}}. Everything is safe on this phone.',
     },

@@ -34,7 +34,7 @@ export default {
   empty: {
     today: {
       title: 'No tasks today',
-      own: 'Shifts and leads work without a task.',
+      own: 'You can still start a shift and add leads.',
       team: "Today's tasks and their progress appear here.",
     },
     upcoming: {
@@ -66,6 +66,7 @@ export default {
     remaining: '{{remainingCount}} to go',
   },
   detail: {
+    backToHome: 'Back to Home',
     missingTitle: "This task isn't available",
     missingMessage: 'It may have been discarded or given to someone else.',
     mapLabel: 'Map of {{title}}',
@@ -82,7 +83,7 @@ export default {
     open: 'Task actions',
     edit: 'Edit task',
     duplicate: 'Duplicate for another day',
-    needsUpload: 'Available once this account has uploaded.',
+    needsUpload: 'Available once this major account has uploaded.',
     keepOpen: 'Keep it open',
     finish: {
       action: 'Finish task',
@@ -172,20 +173,20 @@ export default {
   },
   validation: {
     titleRequired: 'Give the task a title.',
-    nameTooLong: 'Use 80 characters or fewer.',
+    nameTooLong: 'Use at most 80 characters.',
     pointRequired: 'Place a point on the map.',
     tooFewVertices: 'Draw an area with at least 3 corners.',
     selfIntersecting: 'The outline crosses itself. Undo or move a corner.',
     endBeforeStart: 'The end must be after the start.',
-    endInPast: 'That time has already passed.',
+    endInPast: 'That time has passed. Choose a later one.',
     assigneeRequired: 'Choose at least one person.',
     tooManyAssignees: 'A task can have up to 100 people.',
     companyRequired: "Enter the company's name.",
     headcountInvalid: 'Enter one whole number, such as 300.',
     headcountOutOfRange: 'Enter a number from 1 to 1,000,000.',
-    addressTooLong: 'Use 200 characters or fewer.',
+    addressTooLong: 'Use at most 200 characters.',
     pinRequired: 'Place the pin on the map.',
-    notesTooLong: 'Use 2,000 characters or fewer.',
+    notesTooLong: 'Use at most 2,000 characters.',
   },
   errors: { closed: 'This task has already been finished or cancelled.' },
 };

@@ -61,7 +61,7 @@ export default {
     emptyMessage: 'Share the invite. People appear here as soon as they join.',
     since: 'Since {{time}}',
     route: "Today's route",
-    callFailed: "This device can't make calls. The number is {{phone}}.",
+    callFailed: "This phone can't make calls. The number is {{phone}}.",
     leads: 'View leads',
     remove: 'Remove from team',
   },

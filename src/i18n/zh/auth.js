@@ -3,7 +3,7 @@ export default {
   signIn: {
     overline: '外场拓客',
     headline: '每一步都<accent>算数</accent>',
-    subtitle: '出勤、客户、业绩，一处掌握。',
+    subtitle: '出勤、客户、业绩，一手掌握。',
     phone: '手机号',
     phonePlaceholder: '11 位手机号',
     sendCode: '获取验证码',
@@ -44,7 +44,7 @@ export default {
     codeTooSoon: '一分钟内已发送过验证码，请直接输入。',
     tooManyAttempts: '输错次数过多，请重新获取验证码。',
     dailyLimitReached: '该号码 24 小时内获取验证码的次数已达上限，请用通行密钥登录或明天再试。',
-    tooManyRequests: '请求过于频繁，请 10 分钟后再试。',
+    tooManyRequests: '操作过于频繁，请 10 分钟后再试。',
     smsFailed: '短信发送失败，请检查手机号后重试。',
     passkeyCancelled: '未使用通行密钥，请用手机号登录。',
     passkeyMissing: '这部手机上没有 Footfall 的通行密钥，请先用手机号登录再添加。',

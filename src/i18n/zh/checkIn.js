@@ -14,7 +14,7 @@ export default {
   },
   camera: {
     open: '打开相机',
-    hint: '请拍到展位、入口或街景。',
+    hint: '请拍到展点、入口或街景。',
     takePhoto: '拍照',
     allow: '允许使用相机',
   },
@@ -65,7 +65,7 @@ export default {
     windowEnded: '任务时间已过，可以请经理延长。',
     taskFinished: '任务已完成，不能再打卡。',
     taskCancelled: '任务已取消，不能再打卡。',
-    notAssigned: '你已不是这个任务的执行人。',
+    notAssigned: '你已不是这个任务的执行人，请联系经理。',
     notCheckInTask: '任务已改为轨迹拓客，无需打卡。',
     taskRescheduled: '任务时间已修改，这次打卡不在新的时间段内。',
     taskMoved: '打卡点或半径已修改，这次打卡不在新的范围内。',

@@ -7,6 +7,7 @@ export default {
     share: '分享',
     call: '打电话',
     signOut: '退出登录',
+    settings: '去设置',
     openSettings: '打开设置',
   },
   tabs: { Home: '首页', Map: '地图', Leads: '客户', Performance: '业绩', Profile: '我的' },

@@ -31,7 +31,7 @@ export default {
     checkIns: '打卡',
     battery: '电量',
     mocked: '虚拟定位',
-    replay: '轨迹回放',
+    replay: '回放轨迹',
   },
   checkIns: {
     marker: '{{name}} {{time}} 的打卡',

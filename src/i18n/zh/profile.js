@@ -22,7 +22,7 @@ export default {
     confirm: '确认退出',
     queuedTitle_other: '还有 {{count}} 条内容未上传',
     routeQueuedTitle: '还有轨迹未上传',
-    queuedMessage: '这些内容会留在本机，等你在这部手机上再次登录。在此之前团队看不到。',
+    queuedMessage: '这些内容会留在本机，下次在本机登录后自动上传。上传前团队看不到。',
     confirmQueued: '仍要退出',
   },
   passkeys: {
@@ -50,7 +50,7 @@ export default {
     route: {
       title: '轨迹',
       description:
-        '出勤期间，每 30 秒或 25 米记录一次位置、电量以及是否为模拟定位。出勤最晚在 23:59 自动结束。',
+        '出勤期间，每 30 秒或 25 米记录一次位置、电量以及是否为虚拟定位。出勤最晚在 23:59 自动结束。',
       visibleTo: '你本人、你的经理和项目总监',
       keptFor: '{{days}} 天',
     },
@@ -58,19 +58,19 @@ export default {
       title: '出勤和打卡',
       description: '每次出勤的起止时间，以及打卡的照片、地点和时间。',
       visibleTo: '你本人、你的经理和项目总监',
-      keptFor: '直到公司删除',
+      keptFor: '至公司删除为止',
     },
     leads: {
       title: '客户和跟进',
       description: '你填写的内容，以及出勤期间录入客户的地点。退出团队后，客户留在原团队。',
       visibleTo: '你本人、你的经理、项目总监、案场销售，以及录入同一手机号的同事',
-      keptFor: '直到公司删除',
+      keptFor: '至公司删除为止',
     },
     account: {
       title: '账号',
-      description: '你的姓名、手机号、角色和团队。指纹和面容信息不会离开你的手机。',
+      description: '你的姓名、手机号、角色和团队。指纹和面容信息只保存在你的手机上。',
       visibleTo: '你的经理和项目总监。同事能看到你的姓名和业绩',
-      keptFor: '直到公司注销账号',
+      keptFor: '至公司注销账号为止',
     },
   },
 };

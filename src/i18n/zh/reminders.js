@@ -13,7 +13,7 @@ export default {
     groups: { overdue: '已逾期', today: '今天', upcoming: '后续安排' },
     emptyTitle: '暂无跟进计划',
   },
-  permission: { title: '提醒未开启', message: '需要允许通知', enable: '开启' },
+  permission: { title: '提醒未开启', message: '请允许通知', enable: '开启' },
   notification: { title: '该跟进{{name}}了', body: '已到你计划的跟进时间。' },
   dialFailure: { title: '电话未拨出', message: '你可以通过这个号码联系{{name}}。' },
   news: {

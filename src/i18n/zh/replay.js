@@ -22,7 +22,7 @@ export default {
     end: '最后位置',
     stop: '停留 {{duration}}',
     gap: '轨迹中断 {{duration}}',
-    lead: '添加客户',
+    lead: '录入客户',
     checkIn: '打卡',
   },
   open: { lead: '查看{{name}}', checkIn: '查看{{name}}的打卡照片' },

@@ -23,7 +23,7 @@ export default {
     title: '首次出勤须知',
     visibility: {
       title: '谁能看到你的轨迹',
-      message: '只有你、你的经理和项目总监，队友看不到。轨迹 90 天后自动删除。',
+      message: '只有你、你的经理和项目总监，其他同事看不到。轨迹 90 天后自动删除。',
     },
     offShift: {
       title: '只在出勤时定位',
@@ -59,7 +59,7 @@ export default {
     start: '开始出勤',
     stop: '结束出勤',
   },
-  stats: { leadsToday: '今日获客', distance: '步行公里', rank: '团队排名', checkIns: '打卡' },
+  stats: { leadsToday: '今日获客', distance: '步行公里数', rank: '团队排名', checkIns: '打卡' },
   stop: {
     title: '结束本次出勤？',
     message: '结束后不再获取你的位置。你仍可添加客户，也可以稍后再次出勤。',
@@ -67,11 +67,10 @@ export default {
     cancel: '继续出勤',
   },
   warnings: {
-    settings: '去设置',
     denied: { title: '轨迹已暂停', message: '定位权限在出勤期间被关闭。' },
     approximate: { title: '轨迹已暂停', message: 'Footfall 的精确位置已关闭。' },
     servicesOff: { title: '轨迹已暂停', message: '手机的定位服务已关闭。' },
-    stale: { title: '没有定位信号', message: '当前未在记录轨迹。' },
+    stale: { title: '没有定位信号', message: '轨迹暂时无法记录，请到室外。' },
     inaccurate: { title: '定位信号弱', message: '到室外后会继续记录轨迹。' },
     foreground: { title: '仅在打开时记录', message: '锁屏后轨迹会出现中断。' },
   },
@@ -117,7 +116,7 @@ export default {
     precision: {
       title: '精确位置',
       precise: '已开启',
-      approximate: '未开启。记录轨迹和打卡都需要它。',
+      approximate: '未开启，无法记录轨迹和打卡。',
     },
     notification: {
       title: '出勤通知',
@@ -141,7 +140,7 @@ export default {
     },
     upload: {
       title: '最近上传',
-      idle: '没有积压的内容',
+      idle: '上传正常',
       recent: '{{age}}',
       delayed: '从 {{time}} 起等待上传，内容都已保存在手机上。',
     },

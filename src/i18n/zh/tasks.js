@@ -63,8 +63,9 @@ export default {
     remaining: '还差 {{remainingCount}} 组',
   },
   detail: {
+    backToHome: '返回首页',
     missingTitle: '无法查看此任务',
-    missingMessage: '任务可能已被放弃，或已改派给其他人。',
+    missingMessage: '任务可能已被丢弃，或已改派给其他人。',
     mapLabel: '{{title}}的地图',
     window: '时间',
     radius: '半径',
@@ -94,7 +95,7 @@ export default {
     finishAccount: {
       action: '结束拓展',
       title: '结束拓展这个大客户？',
-      message: '它将从首页移除，不能再添加客户，也不能重新开启。已有客户会保留。',
+      message: '结束后将从首页移除，不能再添加客户，也不能重新开启。已有客户会保留。',
     },
   },
   form: {
@@ -174,7 +175,7 @@ export default {
     tooFewVertices: '请画出至少有 3 个顶点的区域。',
     selfIntersecting: '边线有交叉，请撤销或移动顶点。',
     endBeforeStart: '结束时间必须晚于开始时间。',
-    endInPast: '这个时间已经过去了。',
+    endInPast: '结束时间已过，请重新选择。',
     assigneeRequired: '请至少选择一人。',
     tooManyAssignees: '一个任务最多派给 100 人。',
     companyRequired: '请填写单位名称。',
