@@ -8,8 +8,9 @@ import {
   createStaffedProject,
   createTeam,
 } from '../support/fixtures.js';
+import { isCached } from '../support/leadSteps.js';
 import { createCountedLead } from '../support/rankingFixtures.js';
-import { renderApp } from '../support/renderApp.js';
+import { createTestDevice, renderApp } from '../support/renderApp.js';
 import { pressButton, pressControl } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -91,6 +92,19 @@ test("today's bars include the six days before", async () => {
   expect(await screen.findByLabelText(/^Leads by day.*: 1, 0, 0, 0, 0, 0, 1$/)).toBeOnTheScreen();
 });
 
+test("the month's tiles and bars start on its first day", async () => {
+  const { startAt } = getPeriodRange('month', Date.now(), project.utcOffsetMinutes);
+  await createCountedLead(prospector, { createdAt: startAt });
+  const device = createTestDevice();
+  device.clock.setNow(startAt + 2.5 * DAY_MS);
+  await openPerformance({ user: prospector, device });
+
+  await pressControl('radio', 'This month');
+
+  expect(await screen.findByLabelText(/^Leads by day.*: 1, 0, 0$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Leads: 1')).toBeOnTheScreen();
+});
+
 test('more visits than leads show as 100%+', async () => {
   await createCountedLead(prospector, { createdAt: Date.now() - DAY_MS, visitedAt: Date.now() });
   await createCountedLead(prospector, { visitedAt: Date.now() });
@@ -123,22 +137,42 @@ test("Today starts again at the project's midnight", async () => {
 test("yesterday's ranking is removed from the phone's stored cache", async () => {
   await createCountedLead(prospector);
   const { device } = await openPerformance({ user: prospector });
-  await waitUntil(async () => (await device.storage.getItem('cache'))?.includes('_day_'));
+  await waitUntil(() => isCached(device, '_day_'));
 
   device.clock.advance(DAY_MS);
 
   await waitFor(async () => expect(await device.storage.getItem('cache')).not.toContain('_day_'));
 });
 
-test('the last figures are shown after a restart offline', async () => {
-  await createCountedLead(prospector);
-  const { device, close } = await openPerformance({ user: prospector });
-  await waitUntil(async () => (await device.storage.getItem('cache'))?.includes('_week_'));
-  await close();
-  device.network.setIsOnline(false);
+describe('after a restart offline', () => {
+  async function openPerformanceOffline({ device, close }) {
+    await close();
+    device.network.setIsOnline(false);
+    await openPerformance({ device });
+  }
 
-  await openPerformance({ device });
+  test('the last figures are shown', async () => {
+    await createCountedLead(prospector);
+    const app = await openPerformance({ user: prospector });
+    await waitUntil(() => isCached(app.device, '_day_'));
+    await waitUntil(() => isCached(app.device, '_week_'));
 
-  expect(await screen.findByText('Showing the last figures received')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Leads: 1')).toBeOnTheScreen();
+    await openPerformanceOffline(app);
+
+    expect(await screen.findByText('Showing the last figures received')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Leads: 1')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Leads by day.*: 0, 0, 0, 0, 0, 0, 1$/)).toBeOnTheScreen();
+  });
+
+  test("the counts of Home's ranking are shown, without bars for days that were never read", async () => {
+    await createCountedLead(prospector);
+    const app = await renderApp({ user: prospector });
+    await waitUntil(() => isCached(app.device, '_day_'));
+
+    await openPerformanceOffline(app);
+
+    await screen.findByLabelText(/^Rank 1, Li Na, score 1,/);
+    expect(screen.getByLabelText('Leads: 1')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Leads by day/)).toBeNull();
+  });
 });

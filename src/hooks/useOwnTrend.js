@@ -1,34 +1,45 @@
 import { uniq } from 'es-toolkit/array/uniq';
 
 import { listChartDays, sumDayCounts } from '../../domain/funnel.js';
-import { getOwnSubject, sumCounts } from '../../domain/ranking.js';
+import { getOwnSubject } from '../../domain/ranking.js';
 import { useSession } from '../context/SessionContext.js';
 import { buildSubjectRankingsQuery } from '../services/queries/rankings.query.js';
 import { useToday } from './useClock.js';
 import { useLiveQuery } from './useLiveQuery.js';
+import { useOwnRanking } from './useRanking.js';
 
 /**
  * Returns the period's `counts` for a prospector, a manager's team or a director's project, the
- * counts of each chart day in `dailyCounts`, and the index of today among them.
+ * counts of each chart day in `dailyCounts`, and the index of today among them. `dailyCounts` is
+ * empty while the days before today are unknown.
  */
 export function useOwnTrend(periodType, { isPaused }) {
   const { profile, project } = useSession();
   const today = useToday();
+  const { ownRows, counts, ...status } = useOwnRanking(periodType, { isPaused });
   const days = listChartDays(periodType, today.startAt, project.utcOffsetMinutes);
+  const isDay = periodType === 'day';
   // Two week documents hold the seven days up to today.
-  const sourceType = periodType === 'month' ? 'month' : 'week';
-  const { data = [], ...status } = useLiveQuery(
-    buildSubjectRankingsQuery({
-      scope: { projectId: project.id },
-      periodType: sourceType,
-      periodKeys: uniq(days.map((periodKeys) => periodKeys[sourceType])),
-      ...getOwnSubject(profile),
-    }),
-    { isPersisted: true, isPaused },
-  );
+  const weeksQuery = buildSubjectRankingsQuery({
+    scope: { projectId: project.id },
+    periodType: 'week',
+    periodKeys: uniq(days.map(({ week }) => week)),
+    ...getOwnSubject(profile),
+  });
+  const weeks = useLiveQuery(isDay ? weeksQuery : null, { isPersisted: true, isPaused });
 
-  const dailyCounts = days.map(({ day }) => sumDayCounts(data, day));
-  const todayIndex = days.findIndex(({ day }) => day === today.dayKey);
-  const counts = periodType === 'day' ? dailyCounts[todayIndex] : sumCounts(dailyCounts);
-  return { counts, dailyCounts, todayIndex, ...status };
+  const chartRankings = isDay ? weeks.data : ownRows;
+  const getDayCounts = ({ day }) =>
+    sumDayCounts(day === today.dayKey ? ownRows : chartRankings, day);
+
+  return {
+    ...status,
+    counts,
+    dailyCounts: chartRankings === undefined ? [] : days.map(getDayCounts),
+    todayIndex: days.findIndex(({ day }) => day === today.dayKey),
+    retry() {
+      status.retry();
+      weeks.retry();
+    },
+  };
 }

@@ -44,7 +44,7 @@ export function useRanking({ periodType, subjectType, teamId, isPaused }) {
 /**
  * Returns the `counts`, `score` and `rank` of a prospector within the team, of a manager's team
  * within the project, or of a director's project. `rank` is null for a director and before any
- * activity. The counts are zero while `isLoading` or `error` is set.
+ * activity. The counts total `ownRows`, and are zero while `isLoading` or `error` is set.
  */
 export function useOwnRanking(periodType, { isPaused } = {}) {
   const { profile } = useSession();
@@ -52,7 +52,8 @@ export function useOwnRanking(periodType, { isPaused } = {}) {
   const teamId = subjectType === 'member' ? profile.teamId : null;
   const { rows, ...status } = useRanking({ periodType, subjectType, teamId, isPaused });
 
-  const ownRows = rows.filter((row) => row.subjectId === subjectId);
-  const counts = sumCounts(subjectId === null ? rows : ownRows);
-  return { counts, score: calculateScore(counts), rank: ownRows[0]?.rank ?? null, ...status };
+  const ownRows = rows.filter((row) => subjectId === null || row.subjectId === subjectId);
+  const counts = sumCounts(ownRows);
+  const rank = rows.find((row) => row.subjectId === subjectId)?.rank ?? null;
+  return { ownRows, counts, score: calculateScore(counts), rank, ...status };
 }

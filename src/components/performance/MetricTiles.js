@@ -42,13 +42,18 @@ function MetricTile({ field, trend }) {
         value={trend.counts[field]}
         characterCount={characterCount}
       />
-      <DailyBars
-        values={values}
-        todayIndex={trend.todayIndex}
-        tone={METRIC_TONES[field]}
-        label={t('dailyBars', { metric, values: values.slice(0, trend.todayIndex + 1).join(', ') })}
-        style={hasInlineBars && styles.inlineBars}
-      />
+      {values.length === 0 ? null : (
+        <DailyBars
+          values={values}
+          todayIndex={trend.todayIndex}
+          tone={METRIC_TONES[field]}
+          label={t('dailyBars', {
+            metric,
+            values: values.slice(0, trend.todayIndex + 1).join(', '),
+          })}
+          style={hasInlineBars && styles.inlineBars}
+        />
+      )}
     </Card>
   );
 }
