@@ -13,6 +13,14 @@ export async function openLiveMap(options) {
   return app;
 }
 
+export function findMemberMarker(member) {
+  return screen.findByTestId(`member-marker-${member.id}`);
+}
+
+export function findMemberRow(member) {
+  return screen.findByTestId(`member-row-${member.id}`);
+}
+
 export function pressMarker(marker) {
   fireEvent(marker, 'responderGrant', TOUCH_EVENT);
   fireEvent(marker, 'responderRelease', TOUCH_EVENT);

@@ -2,10 +2,13 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLargeText } from './useIsLargeText.js';
+
 const CHIP_ROW_HEIGHT = 56;
 const RAIL_WIDTH = 44;
-export const MAX_PANEL_HEIGHT = 236;
+export const REGULAR_PANEL_HEIGHT = 236;
 const MAX_PANEL_RATIO = 0.35;
+const LARGE_TEXT_PANEL_RATIO = 0.4;
 
 /**
  * Returns the edges of the Live map that its controls and its collapsed panel cover. It is the same
@@ -14,6 +17,8 @@ const MAX_PANEL_RATIO = 0.35;
 export function useLiveMapPadding() {
   const top = useSafeAreaInsets().top + CHIP_ROW_HEIGHT;
   const { height } = useWindowDimensions();
-  const bottom = Math.min(MAX_PANEL_HEIGHT, Math.round(height * MAX_PANEL_RATIO));
+  const bottom = useIsLargeText()
+    ? Math.round(height * LARGE_TEXT_PANEL_RATIO)
+    : Math.min(REGULAR_PANEL_HEIGHT, Math.round(height * MAX_PANEL_RATIO));
   return useMemo(() => ({ top, right: RAIL_WIDTH, bottom, left: 0 }), [top, bottom]);
 }

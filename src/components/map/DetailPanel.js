@@ -1,9 +1,11 @@
-// The details of what is selected on the Live map, in a sheet as tall as its content.
+// The details of what is selected on the Live map, in a sheet as tall as its content. With large
+// text it scrolls instead, so that the map stays in view.
 
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useLiveMapPadding } from '../../hooks/useLiveMapPadding.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppText from '../ui/AppText.js';
@@ -17,10 +19,17 @@ export default function DetailPanel({ leading, title, caption, badge, onClose, c
   const { t } = useTranslation('ui');
   const styles = useStyles(createStyles);
   const padding = useLiveMapPadding();
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isLargeText = useIsLargeText();
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH || isLargeText;
 
   return (
-    <BottomSheet {...SHEET_PROPS} topInset={padding.top} enablePanDownToClose onClose={onClose}>
+    <BottomSheet
+      {...SHEET_PROPS}
+      topInset={padding.top}
+      maxDynamicContentSize={isLargeText ? padding.bottom : undefined}
+      enablePanDownToClose
+      onClose={onClose}
+    >
       <BottomSheetScrollView
         contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
         testID="map-details"

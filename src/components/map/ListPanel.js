@@ -5,7 +5,7 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MAX_PANEL_HEIGHT, useLiveMapPadding } from '../../hooks/useLiveMapPadding.js';
+import { REGULAR_PANEL_HEIGHT, useLiveMapPadding } from '../../hooks/useLiveMapPadding.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppText from '../ui/AppText.js';
 import IconButton from '../ui/IconButton.js';
@@ -19,7 +19,8 @@ export default function ListPanel({ title, caption, onClose, ...listProps }) {
   const styles = useStyles(createStyles);
   const padding = useLiveMapPadding();
   // On a short screen, the button of an empty or error state needs more height than two rows.
-  const collapsedHeight = listProps.data.length === 0 ? MAX_PANEL_HEIGHT : padding.bottom;
+  const collapsedHeight =
+    listProps.data.length === 0 ? Math.max(REGULAR_PANEL_HEIGHT, padding.bottom) : padding.bottom;
   const snapPoints = useMemo(() => [collapsedHeight, EXPANDED_HEIGHT], [collapsedHeight]);
   const sheetRef = useRef(null);
   const [isExpanded, setIsExpanded] = useState(false);
