@@ -9,11 +9,12 @@ const logCleanupError = createErrorLogger("Deleting the previous user's data");
 
 export function createAccessCleanup(services) {
   const { brochureDownloads, brochureUploads, cache, calls, csvExport, device } = services;
-  const { liveRoutes, queue, reminders, session, teams, tracker } = services;
+  const { liveQueries, liveRoutes, queue, reminders, session, teams, tracker } = services;
   // The `{ userId, accessKey }` for which `deleteStoredData` last ran to its end.
   const storedCheckpoint = createStoredValue(device.storage, 'accessCleanup');
 
   function resetServices() {
+    liveQueries.dropListeners();
     liveRoutes.dropFeeds();
     csvExport.cancel();
     brochureUploads.clearUpload();

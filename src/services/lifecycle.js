@@ -13,7 +13,7 @@ const BACKGROUND_FLUSH_TIMEOUT_MS = 10_000;
 export function createLifecycle(services) {
   const { device, firebaseApp, cache, connection, i18n, preferences, queue, session, tracker } =
     services;
-  const { brochureDownloads, calls, csvExport, liveRoutes } = services;
+  const { brochureDownloads, calls, csvExport, liveQueries, liveRoutes } = services;
   const accessCleanup = createAccessCleanup(services);
   let startup = null;
   let cleanups = [];
@@ -79,6 +79,7 @@ export function createLifecycle(services) {
 
     async stop() {
       for (const cleanup of cleanups) cleanup();
+      liveQueries.dropListeners();
       liveRoutes.stop();
       session.stop();
       connection.stop();

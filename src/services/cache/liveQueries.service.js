@@ -36,6 +36,16 @@ export function createLiveQueriesService({ listeners, queryClient }) {
     });
   }
 
+  function stopIfUnused(descriptor) {
+    const hash = hashKey([descriptor]);
+    const entry = entriesByHash.get(hash);
+    if (entry?.subscriberCount !== 0) return;
+    entry.stop();
+    entriesByHash.delete(hash);
+    // A paused hook keeps its data, which must not count as synced when it resumes.
+    queryClient.setQueryData(getStatusKey(descriptor), (status) => status && CONNECTING_STATUS);
+  }
+
   return {
     /** Keeps `descriptor` up to date in the cache until the returned function is called. */
     subscribe(descriptor) {
@@ -48,11 +58,9 @@ export function createLiveQueriesService({ listeners, queryClient }) {
       entriesByHash.set(hash, entry);
       return () => {
         entry.subscriberCount -= 1;
-        if (entry.subscriberCount > 0) return;
-        entry.stop();
-        entriesByHash.delete(hash);
-        // A paused hook keeps its data, which must not count as synced when it resumes.
-        queryClient.setQueryData(getStatusKey(descriptor), (status) => status && CONNECTING_STATUS);
+        // On a tab change, React runs the previous screen's cleanups and then the next screen's
+        // effects in one tick. A listener that both use must not restart and read everything again.
+        queueMicrotask(() => stopIfUnused(descriptor));
       };
     },
 
@@ -61,6 +69,12 @@ export function createLiveQueriesService({ listeners, queryClient }) {
       if (entry === undefined) return;
       entry.stop();
       entry.stop = startListener(descriptor);
+    },
+
+    /** Stops every listener, so that none refills a cleared cache or serves the next user. */
+    dropListeners() {
+      for (const entry of entriesByHash.values()) entry.stop();
+      entriesByHash.clear();
     },
   };
 }

@@ -55,7 +55,8 @@ export function createLiveRoutesService({ connection, database, device, listener
       updateConnections();
       return () => {
         entry.subscriberCount -= 1;
-        updateConnections();
+        // On a tab change, the next screen subscribes later in the same tick.
+        queueMicrotask(updateConnections);
       };
     },
 
