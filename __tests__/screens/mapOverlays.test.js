@@ -10,7 +10,7 @@ import { createLead } from '../support/leadFixtures.js';
 import { openLiveMap, pressMarker } from '../support/mapSteps.js';
 import { createTestDevice } from '../support/renderApp.js';
 import { createTask } from '../support/taskFixtures.js';
-import { pressButton, pressControl } from '../support/userSteps.js';
+import { pressButton, pressControl, pressText } from '../support/userSteps.js';
 
 const MALL_POINT = { lat: 31.2404, lng: 121.4737 };
 const PLACE_FILE = `name,category,lat,lng,datum
@@ -84,6 +84,16 @@ describe('lead heat', () => {
     expect(screen.queryByTestId('heat-bin')).toBeNull();
   });
 
+  test("opens its filters in place of a member's details", async () => {
+    await openLiveMap({ user: manager });
+    await pressText('Li Na');
+    await screen.findByRole('heading', { name: 'Li Na' });
+
+    await pressButton('Lead heat');
+
+    expect(await screen.findByRole('button', { name: 'A/B only' })).toBeOnTheScreen();
+  });
+
   test('replaces the suggestions when the place data fails', async () => {
     await createLead(prospector);
     await openLiveMap({ user: manager });
@@ -125,6 +135,28 @@ describe('suggested spots', () => {
     await pressButton('Assign a task here');
 
     expect(await screen.findByDisplayValue('North Mall')).toBeOnTheScreen();
+  });
+
+  test("stay on the map while lead heat's filters take the panel", async () => {
+    await openLiveMap({ user: manager });
+    await pressButton('Suggest spots');
+    await screen.findAllByTestId('spot-row');
+
+    await pressButton('Lead heat');
+
+    expect(await screen.findByRole('button', { name: 'A/B only' })).toBeOnTheScreen();
+    expect(screen.getAllByTestId('spot-marker')).toHaveLength(2);
+  });
+
+  test('take the panel from lead heat, which stays on the map', async () => {
+    await openLiveMap({ user: manager });
+    await pressButton('Lead heat');
+    await screen.findByTestId('heat-bin');
+
+    await pressButton('Suggest spots');
+
+    expect(await screen.findAllByTestId('spot-row')).toHaveLength(2);
+    expect(screen.getByTestId('heat-bin')).toBeOnTheScreen();
   });
 
   test('a director cannot assign a task', async () => {

@@ -37,6 +37,11 @@ export default function LiveMapScreen({ navigation, route: { params } }) {
   const selectMember = useCallback((userId) => navigation.setParams({ userId }), [navigation]);
   const isTeamShown = activity.isReady && (!isHeatOnly || selectedMember !== null);
 
+  function toggleHeat() {
+    if (!heat.isShown) selectMember(null);
+    heat.toggle();
+  }
+
   function toggleSpots() {
     selectMember(null);
     suggestions.toggle();
@@ -78,6 +83,7 @@ export default function LiveMapScreen({ navigation, route: { params } }) {
         heat={heat}
         areSpotsShown={suggestions.isShown}
         onSelectTeam={(id) => navigation.setParams({ teamId: id, userId: null })}
+        onToggleHeat={toggleHeat}
         onToggleSpots={toggleSpots}
         onFitToTeam={fitToTeam}
       />

@@ -27,6 +27,7 @@ export default function MapControls({
   heat,
   areSpotsShown,
   onSelectTeam,
+  onToggleHeat,
   onToggleSpots,
   onFitToTeam,
 }) {
@@ -67,7 +68,7 @@ export default function MapControls({
           icon={heat.isShown ? 'flame' : 'flame-outline'}
           label={t('heat.toggle')}
           isActive={heat.isShown}
-          onPress={heat.toggle}
+          onPress={onToggleHeat}
         />
         <RailButton
           icon={areSpotsShown ? 'sparkles' : 'sparkles-outline'}

@@ -1,4 +1,4 @@
-// The panel at the bottom of the Live map: the selection, else the open overlay, else the members.
+// The Live map's bottom panel: the selection, else the latest overlay, else the members.
 
 import { useScreenBack } from '../../hooks/useScreenBack.js';
 import HeatPanel from './HeatPanel.js';
@@ -21,8 +21,8 @@ export default function MapPanel({
   function closePanel() {
     if (isMemberOpen) onSelectMember(null);
     else if (isSpotOpen) suggestions.selectSpot(null);
+    else if (heat.hasPanel) heat.toggle();
     else if (suggestions.isShown) suggestions.toggle();
-    else if (heat.isShown) heat.toggle();
   }
 
   useScreenBack(isMemberOpen || suggestions.isShown || heat.isShown ? closePanel : null);
@@ -31,7 +31,7 @@ export default function MapPanel({
     return <MemberDetails member={selectedMember} activity={activity} onClose={closePanel} />;
   }
   if (isSpotOpen) return <SpotDetails spot={suggestions.selectedSpot} onClose={closePanel} />;
+  if (heat.hasPanel) return <HeatPanel heat={heat} onClose={closePanel} />;
   if (suggestions.isShown) return <SpotList suggestions={suggestions} onClose={closePanel} />;
-  if (heat.isShown) return <HeatPanel heat={heat} onClose={closePanel} />;
   return <MemberList activity={activity} hasTeamNames={hasTeamNames} onSelect={onSelectMember} />;
 }
