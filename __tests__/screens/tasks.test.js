@@ -8,6 +8,7 @@ import {
   createMember,
   createStaffedProject,
   createTeam,
+  saveDocument,
 } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
 import { isCached } from '../support/leadSteps.js';
@@ -161,10 +162,12 @@ describe('task list', () => {
     await createTaskOnDay(0, 'Riverside');
     await renderApp({ user: await createDirector(project) });
     await pressButton('Project tasks');
+    await screen.findByText('Riverside');
 
     await pressButton('All teams');
     await pressControl('radio', 'West Team');
 
+    await screen.findByRole('button', { name: 'West Team' });
     expect(await screen.findByText('West station')).toBeOnTheScreen();
     expect(screen.queryByText('Riverside')).toBeNull();
   });
@@ -190,6 +193,17 @@ describe('task list', () => {
   });
 });
 
+test('an open Task detail says so when the task is given to someone else', async () => {
+  const task = await createTask(manager, [prospector]);
+  const teammate = await createMember(team);
+  await renderApp({ user: prospector });
+  await openTask(task.title);
+
+  await saveDocument('tasks', { ...task, assigneeIds: [teammate.id] });
+
+  expect(await screen.findByText("This task isn't available")).toBeOnTheScreen();
+});
+
 describe("a manager's Task detail", () => {
   async function openTaskAsManager(task) {
     await renderApp({ user: manager });
@@ -209,7 +223,7 @@ describe("a manager's Task detail", () => {
     expect(await screen.findByLabelText('0 of 8 leads')).toBeOnTheScreen();
   });
 
-  test('counts a visit as soon as the sales office reports it', async () => {
+  test('counts a visit as soon as the ERP reports it', async () => {
     const sourceTask = await createTaskOnDay(-1, 'Old town');
     const lead = await createCountedLead(prospector, { sourceTask });
     await renderApp({ user: manager });

@@ -9,6 +9,7 @@ import {
   getDataKey,
   getStatusKey,
 } from '../services/cache/liveQueries.service.js';
+import { isPermissionDenied } from '../services/firebase/errors.js';
 import { useIsConnected } from './useConnection.js';
 
 export const OFFLINE_ERROR = new AppError('common:offline', 'No connection and no cached data');
@@ -20,6 +21,7 @@ export const OFFLINE_ERROR = new AppError('common:offline', 'No connection and n
  * `isLoading` or `error` is set. Once there is data it stays, and `isReconnecting` tells when it
  * has stopped updating. `isPersisted` keeps the data for an offline start, and `isPaused` stops
  * the listener. `isTruncated` means that `data` is a stored list that did not fit in the cache.
+ * `isDenied` means that the rules refused the listener, possibly after it had delivered `data`.
  */
 export function useLiveQuery(inlineDescriptor, { isPersisted = false, isPaused = false } = {}) {
   const { cache, liveQueries } = useServices();
@@ -54,6 +56,7 @@ export function useLiveQuery(inlineDescriptor, { isPersisted = false, isPaused =
     error: isWaiting ? failure : null,
     isSynced: status.isSynced && isConnected,
     isReconnecting: failure !== null,
+    isDenied: status.error !== null && isPermissionDenied(status.error),
     isTruncated: cache.queryClient.getQueryState(getDataKey(descriptor))?.isInvalidated ?? false,
     retry,
   };

@@ -2,15 +2,25 @@ import { useCurrentTasks } from './useCurrentTasks.js';
 import { useLiveQuery } from './useLiveQuery.js';
 import { useQueuedItems } from './useQueuedItems.js';
 
-/** Returns the live `task`, or null. A current or queued task is available offline. */
+/**
+ * Returns the live `task`, or null when it is missing or the user is no longer an assignee. A
+ * current or queued task is available offline.
+ */
 export function useTask(taskId) {
   const { assignedTasks, accountTasks } = useCurrentTasks();
-  const { data, isLoading, error, retry } = useLiveQuery({ collection: 'tasks', id: taskId });
-  const task = [...assignedTasks, ...accountTasks].find(({ id }) => id === taskId) ?? data ?? null;
+  const {
+    data = null,
+    isLoading,
+    isDenied,
+    error,
+    retry,
+  } = useLiveQuery({ collection: 'tasks', id: taskId });
+  const currentTask = [...assignedTasks, ...accountTasks].find(({ id }) => id === taskId);
+  const task = currentTask ?? (isDenied ? null : data);
   return {
     task,
     isLoading: task === null && isLoading,
-    error: task === null ? error : null,
+    error: task === null && !isDenied ? error : null,
     retry,
   };
 }

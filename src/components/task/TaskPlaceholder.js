@@ -32,6 +32,8 @@ export default function TaskPlaceholder({ isLoading, error, retry }) {
           illustration="tasks"
           title={t('detail.missingTitle')}
           message={t('detail.missingMessage')}
+          actionLabel={t('detail.backToHome')}
+          onAction={() => navigation.popTo('Tabs', { screen: 'Home' })}
         />
       )}
     </Screen>
