@@ -20,7 +20,7 @@ const OPEN_INDEX = 0;
 function Background({ style }) {
   const styles = useStyles(createStyles);
 
-  return <View style={[style, styles.background]} />;
+  return <View testID="sheet-background" style={[style, styles.background]} />;
 }
 
 function Handle() {
