@@ -10,6 +10,7 @@ import { DAY_MS } from '../../domain/time.js';
 import { getAdminApp, getDatabase } from '../../functions/src/database.js';
 
 export const PROJECT_CENTER = { lat: 31.2304, lng: 121.4737 };
+export const NO_MEMBERSHIP = { projectId: null, teamId: null, teamName: null };
 
 export function createUniqueId() {
   return randomUUID().replaceAll('-', '').slice(0, 20);
@@ -51,9 +52,7 @@ export async function createUser(overrides = {}) {
     displayName: 'Li Na',
     phone: createUniquePhone(),
     role: 'prospector',
-    projectId: null,
-    teamId: null,
-    teamName: null,
+    ...NO_MEMBERSHIP,
     grantedProjectIds: [],
     createdAt: Date.now(),
     ...overrides,

@@ -6,16 +6,19 @@ import { buildServices, signIn } from './buildServices.js';
 import { addCleanup } from './cleanup.js';
 import { ports } from './ports.js';
 
-/**
- * Starts the services and signs `user` in when one is given. To simulate a restart, call `stop`
- * and start again with the same `device`.
- */
+/** Starts the services and signs `user` in when one is given. */
 export async function startServices({ user, device = createFakeDeviceCore(), ...options } = {}) {
   const services = buildServices(device, options);
   const stop = addCleanup(services.stop);
   await services.start();
   if (user) await signIn(services, user);
   return { ...services, stop };
+}
+
+/** Stops `services` and returns new ones on the same device, as after a restart of the app. */
+export async function restartServices({ device, stop }) {
+  await stop();
+  return startServices({ device });
 }
 
 /** Starts a proxy in front of the 'firestore', 'functions' or 'auth' emulator. */
