@@ -1,3 +1,4 @@
+import { MEGABYTE } from '../../domain/brochure.js';
 import { HOUR_MS } from '../../domain/time.js';
 import { readDocument } from '../../functions/src/database.js';
 import {
@@ -14,7 +15,7 @@ import {
   waitForEmptyQueue,
 } from '../support/queueSteps.js';
 import { moveNorth, startShift } from '../support/shiftSteps.js';
-import { startServices } from '../support/startServices.js';
+import { restartServices, startServices } from '../support/startServices.js';
 import { MAJOR_ACCOUNT_VALUES, createTask } from '../support/taskFixtures.js';
 
 let services;
@@ -73,7 +74,7 @@ describe('saving', () => {
   });
 
   test('compresses further until the photo and the thumbnail fit the rules', async () => {
-    device.images.resizeJpeg = async (_, { maxDimension, quality }) => {
+    device.images.resizeJpeg = async (photo, { maxDimension, quality }) => {
       const bytes = new Uint8Array(maxDimension ** 2 * quality);
       return { uri: await device.files.writeTemporaryFile('jpg', bytes) };
     };
@@ -97,8 +98,7 @@ describe('uploading', () => {
 
   test('a check-in survives a restart', async () => {
     const id = await addCheckIn();
-    await services.stop();
-    services = await startServices({ device });
+    services = await restartServices(services);
 
     await uploadQueue(services);
 
@@ -123,7 +123,7 @@ describe('uploading', () => {
     [
       'unreadable',
       'queue:photoUnreadable',
-      (files) => jest.spyOn(files, 'readBytes').mockRejectedValue(new Error('EIO')),
+      (files) => jest.spyOn(files, 'readBase64').mockRejectedValue(new Error('EIO')),
     ],
   ])('a photo file that is %s', (description, expectedReason, injectFault) => {
     beforeEach(async () => {
@@ -140,6 +140,16 @@ describe('uploading', () => {
     test('blocks no later item', () => {
       expect(getUploadStates(services)).toEqual(['rejected', 'uploaded']);
     });
+  });
+
+  test('a check-in that the server finds invalid blocks no later item', async () => {
+    const photoUri = device.files.getDocumentUri(`checkIns/${await addCheckIn()}.jpg`);
+    await device.files.write(photoUri, new Uint8Array(2 * MEGABYTE));
+    await addLead(services);
+
+    await uploadQueue(services);
+
+    expect(getUploadStates(services)).toEqual(['rejected', 'uploaded']);
   });
 
   test('a check-in to a queued major account uploads after it', async () => {

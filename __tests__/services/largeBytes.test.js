@@ -6,21 +6,24 @@ import { CHUNK_SIZE_BYTES } from '../../domain/brochure.js';
 import { readDocument } from '../../functions/src/database.js';
 import { computeSha256, createBrochure, createPdfBytes } from '../support/brochureFixtures.js';
 import { createStaffedProject, createUniqueId, saveDocument } from '../support/fixtures.js';
+import { waitForEmptyQueue } from '../support/queueSteps.js';
+import { startShift } from '../support/shiftSteps.js';
 import { startProxy, startServices } from '../support/startServices.js';
+import { createTask } from '../support/taskFixtures.js';
 
 // Other tests use the SDK's Node.js build, which has no limit on the size of a bytes field.
 jest.mock('firebase/firestore/lite', () => {
-  const { outputFiles } = jest.requireActual('esbuild').buildSync({
-    entryPoints: ['firebase/firestore/lite'],
-    bundle: true,
-    platform: 'neutral',
-    conditions: ['react-native'],
-    format: 'cjs',
-    external: ['@firebase/app'],
-    write: false,
-  });
+  const { execFileSync } = jest.requireActual('node:child_process');
+  const source = execFileSync('node_modules/.bin/esbuild', [
+    'firebase/firestore/lite',
+    '--bundle',
+    '--platform=neutral',
+    '--conditions=react-native',
+    '--format=cjs',
+    '--external:@firebase/app',
+  ]);
   const nativeBuild = {};
-  new Function('module', 'require', outputFiles[0].text)(nativeBuild, jest.requireActual);
+  new Function('module', 'require', String(source))(nativeBuild, jest.requireActual);
   return nativeBuild.exports;
 });
 
@@ -30,6 +33,12 @@ let prospector;
 beforeEach(async () => {
   ({ manager, prospector } = await createStaffedProject());
 });
+
+afterEach(() => jest.restoreAllMocks());
+
+function spyOnSdkEncoders() {
+  return ['fromUint8Array', 'fromBase64String'].map((name) => jest.spyOn(Bytes, name));
+}
 
 test('downloads a brochure that fills a whole chunk', async () => {
   const bytes = createPdfBytes(CHUNK_SIZE_BYTES);
@@ -57,9 +66,41 @@ describe('uploading a brochure that fills a whole chunk', () => {
   });
 
   test("does not use the SDK's JavaScript encoder", async () => {
-    const encoders = ['fromUint8Array', 'fromBase64String'].map((name) => jest.spyOn(Bytes, name));
+    const encoders = spyOnSdkEncoders();
 
     await uploadBrochure();
+
+    expect(encoders.map((encoder) => encoder.mock.calls.length)).toEqual([0, 0]);
+  });
+});
+
+describe('uploading the largest check-in photo', () => {
+  const bytes = randomBytes(512_000);
+
+  async function uploadCheckIn() {
+    const id = createUniqueId();
+    const task = await createTask(manager, [prospector]);
+    const services = await startServices({ user: prospector });
+    const { camera, files, images } = services.device;
+    images.resizeJpeg = async (photo, { maxDimension }) => ({
+      uri: await files.writeTemporaryFile('jpg', maxDimension === 1280 ? bytes : 'thumbnail'),
+    });
+    await startShift(services);
+    await services.checkIns.addCheckIn({ id, task, photo: await camera.capturePhoto() });
+    await waitForEmptyQueue(services);
+    return id;
+  }
+
+  test('stores it unchanged', async () => {
+    const { data } = await readDocument(`checkInPhotos/${await uploadCheckIn()}`);
+
+    expect(computeSha256(data)).toBe(computeSha256(bytes));
+  });
+
+  test("does not use the SDK's JavaScript encoder", async () => {
+    const encoders = spyOnSdkEncoders();
+
+    await uploadCheckIn();
 
     expect(encoders.map((encoder) => encoder.mock.calls.length)).toEqual([0, 0]);
   });

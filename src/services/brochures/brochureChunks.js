@@ -24,7 +24,8 @@ export function createBrochureChunks({ database, device: { files } }) {
     const offset = index * CHUNK_SIZE_BYTES;
     const length = Math.min(CHUNK_SIZE_BYTES, sizeBytes - offset);
     const base64 = await files.readBase64Range(uri, { offset, length });
-    await database.saveBase64(pdfPath, { id: String(index), base64 }, REQUEST_OPTIONS);
+    const document = { id: String(index), data: { base64 } };
+    await database.commitWithBase64({ [pdfPath]: document }, REQUEST_OPTIONS);
   }
 
   async function fetchChunk({ pdfPath }, index) {

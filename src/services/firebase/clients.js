@@ -1,6 +1,6 @@
 // Firestore is used through three clients. The full SDK serves listeners. The lite SDK serves writes
 // and single reads, because offline it fails at once where the full SDK waits indefinitely. The REST
-// client reads photos and transfers PDF chunks, which are too large for either SDK on a phone.
+// client transfers photos and PDF chunks, which are too large for either SDK on a phone.
 
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth } from 'firebase/auth';

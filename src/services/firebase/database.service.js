@@ -70,10 +70,12 @@ export function createDatabaseService({
       return fields?.data.bytesValue ?? null;
     },
 
-    /** Sets a document whose only field, `data`, holds the bytes of `base64`. */
-    async saveBase64(collection, { id, base64 }, { timeoutMs } = {}) {
-      const fields = { data: { bytesValue: base64 } };
-      await sendRequest(restFirestore.setFields(`${collection}/${id}`, fields), timeoutMs);
+    /**
+     * Atomically sets one document in each collection. A field is a string, a number,
+     * SERVER_TIMESTAMP, or bytes as `{ base64 }`.
+     */
+    async commitWithBase64(documentsByCollection, { timeoutMs }) {
+      await sendRequest(restFirestore.setDocuments(documentsByCollection), timeoutMs);
     },
 
     async fetchDocuments(descriptor) {

@@ -1,11 +1,10 @@
 // Uploads a check-in together with its photo.
 
-import { Bytes, serverTimestamp } from 'firebase/firestore/lite';
-
 import { AppError } from '../../../../domain/appError.js';
 import { evaluateFix, getTaskProblem } from '../../../../domain/checkIn.js';
 import { MINUTE_MS } from '../../../../domain/time.js';
 import { recoverFromDenial } from '../../firebase/errors.js';
+import { SERVER_TIMESTAMP } from '../../firebase/restFirestore.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
 
 /** The largest photo is 683 KB as base64, which takes this long at 30 kbit/s. */
@@ -24,32 +23,31 @@ function findDenialCause(checkIn, task, user) {
 }
 
 export function createCheckInHandler({ database, device: { files }, session }) {
-  async function readPhoto(photoFileName) {
+  async function readPhotoBase64(photoFileName) {
     const uri = files.getDocumentUri(photoFileName);
     if (!(await files.getSize(uri))) {
       throw new AppError('checkIn:photoMissing', `File ${photoFileName} is missing or empty`);
     }
-    const bytes = await files.readBytes(uri).catch((error) => {
+    return files.readBase64(uri).catch((error) => {
       throw new AppError('queue:photoUnreadable', `Reading ${photoFileName}: ${error.message}`);
     });
-    return Bytes.fromUint8Array(bytes);
   }
 
   return {
     async upload([{ payload }]) {
       const { photoFileName, ...checkIn } = payload;
       const { id, projectId, teamId, userId } = checkIn;
-      const data = await readPhoto(photoFileName);
-      function addWrites(writer) {
-        writer.set('checkInPhotos', { id, projectId, teamId, userId, data });
-        writer.set('checkIns', {
+      const data = { base64: await readPhotoBase64(photoFileName) };
+      const documentsByCollection = {
+        checkInPhotos: { id, projectId, teamId, userId, data },
+        checkIns: {
           ...checkIn,
-          thumbnail: Bytes.fromBase64String(checkIn.thumbnail),
+          thumbnail: { base64: checkIn.thumbnail },
           status: 'uploaded',
-          uploadedAt: serverTimestamp(),
-        });
-      }
-      await database.commitBatch(addWrites, { timeoutMs: PHOTO_TIMEOUT_MS });
+          uploadedAt: SERVER_TIMESTAMP,
+        },
+      };
+      await database.commitWithBase64(documentsByCollection, { timeoutMs: PHOTO_TIMEOUT_MS });
     },
 
     findStoredIds: createStoredIdFinder(database, 'checkIns'),
