@@ -3,8 +3,10 @@ import { getDatabase, readDocument } from '../../functions/src/database.js';
 import { removeMember } from '../../functions/src/teams/removeMember.js';
 import { createStaffedProject, createUniqueId, saveDocument } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
-import { createMajorAccount } from '../support/taskFixtures.js';
+import { createShift } from '../support/routeFixtures.js';
+import { createMajorAccount, createTask } from '../support/taskFixtures.js';
 
+let project;
 let team;
 let manager;
 let prospector;
@@ -37,30 +39,12 @@ function runAfterFirstTransaction(callback) {
   });
 }
 
-function saveTask(assignees, status = 'open') {
-  return saveDocument('tasks', {
-    id: createUniqueId(),
-    teamId: team.id,
-    status,
-    assigneeIds: assignees.map(({ id }) => id),
-    assigneeNames: assignees.map(({ displayName }) => displayName),
-  });
-}
-
-function saveActiveShift(expiresAt) {
-  return saveDocument('shifts', {
-    id: createUniqueId(),
-    teamId: team.id,
-    userId: prospector.id,
-    status: 'active',
-    startedAt: expiresAt - 8 * HOUR_MS,
-    endedAt: null,
-    expiresAt,
-  });
+function createPastShift(ageInDays) {
+  return createShift(prospector, project, { startedAt: Date.now() - ageInDays * DAY_MS });
 }
 
 beforeEach(async () => {
-  ({ team, manager, prospector } = await createStaffedProject());
+  ({ project, team, manager, prospector } = await createStaffedProject());
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -102,7 +86,7 @@ test("does not decrease a lead's updatedAt", async () => {
 });
 
 test('takes the member off an open task', async () => {
-  const task = await saveTask([prospector, manager]);
+  const task = await createTask(manager, [prospector, manager]);
 
   await removeProspector();
 
@@ -114,7 +98,7 @@ test('takes the member off an open task', async () => {
 });
 
 test('cancels an open task that has no other assignee', async () => {
-  const task = await saveTask([prospector]);
+  const task = await createTask(manager, [prospector]);
 
   await removeProspector();
 
@@ -122,7 +106,15 @@ test('cancels an open task that has no other assignee', async () => {
 });
 
 test('keeps the assignees of a finished task', async () => {
-  const task = await saveTask([prospector, manager], 'done');
+  const task = await createTask(manager, [prospector, manager], { status: 'done' });
+
+  await removeProspector();
+
+  expect(await readDocument(`tasks/${task.id}`)).toEqual(task);
+});
+
+test('does not cancel a task whose window has ended', async () => {
+  const task = await createTask(manager, [prospector], { endAt: Date.now() - HOUR_MS });
 
   await removeProspector();
 
@@ -164,7 +156,7 @@ describe('a major account', () => {
 });
 
 test('ends the active shift', async () => {
-  const { id, expiresAt } = await saveActiveShift(Date.now() + HOUR_MS);
+  const { id, expiresAt } = await createShift(prospector, project);
 
   await removeProspector();
 
@@ -174,7 +166,7 @@ test('ends the active shift', async () => {
 });
 
 test('ends an expired shift at its expiry', async () => {
-  const { id, expiresAt } = await saveActiveShift(Date.now() - HOUR_MS);
+  const { id, expiresAt } = await createPastShift(1);
 
   await removeProspector();
 
@@ -187,8 +179,8 @@ describe('the former member document', () => {
   }
 
   test('expires 90 days after the last shift', async () => {
-    await saveActiveShift(Date.now() - 9 * DAY_MS);
-    const { startedAt } = await saveActiveShift(Date.now() - 2 * DAY_MS);
+    await createPastShift(9);
+    const { startedAt } = await createPastShift(2);
 
     await removeProspector();
 

@@ -12,7 +12,7 @@ import {
 const PAGE_SIZE = 120;
 
 export async function readMemberRecords({ teamId, memberId, pageSize = PAGE_SIZE }, transaction) {
-  const parameters = { teamId, userId: memberId, limit: pageSize };
+  const parameters = { teamId, userId: memberId, nowMs: Date.now(), limit: pageSize };
   const leads = await readDocuments(buildMemberLeadsQuery(parameters), transaction);
   const tasks = await readDocuments(buildMemberOpenTasksQuery(parameters), transaction);
   const shifts = await readDocuments(buildMemberActiveShiftsQuery(parameters), transaction);

@@ -18,13 +18,15 @@ export function buildMemberLeadsQuery({ teamId, userId, limit }) {
   };
 }
 
-export function buildMemberOpenTasksQuery({ teamId, userId, limit }) {
+/** A task keeps the status 'open' after its window has ended. This query excludes it. */
+export function buildMemberOpenTasksQuery({ teamId, userId, nowMs, limit }) {
   return {
     collection: 'tasks',
     filters: [
       ['teamId', '==', teamId],
       ['status', '==', 'open'],
       ['assigneeIds', 'array-contains', userId],
+      ['endAt', '>=', nowMs],
     ],
     limit,
   };
