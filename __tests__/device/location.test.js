@@ -91,6 +91,13 @@ test('flags a mocked position', async () => {
   expect(await location.getCurrentFix({ timeoutMs: 60_000 })).toMatchObject({ isMocked: true });
 });
 
+test('reads the negative accuracy of an invalid position as unknown', async () => {
+  const coords = { ...POSITION.coords, accuracy: -1 };
+  Location.getCurrentPositionAsync.mockResolvedValue({ ...POSITION, coords });
+
+  expect(await location.getCurrentFix({ timeoutMs: 60_000 })).toMatchObject({ accuracyM: null });
+});
+
 test('returns null when no fix arrives before the timeout', async () => {
   Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
 

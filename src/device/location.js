@@ -23,7 +23,8 @@ function toFix({ coords, timestamp, mocked }) {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
-    accuracyM: coords.accuracy,
+    // iOS marks an invalid position with a negative accuracy.
+    accuracyM: coords.accuracy < 0 ? null : coords.accuracy,
     // iOS reports fractional milliseconds.
     recordedAt: Math.floor(timestamp),
     isMocked: mocked === true,
