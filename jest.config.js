@@ -1,4 +1,5 @@
 const MINUTE_MS = 60_000;
+const ADMIN_TEARDOWN_PATH = '<rootDir>/__tests__/support/jest/adminTeardown.js';
 
 // Packages that ship only ES modules or untranspiled React Native source.
 const TRANSPILED_PACKAGES = [
@@ -32,14 +33,17 @@ function createNativeProject(platform) {
     testMatch: ['<rootDir>/__tests__/{acceptance,components,device,screens}/**/*.test.js'],
     testEnvironment: '<rootDir>/__tests__/support/jest/nativeEnvironment.cjs',
     resolver: '<rootDir>/__tests__/support/jest/nativeResolver.cjs',
-    setupFilesAfterEnv: ['<rootDir>/__tests__/support/jest/nativeSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/jest/nativeSetup.js', ADMIN_TEARDOWN_PATH],
   };
 }
 
 const nodeProject = {
   ...sharedOptions,
   displayName: 'node',
-  testMatch: ['<rootDir>/__tests__/{browser,dev,domain,functions,rules,scripts,services}/**/*.test.js'],
+  testMatch: [
+    '<rootDir>/__tests__/{browser,dev,domain,functions,rules,scripts,services}/**/*.test.js',
+  ],
+  setupFilesAfterEnv: [ADMIN_TEARDOWN_PATH],
   transform: {
     '\\.js$': [
       'babel-jest',

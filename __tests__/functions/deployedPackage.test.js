@@ -3,7 +3,7 @@
 import { isBuiltin } from 'node:module';
 
 import { mapValues } from 'es-toolkit/object';
-import { build } from 'esbuild';
+import { build, stop as stopEsbuild } from 'esbuild';
 
 import functionsPackage from '../../functions/package.json';
 import lockFile from '../../package-lock.json';
@@ -19,6 +19,8 @@ async function listImportedPackages() {
     .map(({ path }) => path.match(PACKAGE_NAME_PATTERN)[0]);
 }
 
+afterAll(() => stopEsbuild());
+
 test('declares exactly the packages that the bundle imports', async () => {
   const declaredPackages = Object.keys(functionsPackage.dependencies);
 
@@ -27,7 +29,8 @@ test('declares exactly the packages that the bundle imports', async () => {
 
 test('pins each package to the version that the tests run', () => {
   const { dependencies } = functionsPackage;
-  const getLockedVersion = (_range, name) => lockFile.packages[`node_modules/${name}`].version;
+  const getLockedVersion = (declaredVersion, packageName) =>
+    lockFile.packages[`node_modules/${packageName}`].version;
 
   expect(dependencies).toEqual(mapValues(dependencies, getLockedVersion));
 });

@@ -1,6 +1,4 @@
-import { deleteApp } from 'firebase-admin/app';
-
-import { getAdminApp } from '../../functions/src/database.js';
+import { closeAdminApps } from './closeAdminApps.js';
 import { createUniqueId } from './fixtures.js';
 
 /**
@@ -11,5 +9,5 @@ export function isolateDatabasePerTest() {
   beforeEach(() => {
     process.env.GCLOUD_PROJECT = `demo-${createUniqueId()}`;
   });
-  afterEach(() => deleteApp(getAdminApp()));
+  afterEach(closeAdminApps);
 }

@@ -1,0 +1,3 @@
+import { closeAdminApps } from '../closeAdminApps.js';
+
+afterAll(closeAdminApps);
