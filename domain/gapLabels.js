@@ -1,8 +1,8 @@
 // Places the labels of route gaps so that they overlap neither each other nor a marker. Sizes and
 // offsets are in screen points, with `y` increasing downward.
 
-import { minBy } from 'es-toolkit/array/minBy';
 import { orderBy } from 'es-toolkit/array/orderBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { toRadians } from './geo.js';
 import { getDegreesPerPoint } from './mapRegion.js';
@@ -18,10 +18,14 @@ const GAP_FRACTIONS = [0.5, 0.25, 0.75, 0, 1];
 // `zoomLevel` is rounded down, so a distance on screen is up to twice the calculated one.
 const SCALE_LIMITS = [1, 2];
 
+function getLatPerPoint(lat, zoomLevel) {
+  return getDegreesPerPoint(zoomLevel) * Math.cos(toRadians(lat));
+}
+
 /** A box is `{ lat, lng, offsetY, size }`. */
 function areOverlapping(box, otherBox, zoomLevel) {
   const lngPerPoint = getDegreesPerPoint(zoomLevel);
-  const latPerPoint = lngPerPoint * Math.cos(toRadians(box.lat));
+  const latPerPoint = getLatPerPoint(box.lat, zoomLevel);
 
   function isOverlappingOnAxis(axis, anchorDelta, offsetDelta) {
     const clearance = (box.size[axis] + otherBox.size[axis]) / 2;
@@ -33,6 +37,13 @@ function areOverlapping(box, otherBox, zoomLevel) {
     isOverlappingOnAxis('x', (otherBox.lng - box.lng) / lngPerPoint, 0) &&
     isOverlappingOnAxis('y', (box.lat - otherBox.lat) / latPerPoint, otherBox.offsetY - box.offsetY)
   );
+}
+
+/** Controls and a panel cover what is north and south of the `region` that the camera fits. */
+function isCovered(box, region, zoomLevel) {
+  const latPerPoint = getLatPerPoint(box.lat, zoomLevel);
+  const centerY = (region.lat - box.lat) / latPerPoint + box.offsetY;
+  return Math.abs(centerY) + box.size.y / 2 > region.latDelta / latPerPoint / 2;
 }
 
 function listCandidateBoxes({ from, to }) {
@@ -48,9 +59,10 @@ function listCandidateBoxes({ from, to }) {
 
 /**
  * Returns `{ lat, lng, offsetY, durationMs }` labels. Of gaps that are close together only the
- * longest has a label. A gap that is surrounded by markers has one only when `isSingleRoute`.
+ * longest has a label. For a single route, pass its enclosing `routeRegion`: labels then stay inside
+ * it where they can, and a gap that is surrounded by markers has one too.
  */
-export function listGapLabels({ gaps, markerPoints, zoomLevel, isSingleRoute = false }) {
+export function listGapLabels({ gaps, markerPoints, zoomLevel, routeRegion = null }) {
   const markers = markerPoints.map(({ lat, lng }) => ({ lat, lng, offsetY: 0, size: MARKER_SIZE }));
   const labels = [];
   const countOverlaps = (box, otherBoxes) =>
@@ -62,8 +74,11 @@ export function listGapLabels({ gaps, markerPoints, zoomLevel, isSingleRoute = f
     const candidates = listCandidateBoxes(gap);
     if (isNearLabelledGap(candidates[0])) continue;
     const unusedBoxes = candidates.filter((candidate) => countOverlaps(candidate, labels) === 0);
-    const box = isSingleRoute
-      ? minBy(unusedBoxes, (candidate) => countOverlaps(candidate, markers))
+    const box = routeRegion
+      ? sortBy(unusedBoxes, [
+          (candidate) => isCovered(candidate, routeRegion, zoomLevel),
+          (candidate) => countOverlaps(candidate, markers),
+        ])[0]
       : unusedBoxes.find((candidate) => countOverlaps(candidate, markers) === 0);
     if (box) labels.push({ ...box, durationMs: gap.durationMs });
     if (labels.length === MAX_LABEL_COUNT) break;

@@ -81,8 +81,25 @@ test('on a single route, a surrounded gap has its label on the side with fewer m
     gaps: [SHORT_GAP],
     markerPoints,
     zoomLevel: 16,
-    isSingleRoute: true,
+    routeRegion: { lat: SHORT_GAP.to.lat, latDelta: 0.005 },
   });
 
   expect(labels).toMatchObject([{ offsetY: 34 }]);
 });
+
+test.each([
+  ['southern', 0.002, NORTH_MARKER, -34],
+  ['northern', -0.002, SOUTH_MARKER, 34],
+])(
+  'a label at the %s edge of routeRegion points inward, even over a marker',
+  (_edge, centerLatOffset, marker, expectedOffsetY) => {
+    const labels = listGapLabels({
+      gaps: [SHORT_GAP],
+      markerPoints: [marker],
+      zoomLevel: 16,
+      routeRegion: { lat: SHORT_GAP.to.lat + centerLatOffset, latDelta: 0.005 },
+    });
+
+    expect(labels).toMatchObject([{ offsetY: expectedOffsetY }]);
+  },
+);

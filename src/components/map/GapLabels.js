@@ -1,10 +1,11 @@
-// The durations of route `gaps`, as far as their labels fit between the markers on `markerPoints`.
+// The durations of the gaps in `routes`, as far as they fit between the markers on `markerPoints`.
 
 import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { listGapLabels } from '../../../domain/gapLabels.js';
+import { getEnclosingRegion } from '../../../domain/mapRegion.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useStyles } from '../../hooks/useStyles.js';
 import AppText from '../ui/AppText.js';
@@ -39,10 +40,13 @@ const GapLabel = memo(function GapLabel({ lat, lng, offsetY, durationMs }) {
   );
 });
 
-export default function GapLabels({ gaps, markerPoints, isSingleRoute }) {
+export default function GapLabels({ routes, markerPoints }) {
   const zoomLevel = useContext(MapZoomContext);
+  const gaps = routes.flatMap((route) => route.gaps);
+  if (gaps.length === 0) return null;
+  const routeRegion = routes.length === 1 ? getEnclosingRegion(routes[0].legs.flat()) : null;
 
-  return listGapLabels({ gaps, markerPoints, zoomLevel, isSingleRoute }).map((label) => (
+  return listGapLabels({ gaps, markerPoints, zoomLevel, routeRegion }).map((label) => (
     <GapLabel key={`${label.lat}/${label.lng}`} {...label} />
   ));
 }

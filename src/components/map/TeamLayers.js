@@ -18,16 +18,10 @@ const MIN_LABEL_ZOOM_LEVEL = 14;
 function MemberGapLabels({ members, selectedMember, checkIns }) {
   const routesByUserId = useRoutesByUserId(getScope(useSession().profile));
   const labelledMembers = selectedMember ? [selectedMember] : members;
-  const gaps = labelledMembers.flatMap(({ id }) => routesByUserId[id]?.gaps ?? []);
+  const routes = labelledMembers.flatMap(({ id }) => routesByUserId[id] ?? []);
   const lastPoints = members.flatMap(({ id }) => routesByUserId[id]?.lastPoint ?? []);
 
-  return (
-    <GapLabels
-      gaps={gaps}
-      markerPoints={[...lastPoints, ...checkIns]}
-      isSingleRoute={labelledMembers.length === 1}
-    />
-  );
+  return <GapLabels routes={routes} markerPoints={[...lastPoints, ...checkIns]} />;
 }
 
 /** `isDimmed` leaves the foreground to another layer: only faded routes and positions remain. */

@@ -50,7 +50,7 @@ export default function ReplayMap({
     <View style={styles.container}>
       <AppMap ref={mapRef} initialPoints={points} padding={MAP_PADDING} testID="replay-map">
         <RouteLayer isSelected route={day.route} color={colors.accent} />
-        <GapLabels isSingleRoute gaps={day.route.gaps} markerPoints={markerPoints} />
+        <GapLabels routes={[day.route]} markerPoints={markerPoints} />
         {markedEvents.map((event) => (
           <EventMarker key={event.id} event={event} onPress={onPressEvent} />
         ))}
