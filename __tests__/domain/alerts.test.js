@@ -68,7 +68,7 @@ test.each([
   ],
   ['lowBattery', 'a battery at 20%', { walk: { batteryLevel: 0.2 } }],
   ['staleLead', 'an A lead untouched for 3 days', { leads: [buildStaleLead()] }],
-])('raises %s for %s', (expectedKind, _description, records) => {
+])('raises %s for %s', (expectedKind, description, records) => {
   expect(listKinds(records)).toEqual([expectedKind]);
 });
 
@@ -109,7 +109,7 @@ test.each([
   ['an untouched B lead', { leads: [buildStaleLead({ intention: 'B' })] }],
   ['a signed A lead', { leads: [buildStaleLead({ status: 'signed' })] }],
   ['a lost A lead', { leads: [buildStaleLead({ status: 'lost' })] }],
-])('raises nothing for %s', (_description, records) => {
+])('raises nothing for %s', (description, records) => {
   expect(listKinds(records)).toEqual([]);
 });
 

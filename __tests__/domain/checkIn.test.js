@@ -42,11 +42,11 @@ test('refuses a fix 1 m outside the radius, with its distance', () => {
 });
 
 test.each([
-  ['noFix', null],
-  ['mocked', { ...FIX, isMocked: true }],
-  ['inaccurate', { ...FIX, accuracyM: 101 }],
-  ['inaccurate', { ...FIX, accuracyM: null }],
-])('reports %s without a distance', (problem, fix) => {
+  ['noFix', 'a missing fix', null],
+  ['mocked', 'a mocked fix', { ...FIX, isMocked: true }],
+  ['inaccurate', 'an accuracy of 101 m', { ...FIX, accuracyM: 101 }],
+  ['inaccurate', 'an unknown accuracy', { ...FIX, accuracyM: null }],
+])('reports %s and no distance for %s', (problem, description, fix) => {
   expect(evaluateFix(TASK, fix)).toEqual({ problem, distanceM: null });
 });
 

@@ -21,6 +21,10 @@ test('no check-ins give no clusters', () => {
   expect(createCheckInClusterer([])(14)).toEqual([]);
 });
 
+test('check-ins at one position are at the same site', () => {
+  expect(areAtSameSite([EARLY_AT_BOOTH, LATE_AT_BOOTH])).toBe(true);
+});
+
 test('check-ins 500 m apart are not at the same site', () => {
   expect(areAtSameSite([EARLY_AT_BOOTH, AT_MALL])).toBe(false);
 });

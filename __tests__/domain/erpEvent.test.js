@@ -11,23 +11,27 @@ const INPUT = {
   status: 'visited',
 };
 
-function parseWith(overrides) {
+function parseEvent(overrides) {
   return parseErpEvent({ ...INPUT, ...overrides }, NOW_MS);
 }
 
 describe('parseErpEvent', () => {
-  test('reads absent fields as null and ignores unknown fields', () => {
-    const { event } = parseWith({ unitNumber: '3-1502' });
+  test('reads absent fields as null', () => {
+    const { event } = parseEvent({});
 
     expect(event).toEqual({ ...INPUT, updatedAt: NOW_MS, phone: null, followUp: null });
   });
 
+  test('ignores unknown fields', () => {
+    expect(parseEvent({ unitNumber: '3-1502' })).toEqual(parseEvent({}));
+  });
+
   test.each([null, '', ' '])('reads %j in an optional field as absent', (value) => {
-    expect(parseWith({ phone: value, followUp: value })).toEqual(parseWith({}));
+    expect(parseEvent({ phone: value, followUp: value })).toEqual(parseEvent({}));
   });
 
   test('converts numeric IDs to strings', () => {
-    const { event } = parseWith({ eventId: 0, erpProjectCode: 7, erpCustomerId: 88 });
+    const { event } = parseEvent({ eventId: 0, erpProjectCode: 7, erpCustomerId: 88 });
 
     expect(event).toMatchObject({ eventId: '0', erpProjectCode: '7', erpCustomerId: '88' });
   });
@@ -35,16 +39,16 @@ describe('parseErpEvent', () => {
   test.each(['+86 138-0000-0000', '008613800000000', '１３８００００００００', 13800000000])(
     'normalizes the phone %j',
     (phone) => {
-      expect(parseWith({ phone }).event.phone).toBe('13800000000');
+      expect(parseEvent({ phone }).event.phone).toBe('13800000000');
     },
   );
 
   test('ignores a masked phone when erpCustomerId is present', () => {
-    expect(parseWith({ phone: '138****0000' }).event.phone).toBeNull();
+    expect(parseEvent({ phone: '138****0000' }).event.phone).toBeNull();
   });
 
   test('accepts a status in any case', () => {
-    expect(parseWith({ status: 'SIGNED' }).event.status).toBe('signed');
+    expect(parseEvent({ status: 'SIGNED' }).event.status).toBe('signed');
   });
 
   test.each([
@@ -53,11 +57,11 @@ describe('parseErpEvent', () => {
     '2027-01-09 11:20:00+08',
     '2027-01-09T11:20:00.0000000+08:00',
   ])('reads the time %s', (updatedAt) => {
-    expect(parseWith({ updatedAt }).event.updatedAt).toBe(NOW_MS);
+    expect(parseEvent({ updatedAt }).event.updatedAt).toBe(NOW_MS);
   });
 
   test('accepts a clock that is 10 minutes ahead', () => {
-    expect(parseWith({ updatedAt: '2027-01-09T11:30:00+08:00' }).reason).toBeNull();
+    expect(parseEvent({ updatedAt: '2027-01-09T11:30:00+08:00' }).reason).toBeNull();
   });
 
   test.each([
@@ -73,8 +77,8 @@ describe('parseErpEvent', () => {
     ['no usable customer', { erpCustomerId: null, phone: '021-5555' }, /^phone must be an 11/],
     ['a long note', { followUp: { note: 'x'.repeat(2001) } }, /^followUp.note .* 2000/],
     ['a note of 1,001 emoji', { followUp: { note: '😀'.repeat(1001) } }, /^followUp.note .* 2000/],
-  ])('refuses %s with the cause', (_description, overrides, expectedReason) => {
-    expect(parseWith(overrides)).toEqual({
+  ])('refuses %s with the cause', (description, overrides, expectedReason) => {
+    expect(parseEvent(overrides)).toEqual({
       event: null,
       reason: expect.stringMatching(expectedReason),
     });
@@ -85,7 +89,7 @@ describe('parseErpEvent', () => {
 
     fc.assert(
       fc.property(fieldName, fc.jsonValue(), (name, value) => {
-        const { event, reason } = parseWith({ [name]: value });
+        const { event, reason } = parseEvent({ [name]: value });
         expect(event === null).toBe(reason !== null);
       }),
       { seed: 1, numRuns: 500 },

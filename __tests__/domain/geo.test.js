@@ -6,6 +6,6 @@ test.each([
   ['0.01 degrees of longitude at latitude 60', { lat: 60, lng: 0 }, { lat: 60, lng: 0.01 }, 556],
   ['a path across the antimeridian', { lat: 0, lng: 179.5 }, { lat: 0, lng: -179.5 }, 111_195],
   ['antipodal points', { lat: 30, lng: 120 }, { lat: -30, lng: -60 }, 20_015_114],
-])('measures %s', (_description, from, to, expectedM) => {
+])('measures %s', (description, from, to, expectedM) => {
   expect(Math.round(calculateDistanceM(from, to))).toBe(expectedM);
 });

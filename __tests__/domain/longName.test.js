@@ -16,6 +16,6 @@ test('returns null when the first word is wider than a line', () => {
   expect(getGreetingName('Venkatanarasimharaju Rao')).toBeNull();
 });
 
-test('joins the characters of a Chinese name', () => {
+test('preventLineBreaks joins the characters of a Chinese name', () => {
   expect(preventLineBreaks('陈思远')).toBe('陈\u2060思\u2060远\u2060');
 });

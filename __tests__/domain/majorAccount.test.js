@@ -34,14 +34,14 @@ test.each(['', 'many', '200-300', '200~300', '-5', '1.5', '1.200', '1,20', '1e3'
 );
 
 test.each([
-  ['companyRequired', { companyName: '  ' }],
-  ['headcountInvalid', { headcount: '200-300' }],
-  ['headcountOutOfRange', { headcount: '0' }],
-  ['headcountOutOfRange', { headcount: '101万' }],
-  ['pinRequired', { point: null }],
-  ['addressTooLong', { address: 'a'.repeat(201) }],
-  ['notesTooLong', { notes: 'a'.repeat(2001) }],
-])('reports %s', (expected, overrides) => {
+  ['companyRequired', 'a blank company name', { companyName: '  ' }],
+  ['headcountInvalid', 'a range as headcount', { headcount: '200-300' }],
+  ['headcountOutOfRange', 'a headcount of 0', { headcount: '0' }],
+  ['headcountOutOfRange', 'a headcount over a million', { headcount: '101万' }],
+  ['pinRequired', 'a missing pin', { point: null }],
+  ['addressTooLong', 'an address of 201 letters', { address: 'a'.repeat(201) }],
+  ['notesTooLong', 'notes of 2,001 letters', { notes: 'a'.repeat(2001) }],
+])('reports %s for %s', (expected, description, overrides) => {
   const { error } = majorAccountSchema.safeParse({ ...VALUES, ...overrides });
 
   expect(error.issues.map((issue) => issue.message)).toEqual([`tasks:validation.${expected}`]);

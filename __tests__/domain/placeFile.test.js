@@ -33,7 +33,7 @@ test.each([
     'extra and reordered columns',
     'id,lng,lat,datum,category,name\n7,121.4737,31.2304,wgs84,office,湖景 Tower',
   ],
-])('reads a file with %s', (_description, text) => {
+])('reads a file with %s', (description, text) => {
   expect(parseText(text).places).toEqual([PLACE]);
 });
 

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit/math';
+
 import { calculateDistanceM } from '../../domain/geo.js';
 import { buildRoute } from '../../domain/route.js';
 import { getReplayFrame, listReplayEvents, listStops } from '../../domain/routeReplay.js';
@@ -31,24 +33,24 @@ function buildDay(...pointLists) {
 }
 
 describe('listStops', () => {
-  test('reports a stay of 5 minutes', () => {
+  test('reports a stop of 5 minutes', () => {
     const { stops } = buildDay(buildPoints(0, [0, 40, ...repeatPosition(80, 5), 120]));
 
     expect(stops).toMatchObject([{ startAt: getTime(1), durationMs: 5 * MINUTE_MS }]);
   });
 
-  test('ignores a shorter stay', () => {
+  test('ignores a shorter stop', () => {
     expect(buildDay(buildPoints(0, [0, 40, ...repeatPosition(80, 4.5), 120])).stops).toEqual([]);
   });
 
   test('reports one stop through GPS drift', () => {
-    const driftM = Array.from({ length: 41 }, (_, index) => [0, 14, -14][index % 3]);
+    const driftM = range(41).map((index) => [0, 14, -14][index % 3]);
 
     expect(buildDay(buildPoints(0, driftM)).stops).toMatchObject([{ durationMs: 20 * MINUTE_MS }]);
   });
 
   test('does not report a slow walk', () => {
-    const distancesM = Array.from({ length: 60 }, (_, index) => index * 10);
+    const distancesM = range(0, 600, 10);
 
     expect(buildDay(buildPoints(0, distancesM)).stops).toEqual([]);
   });
@@ -98,12 +100,8 @@ describe('a day with a stop, a gap and two shifts', () => {
 });
 
 test('a frame of a 3,000-point day reads fewer than 20 points', () => {
-  const day = buildDay(
-    buildPoints(
-      0,
-      Array.from({ length: 3000 }, (_, index) => index * 30),
-    ),
-  );
+  const distancesM = range(3000).map((index) => index * 30);
+  const day = buildDay(buildPoints(0, distancesM));
   const readKeys = new Set();
   const points = new Proxy(day.route.points, {
     get(target, key) {

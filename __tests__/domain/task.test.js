@@ -45,7 +45,7 @@ describe('polygons', () => {
     ['a repeated tap on one vertex', null, [SOUTHWEST, SOUTHEAST, SOUTHEAST, NORTHEAST]],
     ['three taps on one position', 'tooFewVertices', [SOUTHWEST, SOUTHWEST, SOUTHWEST]],
     ['crossing edges', 'selfIntersecting', [SOUTHWEST, NORTHEAST, SOUTHEAST, NORTHWEST]],
-  ])('%s has the problem %s', (_, expected, vertices) => {
+  ])('%s has the problem %s', (description, expected, vertices) => {
     expect(getPolygonProblem(vertices)).toBe(expected);
   });
 });
@@ -59,7 +59,7 @@ describe('isInsideTask', () => {
     ['a point north of a polygon', false, polygonTask, { lat: 31.241, lng: 121.475 }],
     ['111 m from a point', true, circleTask, { lat: 31.231, lng: 121.47 }],
     ['222 m from a point', false, circleTask, { lat: 31.232, lng: 121.47 }],
-  ])('%s is %s', (_, expected, task, point) => {
+  ])('%s is %s', (description, expected, task, point) => {
     expect(isInsideTask(task, point)).toBe(expected);
   });
 });
@@ -77,7 +77,7 @@ test.each([
   ['ends at midnight', 'past', 0, 1000],
   ['spans several days', 'today', 0, 3000],
   ['starts at the next midnight', 'upcoming', 2000, 2500],
-])('a task that %s is in the group %s', (_, expected, startAt, endAt) => {
+])('a task that %s is in the group %s', (description, expected, startAt, endAt) => {
   expect(getTaskDayGroup({ startAt, endAt }, { startAt: 1000, endAt: 2000 })).toBe(expected);
 });
 

@@ -40,7 +40,7 @@ test.each([
   ['a window in the past', 'endInPast', { startAt: 1, endAt: 2 }],
   ['no assignee', 'assigneeRequired', { assigneeIds: [] }],
   ['only a former member', 'assigneeRequired', { assigneeIds: ['former'] }],
-])('refuses %s with %s', (_, expected, overrides) => {
+])('refuses %s with %s', (description, expected, overrides) => {
   const { error } = schema.safeParse({ ...VALUES, ...overrides });
 
   expect(error.issues.map((issue) => issue.message)).toEqual([`tasks:validation.${expected}`]);

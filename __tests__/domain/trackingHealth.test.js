@@ -35,7 +35,7 @@ describe('getTrackingWarning', () => {
     ['permission is foreground only', 'foreground', { mode: 'foreground' }],
     ['fixes stop in foreground mode', 'stale', { ...SILENT, mode: 'foreground' }],
     ['permission is revoked', 'denied', { ...SILENT, mode: null, problem: 'denied' }],
-  ])('when %s, returns %s', (_, expected, changes) => {
+  ])('when %s, returns %s', (description, expected, changes) => {
     expect(getTrackingWarning({ ...HEALTHY, ...changes }, NOW)).toBe(expected);
   });
 });

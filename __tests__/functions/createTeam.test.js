@@ -43,11 +43,17 @@ test('makes the manager a member', async () => {
   });
 });
 
-test('issues a well-formed invite for seven days', async () => {
+test('issues an invite code that can be found in a message', async () => {
   const { teamId } = await callCreateTeam();
 
-  const { inviteCode, inviteExpiresAt, createdAt } = await readDocument(`teams/${teamId}`);
+  const { inviteCode } = await readDocument(`teams/${teamId}`);
   expect(parseInviteCode(`Use ${inviteCode} to join`)).toBe(inviteCode);
+});
+
+test('issues an invite for seven days', async () => {
+  const { teamId } = await callCreateTeam();
+
+  const { inviteExpiresAt, createdAt } = await readDocument(`teams/${teamId}`);
   expect((inviteExpiresAt - createdAt) / DAY_MS).toBeCloseTo(7);
 });
 

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit/math';
+
 import { getDatabase, readDocuments } from '../../functions/src/database.js';
 import { applyEvents } from '../../functions/src/erp/applyEvents.js';
 import { buildErpEvent } from '../support/erpClient.js';
@@ -20,13 +22,20 @@ function readTimeline() {
 }
 
 describe('status and timeline', () => {
-  test('marks the lead visited and adds an on-site entry', async () => {
+  test('marks the lead visited', async () => {
+    const { project, lead } = await createProjectWithLead();
+
+    await receiveEvents([buildErpEvent(project, lead, { status: 'visited' })]);
+
+    expect(await readLead(lead)).toMatchObject({ status: 'visited', erpStatus: 'visited' });
+  });
+
+  test('adds a follow-up as an on-site entry', async () => {
     const { project, lead } = await createProjectWithLead();
     const followUp = { method: 'visit', note: '看了样板间', authorName: 'Sales desk' };
 
     await receiveEvents([buildErpEvent(project, lead, { followUp })]);
 
-    expect(await readLead(lead)).toMatchObject({ status: 'visited', erpStatus: 'visited' });
     expect(await readTimeline()).toMatchObject([{ ...followUp, origin: 'onsite' }]);
   });
 
@@ -173,7 +182,7 @@ describe('customer matching', () => {
 });
 
 describe('batches', () => {
-  test('returns a result per event, in order, when some events are bad', async () => {
+  test('returns a result per event, in order, when some events are invalid', async () => {
     const { project, lead } = await createProjectWithLead();
     const events = [
       buildErpEvent(project, lead, { eventId: 1, erpProjectCode: 'OTHER' }),
@@ -192,12 +201,8 @@ describe('batches', () => {
 
   test.each([1, 100])('applies 500 events spread over %i leads', async (leadCount) => {
     const { project } = await createProjectWithLead();
-    const leads = await Promise.all(
-      Array.from({ length: leadCount }, () => createLead(buildOwner(project))),
-    );
-    const events = Array.from({ length: 500 }, (_item, index) =>
-      buildErpEvent(project, leads[index % leadCount]),
-    );
+    const leads = await Promise.all(range(leadCount).map(() => createLead(buildOwner(project))));
+    const events = range(500).map((index) => buildErpEvent(project, leads[index % leadCount]));
 
     expect(await receiveEvents(events)).toEqual(Array(500).fill('applied'));
     expect(await readTimeline()).toHaveLength(500);

@@ -88,7 +88,7 @@ describe('receiveErpEvents', () => {
     ['no events array', 400, { event: {} }],
     ['501 events', 413, { events: Array(501).fill({}) }],
     ['more than 1 MB', 413, { events: ['x'.repeat(1024 * 1024)] }],
-  ])('refuses a body with %s with status %i', async (_description, expectedStatus, body) => {
+  ])('refuses a body with %s with status %i', async (description, expectedStatus, body) => {
     expect((await postErpRequest(ports, body)).status).toBe(expectedStatus);
   });
 });

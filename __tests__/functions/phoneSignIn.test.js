@@ -57,7 +57,7 @@ describe('requestPhoneCode', () => {
     expect(Object.values(record)).not.toContain(code);
   });
 
-  test('gives the code five minutes', async () => {
+  test('sets the code to expire after five minutes', async () => {
     const { requestTimes, codeExpiresAt } = await readDocument(`phoneCodes/${phone}`);
 
     expect(codeExpiresAt).toBeGreaterThanOrEqual(requestTimes[0] + 5 * MINUTE_MS);
@@ -124,7 +124,7 @@ describe('verifyPhoneCode', () => {
     expect(await signIn()).toEqual(user);
   });
 
-  test('applies a waiting manager grant', async () => {
+  test('applies a pending manager grant', async () => {
     const project = await createProject();
     await saveGrant({ projectId: project.id, phone, role: 'manager' });
 
@@ -135,7 +135,7 @@ describe('verifyPhoneCode', () => {
     });
   });
 
-  test('applies a waiting director grant', async () => {
+  test('applies a pending director grant', async () => {
     const project = await createProject();
     await saveGrant({ projectId: project.id, phone, role: 'director' });
 

@@ -3,6 +3,7 @@ import { Webhook } from 'standardwebhooks';
 import { SECRETS } from '../../dev/config.js';
 import { startJsonServer } from '../../dev/server/httpServer.js';
 import { postSignedJson } from '../../functions/src/postSignedJson.js';
+import { addCleanup } from '../support/cleanup.js';
 
 const MESSAGE = {
   secret: SECRETS.SMS_GATEWAY_SECRET,
@@ -11,32 +12,34 @@ const MESSAGE = {
   timeoutMs: 60_000,
 };
 
-let server;
-
-afterEach(() => server.stop());
+async function startReceiver(handleRequest) {
+  const server = await startJsonServer(0, handleRequest);
+  addCleanup(server.stop);
+  return server;
+}
 
 test('signs a body that a Standard Webhooks receiver verifies', async () => {
-  server = await startJsonServer(0, ({ bodyText, headers }) => ({
+  const { url } = await startReceiver(({ bodyText, headers }) => ({
     body: new Webhook(MESSAGE.secret).verify(bodyText, headers),
   }));
 
-  const response = await postSignedJson({ ...MESSAGE, url: server.url });
+  const response = await postSignedJson({ ...MESSAGE, url });
 
   expect(await response.json()).toEqual(MESSAGE.body);
 });
 
 test('returns a redirect without following it', async () => {
-  server = await startJsonServer(0, () => ({ status: 307, headers: { location: '/moved' } }));
+  const { url } = await startReceiver(() => ({ status: 307, headers: { location: '/moved' } }));
 
-  const response = await postSignedJson({ ...MESSAGE, url: server.url });
+  const response = await postSignedJson({ ...MESSAGE, url });
 
   expect(response.status).toBe(307);
 });
 
 test('rejects when the receiver does not reply within timeoutMs', async () => {
-  server = await startJsonServer(0, () => new Promise(() => {}));
+  const { url } = await startReceiver(() => new Promise(() => {}));
 
-  const request = postSignedJson({ ...MESSAGE, url: server.url, timeoutMs: 50 });
+  const request = postSignedJson({ ...MESSAGE, url, timeoutMs: 50 });
 
   await expect(request).rejects.toMatchObject({ name: 'TimeoutError' });
 });

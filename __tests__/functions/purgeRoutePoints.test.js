@@ -3,9 +3,9 @@ import { DAY_MS, HOUR_MS } from '../../domain/time.js';
 import { getDatabase, readDocument } from '../../functions/src/database.js';
 import { purgeExpiredRoutes } from '../../functions/src/retention/purgeExpiredRoutes.js';
 import { createUniqueId, saveDocument } from '../support/fixtures.js';
+import { isolateDatabasePerTest } from '../support/isolateDatabasePerTest.js';
 
-// The purge covers the whole database. At this date, no other test's data has expired.
-const NOW = Date.UTC(1960, 5, 1);
+const NOW = Date.UTC(2027, 0, 9);
 const CUTOFF_AT = NOW - 90 * DAY_MS;
 
 async function saveExpiredPoints(pointCount) {
@@ -19,7 +19,8 @@ async function saveExpiredPoints(pointCount) {
   await batch.commit();
 }
 
-afterEach(() => jest.restoreAllMocks());
+// The purge covers the whole database.
+isolateDatabasePerTest();
 
 test.each([
   ['a point older than 90 days', 'trackPoints', { recordedAt: CUTOFF_AT - 1 }],

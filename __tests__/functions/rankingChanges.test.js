@@ -3,6 +3,7 @@ import { getDatabase } from '../../functions/src/database.js';
 import { updateLeadRankings } from '../../functions/src/rankings/updateLeadRankings.js';
 import { updateUserRankings } from '../../functions/src/rankings/updateUserRankings.js';
 import {
+  NO_MEMBERSHIP,
   createMember,
   createStaffedProject,
   createTeam,
@@ -174,7 +175,7 @@ test('keeps one row, in the new team, for a member who changes team', async () =
 test('keeps a member who left in the team of their latest activity', async () => {
   await createCountedLead(prospector);
 
-  await updateUser(prospector, { teamId: null, projectId: null });
+  await updateUser(prospector, NO_MEMBERSHIP);
 
   expect(await readRanking(prospector)).toMatchObject({ teamId: team.id, leadCount: 1 });
 });

@@ -53,7 +53,7 @@ test.each([
 test.each([
   ['requestPhoneCode', requestPhoneCode, PHONE_CODE_ADDRESS_LIMIT],
   ['startPasskeySignIn', startPasskeySignIn, CHALLENGE_LIMIT],
-])('%s refuses an address that reached its limit', async (name, callable, limit) => {
+])('%s refuses an address that reached its limit', async (functionName, callable, limit) => {
   await exhaustRateLimit(limit, '203.0.113.7');
 
   const request = callable.run({

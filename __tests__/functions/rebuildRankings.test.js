@@ -6,7 +6,12 @@ import { HOUR_MS } from '../../domain/time.js';
 import { getDatabase } from '../../functions/src/database.js';
 import { updateLeadRankings } from '../../functions/src/rankings/updateLeadRankings.js';
 import { rebuildRankings } from '../../functions/src/rankings/rebuildRankings.js';
-import { createStaffedProject, createTeam, saveDocument } from '../support/fixtures.js';
+import {
+  NO_MEMBERSHIP,
+  createStaffedProject,
+  createTeam,
+  saveDocument,
+} from '../support/fixtures.js';
 import { isolateDatabasePerTest } from '../support/isolateDatabasePerTest.js';
 import { buildTestLead } from '../support/leadFixtures.js';
 import {
@@ -168,7 +173,7 @@ describe('under repeated and reordered events', () => {
     const property = fc.asyncProperty(writesArbitrary, async (writes) => {
       const { project, team, manager, prospector } = await createBeijingProject();
       const { team: otherTeam } = await createTeam(project);
-      await saveDocument('users', { ...prospector, projectId: null, teamId: null });
+      await saveDocument('users', { ...prospector, ...NO_MEMBERSHIP });
       await applyWrites(writes, [manager, prospector], [team, otherTeam]);
       const incrementalRankings = await readRankings(project);
 

@@ -2,14 +2,13 @@ import { readDocument } from '../../functions/src/database.js';
 import { buildCallableError, saveGrant } from '../support/accountFixtures.js';
 import { callFunction } from '../support/callFunction.js';
 import {
+  NO_MEMBERSHIP,
   createDirector,
   createMember,
   createStaffedProject,
   createTeam,
 } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
-
-const NO_MEMBERSHIP = { projectId: null, teamId: null, teamName: null };
 
 let project;
 let team;
@@ -38,7 +37,7 @@ describe('a prospector who leaves', () => {
     });
   });
 
-  test('passes leads to the manager and keeps the credit', async () => {
+  test('passes leads to the manager', async () => {
     const lead = await createLead(prospector);
 
     await leaveTeam(prospector);
@@ -46,8 +45,15 @@ describe('a prospector who leaves', () => {
     expect(await readDocument(`leads/${lead.id}`)).toMatchObject({
       ownerId: manager.id,
       ownerName: manager.displayName,
-      createdBy: prospector.id,
     });
+  });
+
+  test('remains the creator of those leads', async () => {
+    const lead = await createLead(prospector);
+
+    await leaveTeam(prospector);
+
+    expect(await readDocument(`leads/${lead.id}`)).toMatchObject({ createdBy: prospector.id });
   });
 
   test('does not change the invite', async () => {

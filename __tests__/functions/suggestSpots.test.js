@@ -1,6 +1,7 @@
 import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { buildCallableError } from '../support/accountFixtures.js';
 import { callFunction } from '../support/callFunction.js';
 import {
   PROJECT_CENTER,
@@ -15,7 +16,7 @@ const PLACE_FILE = `name,category,lat,lng,datum
 Central Tower,office,${PROJECT_CENTER.lat},${PROJECT_CENTER.lng},wgs84
 North Mall,mall,${MALL_POINT.lat},${MALL_POINT.lng},wgs84
 `;
-const PLACES_UNAVAILABLE = { details: { reason: 'map:placesUnavailable' } };
+const PLACES_UNAVAILABLE = buildCallableError('map:placesUnavailable');
 
 let project, manager, prospector, placeFilePath;
 
@@ -48,7 +49,7 @@ test.each([
   ['a deleted lead', { deleted: true }],
   ['a lead without a source point', { sourcePoint: null }],
   ["another project's lead", { projectId: 'other-project' }],
-])('does not count %s', async (_description, overrides) => {
+])('does not count %s', async (description, overrides) => {
   await createLead(prospector, overrides);
 
   const { spots } = await callFunction(manager, 'suggestSpots');
@@ -65,7 +66,7 @@ test('counts a lead beyond 3 km that is near a place within 3 km', async () => {
   expect(spots[0]).toMatchObject({ name: 'Edge Court', leadCount: 1 });
 });
 
-test('answers a director', async () => {
+test('returns spots to a director', async () => {
   const { spots } = await callFunction(await createDirector(project), 'suggestSpots');
 
   expect(spots).toHaveLength(2);

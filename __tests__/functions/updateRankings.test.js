@@ -1,4 +1,4 @@
-import { getDatabase } from '../../functions/src/database.js';
+import { updateFields } from '../support/accountFixtures.js';
 import { createStaffedProject } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
 import { readRanking } from '../support/rankingFixtures.js';
@@ -18,7 +18,7 @@ test("renames a member's rankings when the display name changes", async () => {
   await createLead(prospector);
   await waitUntil(() => readRanking(prospector));
 
-  await getDatabase().doc(`users/${prospector.id}`).update({ displayName: 'Lina Li' });
+  await updateFields(`users/${prospector.id}`, { displayName: 'Lina Li' });
 
   await waitUntil(async () => (await readRanking(prospector)).subjectName !== 'Li Na');
   expect(await readRanking(prospector)).toMatchObject({ subjectName: 'Lina Li', leadCount: 1 });

@@ -1,5 +1,4 @@
-import { ACTOR_IDS, TEAM_MEMBERS } from './support/actors.js';
-import { buildActorCases, buildFieldSetCases, buildForgeryCases } from './support/cases.js';
+import { buildFieldSetCases, buildForgeryCases } from './support/cases.js';
 import {
   buildTestCheckIn,
   buildTestPhoto,
@@ -14,23 +13,17 @@ import {
   setUpRulesProject,
 } from './support/requests.js';
 
-function attemptCreate(actorId, checkIn, photo) {
-  return attemptBatch(actorId, [buildSet('checkIns', checkIn), buildSet('checkInPhotos', photo)]);
+function attemptCreate(checkIn, photo) {
+  return attemptBatch('owner', [buildSet('checkIns', checkIn), buildSet('checkInPhotos', photo)]);
 }
 
 setUpRulesProject('checkInPhotos');
 
+// checkIns.test.js tries the same commit as each actor.
 describe('creating a photo with its check-in', () => {
-  const task = buildTestTask({ assigneeIds: ACTOR_IDS });
+  const task = buildTestTask();
 
   beforeAll(() => seedDocument('tasks', task));
-
-  test.each(buildActorCases(TEAM_MEMBERS))('%s: create by %s', async (expected, actorId) => {
-    const checkIn = buildTestCheckIn(task, { userId: actorId });
-    const photo = buildTestPhoto(checkIn, { userId: actorId });
-
-    expect(await attemptCreate(actorId, checkIn, photo)).toBe(expected);
-  });
 
   test.each([
     ...buildForgeryCases('userId'),
@@ -43,7 +36,7 @@ describe('creating a photo with its check-in', () => {
     const checkIn = buildTestCheckIn(task);
     const photo = buildTestPhoto(checkIn, overrides);
 
-    expect(await attemptCreate('owner', checkIn, photo)).toBe(expected);
+    expect(await attemptCreate(checkIn, photo)).toBe(expected);
   });
 
   test('denied: create of the photo alone', async () => {

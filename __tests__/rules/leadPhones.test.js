@@ -1,6 +1,6 @@
 import { getLeadPhoneId } from '../../domain/lead.js';
-import { OTHER_PROJECT_ID, TEAM_MEMBERS } from './support/actors.js';
-import { buildActorCases, buildFieldSetCases } from './support/cases.js';
+import { OTHER_PROJECT_ID } from './support/actors.js';
+import { buildFieldSetCases } from './support/cases.js';
 import { buildTestLead, buildTestLeadPhone } from './support/documents.js';
 import { seedLead } from './support/leads.js';
 import {
@@ -13,8 +13,8 @@ import {
   setUpRulesProject,
 } from './support/requests.js';
 
-function attemptCreate(actorId, lead, overrides) {
-  return attemptBatch(actorId, [
+function attemptCreate(lead, overrides) {
+  return attemptBatch('owner', [
     buildSet('leads', lead),
     buildSet('leadPhones', buildTestLeadPhone(lead, overrides)),
   ]);
@@ -22,20 +22,16 @@ function attemptCreate(actorId, lead, overrides) {
 
 setUpRulesProject('leadPhones');
 
+// leads.test.js tries the same commit as each actor.
 describe('creating a phone reservation with its lead', () => {
-  test.each(buildActorCases(TEAM_MEMBERS))('%s: create by %s', async (expected, actorId) => {
-    const lead = buildTestLead({ ownerId: actorId, createdBy: actorId });
-
-    expect(await attemptCreate(actorId, lead)).toBe(expected);
-  });
-
   test.each([
+    ['allowed', 'valid fields', {}],
     ...buildFieldSetCases(buildTestLeadPhone(buildTestLead())),
     ['denied', 'a forged projectId', { projectId: OTHER_PROJECT_ID }],
     ['denied', 'a forged leadId', { leadId: 'other' }],
     ['denied', 'the ID of another phone', { id: getLeadPhoneId(buildTestLead()) }],
   ])('%s: create with %s', async (expected, description, overrides) => {
-    expect(await attemptCreate('owner', buildTestLead(), overrides)).toBe(expected);
+    expect(await attemptCreate(buildTestLead(), overrides)).toBe(expected);
   });
 
   test('denied: create of the reservation alone', async () => {

@@ -37,12 +37,19 @@ describe('erp-pushes list', () => {
     expect(stdout).toContain(`lead ${lead.id}: Unknown sales channel (HTTP 422)`);
   });
 
+  test('prints the number of queued leads', async () => {
+    await createPushedLead({ type: 'status', status: 503 });
+
+    const { stdout } = await runAdminCommand(['erp-pushes', 'list']);
+
+    expect(stdout).toContain('Leads with queued pushes: 1');
+  });
+
   test('prints why a queued lead is failing', async () => {
     const { lead } = await createPushedLead({ type: 'status', status: 404 });
 
     const { stdout } = await runAdminCommand(['erp-pushes', 'list']);
 
-    expect(stdout).toContain('Leads with queued pushes: 1');
     expect(stdout).toContain(`lead ${lead.id}: HTTP 404; attempt 2 at`);
   });
 });

@@ -23,12 +23,19 @@ beforeEach(async () => {
   brochure = await createBrochure(director);
 });
 
-test("the command passes on a deleted user's brochure", async () => {
+test('the command prints the number of transferred brochures', async () => {
   await deleteUser({ phone: director.phone, isConfirmed: true });
 
   const { stdout } = await runAdminCommand(['transfer-brochures', '--to', manager.phone]);
 
   expect(stdout).toBe(`Brochures transferred in project "${project.id}": 1\n`);
+});
+
+test("passes on a deleted user's brochure", async () => {
+  await deleteUser({ phone: director.phone, isConfirmed: true });
+
+  await transferBrochures({ to: manager.phone });
+
   expect(await readOwnerId(brochure)).toBe(manager.id);
 });
 
@@ -36,7 +43,7 @@ test.each([
   ['is a manager without a team', { role: 'manager', projectId: null }],
   ['is now a prospector in the project', { role: 'prospector' }],
   ['directs another project', { projectId: 'other-project' }],
-])('passes on a brochure whose owner %s', async (_description, ownerChanges) => {
+])('passes on a brochure whose owner %s', async (description, ownerChanges) => {
   await updateFields(`users/${director.id}`, ownerChanges);
 
   await transferBrochures({ to: manager.phone });

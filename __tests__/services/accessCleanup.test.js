@@ -4,7 +4,7 @@ import { createQueueStorage } from '../../src/services/queue/queueStorage.js';
 import { createStoredValue } from '../../src/services/storedValue.js';
 import { createStaffedProject } from '../support/fixtures.js';
 import { addLead, waitForEmptyQueue } from '../support/queueSteps.js';
-import { startServices } from '../support/startServices.js';
+import { restartServices, startServices } from '../support/startServices.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 let prospector;
@@ -12,18 +12,13 @@ let services;
 let device;
 let brochureUri;
 
-async function restartServices() {
-  await services.stop();
-  services = await startServices({ device });
-}
-
 beforeEach(async () => {
   ({ prospector } = await createStaffedProject());
   services = await startServices({ user: prospector });
   ({ device } = services);
   brochureUri = device.files.getDocumentUri('brochures/attachment-1/Prices.pdf');
   await device.files.write(brochureUri, '%PDF-1.7');
-  await restartServices();
+  services = await restartServices(services);
 });
 
 async function signOut() {
@@ -37,7 +32,7 @@ async function readStoredItems() {
 }
 
 test("a restart keeps the signed-in user's files", async () => {
-  await restartServices();
+  services = await restartServices(services);
 
   expect(await device.files.getSize(brochureUri)).not.toBeNull();
 });
@@ -48,7 +43,7 @@ test('a deletion that the end of the process interrupted is repeated at the next
   await waitUntil(() => deletion.mock.calls.length > 0);
   deletion.mockRestore();
 
-  await restartServices();
+  services = await restartServices(services);
 
   expect(await device.files.getSize(brochureUri)).toBeNull();
 });
@@ -57,7 +52,7 @@ test('a restart deletes the last export', async () => {
   const exportUri = device.files.getCacheUri('exports/export-1/leads.csv');
   await device.files.write(exportUri, 'Chen Jing');
 
-  await restartServices();
+  services = await restartServices(services);
 
   expect(await device.files.getSize(exportUri)).toBeNull();
 });

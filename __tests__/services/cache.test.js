@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit/math';
 
-import { createStaffedProject, saveDocument } from '../support/fixtures.js';
-import { startServices } from '../support/startServices.js';
+import { NO_MEMBERSHIP, createStaffedProject, saveDocument } from '../support/fixtures.js';
+import { restartServices, startServices } from '../support/startServices.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 let prospector;
@@ -25,16 +25,15 @@ async function persistQuery(name, data) {
   await waitUntil(async () => (await readStoredCache()).includes(name));
 }
 
-async function restartAndRead(name) {
-  await services.stop();
-  const { cache } = await startServices({ device: services.device });
+async function restartAndReadQuery(name) {
+  const { cache } = await restartServices(services);
   return cache.queryClient.getQueryData([name]);
 }
 
 test('restores a persisted query after a restart', async () => {
   await persistQuery('tasks', [{ title: 'Metro exit 3' }]);
 
-  expect(await restartAndRead('tasks')).toEqual([{ title: 'Metro exit 3' }]);
+  expect(await restartAndReadQuery('tasks')).toEqual([{ title: 'Metro exit 3' }]);
 });
 
 describe('with more data than one storage row holds', () => {
@@ -46,20 +45,17 @@ describe('with more data than one storage row holds', () => {
   });
 
   test('keeps the short lists whole', async () => {
-    expect(await restartAndRead('tasks')).toHaveLength(1);
+    expect(await restartAndReadQuery('tasks')).toHaveLength(1);
   });
 
   test('keeps the start of the longest list', async () => {
-    expect((await restartAndRead('leads')).slice(0, 1000)).toEqual(leads.slice(0, 1000));
+    expect((await restartAndReadQuery('leads')).slice(0, 1000)).toEqual(leads.slice(0, 1000));
   });
 });
 
 test.each([
   ['sign-out', () => services.session.signOut()],
-  [
-    'removal from the team',
-    () => saveDocument('users', { ...prospector, projectId: null, teamId: null }),
-  ],
+  ['removal from the team', () => saveDocument('users', { ...prospector, ...NO_MEMBERSHIP })],
 ])('erases customer data on %s', async (description, changeAccess) => {
   await persistQuery('leads', [{ name: 'Chen Jing' }]);
 

@@ -92,7 +92,9 @@ test.each([4, 5])('exports each of %i leads with one creation time once', async 
 
 test('includes a lead that was still queued', async () => {
   const services = await startExporter();
+  jest.spyOn(services.database, 'commitBatch').mockRejectedValueOnce(new Error('ECONNRESET'));
   await addLead(services, { name: 'Zhou Yan' });
+  await waitUntil(() => services.queue.store.getState().failure);
 
   await services.csvExport.exportLeads(filter);
 

@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit/function';
 import { readDocument } from '../../functions/src/database.js';
 import { getMembershipFields } from '../../functions/src/teams/membership.js';
 import {
+  NO_MEMBERSHIP,
   createProject,
   createSignInToken,
   createStaffedProject,
@@ -21,8 +22,6 @@ import {
 import { readShiftDocuments, startShift } from '../support/shiftSteps.js';
 import { startServices } from '../support/startServices.js';
 import { waitUntil } from '../support/waitUntil.js';
-
-const NO_MEMBERSHIP = { projectId: null, teamId: null, teamName: null };
 
 let project;
 let team;

@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit/math';
 
 import { HOUR_MS, SECOND_MS } from '../../domain/time.js';
-import { getDatabase, readDocument } from '../../functions/src/database.js';
+import { readDocument } from '../../functions/src/database.js';
+import { updateFields } from '../support/accountFixtures.js';
 import {
   PROJECT_CENTER,
   createStaffedProject,
@@ -69,9 +70,7 @@ test('a request that the server finds invalid blocks no later item', async () =>
 test('an edit uploads although the lead changes during three attempts in a row', async () => {
   const lead = await createLead(prospector);
   interceptCommits(3, () =>
-    getDatabase()
-      .doc(`leads/${lead.id}`)
-      .update({ erpCustomerId: createUniqueId(), updatedAt: new Date() }),
+    updateFields(`leads/${lead.id}`, { erpCustomerId: createUniqueId(), updatedAt: Date.now() }),
   );
 
   await editNotes(lead, 'Near a school');

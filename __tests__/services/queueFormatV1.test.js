@@ -1,25 +1,30 @@
 // Entries as release 1.0.0 stores them. They are written out, not built by the app's code, so that
 // a change of format without a migration fails here.
 
+import { createFakeDeviceCore } from '../../dev/device/createFakeDeviceCore.js';
 import { getPeriodKeys, getPeriodRange } from '../../domain/period.js';
 import { MINUTE_MS } from '../../domain/time.js';
+import { readDocument } from '../../functions/src/database.js';
 import { createStaffedProject, createUniqueId } from '../support/fixtures.js';
 import { getUploadStates, waitForEmptyQueue } from '../support/queueSteps.js';
 import { readShiftDocuments } from '../support/shiftSteps.js';
 import { startServices } from '../support/startServices.js';
-import { readDocument } from '../../functions/src/database.js';
+import { createTask } from '../support/taskFixtures.js';
 
 let project;
+let manager;
 let prospector;
+let device;
 let savedAt;
 
 beforeEach(async () => {
-  ({ project, prospector } = await createStaffedProject());
+  ({ project, manager, prospector } = await createStaffedProject());
+  device = createFakeDeviceCore();
   savedAt = Date.now() - MINUTE_MS;
 });
 
 async function uploadStoredEntries(entries) {
-  const { device, stop } = await startServices({ user: prospector });
+  const { stop } = await startServices({ user: prospector, device });
   await stop();
   for (const [index, entry] of entries.entries()) {
     const sequence = index + 1;
@@ -124,6 +129,38 @@ test('uploads a version 1 lead that was rejected before its user joined again', 
   ]);
 
   expect(await readDocument(`leads/${payload.id}`)).toMatchObject({ name: 'Zhou Yan' });
+});
+
+test('uploads a version 1 check-in', async () => {
+  const task = await createTask(manager, [prospector]);
+  const id = createUniqueId();
+  const fields = {
+    id,
+    projectId: project.id,
+    teamId: prospector.teamId,
+    userId: prospector.id,
+    userName: 'Li Na',
+    taskId: task.id,
+    taskTitle: '地铁 3 号口',
+    lat: task.pointLat,
+    lng: task.pointLng,
+    accuracyM: 8.5,
+    distanceM: 0,
+    photoPath: `checkInPhotos/${id}`,
+    createdAt: savedAt,
+  };
+  const photoFileName = `checkIns/${id}.jpg`;
+  const payload = { ...fields, thumbnail: '/9j/', status: 'pending', photoFileName };
+  await device.files.write(device.files.getDocumentUri(photoFileName), 'photo');
+
+  await uploadStoredEntries([{ type: 'checkIn', documentId: id, parentId: task.id, payload }]);
+
+  expect(await readDocument(`checkIns/${id}`)).toEqual({
+    ...fields,
+    thumbnail: Buffer.from('/9j/', 'base64'),
+    status: 'uploaded',
+    uploadedAt: expect.any(Number),
+  });
 });
 
 test('uploads a version 1 shift with its point and end', async () => {

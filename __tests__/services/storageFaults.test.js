@@ -1,4 +1,3 @@
-import { readDocuments } from '../../functions/src/database.js';
 import { signIn } from '../support/buildServices.js';
 import { createMember, createStaffedProject } from '../support/fixtures.js';
 import { createLead, readProjectLeads } from '../support/leadFixtures.js';
@@ -9,7 +8,8 @@ import {
   uploadQueue,
   waitForEmptyQueue,
 } from '../support/queueSteps.js';
-import { startServices } from '../support/startServices.js';
+import { restartServices, startServices } from '../support/startServices.js';
+import { readProjectDocuments } from '../support/taskFixtures.js';
 
 let project;
 let team;
@@ -32,14 +32,9 @@ function failStorageMethod(methodName) {
   return jest.spyOn(storage, methodName).mockRejectedValue(new Error('SQLITE_FULL'));
 }
 
-async function restartServices() {
-  await services.stop();
-  services = await startServices({ device: services.device });
-}
-
 async function uploadAndReadShifts() {
   await uploadQueue(services);
-  return readDocuments({ collection: 'shifts', filters: [['userId', '==', prospector.id]] });
+  return readProjectDocuments('shifts', project);
 }
 
 test('a save whose write took effect but reported failure is absent after a restart', async () => {
@@ -50,7 +45,7 @@ test('a save whose write took effect but reported failure is absent after a rest
   });
   await expect(addLead(services)).rejects.toMatchObject({ reason: 'common:storageFailed' });
 
-  await restartServices();
+  services = await restartServices(services);
 
   expect(getQueueItems(services)).toEqual([]);
 });
@@ -96,7 +91,7 @@ describe('while storage is full', () => {
 test('the user stays signed in when the app starts with full storage', async () => {
   failStorageMethod('setItem');
 
-  await restartServices();
+  services = await restartServices(services);
 
   expect(await services.session.isAuthenticatedAs(prospector.id)).toBe(true);
 });
@@ -118,7 +113,7 @@ test("pruning the previous user's uploaded items keeps the next user's pending i
 test('items whose first read failed are shown once a later read succeeds', async () => {
   await addLead(services);
   await services.session.signOut();
-  await restartServices();
+  services = await restartServices(services);
   const failingRead = failStorageMethod('multiGet');
   services.device.network.setIsOnline(true);
   await signIn(services, prospector);
@@ -132,7 +127,7 @@ test('items whose first read failed are shown once a later read succeeds', async
 
 test('a shift whose start reported failure is not uploaded', async () => {
   failStorageMethod('setItem');
-  await expect(services.tracker.startShift()).rejects.toThrow();
+  await expect(services.tracker.startShift()).rejects.toThrow('SQLITE_FULL');
 
   expect(await uploadAndReadShifts()).toEqual([]);
 });
@@ -142,7 +137,7 @@ test('a shift whose start was stored but not queued uploads after a restart', as
   await services.tracker.startShift();
   failingWrite.mockRestore();
 
-  await restartServices();
+  services = await restartServices(services);
   await services.tracker.stopShift();
 
   expect(await uploadAndReadShifts()).toMatchObject([{ status: 'ended' }]);
@@ -151,10 +146,10 @@ test('a shift whose start was stored but not queued uploads after a restart', as
 test('a shift whose end is queued does not resume after a restart', async () => {
   await services.tracker.startShift();
   const failingRemoval = failStorageMethod('removeItem');
-  await expect(services.tracker.stopShift()).rejects.toThrow();
+  await expect(services.tracker.stopShift()).rejects.toThrow('SQLITE_FULL');
   failingRemoval.mockRestore();
 
-  await restartServices();
+  services = await restartServices(services);
 
   expect(services.tracker.store.getState()).toMatchObject({ shift: null, mode: null });
 });

@@ -3,7 +3,7 @@ import { DAY_MS, MINUTE_MS } from '../../domain/time.js';
 import { readDocument } from '../../functions/src/database.js';
 import { buildServices } from '../support/buildServices.js';
 import { addCleanup } from '../support/cleanup.js';
-import { createStaffedProject, saveDocument } from '../support/fixtures.js';
+import { NO_MEMBERSHIP, createStaffedProject, saveDocument } from '../support/fixtures.js';
 import { getQueueItems } from '../support/queueSteps.js';
 import {
   holdPosition,
@@ -132,7 +132,7 @@ describe('off shift', () => {
     device.network.setIsOnline(true);
     await startShift(services);
 
-    await saveDocument('users', { ...prospector, projectId: null, teamId: null, teamName: null });
+    await saveDocument('users', { ...prospector, ...NO_MEMBERSHIP });
     await waitUntil(() => services.tracker.store.getState().shift === null);
 
     expect(await countReadsWhileWalking()).toBe(0);

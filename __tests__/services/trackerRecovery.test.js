@@ -4,7 +4,7 @@ import { readDocument } from '../../functions/src/database.js';
 import { createStaffedProject } from '../support/fixtures.js';
 import { getQueueItems, waitForEmptyQueue } from '../support/queueSteps.js';
 import { holdPosition, rewindClock, startShift } from '../support/shiftSteps.js';
-import { startServices } from '../support/startServices.js';
+import { restartServices, startServices } from '../support/startServices.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 let prospector;
@@ -33,11 +33,6 @@ function runPeriodicCheck() {
   return services.tracker.refresh({ shouldRestart: false });
 }
 
-async function restartApp() {
-  await services.stop();
-  services = await startServices({ device });
-}
-
 describe('system failures', () => {
   beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
 
@@ -62,7 +57,7 @@ describe('system failures', () => {
     expect(getTracking().mode).toBe('background');
   });
 
-  test('restarts a service that dies while the app is open', async () => {
+  test('restarts a service that is killed while the app is open', async () => {
     await startShift(services);
     device.location.killBackgroundService();
     device.clock.advance(3 * MINUTE_MS);
@@ -103,7 +98,7 @@ describe('interruptions', () => {
     device.clock.advance(20 * MINUTE_MS);
     await device.location.emitFix();
 
-    await restartApp();
+    services = await restartServices(services);
 
     expect(getTracking().interruption).toMatchObject({ endAt: getTracking().lastPoint.recordedAt });
   });
@@ -159,7 +154,7 @@ describe("the phone's copy of the route", () => {
     await holdPosition(device, MINUTE_MS);
     await waitForEmptyQueue(services);
 
-    await restartApp();
+    services = await restartServices(services);
 
     expect(countLocalPoints()).toBe(3);
   });
@@ -180,7 +175,7 @@ describe("the phone's copy of the route", () => {
 
     await services.session.signOut();
     await waitUntil(() => getTracking().shift === null);
-    await restartApp();
+    services = await restartServices(services);
 
     expect(countLocalPoints()).toBe(0);
   });

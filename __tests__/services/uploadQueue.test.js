@@ -10,7 +10,7 @@ import {
   uploadQueue,
   waitForEmptyQueue,
 } from '../support/queueSteps.js';
-import { startProxy, startServices } from '../support/startServices.js';
+import { restartServices, startProxy, startServices } from '../support/startServices.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 let team;
@@ -30,9 +30,8 @@ describe('storage', () => {
   test('keeps a queued lead across a restart', async () => {
     const services = await startOffline();
     const leadId = await addLead(services);
-    await services.stop();
 
-    await uploadQueue(await startServices({ device: services.device }));
+    await uploadQueue(await restartServices(services));
 
     expect(await readDocument(`leads/${leadId}`)).toMatchObject({ ownerId: prospector.id });
   });

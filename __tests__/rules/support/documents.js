@@ -6,12 +6,13 @@ import { Bytes, serverTimestamp } from 'firebase/firestore';
 
 import { getAfternoonUtcOffsetMinutes } from '../../../dev/seed/timeZone.js';
 import { buildLead, getLeadPhoneId } from '../../../domain/lead.js';
-import { getPeriodKeys, getPeriodRange } from '../../../domain/period.js';
 import { buildRouteSegments, buildTrackPoint } from '../../../domain/routeSegment.js';
-import { HOUR_MS, MINUTE_MS } from '../../../domain/time.js';
+import { buildShift } from '../../../domain/shift.js';
+import { HOUR_MS } from '../../../domain/time.js';
 import { PROJECT_ID, TEAM_SCOPE } from './actors.js';
 
 export const POSITION = { lat: 31.2304, lng: 121.4737 };
+const OWNER = { id: 'owner', displayName: 'Li Na', ...TEAM_SCOPE };
 
 // It is early afternoon in this project, so no test runs across its midnight.
 export const PROJECT = {
@@ -105,18 +106,8 @@ export function buildTestShift({
   utcOffsetMinutes = PROJECT.utcOffsetMinutes,
   ...overrides
 } = {}) {
-  return {
-    id: randomUUID(),
-    ...TEAM_SCOPE,
-    userId: 'owner',
-    userName: 'Li Na',
-    dayKey: getPeriodKeys(startedAt, utcOffsetMinutes).day,
-    startedAt,
-    endedAt: null,
-    expiresAt: getPeriodRange('day', startedAt, utcOffsetMinutes).endAt - MINUTE_MS,
-    status: 'active',
-    ...overrides,
-  };
+  const shift = buildShift({ id: randomUUID(), user: OWNER, startedAt, utcOffsetMinutes });
+  return { ...shift, ...overrides };
 }
 
 /** Returns a point as the tracker records it, the input of `domain/routeSegment.js`. */
@@ -144,7 +135,7 @@ export function buildTestSegment(shift, recordedAt = shift.startedAt) {
 export function buildTestLead({ createdAt = Date.now(), ...overrides } = {}) {
   const lead = buildLead({
     id: randomUUID(),
-    owner: { id: 'owner', displayName: 'Li Na', ...TEAM_SCOPE },
+    owner: OWNER,
     name: '陈静',
     phone: String(randomInt(13_000_000_000, 20_000_000_000)),
     intention: 'A',
