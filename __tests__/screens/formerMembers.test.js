@@ -58,6 +58,28 @@ test("the director replays a former member's last shift", async () => {
   expect(await screen.findByLabelText('km: 0.4')).toBeOnTheScreen();
 });
 
+describe("the director's Home after the team is archived", () => {
+  beforeEach(() => removeMember({ teamId: team.id, memberId: manager.id }));
+
+  test("opens a former member's last shift", async () => {
+    await renderApp({ user: await createDirector(project) });
+
+    await pressButton('Li Na');
+
+    expect(await screen.findByLabelText('km: 0.4')).toBeOnTheScreen();
+  });
+
+  test('omits the former members of an active team', async () => {
+    ({ team } = await createTeam(project, { name: 'West Team' }));
+    await createFormerMember('Zhang Wei', 1);
+
+    await renderApp({ user: await createDirector(project) });
+
+    await screen.findByText('Li Na');
+    expect(screen.queryByText('Zhang Wei')).toBeNull();
+  });
+});
+
 test('a former member whose routes have expired is not listed', async () => {
   await createFormerMember('Zhang Wei', 90);
 

@@ -1,4 +1,5 @@
-// Those who have left a team. A row opens the replay on the day of their last shift.
+// Those who have left a team or, without `teamId`, any archived team. A row opens the replay on the
+// day of their last shift.
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ import Icon from '../ui/Icon.js';
 import Row from '../ui/Row.js';
 import SectionHeader from '../ui/SectionHeader.js';
 
-export default function FormerMembersSection({ teamId }) {
+export default function FormerMembersSection({ teamId = null }) {
   const { t } = useTranslation('team');
   const navigation = useNavigation();
   const { utcOffsetMinutes } = useSession().project;
@@ -30,7 +31,7 @@ export default function FormerMembersSection({ teamId }) {
 
   return (
     <View>
-      <SectionHeader title={t('former.title')} />
+      <SectionHeader title={t(teamId === null ? 'former.archivedTitle' : 'former.title')} />
       <AppText variant="caption">{t('former.retention', { days: ROUTE_RETENTION_DAYS })}</AppText>
       {formerMembers.map((formerMember) => (
         <Row

@@ -67,6 +67,7 @@ export default {
   },
   former: {
     title: 'Former members',
+    archivedTitle: 'Members of closed teams',
     retention: 'Each route is kept for {{days}} days.',
     lastShift: 'Last shift · {{day}}',
   },

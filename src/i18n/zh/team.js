@@ -3,7 +3,7 @@ export default {
   memberCount_other: '{{count}} 名成员',
   removalNotice: {
     title: '你已不在“{{teamName}}”',
-    message: '轨迹记录已停止，你的客户留在原团队。',
+    message: '轨迹已停止记录，客户留在原团队。',
   },
   join: {
     headline: '加入<accent>团队</accent>',
@@ -26,7 +26,7 @@ export default {
   },
   create: {
     headline: '创建<accent>团队</accent>',
-    subtitle: '创建后会生成二维码，员工扫码即可加入。',
+    subtitle: '创建后，成员扫码即可加入。',
     name: '团队名称',
     namePlaceholder: '例如：东区拓客组',
     projectPlaceholder: '选择项目',
@@ -64,6 +64,7 @@ export default {
   },
   former: {
     title: '已离队成员',
+    archivedTitle: '已解散团队的成员',
     retention: '每条轨迹保留 {{days}} 天，期间可以回放。',
     lastShift: '最后出勤 · {{day}}',
   },
@@ -80,7 +81,8 @@ export default {
   leave: {
     action: '退出团队',
     title: '退出“{{teamName}}”？',
-    prospector: '将先结束出勤并上传待传内容，你的客户和大客户会交接给经理。再次加入需要邀请。',
+    prospector:
+      '退出前会结束出勤并完成上传，你的客户和大客户将交接给经理。如需重新加入，请向经理索取邀请码。',
     manager: '团队将解散，邀请随即失效。只有团队没有成员和客户时才能退出。',
     confirm: '退出',
   },
