@@ -56,6 +56,7 @@ export default {
   projects: [nodeProject, createNativeProject('android'), createNativeProject('ios')],
   // The emulators need the remaining cores.
   maxWorkers: '50%',
-  workerIdleMemoryLimit: '1500MB',
+  // Jest reports a leak when a worker needs over 500 ms to exit, as freeing a 1 GB heap can.
+  workerIdleMemoryLimit: '400MB',
   testTimeout: 2 * MINUTE_MS,
 };
