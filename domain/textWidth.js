@@ -5,7 +5,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 export const WORD_JOINER = '\u2060';
 
 const CHINESE_PATTERN = /[\u3400-\u9fff\uf900-\ufaff\u{20000}-\u{323af}]/u;
-const LATIN_CHARACTER_WIDTH_EM = 0.52;
+const LATIN_CHARACTER_WIDTH_EM = 0.515;
 
 export function containsChinese(text) {
   return CHINESE_PATTERN.test(text);

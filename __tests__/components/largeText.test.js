@@ -76,13 +76,16 @@ test('at font scale 2 a Chinese label of four characters gets the width for one 
   expect(screen.getByRole('group', { name: /今日获客/ })).toHaveStyle({ minWidth: 104 });
 });
 
-test('a label that mixes Latin letters, Chinese and word joiners keeps four columns', () => {
-  const labels = ['获客', preventLineBreaks('A/B 占比'), '到访', '签约'];
+test.each([
+  ['eight Latin letters', 'Signings'],
+  ['Latin letters, Chinese and word joiners', preventLineBreaks('A/B 占比')],
+])('a label of %s keeps four columns on a small phone', (description, longestLabel) => {
+  const labels = ['Leads', 'Visits', longestLabel, 'Score'];
   renderAtFontScale(1, <StatRow items={labels.map((label) => ({ label, value: 1 }))} />);
 
-  setLayoutWidth(screen.root, 246);
+  setLayoutWidth(screen.root, 240);
 
-  expect(screen.getByRole('group', { name: /获客/ })).toHaveStyle({ flexBasis: 0 });
+  expect(screen.getByRole('group', { name: /Leads/ })).toHaveStyle({ flexBasis: 0 });
 });
 
 test('figures that would be unreadable in four columns form two', () => {
