@@ -206,6 +206,14 @@ describe('owner menu', () => {
     await pressButton(name);
   }
 
+  test('is named after the lead for screen readers', async () => {
+    await renderDetail();
+
+    await pressButton('More actions');
+
+    expect(await screen.findByLabelText(lead.name)).toHaveProp('role', 'dialog');
+  });
+
   test('edits the name, intention and notes', async () => {
     const { services } = await renderDetail();
     await chooseMenuItem(/Edit lead/);

@@ -71,7 +71,12 @@ export default function LeadOwnerMenu({ lead }) {
         label={t('detail.more')}
         onPress={() => setOpenSheet('menu')}
       />
-      <MenuSheet isOpen={openSheet === 'menu'} items={items} onClose={closeSheet} />
+      <MenuSheet
+        isOpen={openSheet === 'menu'}
+        title={lead.name}
+        items={items}
+        onClose={closeSheet}
+      />
       <ConfirmSheet
         isDanger
         isOpen={openSheet === 'delete' && isDeletable}
