@@ -13,6 +13,7 @@ import Skeleton from '../components/ui/Skeleton.js';
 import { useSession } from '../context/SessionContext.js';
 import { useGrantedProjects } from '../hooks/useCreateTeam.js';
 import { useStyles } from '../hooks/useStyles.js';
+import { preventLineBreaks } from '../utils/preventLineBreaks.js';
 
 export default function CreateTeamScreen() {
   const { t } = useTranslation('team');
@@ -36,7 +37,7 @@ export default function CreateTeamScreen() {
       <EmptyState
         illustration="team"
         title={t('create.noGrantTitle')}
-        message={t('create.noGrantMessage', { phone: formatPhone(phone) })}
+        message={t('create.noGrantMessage', { phone: preventLineBreaks(formatPhone(phone)) })}
       />
     );
   }

@@ -39,7 +39,7 @@ export default function WorkSettings() {
       )}
       {teamRole === 'prospector' ? (
         <SettingRow
-          icon="navigate-outline"
+          icon="footsteps-outline"
           title={t('routeHistory')}
           onPress={() =>
             navigate('RouteReplay', { userId: profile.id, userName: profile.displayName })

@@ -20,7 +20,7 @@ export default {
   },
   name: {
     headline: '怎么<accent>称呼</accent>你？',
-    subtitle: '姓名会显示在客户记录、地图和排行榜中。',
+    subtitle: '会显示在客户记录、地图和排行榜中。',
     label: '你的姓名',
     placeholder: '真实姓名',
     submit: '继续',

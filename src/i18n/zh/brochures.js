@@ -9,7 +9,7 @@ export default {
   empty: {
     title: '暂无楼书',
     message: '经理添加的楼书会显示在这里。',
-    managerMessage: '添加户型图或价格表，方便大家向客户展示。',
+    managerMessage: '添加户型图或价格表，方便向客户展示。',
   },
   upload: {
     add: '添加楼书',

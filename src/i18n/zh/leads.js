@@ -38,7 +38,7 @@ export default {
     searchOptions: '搜索名字或拼音',
     noOptionTitle: '没有匹配的名字',
     noOptionMessage: '试试名字中的字或拼音首字母。',
-    emptyTitle: '还没有客户，添加第一位吧',
+    emptyTitle: '添加你的第一位客户',
     emptyMessage: '有手机号和称呼就能录入。',
     directorEmptyTitle: '还没有客户',
     directorEmptyMessage: '团队录入客户后会立即显示在这里。',

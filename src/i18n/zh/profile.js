@@ -17,7 +17,7 @@ export default {
   version: '版本',
   signOut: {
     title: '退出登录？',
-    message: '之后可用短信验证码或通行密钥重新登录。',
+    message: '之后可用验证码或通行密钥重新登录。',
     onShiftMessage: '本次出勤也会同时结束。',
     confirm: '确认退出',
     queuedTitle_other: '还有 {{count}} 条内容未上传',

@@ -5,7 +5,7 @@ export default {
     overdue_other: '逾期 {{count}} 天',
     call: '致电{{name}}',
     emptyTitle: '今天没有待跟进的客户',
-    emptyMessage: '写跟进时选好日期，到时会提醒你。',
+    emptyMessage: '添加跟进时选好日期，到时会提醒你。',
     next: '下一位：{{name}} · {{time}}',
   },
   list: {

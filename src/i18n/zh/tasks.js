@@ -32,7 +32,7 @@ export default {
   empty: {
     today: {
       title: '今天没有任务',
-      own: '没有任务也可以出勤、添加客户。',
+      own: '仍然可以出勤、添加客户。',
       team: '今天的任务和进度会显示在这里。',
     },
     upcoming: {
