@@ -29,7 +29,7 @@ export default [
       stallBackend,
       restoreBackend,
     }) {
-      await page.getByText(BROCHURE_TITLE).waitFor();
+      await waitForText(page, BROCHURE_TITLE);
       await goOffline();
       await clickButton(page, BROCHURE_TITLE);
       await capture('offline');

@@ -1,5 +1,6 @@
 import { createProject, createUser } from '../../../__tests__/support/fixtures.js';
 import { clickButton, clickTab } from '../accountSteps.js';
+import { waitForText } from '../taskSteps.js';
 
 async function openInvite({ page, t }) {
   await clickTab(page, t('tabs.Profile'));
@@ -16,17 +17,17 @@ export default [
       await clickButton(page, t('team:join.enableCamera'));
       await capture('camera');
       await openLink('footfall://join/ZZ22ZZ22');
-      await page.getByText(t('team:errors.inviteInvalid')).waitFor();
+      await waitForText(page, t('team:errors.inviteInvalid'));
       await capture('invalid');
       await openLink('footfall://join/EAST7K2M');
-      await page.getByText(t('team:join.invitedTo')).waitFor();
+      await waitForText(page, t('team:join.invitedTo'));
       await capture('found');
       await goOffline();
       await capture('offline');
     },
   },
   {
-    name: 'removedWithoutCamera',
+    name: 'removed without camera',
     login: 'teamlessProspector',
     async run({ page, capture, t }) {
       await page.evaluate(() => {
@@ -38,7 +39,7 @@ export default [
     },
   },
   {
-    name: 'linkRefused',
+    name: 'link refused',
     login: 'newMember',
     async run({ capture, openLink }) {
       await openLink('footfall://join/EAST7K2M');
@@ -64,7 +65,7 @@ export default [
     },
   },
   {
-    name: 'createLoading',
+    name: 'create loading',
     login: null,
     async run({ capture, signIn, stallBackend }) {
       await stallBackend('batchGet');
@@ -73,7 +74,7 @@ export default [
     },
   },
   {
-    name: 'createError',
+    name: 'create error',
     login: null,
     async run({ capture, signIn, failBackend, goOffline }) {
       await failBackend('batchGet');
@@ -84,12 +85,15 @@ export default [
     },
   },
   {
-    name: 'createWithoutGrant',
+    name: 'create without grant',
     login: () => createUser({ role: 'manager' }),
-    run: ({ capture }) => capture(),
+    async run({ page, capture, t }) {
+      await waitForText(page, t('team:create.noGrantTitle'));
+      await capture();
+    },
   },
   {
-    name: 'inviteLoading',
+    name: 'invite loading',
     login: null,
     async run({ page, capture, t, signIn, stallBackend }) {
       await stallBackend('teams');
@@ -99,7 +103,7 @@ export default [
     },
   },
   {
-    name: 'inviteError',
+    name: 'invite error',
     login: null,
     async run({ page, capture, t, signIn, failBackend }) {
       await failBackend('teams');

@@ -74,7 +74,7 @@ export default [
     },
   },
   {
-    name: 'erpRefusal',
+    name: 'erp refusal',
     login: null,
     async run({ page, capture, t, signIn, openLink }) {
       const { project, prospector } = await createStaffedProject();

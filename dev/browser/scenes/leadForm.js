@@ -1,6 +1,7 @@
 // Add lead. Shifts and leads are saved offline, so the seeded project does not change.
 
 import { clickButton, clickTab } from '../accountSteps.js';
+import { waitForText } from '../taskSteps.js';
 
 async function openForm({ page, t }) {
   await clickTab(page, t('tabs.Leads'));
@@ -30,11 +31,11 @@ export default [
       await clickButton(page, t('leads:form.saveLead'));
       await capture('invalid');
       await getField({ page, t }, 'phone').fill('+86 139-0000-2417');
-      await page.getByText(t('leads:duplicate.title')).waitFor();
+      await waitForText(page, t('leads:duplicate.title'));
       await capture('duplicate');
       await getField({ page, t }, 'phone').fill('13800138000');
       await getField({ page, t }, 'name').fill('Qian Lu');
-      await page.getByText(t('leads:duplicate.available')).waitFor();
+      await waitForText(page, t('leads:duplicate.available'));
       await capture('filled');
       await clickButton(page, t('leads:form.sourceTask'));
       await capture('tasks');
@@ -45,7 +46,7 @@ export default [
     login: 'prospector',
     async run({ page, capture, t, goOffline }) {
       await openForm({ page, t });
-      await page.getByText(t('leads:form.sourceTask')).waitFor();
+      await waitForText(page, t('leads:form.sourceTask'));
       await goOffline();
       await startShift(page);
       await getField({ page, t }, 'phone').pressSequentially('13800138000');

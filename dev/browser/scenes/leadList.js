@@ -1,7 +1,7 @@
 // The Leads tab for each role and in each state.
 
 import { clickTab } from '../accountSteps.js';
-import { pressButton } from '../taskSteps.js';
+import { pressButton, waitForText } from '../taskSteps.js';
 
 const SCROLL_STEP_COUNT = 15;
 const SCROLL_STEP_PX = 2000;
@@ -86,7 +86,7 @@ export default [
     async run({ page, capture, t, failBackend }) {
       await failBackend('leads');
       await openList({ page, t });
-      await page.getByText(t('loadError.title')).last().waitFor();
+      await waitForText(page, t('loadError.title'));
       await capture();
     },
   },

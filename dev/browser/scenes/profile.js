@@ -1,5 +1,6 @@
 import { createUser } from '../../../__tests__/support/fixtures.js';
 import { addVirtualAuthenticator, clickButton, clickTab } from '../accountSteps.js';
+import { waitForText } from '../taskSteps.js';
 
 const QUEUED_LEAD = {
   id: 'queued-lead',
@@ -53,10 +54,10 @@ export default [
       await clickButton(page, t('tabs.Profile'));
       await capture();
       await clickButton(page, t('profile:passkeys.title'));
-      await page.getByText(t('profile:passkeys.emptyTitle')).waitFor();
+      await waitForText(page, t('profile:passkeys.emptyTitle'));
       await capture('no passkeys');
       await clickButton(page, t('profile:passkeys.add'));
-      await page.getByText(t('profile:passkeys.neverUsed')).waitFor();
+      await waitForText(page, t('profile:passkeys.neverUsed'));
       await capture('passkeys');
       await clickButton(page, t('profile:passkeys.remove'));
       await capture('remove passkey');

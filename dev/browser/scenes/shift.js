@@ -5,8 +5,9 @@ import { createStaffedProject, saveDocument } from '../../../__tests__/support/f
 import { MINUTE_MS } from '../../../domain/time.js';
 import { clickButton } from '../accountSteps.js';
 import { startWalkedShift } from '../shiftSteps.js';
+import { scrollToText, waitForText } from '../taskSteps.js';
+import { waitForData } from '../waitForData.js';
 
-const HOME_LOAD_DELAY_MS = 2500;
 const LONG_NAMES = {
   words: 'Alexandria Montgomery-Featherstone',
   chinese: '阿卜杜热合曼·买买提艾力',
@@ -21,7 +22,7 @@ function setLocationPermission(page, changes) {
 }
 
 async function startUnsentShift({ page, stallBackend }) {
-  await page.waitForTimeout(HOME_LOAD_DELAY_MS);
+  await waitForData(page);
   await stallBackend('documents:commit');
   await startWalkedShift(page);
 }
@@ -30,9 +31,8 @@ export default [
   {
     name: 'start',
     login: 'prospector',
-    async run({ page, capture, t }) {
-      await page.waitForTimeout(HOME_LOAD_DELAY_MS);
-      await capture('off shift');
+    async run({ page, capture, captureLoaded, t }) {
+      await captureLoaded('off shift');
       await page.getByText(t('shift:links.healthCaption')).scrollIntoViewIfNeeded();
       await capture('end of home');
       await clickButton(page, t('shift:hero.start'));
@@ -44,9 +44,8 @@ export default [
   {
     name: 'blocked',
     login: 'newMember',
-    async run({ page, capture, t }) {
-      await page.waitForTimeout(HOME_LOAD_DELAY_MS);
-      await capture('empty home');
+    async run({ page, capture, captureLoaded, t }) {
+      await captureLoaded('empty home');
       await setLocationPermission(page, { level: 'denied' });
       await clickButton(page, t('shift:hero.start'));
       await clickButton(page, t('shift:intro.confirm'));
@@ -74,6 +73,7 @@ export default [
       await clickButton(page, t('shift:stop.confirm'));
       await capture('summary');
       await scene.goOffline();
+      await scrollToText(page, t('shift:summary.offline'));
       await capture('offline summary');
     },
   },
@@ -116,19 +116,19 @@ export default [
     },
   },
   {
-    name: 'unavailableHome',
+    name: 'unavailable home',
     login: null,
     async run({ page, capture, t, signIn, failBackend, goOffline }) {
       await failBackend('collectionId');
       await signIn('prospector');
-      await page.getByText(t('loadError.title')).first().waitFor();
+      await waitForText(page, t('loadError.title'));
       await capture('error');
       await goOffline();
       await capture('offline');
     },
   },
   {
-    name: 'longName',
+    name: 'long name',
     login: null,
     async run({ capture, signIn }) {
       const { prospector } = await createStaffedProject();

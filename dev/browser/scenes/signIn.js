@@ -2,6 +2,7 @@ import { fetchSentCode } from '../../../__tests__/support/accountFixtures.js';
 import { createUniquePhone } from '../../../__tests__/support/fixtures.js';
 import { TEST_LOGINS } from '../../testLogins.js';
 import { addVirtualAuthenticator, clickButton } from '../accountSteps.js';
+import { waitForText } from '../taskSteps.js';
 
 /** Unlike `signIn`, resolves before the profile has loaded. */
 function startSignIn(page) {
@@ -17,7 +18,7 @@ export default [
       await addVirtualAuthenticator(page);
       await clickButton(page, t('auth:signIn.sendCode'));
       await clickButton(page, t('auth:signIn.passkey'));
-      await page.getByText(t('auth:errors.passkeyCancelled')).waitFor();
+      await waitForText(page, t('auth:errors.passkeyCancelled'));
       await capture('refusals');
       await failBackend('requestPhoneCode');
       await page.getByLabel(t('auth:signIn.phone')).fill('138 0013 8000');
@@ -30,7 +31,7 @@ export default [
     },
   },
   {
-    name: 'newUser',
+    name: 'new user',
     login: null,
     async run({ page, capture, t }) {
       const phone = createUniquePhone();
@@ -52,7 +53,7 @@ export default [
     },
   },
   {
-    name: 'accountLoading',
+    name: 'account loading',
     login: null,
     async run({ page, capture, stallBackend, goOffline }) {
       await stallBackend('Listen');
@@ -63,12 +64,12 @@ export default [
     },
   },
   {
-    name: 'accountError',
+    name: 'account error',
     login: null,
     async run({ page, capture, t, failBackend }) {
       await failBackend('users');
       await startSignIn(page);
-      await page.getByText(t('loadError.title')).waitFor();
+      await waitForText(page, t('loadError.title'));
       await capture();
     },
   },

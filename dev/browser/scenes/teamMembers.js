@@ -1,7 +1,14 @@
-import { createMember, createProject, createTeam } from '../../../__tests__/support/fixtures.js';
+import { updateFields } from '../../../__tests__/support/accountFixtures.js';
+import {
+  createDirector,
+  createMember,
+  createProject,
+  createTeam,
+} from '../../../__tests__/support/fixtures.js';
 import { createLead } from '../../../__tests__/support/leadFixtures.js';
 import { createRoute } from '../../../__tests__/support/routeFixtures.js';
 import { clickButton, clickTab } from '../accountSteps.js';
+import { waitForText } from '../taskSteps.js';
 
 async function openTeam({ page, t }) {
   await clickTab(page, t('tabs.Profile'));
@@ -14,7 +21,7 @@ export default [
     login: 'manager',
     async run({ page, capture, t, goOffline }) {
       await openTeam({ page, t });
-      await page.getByText(t('map:states.notStarted')).last().waitFor();
+      await waitForText(page, t('map:states.notStarted'));
       await capture();
       await clickButton(page, 'Guo Tao');
       await capture('member');
@@ -33,7 +40,7 @@ export default [
     },
   },
   {
-    name: 'lastMember',
+    name: 'last member',
     async login() {
       const project = await createProject();
       const { team, manager } = await createTeam(project, { inviteExpiresAt: Date.now() });
@@ -50,8 +57,21 @@ export default [
       await clickButton(page, 'Li Na');
       await clickButton(page, t('team:members.remove'));
       await clickButton(page, t('team:removal.confirm'));
-      await page.getByText(t('team:removal.doneTitle', { name: 'Li Na' })).waitFor();
+      await waitForText(page, t('team:removal.doneTitle', { name: 'Li Na' }));
       await capture('removed');
+    },
+  },
+  {
+    name: 'closed team',
+    login: null,
+    async run({ page, capture, t, signIn }) {
+      const project = await createProject();
+      const { team } = await createTeam(project);
+      await signIn(await createDirector(project));
+      await clickButton(page, team.name);
+      await updateFields(`teams/${team.id}`, { archivedAt: Date.now() });
+      await waitForText(page, t('home:team.closedTitle'));
+      await capture();
     },
   },
   {

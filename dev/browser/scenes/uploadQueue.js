@@ -1,8 +1,6 @@
 // The Upload queue. Every write is rejected or stays offline, so the seed does not change.
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
+import { clickButton, clickTab } from '../accountSteps.js';
 
 async function addDuplicateLead() {
   const { database, leads, queue } = window.footfall.services;
@@ -65,14 +63,14 @@ export default [
     login: 'newMember',
     async run({ page, capture, t, openLink }) {
       await page.evaluate(addDuplicateLead);
-      await pressButton(page, t('banner.rejected', { count: 1 }));
+      await clickButton(page, t('banner.rejected', { count: 1 }));
       await page.getByRole('button', { name: t('queue:duplicate.merge') }).waitFor();
       await capture();
-      await pressButton(page, 'Ms Chen');
+      await clickButton(page, 'Ms Chen');
       await capture('details');
-      await pressButton(page, t('queue:discard.action'));
+      await clickButton(page, t('queue:discard.action'));
       await capture('discard');
-      await pressButton(page, t('queue:discard.cancel'));
+      await clickButton(page, t('queue:discard.cancel'));
       await openLink('footfall://leads/duplicate-lead');
       await capture('lead detail');
     },
@@ -81,8 +79,8 @@ export default [
     name: 'waiting',
     login: 'newMember',
     async run({ page, capture, t, goOffline }) {
-      await page.getByRole('tab', { name: t('tabs.Profile') }).click();
-      await pressButton(page, t('profile:uploadQueue'));
+      await clickTab(page, t('tabs.Profile'));
+      await clickButton(page, t('profile:uploadQueue'));
       await capture('empty');
       await goOffline();
       await page.evaluate(addWaitingItems);
@@ -99,7 +97,7 @@ export default [
         queue.store.setState({ failure: 'storage' });
       });
       await capture('banner');
-      await pressButton(page, t('queue:storageFailure'));
+      await clickButton(page, t('queue:storageFailure'));
       await capture();
     },
   },
@@ -115,7 +113,7 @@ export default [
         notes: '',
       };
       await page.evaluate((values) => window.footfall.services.leads.addLead(values), lead);
-      await pressButton(page, t('banner.rejected', { count: 1 }));
+      await clickButton(page, t('banner.rejected', { count: 1 }));
       await capture();
     },
   },
