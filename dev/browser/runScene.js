@@ -1,6 +1,6 @@
 // Runs one scene, `{ name, login, run }`. `login` is what `openPreview` accepts, or an async
-// function that returns it. `run` receives `{ page, capture, t, language }` and every function of
-// phoneActions.js and backendFaults.js with its `page` argument bound.
+// function that returns it. `run` receives `{ page, capture, captureLoaded, t, language }` and every
+// function of phoneActions.js and backendFaults.js with its `page` argument bound.
 
 import path from 'node:path';
 
@@ -12,14 +12,13 @@ import * as backendFaults from './backendFaults.js';
 import { getConsoleErrors } from './consoleErrors.js';
 import { openPreview } from './driver.js';
 import * as phoneActions from './phoneActions.js';
-
-// Longer than the app's longest transition.
-const TRANSITION_DELAY_MS = 500;
+import { waitForData } from './waitForData.js';
+import { waitForStableLayout } from './waitForStableLayout.js';
 
 async function applyVariant(page, { theme, size }) {
   await page.emulateMedia({ colorScheme: theme });
   await page.setViewportSize(size);
-  await page.waitForTimeout(TRANSITION_DELAY_MS);
+  await waitForStableLayout(page);
 }
 
 /**
@@ -49,11 +48,17 @@ export async function runScene(browser, { url, scene, language, variants, output
     if (variants.length > 1) await applyVariant(page, initialVariant);
   }
 
+  async function captureLoaded(stateName) {
+    await waitForData(page);
+    await capture(stateName);
+  }
+
+  const { t } = createI18n(language);
   const actions = mapValues({ ...phoneActions, ...backendFaults }, (action) =>
     action.bind(null, page),
   );
   try {
-    await scene.run({ ...actions, page, capture, language, t: createI18n(language).t });
+    await scene.run({ ...actions, page, capture, captureLoaded, language, t });
   } catch (error) {
     const filePath = path.join(outputDirectory, `${kebabCase(scene.name)}.failed-${language}.png`);
     await page.screenshot({ path: filePath });

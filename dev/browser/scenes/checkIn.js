@@ -40,6 +40,7 @@ export default [
       await pressButton(page, t('checkIn:camera.open'));
       await capture('camera');
       await pressButton(page, t('checkIn:camera.takePhoto'));
+      await page.getByLabel(t('checkIn:review.photoLabel')).waitFor();
       await capture('review');
       await pressButton(page, t('checkIn:action'));
       await waitForText(page, t('checkIn:success.title'));
@@ -79,6 +80,7 @@ export default [
       await startShift(scene);
       await capture('outsideRadius');
       await setIsMocked(true);
+      await waitForText(page, t('checkIn:problemTitles.mocked'));
       await capture('mocked');
       await setIsMocked(false);
       await moveTo('nearCheckIn');

@@ -1,7 +1,7 @@
 // The Live map for a manager and a director.
 
-import { createProject, createTeam } from '../../../__tests__/support/fixtures.js';
 import { clickTab } from '../accountSteps.js';
+import { createEmptyTeamManager } from '../supervisorSteps.js';
 import { pressButton, waitForText } from '../taskSteps.js';
 
 function openMapTab({ page, t }) {
@@ -13,28 +13,25 @@ async function openLoadedMap(scene) {
   await scene.page.getByTestId('member-marker-zhang-wei').waitFor();
 }
 
-async function createEmptyTeamManager() {
-  return (await createTeam(await createProject())).manager;
-}
-
 export default [
   {
     name: 'manager',
     login: 'manager',
     async run(scene) {
-      const { page, capture, goOffline, t } = scene;
+      const { page, capture, captureLoaded, goOffline, t } = scene;
       await openLoadedMap(scene);
       await capture();
       await pressButton(page, t('map:panel.expand'));
       await capture('members');
       await page.getByTestId('member-row-liu-jia').click();
-      await capture('mocked location');
+      await captureLoaded('mocked location');
       await pressButton(page, t('map:fitToTeam'));
       await page.getByTestId('member-marker-zhang-wei').click();
-      await capture('member');
+      await captureLoaded('member');
       await pressButton(page, t('ui:close'));
       await pressButton(page, t('map:fitToTeam'));
       await goOffline();
+      await waitForText(page, t('map:reconnecting.title'));
       await capture('reconnecting');
     },
   },
@@ -44,14 +41,14 @@ export default [
     async run(scene) {
       await openLoadedMap(scene);
       await scene.page.getByTestId('check-in-marker').first().click();
-      await scene.capture();
+      await scene.captureLoaded();
     },
   },
   {
     name: 'overlays',
     login: 'manager',
     async run(scene) {
-      const { page, capture, t } = scene;
+      const { page, capture, captureLoaded, t } = scene;
       await openLoadedMap(scene);
       await pressButton(page, t('map:heat.toggle'));
       await page.getByTestId('heat-bin').first().waitFor({ state: 'attached' });
@@ -62,6 +59,8 @@ export default [
       await capture('spots');
       await page.getByTestId('spot-marker').first().click();
       await capture('spot');
+      await pressButton(page, t('map:heat.toggle'));
+      await captureLoaded('heat with spots');
     },
   },
   {
@@ -97,10 +96,10 @@ export default [
     async run(scene) {
       const { page, capture, t } = scene;
       await openMapTab(scene);
-      await page.getByText(t('map:members.emptyMessage')).waitFor();
+      await waitForText(page, t('map:members.emptyMessage'));
       await capture();
       await pressButton(page, t('map:spots.toggle'));
-      await page.getByText(t('map:errors.placesUnavailable')).waitFor();
+      await waitForText(page, t('map:errors.placesUnavailable'));
       await capture('no place data');
     },
   },
@@ -123,6 +122,7 @@ export default [
       await scene.failBackend('routeSegments');
       await scene.signIn('manager');
       await openMapTab(scene);
+      await waitForText(scene.page, scene.t('loadError.title'));
       await scene.capture();
     },
   },

@@ -1,8 +1,16 @@
 // The manager's and the director's Home, and a team as its director sees it.
 
-import { createDirector, createProject, createTeam } from '../../../__tests__/support/fixtures.js';
+import {
+  createDirector,
+  createMember,
+  createProject,
+  createTeam,
+} from '../../../__tests__/support/fixtures.js';
+import { createShift } from '../../../__tests__/support/routeFixtures.js';
+import { DAY_MS } from '../../../domain/time.js';
+import { removeMember } from '../../../functions/src/teams/removeMember.js';
+import { createEmptyTeamManager, selectPeriod } from '../supervisorSteps.js';
 import { waitForText } from '../taskSteps.js';
-import { waitForData } from '../waitForData.js';
 
 function scrollToSection(page, name) {
   return page
@@ -49,9 +57,9 @@ export default [
   },
   {
     name: 'new team',
-    login: async () => (await createTeam(await createProject())).manager,
+    login: createEmptyTeamManager,
     async run({ page, capture, t }) {
-      await page.getByText(t('attention:empty.title')).waitFor();
+      await waitForText(page, t('attention:empty.title'));
       await capture();
     },
   },
@@ -59,20 +67,18 @@ export default [
   {
     name: 'director',
     login: 'director',
-    async run({ page, capture, t, goOffline }) {
-      await page.getByRole('radio', { name: t('periods.week') }).click();
-      await waitForData(page);
-      await capture();
+    async run({ page, capture, captureLoaded, t, goOffline }) {
+      await selectPeriod({ page, t }, 'week');
+      await captureLoaded();
       await scrollToSection(page, t('home:statuses.title'));
       await capture('statuses');
       const firstTeamLabel = t('performance:rowLabel', { rank: 1, name: '.+', score: '\\d+' });
       await page.getByRole('button', { name: new RegExp(firstTeamLabel) }).click();
-      await waitForData(page);
-      await capture('team');
+      await captureLoaded('team');
       await scrollToSection(page, t('tasks:today.title'));
       await capture('team tasks');
       await goOffline();
-      await page.getByRole('radio', { name: t('periods.month') }).click();
+      await selectPeriod({ page, t }, 'month');
       await capture('team offline');
     },
   },
@@ -82,6 +88,24 @@ export default [
     login: async () => createDirector(await createProject()),
     async run({ page, capture, t }) {
       await waitForText(page, t('home:teams.emptyTitle'));
+      await scrollToSection(page, t('home:teams.title'));
+      await capture();
+    },
+  },
+  {
+    name: 'archived team',
+    async login() {
+      const project = await createProject();
+      await createTeam(project);
+      const { team, manager } = await createTeam(project, { name: 'West Team' });
+      for (const user of [await createMember(team), manager]) {
+        await createShift(user, project, { startedAt: Date.now() - 9 * DAY_MS });
+        await removeMember({ teamId: team.id, memberId: user.id });
+      }
+      return createDirector(project);
+    },
+    async run({ page, capture, t }) {
+      await scrollToSection(page, t('team:former.archivedTitle'));
       await capture();
     },
   },
@@ -92,12 +116,10 @@ export default [
       await createTeam(project);
       return createDirector(project);
     },
-    async run({ page, capture }) {
-      await waitForData(page);
-      await capture();
+    async run({ page, captureLoaded }) {
+      await captureLoaded();
       await page.getByRole('button', { name: 'East Team' }).click();
-      await waitForData(page);
-      await capture('team');
+      await captureLoaded('team');
     },
   },
 ];

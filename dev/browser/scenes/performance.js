@@ -2,6 +2,7 @@
 
 import { createStaffedProject } from '../../../__tests__/support/fixtures.js';
 import { clickTab } from '../accountSteps.js';
+import { selectPeriod } from '../supervisorSteps.js';
 import { pressButton, waitForText } from '../taskSteps.js';
 import { waitForData } from '../waitForData.js';
 
@@ -10,19 +11,14 @@ async function openPerformance(page, t) {
   await waitForData(page);
 }
 
-function selectPeriod(page, name) {
-  return page.getByRole('radio', { name }).click();
-}
-
 export default [
   {
     name: 'manager',
     login: 'manager',
-    async run({ page, capture, t, goOffline }) {
+    async run({ page, capture, captureLoaded, t, goOffline }) {
       await openPerformance(page, t);
-      await selectPeriod(page, t('periods.week'));
-      await waitForData(page);
-      await capture('week');
+      await selectPeriod({ page, t }, 'week');
+      await captureLoaded('week');
       await pressButton(page, t('performance:score.title'));
       await capture('score');
       await pressButton(page, t('actions.done'));
@@ -30,34 +26,41 @@ export default [
       await waitForData(page);
       await goOffline();
       await capture('teams offline');
-      await selectPeriod(page, t('periods.month'));
+      await selectPeriod({ page, t }, 'month');
       await capture('offline without figures');
     },
   },
   {
     name: 'prospector',
-    login: async () => ({ id: 'luo-xin' }),
-    async run({ page, capture, t }) {
+    login: { id: 'luo-xin' },
+    async run({ page, capture, captureLoaded, t }) {
       await openPerformance(page, t);
       await capture('today');
-      await selectPeriod(page, t('periods.month'));
+      await selectPeriod({ page, t }, 'month');
       await pressButton(page, t('performance:scope.showProject'));
-      await waitForData(page);
-      await capture('month');
+      await captureLoaded('month');
       const ownRank = t('performance:ownRank.member', { rank: '\\d+', total: '\\d+' });
       await pressButton(page, new RegExp(ownRank));
+      await captureLoaded('own row');
+    },
+  },
+  {
+    name: 'first opened offline',
+    login: 'prospector',
+    async run({ page, capture, t, goOffline }) {
       await waitForData(page);
-      await capture('own row');
+      await goOffline();
+      await openPerformance(page, t);
+      await capture();
     },
   },
   {
     name: 'director',
     login: 'director',
-    async run({ page, capture, t }) {
+    async run({ page, captureLoaded, t }) {
       await openPerformance(page, t);
-      await selectPeriod(page, t('periods.month'));
-      await waitForData(page);
-      await capture('month');
+      await selectPeriod({ page, t }, 'month');
+      await captureLoaded('month');
     },
   },
   {
@@ -67,7 +70,7 @@ export default [
       await openPerformance(page, t);
       await capture('empty');
       await failBackend('rankings');
-      await selectPeriod(page, t('periods.month'));
+      await selectPeriod({ page, t }, 'month');
       await waitForText(page, t('loadError.title'));
       await capture('error');
       await restoreBackend();

@@ -2,8 +2,8 @@
 
 import { clickButton, clickTab } from '../accountSteps.js';
 import { startWalkedShift } from '../shiftSteps.js';
+import { selectPeriod } from '../supervisorSteps.js';
 import { waitForText } from '../taskSteps.js';
-import { waitForData } from '../waitForData.js';
 
 export default [
   {
@@ -35,16 +35,15 @@ export default [
   {
     name: 'manager',
     login: 'manager',
-    async run({ page, capture, t }) {
+    async run({ page, capture, captureLoaded, t }) {
       await clickTab(page, t('tabs.Map'));
       await page.getByTestId('member-marker-zhang-wei').click();
       await waitForText(page, t('map:member.replay'));
       await capture('live map');
 
       await clickTab(page, t('tabs.Performance'));
-      await page.getByRole('radio', { name: t('periods.week') }).click();
-      await waitForData(page);
-      await capture('performance');
+      await selectPeriod({ page, t }, 'week');
+      await captureLoaded('performance');
     },
   },
 ];

@@ -2,7 +2,7 @@
 
 import { DAY_MS } from '../../../domain/time.js';
 import { clickTab } from '../accountSteps.js';
-import { pressButton } from '../taskSteps.js';
+import { pressButton, waitForText } from '../taskSteps.js';
 import { waitForData } from '../waitForData.js';
 
 async function waitForRoute(page) {
@@ -49,7 +49,7 @@ export default [
         Date.now() - 60 * DAY_MS,
       );
       await pressButton(page, t('replay:chooseDay', { day: t('time.yesterday') }));
-      await page.getByText(t('replay:empty.title')).waitFor();
+      await waitForText(page, t('replay:empty.title'));
       await capture('empty');
     },
   },

@@ -6,7 +6,6 @@ import { createStressProject } from '../../seed/stressProject.js';
 import { TASK_TITLES, TEAM_NAMES } from '../../seed/stressTexts.js';
 import { clickButton, clickTab } from '../accountSteps.js';
 import { scrollToText } from '../taskSteps.js';
-import { waitForData } from '../waitForData.js';
 
 const getStressUsers = once(createStressProject);
 
@@ -14,11 +13,7 @@ function createScene(role, run) {
   return {
     name: role,
     login: async () => (await getStressUsers())[role],
-    run({ page, capture, t }) {
-      async function captureLoaded(stateName) {
-        await waitForData(page);
-        await capture(stateName);
-      }
+    run({ page, captureLoaded, t }) {
       async function captureTab(tabName) {
         await clickTab(page, t(`tabs.${tabName}`));
         await captureLoaded(tabName);

@@ -1,6 +1,6 @@
 // Assign task and Major account. Nothing is uploaded, so the seeded project does not change.
 
-import { createProject, createTeam } from '../../../__tests__/support/fixtures.js';
+import { createEmptyTeamManager } from '../supervisorSteps.js';
 import {
   dragMarker,
   openTask,
@@ -62,7 +62,7 @@ export default [
   },
   {
     name: 'point',
-    login: async () => (await createTeam(await createProject())).manager,
+    login: createEmptyTeamManager,
     async run({ page, capture, t }) {
       await openTaskList({ page, t });
       await pressButton(page, t('tasks:assign'));

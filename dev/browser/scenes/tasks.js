@@ -1,22 +1,16 @@
 // Today's tasks, the task list and Task detail.
 
 import { openTask, openTaskList, pressButton, scrollToText, waitForText } from '../taskSteps.js';
-import { waitForData } from '../waitForData.js';
 
 const GROUPS = ['today', 'upcoming', 'past', 'accounts'];
 const TASK_DOCUMENT_PATH = encodeURIComponent('/documents/tasks/');
-
-async function captureLoaded({ page, capture }, stateName) {
-  await waitForData(page);
-  await capture(stateName);
-}
 
 function createListScene(name, login, groups) {
   async function run(scene) {
     await openTaskList(scene);
     for (const group of groups) {
       await pressButton(scene.page, scene.t(`tasks:list.groups.${group}`));
-      await captureLoaded(scene, group);
+      await scene.captureLoaded(group);
     }
   }
   return { name, login, run };
@@ -30,7 +24,7 @@ export default [
     login: 'director',
     async run(scene) {
       await pressButton(scene.page, scene.t('home:projectTasks'));
-      await captureLoaded(scene);
+      await scene.captureLoaded();
     },
   },
   createListScene('emptyList', 'newMember', ['today', 'accounts']),
@@ -58,7 +52,7 @@ export default [
       await waitForText(scene.page, 'Metro exit 3 booth');
       await scene.capture('home');
       await openTask(scene, 'Metro exit 3 booth');
-      await captureLoaded(scene, 'top');
+      await scene.captureLoaded('top');
       await scrollToText(scene.page, scene.t('tasks:results.ownTitle'));
       await scene.capture('bottom');
     },
@@ -69,7 +63,7 @@ export default [
     async run(scene) {
       const { page, capture, t, goOffline } = scene;
       await openTask(scene, 'Riverside office towers');
-      await captureLoaded(scene, 'top');
+      await scene.captureLoaded('top');
       await scrollToText(page, t('tasks:detail.assignees'));
       await capture('assignees');
       await pressButton(page, t('tasks:menu.open'));
@@ -99,9 +93,11 @@ export default [
       await pressButton(page, t('ui:back'));
       await failBackend(TASK_DOCUMENT_PATH);
       await rows.nth(1).click();
-      await waitForText(page, t('loadError.title'));
-      await capture('error');
+      await waitForText(page, t('tasks:detail.missingTitle'));
+      await capture('unavailable');
+      await pressButton(page, t('ui:back'));
       await goOffline();
+      await rows.nth(2).click();
       await capture('offline');
     },
   },
@@ -112,9 +108,9 @@ export default [
       const { page, t } = scene;
       await openTask(scene, 'Sunrise Mall stand');
       await scrollToText(page, t('tasks:results.title'));
-      await captureLoaded(scene, 'list');
+      await scene.captureLoaded('list');
       await page.getByTestId('check-in-thumbnail').last().click();
-      await captureLoaded(scene, 'photo');
+      await scene.captureLoaded('photo');
     },
   },
   {
@@ -122,7 +118,7 @@ export default [
     login: 'manager',
     async run(scene) {
       await openTask(scene, 'Haitong Software', 'accounts');
-      await captureLoaded(scene);
+      await scene.captureLoaded();
     },
   },
 ];

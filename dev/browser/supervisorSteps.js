@@ -1,0 +1,11 @@
+// Steps that the manager's and the director's scenes share.
+
+import { createProject, createTeam } from '../../__tests__/support/fixtures.js';
+
+export async function createEmptyTeamManager() {
+  return (await createTeam(await createProject())).manager;
+}
+
+export function selectPeriod({ page, t }, periodType) {
+  return page.getByRole('radio', { name: t(`periods.${periodType}`) }).click();
+}
