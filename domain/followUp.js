@@ -33,3 +33,8 @@ export function getInitialNextAt({ lead, authorId, today }) {
   const isUpcoming = lead.nextFollowUpAt !== null && lead.nextFollowUpAt >= today.endAt;
   return authorId === lead.ownerId && isUpcoming ? lead.nextFollowUpAt : null;
 }
+
+/** The owner's follow-up must supersede their last one, even when that is dated after `nowMs`. */
+export function getFollowUpCreatedAt({ lead, authorId, nowMs }) {
+  return authorId === lead.ownerId ? Math.max(nowMs, (lead.lastFollowUpAt ?? 0) + 1) : nowMs;
+}

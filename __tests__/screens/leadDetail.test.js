@@ -132,6 +132,18 @@ describe('follow-up', () => {
     expect(await readLead(lead)).toMatchObject({ nextFollowUpAt: null });
   });
 
+  test('sets the next date after a follow-up from a clock that was ahead', async () => {
+    await changeLead(lead, { lastFollowUpAt: Date.now() + 3 * HOUR_MS });
+    await renderDetail();
+    await pressButton('Add follow-up');
+    await fillField('Note', 'Sent floor plans');
+    await pressButton('Tomorrow');
+
+    await pressButton('Save follow-up');
+
+    expect(await screen.findByText('Next · Tomorrow')).toBeOnTheScreen();
+  });
+
   test('tells a non-owner that a next date sets no reminder', async () => {
     await renderDetail({ user: manager });
 

@@ -2,7 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { followUpFormSchema, getInitialNextAt } from '../../domain/followUp.js';
+import {
+  followUpFormSchema,
+  getFollowUpCreatedAt,
+  getInitialNextAt,
+} from '../../domain/followUp.js';
 import { useDevice } from '../context/DeviceContext.js';
 import { useServices } from '../context/ServicesContext.js';
 import { useSession } from '../context/SessionContext.js';
@@ -12,7 +16,7 @@ import { useToday } from './useClock.js';
 /** Returns the form's `control` and `isDirty`, and the `save` action, which ends with `onSaved()`. */
 export function useFollowUpForm({ lead, initialMethod, onSaved }) {
   const { database, leads } = useServices();
-  const { haptics } = useDevice();
+  const { clock, haptics } = useDevice();
   const { userId } = useSession();
   const today = useToday();
   const [id] = useState(database.createId);
@@ -27,7 +31,8 @@ export function useFollowUpForm({ lead, initialMethod, onSaved }) {
 
   const save = useAction(
     handleSubmit(async (values) => {
-      await leads.addFollowUp({ ...values, id, leadId: lead.id });
+      const createdAt = getFollowUpCreatedAt({ lead, authorId: userId, nowMs: clock.now() });
+      await leads.addFollowUp({ ...values, id, leadId: lead.id, createdAt });
       haptics.playSuccess();
       onSaved();
     }),
