@@ -11,6 +11,7 @@ import {
 import { isCached } from '../support/leadSteps.js';
 import { createCountedLead } from '../support/rankingFixtures.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
+import { setWindowMetrics } from '../support/setWindowMetrics.js';
 import { pressButton, pressControl } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -103,6 +104,16 @@ test("the month's tiles and bars start on its first day", async () => {
 
   expect(await screen.findByLabelText(/^Leads by day.*: 1, 0, 0$/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Leads: 1')).toBeOnTheScreen();
+});
+
+test('at 320 points wide the bars fit beside a two-digit count', async () => {
+  setWindowMetrics({ width: 320, fontScale: 1 });
+  for (let index = 0; index < 10; index += 1) await createCountedLead(prospector);
+
+  await openPerformance({ user: prospector });
+
+  await screen.findByLabelText('Leads: 10');
+  expect(await screen.findByLabelText(/^Leads by day/)).toHaveStyle({ position: 'absolute' });
 });
 
 test('more visits than leads show as 100%+', async () => {

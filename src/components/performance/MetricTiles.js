@@ -14,15 +14,18 @@ import DailyBars from './DailyBars.js';
 import { METRIC_TONES } from './metrics.js';
 
 const MAX_INLINE_BAR_COUNT = 7;
-const INLINE_BARS_WIDTH = 63;
+const MIN_INLINE_BARS_WIDTH = 49;
+const MAX_INLINE_BARS_WIDTH = 63;
 const DIGIT_WIDTH = 23;
-// The part of half the window that the gutter, the gap and a tile's padding take.
-const TILE_INSET = 57;
+// The part of half the window that the gutter, the gaps and a tile's padding take.
+const TILE_INSET = 63;
 
-function useHasInlineBars(characterCount, barCount) {
+/** Returns the width of the bars beside the figure, or null when they only fit below it. */
+function useInlineBarsWidth(characterCount, barCount) {
   const { width, fontScale } = useWindowDimensions();
-  const requiredWidth = characterCount * DIGIT_WIDTH * fontScale + INLINE_BARS_WIDTH;
-  return barCount <= MAX_INLINE_BAR_COUNT && requiredWidth <= width / 2 - TILE_INSET;
+  const availableWidth = width / 2 - TILE_INSET - characterCount * DIGIT_WIDTH * fontScale;
+  if (barCount > MAX_INLINE_BAR_COUNT || availableWidth < MIN_INLINE_BARS_WIDTH) return null;
+  return Math.min(availableWidth, MAX_INLINE_BARS_WIDTH);
 }
 
 function MetricTile({ field, trend }) {
@@ -30,7 +33,7 @@ function MetricTile({ field, trend }) {
   const styles = useStyles(createStyles);
   const isLargeText = useIsLargeText();
   const characterCount = formatNumber(Math.max(...Object.values(trend.counts))).length;
-  const hasInlineBars = useHasInlineBars(characterCount, trend.dailyCounts.length);
+  const barsWidth = useInlineBarsWidth(characterCount, trend.dailyCounts.length);
   const metric = t(`common:metrics.${field}`);
   const values = trend.dailyCounts.map((counts) => counts[field]);
 
@@ -51,7 +54,7 @@ function MetricTile({ field, trend }) {
             metric,
             values: values.slice(0, trend.todayIndex + 1).join(', '),
           })}
-          style={hasInlineBars && styles.inlineBars}
+          style={barsWidth !== null && [styles.inlineBars, { width: barsWidth }]}
         />
       )}
     </Card>
@@ -87,6 +90,6 @@ const createStyles = ({ spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.xs, paddingBottom: 10 },
   fullWidthTile: { flexBasis: '100%' },
-  inlineBars: { position: 'absolute', right: 13, bottom: 16, width: INLINE_BARS_WIDTH },
+  inlineBars: { position: 'absolute', right: 13, bottom: 16 },
   labelSkeleton: { marginVertical: spacing.xs },
 });
