@@ -2,6 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useSpotDescription } from '../../hooks/useSpotDescription.js';
 import Banner from '../ui/Banner.js';
 import Button from '../ui/Button.js';
@@ -11,6 +12,9 @@ import SpotRank from './SpotRank.js';
 export default function SpotDetails({ spot, onClose }) {
   const { t } = useTranslation('map');
   const { location, reason, assignTask } = useSpotDescription(spot);
+  // With large text the reason fills the panel, so it follows the button.
+  const isLargeText = useIsLargeText();
+  const reasonBanner = <Banner tone="accent" icon="sparkles-outline" message={reason} />;
 
   return (
     <DetailPanel
@@ -19,8 +23,9 @@ export default function SpotDetails({ spot, onClose }) {
       caption={location}
       onClose={onClose}
     >
-      <Banner tone="accent" icon="sparkles-outline" message={reason} />
+      {isLargeText ? null : reasonBanner}
       {assignTask ? <Button icon="add" label={t('spots.assign')} onPress={assignTask} /> : null}
+      {isLargeText ? reasonBanner : null}
     </DetailPanel>
   );
 }
