@@ -1,7 +1,8 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 
 import { fakeMap } from '../../dev/device/map/fakeMap.js';
+import { pressMarker } from '../support/mapSteps.js';
 
 const { MapView, Marker, Polyline } = fakeMap;
 const SOUTHWEST = { latitude: 31.22, longitude: 121.47 };
@@ -25,7 +26,7 @@ test('presses a marker by its accessibility label', () => {
     </MapView>,
   );
 
-  fireEvent.press(screen.getByRole('button', { name: 'Li Na' }));
+  pressMarker(screen.getByRole('button', { name: 'Li Na' }));
 
   expect(onPress).toHaveBeenCalledTimes(1);
 });

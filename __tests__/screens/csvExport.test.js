@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createStaffedProject } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
+import { openLeadList } from '../support/leadSteps.js';
 import { createCountedLead } from '../support/rankingFixtures.js';
 import { readSharedCsv } from '../support/readSharedCsv.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
@@ -16,7 +17,7 @@ beforeEach(async () => {
 
 async function openLeadExport() {
   const app = await renderApp({ user: manager });
-  await pressControl('tab', 'Leads');
+  await openLeadList();
   await pressButton('Export leads');
   return app;
 }

@@ -106,7 +106,7 @@ describe('Needs attention', () => {
 
     await pressText('Battery at 12%');
 
-    expect(await screen.findByLabelText('Replay route')).toBeOnTheScreen();
+    expect(await screen.findByTestId('map-details')).toHaveTextContent(/Li Na/);
   });
 
   test('a missed check-in opens its task', async () => {

@@ -4,12 +4,13 @@ import { getPeriodRange } from '../../domain/period.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time.js';
 import { PROJECT_CENTER, createDirector, createStaffedProject } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
+import { openLiveMap } from '../support/mapSteps.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
 import { buildWalk, createRoute, createShift, savePoints } from '../support/routeFixtures.js';
 import { moveNorth, rewindClock, startShift, walkDistance } from '../support/shiftSteps.js';
 import { startProxy } from '../support/startServices.js';
 import { createCheckIn, createTask } from '../support/taskFixtures.js';
-import { pressButton, pressControl, pressText } from '../support/userSteps.js';
+import { pressButton, pressText } from '../support/userSteps.js';
 
 let project;
 let manager;
@@ -114,13 +115,14 @@ describe("a prospector's own day", () => {
     await waitFor(() => expect(getStatusLine()).toHaveTextContent('09:05Stopped'));
   });
 
-  test('plays on from the selected time and stops at the end', async () => {
+  test('playback from an event stops at the end of the route', async () => {
     await openOwnReplay();
     await pressText('Gap of 20 min');
+    await waitFor(() => expect(getStatusLine()).toHaveTextContent(/^09:15/));
 
     await pressButton('Play');
 
-    await waitFor(() => expect(getStatusLine()).toHaveTextContent('09:40Last position'));
+    await waitFor(() => expect(getStatusLine()).toHaveTextContent('09:40Last location'));
     expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
   });
 
@@ -132,7 +134,7 @@ describe("a prospector's own day", () => {
     expect(await screen.findByText('900×')).toBeOnTheScreen();
   });
 
-  test('reads in Chinese', async () => {
+  test('is translated into Chinese', async () => {
     await renderApp({ user: prospector, device: createTestDevice({ languageCode: 'zh' }) });
 
     await pressButton('查看今日轨迹');
@@ -152,7 +154,7 @@ describe('choosing a day', () => {
     expect(await screen.findByLabelText('km: 0.8')).toBeOnTheScreen();
   });
 
-  test('reaches the oldest kept day and no further', async () => {
+  test('stops at the oldest retained day', async () => {
     await createMorningRoute(-89);
     const { device } = await openOwnReplay();
     device.pickers.setNextDate(getMorningTime(0, -89));
@@ -194,8 +196,7 @@ describe('offline', () => {
 
 describe("a member's day", () => {
   async function openMemberReplay(user) {
-    await renderApp({ user });
-    await pressControl('tab', 'Map');
+    await openLiveMap({ user });
     await pressText('Li Na');
     await pressButton('Replay route');
     await screen.findByText("Li Na's route");
