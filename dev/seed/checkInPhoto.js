@@ -16,7 +16,7 @@ function drawTower(left, random) {
     <g fill="#F2F7FA" opacity="0.55">${windows.join('')}</g>`;
 }
 
-function drawScene(random) {
+function drawPhotoSvg(random) {
   const canopyColor = random.pickItem(CANOPY_COLORS);
   const towers = range(-40, 900, 190).map((left) => drawTower(left, random));
   return `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="1200">
@@ -40,7 +40,7 @@ function drawScene(random) {
 
 /** Returns the JPEG buffers `{ data, thumbnail }`. */
 export async function createCheckInPhoto(random) {
-  const data = await sharp(Buffer.from(drawScene(random)))
+  const data = await sharp(Buffer.from(drawPhotoSvg(random)))
     .jpeg({ quality: 75 })
     .toBuffer();
   const thumbnail = await sharp(data).resize(160).jpeg({ quality: 60 }).toBuffer();

@@ -19,7 +19,7 @@ const FEATURED_LEADS = [
     intention: 'A',
     status: 'visited',
     dayOffset: -3,
-    updated: [0, 11.33],
+    updateTime: [0, 11.33],
     notes: LEAD_NOTES[1],
   },
   {
@@ -27,8 +27,8 @@ const FEATURED_LEADS = [
     intention: 'B',
     status: 'contacted',
     dayOffset: -2,
-    updated: [-1, 18],
-    next: [0, 17],
+    updateTime: [-1, 18],
+    nextFollowUpTime: [0, 17],
     followUp: FIELD_FOLLOW_UPS[1],
   },
   {
@@ -36,14 +36,14 @@ const FEATURED_LEADS = [
     intention: 'A',
     status: 'contacted',
     dayOffset: -3,
-    updated: [-2, 17],
-    next: [-1, 10],
+    updateTime: [-2, 17],
+    nextFollowUpTime: [-1, 10],
     followUp: FIELD_FOLLOW_UPS[0],
     taskId: 'haitong-software',
   },
-  { name: 'Wu Lei', intention: 'A', status: 'signed', dayOffset: -12, updated: [-1, 15] },
-  { name: 'Xu Qing', intention: 'B', status: 'subscribed', dayOffset: -8, updated: [0, 10.5] },
-  { name: 'Ma Ke', intention: 'C', status: 'lost', dayOffset: -8, updated: [-5, 16] },
+  { name: 'Wu Lei', intention: 'A', status: 'signed', dayOffset: -12, updateTime: [-1, 15] },
+  { name: 'Xu Qing', intention: 'B', status: 'subscribed', dayOffset: -8, updateTime: [0, 10.5] },
+  { name: 'Ma Ke', intention: 'C', status: 'lost', dayOffset: -8, updateTime: [-5, 16] },
   { name: 'Tian Yuan', intention: 'A', status: 'new', dayOffset: -5 },
 ];
 
@@ -87,8 +87,10 @@ function describeRandomLead(route, random) {
     name: createName(random),
     intention: random.pickItem(INTENTIONS),
     status,
-    updated: [updatedDayOffset, updatedHour],
-    next: random.nextBoolean(0.6) ? [random.nextInteger(0, 5), random.nextInteger(15, 19)] : null,
+    updateTime: [updatedDayOffset, updatedHour],
+    nextFollowUpTime: random.nextBoolean(0.6)
+      ? [random.nextInteger(0, 5), random.nextInteger(15, 19)]
+      : null,
     followUp: random.pickItem(FIELD_FOLLOW_UPS),
   };
 }
@@ -115,7 +117,7 @@ export function buildLeads({ calendar, tasks, routes }) {
   const lastEventAt = calendar.getTime(0, LAST_EVENT_HOUR);
 
   const histories = describeLeads(routes, random).map((description, index) => {
-    const { route, name, intention, status, updated, next, followUp } = description;
+    const { route, name, intention, status, updateTime, nextFollowUpTime, followUp } = description;
     const point = random.pickItem(
       route.points.filter(({ recordedAt }) => recordedAt < lastEventAt),
     );
@@ -136,8 +138,8 @@ export function buildLeads({ calendar, tasks, routes }) {
       {
         status,
         followUp,
-        updatedAt: updated ? calendar.getTime(...updated) : null,
-        nextAt: next ? calendar.getTime(...next) : null,
+        updatedAt: updateTime ? calendar.getTime(...updateTime) : null,
+        nextAt: nextFollowUpTime ? calendar.getTime(...nextFollowUpTime) : null,
       },
     );
   });

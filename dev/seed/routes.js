@@ -17,7 +17,7 @@ const ABSENT_USER_ID = 'guo-tao';
 const TODAY_OPTIONS_BY_USER_ID = {
   'li-na': { startHour: 9.04, endHour: 11.95, gapHours: [11.1, 11.2] },
   'zhang-wei': { startHour: 12.05, start: { column: 4, row: 1 }, gapHours: [12.75, 12.85] },
-  'yang-fan': { startHour: 10.5, start: { column: -1, row: 4 }, silenceMs: 18 * MINUTE_MS },
+  'yang-fan': { startHour: 10.5, start: { column: -1, row: 4 }, lastPointAgeMs: 18 * MINUTE_MS },
   'luo-xin': { startHour: 10.8, initialBatteryLevel: 0.26 },
   'liu-jia': { startHour: 11.2, start: { column: 0, row: 3 }, mockedHours: [12.6, 12.9] },
   'chen-siyuan': { startHour: 11.5, bounds: { west: 5, east: 7, north: 4, south: 9 } },
@@ -36,11 +36,11 @@ function buildRoute({ user, district, dayOffset, calendar, random }) {
     initialBatteryLevel = random.nextFloat(0.8, 1),
     gapHours = [0, 0],
     mockedHours = [0, 0],
-    silenceMs = 0,
+    lastPointAgeMs = 0,
   } = (isToday && TODAY_OPTIONS_BY_USER_ID[user.id]) || {};
 
   const getTime = (hour) => calendar.getTime(dayOffset, hour);
-  const isDuring = (timeMs, hours) => timeMs >= getTime(hours[0]) && timeMs < getTime(hours[1]);
+  const isInHours = (timeMs, hours) => timeMs >= getTime(hours[0]) && timeMs < getTime(hours[1]);
   const walker = createStreetWalker({ start, bounds, random });
   const shift = {
     ...buildShift({
@@ -60,16 +60,16 @@ function buildRoute({ user, district, dayOffset, calendar, random }) {
       accuracyM: random.nextInteger(5, 14),
       recordedAt,
       batteryLevel: Math.max(0.05, initialBatteryLevel - 0.06 * elapsedHours),
-      isMocked: isDuring(recordedAt, mockedHours),
-      followsGap: isDuring(recordedAt - SAMPLE_INTERVAL_MS, gapHours),
+      isMocked: isInHours(recordedAt, mockedHours),
+      followsGap: isInHours(recordedAt - SAMPLE_INTERVAL_MS, gapHours),
     };
   }
 
   const points = [];
-  const lastPointAt = shift.endedAt ?? calendar.nowMs - silenceMs;
+  const lastPointAt = shift.endedAt ?? calendar.nowMs - lastPointAgeMs;
   let stopEndAt = 0;
   for (let timeMs = shift.startedAt; timeMs <= lastPointAt; timeMs += SAMPLE_INTERVAL_MS) {
-    const isInGap = isDuring(timeMs, gapHours);
+    const isInGap = isInHours(timeMs, gapHours);
     const isWalking = isInGap || timeMs >= stopEndAt;
     const point = createNextPoint(timeMs, isWalking ? STEP_DISTANCE_M : 0);
     if (!isInGap) points.push(point);
@@ -83,7 +83,7 @@ function buildRoute({ user, district, dayOffset, calendar, random }) {
     points,
     dayOffset,
     taskId: getDailyId(district.id, dayOffset),
-    isLive: shift.status === 'active' && silenceMs === 0,
+    isLive: shift.status === 'active' && lastPointAgeMs === 0,
     createNextPoint,
   };
 }

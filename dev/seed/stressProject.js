@@ -8,11 +8,11 @@ import {
   createProject,
   createTeam,
   createUniqueId,
-  createUniquePhone,
 } from '../../__tests__/support/fixtures.js';
+import { buildTestLead } from '../../__tests__/support/leadFixtures.js';
 import { buildWalk } from '../../__tests__/support/routeFixtures.js';
 import { buildTestTask } from '../../__tests__/support/taskFixtures.js';
-import { INTENTIONS, buildLead } from '../../domain/lead.js';
+import { INTENTIONS } from '../../domain/lead.js';
 import { buildShift } from '../../domain/shift.js';
 import { MAX_LEAD_TARGET } from '../../domain/taskForm.js';
 import { DAY_MS, HOUR_MS } from '../../domain/time.js';
@@ -44,20 +44,17 @@ function buildMemberRoute({ project, member, index, nowMs }) {
 
 function buildOverdueLeads({ owner, tasks, nowMs }) {
   const createdAt = nowMs - LEAD_AGE_MS;
-  return INTENTIONS.map((intention, index) => ({
-    ...buildLead({
-      id: createUniqueId(),
-      owner,
+  return INTENTIONS.map((intention, index) =>
+    buildTestLead(owner, {
       name: getLongName(index + 1),
-      phone: createUniquePhone(),
       intention,
       notes: TASK_TITLES.join('\n'),
       sourceTask: tasks[index % tasks.length],
       sourcePoint: null,
       createdAt,
+      nextFollowUpAt: createdAt + DAY_MS,
     }),
-    nextFollowUpAt: createdAt + DAY_MS,
-  }));
+  );
 }
 
 /** Returns the `prospector`, `manager` and `director` of a new project. */
