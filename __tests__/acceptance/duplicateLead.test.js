@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createMember, createStaffedProject } from '../support/fixtures.js';
 import { createLead, readProjectLeads } from '../support/leadFixtures.js';
 import { fillLeadForm, openAddLead, submitLeadForm } from '../support/leadSteps.js';
-import { addLead, waitForEmptyQueue } from '../support/queueSteps.js';
+import { addLead, uploadQueue } from '../support/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { fillField, pressButton } from '../support/userSteps.js';
 
@@ -67,9 +67,8 @@ test('a duplicate saved offline creates no second lead and is marked in the list
   await submitLeadForm({ phone: PHONE, name: 'Ms Chen' });
   await pressButton('Back');
 
-  device.network.setIsOnline(true);
+  await uploadQueue(services);
 
-  await waitForEmptyQueue(services);
   expect(await screen.findByText('Not uploaded')).toBeOnTheScreen();
   expect(await readProjectLeads(project)).toHaveLength(1);
 });

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createStaffedProject, createUniquePhone } from '../support/fixtures.js';
 import { readProjectLeads } from '../support/leadFixtures.js';
 import { getListedNames, openAddLead, openLeadList, submitLeadForm } from '../support/leadSteps.js';
-import { waitForEmptyQueue } from '../support/queueSteps.js';
+import { uploadQueue } from '../support/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { pressButton } from '../support/userSteps.js';
 
@@ -40,13 +40,12 @@ test('two leads added offline show as queued, then upload and clear the banner',
 
 test('leads added offline survive a restart and upload on reconnect', async () => {
   await app.close();
-  const { device, services } = await renderApp({ device: app.device });
+  const { services } = await renderApp({ device: app.device });
   await openLeadList();
   expect(await screen.findByText('2 queued')).toBeOnTheScreen();
   expect(getListedNames()).toEqual(['He Jun', 'Zhou Yan']);
 
-  device.network.setIsOnline(true);
+  await uploadQueue(services);
 
-  await waitForEmptyQueue(services);
   expect(await readServerNames()).toEqual(['He Jun', 'Zhou Yan']);
 });

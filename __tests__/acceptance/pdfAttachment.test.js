@@ -7,9 +7,11 @@ import {
   saveFirstChunk,
 } from '../support/brochureFixtures.js';
 import { createStaffedProject, saveDocument } from '../support/fixtures.js';
+import { isCached } from '../support/leadSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { startProxy } from '../support/startServices.js';
 import { pressButton, pressText } from '../support/userSteps.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 let manager;
 let prospector;
@@ -76,7 +78,7 @@ test('Retry downloads an unreadable stored file again', async () => {
 test('an opened brochure is marked and opens after an offline restart', async () => {
   const { device, close } = await renderApp({ user: prospector });
   await openBrochure();
-  await waitFor(async () => expect(await device.storage.getItem('cache')).toContain(brochure.id));
+  await waitUntil(() => isCached(device, brochure.id));
   await close();
   device.network.setIsOnline(false);
   await renderApp({ device });

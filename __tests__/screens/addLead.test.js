@@ -37,7 +37,7 @@ async function saveAndReadLead(services, values = FORM_VALUES) {
 
 test('saves the normalized phone, the trimmed name, the intention and the notes', async () => {
   const { services } = await renderForm();
-  await userEvent.press(await screen.findByRole('radio', { name: 'A, Ready to visit' }));
+  await pressControl('radio', 'A, Ready to visit');
   await fillField('Notes', 'Three bedrooms');
 
   const lead = await saveAndReadLead(services, { phone: '+86 138-0013-8000', name: ' 周燕 ' });

@@ -1,10 +1,12 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { addCleanup } from '../support/cleanup.js';
 import { createDirector, createStaffedProject } from '../support/fixtures.js';
 import { addLead } from '../support/queueSteps.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
 import { startProxy } from '../support/startServices.js';
+import { pressButton } from '../support/userSteps.js';
 
 let project;
 let manager;
@@ -75,14 +77,14 @@ test('the banner says when the phone is online but the server is unreachable', a
 
 test('recovers from a rendering error with Reload', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  addCleanup(() => consoleError.mockRestore());
   const { services } = await renderApp({ user: prospector });
   await screen.findByRole('tab', { name: 'Home' });
   services.queue.store.setState({ items: null });
-  const reloadButton = await screen.findByRole('button', { name: 'Reload' });
+  await screen.findByRole('button', { name: 'Reload' });
   services.queue.store.setState({ items: [] });
 
-  await userEvent.press(reloadButton);
+  await pressButton('Reload');
 
-  await waitFor(() => expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen());
-  consoleError.mockRestore();
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });

@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
 
 import { buildInviteLink, formatInviteCode } from '../../domain/invite.js';
 import { readDocument } from '../../functions/src/database.js';
@@ -7,8 +6,8 @@ import { openProfile, startScanner } from '../support/accountSteps.js';
 import { updateFields } from '../support/accountFixtures.js';
 import { signIn } from '../support/buildServices.js';
 import { callFunction } from '../support/callFunction.js';
-import { addCleanup } from '../support/cleanup.js';
 import { createProject, createStaffedProject, createUser } from '../support/fixtures.js';
+import { mockAndroidBack } from '../support/mockAndroidBack.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
 import { fillField, pressButton, pressControl } from '../support/userSteps.js';
 
@@ -86,15 +85,12 @@ describe('Join team', () => {
   });
 
   test("Android's back button returns from the found team to the code", async () => {
-    const platformOverride = jest.replaceProperty(Platform, 'OS', 'android');
-    addCleanup(platformOverride.restore);
-    const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+    const pressBack = mockAndroidBack();
     await fillField('Invite code', team.inviteCode);
     await pressButton('Find team');
     await screen.findByText('East Team');
 
-    const [, handleBackPress] = addListenerSpy.mock.lastCall;
-    handleBackPress();
+    pressBack();
 
     expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../domain/time.js';
 import { readDocument } from '../../functions/src/database.js';
@@ -10,6 +10,7 @@ import { rewindClock, startShift, walkDistance } from '../support/shiftSteps.js'
 import { startProxy } from '../support/startServices.js';
 import { startShiftFromHome } from '../support/startShiftFromHome.js';
 import { createCheckIn, createTask } from '../support/taskFixtures.js';
+import { pressButton } from '../support/userSteps.js';
 
 let manager;
 let prospector;
@@ -28,7 +29,7 @@ function findButton(name) {
 }
 
 async function pressButtons(...names) {
-  for (const name of names) await userEvent.press(await findButton(name));
+  for (const name of names) await pressButton(name);
 }
 
 function getShift() {
@@ -60,13 +61,13 @@ describe('Home', () => {
   });
 
   test('the avatar opens Profile', async () => {
-    await pressButtons('Open your profile');
+    await pressButton('Open your profile');
 
     await waitFor(() => expect(screen.getByRole('tab', { name: 'Profile' })).toBeSelected());
   });
 
   test('Add lead is one tap off shift', async () => {
-    await pressButtons('Add lead');
+    await pressButton('Add lead');
 
     expect(await findButton('Save lead')).toBeOnTheScreen();
   });
@@ -121,7 +122,7 @@ describe('Home', () => {
 
 describe('starting a shift', () => {
   test('explains who sees the route and the battery cost before any system prompt', async () => {
-    await pressButtons('Start shift');
+    await pressButton('Start shift');
 
     expect(await screen.findByText('Who sees your route')).toBeOnTheScreen();
     expect(screen.getByText(/drains the battery/)).toBeOnTheScreen();
@@ -161,7 +162,7 @@ describe('starting a shift', () => {
     await app.services.tracker.stopShift();
     await restartOffline();
 
-    await pressButtons('Start shift');
+    await pressButton('Start shift');
 
     expect(await findButton('Stop shift')).toBeOnTheScreen();
   });
@@ -177,7 +178,7 @@ describe('starting a shift', () => {
       await pressButtons('Start shift', 'Continue');
       await screen.findByText(title);
 
-      await pressButtons('Open settings');
+      await pressButton('Open settings');
 
       const { openedSettings } = device.system.store.getState();
       expect([...device.linking.getOpenedUrls(), ...openedSettings]).toEqual([
@@ -193,7 +194,7 @@ describe('starting a shift', () => {
       if (key === 'shiftRecording') throw new Error('Disk full');
     });
 
-    await pressButtons('Allow in background');
+    await pressButton('Allow in background');
 
     expect(await screen.findByText(/Free up some storage/)).toBeOnTheScreen();
   });
@@ -205,6 +206,7 @@ describe('stopping a shift', () => {
 
     await pressButtons('Stop shift', 'Keep going');
 
+    expect(screen.queryByText('Stop your shift?')).toBeNull();
     expect(getShift()).not.toBeNull();
   });
 

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { formatPhone } from '../../domain/phone.js';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time.js';
@@ -184,7 +184,7 @@ test('a user whose profile cannot load can sign out', async () => {
   await pressButton('Sign out');
   await pressButton('Yes, sign out');
 
-  await waitFor(() => expect(screen.getByLabelText('Mobile number')).toBeOnTheScreen());
+  expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
 });
 
 test('what is recorded, and for how long, can be read before sign-in', async () => {

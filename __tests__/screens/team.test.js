@@ -6,6 +6,7 @@ import { openProfile } from '../support/accountSteps.js';
 import { callFunction } from '../support/callFunction.js';
 import { createMember, createStaffedProject } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
+import { openLeadLink } from '../support/leadSteps.js';
 import { addLead, waitForEmptyQueue } from '../support/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { startShift } from '../support/shiftSteps.js';
@@ -107,7 +108,7 @@ describe("the colleague who takes a removed member's leads", () => {
 
   test('opens their major account from a lead', async () => {
     await screen.findByText('Haitong Software');
-    await device.linking.openUrl(`footfall://leads/${lead.id}`);
+    await openLeadLink(device, lead.id);
     await screen.findByRole('heading', { name: lead.name });
 
     await pressButton(/Haitong Software/);

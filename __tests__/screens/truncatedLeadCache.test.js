@@ -16,6 +16,7 @@ import { fillField, pressButton } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 let device;
+let services;
 let oldestLead;
 
 // The long leads exist only in the cache, because each one on the server would run its triggers.
@@ -46,7 +47,7 @@ beforeEach(async () => {
   });
   await cacheLeads(prospector);
   device.network.setIsOnline(false);
-  await renderApp({ device });
+  ({ services } = await renderApp({ device }));
 });
 
 test('the list says that it is partial', async () => {
@@ -86,7 +87,13 @@ test('the phone of a lead that was not stored is reported as unchecked', async (
 });
 
 test('the reminder of a lead that was not stored stays scheduled', async () => {
-  const reminders = await device.notifications.listReminders();
+  const syncSpy = jest.spyOn(services.reminders, 'syncReminders');
+  await screen.findByText('Partial list');
 
+  device.appState.setIsActive(false);
+  await waitUntil(() => syncSpy.mock.calls.length > 0);
+  await syncSpy.mock.results[0].value;
+
+  const reminders = await device.notifications.listReminders();
   expect(reminders.map(({ id }) => id)).toContain(oldestLead.id);
 });

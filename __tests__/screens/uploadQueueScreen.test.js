@@ -1,4 +1,4 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { readDocument } from '../../functions/src/database.js';
@@ -6,6 +6,7 @@ import { signIn } from '../support/buildServices.js';
 import { addCleanup } from '../support/cleanup.js';
 import { createMember, createStaffedProject, saveDocument } from '../support/fixtures.js';
 import { createLead } from '../support/leadFixtures.js';
+import { openLeadLink } from '../support/leadSteps.js';
 import { addFollowUp, addLead, getQueueItems, uploadQueue } from '../support/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { rewindClock, startShift, walkDistance } from '../support/shiftSteps.js';
@@ -14,6 +15,9 @@ import { pressButton, pressText } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const PHONE = '13900001234';
+// After this many failures the next automatic retry is 30 s away, which is beyond the timeout.
+const FAILURE_COUNT_AT_MAX_BACKOFF = 6;
+const MANUAL_UPLOAD_TIMEOUT_MS = 20_000;
 const STORAGE_STATUS = /^Uploads can't use your phone's storage/;
 
 let team;
@@ -74,17 +78,21 @@ describe('waiting items', () => {
     expect(screen.getByText(/These upload when signal returns/)).toBeOnTheScreen();
   });
 
-  test('Upload now empties the queue once the server is reachable', async () => {
+  test('Upload now empties the queue without waiting for the next automatic retry', async () => {
     proxy.setMode('down');
     device.network.setIsOnline(true);
     await addLead(services);
     await pressText('1 queued');
-    const uploadButton = await screen.findByRole('button', { name: 'Upload now' });
+    for (let count = 0; count < FAILURE_COUNT_AT_MAX_BACKOFF; count += 1) {
+      await services.queue.flush();
+    }
     proxy.setMode('up');
 
-    await userEvent.press(uploadButton);
+    await pressButton('Upload now');
 
-    expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Everything is uploaded', {}, { timeout: MANUAL_UPLOAD_TIMEOUT_MS }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -155,6 +163,7 @@ describe('a rejected change', () => {
 
     await pressButton('Keep it');
 
+    expect(screen.queryByText('Discard this change?')).toBeNull();
     expect(getQueueItems(services)).toHaveLength(1);
   });
 });
@@ -204,7 +213,7 @@ describe('a lead rejected as a duplicate', () => {
   });
 
   test('merges from Lead detail too', async () => {
-    await device.linking.openUrl(`footfall://leads/${leadId}`);
+    await openLeadLink(device, leadId);
 
     await pressButton('Add my notes to this lead');
 
