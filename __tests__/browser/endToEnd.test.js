@@ -16,7 +16,7 @@ import { moveNorth } from '../support/shiftSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { addLead, createAccount, createTeam, joinTeam, startFirstShift } from './userSteps.js';
 
-const JOB_TIMEOUT_MS = 10 * MINUTE_MS;
+const TEST_TIMEOUT_MS = 10 * MINUTE_MS;
 const POINTS_PER_WALK = 4;
 const POINT_DISTANCE_M = 30;
 const POINT_INTERVAL_MS = 20 * SECOND_MS;
@@ -105,5 +105,5 @@ test(
     expect(await getConsoleErrors(managerPage)).toEqual([]);
     expect(await getConsoleErrors(prospectorPage)).toEqual([]);
   },
-  JOB_TIMEOUT_MS,
+  TEST_TIMEOUT_MS,
 );
