@@ -2,7 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { clickTab } from '../../dev/browser/accountSteps.js';
+import { clickTab } from '../../dev/browser/pageSteps.js';
 import { getConsoleErrors } from '../../dev/browser/consoleErrors.js';
 import { goOffline, goOnline, moveTo, restartApp } from '../../dev/browser/phoneActions.js';
 import { getAfternoonUtcOffsetMinutes } from '../../dev/seed/timeZone.js';

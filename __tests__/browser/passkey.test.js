@@ -1,4 +1,5 @@
-import { addVirtualAuthenticator, clickButton, clickTab } from '../../dev/browser/accountSteps.js';
+import { clickButton, clickTab } from '../../dev/browser/pageSteps.js';
+import { addVirtualAuthenticator } from '../../dev/browser/virtualAuthenticator.js';
 import { getConsoleErrors } from '../../dev/browser/consoleErrors.js';
 import { createStaffedProject } from '../support/fixtures.js';
 import { openPhone } from '../support/openPhone.js';

@@ -1,4 +1,4 @@
-import { clickButton, clickTab } from '../../dev/browser/accountSteps.js';
+import { clickButton, clickTab } from '../../dev/browser/pageSteps.js';
 import { waitForStableLayout } from '../../dev/browser/waitForStableLayout.js';
 import { createStaffedProject } from '../support/fixtures.js';
 import { openPhone } from '../support/openPhone.js';

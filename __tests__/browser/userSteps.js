@@ -1,6 +1,6 @@
 // What a user does on the phone in `page`.
 
-import { clickButton } from '../../dev/browser/accountSteps.js';
+import { clickButton } from '../../dev/browser/pageSteps.js';
 import { buildInviteLink } from '../../domain/invite.js';
 import { fetchSentCode } from '../support/accountFixtures.js';
 

@@ -1,17 +1,6 @@
-// Steps that the task and check-in scenes share. Screens under the open one stay in the page.
+// Steps that the task and check-in scenes share.
 
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-export function waitForText(page, text) {
-  return page.getByText(text).filter({ visible: true }).first().waitFor();
-}
-
-export async function scrollToText(page, text) {
-  const element = page.getByText(text, { exact: true }).filter({ visible: true }).last();
-  await element.evaluate((node) => node.scrollIntoView());
-}
+import { clickButton } from './pageSteps.js';
 
 /** Each of `positions` is `[x, y]` as fractions of the map's size. */
 export async function pressMap(page, mapLabel, positions) {
@@ -33,12 +22,12 @@ export async function dragMarker(page, label, { x, y }) {
 /** Opens a task from the task list, which has no other rows that mention its `title`. */
 export async function openTask({ page, t }, title, group = 'today') {
   await openTaskList({ page, t });
-  await pressButton(page, t(`tasks:list.groups.${group}`));
+  await clickButton(page, t(`tasks:list.groups.${group}`));
   await page.getByRole('button', { name: title }).last().click();
 }
 
 export function openTaskList({ page, t }) {
-  return pressButton(
+  return clickButton(
     page,
     new RegExp(`${t('tasks:today.allTasks')}|${t('tasks:today.otherDays')}`),
   );

@@ -3,8 +3,7 @@
 import { createBrochure } from '../../../__tests__/support/brochureFixtures.js';
 import { createStaffedProject } from '../../../__tests__/support/fixtures.js';
 import { getDatabase } from '../../../functions/src/database.js';
-import { clickButton } from '../accountSteps.js';
-import { waitForText } from '../taskSteps.js';
+import { clickButton, waitForText } from '../pageSteps.js';
 
 const BROCHURE_TITLE = 'Floor plans and prices';
 

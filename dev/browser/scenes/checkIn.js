@@ -1,20 +1,20 @@
 // Check-in. The phone is offline, so the seeded project does not change.
 
 import { HOUR_MS } from '../../../domain/time.js';
-import { pressButton, waitForText } from '../taskSteps.js';
+import { clickButton, waitForText } from '../pageSteps.js';
 
 async function openCheckIn({ page, t, goOffline, moveTo }, position) {
   await waitForText(page, 'Metro exit 3 booth');
   await goOffline();
   await moveTo(position);
-  await pressButton(page, t('checkIn:action'));
+  await clickButton(page, t('checkIn:action'));
   await waitForText(page, t('checkIn:problemTitles.offShift'));
 }
 
 async function startShift({ page, t }) {
-  await pressButton(page, t('checkIn:position.startShift'));
-  await pressButton(page, t('shift:intro.confirm'));
-  await pressButton(page, t('shift:background.allow'));
+  await clickButton(page, t('checkIn:position.startShift'));
+  await clickButton(page, t('shift:intro.confirm'));
+  await clickButton(page, t('shift:background.allow'));
   await waitForText(page, t('checkIn:position.distanceLabel'));
 }
 
@@ -37,15 +37,15 @@ export default [
       await capture('offShift');
       await startShift(scene);
       await capture('inRange');
-      await pressButton(page, t('checkIn:camera.open'));
+      await clickButton(page, t('checkIn:camera.open'));
       await capture('camera');
-      await pressButton(page, t('checkIn:camera.takePhoto'));
+      await clickButton(page, t('checkIn:camera.takePhoto'));
       await page.getByLabel(t('checkIn:review.photoLabel')).waitFor();
       await capture('review');
-      await pressButton(page, t('checkIn:action'));
+      await clickButton(page, t('checkIn:action'));
       await waitForText(page, t('checkIn:success.title'));
       await capture('pending');
-      await pressButton(page, t('actions.done'));
+      await clickButton(page, t('actions.done'));
       await capture('home');
     },
   },
@@ -85,7 +85,7 @@ export default [
       await setIsMocked(false);
       await moveTo('nearCheckIn');
       await page.evaluate(() => window.footfall.device.camera.setRequestAnswer('denied'));
-      await pressButton(page, t('checkIn:camera.open'));
+      await clickButton(page, t('checkIn:camera.open'));
       await capture('cameraDenied');
       await page.evaluate(
         (durationMs) => window.footfall.device.clock.advance(durationMs),

@@ -1,6 +1,5 @@
 import { createProject, createUser } from '../../../__tests__/support/fixtures.js';
-import { clickButton, clickTab } from '../accountSteps.js';
-import { waitForText } from '../taskSteps.js';
+import { clickButton, clickTab, waitForText } from '../pageSteps.js';
 
 async function openInvite({ page, t }) {
   await clickTab(page, t('tabs.Profile'));

@@ -3,8 +3,7 @@
 import { setErpFailureMode } from '../../../__tests__/support/erpClient.js';
 import { createStaffedProject } from '../../../__tests__/support/fixtures.js';
 import { createLead } from '../../../__tests__/support/leadFixtures.js';
-import { clickButton } from '../accountSteps.js';
-import { scrollToText, waitForText } from '../taskSteps.js';
+import { clickButton, scrollToText, waitForText } from '../pageSteps.js';
 
 const ERP_REFUSAL = { type: 'status', status: 422, message: 'Customer is registered to an agency' };
 

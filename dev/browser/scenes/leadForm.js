@@ -1,7 +1,6 @@
 // Add lead. Shifts and leads are saved offline, so the seeded project does not change.
 
-import { clickButton, clickTab } from '../accountSteps.js';
-import { waitForText } from '../taskSteps.js';
+import { clickButton, clickTab, waitForText } from '../pageSteps.js';
 
 async function openForm({ page, t }) {
   await clickTab(page, t('tabs.Leads'));

@@ -1,7 +1,6 @@
 // The Leads tab for each role and in each state.
 
-import { clickTab } from '../accountSteps.js';
-import { pressButton, waitForText } from '../taskSteps.js';
+import { clickButton, clickTab, waitForText } from '../pageSteps.js';
 
 const SCROLL_STEP_COUNT = 15;
 const SCROLL_STEP_PX = 2000;
@@ -33,7 +32,7 @@ export default [
       await openList({ page, t });
       await waitForCount({ page, t });
       await capture();
-      await pressButton(page, t('leadStatus.visited'));
+      await clickButton(page, t('leadStatus.visited'));
       await capture('visited');
       await page.getByRole('searchbox').fill('nobody');
       await capture('no match');
@@ -57,7 +56,7 @@ export default [
       await capture();
       await goOffline();
       await capture('partial');
-      await pressButton(page, t('leads:list.allOwners'));
+      await clickButton(page, t('leads:list.allOwners'));
       await capture('owners');
       await page.getByLabel(t('leads:list.searchOptions')).fill('nobody');
       await capture('no matching owner');

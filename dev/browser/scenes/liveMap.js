@@ -1,8 +1,7 @@
 // The Live map for a manager and a director.
 
-import { clickTab } from '../accountSteps.js';
+import { clickButton, clickTab, waitForText } from '../pageSteps.js';
 import { createEmptyTeamManager } from '../supervisorSteps.js';
-import { pressButton, waitForText } from '../taskSteps.js';
 
 function openMapTab({ page, t }) {
   return clickTab(page, t('tabs.Map'));
@@ -21,15 +20,15 @@ export default [
       const { page, capture, captureLoaded, goOffline, t } = scene;
       await openLoadedMap(scene);
       await capture();
-      await pressButton(page, t('map:panel.expand'));
+      await clickButton(page, t('map:panel.expand'));
       await capture('members');
       await page.getByTestId('member-row-liu-jia').click();
       await captureLoaded('mocked location');
-      await pressButton(page, t('map:fitToTeam'));
+      await clickButton(page, t('map:fitToTeam'));
       await page.getByTestId('member-marker-zhang-wei').click();
       await captureLoaded('member');
-      await pressButton(page, t('ui:close'));
-      await pressButton(page, t('map:fitToTeam'));
+      await clickButton(page, t('ui:close'));
+      await clickButton(page, t('map:fitToTeam'));
       await goOffline();
       await waitForText(page, t('map:reconnecting.title'));
       await capture('reconnecting');
@@ -50,16 +49,16 @@ export default [
     async run(scene) {
       const { page, capture, captureLoaded, t } = scene;
       await openLoadedMap(scene);
-      await pressButton(page, t('map:heat.toggle'));
+      await clickButton(page, t('map:heat.toggle'));
       await page.getByTestId('heat-bin').first().waitFor({ state: 'attached' });
       await capture('heat');
-      await pressButton(page, t('map:heat.toggle'));
-      await pressButton(page, t('map:spots.toggle'));
+      await clickButton(page, t('map:heat.toggle'));
+      await clickButton(page, t('map:spots.toggle'));
       await page.getByTestId('spot-row').first().waitFor();
       await capture('spots');
       await page.getByTestId('spot-marker').first().click();
       await capture('spot');
-      await pressButton(page, t('map:heat.toggle'));
+      await clickButton(page, t('map:heat.toggle'));
       await captureLoaded('heat with spots');
     },
   },
@@ -70,12 +69,12 @@ export default [
       const { page, capture, t } = scene;
       await openLoadedMap(scene);
       await scene.failBackend('leads');
-      await pressButton(page, t('map:heat.toggle'));
+      await clickButton(page, t('map:heat.toggle'));
       await waitForText(page, t('map:heat.failed'));
       await capture('heat error');
-      await pressButton(page, t('ui:close'));
+      await clickButton(page, t('ui:close'));
       await scene.stallBackend('suggestSpots');
-      await pressButton(page, t('map:spots.toggle'));
+      await clickButton(page, t('map:spots.toggle'));
       await capture('spots loading');
     },
   },
@@ -98,7 +97,7 @@ export default [
       await openMapTab(scene);
       await waitForText(page, t('map:members.emptyMessage'));
       await capture();
-      await pressButton(page, t('map:spots.toggle'));
+      await clickButton(page, t('map:spots.toggle'));
       await waitForText(page, t('map:errors.placesUnavailable'));
       await capture('no place data');
     },

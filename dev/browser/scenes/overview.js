@@ -9,8 +9,8 @@ import {
 import { createShift } from '../../../__tests__/support/routeFixtures.js';
 import { DAY_MS } from '../../../domain/time.js';
 import { removeMember } from '../../../functions/src/teams/removeMember.js';
+import { waitForText } from '../pageSteps.js';
 import { createEmptyTeamManager, selectPeriod } from '../supervisorSteps.js';
-import { waitForText } from '../taskSteps.js';
 
 function scrollToSection(page, name) {
   return page

@@ -1,9 +1,8 @@
 // Performance for each role, and the lead export.
 
 import { createStaffedProject } from '../../../__tests__/support/fixtures.js';
-import { clickTab } from '../accountSteps.js';
+import { clickButton, clickTab, waitForText } from '../pageSteps.js';
 import { selectPeriod } from '../supervisorSteps.js';
-import { pressButton, waitForText } from '../taskSteps.js';
 import { waitForData } from '../waitForData.js';
 
 async function openPerformance(page, t) {
@@ -19,10 +18,10 @@ export default [
       await openPerformance(page, t);
       await selectPeriod({ page, t }, 'week');
       await captureLoaded('week');
-      await pressButton(page, t('performance:score.title'));
+      await clickButton(page, t('performance:score.title'));
       await capture('score');
-      await pressButton(page, t('actions.done'));
-      await pressButton(page, t('performance:subjects.team'));
+      await clickButton(page, t('actions.done'));
+      await clickButton(page, t('performance:subjects.team'));
       await waitForData(page);
       await goOffline();
       await capture('teams offline');
@@ -37,10 +36,10 @@ export default [
       await openPerformance(page, t);
       await capture('today');
       await selectPeriod({ page, t }, 'month');
-      await pressButton(page, t('performance:scope.showProject'));
+      await clickButton(page, t('performance:scope.showProject'));
       await captureLoaded('month');
       const ownRank = t('performance:ownRank.member', { rank: '\\d+', total: '\\d+' });
-      await pressButton(page, new RegExp(ownRank));
+      await clickButton(page, new RegExp(ownRank));
       await captureLoaded('own row');
     },
   },
@@ -75,7 +74,7 @@ export default [
       await capture('error');
       await restoreBackend();
       await stallBackend();
-      await pressButton(page, t('actions.retry'));
+      await clickButton(page, t('actions.retry'));
       await capture('loading');
     },
   },
@@ -85,18 +84,18 @@ export default [
     async run({ page, capture, t, failBackend, restoreBackend, stallBackend, goOffline }) {
       await clickTab(page, t('tabs.Leads'));
       await waitForData(page);
-      await pressButton(page, t('csvExport:leads.title'));
+      await clickButton(page, t('csvExport:leads.title'));
       await failBackend('runAggregationQuery');
-      await pressButton(page, t('csvExport:leads.action'));
+      await clickButton(page, t('csvExport:leads.action'));
       await waitForText(page, t('actions.retry'));
       await capture('error');
       await restoreBackend();
       await stallBackend('runQuery');
-      await pressButton(page, t('actions.retry'));
+      await clickButton(page, t('actions.retry'));
       await capture('running');
-      await pressButton(page, t('actions.cancel'));
+      await clickButton(page, t('actions.cancel'));
       await goOffline();
-      await pressButton(page, t('csvExport:leads.title'));
+      await clickButton(page, t('csvExport:leads.title'));
       await capture('offline');
     },
   },

@@ -1,6 +1,6 @@
 import { createUser } from '../../../__tests__/support/fixtures.js';
-import { addVirtualAuthenticator, clickButton, clickTab } from '../accountSteps.js';
-import { waitForText } from '../taskSteps.js';
+import { clickButton, clickTab, waitForText } from '../pageSteps.js';
+import { addVirtualAuthenticator } from '../virtualAuthenticator.js';
 
 const QUEUED_LEAD = {
   id: 'queued-lead',

@@ -1,9 +1,8 @@
 // The pictures that the README shows.
 
-import { clickButton, clickTab } from '../accountSteps.js';
+import { clickButton, clickTab, waitForText } from '../pageSteps.js';
 import { startWalkedShift } from '../shiftSteps.js';
 import { selectPeriod } from '../supervisorSteps.js';
-import { waitForText } from '../taskSteps.js';
 
 export default [
   {

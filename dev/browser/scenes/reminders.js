@@ -3,8 +3,7 @@
 import { createStaffedProject, createUniqueId } from '../../../__tests__/support/fixtures.js';
 import { buildTestLead } from '../../../__tests__/support/leadFixtures.js';
 import { DAY_MS } from '../../../domain/time.js';
-import { clickButton } from '../accountSteps.js';
-import { scrollToText } from '../taskSteps.js';
+import { clickButton, scrollToText } from '../pageSteps.js';
 
 /** Home links to the list only while a follow-up is planned, so one is queued and then cleared. */
 async function captureWithoutServerLeads({ page, capture, t, signIn, stallBackend }) {

@@ -1,8 +1,7 @@
 // Route replay: a prospector's own days in each state, and a member's day for supervisors.
 
 import { DAY_MS } from '../../../domain/time.js';
-import { clickTab } from '../accountSteps.js';
-import { pressButton, waitForText } from '../taskSteps.js';
+import { clickButton, clickTab, waitForText } from '../pageSteps.js';
 import { waitForData } from '../waitForData.js';
 
 async function waitForRoute(page) {
@@ -11,7 +10,7 @@ async function waitForRoute(page) {
 }
 
 async function openOwnRoute({ page, t }) {
-  await pressButton(page, t('shift:hero.openRoute'));
+  await clickButton(page, t('shift:hero.openRoute'));
   await waitForRoute(page);
 }
 
@@ -23,7 +22,7 @@ function createSupervisorScene(login) {
       const { page, t } = scene;
       await clickTab(page, t('tabs.Map'));
       await page.getByRole('button', { name: '刘佳' }).last().dispatchEvent('click');
-      await pressButton(page, t('map:member.replay'));
+      await clickButton(page, t('map:member.replay'));
       await waitForRoute(page);
       await scene.capture();
     },
@@ -40,15 +39,15 @@ export default [
       await capture('today');
       await page.getByTestId('replay-event').nth(4).click();
       await capture('event');
-      await pressButton(page, t('replay:previousDay'));
+      await clickButton(page, t('replay:previousDay'));
       await waitForRoute(page);
-      await pressButton(page, t('replay:play'));
+      await clickButton(page, t('replay:play'));
       await capture('playing');
       await page.evaluate(
         (timestampMs) => window.footfall.device.pickers.setNextDate(timestampMs),
         Date.now() - 60 * DAY_MS,
       );
-      await pressButton(page, t('replay:chooseDay', { day: t('time.yesterday') }));
+      await clickButton(page, t('replay:chooseDay', { day: t('time.yesterday') }));
       await waitForText(page, t('replay:empty.title'));
       await capture('empty');
     },
@@ -60,12 +59,12 @@ export default [
       const { page, capture, t } = scene;
       await openOwnRoute(scene);
       await scene.failBackend('routeSegments');
-      await pressButton(page, t('replay:previousDay'));
+      await clickButton(page, t('replay:previousDay'));
       await page.getByRole('button', { name: t('actions.retry') }).waitFor();
       await capture('error');
       await scene.restoreBackend();
       await scene.stallBackend('routeSegments');
-      await pressButton(page, t('replay:previousDay'));
+      await clickButton(page, t('replay:previousDay'));
       await capture('loading');
       await scene.goOffline();
       await capture('offline');

@@ -3,9 +3,8 @@
 
 import { createStaffedProject, saveDocument } from '../../../__tests__/support/fixtures.js';
 import { MINUTE_MS } from '../../../domain/time.js';
-import { clickButton } from '../accountSteps.js';
+import { clickButton, scrollToText, waitForText } from '../pageSteps.js';
 import { startWalkedShift } from '../shiftSteps.js';
-import { scrollToText, waitForText } from '../taskSteps.js';
 import { waitForData } from '../waitForData.js';
 
 const LONG_NAMES = {

@@ -1,8 +1,8 @@
 import { fetchSentCode } from '../../../__tests__/support/accountFixtures.js';
 import { createUniquePhone } from '../../../__tests__/support/fixtures.js';
 import { TEST_LOGINS } from '../../testLogins.js';
-import { addVirtualAuthenticator, clickButton } from '../accountSteps.js';
-import { waitForText } from '../taskSteps.js';
+import { clickButton, waitForText } from '../pageSteps.js';
+import { addVirtualAuthenticator } from '../virtualAuthenticator.js';
 
 /** Unlike `signIn`, resolves before the profile has loaded. */
 function startSignIn(page) {

@@ -4,8 +4,7 @@ import { once } from 'es-toolkit/function';
 
 import { createStressProject } from '../../seed/stressProject.js';
 import { TASK_TITLES, TEAM_NAMES } from '../../seed/stressTexts.js';
-import { clickButton, clickTab } from '../accountSteps.js';
-import { scrollToText } from '../taskSteps.js';
+import { clickButton, clickTab, scrollToText } from '../pageSteps.js';
 
 const getStressUsers = once(createStressProject);
 

@@ -1,14 +1,8 @@
 // Assign task and Major account. Nothing is uploaded, so the seeded project does not change.
 
+import { clickButton, waitForText } from '../pageSteps.js';
 import { createEmptyTeamManager } from '../supervisorSteps.js';
-import {
-  dragMarker,
-  openTask,
-  openTaskList,
-  pressButton,
-  pressMap,
-  waitForText,
-} from '../taskSteps.js';
+import { dragMarker, openTask, openTaskList, pressMap } from '../taskSteps.js';
 
 const VERTICES = [
   [0.2, 0.3],
@@ -21,7 +15,7 @@ const CROSSING_VERTEX = [0.92, 0.42];
 async function openAreaStep({ page, t }, mode) {
   await page.getByLabel(t('tasks:form.title')).fill('Sunrise Mall forecourt');
   await page.getByRole('radio', { name: t(`tasks:kinds.${mode}`) }).click();
-  await pressButton(page, t('tasks:form.next'));
+  await clickButton(page, t('tasks:form.next'));
 }
 
 export default [
@@ -30,30 +24,30 @@ export default [
     login: 'manager',
     async run({ page, capture, t, failBackend, goOffline }) {
       await openTaskList({ page, t });
-      await pressButton(page, t('tasks:assign'));
+      await clickButton(page, t('tasks:assign'));
       await capture('details');
       await openAreaStep({ page, t }, 'route');
       await waitForText(page, t('tasks:area.choose'));
-      await pressButton(page, t('tasks:form.next'));
+      await clickButton(page, t('tasks:form.next'));
       await capture('noArea');
-      await pressButton(page, t('tasks:area.choose'));
+      await clickButton(page, t('tasks:area.choose'));
       await pressMap(page, t('tasks:area.mapLabel'), [...VERTICES, CROSSING_VERTEX]);
       await capture('crossing');
-      await pressButton(page, t('tasks:area.undo'));
+      await clickButton(page, t('tasks:area.undo'));
       await capture('polygon');
       await dragMarker(page, t('tasks:area.vertex', { number: 4 }), { x: -50, y: -90 });
       await capture('dragged');
-      await pressButton(page, t('actions.done'));
+      await clickButton(page, t('actions.done'));
       await capture('area');
-      await pressButton(page, t('tasks:form.next'));
+      await clickButton(page, t('tasks:form.next'));
       await capture('schedule');
-      await pressButton(page, t('tasks:form.next'));
+      await clickButton(page, t('tasks:form.next'));
       await waitForText(page, t('tasks:form.selectAll'));
-      await pressButton(page, t('tasks:assign'));
+      await clickButton(page, t('tasks:assign'));
       await capture('noAssignee');
       await page.getByRole('checkbox').first().click();
       await failBackend('documents:');
-      await pressButton(page, t('tasks:assign'));
+      await clickButton(page, t('tasks:assign'));
       await page.getByRole('alert').waitFor();
       await capture('error');
       await goOffline();
@@ -65,16 +59,16 @@ export default [
     login: createEmptyTeamManager,
     async run({ page, capture, t }) {
       await openTaskList({ page, t });
-      await pressButton(page, t('tasks:assign'));
+      await clickButton(page, t('tasks:assign'));
       await openAreaStep({ page, t }, 'checkin');
-      await pressButton(page, t('tasks:area.choose'));
+      await clickButton(page, t('tasks:area.choose'));
       await pressMap(page, t('tasks:area.mapLabel'), [[0.5, 0.5]]);
       await dragMarker(page, t('tasks:area.pin'), { x: 70, y: 40 });
       await capture('dragged');
-      await pressButton(page, t('actions.done'));
-      await pressButton(page, t('tasks:form.next'));
+      await clickButton(page, t('actions.done'));
+      await clickButton(page, t('tasks:form.next'));
       await waitForText(page, t('tasks:form.start'));
-      await pressButton(page, t('tasks:form.next'));
+      await clickButton(page, t('tasks:form.next'));
       await waitForText(page, t('tasks:form.noMembersTitle'));
       await capture('noMembers');
     },
@@ -84,8 +78,8 @@ export default [
     login: 'manager',
     async run({ page, capture, t }) {
       await openTask({ page, t }, 'Riverside office towers');
-      await pressButton(page, t('tasks:menu.open'));
-      await pressButton(page, t('tasks:menu.edit'));
+      await clickButton(page, t('tasks:menu.open'));
+      await clickButton(page, t('tasks:menu.edit'));
       await waitForText(page, t('tasks:form.leadTarget'));
       await capture();
     },
@@ -94,21 +88,21 @@ export default [
     name: 'account',
     login: 'prospector',
     async run({ page, capture, t, goOffline }) {
-      await pressButton(page, t('tasks:today.addAccount'));
+      await clickButton(page, t('tasks:today.addAccount'));
       await capture('empty');
-      await pressButton(page, t('tasks:account.save'));
+      await clickButton(page, t('tasks:account.save'));
       await capture('invalid');
       await page
         .getByLabel(t('tasks:account.company'), { exact: true })
         .fill('Huaxin Design Institute');
       await page.getByLabel(t('tasks:account.headcount')).fill('1,200');
-      await pressButton(page, t('tasks:account.placePin'));
+      await clickButton(page, t('tasks:account.placePin'));
       await pressMap(page, t('tasks:account.pinMapLabel'), [[0.5, 0.5]]);
       await capture('pin');
-      await pressButton(page, t('actions.done'));
+      await clickButton(page, t('actions.done'));
       await capture('filled');
       await goOffline();
-      await pressButton(page, t('tasks:account.save'));
+      await clickButton(page, t('tasks:account.save'));
       await waitForText(page, t('tasks:results.ownTitle'));
       await capture('queued');
     },

@@ -1,6 +1,7 @@
 // Today's tasks, the task list and Task detail.
 
-import { openTask, openTaskList, pressButton, scrollToText, waitForText } from '../taskSteps.js';
+import { clickButton, scrollToText, waitForText } from '../pageSteps.js';
+import { openTask, openTaskList } from '../taskSteps.js';
 
 const GROUPS = ['today', 'upcoming', 'past', 'accounts'];
 const TASK_DOCUMENT_PATH = encodeURIComponent('/documents/tasks/');
@@ -9,7 +10,7 @@ function createListScene(name, login, groups) {
   async function run(scene) {
     await openTaskList(scene);
     for (const group of groups) {
-      await pressButton(scene.page, scene.t(`tasks:list.groups.${group}`));
+      await clickButton(scene.page, scene.t(`tasks:list.groups.${group}`));
       await scene.captureLoaded(group);
     }
   }
@@ -23,7 +24,7 @@ export default [
     name: 'projectList',
     login: 'director',
     async run(scene) {
-      await pressButton(scene.page, scene.t('home:projectTasks'));
+      await clickButton(scene.page, scene.t('home:projectTasks'));
       await scene.captureLoaded();
     },
   },
@@ -35,10 +36,10 @@ export default [
       await waitForText(page, t('tasks:empty.today.title'));
       await openTaskList({ page, t });
       await stallBackend('runQuery');
-      await pressButton(page, t('tasks:list.groups.past'));
+      await clickButton(page, t('tasks:list.groups.past'));
       await capture('loading');
       await failBackend('runQuery');
-      await pressButton(page, t('tasks:list.groups.accounts'));
+      await clickButton(page, t('tasks:list.groups.accounts'));
       await waitForText(page, t('loadError.title'));
       await capture('error');
       await goOffline();
@@ -66,13 +67,13 @@ export default [
       await scene.captureLoaded('top');
       await scrollToText(page, t('tasks:detail.assignees'));
       await capture('assignees');
-      await pressButton(page, t('tasks:menu.open'));
+      await clickButton(page, t('tasks:menu.open'));
       await capture('menu');
-      await pressButton(page, t('tasks:menu.cancel.action'));
+      await clickButton(page, t('tasks:menu.cancel.action'));
       await capture('cancel');
-      await pressButton(page, t('tasks:menu.keepOpen'));
+      await clickButton(page, t('tasks:menu.keepOpen'));
       await goOffline();
-      await pressButton(page, t('tasks:menu.open'));
+      await clickButton(page, t('tasks:menu.open'));
       await capture('offline');
     },
   },
@@ -83,19 +84,19 @@ export default [
     async run(scene) {
       const { page, capture, t, stallBackend, restoreBackend, failBackend, goOffline } = scene;
       await openTaskList(scene);
-      await pressButton(page, t('tasks:list.groups.past'));
+      await clickButton(page, t('tasks:list.groups.past'));
       const rows = page.getByRole('button', { name: 'A/B' });
       await rows.nth(1).waitFor();
       await stallBackend(TASK_DOCUMENT_PATH);
       await rows.first().click();
       await capture('loading');
       await restoreBackend();
-      await pressButton(page, t('ui:back'));
+      await clickButton(page, t('ui:back'));
       await failBackend(TASK_DOCUMENT_PATH);
       await rows.nth(1).click();
       await waitForText(page, t('tasks:detail.missingTitle'));
       await capture('unavailable');
-      await pressButton(page, t('ui:back'));
+      await clickButton(page, t('ui:back'));
       await goOffline();
       await rows.nth(2).click();
       await capture('offline');

@@ -7,8 +7,7 @@ import {
 } from '../../../__tests__/support/fixtures.js';
 import { createLead } from '../../../__tests__/support/leadFixtures.js';
 import { createRoute } from '../../../__tests__/support/routeFixtures.js';
-import { clickButton, clickTab } from '../accountSteps.js';
-import { waitForText } from '../taskSteps.js';
+import { clickButton, clickTab, waitForText } from '../pageSteps.js';
 
 async function openTeam({ page, t }) {
   await clickTab(page, t('tabs.Profile'));

@@ -1,6 +1,6 @@
 // The Upload queue. Every write is rejected or stays offline, so the seed does not change.
 
-import { clickButton, clickTab } from '../accountSteps.js';
+import { clickButton, clickTab } from '../pageSteps.js';
 
 async function addDuplicateLead() {
   const { database, leads, queue } = window.footfall.services;
