@@ -32,7 +32,7 @@ export default [
       await openList({ page, t });
       await waitForCount({ page, t });
       await capture();
-      await clickButton(page, t('leadStatus.visited'));
+      await page.getByRole('button', { name: t('leadStatus.visited'), exact: true }).click();
       await capture('visited');
       await page.getByRole('searchbox').fill('nobody');
       await capture('no match');
