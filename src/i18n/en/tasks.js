@@ -144,6 +144,7 @@ export default {
       polygon: 'Tap the corners of the area in order.',
       moveVertex: 'Hold a corner to drag it.',
       circle: 'Tap the map to place the point.',
+      movePin: 'Tap elsewhere, or hold the pin to drag it.',
       vertexLimit: "That's the most corners an area can have.",
     },
     polygonSummary: 'An area with {{vertexCount}} corners',

@@ -28,8 +28,9 @@ export default function AreaEditor({ location, canDrawPolygon, onChange, onClose
 
   function getHintName() {
     if (isAtVertexLimit) return 'vertexLimit';
+    if (problem !== null) return shape;
     // Native maps start a drag only after a long press, which users do not discover.
-    return shape === 'polygon' && problem === null ? 'moveVertex' : shape;
+    return shape === 'polygon' ? 'moveVertex' : 'movePin';
   }
 
   function applyEdit(changes) {
