@@ -82,6 +82,7 @@ export default {
   menu: {
     open: 'Task actions',
     edit: 'Edit task',
+    editAccount: 'Edit account',
     duplicate: 'Duplicate for another day',
     needsUpload: 'Available once this major account has uploaded.',
     keepOpen: 'Keep it open',
@@ -152,6 +153,7 @@ export default {
   },
   account: {
     headline: 'New major <accent>account</accent>',
+    editHeadline: 'Edit major <accent>account</accent>',
     company: 'Company',
     companyPlaceholder: 'Company or organization',
     contact: 'Contact',

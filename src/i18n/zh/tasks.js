@@ -79,6 +79,7 @@ export default {
   menu: {
     open: '任务操作',
     edit: '编辑任务',
+    editAccount: '编辑大客户',
     duplicate: '复制到其他日期',
     needsUpload: '大客户上传后才能操作。',
     keepOpen: '暂不',
@@ -149,6 +150,7 @@ export default {
   },
   account: {
     headline: '添加<accent>大客户</accent>',
+    editHeadline: '编辑<accent>大客户</accent>',
     company: '单位',
     companyPlaceholder: '企业或机构名称',
     contact: '联系人',
