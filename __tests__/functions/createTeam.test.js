@@ -3,7 +3,7 @@ import { DAY_MS } from '../../domain/time.js';
 import { readDocument } from '../../functions/src/database.js';
 import { buildCallableError, updateFields } from '../support/accountFixtures.js';
 import { callFunction } from '../support/callFunction.js';
-import { createProject, createUser } from '../support/fixtures.js';
+import { createProject, createTeam, createUser } from '../support/fixtures.js';
 
 let project;
 let manager;
@@ -75,6 +75,26 @@ test('refuses a second team', async () => {
   await expect(callCreateTeam({ name: 'South Team' })).rejects.toMatchObject(
     buildCallableError('team:alreadyInTeam', { teamName: 'North Team' }),
   );
+});
+
+test.each(['North Team', ' north  TEAM '])('refuses %j when North Team exists', async (name) => {
+  await createTeam(project, { name: 'North Team' });
+
+  await expect(callCreateTeam({ name })).rejects.toMatchObject(
+    buildCallableError('team:nameTaken'),
+  );
+});
+
+test("accepts an archived team's name", async () => {
+  await createTeam(project, { name: 'North Team', archivedAt: Date.now() });
+
+  expect(await callCreateTeam()).toEqual({ teamId: expect.any(String) });
+});
+
+test("accepts the name of another project's team", async () => {
+  await createTeam(await createProject(), { name: 'North Team' });
+
+  expect(await callCreateTeam()).toEqual({ teamId: expect.any(String) });
 });
 
 test('refuses a project that was not granted', async () => {

@@ -2,9 +2,10 @@ import { AppError } from '../../../domain/appError.js';
 import { encodeDocument } from '../../../domain/documentCodec.js';
 import { createTeamSchema } from '../../../domain/team.js';
 import { defineCallable } from '../callable.js';
-import { getDatabase, readDocument, updateDocument } from '../database.js';
+import { getDatabase, readDocument, readDocuments, updateDocument } from '../database.js';
 import { generateInvite } from './invites.js';
 import { assertCanEnterTeam, getMembershipFields } from './membership.js';
+import { buildActiveTeamsQuery } from './teams.query.js';
 
 function assertProjectGranted(user, projectId) {
   if (user.role !== 'manager') {
@@ -12,6 +13,14 @@ function assertProjectGranted(user, projectId) {
   }
   if (!user.grantedProjectIds.includes(projectId)) {
     throw new AppError('team:projectNotGranted', 'projectId is not in grantedProjectIds');
+  }
+}
+
+/** Rankings and team pickers identify a team by its name alone. */
+async function assertNameUnused({ name, projectId }, transaction) {
+  const teams = await readDocuments(buildActiveTeamsQuery({ projectId }), transaction);
+  if (teams.some((team) => team.name.toLowerCase() === name.toLowerCase())) {
+    throw new AppError('team:nameTaken', 'An active team of projectId already has this name');
   }
 }
 
@@ -25,6 +34,7 @@ export const createTeam = defineCallable(
       const isRetry = manager.projectId === projectId && manager.teamName === name;
       if (isRetry) return { teamId: manager.teamId };
       assertCanEnterTeam(manager);
+      await assertNameUnused({ name, projectId }, transaction);
 
       const reference = getDatabase().collection('teams').doc();
       const team = {

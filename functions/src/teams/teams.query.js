@@ -2,6 +2,16 @@ export function buildTeamByInviteQuery({ inviteCode }) {
   return { collection: 'teams', filters: [['inviteCode', '==', inviteCode]], limit: 1 };
 }
 
+export function buildActiveTeamsQuery({ projectId }) {
+  return {
+    collection: 'teams',
+    filters: [
+      ['projectId', '==', projectId],
+      ['archivedAt', '==', null],
+    ],
+  };
+}
+
 export function buildTeamUsersQuery({ teamId, limit }) {
   return { collection: 'users', filters: [['teamId', '==', teamId]], limit };
 }
