@@ -35,6 +35,7 @@ export default function RemoveMemberSheet({ member, staff, onRemoved, onClose })
         <PressableField
           label={t('removal.recipient')}
           value={getLabel(recipient)}
+          hint={t('removal.recipientHint')}
           isDisabled={remove.isBusy}
           onPress={() => setIsPickerOpen(true)}
         />

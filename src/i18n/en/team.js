@@ -17,7 +17,7 @@ export default {
     codePlaceholder: '8 letters and digits',
     paste: 'Paste',
     findTeam: 'Find team',
-    askForNewInvite: 'Ask your manager for a new one.',
+    askForNewInvite: 'Check the code, or ask your manager for the current one.',
     foundHeadline: 'Is this your <accent>team</accent>?',
     invitedTo: "You're invited to",
     trackingNote: 'Your manager sees your route. It is recorded only on shift.',
@@ -74,8 +74,9 @@ export default {
   removal: {
     title: 'Remove {{name}}?',
     message:
-      'Their shift and access end, tasks assigned only to them are cancelled, and the invite code changes.',
+      'Their shift and access end, open tasks assigned only to them are cancelled, and the invite code changes.',
     recipient: 'Leads and major accounts go to',
+    recipientHint: "They can't be passed on later, so choose who will work them.",
     pickerTitle: 'Who takes over?',
     self: '{{name}} (you)',
     confirm: 'Remove',
@@ -108,6 +109,7 @@ export default {
     displayNameRequired: 'Enter your name first.',
     notManager: 'Only a manager can do this.',
     projectNotGranted: "You're no longer a manager of this project. Ask your administrator.",
+    nameTaken: 'This project already has a team with that name. Choose another.',
     memberNotInTeam: 'This person is no longer in your team.',
     recipientNotInTeam: 'That person has left the team. Choose someone else to take the leads.',
     teamNotEmpty:
