@@ -187,3 +187,11 @@ describe('after a restart offline', () => {
     expect(screen.queryByLabelText(/^Leads by day/)).toBeNull();
   });
 });
+
+test('the dates precede a long name, so that they are not cut off', async () => {
+  const user = await createMember(team, { displayName: 'Alexandria Featherstonehaugh' });
+
+  await openPerformance({ user });
+
+  expect(await screen.findByText(/^\w+ \d+ \w+ · Alexandria Feather/)).toBeOnTheScreen();
+});

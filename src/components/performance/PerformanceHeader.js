@@ -2,6 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 
+import { isLongName } from '../../../domain/longName.js';
 import { getPeriodRange } from '../../../domain/period.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useToday } from '../../hooks/useClock.js';
@@ -30,6 +31,11 @@ function usePeriodLabel(periodType) {
   ].join('–');
 }
 
+/** The overline is cut off at its end, so a long `name` follows the dates. */
+function formatOverline(name, periodLabel) {
+  return isLongName(name) ? `${periodLabel} · ${name}` : `${name} · ${periodLabel}`;
+}
+
 export default function PerformanceHeader({ periodType, rankingRows }) {
   const { t } = useTranslation();
   const { profile, project } = useSession();
@@ -45,7 +51,7 @@ export default function PerformanceHeader({ periodType, rankingRows }) {
   return (
     <>
       <ScreenHeader
-        overline={`${subjectNamesByRole[profile.role]} · ${periodLabel}`}
+        overline={formatOverline(subjectNamesByRole[profile.role], periodLabel)}
         title={t('tabs.Performance')}
         trailing={
           <IconButton
