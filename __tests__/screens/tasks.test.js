@@ -223,6 +223,40 @@ describe("a manager's Task detail", () => {
     expect(await screen.findByLabelText('0 of 8 leads')).toBeOnTheScreen();
   });
 
+  test('shows the leads that remain on an open task', async () => {
+    await openTaskAsManager(await createTask(manager, [prospector]));
+
+    expect(await screen.findByText('8 to go')).toBeOnTheScreen();
+  });
+
+  test.each(['cancelled', 'done'])('omits the remaining leads of a %s task', async (status) => {
+    await openTaskAsManager(await createTask(manager, [prospector], { status }));
+
+    await screen.findByText('0 of 8 leads');
+    expect(screen.queryByText('8 to go')).toBeNull();
+  });
+
+  test('omits the remaining leads of an open task of an earlier day', async () => {
+    const task = await createTaskOnDay(-1, 'Old town');
+    await renderApp({ user: manager });
+    await pressButton('All tasks');
+    await pressButton('Past');
+
+    await openTask(task.title);
+
+    await screen.findByText('0 of 8 leads');
+    expect(screen.queryByText('8 to go')).toBeNull();
+  });
+
+  test('says that a finished task reached its target', async () => {
+    const sourceTask = await createTask(manager, [prospector], { status: 'done', leadTarget: 1 });
+    await createLead(prospector, { sourceTask });
+
+    await openTaskAsManager(sourceTask);
+
+    expect(await screen.findByText('Target reached')).toBeOnTheScreen();
+  });
+
   test('counts a visit as soon as the ERP reports it', async () => {
     const sourceTask = await createTaskOnDay(-1, 'Old town');
     const lead = await createCountedLead(prospector, { sourceTask });

@@ -78,6 +78,14 @@ export default [
     },
   },
   {
+    name: 'cancelled',
+    login: 'prospector',
+    async run(scene) {
+      await openTask(scene, 'Park run finish line', 'past');
+      await scene.captureLoaded();
+    },
+  },
+  {
     name: 'detailStates',
     login: 'manager',
     // A past task is not among the stored ones, so its detail needs the server.

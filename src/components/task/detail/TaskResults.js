@@ -3,8 +3,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getTaskDayGroup } from '../../../../domain/task.js';
 import { calculateQualifiedPercent, calculateTeamTarget } from '../../../../domain/taskResults.js';
 import { useTheme } from '../../../context/ThemeContext.js';
+import { useToday } from '../../../hooks/useClock.js';
 import { useStyles } from '../../../hooks/useStyles.js';
 import { useOwnTaskResults, useTeamTaskResults } from '../../../hooks/useTaskResults.js';
 import { preventLineBreaks } from '../../../utils/preventLineBreaks.js';
@@ -17,10 +19,13 @@ import Skeleton from '../../ui/Skeleton.js';
 import StatRow from '../../ui/StatRow.js';
 import { LeadProgressBar } from '../TaskRow.js';
 
-function ResultsCard({ results, target }) {
+function ResultsCard({ task, results, target }) {
   const { t } = useTranslation('tasks');
   const styles = useStyles(createStyles);
+  const today = useToday();
   const { leadCount, visitCount, signingCount } = results;
+  // An assignee can add leads to an open task until the end of its last day.
+  const canReceiveLeads = task.status === 'open' && getTaskDayGroup(task, today) !== 'past';
   const remainingCount = target - leadCount;
   const qualifiedShare = leadCount === 0 ? UNKNOWN_VALUE : `${calculateQualifiedPercent(results)}%`;
 
@@ -39,11 +44,16 @@ function ResultsCard({ results, target }) {
           <LeadProgressBar leadCount={leadCount} target={target} />
           <View style={styles.progressLabels}>
             <AppText variant="label">{t('leadProgress', { leadCount, target })}</AppText>
-            <AppText variant="label" color={remainingCount > 0 ? 'textSecondary' : 'success'}>
-              {t(remainingCount > 0 ? 'results.remaining' : 'results.targetReached', {
-                remainingCount,
-              })}
-            </AppText>
+            {remainingCount <= 0 ? (
+              <AppText variant="label" color="success">
+                {t('results.targetReached')}
+              </AppText>
+            ) : null}
+            {remainingCount > 0 && canReceiveLeads ? (
+              <AppText variant="label" color="textSecondary">
+                {t('results.remaining', { remainingCount })}
+              </AppText>
+            ) : null}
           </View>
         </View>
       ) : null}
@@ -58,7 +68,7 @@ export function OwnTaskResults({ task }) {
   return (
     <>
       <SectionHeader title={t('results.ownTitle')} />
-      <ResultsCard results={getResults(task.id)} target={task.leadTarget} />
+      <ResultsCard task={task} results={getResults(task.id)} target={task.leadTarget} />
     </>
   );
 }
@@ -69,7 +79,8 @@ export function TeamTaskResults({ task }) {
   const { results, error, retry } = useTeamTaskResults(task);
 
   function renderResults() {
-    if (results) return <ResultsCard results={results} target={calculateTeamTarget(task)} />;
+    if (results)
+      return <ResultsCard task={task} results={results} target={calculateTeamTarget(task)} />;
     if (error) return <LoadError isCompact error={error} onRetry={retry} />;
     return <Skeleton height={120} radius={radii.card} />;
   }
