@@ -2,11 +2,17 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { listTaskExtentPoints } from '../../domain/task.js';
 
-/** Moves the Live map to the team, member or spots that were just chosen. New points never do. */
-export function useLiveMapCamera({ activity, suggestions, teamId, params }) {
+/**
+ * Moves the Live map to the team, member, task or spots that were just chosen. The first fit can
+ * use cached routes, so it is repeated once when they sync, unless a selection or `cancelRefit`
+ * comes first. Later points never move the camera.
+ */
+export function useLiveMapCamera({ activity, suggestions, teamId, selectedTask, params }) {
   const mapRef = useRef(null);
-  const { isReady } = activity;
+  const isRefitPendingRef = useRef(true);
+  const { isReady, areRoutesSynced } = activity;
   const { isShown: areSpotsShown, spots, selectedSpot } = suggestions;
+  const hasSelection = Boolean(params?.userId || params?.taskId) || areSpotsShown;
 
   function listRoutePoints(userId) {
     return activity.getRoutesByUserId()[userId]?.legs.flat() ?? [];
@@ -20,22 +26,36 @@ export function useLiveMapCamera({ activity, suggestions, teamId, params }) {
     );
   }
 
+  function cancelRefit() {
+    isRefitPendingRef.current = false;
+  }
+
   const showTeam = useEffectEvent(fitToTeam);
   useEffect(() => {
     if (isReady) showTeam();
   }, [isReady, teamId]);
 
-  const showMember = useEffectEvent((userId) =>
-    mapRef.current.fitToPoints(listRoutePoints(userId)),
-  );
   useEffect(() => {
-    if (isReady && params?.userId) showMember(params.userId);
-  }, [isReady, params]);
+    if (hasSelection) cancelRefit();
+    if (!isReady || !areRoutesSynced || !isRefitPendingRef.current) return;
+    isRefitPendingRef.current = false;
+    showTeam();
+  }, [isReady, areRoutesSynced, hasSelection]);
+
+  const showSelection = useEffectEvent(() => {
+    const routePoints = listRoutePoints(params?.userId);
+    if (routePoints.length > 0) mapRef.current.fitToPoints(routePoints);
+    else if (selectedTask !== null) mapRef.current.fitToPoints(listTaskExtentPoints(selectedTask));
+  });
+  // Each navigation creates a new `params` object, so repeating a selection moves the camera again.
+  useEffect(() => {
+    if (isReady) showSelection();
+  }, [isReady, params, selectedTask?.id]);
 
   useEffect(() => {
     if (selectedSpot !== null) mapRef.current.centerOn(selectedSpot);
     else if (areSpotsShown) mapRef.current.fitToPoints(spots);
   }, [areSpotsShown, spots, selectedSpot]);
 
-  return { mapRef, fitToTeam };
+  return { mapRef, fitToTeam, cancelRefit };
 }

@@ -39,8 +39,14 @@ export function useMapOverlays({ scope, isPaused }) {
     setIsHeatRequested(false);
   }
 
+  function closeOverlays() {
+    closeSpots();
+    closeHeat();
+  }
+
   return {
     isHeatOnly,
+    closeOverlays,
     heat: {
       ...heat,
       isShown: isHeatShown,

@@ -56,6 +56,7 @@ export function useTeamActivity({ teamId, isPaused }) {
     checkIns: useMemo(() => filterByTeam(checkIns, teamId), [checkIns, teamId]),
     getRoutesByUserId,
     isReady,
+    areRoutesSynced: routeStatus.isSynced,
     isReconnecting: isReady && statuses.some((status) => status.isReconnecting || status.error),
     error,
     retry: () => statuses.forEach((status) => status.retry()),

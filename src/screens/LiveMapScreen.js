@@ -1,7 +1,7 @@
 // Today's routes, tasks and check-ins for a manager or director, with lead heat and suggested
-// spots. The route params `teamId` and `userId` hold the selected team and member.
+// spots. The route params `teamId`, `userId` and `taskId` hold the selected team, member and task.
 
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getScope } from '../../domain/scope.js';
@@ -28,14 +28,30 @@ export default function LiveMapScreen({ navigation, route: { params } }) {
   const teamId = profile.teamId ?? params?.teamId ?? null;
 
   const activity = useTeamActivity({ teamId, isPaused });
-  const { heat, suggestions, isHeatOnly } = useMapOverlays({
+  const { heat, suggestions, isHeatOnly, closeOverlays } = useMapOverlays({
     scope: { ...getScope(profile), teamId },
     isPaused,
   });
-  const { mapRef, fitToTeam } = useLiveMapCamera({ activity, suggestions, teamId, params });
+  const selectedTask = activity.tasks.find(({ id }) => id === params?.taskId) ?? null;
+  const { mapRef, fitToTeam, cancelRefit } = useLiveMapCamera({
+    activity,
+    suggestions,
+    teamId,
+    selectedTask,
+    params,
+  });
   const selectedMember = activity.members.find(({ id }) => id === params?.userId) ?? null;
-  const selectMember = useCallback((userId) => navigation.setParams({ userId }), [navigation]);
+  const selectMember = useCallback(
+    (userId) => navigation.setParams({ userId, taskId: null }),
+    [navigation],
+  );
   const isTeamShown = activity.isReady && (!isHeatOnly || selectedMember !== null);
+
+  // Both overlays hide task areas.
+  const revealTaskAreas = useEffectEvent(closeOverlays);
+  useEffect(() => {
+    if (params?.taskId) revealTaskAreas();
+  }, [params]);
 
   function toggleHeat() {
     if (!heat.isShown) selectMember(null);
@@ -54,7 +70,13 @@ export default function LiveMapScreen({ navigation, route: { params } }) {
 
   return (
     <View style={styles.screen}>
-      <AppMap ref={mapRef} padding={padding} onRegionChange={setRegion} testID="live-map">
+      <AppMap
+        ref={mapRef}
+        padding={padding}
+        onGestureStart={cancelRefit}
+        onRegionChange={setRegion}
+        testID="live-map"
+      >
         {heat.isShown && region !== null ? (
           <HeatLayer points={heat.points} region={region} />
         ) : null}
@@ -62,6 +84,7 @@ export default function LiveMapScreen({ navigation, route: { params } }) {
           <TeamLayers
             activity={activity}
             selectedMember={selectedMember}
+            selectedTask={selectedTask}
             isDimmed={suggestions.isShown && selectedMember === null}
             hasTaskAreas={!heat.isShown}
             onSelectMember={selectMember}
@@ -82,7 +105,7 @@ export default function LiveMapScreen({ navigation, route: { params } }) {
         teamId={teamId}
         heat={heat}
         areSpotsShown={suggestions.isShown}
-        onSelectTeam={(id) => navigation.setParams({ teamId: id, userId: null })}
+        onSelectTeam={(id) => navigation.setParams({ teamId: id, userId: null, taskId: null })}
         onToggleHeat={toggleHeat}
         onToggleSpots={toggleSpots}
         onFitToTeam={fitToTeam}

@@ -29,7 +29,8 @@ export default function TaskDetailScreen({ navigation, route }) {
   const isOpenToday = task.status === 'open' && getTaskDayGroup(task, today) === 'today';
 
   function openMap(userId) {
-    navigation.popTo('Tabs', { screen: 'Map', params: { teamId: task.teamId, userId } });
+    const params = { teamId: task.teamId, taskId: task.id, userId };
+    navigation.popTo('Tabs', { screen: 'Map', params });
   }
 
   function renderFooter() {

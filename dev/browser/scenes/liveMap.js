@@ -2,6 +2,7 @@
 
 import { clickButton, clickTab, waitForText } from '../pageSteps.js';
 import { createEmptyTeamManager } from '../supervisorSteps.js';
+import { openTask } from '../taskSteps.js';
 
 function openMapTab({ page, t }) {
   return clickTab(page, t('tabs.Map'));
@@ -32,6 +33,16 @@ export default [
       await goOffline();
       await waitForText(page, t('map:reconnecting.title'));
       await capture('reconnecting');
+    },
+  },
+  {
+    name: 'task',
+    login: 'manager',
+    async run(scene) {
+      await openTask(scene, 'Riverside office towers');
+      await clickButton(scene.page, scene.t('tasks:detail.openMap'));
+      await scene.page.getByTestId('live-map').waitFor();
+      await scene.captureLoaded();
     },
   },
   {

@@ -19,8 +19,8 @@ const REDUCED_MOTION_DURATION_MS = 1;
 /**
  * Opens on `initialPoints`, or on the project when there are none, and fills its parent unless
  * `style` gives it a height. `padding` is the part that other views cover. `onRegionChange`
- * receives `{ lat, lng, latDelta, lngDelta }` when the camera stops. `ref` has
- * `fitToPoints(points)` and `centerOn(point)`.
+ * receives `{ lat, lng, latDelta, lngDelta }` when the camera stops. `onGestureStart` is called
+ * when the user touches the map. `ref` has `fitToPoints(points)` and `centerOn(point)`.
  */
 export default function AppMap({
   ref,
@@ -28,6 +28,7 @@ export default function AppMap({
   isInteractive = true,
   padding,
   onPress,
+  onGestureStart,
   onRegionChange,
   accessibilityLabel,
   testID = 'map',
@@ -84,6 +85,12 @@ export default function AppMap({
     onRegionChange?.(region);
   }
 
+  // Apple Maps does not report `isGesture`, so the container observes touches without claiming them.
+  function observeTouch() {
+    onGestureStart?.();
+    return false;
+  }
+
   useImperativeHandle(ref, () => ({
     fitToPoints(points) {
       if (points.length === 0) return;
@@ -97,7 +104,10 @@ export default function AppMap({
   }));
 
   return (
-    <View style={[styles.container, !isInteractive && styles.inert, style]}>
+    <View
+      style={[styles.container, !isInteractive && styles.inert, style]}
+      onStartShouldSetResponderCapture={observeTouch}
+    >
       <MapZoomContext value={zoomLevel}>
         <MapView
           ref={mapRef}

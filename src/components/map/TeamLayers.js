@@ -28,6 +28,7 @@ function MemberGapLabels({ members, selectedMember, checkIns }) {
 export default function TeamLayers({
   activity: { members, tasks, checkIns },
   selectedMember,
+  selectedTask,
   isDimmed,
   hasTaskAreas,
   onSelectMember,
@@ -48,7 +49,14 @@ export default function TeamLayers({
   return (
     <>
       {hasTaskAreas && !isDimmed
-        ? shownTasks.map((task) => <TaskAreaLayer key={task.id} isMuted task={task} color="info" />)
+        ? shownTasks.map((task) => (
+            <TaskAreaLayer
+              key={task.id}
+              task={task}
+              color={task === selectedTask ? 'accent' : 'info'}
+              isMuted={task !== selectedTask}
+            />
+          ))
         : null}
       {members.map((member) => (
         <MemberLayer
