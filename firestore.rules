@@ -146,6 +146,14 @@ service cloud.firestore {
 
     // Tasks
 
+    // A major account and its task both store the name and the position.
+    function matchesOpenTask(account, task) {
+      return task.status == 'open'
+        && task.title == account.companyName
+        && task.pointLat == account.lat
+        && task.pointLng == account.lng;
+    }
+
     match /tasks/{taskId} {
       function hasValidLocation(task) {
         return task.area == null
@@ -206,6 +214,12 @@ service cloud.firestore {
           : ['status', 'updatedAt'];
       }
 
+      function isMajorAccountEdit(task) {
+        return task.type == 'major_account'
+          && changesOnly(['title', 'pointLat', 'pointLng', 'updatedAt'])
+          && matchesOpenTask(getDataAfter('majorAccounts', taskId), task);
+      }
+
       allow get: if isMissingForMember();
       allow read: if isSupervisor(resource.data)
         || (isInProject(resource.data.projectId) && request.auth.uid in resource.data.assigneeIds);
@@ -213,7 +227,8 @@ service cloud.firestore {
         && request.resource.data.status == 'open'
         && (isManagerAssignment(request.resource.data) || isOwnMajorAccount(request.resource.data));
       allow update: if isValidTask(request.resource.data)
-        && changesOnly(getEditableFields(resource.data));
+        && (changesOnly(getEditableFields(resource.data))
+          || isMajorAccountEdit(request.resource.data));
     }
 
     match /majorAccounts/{taskId} {
@@ -238,6 +253,9 @@ service cloud.firestore {
       allow create: if isValidMajorAccount(request.resource.data)
         && isCreatedInCommit('tasks', taskId)
         && getDataAfter('tasks', taskId).type == 'major_account';
+      allow update: if isValidMajorAccount(request.resource.data)
+        && changesOnly(['companyName', 'contact', 'headcount', 'address', 'lat', 'lng', 'notes'])
+        && matchesOpenTask(request.resource.data, getDataAfter('tasks', taskId));
     }
 
     match /checkIns/{checkInId} {

@@ -47,18 +47,38 @@ export const majorAccountSchema = z.object({
   notes: createTextSchema(2000, 'tasks:validation.notesTooLong'),
 });
 
+/** Returns the form values of a stored account, as input for `majorAccountSchema`. */
+export function getMajorAccountValues(majorAccount) {
+  const { companyName, headcount, lat, lng, address, contact, notes } = majorAccount;
+  return {
+    companyName,
+    headcount: String(headcount),
+    point: { lat, lng },
+    address,
+    contact,
+    notes,
+  };
+}
+
+/** Splits the output of `majorAccountSchema` into the editable fields of the two documents. */
+export function toMajorAccountFields({ point, ...details }) {
+  return {
+    taskFields: { title: details.companyName, pointLat: point.lat, pointLng: point.lng },
+    accountFields: { ...point, ...details },
+  };
+}
+
 /** Returns `{ task, majorAccount }` for the output of `majorAccountSchema`. Both have the ID `id`. */
-export function buildMajorAccount({ id, creator, createdAt, point, ...details }) {
+export function buildMajorAccount({ id, creator, createdAt, ...values }) {
+  const { taskFields, accountFields } = toMajorAccountFields(values);
   const task = buildTask({
+    ...taskFields,
     id,
     creator,
     createdAt,
     type: 'major_account',
     mode: 'checkin',
-    title: details.companyName,
     area: null,
-    pointLat: point.lat,
-    pointLng: point.lng,
     radiusM: DEFAULT_RADIUS_M,
     startAt: createdAt,
     endAt: createdAt + ACCOUNT_DURATION_MS,
@@ -69,6 +89,6 @@ export function buildMajorAccount({ id, creator, createdAt, point, ...details })
   const { projectId, teamId, createdBy } = task;
   return {
     task,
-    majorAccount: { id, taskId: id, projectId, teamId, createdBy, createdAt, ...point, ...details },
+    majorAccount: { id, taskId: id, projectId, teamId, createdBy, createdAt, ...accountFields },
   };
 }

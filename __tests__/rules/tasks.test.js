@@ -103,7 +103,7 @@ describe('updating an assigned task', () => {
   });
 });
 
-// majorAccounts.test.js covers the creation of this type.
+// majorAccounts.test.js covers creating and editing this type.
 describe('updating a major-account task', () => {
   test.each(buildActorCases(['owner']))('%s: update of status by %s', async (expected, actorId) => {
     const { id } = await seedDocument('tasks', buildTestMajorAccountTask('owner'));

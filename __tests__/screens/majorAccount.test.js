@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../domain/time.js';
-import { PROJECT_CENTER, createStaffedProject } from '../support/fixtures.js';
+import { readDocument } from '../../functions/src/database.js';
+import { PROJECT_CENTER, createStaffedProject, saveDocument } from '../support/fixtures.js';
 import { dragMarker } from '../support/mapSteps.js';
 import { waitForEmptyQueue } from '../support/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
@@ -107,4 +108,97 @@ test('a major account is shown to the manager with its details, read-only', asyn
 
   expect(await screen.findByText('Ms Qian, HR')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Task actions' })).toBeNull();
+});
+
+test('a major account cannot be edited until it has uploaded', async () => {
+  const { services } = await renderApp({ user: prospector });
+  await services.queue.stop();
+  await fillAccount();
+  await placePin();
+  await pressButton('Save account');
+
+  await pressButton('Task actions');
+
+  expect(
+    await screen.findByText('Available once this major account has uploaded.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Edit account' })).toBeDisabled();
+});
+
+test('Home shows the new name of an account that was edited right after its upload', async () => {
+  await renderApp({ user: prospector });
+  await fillAccount();
+  await placePin();
+  await pressButton('Save account');
+  await pressButton('Task actions');
+  await pressButton('Edit account');
+  await fillField('Company', '仁济医院');
+  await pressButton('Save changes');
+  await screen.findByRole('heading', { name: '仁济医院' });
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: /仁济医院/ })).toBeOnTheScreen();
+});
+
+describe('editing a major account', () => {
+  let task;
+  let device;
+
+  beforeEach(async () => {
+    task = await createMajorAccount(prospector);
+    ({ device } = await renderApp({ user: prospector }));
+    await openTask(task.title);
+    await pressButton('Task actions');
+    await pressButton('Edit account');
+  });
+
+  test('changes only the edited field', async () => {
+    const storedAccount = await readDocument(`majorAccounts/${task.id}`);
+    await fillField('Headcount', '1,200');
+
+    await pressButton('Save changes');
+
+    await screen.findByText('1,200');
+    expect(await readDocument(`majorAccounts/${task.id}`)).toEqual({
+      ...storedAccount,
+      headcount: 1200,
+    });
+    expect(await readDocument(`tasks/${task.id}`)).toEqual({
+      ...task,
+      updatedAt: expect.any(Number),
+    });
+  });
+
+  test('moves the check-in point with the pin', async () => {
+    await pressButton('Move the pin');
+    await pressMap('Company location map', moveNorth(PROJECT_CENTER, 1000));
+    await pressButton('Done');
+
+    await pressButton('Save changes');
+
+    await screen.findByRole('heading', { name: task.title });
+    const { lat, lng } = await readDocument(`majorAccounts/${task.id}`);
+    expect(lat).toBeGreaterThan(moveNorth(PROJECT_CENTER, 400).lat);
+    expect(await readDocument(`tasks/${task.id}`)).toMatchObject({ pointLat: lat, pointLng: lng });
+  });
+
+  test('cannot be saved offline, and gives the reason', async () => {
+    await screen.findByLabelText('Company');
+
+    device.network.setIsOnline(false);
+
+    expect(await screen.findByText('This needs a connection.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
+  });
+
+  test('keeps the input when the account was finished meanwhile', async () => {
+    await fillField('Company', 'Haitong Cloud');
+    await saveDocument('tasks', { ...task, status: 'done' });
+
+    await pressButton('Save changes');
+
+    await screen.findByText('This task has already been finished or cancelled.');
+    expect(screen.getByLabelText('Company')).toHaveDisplayValue('Haitong Cloud');
+  });
 });

@@ -9,7 +9,7 @@ import {
 import { waitForEmptyQueue } from '../support/queueSteps.js';
 import { startShift } from '../support/shiftSteps.js';
 import { startServices } from '../support/startServices.js';
-import { createMajorAccount } from '../support/taskFixtures.js';
+import { MAJOR_ACCOUNT_VALUES, createMajorAccount } from '../support/taskFixtures.js';
 
 const DENIAL = { code: 'permission-denied' };
 
@@ -40,6 +40,15 @@ describe.each(['colleague', 'manager'])('a %s who received the account', (userKe
     const account = await services.database.fetchDocument('majorAccounts', task.id);
 
     expect(account.contact).toBe('Ms Qian, HR');
+  });
+
+  test('can edit it', async () => {
+    await services.tasks.updateMajorAccount(task.id, {
+      ...MAJOR_ACCOUNT_VALUES,
+      companyName: 'Haitong Cloud',
+    });
+
+    expect(await readDocument(`tasks/${task.id}`)).toMatchObject({ title: 'Haitong Cloud' });
   });
 
   test('can finish it', async () => {

@@ -27,10 +27,10 @@ export function useTask(taskId) {
 
 /** Returns the `majorAccount` of `taskId`. It is available offline while queued or once opened. */
 export function useMajorAccount(taskId) {
-  const { data, error, retry } = useLiveQuery(
+  const { data, isLoading, error, retry } = useLiveQuery(
     { collection: 'majorAccounts', id: taskId },
     { isPersisted: true },
   );
   const item = useQueuedItems(['majorAccount']).find(({ documentId }) => documentId === taskId);
-  return { majorAccount: data ?? item?.payload.majorAccount ?? null, error, retry };
+  return { majorAccount: data ?? item?.payload.majorAccount ?? null, isLoading, error, retry };
 }

@@ -30,7 +30,8 @@ export function useCloseTask(taskId) {
   return useTaskWrite(useServices().tasks.closeTask, taskId);
 }
 
-/** `run(values)` queues a major account. */
-export function useAddMajorAccount() {
-  return useTaskWrite(useServices().tasks.addMajorAccount);
+/** `run(values)` updates the major account `taskId`, or queues a new one when it is undefined. */
+export function useSaveMajorAccount(taskId) {
+  const { addMajorAccount, updateMajorAccount } = useServices().tasks;
+  return useTaskWrite(taskId === undefined ? addMajorAccount : updateMajorAccount, taskId);
 }

@@ -1,8 +1,8 @@
-// A major account goes through the upload queue. Every other task write needs the server, and
+// A new major account goes through the upload queue. Every other task write needs the server, and
 // reads the task first, so that repeating it after a lost response changes nothing twice.
 
 import { AppError } from '../../domain/appError.js';
-import { buildMajorAccount } from '../../domain/majorAccount.js';
+import { buildMajorAccount, toMajorAccountFields } from '../../domain/majorAccount.js';
 import { buildTask } from '../../domain/task.js';
 import {
   buildQualifiedTaskLeadsQuery,
@@ -48,6 +48,16 @@ export function createTasksService({ device: { clock }, database, queue, session
     addMajorAccount(id, values) {
       const payload = buildMajorAccount({ ...values, ...getCreationFields(id) });
       return queue.enqueue([{ type: 'majorAccount', documentId: id, payload }]);
+    },
+
+    /** Updates the account `id` and its task atomically. `values` are as for `addMajorAccount`. */
+    updateMajorAccount(id, values) {
+      const { taskFields, accountFields } = toMajorAccountFields(values);
+      return database.runTransaction('tasks', id, (writer, task) => {
+        assertTaskOpen(task);
+        writer.update('tasks', { ...taskFields, id, updatedAt: clock.now() });
+        writer.update('majorAccounts', { ...accountFields, id });
+      });
     },
 
     /** Returns the whole team's counts. Only a manager or a director may read them. */

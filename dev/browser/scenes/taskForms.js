@@ -107,4 +107,20 @@ export default [
       await capture('queued');
     },
   },
+  {
+    name: 'editAccount',
+    login: 'prospector',
+    async run({ page, capture, t, goOffline }) {
+      await openTask({ page, t }, 'Haitong Software', 'accounts');
+      await clickButton(page, t('tasks:menu.open'));
+      await capture('menu');
+      await clickButton(page, t('tasks:menu.editAccount'));
+      await waitForText(page, t('tasks:form.saveChanges'));
+      await capture('form');
+      await goOffline();
+      await waitForText(page, t('needsConnection'));
+      await page.getByLabel(t('tasks:account.notes')).last().scrollIntoViewIfNeeded();
+      await capture('offline');
+    },
+  },
 ];

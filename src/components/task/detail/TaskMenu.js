@@ -57,6 +57,10 @@ export default function TaskMenu({ task }) {
     const onPress = () => navigation.navigate('TaskAssign', { taskId: task.id });
     items.push({ label: t('menu.edit'), icon: 'create-outline', onPress });
   }
+  if (isMajorAccount(task) && canChange) {
+    const onPress = () => navigation.navigate('MajorAccount', { taskId: task.id });
+    items.push({ label: t('menu.editAccount'), icon: 'create-outline', onPress });
+  }
   if (canAssign) {
     const onPress = () => navigation.navigate('TaskAssign', { sourceTaskId: task.id });
     items.push({ label: t('menu.duplicate'), icon: 'copy-outline', onPress });
