@@ -8,6 +8,7 @@ import { LIGHT_THEME } from '../../src/theme/themes.js';
 import {
   PROJECT_CENTER,
   createDirector,
+  createMember,
   createStaffedProject,
   createTeam,
 } from '../support/fixtures.js';
@@ -20,11 +21,12 @@ import { openTask } from '../support/taskSteps.js';
 import { pressButton, pressControl } from '../support/userSteps.js';
 
 let project;
+let team;
 let manager;
 let prospector;
 
 beforeEach(async () => {
-  ({ project, manager, prospector } = await createStaffedProject());
+  ({ project, team, manager, prospector } = await createStaffedProject());
 });
 
 function isPointVisible(point) {
@@ -96,11 +98,12 @@ describe('opened on cached routes', () => {
   });
 
   test('keeps the camera when the routes sync a second time', async () => {
-    await savePoints(shift, walk.slice(CACHED_POINT_COUNT, 8));
+    const syncedPoints = walk.slice(0, 8);
+    await savePoints(shift, syncedPoints.slice(CACHED_POINT_COUNT));
     await pressControl('tab', 'Map');
-    await waitFor(() => expect(isPointVisible(walk[7])).toBe(true));
+    await waitFor(() => expect(isPointVisible(syncedPoints.at(-1))).toBe(true));
     await pressControl('tab', 'Leads');
-    await savePoints(shift, walk.slice(8));
+    await savePoints(shift, walk.slice(syncedPoints.length));
 
     await pressControl('tab', 'Map');
 
@@ -155,6 +158,18 @@ describe('opened from Task detail', () => {
     await openTaskOnMap('Project tasks');
 
     await screen.findByText('East Team · 1 on shift');
+    await waitFor(() => expect(isPointVisible(TASK_POINT)).toBe(true));
+  });
+
+  test('shows the task for an assignee who has no route', async () => {
+    const assignee = await createMember(team, { displayName: 'Zhang Wei' });
+    await createTask(manager, [assignee], { title: 'Far gate', pointLat: TASK_POINT.lat });
+    await renderApp({ user: manager });
+    await pressButton('All tasks');
+    await openTask('Far gate');
+
+    await pressButton(/Zhang Wei/);
+
     await waitFor(() => expect(isPointVisible(TASK_POINT)).toBe(true));
   });
 

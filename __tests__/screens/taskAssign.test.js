@@ -71,6 +71,16 @@ describe('a new task', () => {
     expect(screen.queryByText('Place a point on the map.')).not.toBeOnTheScreen();
   });
 
+  test('says how to move the pin once it is placed', async () => {
+    await renderApp({ user: manager });
+    await drawArea(/^Check-in/, []);
+    await screen.findByText('Tap the map to place the point.');
+
+    await pressMap('Task area map', SOUTHWEST);
+
+    expect(await screen.findByText('Tap elsewhere, or hold the pin to drag it.')).toBeOnTheScreen();
+  });
+
   test('saves a hand-drawn polygon', async () => {
     await renderApp({ user: manager });
     await drawArea(/^Route/, [SOUTHWEST, SOUTHEAST, NORTHEAST]);
