@@ -1,4 +1,4 @@
-// Turns a lead that was rejected as a duplicate into follow-ups of the existing lead.
+// Turns a duplicate lead into follow-ups of the existing lead.
 
 import { noteSchema } from './followUp.js';
 

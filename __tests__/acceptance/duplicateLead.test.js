@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createMember, createStaffedProject } from '../support/fixtures.js';
 import { createLead, readProjectLeads } from '../support/leadFixtures.js';
 import { fillLeadForm, openAddLead, submitLeadForm } from '../support/leadSteps.js';
-import { addLead, uploadQueue } from '../support/queueSteps.js';
+import { addLead, uploadQueue, waitForEmptyQueue } from '../support/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { fillField, pressButton } from '../support/userSteps.js';
 
@@ -51,6 +51,42 @@ test('typed values are still there after a look at the existing lead', async () 
   await pressButton('Back');
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Ms Chen');
+});
+
+describe('notes typed for a duplicate', () => {
+  beforeEach(async () => {
+    await fillField('Notes', 'Wants a south-facing flat');
+    await fillField('Phone', PHONE);
+  });
+
+  test('become a follow-up of the existing lead', async () => {
+    await fillField('Name', 'Ms Chen');
+
+    await pressButton('Add my notes to this lead');
+
+    await screen.findByText("Li Na's lead");
+    await waitForEmptyQueue(services);
+    expect(await screen.findByRole('listitem', { name: /south-facing/ })).toHaveTextContent(
+      /Also met this customer: Ms Chen, intention B/,
+    );
+    expect(await readProjectLeads(project)).toHaveLength(1);
+  });
+
+  test('can be added without a name', async () => {
+    await pressButton('Add my notes to this lead');
+
+    expect(await screen.findByRole('listitem', { name: /south-facing/ })).toBeOnTheScreen();
+  });
+
+  test('stay in the form when storage fails', async () => {
+    await screen.findByText('Already a lead on this project');
+    jest.spyOn(device.storage, 'multiSet').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+    await pressButton('Add my notes to this lead');
+
+    expect(await screen.findByText(/couldn't be saved on your phone/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Wants a south-facing flat')).toBeOnTheScreen();
+  });
 });
 
 test('a queued lead counts as a duplicate offline', async () => {

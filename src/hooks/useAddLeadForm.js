@@ -6,18 +6,23 @@ import { addLeadSchema } from '../../domain/leadForm.js';
 import { normalizePhone } from '../../domain/phone.js';
 import { useDevice } from '../context/DeviceContext.js';
 import { useServices } from '../context/ServicesContext.js';
+import { useSession } from '../context/SessionContext.js';
 import { useAction } from './useAction.js';
 import { useDuplicateCheck } from './useDuplicateCheck.js';
 
 const DEFAULT_VALUES = { phone: '', name: '', intention: 'B', notes: '' };
 
-/** `sourceTask` and `sourcePoint` are saved as they are at the moment of the tap. */
+/**
+ * `save` stores `sourceTask` and `sourcePoint` as they are at the moment of the tap. `merge` adds
+ * the values to `duplicateCheck.existingLead` instead. Either one sets `savedLeadId`.
+ */
 export function useAddLeadForm({ sourceTask, sourcePoint }) {
-  const { database, leads } = useServices();
-  const { haptics } = useDevice();
+  const { database, leadMerge, leads } = useServices();
+  const { clock, haptics } = useDevice();
+  const { userId } = useSession();
   const [leadId] = useState(database.createId);
-  const [isSaved, setIsSaved] = useState(false);
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const [savedLeadId, setSavedLeadId] = useState(null);
+  const { control, formState, getValues, handleSubmit, setFocus, setValue } = useForm({
     resolver: zodResolver(addLeadSchema),
     defaultValues: DEFAULT_VALUES,
   });
@@ -28,12 +33,33 @@ export function useAddLeadForm({ sourceTask, sourcePoint }) {
     handleSubmit(async (values) => {
       await leads.addLead({ ...values, id: leadId, sourceTask, sourcePoint });
       haptics.playSuccess();
-      setIsSaved(true);
+      setSavedLeadId(leadId);
     }),
   );
 
+  const { existingLead } = duplicateCheck;
+  const submitMerge = handleSubmit(async (values) => {
+    const duplicateLead = { ...values, id: leadId, ownerId: userId, createdAt: clock.now() };
+    await leadMerge.addMergedFollowUps({ duplicateLead, followUps: [], existingLead });
+    haptics.playSuccess();
+    setSavedLeadId(existingLead.id);
+  });
+  const merge = useAction(() => {
+    if (getValues('name').trim() === '') setValue('name', existingLead.name);
+    return submitMerge();
+  });
+
   const { name: hasName, notes: hasNotes } = formState.dirtyFields;
   const hasNewPhone = phoneText !== '' && duplicateCheck.status !== 'duplicate';
-  const hasUnsavedChanges = !isSaved && Boolean(hasName || hasNotes || hasNewPhone);
-  return { leadId, control, setFocus, duplicateCheck, save, isSaved, hasUnsavedChanges };
+  const hasUnsavedChanges = savedLeadId === null && Boolean(hasName || hasNotes || hasNewPhone);
+  return {
+    control,
+    setFocus,
+    duplicateCheck,
+    save,
+    merge,
+    savedLeadId,
+    hasNotes,
+    hasUnsavedChanges,
+  };
 }

@@ -26,13 +26,21 @@ export default function AddLeadScreen({ navigation, route }) {
   const styles = useStyles(createStyles);
   const location = useSourceLocation();
   const { tasks, task, selectTask } = useSourceTask(route.params?.sourceTaskId, location.fix);
-  const { leadId, control, setFocus, duplicateCheck, save, isSaved, hasUnsavedChanges } =
-    useAddLeadForm({ sourceTask: task, sourcePoint: location.fix });
+  const {
+    control,
+    setFocus,
+    duplicateCheck,
+    save,
+    merge,
+    savedLeadId,
+    hasNotes,
+    hasUnsavedChanges,
+  } = useAddLeadForm({ sourceTask: task, sourcePoint: location.fix });
   const { existingLead } = duplicateCheck;
 
   useEffect(() => {
-    if (isSaved) navigation.replace('LeadDetail', { leadId });
-  }, [isSaved, leadId, navigation]);
+    if (savedLeadId !== null) navigation.replace('LeadDetail', { leadId: savedLeadId });
+  }, [savedLeadId, navigation]);
 
   // A form with a typed name or notes stays beneath the existing lead.
   function openExistingLead() {
@@ -41,18 +49,20 @@ export default function AddLeadScreen({ navigation, route }) {
     openScreen('LeadDetail', { leadId: existingLead.id });
   }
 
-  const footer = existingLead ? (
-    <Button label={t('duplicate.open')} onPress={openExistingLead} />
-  ) : (
-    <>
-      <ErrorText message={getErrorMessage(t, save.error)} />
-      <Button
-        label={t('form.saveLead')}
-        isBusy={save.isBusy || isSaved}
-        onPress={() => save.run()}
-      />
-    </>
-  );
+  const submit = existingLead ? merge : save;
+  const footer =
+    existingLead && !hasNotes ? (
+      <Button label={t('duplicate.open')} onPress={openExistingLead} />
+    ) : (
+      <>
+        <ErrorText message={getErrorMessage(t, submit.error)} />
+        <Button
+          label={existingLead ? t('queue:duplicate.merge') : t('form.saveLead')}
+          isBusy={submit.isBusy || savedLeadId !== null}
+          onPress={() => submit.run()}
+        />
+      </>
+    );
 
   return (
     <Screen
@@ -69,7 +79,13 @@ export default function AddLeadScreen({ navigation, route }) {
           checkStatus={duplicateCheck.status}
           onComplete={() => setFocus('name')}
         />
-        {existingLead ? <DuplicateLeadCard lead={existingLead} onPress={openExistingLead} /> : null}
+        {existingLead ? (
+          <DuplicateLeadCard
+            lead={existingLead}
+            style={styles.duplicateCard}
+            onPress={openExistingLead}
+          />
+        ) : null}
         <LeadFields control={control}>
           {tasks.length > 0 ? (
             <SourceTaskField tasks={tasks} task={task} onChange={selectTask} />
@@ -83,4 +99,5 @@ export default function AddLeadScreen({ navigation, route }) {
 
 const createStyles = ({ spacing }) => ({
   fields: { gap: spacing.field, marginTop: spacing.sm },
+  duplicateCard: { marginTop: -8 },
 });

@@ -75,6 +75,7 @@ export default function LeadListScreen({ navigation }) {
         filter={filter}
         header={listHeader}
         isFiltered={isFiltered}
+        searchToken={filter.searchToken}
         onClearFilter={clearFilter}
         onAddLead={addLead}
       />

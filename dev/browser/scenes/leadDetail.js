@@ -35,8 +35,22 @@ export default [
       await capture('queued');
       await clickButton(page, t('leads:detail.more'));
       await capture('menu');
+      await page.getByText(t('leads:menu.markLost'), { exact: true }).click();
+      await capture('confirm lost');
+      await clickButton(page, t('actions.cancel'));
+      await clickButton(page, t('leads:detail.more'));
       await clickButton(page, t('leads:menu.edit'));
       await capture('edit');
+    },
+  },
+  {
+    name: 'edit new',
+    login: 'prospector',
+    async run({ page, capture, t, openLink }) {
+      await openLink('footfall://leads/zhou-yan');
+      await clickButton(page, t('leads:detail.more'));
+      await clickButton(page, t('leads:menu.edit'));
+      await capture();
     },
   },
   {

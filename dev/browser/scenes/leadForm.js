@@ -32,6 +32,8 @@ export default [
       await getField({ page, t }, 'phone').fill('+86 139-0000-2417');
       await waitForText(page, t('leads:duplicate.title'));
       await capture('duplicate');
+      await getField({ page, t }, 'notes').fill('Wants a south-facing flat.');
+      await capture('duplicate with notes');
       await getField({ page, t }, 'phone').fill('13800138000');
       await getField({ page, t }, 'name').fill('Qian Lu');
       await waitForText(page, t('leads:duplicate.available'));

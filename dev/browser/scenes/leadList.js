@@ -48,6 +48,22 @@ export default [
     },
   },
   {
+    name: 'lookup',
+    login: 'newMember',
+    async run({ page, capture, t, goOffline }) {
+      await openList({ page, t });
+      await page.getByRole('searchbox').fill('139 0000 2417');
+      await waitForText(page, t('leads:duplicate.title'));
+      await capture();
+      await page.getByRole('searchbox').fill('138 0013 8000');
+      await waitForText(page, t('leads:list.phoneNotFound'));
+      await capture('not found');
+      await goOffline();
+      await page.getByRole('searchbox').fill('138 0013 8001');
+      await capture('offline');
+    },
+  },
+  {
     name: 'manager',
     login: 'manager',
     async run({ page, capture, t, goOffline }) {

@@ -8,12 +8,12 @@ import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 import ExistingLeadRow from './ExistingLeadRow.js';
 
-export default function DuplicateLeadCard({ lead, onPress }) {
+export default function DuplicateLeadCard({ lead, onPress, style }) {
   const { t } = useTranslation('leads');
   const liveRegionProps = useLiveRegion(t('duplicate.title'));
 
   return (
-    <Card {...liveRegionProps} style={styles.card}>
+    <Card {...liveRegionProps} style={[styles.card, style]}>
       <AppText variant="label" weight="semibold" color="warning">
         {t('duplicate.title')}
       </AppText>
@@ -23,5 +23,5 @@ export default function DuplicateLeadCard({ lead, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: -8, paddingBottom: 2 },
+  card: { paddingBottom: 2 },
 });

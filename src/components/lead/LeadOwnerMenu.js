@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { canDeleteLead } from '../../../domain/leadChange.js';
+import { ERP_STATUSES } from '../../../domain/leadStatus.js';
 import { useLeadActions } from '../../hooks/useLeadActions.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import Button from '../ui/Button.js';
@@ -13,7 +14,7 @@ import IconButton from '../ui/IconButton.js';
 import MenuSheet from '../ui/MenuSheet.js';
 import Sheet from '../ui/Sheet.js';
 
-function listStatusItems(t, status, setFieldStatus) {
+function listStatusItems(t, status, { setFieldStatus, confirmLost }) {
   const contactedItem = {
     label: t('menu.markContacted'),
     icon: 'checkmark-outline',
@@ -23,7 +24,8 @@ function listStatusItems(t, status, setFieldStatus) {
     label: t('menu.markLost'),
     caption: t('menu.markLostCaption'),
     icon: 'close-circle-outline',
-    onPress: () => setFieldStatus('lost'),
+    // Reopening does not restore a status that the ERP reported.
+    onPress: ERP_STATUSES.includes(status) ? confirmLost : () => setFieldStatus('lost'),
   };
   const reopenItem = {
     label: t('menu.reopen'),
@@ -47,13 +49,21 @@ export default function LeadOwnerMenu({ lead }) {
     deletion.clearError();
   }
 
+  function markLost() {
+    closeSheet();
+    statusChange.run('lost');
+  }
+
   const items = [
     {
       label: t('menu.edit'),
       icon: 'create-outline',
       onPress: () => navigation.navigate('EditLead', { leadId: lead.id }),
     },
-    ...listStatusItems(t, lead.status, statusChange.run),
+    ...listStatusItems(t, lead.status, {
+      setFieldStatus: statusChange.run,
+      confirmLost: () => setOpenSheet('lost'),
+    }),
     {
       label: t('menu.delete'),
       caption: isDeletable ? null : t('menu.notDeletable'),
@@ -75,6 +85,15 @@ export default function LeadOwnerMenu({ lead }) {
         isOpen={openSheet === 'menu'}
         title={lead.name}
         items={items}
+        onClose={closeSheet}
+      />
+      <ConfirmSheet
+        isDanger
+        isOpen={openSheet === 'lost'}
+        title={t('menu.markLostTitle', { name: lead.name })}
+        message={t('menu.markLostMessage', { status: t(`common:leadStatus.${lead.status}`) })}
+        confirmLabel={t('menu.markLost')}
+        onConfirm={markLost}
         onClose={closeSheet}
       />
       <ConfirmSheet

@@ -46,6 +46,8 @@ export default {
     noMatchTitle: 'No matching leads',
     noMatchMessage:
       'Try part of the name, its initials or the last 4 digits, or clear the filters.',
+    phoneNotFound: 'No lead on this project has this number.',
+    phoneUnchecked: "Couldn't look up this number in the rest of the project. Check your signal.",
     clearFilters: 'Clear filters',
     partialTitle: 'Partial list',
     partialMessage: 'Only leads saved on this phone are shown.',
@@ -62,6 +64,12 @@ export default {
     noTask: 'No task',
     notes: 'Notes',
     notesPlaceholder: 'Budget, layout, when to call',
+    lockedFields: {
+      deletable:
+        "The phone and source task can't be edited. To correct either, delete this lead and add it again.",
+      notDeletable:
+        "The phone and source task can't be edited. If the number is wrong, mark this lead as lost and add the right number.",
+    },
     saveLead: 'Save lead',
     saveChanges: 'Save changes',
   },
@@ -118,7 +126,10 @@ export default {
     edit: 'Edit lead',
     markContacted: 'Mark as contacted',
     markLost: 'Mark as lost',
-    markLostCaption: 'You can reopen it later.',
+    markLostCaption: 'You can reopen it later as Contacted.',
+    markLostTitle: 'Mark {{name}} as lost?',
+    markLostMessage:
+      'Reopening returns this lead to Contacted, not {{status}}. Only the sales office can restore that status.',
     reopen: 'Reopen lead',
     reopenCaption: 'It goes back to Contacted.',
     statusNotChanged: 'Status not changed',
