@@ -4,15 +4,14 @@ import { listTaskExtentPoints } from '../../domain/task.js';
 
 /**
  * Moves the Live map to the team, member, task or spots that were just chosen. The first fit can
- * use cached routes, so it is repeated once when they sync, unless a selection or `cancelRefit`
- * comes first. Later points never move the camera.
+ * use cached routes, so it is repeated once when they sync, unless spots are shown or
+ * `cancelRefit` was called. Later points never move the camera.
  */
 export function useLiveMapCamera({ activity, suggestions, teamId, selectedTask, params }) {
   const mapRef = useRef(null);
   const isRefitPendingRef = useRef(true);
   const { isReady, areRoutesSynced } = activity;
   const { isShown: areSpotsShown, spots, selectedSpot } = suggestions;
-  const hasSelection = Boolean(params?.userId || params?.taskId) || areSpotsShown;
 
   function listRoutePoints(userId) {
     return activity.getRoutesByUserId()[userId]?.legs.flat() ?? [];
@@ -35,13 +34,6 @@ export function useLiveMapCamera({ activity, suggestions, teamId, selectedTask, 
     if (isReady) showTeam();
   }, [isReady, teamId]);
 
-  useEffect(() => {
-    if (hasSelection) cancelRefit();
-    if (!isReady || !areRoutesSynced || !isRefitPendingRef.current) return;
-    isRefitPendingRef.current = false;
-    showTeam();
-  }, [isReady, areRoutesSynced, hasSelection]);
-
   const showSelection = useEffectEvent(() => {
     const routePoints = listRoutePoints(params?.userId);
     if (routePoints.length > 0) mapRef.current.fitToPoints(routePoints);
@@ -51,6 +43,15 @@ export function useLiveMapCamera({ activity, suggestions, teamId, selectedTask, 
   useEffect(() => {
     if (isReady) showSelection();
   }, [isReady, params, selectedTask?.id]);
+
+  const hasSelection = Boolean(params?.userId || params?.taskId);
+  useEffect(() => {
+    if (areSpotsShown) cancelRefit();
+    if (!isReady || !areRoutesSynced || !isRefitPendingRef.current) return;
+    isRefitPendingRef.current = false;
+    if (hasSelection) showSelection();
+    else showTeam();
+  }, [isReady, areRoutesSynced, areSpotsShown, hasSelection]);
 
   useEffect(() => {
     if (selectedSpot !== null) mapRef.current.centerOn(selectedSpot);
