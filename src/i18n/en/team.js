@@ -17,7 +17,7 @@ export default {
     codePlaceholder: '8 letters and digits',
     paste: 'Paste',
     findTeam: 'Find team',
-    askForNewInvite: 'Check the code, or ask your manager for the current one.',
+    askForNewInvite: 'Check the code, or ask your manager.',
     foundHeadline: 'Is this your <accent>team</accent>?',
     invitedTo: "You're invited to",
     trackingNote: 'Your manager sees your route. It is recorded only on shift.',
