@@ -44,7 +44,7 @@ async function attemptUpload(handler, items) {
 }
 
 /** Bisection costs four requests per denied item, so the handler names those that it can first. */
-async function isolateDeniedItems(handler, items, refusal, outcomes) {
+async function isolateDeniedItems(handler, items, { refusal, isRetry }, outcomes) {
   const denial = await explainRefusal(handler, items, refusal);
   if (denial === null && items.length > 1) {
     for (const half of chunk(items, Math.ceil(items.length / 2))) {
@@ -52,13 +52,15 @@ async function isolateDeniedItems(handler, items, refusal, outcomes) {
     }
     return;
   }
+  // The cause, such as a phone reservation, can end between the denial and its lookup.
+  if (denial === null && !isRetry) return uploadBatch(handler, items, outcomes, { isRetry: true });
   const { reason, details = {}, deniedItems = items } = denial ?? UNKNOWN_DENIAL;
   await outcomes.markRejected(deniedItems, { reason, details });
   await uploadBatch(handler, difference(items, deniedItems), outcomes);
 }
 
 /** Reports each of `items` to `markUploaded` or `markRejected`, or throws a transient failure. */
-export async function uploadBatch(handler, items, outcomes) {
+export async function uploadBatch(handler, items, outcomes, { isRetry = false } = {}) {
   if (items.length === 0) return;
   const refusal = await attemptUpload(handler, items);
   if (refusal === null) return outcomes.markUploaded(items);
@@ -73,6 +75,6 @@ export async function uploadBatch(handler, items, outcomes) {
     await outcomes.markUploaded(storedItems);
     await uploadBatch(handler, missingItems, outcomes);
   } else {
-    await isolateDeniedItems(handler, items, refusal, outcomes);
+    await isolateDeniedItems(handler, items, { refusal, isRetry }, outcomes);
   }
 }
