@@ -27,18 +27,13 @@ export function buildSubjectRankingsQuery({
 }) {
   return selectRankings({ scope, periodType, subjectType }, [
     ...(subjectId ? [['subjectId', '==', subjectId]] : []),
-    // For one period of all subjects this equals `buildRankingsQuery`, so both share a listener.
-    periodKeys.length === 1 ? ['periodKey', '==', periodKeys[0]] : ['periodKey', 'in', periodKeys],
+    ['periodKey', 'in', periodKeys],
   ]);
 }
 
-/** Returns true when `descriptor` is a `buildRankingsQuery` for none of `currentPeriodKeys`. */
+/** Returns true when `descriptor` selects the rankings of none of `currentPeriodKeys`. */
 export function isPastRankingsQuery(descriptor, currentPeriodKeys) {
-  return (
-    descriptor?.collection === 'rankings' &&
-    descriptor.filters.some(
-      ([field, operator, value]) =>
-        field === 'periodKey' && operator === '==' && !currentPeriodKeys.includes(value),
-    )
-  );
+  if (descriptor?.collection !== 'rankings') return false;
+  const [, , periodKeys] = descriptor.filters.find(([field]) => field === 'periodKey');
+  return ![periodKeys].flat().some((periodKey) => currentPeriodKeys.includes(periodKey));
 }
