@@ -10,31 +10,32 @@ import { useLiveQuery } from './useLiveQuery.js';
 import { useMembers } from './useMembers.js';
 import { useTeams } from './useTeams.js';
 
-/**
- * Returns those who have left `teamId` and whose routes are still kept, latest shift first. For a
- * director, a null `teamId` selects every archived team.
- */
-export function useFormerMembers(teamId) {
-  const scope = getScope(useSession().profile);
+/** Returns the former members in `scope` whose routes are still kept, latest shift first. */
+function useRetainedFormerMembers(scope) {
   const isPaused = !useIsScreenVisible();
   const oldestDayAt = getOldestReplayDayAt(useToday().startAt);
-  const query = buildFormerMembersQuery({ scope: { ...scope, teamId } });
-  const { data = [] } = useLiveQuery(query, { isPaused });
-  const { members } = useMembers({ scope, isPaused });
-  const { teams, isLoading, error } = useTeams();
+  const { data = [] } = useLiveQuery(buildFormerMembersQuery({ scope }), { isPaused });
 
-  function hasRejoined({ userId }) {
-    return members.some((member) => member.id === userId && member.teamId === teamId);
-  }
-
-  function isTeamArchived(formerMember) {
-    return !isLoading && !error && teams.every((team) => team.id !== formerMember.teamId);
-  }
-
-  const formerMembers = data
-    .filter((formerMember) => teamId !== null || isTeamArchived(formerMember))
-    .filter(
-      (formerMember) => formerMember.lastShiftAt >= oldestDayAt && !hasRejoined(formerMember),
-    );
+  const formerMembers = data.filter(({ lastShiftAt }) => lastShiftAt >= oldestDayAt);
   return orderBy(formerMembers, ['lastShiftAt'], ['desc']);
+}
+
+/** Returns those who have left `teamId` and not joined it again. */
+export function useFormerMembers(teamId) {
+  const scope = getScope(useSession().profile);
+  const formerMembers = useRetainedFormerMembers({ ...scope, teamId });
+  const { members } = useMembers({ scope, isPaused: !useIsScreenVisible() });
+
+  return formerMembers.filter(
+    ({ userId }) => !members.some((member) => member.id === userId && member.teamId === teamId),
+  );
+}
+
+/** Returns the former members of the archived teams in a director's project. */
+export function useArchivedTeamMembers() {
+  const formerMembers = useRetainedFormerMembers(getScope(useSession().profile));
+  const { teams: activeTeams, isLoading, error } = useTeams();
+
+  if (isLoading || error) return [];
+  return formerMembers.filter(({ teamId }) => !activeTeams.some((team) => team.id === teamId));
 }

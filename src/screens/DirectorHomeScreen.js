@@ -8,7 +8,7 @@ import HomeHeader from '../components/home/HomeHeader.js';
 import FunnelHero from '../components/overview/FunnelHero.js';
 import StatusSection from '../components/overview/StatusSection.js';
 import TeamsSection from '../components/overview/TeamsSection.js';
-import FormerMembersSection from '../components/team/FormerMembersSection.js';
+import ArchivedTeamMembersSection from '../components/team/ArchivedTeamMembersSection.js';
 import Screen from '../components/ui/Screen.js';
 import { useIsScreenVisible } from '../hooks/useIsScreenVisible.js';
 import { useRanking } from '../hooks/useRanking.js';
@@ -30,7 +30,7 @@ export default function DirectorHomeScreen({ navigation }) {
       <StatusSection onOpenStatus={(status) => navigation.navigate('Leads', { status })} />
       <AttentionSection />
       <BrochuresSection />
-      <FormerMembersSection />
+      <ArchivedTeamMembersSection />
     </Screen>
   );
 }
