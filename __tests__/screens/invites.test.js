@@ -190,6 +190,19 @@ describe('Create team', () => {
     expect(screen.getByText('Choose a project.')).toBeOnTheScreen();
   });
 
+  test('shows a taken name as an error of its field, which an edit clears', async () => {
+    await renderApp({
+      user: await createUser({ role: 'manager', grantedProjectIds: [project.id] }),
+    });
+    await fillField('Team name', team.name);
+    await pressButton('Create team');
+    await screen.findByText(/already has a team with that name/);
+
+    await fillField('Team name', 'North Team');
+
+    await waitFor(() => expect(screen.queryByText(/already has a team with that name/)).toBeNull());
+  });
+
   test('tells a manager without a project whom to ask', async () => {
     await renderApp({ user: await createUser({ role: 'manager' }) });
 

@@ -27,15 +27,20 @@ export function useGrantedProjects() {
 
 export function useCreateTeamForm(projects) {
   const { device, teams } = useServices();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(createTeamSchema),
     defaultValues: { name: '', projectId: projects.length === 1 ? projects[0].id : null },
   });
 
   const create = useAction(
     handleSubmit(async (values) => {
-      await teams.createTeam(values);
-      device.haptics.playSuccess();
+      try {
+        await teams.createTeam(values);
+        device.haptics.playSuccess();
+      } catch (error) {
+        if (error.reason !== 'team:nameTaken') throw error;
+        setError('name', { message: 'team:errors.nameTaken' }, { shouldFocus: true });
+      }
     }),
   );
 

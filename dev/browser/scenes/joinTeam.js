@@ -1,4 +1,4 @@
-import { createProject, createUser } from '../../../__tests__/support/fixtures.js';
+import { createProject, createTeam, createUser } from '../../../__tests__/support/fixtures.js';
 import { clickButton, clickTab, waitForText } from '../pageSteps.js';
 
 async function openInvite({ page, t }) {
@@ -61,6 +61,20 @@ export default [
       await clickButton(page, t('team:create.submit'));
       await page.getByLabel(t('team:invite.qrLabel')).waitFor();
       await capture('done');
+    },
+  },
+  {
+    name: 'create with a taken name',
+    async login() {
+      const project = await createProject();
+      await createTeam(project, { name: 'North Team' });
+      return createUser({ role: 'manager', grantedProjectIds: [project.id] });
+    },
+    async run({ page, capture, t }) {
+      await page.getByLabel(t('team:create.name')).fill('North Team');
+      await clickButton(page, t('team:create.submit'));
+      await waitForText(page, t('team:errors.nameTaken'));
+      await capture();
     },
   },
   {
