@@ -142,7 +142,7 @@ export default {
       polygon: '在地图上依次点出区域的各个顶点。',
       moveVertex: '点击添加顶点，长按顶点可拖动。',
       circle: '点击地图放置中心点。',
-      movePin: '点击别处或长按拖动，可移动中心点。',
+      movePin: '点击别处或长按拖动，可移动标记。',
       vertexLimit: '顶点数量已达上限。',
     },
     polygonSummary: '由 {{vertexCount}} 个顶点围成的区域',

@@ -40,7 +40,7 @@ export default function PinPicker({ point, onChange, onClose }) {
   return (
     <MapPickerFrame
       title={t('account.placePin')}
-      hint={t('account.pinHint')}
+      hint={t(point ? 'area.hints.movePin' : 'account.pinHint')}
       rail={rail}
       isComplete={point !== null}
       onClose={onClose}
