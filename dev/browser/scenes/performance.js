@@ -38,9 +38,6 @@ export default [
       await selectPeriod({ page, t }, 'month');
       await clickButton(page, t('performance:scope.showProject'));
       await captureLoaded('month');
-      const ownRank = t('performance:ownRank.member', { rank: '\\d+', total: '\\d+' });
-      await clickButton(page, new RegExp(ownRank));
-      await captureLoaded('own row');
     },
   },
   {

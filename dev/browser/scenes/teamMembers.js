@@ -57,6 +57,7 @@ export default [
       await clickButton(page, t('team:members.remove'));
       await clickButton(page, t('team:removal.confirm'));
       await waitForText(page, t('team:removal.doneTitle', { name: 'Li Na' }));
+      await waitForText(page, t('team:members.emptyTitle'));
       await capture('removed');
     },
   },
