@@ -65,6 +65,16 @@ test('the pin is saved where it was dragged', async () => {
   expect(majorAccount.lat).toBeGreaterThan(moveNorth(PROJECT_CENTER, 400).lat);
 });
 
+test('the pin picker says how to move a placed pin', async () => {
+  await renderApp({ user: prospector });
+  await pressButton('+ Major account');
+  await pressButton('Place the pin');
+
+  await pressMap('Company location map', PROJECT_CENTER);
+
+  expect(await screen.findByText('Tap elsewhere, or hold the pin to drag it.')).toBeOnTheScreen();
+});
+
 test('Save opens the pin picker when only the pin is missing', async () => {
   await renderApp({ user: prospector });
   await fillAccount();
