@@ -190,17 +190,28 @@ describe('Create team', () => {
     expect(screen.getByText('Choose a project.')).toBeOnTheScreen();
   });
 
-  test('shows a taken name as an error of its field, which an edit clears', async () => {
-    await renderApp({
-      user: await createUser({ role: 'manager', grantedProjectIds: [project.id] }),
+  describe('with a taken name', () => {
+    const NAME_TAKEN_ERROR = /already has a team with that name/;
+
+    beforeEach(async () => {
+      await renderApp({
+        user: await createUser({ role: 'manager', grantedProjectIds: [project.id] }),
+      });
+      await fillField('Team name', team.name);
+      await pressButton('Create team');
     });
-    await fillField('Team name', team.name);
-    await pressButton('Create team');
-    await screen.findByText(/already has a team with that name/);
 
-    await fillField('Team name', 'North Team');
+    test('shows an error', async () => {
+      expect(await screen.findByText(NAME_TAKEN_ERROR)).toBeOnTheScreen();
+    });
 
-    await waitFor(() => expect(screen.queryByText(/already has a team with that name/)).toBeNull());
+    test('clears the error when the name is edited', async () => {
+      await screen.findByText(NAME_TAKEN_ERROR);
+
+      await fillField('Team name', 'North Team');
+
+      await waitFor(() => expect(screen.queryByText(NAME_TAKEN_ERROR)).toBeNull());
+    });
   });
 
   test('tells a manager without a project whom to ask', async () => {
