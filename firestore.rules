@@ -441,7 +441,7 @@ service cloud.firestore {
     }
 
     match /leads/{leadId} {
-      // Mirrors domain/leadStatus.js.
+      // Mirrors domain/lead/leadStatus.js.
       function resolveLeadStatus(lead) {
         return lead.erpStatus != null && (lead.lostAt == null || lead.erpStatusAt > lead.lostAt)
           ? lead.erpStatus

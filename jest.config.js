@@ -41,7 +41,7 @@ const nodeProject = {
   ...sharedOptions,
   displayName: 'node',
   testMatch: [
-    '<rootDir>/__tests__/{browser,dev,domain,functions,rules,scripts,services}/**/*.test.js',
+    '<rootDir>/__tests__/{browser,dev,domain,functions,rules,scripts,services,utils}/**/*.test.js',
   ],
   setupFilesAfterEnv: [ADMIN_TEARDOWN_PATH],
   transform: {

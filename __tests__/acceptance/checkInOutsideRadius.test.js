@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createStaffedProject } from '../support/fixtures.js';
-import { getQueueItems, waitForEmptyQueue } from '../support/queueSteps.js';
-import { createTask, readProjectDocuments } from '../support/taskFixtures.js';
-import { renderNearTask } from '../support/taskSteps.js';
+import { getQueueItems, waitForEmptyQueue } from '../support/queue/queueSteps.js';
+import { createTask, readProjectDocuments } from '../support/task/taskFixtures.js';
+import { renderNearTask } from '../support/task/taskSteps.js';
 import { pressButton } from '../support/userSteps.js';
 
 test('a check-in 350 m from a point with a 200 m radius shows the distance and uploads nothing', async () => {

@@ -2,9 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { readDocument } from '../../functions/src/database.js';
 import { createStaffedProject } from '../support/fixtures.js';
-import { createLead, readProjectLeads } from '../support/leadFixtures.js';
-import { getListedNames, openAddLead, openLeadList, submitLeadForm } from '../support/leadSteps.js';
-import { waitForEmptyQueue } from '../support/queueSteps.js';
+import { createLead, readProjectLeads } from '../support/lead/leadFixtures.js';
+import {
+  getListedNames,
+  openAddLead,
+  openLeadList,
+  submitLeadForm,
+} from '../support/lead/leadSteps.js';
+import { waitForEmptyQueue } from '../support/queue/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { fillField, pressButton } from '../support/userSteps.js';
 

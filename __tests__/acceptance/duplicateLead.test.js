@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMember, createStaffedProject } from '../support/fixtures.js';
-import { createLead, readProjectLeads } from '../support/leadFixtures.js';
-import { fillLeadForm, openAddLead, submitLeadForm } from '../support/leadSteps.js';
-import { addLead, uploadQueue, waitForEmptyQueue } from '../support/queueSteps.js';
+import { createLead, readProjectLeads } from '../support/lead/leadFixtures.js';
+import { fillLeadForm, openAddLead, submitLeadForm } from '../support/lead/leadSteps.js';
+import { addLead, uploadQueue, waitForEmptyQueue } from '../support/queue/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { fillField, pressButton } from '../support/userSteps.js';
 

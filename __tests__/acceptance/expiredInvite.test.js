@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { INVITE_LIFETIME_MS, buildInviteLink } from '../../domain/invite.js';
+import { INVITE_LIFETIME_MS, buildInviteLink } from '../../domain/team/invite.js';
 import { DAY_MS } from '../../domain/time.js';
 import { readDocument } from '../../functions/src/database.js';
-import { startScanner } from '../support/accountSteps.js';
+import { startScanner } from '../support/auth/accountSteps.js';
 import { createProject, createTeam, createUser } from '../support/fixtures.js';
 import { renderApp } from '../support/renderApp.js';
 

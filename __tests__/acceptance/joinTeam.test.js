@@ -3,7 +3,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { findUserId } from '../../functions/src/auth/accounts.js';
 import { readDocument } from '../../functions/src/database.js';
-import { signInWithCode, startScanner } from '../support/accountSteps.js';
+import { signInWithCode, startScanner } from '../support/auth/accountSteps.js';
 import { createProject, createUniquePhone, createUser } from '../support/fixtures.js';
 import { renderApp } from '../support/renderApp.js';
 import { fillField, pressButton } from '../support/userSteps.js';

@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { PROJECT_CENTER, createStaffedProject } from '../support/fixtures.js';
-import { openLiveMap } from '../support/mapSteps.js';
+import { openLiveMap } from '../support/map/mapSteps.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
-import { rewindClock, walkDistance } from '../support/shiftSteps.js';
-import { startShiftFromHome } from '../support/startShiftFromHome.js';
+import { rewindClock, walkDistance } from '../support/shift/shiftSteps.js';
+import { startShiftFromHome } from '../support/shift/startShiftFromHome.js';
 
 test("a 100 m walk adds at least 3 points to the route on the manager's open map", async () => {
   const { manager, prospector } = await createStaffedProject();

@@ -1,9 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createStaffedProject, createUniquePhone } from '../support/fixtures.js';
-import { readProjectLeads } from '../support/leadFixtures.js';
-import { getListedNames, openAddLead, openLeadList, submitLeadForm } from '../support/leadSteps.js';
-import { uploadQueue } from '../support/queueSteps.js';
+import { readProjectLeads } from '../support/lead/leadFixtures.js';
+import {
+  getListedNames,
+  openAddLead,
+  openLeadList,
+  submitLeadForm,
+} from '../support/lead/leadSteps.js';
+import { uploadQueue } from '../support/queue/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { pressButton } from '../support/userSteps.js';
 

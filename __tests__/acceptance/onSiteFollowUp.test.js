@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildErpEvent, postErpEvents } from '../support/erpClient.js';
-import { readLead } from '../support/erpFixtures.js';
+import { buildErpEvent, postErpEvents } from '../support/erp/erpClient.js';
+import { readLead } from '../support/erp/erpFixtures.js';
 import { createStaffedProject } from '../support/fixtures.js';
-import { createLead } from '../support/leadFixtures.js';
-import { openLeadLink } from '../support/leadSteps.js';
+import { createLead } from '../support/lead/leadFixtures.js';
+import { openLeadLink } from '../support/lead/leadSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { waitUntil } from '../support/waitUntil.js';
 

@@ -5,9 +5,9 @@ import {
   createBrochure,
   createPdfBytes,
   saveFirstChunk,
-} from '../support/brochureFixtures.js';
+} from '../support/brochure/brochureFixtures.js';
 import { createStaffedProject, saveDocument } from '../support/fixtures.js';
-import { isCached } from '../support/leadSteps.js';
+import { isCached } from '../support/lead/leadSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { startProxy } from '../support/startServices.js';
 import { pressButton, pressText } from '../support/userSteps.js';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildErpEvent, postErpEvents } from '../support/erpClient.js';
+import { buildErpEvent, postErpEvents } from '../support/erp/erpClient.js';
 import { createMember, createStaffedProject, createUniquePhone } from '../support/fixtures.js';
-import { createLead } from '../support/leadFixtures.js';
-import { addLead, waitForEmptyQueue } from '../support/queueSteps.js';
+import { createLead } from '../support/lead/leadFixtures.js';
+import { addLead, waitForEmptyQueue } from '../support/queue/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { pressControl } from '../support/userSteps.js';
 

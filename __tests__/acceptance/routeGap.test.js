@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../domain/time.js';
 import { PROJECT_CENTER, createStaffedProject } from '../support/fixtures.js';
-import { openLiveMap } from '../support/mapSteps.js';
-import { waitForEmptyQueue } from '../support/queueSteps.js';
+import { openLiveMap } from '../support/map/mapSteps.js';
+import { waitForEmptyQueue } from '../support/queue/queueSteps.js';
 import { createTestDevice, renderApp } from '../support/renderApp.js';
-import { holdPosition, rewindClock, walkDistance } from '../support/shiftSteps.js';
-import { startShiftFromHome } from '../support/startShiftFromHome.js';
+import { holdPosition, rewindClock, walkDistance } from '../support/shift/shiftSteps.js';
+import { startShiftFromHome } from '../support/shift/startShiftFromHome.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 /** Records a shift with 5 minutes in the background, then opens the manager's map. */

@@ -3,8 +3,8 @@ import { screen, within } from '@testing-library/react-native';
 import { SAMPLE_THUMBNAIL } from '../../dev/device/samplePhoto.js';
 import { createStaffedProject } from '../support/fixtures.js';
 import { renderApp } from '../support/renderApp.js';
-import { createTask, readProjectDocuments } from '../support/taskFixtures.js';
-import { renderNearTask, takeCheckInPhoto } from '../support/taskSteps.js';
+import { createTask, readProjectDocuments } from '../support/task/taskFixtures.js';
+import { renderNearTask, takeCheckInPhoto } from '../support/task/taskSteps.js';
 import { pressButton, pressControl } from '../support/userSteps.js';
 
 test("a check-in at 80 m with a photo uploads and shows its thumbnail on the manager's map", async () => {

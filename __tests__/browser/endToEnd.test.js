@@ -7,12 +7,12 @@ import { getConsoleErrors } from '../../dev/browser/consoleErrors.js';
 import { goOffline, goOnline, moveTo, restartApp } from '../../dev/browser/phoneActions.js';
 import { getAfternoonUtcOffsetMinutes } from '../../dev/seed/timeZone.js';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time.js';
-import { buildProjectFile } from '../support/accountFixtures.js';
+import { buildProjectFile } from '../support/auth/accountFixtures.js';
 import { addCleanup } from '../support/cleanup.js';
 import { createUniquePhone } from '../support/fixtures.js';
 import { openPhone } from '../support/openPhone.js';
 import { runAdminCommand } from '../support/runAdminCommand.js';
-import { moveNorth } from '../support/shiftSteps.js';
+import { moveNorth } from '../support/shift/shiftSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { addLead, createAccount, createTeam, joinTeam, startFirstShift } from './userSteps.js';
 

@@ -1,8 +1,8 @@
 // What a user does on the phone in `page`.
 
 import { clickButton } from '../../dev/browser/pageSteps.js';
-import { buildInviteLink } from '../../domain/invite.js';
-import { fetchSentCode } from '../support/accountFixtures.js';
+import { buildInviteLink } from '../../domain/team/invite.js';
+import { fetchSentCode } from '../support/auth/accountFixtures.js';
 
 export async function signInWithCode(page, phone) {
   await page.getByLabel('Mobile number').fill(phone);

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act } from '@testing-library/react-native';
 
 import Screen from '../../src/components/ui/Screen.js';
-import { useScreenBack } from '../../src/hooks/useScreenBack.js';
+import { useScreenBack } from '../../src/hooks/app/useScreenBack.js';
 import { mockAndroidBack } from '../support/mockAndroidBack.js';
 import { renderComponent } from './renderComponent.js';
 

@@ -1,8 +1,8 @@
 import { renderHook } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 
-import { LEAD_STATUSES } from '../../domain/leadStatus.js';
-import { useStyles } from '../../src/hooks/useStyles.js';
+import { LEAD_STATUSES } from '../../domain/lead/leadStatus.js';
+import { useStyles } from '../../src/hooks/ui/useStyles.js';
 import { blendColors, parseChannels } from '../../src/theme/colorMath.js';
 import { getMemberColor, MEMBER_COLORS } from '../../src/theme/memberColors.js';
 import { DARK_THEME, LIGHT_THEME } from '../../src/theme/themes.js';

@@ -2,7 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 
 import { fakeMap } from '../../dev/device/map/fakeMap.js';
-import { pressMarker } from '../support/mapSteps.js';
+import { pressMarker } from '../support/map/mapSteps.js';
 
 const { MapView, Marker, Polyline } = fakeMap;
 const SOUTHWEST = { latitude: 31.22, longitude: 121.47 };

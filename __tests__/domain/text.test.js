@@ -1,8 +1,8 @@
-import { displayNameFormSchema } from '../../domain/account.js';
-import { addLeadSchema } from '../../domain/leadForm.js';
-import { majorAccountSchema } from '../../domain/majorAccount.js';
-import { createTaskFormSchema } from '../../domain/taskForm.js';
-import { createTeamSchema } from '../../domain/team.js';
+import { displayNameFormSchema } from '../../domain/auth/account.js';
+import { addLeadSchema } from '../../domain/lead/leadForm.js';
+import { majorAccountSchema } from '../../domain/task/majorAccount.js';
+import { createTaskFormSchema } from '../../domain/task/taskForm.js';
+import { createTeamSchema } from '../../domain/team/team.js';
 
 describe.each([
   ['a display name', displayNameFormSchema.shape.displayName],

@@ -7,7 +7,7 @@ import {
   requestPhoneCode,
 } from '../../functions/src/auth/phoneSignIn.js';
 import { enforceRateLimit } from '../../functions/src/rateLimit.js';
-import { buildCallableError, exhaustRateLimit } from '../support/accountFixtures.js';
+import { buildCallableError, exhaustRateLimit } from '../support/auth/accountFixtures.js';
 import { createUniqueId, createUniquePhone } from '../support/fixtures.js';
 
 const LIMIT = { name: 'test', maxCount: 2, windowMs: MINUTE_MS, reason: 'auth:tooManyRequests' };

@@ -1,14 +1,14 @@
 import { findUserId } from '../../functions/src/auth/accounts.js';
 import { getDatabase, readDocument } from '../../functions/src/database.js';
 import { deleteUser } from '../../scripts/commands/deleteUser.js';
-import { saveGrant } from '../support/accountFixtures.js';
+import { saveGrant } from '../support/auth/accountFixtures.js';
 import {
   createStaffedProject,
   createUniqueId,
   createUniquePhone,
   saveDocument,
 } from '../support/fixtures.js';
-import { createLead } from '../support/leadFixtures.js';
+import { createLead } from '../support/lead/leadFixtures.js';
 import { runAdminCommand } from '../support/runAdminCommand.js';
 
 let project;

@@ -1,5 +1,5 @@
 import { handleFollowUpCreate, runDueJobs } from '../../functions/src/erp/pushHandlers.js';
-import { setErpFailureMode } from '../support/erpClient.js';
+import { setErpFailureMode } from '../support/erp/erpClient.js';
 import {
   createProjectWithLead,
   createPushSettings,
@@ -7,9 +7,9 @@ import {
   readJob,
   readLead,
   readMessageTypes,
-} from '../support/erpFixtures.js';
+} from '../support/erp/erpFixtures.js';
 import { isolateDatabasePerTest } from '../support/isolateDatabasePerTest.js';
-import { createFollowUp } from '../support/leadFixtures.js';
+import { createFollowUp } from '../support/lead/leadFixtures.js';
 import { runAdminCommand } from '../support/runAdminCommand.js';
 
 const REFUSAL = { type: 'status', status: 422, message: 'Unknown sales channel' };

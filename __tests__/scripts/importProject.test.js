@@ -5,7 +5,7 @@ import path from 'node:path';
 import { readGrantedRoleFields } from '../../functions/src/auth/accounts.js';
 import { readDocument } from '../../functions/src/database.js';
 import { importProject } from '../../scripts/commands/importProject.js';
-import { buildProjectFile } from '../support/accountFixtures.js';
+import { buildProjectFile } from '../support/auth/accountFixtures.js';
 import { createStaffedProject, createUniquePhone, createUser } from '../support/fixtures.js';
 import { runAdminCommand } from '../support/runAdminCommand.js';
 

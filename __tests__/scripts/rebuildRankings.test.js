@@ -1,6 +1,6 @@
 import { createStaffedProject, saveDocument } from '../support/fixtures.js';
-import { createLead } from '../support/leadFixtures.js';
-import { readRanking } from '../support/rankingFixtures.js';
+import { createLead } from '../support/lead/leadFixtures.js';
+import { readRanking } from '../support/ranking/rankingFixtures.js';
 import { runAdminCommand } from '../support/runAdminCommand.js';
 import { waitUntil } from '../support/waitUntil.js';
 

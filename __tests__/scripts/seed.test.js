@@ -3,8 +3,8 @@ import { buildLeads } from '../../dev/seed/leads.js';
 import { buildRoutes } from '../../dev/seed/routes.js';
 import { buildTasks } from '../../dev/seed/tasks.js';
 import { getAfternoonUtcOffsetMinutes } from '../../dev/seed/timeZone.js';
-import { LEAD_STATUSES } from '../../domain/leadStatus.js';
-import { getTaskPhase } from '../../domain/task.js';
+import { LEAD_STATUSES } from '../../domain/lead/leadStatus.js';
+import { getTaskPhase } from '../../domain/task/task.js';
 
 describe.each(['2027-01-04T00:00:00Z', '2027-03-31T23:59:59Z'])('a seed built at %s', (time) => {
   const nowMs = Date.parse(time);

@@ -1,8 +1,8 @@
 import { readDocument } from '../../functions/src/database.js';
 import { deleteUser } from '../../scripts/commands/deleteUser.js';
 import { transferBrochures } from '../../scripts/commands/transferBrochures.js';
-import { updateFields } from '../support/accountFixtures.js';
-import { createBrochure } from '../support/brochureFixtures.js';
+import { updateFields } from '../support/auth/accountFixtures.js';
+import { createBrochure } from '../support/brochure/brochureFixtures.js';
 import {
   createDirector,
   createStaffedProject,

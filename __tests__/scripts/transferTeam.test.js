@@ -1,7 +1,7 @@
 import { getDatabase, readDocument } from '../../functions/src/database.js';
 import { transferTeam } from '../../scripts/commands/transferTeam.js';
-import { saveGrant } from '../support/accountFixtures.js';
-import { createBrochure } from '../support/brochureFixtures.js';
+import { saveGrant } from '../support/auth/accountFixtures.js';
+import { createBrochure } from '../support/brochure/brochureFixtures.js';
 import {
   NO_MEMBERSHIP,
   createStaffedProject,
@@ -9,9 +9,9 @@ import {
   createUniquePhone,
   createUser,
 } from '../support/fixtures.js';
-import { createLead } from '../support/leadFixtures.js';
+import { createLead } from '../support/lead/leadFixtures.js';
 import { runAdminCommand } from '../support/runAdminCommand.js';
-import { createTask } from '../support/taskFixtures.js';
+import { createTask } from '../support/task/taskFixtures.js';
 
 let project;
 let team;

@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit/function';
 import { createQueueStorage } from '../../src/services/queue/queueStorage.js';
 import { createStoredValue } from '../../src/services/storedValue.js';
 import { createStaffedProject } from '../support/fixtures.js';
-import { addLead, waitForEmptyQueue } from '../support/queueSteps.js';
+import { addLead, waitForEmptyQueue } from '../support/queue/queueSteps.js';
 import { restartServices, startServices } from '../support/startServices.js';
 import { waitUntil } from '../support/waitUntil.js';
 

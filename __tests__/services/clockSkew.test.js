@@ -1,10 +1,15 @@
 import { DAY_MS } from '../../domain/time.js';
 import { readDocument } from '../../functions/src/database.js';
 import { createStaffedProject, createUniqueId } from '../support/fixtures.js';
-import { createLead } from '../support/leadFixtures.js';
-import { addFollowUp, addLead, getQueueItems, waitForEmptyQueue } from '../support/queueSteps.js';
+import { createLead } from '../support/lead/leadFixtures.js';
+import {
+  addFollowUp,
+  addLead,
+  getQueueItems,
+  waitForEmptyQueue,
+} from '../support/queue/queueSteps.js';
 import { startServices } from '../support/startServices.js';
-import { MAJOR_ACCOUNT_VALUES } from '../support/taskFixtures.js';
+import { MAJOR_ACCOUNT_VALUES } from '../support/task/taskFixtures.js';
 
 const CLOCK_SKEW_MS = 3 * DAY_MS;
 

@@ -2,14 +2,18 @@ import { randomBytes } from 'node:crypto';
 
 import { Bytes } from 'firebase/firestore/lite';
 
-import { CHUNK_SIZE_BYTES } from '../../domain/brochure.js';
+import { CHUNK_SIZE_BYTES } from '../../domain/brochure/brochure.js';
 import { readDocument } from '../../functions/src/database.js';
-import { computeSha256, createBrochure, createPdfBytes } from '../support/brochureFixtures.js';
+import {
+  computeSha256,
+  createBrochure,
+  createPdfBytes,
+} from '../support/brochure/brochureFixtures.js';
 import { createStaffedProject, createUniqueId, saveDocument } from '../support/fixtures.js';
-import { waitForEmptyQueue } from '../support/queueSteps.js';
-import { startShift } from '../support/shiftSteps.js';
+import { waitForEmptyQueue } from '../support/queue/queueSteps.js';
+import { startShift } from '../support/shift/shiftSteps.js';
 import { startProxy, startServices } from '../support/startServices.js';
-import { createTask } from '../support/taskFixtures.js';
+import { createTask } from '../support/task/taskFixtures.js';
 
 // Other tests use the SDK's Node.js build, which has no limit on the size of a bytes field.
 jest.mock('firebase/firestore/lite', () => {

@@ -1,15 +1,15 @@
 import { signIn } from '../support/buildServices.js';
 import { createMember, createStaffedProject } from '../support/fixtures.js';
-import { createLead, readProjectLeads } from '../support/leadFixtures.js';
+import { createLead, readProjectLeads } from '../support/lead/leadFixtures.js';
 import {
   addLead,
   getQueueItems,
   getUploadStates,
   uploadQueue,
   waitForEmptyQueue,
-} from '../support/queueSteps.js';
+} from '../support/queue/queueSteps.js';
 import { restartServices, startServices } from '../support/startServices.js';
-import { readProjectDocuments } from '../support/taskFixtures.js';
+import { readProjectDocuments } from '../support/task/taskFixtures.js';
 
 let project;
 let team;

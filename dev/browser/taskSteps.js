@@ -22,13 +22,10 @@ export async function dragMarker(page, label, { x, y }) {
 /** Opens a task from the task list, which has no other rows that mention its `title`. */
 export async function openTask({ page, t }, title, group = 'today') {
   await openTaskList({ page, t });
-  await clickButton(page, t(`tasks:list.groups.${group}`));
+  await clickButton(page, t(`task:list.groups.${group}`));
   await page.getByRole('button', { name: title }).last().click();
 }
 
 export function openTaskList({ page, t }) {
-  return clickButton(
-    page,
-    new RegExp(`${t('tasks:today.allTasks')}|${t('tasks:today.otherDays')}`),
-  );
+  return clickButton(page, new RegExp(`${t('task:today.allTasks')}|${t('task:today.otherDays')}`));
 }

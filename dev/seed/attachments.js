@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { buildAttachment } from '../../domain/brochure.js';
+import { buildAttachment } from '../../domain/brochure/brochure.js';
 import { SAMPLE_BROCHURES } from '../brochures/sampleBrochures.js';
 import { getManager } from './staff.js';
 

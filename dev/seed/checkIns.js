@@ -1,7 +1,7 @@
 // An assignee checks in at the first route point at which the app would accept it.
 
-import { buildCheckIn, evaluateFix, getTaskProblem } from '../../domain/checkIn.js';
-import { isMajorAccount } from '../../domain/task.js';
+import { buildCheckIn, evaluateFix, getTaskProblem } from '../../domain/checkIn/checkIn.js';
+import { isMajorAccount } from '../../domain/task/task.js';
 import { createCheckInPhoto } from './checkInPhoto.js';
 import { createRandom } from './random.js';
 import { getUser } from './staff.js';

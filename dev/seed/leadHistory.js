@@ -1,8 +1,8 @@
 // Advances a new lead to a status, with the follow-ups that would have led there.
 
-import { applyErpEvent, buildOnSiteFollowUp } from '../../domain/erpLeadUpdate.js';
-import { applyLeadChange, toFollowUpChange } from '../../domain/leadChange.js';
-import { ERP_STATUSES } from '../../domain/leadStatus.js';
+import { applyErpEvent, buildOnSiteFollowUp } from '../../domain/erp/erpLeadUpdate.js';
+import { applyLeadChange, toFollowUpChange } from '../../domain/lead/leadChange.js';
+import { ERP_STATUSES } from '../../domain/lead/leadStatus.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time.js';
 import { BOOKING_FOLLOW_UP, LOST_FOLLOW_UP, ON_SITE_FOLLOW_UPS } from './leadTexts.js';
 

@@ -3,7 +3,7 @@
 import { range } from 'es-toolkit/math';
 import { kebabCase } from 'es-toolkit/string';
 
-import { buildLead, getLeadPhoneId } from '../../domain/lead.js';
+import { buildLead, getLeadPhoneId } from '../../domain/lead/lead.js';
 import { buildLeadHistory } from './leadHistory.js';
 import { CHINESE_NAMES, FIELD_FOLLOW_UPS, LATIN_NAMES, LEAD_NOTES } from './leadTexts.js';
 import { createRandom } from './random.js';

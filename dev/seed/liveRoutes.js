@@ -3,7 +3,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { encodeDocument } from '../../domain/documentCodec.js';
-import { buildRouteSegments, buildTrackPoint } from '../../domain/routeSegment.js';
+import { buildRouteSegments, buildTrackPoint } from '../../domain/shift/routeSegment.js';
 import { SECOND_MS } from '../../domain/time.js';
 import { getDatabase } from '../../functions/src/database.js';
 

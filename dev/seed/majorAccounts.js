@@ -1,6 +1,6 @@
 // The companies that prospectors work on.
 
-import { buildMajorAccount } from '../../domain/majorAccount.js';
+import { buildMajorAccount } from '../../domain/task/majorAccount.js';
 import { convertFromGrid } from '../device/map/streetGrid.js';
 import { getUser } from './staff.js';
 

@@ -1,4 +1,4 @@
-import { buildRouteSegments, buildTrackPoint } from '../../domain/routeSegment.js';
+import { buildRouteSegments, buildTrackPoint } from '../../domain/shift/routeSegment.js';
 import { HOUR_MS } from '../../domain/time.js';
 
 /** Routes are drawn from segments, so only the latest point of an active shift is stored raw. */

@@ -1,6 +1,6 @@
 // One shift per member and workday, with a route along the streets.
 
-import { buildShift } from '../../domain/shift.js';
+import { buildShift } from '../../domain/shift/shift.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/time.js';
 import { WORKDAY_OFFSETS, getDailyId } from './calendar.js';
 import { DISTRICTS } from './locations.js';

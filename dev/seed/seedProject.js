@@ -3,7 +3,7 @@
 import { getAuth } from 'firebase-admin/auth';
 
 import { getAdminApp } from '../../functions/src/database.js';
-import { rebuildRankings } from '../../functions/src/rankings/rebuildRankings.js';
+import { rebuildRankings } from '../../functions/src/ranking/rebuildRankings.js';
 import { importProject } from '../../scripts/commands/importProject.js';
 import { readJsonFile } from '../../scripts/readJsonFile.js';
 import { getLoopbackUrl } from '../config.js';

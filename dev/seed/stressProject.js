@@ -9,12 +9,12 @@ import {
   createTeam,
   createUniqueId,
 } from '../../__tests__/support/fixtures.js';
-import { buildTestLead } from '../../__tests__/support/leadFixtures.js';
-import { buildWalk } from '../../__tests__/support/routeFixtures.js';
-import { buildTestTask } from '../../__tests__/support/taskFixtures.js';
-import { INTENTIONS } from '../../domain/lead.js';
-import { buildShift } from '../../domain/shift.js';
-import { MAX_LEAD_TARGET } from '../../domain/taskForm.js';
+import { buildTestLead } from '../../__tests__/support/lead/leadFixtures.js';
+import { buildWalk } from '../../__tests__/support/shift/routeFixtures.js';
+import { buildTestTask } from '../../__tests__/support/task/taskFixtures.js';
+import { INTENTIONS } from '../../domain/lead/lead.js';
+import { buildShift } from '../../domain/shift/shift.js';
+import { MAX_LEAD_TARGET } from '../../domain/task/taskForm.js';
 import { DAY_MS, HOUR_MS } from '../../domain/time.js';
 import { convertFromGrid } from '../device/map/streetGrid.js';
 import { buildRouteDocuments } from './routeDocuments.js';

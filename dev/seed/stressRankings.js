@@ -1,7 +1,7 @@
 // Rankings with six-digit counts. No leads are stored for them.
 
 import { PERIOD_TYPES, getPeriodKeys } from '../../domain/period.js';
-import { buildRanking } from '../../domain/rankingDocument.js';
+import { buildRanking } from '../../domain/ranking/rankingDocument.js';
 
 const MAX_LEAD_COUNT = 480_000;
 

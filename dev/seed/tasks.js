@@ -1,7 +1,7 @@
 // Past, current and upcoming tasks.
 
-import { DEFAULT_RADIUS_M, buildTask } from '../../domain/task.js';
-import { toTaskFields } from '../../domain/taskForm.js';
+import { DEFAULT_RADIUS_M, buildTask } from '../../domain/task/task.js';
+import { toTaskFields } from '../../domain/task/taskForm.js';
 import { DAY_MS } from '../../domain/time.js';
 import { convertFromGrid } from '../device/map/streetGrid.js';
 import { WORKDAY_OFFSETS, getDailyId } from './calendar.js';

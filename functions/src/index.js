@@ -3,7 +3,7 @@ import './globalOptions.js';
 
 export * from './auth/index.js';
 export * from './erp/index.js';
-export * from './rankings/index.js';
+export * from './ranking/index.js';
 export * from './retention/index.js';
-export * from './spots/index.js';
-export * from './teams/index.js';
+export * from './spot/index.js';
+export * from './team/index.js';

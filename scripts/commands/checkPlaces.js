@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 
-import { readPlaceFile } from '../../functions/src/spots/readPlaceFile.js';
+import { readPlaceFile } from '../../functions/src/spot/readPlaceFile.js';
 
 function formatPlace({ name, category, lat, lng }) {
   return `${lat.toFixed(6)}  ${lng.toFixed(6)}  ${category.padEnd('residential'.length)}  ${name}`;

@@ -17,7 +17,7 @@ import {
   readDocument,
   readDocuments,
 } from '../../functions/src/database.js';
-import { removeMember } from '../../functions/src/teams/removeMember.js';
+import { removeMember } from '../../functions/src/team/removeMember.js';
 import { parsePhoneArgument } from '../phoneArgument.js';
 
 const HELP_TEXT = `

@@ -3,7 +3,7 @@
 import { Command } from 'commander';
 import { difference, forEachAsync, uniq } from 'es-toolkit/array';
 
-import { enqueueRefusals } from '../../domain/erpJob.js';
+import { enqueueRefusals } from '../../domain/erp/erpJob.js';
 import { InputError } from '../../domain/inputError.js';
 import { createQuery, readDocuments } from '../../functions/src/database.js';
 import { updateJob } from '../../functions/src/erp/updateJob.js';

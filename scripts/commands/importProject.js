@@ -4,9 +4,9 @@ import { Command } from 'commander';
 import { uniq } from 'es-toolkit/array';
 
 import { encodeDocument } from '../../domain/documentCodec.js';
-import { getGrantId, resolveRoleFields } from '../../domain/grant.js';
+import { getGrantId, resolveRoleFields } from '../../domain/project/grant.js';
 import { InputError } from '../../domain/inputError.js';
-import { parseProjectFile } from '../../domain/projectFile.js';
+import { parseProjectFile } from '../../domain/project/projectFile.js';
 import {
   buildPhoneGrantsQuery,
   buildUserByPhoneQuery,

@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 
-import { rebuildRankings } from '../../functions/src/rankings/rebuildRankings.js';
+import { rebuildRankings } from '../../functions/src/ranking/rebuildRankings.js';
 
 export const rebuildRankingsCommand = new Command('rebuild-rankings')
   .description("recompute a project's rankings from its leads")

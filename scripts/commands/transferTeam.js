@@ -12,8 +12,8 @@ import {
   readDocuments,
   updateDocument,
 } from '../../functions/src/database.js';
-import { getMembershipFields } from '../../functions/src/teams/membership.js';
-import { removeMember } from '../../functions/src/teams/removeMember.js';
+import { getMembershipFields } from '../../functions/src/team/membership.js';
+import { removeMember } from '../../functions/src/team/removeMember.js';
 import {
   buildCreatedAttachmentsQuery,
   buildCreatedOpenTasksQuery,

@@ -5,7 +5,7 @@ import { Platform, View } from 'react-native';
 import AppText from '../components/ui/AppText.js';
 import Icon from '../components/ui/Icon.js';
 import Touchable from '../components/ui/Touchable.js';
-import { useStyles } from '../hooks/useStyles.js';
+import { useStyles } from '../hooks/ui/useStyles.js';
 
 const MAX_FONT_SCALE = 1.15;
 // iOS has no trait for a tab. VoiceOver infers it from a parent with the tab bar trait.

@@ -11,8 +11,8 @@ import Screen from '../components/ui/Screen.js';
 import Skeleton from '../components/ui/Skeleton.js';
 import SkeletonRows from '../components/ui/SkeletonRows.js';
 import { useTheme } from '../context/ThemeContext.js';
-import { useAccountLoading } from '../hooks/useAccountLoading.js';
-import { useStyles } from '../hooks/useStyles.js';
+import { useAccountLoading } from '../hooks/auth/useAccountLoading.js';
+import { useStyles } from '../hooks/ui/useStyles.js';
 
 export default function AccountLoadingScreen() {
   const { t } = useTranslation('auth');

@@ -15,14 +15,14 @@ import ErrorText from '../components/ui/ErrorText.js';
 import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
 import TopBar from '../components/ui/TopBar.js';
-import { useAddLeadForm } from '../hooks/useAddLeadForm.js';
-import { useSourceLocation } from '../hooks/useSourceLocation.js';
-import { useSourceTask } from '../hooks/useSourceTask.js';
-import { useStyles } from '../hooks/useStyles.js';
+import { useAddLeadForm } from '../hooks/lead/useAddLeadForm.js';
+import { useSourceLocation } from '../hooks/lead/useSourceLocation.js';
+import { useSourceTask } from '../hooks/lead/useSourceTask.js';
+import { useStyles } from '../hooks/ui/useStyles.js';
 import { getErrorMessage } from '../utils/errorMessage.js';
 
 export default function AddLeadScreen({ navigation, route }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const location = useSourceLocation();
   const { tasks, task, selectTask } = useSourceTask(route.params?.sourceTaskId, location.fix);

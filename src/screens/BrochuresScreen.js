@@ -3,7 +3,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canAddBrochure, canRemoveBrochure } from '../../domain/brochure.js';
+import { canAddBrochure, canRemoveBrochure } from '../../domain/brochure/brochure.js';
 import BrochureRow from '../components/brochure/BrochureRow.js';
 import BrochureUploadFooter from '../components/brochure/BrochureUploadFooter.js';
 import NoBrochures from '../components/brochure/NoBrochures.js';
@@ -13,11 +13,11 @@ import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
 import TopBar from '../components/ui/TopBar.js';
 import { useSession } from '../context/SessionContext.js';
-import { useBrochures } from '../hooks/useBrochures.js';
-import { useIsOnline } from '../hooks/useConnection.js';
+import { useBrochures } from '../hooks/brochure/useBrochures.js';
+import { useIsOnline } from '../hooks/app/useConnection.js';
 
 export default function BrochuresScreen({ navigation }) {
-  const { t } = useTranslation('brochures');
+  const { t } = useTranslation('brochure');
   const { profile, project } = useSession();
   const isOnline = useIsOnline();
   const { brochures, ...status } = useBrochures();

@@ -3,7 +3,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getTaskProblem } from '../../domain/checkIn.js';
+import { getTaskProblem } from '../../domain/checkIn/checkIn.js';
 import CameraStep from '../components/checkIn/CameraStep.js';
 import CheckInProblem from '../components/checkIn/CheckInProblem.js';
 import PositionStep from '../components/checkIn/PositionStep.js';
@@ -11,11 +11,11 @@ import ReviewStep from '../components/checkIn/ReviewStep.js';
 import StartShiftSheets from '../components/shift/StartShiftSheets.js';
 import TaskPlaceholder from '../components/task/TaskPlaceholder.js';
 import { useSession } from '../context/SessionContext.js';
-import { useCheckInDraft } from '../hooks/useCheckIn.js';
-import { useClockValue } from '../hooks/useClock.js';
-import { useStartShift } from '../hooks/useStartShift.js';
-import { useTask } from '../hooks/useTask.js';
-import { useActiveShift } from '../hooks/useTracking.js';
+import { useCheckInDraft } from '../hooks/checkIn/useCheckIn.js';
+import { useClockValue } from '../hooks/app/useClock.js';
+import { useStartShift } from '../hooks/shift/useStartShift.js';
+import { useTask } from '../hooks/task/useTask.js';
+import { useActiveShift } from '../hooks/shift/useTracking.js';
 
 function OffShiftStep({ task }) {
   const { t } = useTranslation('checkIn');

@@ -11,8 +11,8 @@ import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
 import Skeleton from '../components/ui/Skeleton.js';
 import { useSession } from '../context/SessionContext.js';
-import { useGrantedProjects } from '../hooks/useCreateTeam.js';
-import { useStyles } from '../hooks/useStyles.js';
+import { useGrantedProjects } from '../hooks/team/useCreateTeam.js';
+import { useStyles } from '../hooks/ui/useStyles.js';
 import { preventLineBreaks } from '../utils/preventLineBreaks.js';
 
 export default function CreateTeamScreen() {

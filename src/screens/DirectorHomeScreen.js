@@ -2,7 +2,7 @@
 
 import { useState } from 'react';
 
-import AttentionSection from '../components/attention/AttentionSection.js';
+import AttentionSection from '../components/alert/AttentionSection.js';
 import BrochuresSection from '../components/brochure/BrochuresSection.js';
 import HomeHeader from '../components/home/HomeHeader.js';
 import FunnelHero from '../components/overview/FunnelHero.js';
@@ -10,8 +10,8 @@ import StatusSection from '../components/overview/StatusSection.js';
 import TeamsSection from '../components/overview/TeamsSection.js';
 import ArchivedTeamMembersSection from '../components/team/ArchivedTeamMembersSection.js';
 import Screen from '../components/ui/Screen.js';
-import { useIsScreenVisible } from '../hooks/useIsScreenVisible.js';
-import { useRanking } from '../hooks/useRanking.js';
+import { useIsScreenVisible } from '../hooks/app/useIsScreenVisible.js';
+import { useRanking } from '../hooks/ranking/useRanking.js';
 
 export default function DirectorHomeScreen({ navigation }) {
   const [periodType, setPeriodType] = useState('day');

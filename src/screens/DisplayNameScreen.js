@@ -10,8 +10,8 @@ import SignOutLink from '../components/auth/SignOutLink.js';
 import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
 import { useSession } from '../context/SessionContext.js';
-import { useDisplayNameForm } from '../hooks/useDisplayNameForm.js';
-import { useStyles } from '../hooks/useStyles.js';
+import { useDisplayNameForm } from '../hooks/auth/useDisplayNameForm.js';
+import { useStyles } from '../hooks/ui/useStyles.js';
 
 export default function DisplayNameScreen() {
   const { t } = useTranslation('auth');

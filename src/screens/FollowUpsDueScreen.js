@@ -12,12 +12,12 @@ import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
 import SkeletonRows from '../components/ui/SkeletonRows.js';
 import TopBar from '../components/ui/TopBar.js';
-import { useToday } from '../hooks/useClock.js';
-import { useFormatters } from '../hooks/useFormatters.js';
-import { usePlannedFollowUps } from '../hooks/usePlannedFollowUps.js';
+import { useToday } from '../hooks/app/useClock.js';
+import { useFormatters } from '../hooks/app/useFormatters.js';
+import { usePlannedFollowUps } from '../hooks/reminder/usePlannedFollowUps.js';
 
 export default function FollowUpsDueScreen({ navigation }) {
-  const { t } = useTranslation('reminders');
+  const { t } = useTranslation('reminder');
   const { formatWeekdayDate } = useFormatters();
   const today = useToday();
   const { leadsByGroup, isPartial, isLoading, error, retry } = usePlannedFollowUps();

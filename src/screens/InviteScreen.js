@@ -3,7 +3,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { INVITE_LIFETIME_MS } from '../../domain/invite.js';
+import { INVITE_LIFETIME_MS } from '../../domain/team/invite.js';
 import { DAY_MS } from '../../domain/time.js';
 import LoadError from '../components/app/LoadError.js';
 import ServerActionButton from '../components/app/ServerActionButton.js';
@@ -17,7 +17,7 @@ import Skeleton from '../components/ui/Skeleton.js';
 import TextLink from '../components/ui/TextLink.js';
 import TopBar from '../components/ui/TopBar.js';
 import { useTheme } from '../context/ThemeContext.js';
-import { useInvite, useInviteRegeneration } from '../hooks/useInvite.js';
+import { useInvite, useInviteRegeneration } from '../hooks/team/useInvite.js';
 
 export default function InviteScreen({ navigation }) {
   const { t } = useTranslation('team');

@@ -2,7 +2,7 @@
 
 import InviteConfirmStep from '../components/team/InviteConfirmStep.js';
 import InviteEntryStep from '../components/team/InviteEntryStep.js';
-import { useInviteLookup } from '../hooks/useInviteLookup.js';
+import { useInviteLookup } from '../hooks/team/useInviteLookup.js';
 
 export default function JoinTeamScreen({ route }) {
   const { control, invite, lookup, handleScan, pasteCode, clearInvite } = useInviteLookup(

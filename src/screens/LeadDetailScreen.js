@@ -16,11 +16,11 @@ import Button from '../components/ui/Button.js';
 import Screen from '../components/ui/Screen.js';
 import TopBar from '../components/ui/TopBar.js';
 import { useSession } from '../context/SessionContext.js';
-import { useLead } from '../hooks/useLead.js';
-import { useStyles } from '../hooks/useStyles.js';
+import { useLead } from '../hooks/lead/useLead.js';
+import { useStyles } from '../hooks/ui/useStyles.js';
 
 export default function LeadDetailScreen({ navigation, route }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const { profile } = useSession();
   const { lead, ...status } = useLead(route.params.leadId);

@@ -12,14 +12,14 @@ import IconButton from '../components/ui/IconButton.js';
 import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
 import { useSession } from '../context/SessionContext.js';
-import { useIsLargeText } from '../hooks/useIsLargeText.js';
-import { useIsKeyboardVisible } from '../hooks/useKeyboard.js';
-import { useLeadFilter } from '../hooks/useLeadFilter.js';
-import { useLeadList } from '../hooks/useLeadList.js';
-import { useStyles } from '../hooks/useStyles.js';
+import { useIsLargeText } from '../hooks/ui/useIsLargeText.js';
+import { useIsKeyboardVisible } from '../hooks/ui/useKeyboard.js';
+import { useLeadFilter } from '../hooks/lead/useLeadFilter.js';
+import { useLeadList } from '../hooks/lead/useLeadList.js';
+import { useStyles } from '../hooks/ui/useStyles.js';
 
 export default function LeadListScreen({ navigation }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const { profile, project } = useSession();
   const { filter, isFiltered, clearCount, setSearchText, changeFilter, clearFilter } =

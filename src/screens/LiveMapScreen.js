@@ -10,14 +10,14 @@ import CheckInSheets from '../components/map/CheckInSheets.js';
 import HeatLayer from '../components/map/HeatLayer.js';
 import MapControls from '../components/map/MapControls.js';
 import MapPanel from '../components/map/MapPanel.js';
-import SpotMarkers from '../components/map/SpotMarkers.js';
+import SpotMarkers from '../components/spot/SpotMarkers.js';
 import TeamLayers from '../components/map/TeamLayers.js';
 import { useSession } from '../context/SessionContext.js';
-import { useIsScreenVisible } from '../hooks/useIsScreenVisible.js';
-import { useLiveMapCamera } from '../hooks/useLiveMapCamera.js';
-import { useLiveMapPadding } from '../hooks/useLiveMapPadding.js';
-import { useMapOverlays } from '../hooks/useMapOverlays.js';
-import { useTeamActivity } from '../hooks/useTeamActivity.js';
+import { useIsScreenVisible } from '../hooks/app/useIsScreenVisible.js';
+import { useLiveMapCamera } from '../hooks/map/useLiveMapCamera.js';
+import { useLiveMapPadding } from '../hooks/map/useLiveMapPadding.js';
+import { useMapOverlays } from '../hooks/map/useMapOverlays.js';
+import { useTeamActivity } from '../hooks/overview/useTeamActivity.js';
 
 export default function LiveMapScreen({ navigation, route: { params } }) {
   const { profile } = useSession();

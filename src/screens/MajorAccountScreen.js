@@ -1,9 +1,9 @@
 // Adds a major account, or edits the one of `taskId`.
 
-import { getMajorAccountValues } from '../../domain/majorAccount.js';
+import { getMajorAccountValues } from '../../domain/task/majorAccount.js';
 import TaskPlaceholder from '../components/task/TaskPlaceholder.js';
 import AccountForm from '../components/task/account/AccountForm.js';
-import { useMajorAccount } from '../hooks/useTask.js';
+import { useMajorAccount } from '../hooks/task/useTask.js';
 
 const NEW_ACCOUNT_VALUES = {
   companyName: '',

@@ -1,6 +1,6 @@
 // A manager's day: attendance and results, what needs attention, tasks and the team.
 
-import AttentionSection from '../components/attention/AttentionSection.js';
+import AttentionSection from '../components/alert/AttentionSection.js';
 import BrochuresSection from '../components/brochure/BrochuresSection.js';
 import HomeHeader from '../components/home/HomeHeader.js';
 import ManagerHero from '../components/overview/ManagerHero.js';

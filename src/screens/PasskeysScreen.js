@@ -14,7 +14,7 @@ import ScreenHeader from '../components/ui/ScreenHeader.js';
 import SkeletonRows from '../components/ui/SkeletonRows.js';
 import TopBar from '../components/ui/TopBar.js';
 import { useDevice } from '../context/DeviceContext.js';
-import { usePasskeyRegistration, usePasskeys } from '../hooks/usePasskeys.js';
+import { usePasskeyRegistration, usePasskeys } from '../hooks/auth/usePasskeys.js';
 
 export default function PasskeysScreen({ navigation }) {
   const { t } = useTranslation('profile');

@@ -3,14 +3,14 @@
 import { useState } from 'react';
 
 import LoadError from '../components/app/LoadError.js';
-import PerformanceHeader from '../components/performance/PerformanceHeader.js';
-import PeriodControl from '../components/performance/PeriodControl.js';
-import RankingList from '../components/performance/RankingList.js';
-import TrendSection from '../components/performance/TrendSection.js';
+import PerformanceHeader from '../components/ranking/PerformanceHeader.js';
+import PeriodControl from '../components/ranking/PeriodControl.js';
+import RankingList from '../components/ranking/RankingList.js';
+import TrendSection from '../components/ranking/TrendSection.js';
 import Screen from '../components/ui/Screen.js';
-import { useIsScreenVisible } from '../hooks/useIsScreenVisible.js';
-import { useOwnTrend } from '../hooks/useOwnTrend.js';
-import { useRankingSelection } from '../hooks/useRankingSelection.js';
+import { useIsScreenVisible } from '../hooks/app/useIsScreenVisible.js';
+import { useOwnTrend } from '../hooks/ranking/useOwnTrend.js';
+import { useRankingSelection } from '../hooks/ranking/useRankingSelection.js';
 
 export default function PerformanceScreen() {
   const [periodType, setPeriodType] = useState('day');

@@ -13,8 +13,8 @@ import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
 import TextLink from '../components/ui/TextLink.js';
 import TopBar from '../components/ui/TopBar.js';
-import { usePhoneCodeForm } from '../hooks/usePhoneCodeForm.js';
-import { useStyles } from '../hooks/useStyles.js';
+import { usePhoneCodeForm } from '../hooks/auth/usePhoneCodeForm.js';
+import { useStyles } from '../hooks/ui/useStyles.js';
 import { getErrorMessage } from '../utils/errorMessage.js';
 
 export default function PhoneCodeScreen({ navigation, route }) {

@@ -12,9 +12,9 @@ import ReplayMap from '../components/replay/ReplayMap.js';
 import Screen from '../components/ui/Screen.js';
 import TopBar from '../components/ui/TopBar.js';
 import { useSession } from '../context/SessionContext.js';
-import { useToday } from '../hooks/useClock.js';
-import { useReplayDay } from '../hooks/useReplayDay.js';
-import { useStyles } from '../hooks/useStyles.js';
+import { useToday } from '../hooks/app/useClock.js';
+import { useReplayDay } from '../hooks/replay/useReplayDay.js';
+import { useStyles } from '../hooks/ui/useStyles.js';
 import { createPlaybackStore } from '../store/playbackStore.js';
 
 export default function RouteReplayScreen({ navigation, route: { params } }) {

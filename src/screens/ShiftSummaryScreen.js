@@ -14,10 +14,10 @@ import ScreenHeader from '../components/ui/ScreenHeader.js';
 import TextLink from '../components/ui/TextLink.js';
 import TopBar from '../components/ui/TopBar.js';
 import { useDevice } from '../context/DeviceContext.js';
-import { useAction } from '../hooks/useAction.js';
-import { useIsOnline } from '../hooks/useConnection.js';
-import { useShiftSummary } from '../hooks/useShiftSummary.js';
-import { useStyles } from '../hooks/useStyles.js';
+import { useAction } from '../hooks/app/useAction.js';
+import { useIsOnline } from '../hooks/app/useConnection.js';
+import { useShiftSummary } from '../hooks/shift/useShiftSummary.js';
+import { useStyles } from '../hooks/ui/useStyles.js';
 import { getErrorMessage } from '../utils/errorMessage.js';
 
 export default function ShiftSummaryScreen({ navigation, route }) {

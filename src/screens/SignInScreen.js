@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { formatPhoneInput } from '../../domain/phoneInput.js';
+import { formatPhoneInput } from '../utils/phoneInput.js';
 import ServerActionButton from '../components/app/ServerActionButton.js';
 import BrandBar from '../components/auth/BrandBar.js';
 import OrDivider from '../components/auth/OrDivider.js';
@@ -16,10 +16,10 @@ import FormTextField from '../components/ui/FormTextField.js';
 import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
 import TextLink from '../components/ui/TextLink.js';
-import { useIsOnline } from '../hooks/useConnection.js';
-import { useIsKeyboardVisible } from '../hooks/useKeyboard.js';
-import { useSignIn } from '../hooks/useSignIn.js';
-import { useStyles } from '../hooks/useStyles.js';
+import { useIsOnline } from '../hooks/app/useConnection.js';
+import { useIsKeyboardVisible } from '../hooks/ui/useKeyboard.js';
+import { useSignIn } from '../hooks/auth/useSignIn.js';
+import { useStyles } from '../hooks/ui/useStyles.js';
 import { getErrorMessage } from '../utils/errorMessage.js';
 
 const MIN_ARTWORK_WINDOW_HEIGHT = 660;

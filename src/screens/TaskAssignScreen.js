@@ -1,11 +1,15 @@
 // Assigns a new task, edits `taskId`, or duplicates `sourceTaskId` for another day.
 
-import { getDuplicateTaskValues, getNewTaskValues, getTaskValues } from '../../domain/taskForm.js';
+import {
+  getDuplicateTaskValues,
+  getNewTaskValues,
+  getTaskValues,
+} from '../../domain/task/taskForm.js';
 import TaskPlaceholder from '../components/task/TaskPlaceholder.js';
 import TaskForm from '../components/task/form/TaskForm.js';
 import { useSession } from '../context/SessionContext.js';
-import { useNow } from '../hooks/useClock.js';
-import { useTask } from '../hooks/useTask.js';
+import { useNow } from '../hooks/app/useClock.js';
+import { useTask } from '../hooks/task/useTask.js';
 
 function StoredTaskForm({ taskId, sourceTaskId, now }) {
   const { task, ...status } = useTask(taskId ?? sourceTaskId);

@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { getTaskDayGroup, isMajorAccount } from '../../domain/task.js';
+import { getTaskDayGroup, isMajorAccount } from '../../domain/task/task.js';
 import TaskPlaceholder from '../components/task/TaskPlaceholder.js';
 import AccountDetails from '../components/task/detail/AccountDetails.js';
 import AssigneeActions from '../components/task/detail/AssigneeActions.js';
@@ -15,11 +15,11 @@ import Button from '../components/ui/Button.js';
 import Screen from '../components/ui/Screen.js';
 import TopBar from '../components/ui/TopBar.js';
 import { useSession } from '../context/SessionContext.js';
-import { useToday } from '../hooks/useClock.js';
-import { useTask } from '../hooks/useTask.js';
+import { useToday } from '../hooks/app/useClock.js';
+import { useTask } from '../hooks/task/useTask.js';
 
 export default function TaskDetailScreen({ navigation, route }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const isProspector = useSession().profile.role === 'prospector';
   const today = useToday();
   const { task, ...status } = useTask(route.params.taskId);

@@ -22,7 +22,7 @@ const ADD_ACTIONS = {
 };
 
 export default function TaskListScreen({ navigation, route }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const { profile, project } = useSession();
   const [selectedGroup, setSelectedGroup] = useState('today');
   const [teamId, setTeamId] = useState(route.params?.teamId ?? null);

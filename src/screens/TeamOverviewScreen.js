@@ -16,11 +16,11 @@ import ScreenHeader from '../components/ui/ScreenHeader.js';
 import SkeletonRows from '../components/ui/SkeletonRows.js';
 import TopBar from '../components/ui/TopBar.js';
 import { useSession } from '../context/SessionContext.js';
-import { useIsScreenVisible } from '../hooks/useIsScreenVisible.js';
-import { useMembers } from '../hooks/useMembers.js';
-import { useRanking } from '../hooks/useRanking.js';
-import { useStyles } from '../hooks/useStyles.js';
-import { useTeams } from '../hooks/useTeams.js';
+import { useIsScreenVisible } from '../hooks/app/useIsScreenVisible.js';
+import { useMembers } from '../hooks/team/useMembers.js';
+import { useRanking } from '../hooks/ranking/useRanking.js';
+import { useStyles } from '../hooks/ui/useStyles.js';
+import { useTeams } from '../hooks/team/useTeams.js';
 
 function TeamDetails({ team, periodType, navigation }) {
   const { t } = useTranslation('home');

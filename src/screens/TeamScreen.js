@@ -18,9 +18,9 @@ import ScreenHeader from '../components/ui/ScreenHeader.js';
 import SkeletonRows from '../components/ui/SkeletonRows.js';
 import TopBar from '../components/ui/TopBar.js';
 import { useSession } from '../context/SessionContext.js';
-import { useCallMember } from '../hooks/useCallMember.js';
-import { useStyles } from '../hooks/useStyles.js';
-import { useTeamRoster } from '../hooks/useTeamRoster.js';
+import { useCallMember } from '../hooks/team/useCallMember.js';
+import { useStyles } from '../hooks/ui/useStyles.js';
+import { useTeamRoster } from '../hooks/team/useTeamRoster.js';
 
 function RosterPlaceholder({ isLoading, error, retry }) {
   const { t } = useTranslation('team');

@@ -11,9 +11,9 @@ import ErrorState from '../components/ui/ErrorState.js';
 import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
 import TopBar from '../components/ui/TopBar.js';
-import { useIsOnline } from '../hooks/useConnection.js';
-import { useLiveRegion } from '../hooks/useLiveRegion.js';
-import { useUploadQueue } from '../hooks/useUploadQueue.js';
+import { useIsOnline } from '../hooks/app/useConnection.js';
+import { useLiveRegion } from '../hooks/ui/useLiveRegion.js';
+import { useUploadQueue } from '../hooks/queue/useUploadQueue.js';
 
 function UploadFooter({ failure, uploadNow }) {
   const { t } = useTranslation('queue');

@@ -2,7 +2,7 @@
 
 import { clamp } from 'es-toolkit/math/clamp';
 
-import { containsChinese } from '../../domain/textWidth.js';
+import { containsChinese } from '../utils/textWidth.js';
 
 /** The limit on the system font scale for titles, and for labels that must stay on one line. */
 export const COMPACT_FONT_SCALE = 1.4;

@@ -48,7 +48,7 @@ function describeFollowUp({ method, note, nextAt }, { t, formatters, lead }) {
     summary: note,
     values: {
       ...getCustomerValues(lead),
-      method: t(`leads:methods.${method}`),
+      method: t(`lead:methods.${method}`),
       notes: note,
       nextFollowUp: nextAt && formatters.formatDayTime(nextAt),
     },

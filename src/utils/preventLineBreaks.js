@@ -1,4 +1,4 @@
-import { WORD_JOINER, containsChinese } from '../../domain/textWidth.js';
+import { WORD_JOINER, containsChinese } from './textWidth.js';
 
 const NO_BREAK_SPACE = '\u00a0';
 

@@ -1,4 +1,4 @@
-import { buildLead } from '../../../domain/lead.js';
+import { buildLead } from '../../../domain/lead/lead.js';
 
 export const OWNER = { id: 'owner', displayName: 'Li Na', projectId: 'project', teamId: 'team' };
 

@@ -5,9 +5,9 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { Bytes, serverTimestamp } from 'firebase/firestore';
 
 import { getAfternoonUtcOffsetMinutes } from '../../../dev/seed/timeZone.js';
-import { buildLead, getLeadPhoneId } from '../../../domain/lead.js';
-import { buildRouteSegments, buildTrackPoint } from '../../../domain/routeSegment.js';
-import { buildShift } from '../../../domain/shift.js';
+import { buildLead, getLeadPhoneId } from '../../../domain/lead/lead.js';
+import { buildRouteSegments, buildTrackPoint } from '../../../domain/shift/routeSegment.js';
+import { buildShift } from '../../../domain/shift/shift.js';
 import { HOUR_MS } from '../../../domain/time.js';
 import { PROJECT_ID, TEAM_SCOPE } from './actors.js';
 
@@ -110,7 +110,7 @@ export function buildTestShift({
   return { ...shift, ...overrides };
 }
 
-/** Returns a point as the tracker records it, the input of `domain/routeSegment.js`. */
+/** Returns a point as the tracker records it, the input of `domain/shift/routeSegment.js`. */
 function buildRecordedPoint(recordedAt) {
   return {
     ...POSITION,

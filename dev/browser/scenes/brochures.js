@@ -1,6 +1,6 @@
 // The brochure list and the PDF viewer. The upload is stalled, so the seed does not change.
 
-import { createBrochure } from '../../../__tests__/support/brochureFixtures.js';
+import { createBrochure } from '../../../__tests__/support/brochure/brochureFixtures.js';
 import { createStaffedProject } from '../../../__tests__/support/fixtures.js';
 import { getDatabase } from '../../../functions/src/database.js';
 import { clickButton, waitForText } from '../pageSteps.js';
@@ -11,7 +11,7 @@ async function addFile({ page, t }, file) {
   await page.evaluate(({ name, text }) => {
     window.footfall.device.pickers.setNextFile({ name, bytes: new TextEncoder().encode(text) });
   }, file);
-  await clickButton(page, t('brochures:upload.add'));
+  await clickButton(page, t('brochure:upload.add'));
 }
 
 export default [
@@ -53,8 +53,8 @@ export default [
     name: 'manager',
     login: 'manager',
     async run({ page, capture, t, stallBackend }) {
-      await clickButton(page, t('brochures:manage'));
-      await clickButton(page, t('brochures:remove.action', { title: BROCHURE_TITLE }));
+      await clickButton(page, t('brochure:manage'));
+      await clickButton(page, t('brochure:remove.action', { title: BROCHURE_TITLE }));
       await capture('remove');
       await clickButton(page, t('common:actions.cancel'));
       await addFile({ page, t }, { name: 'January prices.pdf', text: 'Unit,Price' });
@@ -71,11 +71,11 @@ export default [
       const { manager } = await createStaffedProject();
       const brochure = await createBrochure(manager);
       await signIn(manager);
-      await clickButton(page, t('brochures:manage'));
+      await clickButton(page, t('brochure:manage'));
       await clickButton(page, brochure.title);
       await page.getByTestId('pdf-view').waitFor();
       await getDatabase().doc(`attachments/${brochure.id}`).delete();
-      await waitForText(page, t('brochures:viewer.removedTitle'));
+      await waitForText(page, t('brochure:viewer.removedTitle'));
       await capture();
       await clickButton(page, t('ui:close'));
       await capture('empty list');
@@ -87,7 +87,7 @@ export default [
     async run({ page, capture, t, signIn, stallBackend, goOffline }) {
       await stallBackend('collectionId');
       await signIn('manager');
-      await clickButton(page, t('brochures:manage'));
+      await clickButton(page, t('brochure:manage'));
       await capture();
       await goOffline();
       await capture('offline');
@@ -99,7 +99,7 @@ export default [
     async run({ page, capture, t, signIn, failBackend }) {
       await failBackend('collectionId');
       await signIn('manager');
-      await clickButton(page, t('brochures:manage'));
+      await clickButton(page, t('brochure:manage'));
       await waitForText(page, t('loadError.title'));
       await capture();
     },

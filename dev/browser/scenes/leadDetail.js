@@ -1,8 +1,8 @@
 // Lead detail, its sheets, and Edit lead.
 
-import { setErpFailureMode } from '../../../__tests__/support/erpClient.js';
+import { setErpFailureMode } from '../../../__tests__/support/erp/erpClient.js';
 import { createStaffedProject } from '../../../__tests__/support/fixtures.js';
-import { createLead } from '../../../__tests__/support/leadFixtures.js';
+import { createLead } from '../../../__tests__/support/lead/leadFixtures.js';
 import { clickButton, scrollToText, waitForText } from '../pageSteps.js';
 
 const ERP_REFUSAL = { type: 'status', status: 422, message: 'Customer is registered to an agency' };
@@ -10,7 +10,7 @@ const ERP_REFUSAL = { type: 'status', status: 422, message: 'Customer is registe
 function waitForTimeline({ page, t }) {
   return page
     .getByRole('listitem')
-    .getByText(t('leads:origins.onsite'), { exact: true })
+    .getByText(t('lead:origins.onsite'), { exact: true })
     .first()
     .waitFor();
 }
@@ -24,22 +24,22 @@ export default [
       await waitForTimeline({ page, t });
       await capture();
       await goOffline();
-      await clickButton(page, t('leads:addFollowUp'));
+      await clickButton(page, t('lead:addFollowUp'));
       await capture('empty follow-up');
       await page.getByRole('textbox').fill('Comparing the 118 m² and 132 m² layouts.');
-      await clickButton(page, t('leads:followUp.inThreeDays'));
+      await clickButton(page, t('lead:followUp.inThreeDays'));
       await capture('follow-up');
-      await clickButton(page, t('leads:followUp.save'));
+      await clickButton(page, t('lead:followUp.save'));
       await waitForText(page, t('uploadState.pending'));
-      await scrollToText(page, t('leads:timeline.title'));
+      await scrollToText(page, t('lead:timeline.title'));
       await capture('queued');
-      await clickButton(page, t('leads:detail.more'));
+      await clickButton(page, t('lead:detail.more'));
       await capture('menu');
-      await page.getByText(t('leads:menu.markLost'), { exact: true }).click();
+      await page.getByText(t('lead:menu.markLost'), { exact: true }).click();
       await capture('confirm lost');
       await clickButton(page, t('actions.cancel'));
-      await clickButton(page, t('leads:detail.more'));
-      await clickButton(page, t('leads:menu.edit'));
+      await clickButton(page, t('lead:detail.more'));
+      await clickButton(page, t('lead:menu.edit'));
       await capture('edit');
     },
   },
@@ -48,8 +48,8 @@ export default [
     login: 'prospector',
     async run({ page, capture, t, openLink }) {
       await openLink('footfall://leads/zhou-yan');
-      await clickButton(page, t('leads:detail.more'));
-      await clickButton(page, t('leads:menu.edit'));
+      await clickButton(page, t('lead:detail.more'));
+      await clickButton(page, t('lead:menu.edit'));
       await capture();
     },
   },
@@ -58,11 +58,11 @@ export default [
     login: 'prospector',
     async run({ page, capture, t, openLink, goOffline }) {
       await openLink('footfall://leads/zhou-yan');
-      await clickButton(page, t('leads:detail.more'));
+      await clickButton(page, t('lead:detail.more'));
       await goOffline();
-      await clickButton(page, t('leads:menu.delete'));
+      await clickButton(page, t('lead:menu.delete'));
       await capture();
-      await clickButton(page, t('leads:menu.confirmDelete'));
+      await clickButton(page, t('lead:menu.confirmDelete'));
       await page.getByRole('tab').first().waitFor();
       await openLink('footfall://leads/zhou-yan');
       await capture('done');
@@ -82,7 +82,7 @@ export default [
       await capture();
       await openLink('footfall://leads/chen-jing');
       await waitForText(page, 'Chen Jing');
-      await clickButton(page, t('leads:addFollowUp'));
+      await clickButton(page, t('lead:addFollowUp'));
       await capture('follow-up');
     },
   },
@@ -98,7 +98,7 @@ export default [
       });
       await signIn(prospector);
       await openLink(`footfall://leads/${lead.id}`);
-      await waitForText(page, t('leads:detail.erpRefused'));
+      await waitForText(page, t('lead:detail.erpRefused'));
       await capture();
     },
   },
@@ -107,7 +107,7 @@ export default [
     login: 'newMember',
     async run({ page, capture, t, openLink, failBackend, goOffline }) {
       await openLink('footfall://leads/missing-lead');
-      await waitForText(page, t('leads:detail.missingTitle'));
+      await waitForText(page, t('lead:detail.missingTitle'));
       await capture('missing');
       await failBackend('failing-lead');
       await openLink('footfall://leads/failing-lead');

@@ -11,7 +11,7 @@ function openList({ page, t }) {
 }
 
 function waitForCount({ page, t }) {
-  return page.getByText(new RegExp(`^${t('leads:list.allStatuses')} \\d+$`)).waitFor();
+  return page.getByText(new RegExp(`^${t('lead:list.allStatuses')} \\d+$`)).waitFor();
 }
 
 async function scrollToLastPage(page) {
@@ -53,10 +53,10 @@ export default [
     async run({ page, capture, t, goOffline }) {
       await openList({ page, t });
       await page.getByRole('searchbox').fill('139 0000 2417');
-      await waitForText(page, t('leads:duplicate.title'));
+      await waitForText(page, t('lead:duplicate.title'));
       await capture();
       await page.getByRole('searchbox').fill('138 0013 8000');
-      await waitForText(page, t('leads:list.phoneNotFound'));
+      await waitForText(page, t('lead:list.phoneNotFound'));
       await capture('not found');
       await goOffline();
       await page.getByRole('searchbox').fill('138 0013 8001');
@@ -72,9 +72,9 @@ export default [
       await capture();
       await goOffline();
       await capture('partial');
-      await clickButton(page, t('leads:list.allOwners'));
+      await clickButton(page, t('lead:list.allOwners'));
       await capture('owners');
-      await page.getByLabel(t('leads:list.searchOptions')).fill('nobody');
+      await page.getByLabel(t('lead:list.searchOptions')).fill('nobody');
       await capture('no matching owner');
     },
   },

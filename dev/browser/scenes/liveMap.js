@@ -40,7 +40,7 @@ export default [
     login: 'manager',
     async run(scene) {
       await openTask(scene, 'Riverside office towers');
-      await clickButton(scene.page, scene.t('tasks:detail.openMap'));
+      await clickButton(scene.page, scene.t('task:detail.openMap'));
       await scene.page.getByTestId('live-map').waitFor();
       await scene.captureLoaded();
     },

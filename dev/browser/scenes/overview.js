@@ -6,9 +6,9 @@ import {
   createProject,
   createTeam,
 } from '../../../__tests__/support/fixtures.js';
-import { createShift } from '../../../__tests__/support/routeFixtures.js';
+import { createShift } from '../../../__tests__/support/shift/routeFixtures.js';
 import { DAY_MS } from '../../../domain/time.js';
-import { removeMember } from '../../../functions/src/teams/removeMember.js';
+import { removeMember } from '../../../functions/src/team/removeMember.js';
 import { waitForText } from '../pageSteps.js';
 import { createEmptyTeamManager, selectPeriod } from '../supervisorSteps.js';
 
@@ -41,14 +41,14 @@ export default [
     login: 'manager',
     async run({ page, capture, t, goOffline }) {
       const showMoreLink = page.getByRole('button', {
-        name: new RegExp(t('attention:showMore', { rowCount: '\\d+' })),
+        name: new RegExp(t('alert:showMore', { rowCount: '\\d+' })),
       });
       await showMoreLink.waitFor();
       await capture();
-      await scrollToSection(page, t('tasks:today.title'));
+      await scrollToSection(page, t('task:today.title'));
       await capture('tasks');
       await showMoreLink.click();
-      await scrollToSection(page, t('attention:title'));
+      await scrollToSection(page, t('alert:title'));
       await capture('alerts');
       await page.mouse.wheel(0, -5000);
       await goOffline();
@@ -59,7 +59,7 @@ export default [
     name: 'new team',
     login: createEmptyTeamManager,
     async run({ page, capture, t }) {
-      await waitForText(page, t('attention:empty.title'));
+      await waitForText(page, t('alert:empty.title'));
       await capture();
     },
   },
@@ -72,10 +72,10 @@ export default [
       await captureLoaded();
       await scrollToSection(page, t('home:statuses.title'));
       await capture('statuses');
-      const firstTeamLabel = t('performance:rowLabel', { rank: 1, name: '.+', score: '\\d+' });
+      const firstTeamLabel = t('ranking:rowLabel', { rank: 1, name: '.+', score: '\\d+' });
       await page.getByRole('button', { name: new RegExp(firstTeamLabel) }).click();
       await captureLoaded('team');
-      await scrollToSection(page, t('tasks:today.title'));
+      await scrollToSection(page, t('task:today.title'));
       await capture('team tasks');
       await goOffline();
       await selectPeriod({ page, t }, 'month');

@@ -18,10 +18,10 @@ export default [
       await openPerformance(page, t);
       await selectPeriod({ page, t }, 'week');
       await captureLoaded('week');
-      await clickButton(page, t('performance:score.title'));
+      await clickButton(page, t('ranking:score.title'));
       await capture('score');
       await clickButton(page, t('actions.done'));
-      await clickButton(page, t('performance:subjects.team'));
+      await clickButton(page, t('ranking:subjects.team'));
       await waitForData(page);
       await goOffline();
       await capture('teams offline');
@@ -36,7 +36,7 @@ export default [
       await openPerformance(page, t);
       await capture('today');
       await selectPeriod({ page, t }, 'month');
-      await clickButton(page, t('performance:scope.showProject'));
+      await clickButton(page, t('ranking:scope.showProject'));
       await captureLoaded('month');
     },
   },

@@ -22,12 +22,12 @@ export default [
       await clickButton(page, t('ui:back'));
 
       await clickButton(page, t('shift:hero.addLead'));
-      const getField = (name) => page.getByRole('textbox', { name: t(`leads:form.${name}`) });
+      const getField = (name) => page.getByRole('textbox', { name: t(`lead:form.${name}`) });
       await getField('phone').fill('13800138000');
       await getField('name').fill('Qian Lu');
       await getField('notes').fill('Three bedrooms. Free on Sunday.');
-      await page.getByRole('radio', { name: t('leads:intentions.A') }).click();
-      await waitForText(page, t('leads:duplicate.available'));
+      await page.getByRole('radio', { name: t('lead:intentions.A') }).click();
+      await waitForText(page, t('lead:duplicate.available'));
       await capture('add lead');
     },
   },

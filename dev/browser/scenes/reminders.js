@@ -1,7 +1,7 @@
 // Follow-ups due, news, and the sheets that follow a call.
 
 import { createStaffedProject, createUniqueId } from '../../../__tests__/support/fixtures.js';
-import { buildTestLead } from '../../../__tests__/support/leadFixtures.js';
+import { buildTestLead } from '../../../__tests__/support/lead/leadFixtures.js';
 import { DAY_MS } from '../../../domain/time.js';
 import { clickButton, scrollToText } from '../pageSteps.js';
 
@@ -18,11 +18,11 @@ async function captureWithoutServerLeads({ page, capture, t, signIn, stallBacken
   };
   await stallBackend('documents:commit');
   await signIn(prospector);
-  await scrollToText(page, t('reminders:due.title'));
+  await scrollToText(page, t('reminder:due.title'));
   await capture('home');
   await page.evaluate((values) => window.footfall.services.leads.addLead(values), lead);
   await page.evaluate((values) => window.footfall.services.leads.addFollowUp(values), followUp);
-  await clickButton(page, t('reminders:seeAll', { count: 1 }));
+  await clickButton(page, t('reminder:seeAll', { count: 1 }));
   await capture('queued');
   await page.evaluate(
     (values) => window.footfall.services.leads.setFieldStatus(values, 'lost'),
@@ -37,10 +37,10 @@ export default [
     login: 'prospector',
     async run({ page, capture, t }) {
       const callButton = page.getByRole('button', {
-        name: t('reminders:due.call', { name: 'Zhao Min' }),
+        name: t('reminder:due.call', { name: 'Zhao Min' }),
       });
       await callButton.waitFor();
-      const heading = page.getByRole('heading', { name: t('reminders:due.title') });
+      const heading = page.getByRole('heading', { name: t('reminder:due.title') });
       await heading.evaluate((element) => element.scrollIntoView());
       await capture('home');
       await heading.locator('..').getByRole('button').click();

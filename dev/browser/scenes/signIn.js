@@ -1,4 +1,4 @@
-import { fetchSentCode } from '../../../__tests__/support/accountFixtures.js';
+import { fetchSentCode } from '../../../__tests__/support/auth/accountFixtures.js';
 import { createUniquePhone } from '../../../__tests__/support/fixtures.js';
 import { TEST_LOGINS } from '../../testLogins.js';
 import { clickButton, waitForText } from '../pageSteps.js';

@@ -25,11 +25,11 @@ function createScene(role, run) {
 export default [
   createScene('prospector', async ({ page, t, captureLoaded, captureTab }) => {
     await captureTab('Home');
-    await scrollToText(page, t('tasks:today.title'));
+    await scrollToText(page, t('task:today.title'));
     await captureLoaded('tasks');
     await captureTab('Performance');
-    await clickButton(page, t('performance:scope.showProject'));
-    const ownRank = t('performance:ownRank.member', { rank: '\\d+', total: 200 });
+    await clickButton(page, t('ranking:scope.showProject'));
+    const ownRank = t('ranking:ownRank.member', { rank: '\\d+', total: 200 });
     await page.getByRole('button', { name: new RegExp(ownRank) }).click();
     await captureLoaded('own rank');
     await captureTab('Profile');
@@ -39,11 +39,11 @@ export default [
   }),
   createScene('manager', async ({ page, t, captureLoaded, captureTab }) => {
     await captureTab('Home');
-    await scrollToText(page, t('tasks:today.title'));
+    await scrollToText(page, t('task:today.title'));
     await captureLoaded('tasks');
     await clickButton(page, TASK_TITLES[0]);
     await captureLoaded('task');
-    await scrollToText(page, t('tasks:detail.assignees'));
+    await scrollToText(page, t('task:detail.assignees'));
     await captureLoaded('assignees');
     await clickButton(page, t('ui:back'));
     await clickButton(page, t('team:invite.action'));

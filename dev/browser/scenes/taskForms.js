@@ -13,9 +13,9 @@ const VERTICES = [
 const CROSSING_VERTEX = [0.92, 0.42];
 
 async function openAreaStep({ page, t }, mode) {
-  await page.getByLabel(t('tasks:form.title')).fill('Sunrise Mall forecourt');
-  await page.getByRole('radio', { name: t(`tasks:kinds.${mode}`) }).click();
-  await clickButton(page, t('tasks:form.next'));
+  await page.getByLabel(t('task:form.title')).fill('Sunrise Mall forecourt');
+  await page.getByRole('radio', { name: t(`task:kinds.${mode}`) }).click();
+  await clickButton(page, t('task:form.next'));
 }
 
 export default [
@@ -24,30 +24,30 @@ export default [
     login: 'manager',
     async run({ page, capture, t, failBackend, goOffline }) {
       await openTaskList({ page, t });
-      await clickButton(page, t('tasks:assign'));
+      await clickButton(page, t('task:assign'));
       await capture('details');
       await openAreaStep({ page, t }, 'route');
-      await waitForText(page, t('tasks:area.choose'));
-      await clickButton(page, t('tasks:form.next'));
+      await waitForText(page, t('task:area.choose'));
+      await clickButton(page, t('task:form.next'));
       await capture('noArea');
-      await clickButton(page, t('tasks:area.choose'));
-      await pressMap(page, t('tasks:area.mapLabel'), [...VERTICES, CROSSING_VERTEX]);
+      await clickButton(page, t('task:area.choose'));
+      await pressMap(page, t('task:area.mapLabel'), [...VERTICES, CROSSING_VERTEX]);
       await capture('crossing');
-      await clickButton(page, t('tasks:area.undo'));
+      await clickButton(page, t('task:area.undo'));
       await capture('polygon');
-      await dragMarker(page, t('tasks:area.vertex', { number: 4 }), { x: -50, y: -90 });
+      await dragMarker(page, t('task:area.vertex', { number: 4 }), { x: -50, y: -90 });
       await capture('dragged');
       await clickButton(page, t('actions.done'));
       await capture('area');
-      await clickButton(page, t('tasks:form.next'));
+      await clickButton(page, t('task:form.next'));
       await capture('schedule');
-      await clickButton(page, t('tasks:form.next'));
-      await waitForText(page, t('tasks:form.selectAll'));
-      await clickButton(page, t('tasks:assign'));
+      await clickButton(page, t('task:form.next'));
+      await waitForText(page, t('task:form.selectAll'));
+      await clickButton(page, t('task:assign'));
       await capture('noAssignee');
       await page.getByRole('checkbox').first().click();
       await failBackend('documents:');
-      await clickButton(page, t('tasks:assign'));
+      await clickButton(page, t('task:assign'));
       await page.getByRole('alert').waitFor();
       await capture('error');
       await goOffline();
@@ -59,17 +59,17 @@ export default [
     login: createEmptyTeamManager,
     async run({ page, capture, t }) {
       await openTaskList({ page, t });
-      await clickButton(page, t('tasks:assign'));
+      await clickButton(page, t('task:assign'));
       await openAreaStep({ page, t }, 'checkin');
-      await clickButton(page, t('tasks:area.choose'));
-      await pressMap(page, t('tasks:area.mapLabel'), [[0.5, 0.5]]);
-      await dragMarker(page, t('tasks:area.pin'), { x: 70, y: 40 });
+      await clickButton(page, t('task:area.choose'));
+      await pressMap(page, t('task:area.mapLabel'), [[0.5, 0.5]]);
+      await dragMarker(page, t('task:area.pin'), { x: 70, y: 40 });
       await capture('dragged');
       await clickButton(page, t('actions.done'));
-      await clickButton(page, t('tasks:form.next'));
-      await waitForText(page, t('tasks:form.start'));
-      await clickButton(page, t('tasks:form.next'));
-      await waitForText(page, t('tasks:form.noMembersTitle'));
+      await clickButton(page, t('task:form.next'));
+      await waitForText(page, t('task:form.start'));
+      await clickButton(page, t('task:form.next'));
+      await waitForText(page, t('task:form.noMembersTitle'));
       await capture('noMembers');
     },
   },
@@ -78,9 +78,9 @@ export default [
     login: 'manager',
     async run({ page, capture, t }) {
       await openTask({ page, t }, 'Riverside office towers');
-      await clickButton(page, t('tasks:menu.open'));
-      await clickButton(page, t('tasks:menu.edit'));
-      await waitForText(page, t('tasks:form.leadTarget'));
+      await clickButton(page, t('task:menu.open'));
+      await clickButton(page, t('task:menu.edit'));
+      await waitForText(page, t('task:form.leadTarget'));
       await capture();
     },
   },
@@ -88,22 +88,22 @@ export default [
     name: 'account',
     login: 'prospector',
     async run({ page, capture, t, goOffline }) {
-      await clickButton(page, t('tasks:today.addAccount'));
+      await clickButton(page, t('task:today.addAccount'));
       await capture('empty');
-      await clickButton(page, t('tasks:account.save'));
+      await clickButton(page, t('task:account.save'));
       await capture('invalid');
       await page
-        .getByLabel(t('tasks:account.company'), { exact: true })
+        .getByLabel(t('task:account.company'), { exact: true })
         .fill('Huaxin Design Institute');
-      await page.getByLabel(t('tasks:account.headcount')).fill('1,200');
-      await clickButton(page, t('tasks:account.placePin'));
-      await pressMap(page, t('tasks:account.pinMapLabel'), [[0.5, 0.5]]);
+      await page.getByLabel(t('task:account.headcount')).fill('1,200');
+      await clickButton(page, t('task:account.placePin'));
+      await pressMap(page, t('task:account.pinMapLabel'), [[0.5, 0.5]]);
       await capture('pin');
       await clickButton(page, t('actions.done'));
       await capture('filled');
       await goOffline();
-      await clickButton(page, t('tasks:account.save'));
-      await waitForText(page, t('tasks:results.ownTitle'));
+      await clickButton(page, t('task:account.save'));
+      await waitForText(page, t('task:results.ownTitle'));
       await capture('queued');
     },
   },
@@ -112,14 +112,14 @@ export default [
     login: 'prospector',
     async run({ page, capture, t, goOffline }) {
       await openTask({ page, t }, 'Haitong Software', 'accounts');
-      await clickButton(page, t('tasks:menu.open'));
+      await clickButton(page, t('task:menu.open'));
       await capture('menu');
-      await clickButton(page, t('tasks:menu.editAccount'));
-      await waitForText(page, t('tasks:form.saveChanges'));
+      await clickButton(page, t('task:menu.editAccount'));
+      await waitForText(page, t('task:form.saveChanges'));
       await capture('form');
       await goOffline();
       await waitForText(page, t('needsConnection'));
-      await page.getByLabel(t('tasks:account.notes')).last().scrollIntoViewIfNeeded();
+      await page.getByLabel(t('task:account.notes')).last().scrollIntoViewIfNeeded();
       await capture('offline');
     },
   },

@@ -10,7 +10,7 @@ function createListScene(name, login, groups) {
   async function run(scene) {
     await openTaskList(scene);
     for (const group of groups) {
-      await clickButton(scene.page, scene.t(`tasks:list.groups.${group}`));
+      await clickButton(scene.page, scene.t(`task:list.groups.${group}`));
       await scene.captureLoaded(group);
     }
   }
@@ -33,13 +33,13 @@ export default [
     name: 'listStates',
     login: 'newMember',
     async run({ page, capture, t, stallBackend, failBackend, goOffline }) {
-      await waitForText(page, t('tasks:empty.today.title'));
+      await waitForText(page, t('task:empty.today.title'));
       await openTaskList({ page, t });
       await stallBackend('runQuery');
-      await clickButton(page, t('tasks:list.groups.past'));
+      await clickButton(page, t('task:list.groups.past'));
       await capture('loading');
       await failBackend('runQuery');
-      await clickButton(page, t('tasks:list.groups.accounts'));
+      await clickButton(page, t('task:list.groups.accounts'));
       await waitForText(page, t('loadError.title'));
       await capture('error');
       await goOffline();
@@ -54,7 +54,7 @@ export default [
       await scene.capture('home');
       await openTask(scene, 'Metro exit 3 booth');
       await scene.captureLoaded('top');
-      await scrollToText(scene.page, scene.t('tasks:results.ownTitle'));
+      await scrollToText(scene.page, scene.t('task:results.ownTitle'));
       await scene.capture('bottom');
     },
   },
@@ -65,15 +65,15 @@ export default [
       const { page, capture, t, goOffline } = scene;
       await openTask(scene, 'Riverside office towers');
       await scene.captureLoaded('top');
-      await scrollToText(page, t('tasks:detail.assignees'));
+      await scrollToText(page, t('task:detail.assignees'));
       await capture('assignees');
-      await clickButton(page, t('tasks:menu.open'));
+      await clickButton(page, t('task:menu.open'));
       await capture('menu');
-      await clickButton(page, t('tasks:menu.cancel.action'));
+      await clickButton(page, t('task:menu.cancel.action'));
       await capture('cancel');
-      await clickButton(page, t('tasks:menu.keepOpen'));
+      await clickButton(page, t('task:menu.keepOpen'));
       await goOffline();
-      await clickButton(page, t('tasks:menu.open'));
+      await clickButton(page, t('task:menu.open'));
       await capture('offline');
     },
   },
@@ -92,7 +92,7 @@ export default [
     async run(scene) {
       const { page, capture, t, stallBackend, restoreBackend, failBackend, goOffline } = scene;
       await openTaskList(scene);
-      await clickButton(page, t('tasks:list.groups.past'));
+      await clickButton(page, t('task:list.groups.past'));
       const rows = page.getByRole('button', { name: 'A/B' });
       await rows.nth(1).waitFor();
       await stallBackend(TASK_DOCUMENT_PATH);
@@ -102,7 +102,7 @@ export default [
       await clickButton(page, t('ui:back'));
       await failBackend(TASK_DOCUMENT_PATH);
       await rows.nth(1).click();
-      await waitForText(page, t('tasks:detail.missingTitle'));
+      await waitForText(page, t('task:detail.missingTitle'));
       await capture('unavailable');
       await clickButton(page, t('ui:back'));
       await goOffline();
@@ -116,7 +116,7 @@ export default [
     async run(scene) {
       const { page, t } = scene;
       await openTask(scene, 'Sunrise Mall stand');
-      await scrollToText(page, t('tasks:results.title'));
+      await scrollToText(page, t('task:results.title'));
       await scene.captureLoaded('list');
       await page.getByTestId('check-in-thumbnail').last().click();
       await scene.captureLoaded('photo');

@@ -1,12 +1,12 @@
-import { updateFields } from '../../../__tests__/support/accountFixtures.js';
+import { updateFields } from '../../../__tests__/support/auth/accountFixtures.js';
 import {
   createDirector,
   createMember,
   createProject,
   createTeam,
 } from '../../../__tests__/support/fixtures.js';
-import { createLead } from '../../../__tests__/support/leadFixtures.js';
-import { createRoute } from '../../../__tests__/support/routeFixtures.js';
+import { createLead } from '../../../__tests__/support/lead/leadFixtures.js';
+import { createRoute } from '../../../__tests__/support/shift/routeFixtures.js';
 import { clickButton, clickTab, waitForText } from '../pageSteps.js';
 
 async function openTeam({ page, t }) {

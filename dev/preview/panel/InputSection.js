@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { buildInviteLink, parseInviteCode } from '../../../domain/invite.js';
+import { buildInviteLink, parseInviteCode } from '../../../domain/team/invite.js';
 import { createPdf } from '../../brochures/createPdf.js';
 import { TEAMS } from '../../seed/staff.js';
 import { Section, Select, TextField } from './controls.js';

@@ -3,7 +3,7 @@
 import { getAuth } from 'firebase-admin/auth';
 
 import { encodeDocument } from '../../../domain/documentCodec.js';
-import { resolveRoleFields } from '../../../domain/grant.js';
+import { resolveRoleFields } from '../../../domain/project/grant.js';
 import { getAdminApp, getDatabase, readDocument, readDocuments } from '../database.js';
 import { buildPhoneGrantsQuery } from './accounts.query.js';
 

@@ -4,7 +4,7 @@ import { timingSafeEqual } from 'node:crypto';
 
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { PHONE_CODE_RESEND_INTERVAL_MS } from '../../../domain/account.js';
+import { PHONE_CODE_RESEND_INTERVAL_MS } from '../../../domain/auth/account.js';
 import { AppError } from '../../../domain/appError.js';
 import { encodeDocument } from '../../../domain/documentCodec.js';
 import { DAY_MS, MINUTE_MS } from '../../../domain/time.js';

@@ -2,7 +2,7 @@
 
 import { defineSecret, defineString } from 'firebase-functions/params';
 
-import { requestPhoneCodeSchema, verifyPhoneCodeSchema } from '../../../domain/account.js';
+import { requestPhoneCodeSchema, verifyPhoneCodeSchema } from '../../../domain/auth/account.js';
 import { MINUTE_MS } from '../../../domain/time.js';
 import { definePublicCallable } from '../callable.js';
 import { enforceRateLimit } from '../rateLimit.js';

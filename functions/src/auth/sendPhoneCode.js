@@ -2,7 +2,7 @@ import { createHmac, randomInt, randomUUID } from 'node:crypto';
 
 import { error as logError } from 'firebase-functions/logger';
 
-import { PHONE_CODE_LENGTH } from '../../../domain/account.js';
+import { PHONE_CODE_LENGTH } from '../../../domain/auth/account.js';
 import { AppError } from '../../../domain/appError.js';
 import { SECOND_MS } from '../../../domain/time.js';
 import { postSignedJson } from '../postSignedJson.js';

@@ -3,8 +3,8 @@
 import { chunk, flatMapAsync, groupBy, partition, sortBy, uniqBy } from 'es-toolkit/array';
 
 import { decodeSnapshot, encodeDocument } from '../../../domain/documentCodec.js';
-import { parseErpEvent } from '../../../domain/erpEvent.js';
-import { applyErpEvent, buildOnSiteFollowUp } from '../../../domain/erpLeadUpdate.js';
+import { parseErpEvent } from '../../../domain/erp/erpEvent.js';
+import { applyErpEvent, buildOnSiteFollowUp } from '../../../domain/erp/erpLeadUpdate.js';
 import { getDatabase } from '../database.js';
 import { hashJson } from './hashJson.js';
 import { matchEvents } from './matchEvents.js';

@@ -4,8 +4,8 @@
 import { flatMapAsync } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
-import { enqueueFollowUp } from '../../../domain/erpJob.js';
-import { getPushedContent } from '../../../domain/erpMessage.js';
+import { enqueueFollowUp } from '../../../domain/erp/erpJob.js';
+import { getPushedContent } from '../../../domain/erp/erpMessage.js';
 import { MINUTE_MS } from '../../../domain/time.js';
 import { readDocuments } from '../database.js';
 import { buildDueErpJobsQuery } from './erp.query.js';

@@ -2,7 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { acquireLease, recordOutcome, selectNextPush } from '../../../domain/erpJob.js';
+import { acquireLease, recordOutcome, selectNextPush } from '../../../domain/erp/erpJob.js';
 import { sendPush } from './sendPush.js';
 import { updateJob } from './updateJob.js';
 import { updateLead } from './updateLead.js';

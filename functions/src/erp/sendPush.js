@@ -1,7 +1,7 @@
 // One signed request to the ERP.
 
-import { buildFollowUpMessage, buildLeadMessage } from '../../../domain/erpMessage.js';
-import { buildFailedOutcome, classifyErpReply } from '../../../domain/erpReply.js';
+import { buildFollowUpMessage, buildLeadMessage } from '../../../domain/erp/erpMessage.js';
+import { buildFailedOutcome, classifyErpReply } from '../../../domain/erp/erpReply.js';
 import { readDocument } from '../database.js';
 import { postSignedJson } from '../postSignedJson.js';
 import { hashJson } from './hashJson.js';

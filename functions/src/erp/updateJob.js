@@ -1,8 +1,8 @@
 import { isEqual } from 'es-toolkit/predicate';
 
 import { decodeSnapshot, encodeDocument } from '../../../domain/documentCodec.js';
-import { buildErpJob, enqueueLead, scheduleJob } from '../../../domain/erpJob.js';
-import { getPushedContent } from '../../../domain/erpMessage.js';
+import { buildErpJob, enqueueLead, scheduleJob } from '../../../domain/erp/erpJob.js';
+import { getPushedContent } from '../../../domain/erp/erpMessage.js';
 import { getDatabase } from '../database.js';
 import { hashJson } from './hashJson.js';
 

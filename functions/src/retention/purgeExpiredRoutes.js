@@ -1,4 +1,4 @@
-import { ROUTE_RETENTION_DAYS } from '../../../domain/retention.js';
+import { ROUTE_RETENTION_DAYS } from '../../../domain/shift/retention.js';
 import { DAY_MS } from '../../../domain/time.js';
 import { createQuery, getDatabase } from '../database.js';
 import { buildExpiredRouteSegmentsQuery, buildExpiredTrackPointsQuery } from './retention.query.js';

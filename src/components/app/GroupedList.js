@@ -1,6 +1,6 @@
 // A virtualized list of `groups`, each `{ title, items }`. An empty group is omitted.
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppList from '../ui/AppList.js';
 import Badge from '../ui/Badge.js';
 import SectionHeader from '../ui/SectionHeader.js';

@@ -4,8 +4,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsOnline } from '../../hooks/useConnection.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useIsOnline } from '../../hooks/app/useConnection.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';

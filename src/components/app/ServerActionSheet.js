@@ -3,7 +3,7 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../hooks/useConnection.js';
+import { useIsOnline } from '../../hooks/app/useConnection.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import ConfirmSheet from '../ui/ConfirmSheet.js';
 

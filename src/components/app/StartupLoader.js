@@ -3,7 +3,7 @@
 import { useEffect } from 'react';
 
 import { useDevice } from '../../context/DeviceContext.js';
-import { useStartup } from '../../hooks/useStartup.js';
+import { useStartup } from '../../hooks/app/useStartup.js';
 
 export default function StartupLoader({ children }) {
   const { splash } = useDevice();

@@ -3,10 +3,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useClockValue } from '../../hooks/useClock.js';
-import { useIsOnline } from '../../hooks/useConnection.js';
-import { useQueueSummary } from '../../hooks/useQueuedItems.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useClockValue } from '../../hooks/app/useClock.js';
+import { useIsOnline } from '../../hooks/app/useConnection.js';
+import { useQueueSummary } from '../../hooks/queue/useQueuedItems.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import Banner from '../ui/Banner.js';
 
 // Every save passes through the queue. A prompt upload must not make the layout jump.

@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
 
 export default function OrDivider() {

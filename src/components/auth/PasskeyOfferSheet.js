@@ -3,9 +3,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { usePasskeyOffer } from '../../hooks/usePasskeyOffer.js';
-import { usePasskeyRegistration } from '../../hooks/usePasskeys.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { usePasskeyOffer } from '../../hooks/auth/usePasskeyOffer.js';
+import { usePasskeyRegistration } from '../../hooks/auth/usePasskeys.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import ServerActionSheet from '../app/ServerActionSheet.js';
 import IconCircle from '../ui/IconCircle.js';
 

@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { SECOND_MS } from '../../../domain/time.js';
-import { useClockValue } from '../../hooks/useClock.js';
+import { useClockValue } from '../../hooks/app/useClock.js';
 import AppText from '../ui/AppText.js';
 import TextLink from '../ui/TextLink.js';
 

@@ -2,9 +2,9 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { useQueueSummary } from '../../hooks/useQueuedItems.js';
-import { useSignOut } from '../../hooks/useSignOut.js';
-import { useActiveShift } from '../../hooks/useTracking.js';
+import { useQueueSummary } from '../../hooks/queue/useQueuedItems.js';
+import { useSignOut } from '../../hooks/auth/useSignOut.js';
+import { useActiveShift } from '../../hooks/shift/useTracking.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import ConfirmSheet from '../ui/ConfirmSheet.js';
 

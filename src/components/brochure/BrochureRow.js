@@ -3,9 +3,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { KILOBYTE, MEGABYTE } from '../../../domain/brochure.js';
-import { useIsBrochureDownloaded } from '../../hooks/useBrochures.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { KILOBYTE, MEGABYTE } from '../../../domain/brochure/brochure.js';
+import { useIsBrochureDownloaded } from '../../hooks/brochure/useBrochures.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
 import AppText from '../ui/AppText.js';
 import Icon from '../ui/Icon.js';
 import IconCircle from '../ui/IconCircle.js';
@@ -18,7 +18,7 @@ function formatSize(sizeBytes) {
 }
 
 export default function BrochureRow({ brochure, action }) {
-  const { t } = useTranslation('brochures');
+  const { t } = useTranslation('brochure');
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const isDownloaded = useIsBrochureDownloaded(brochure.id);

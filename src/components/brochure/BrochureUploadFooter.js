@@ -2,8 +2,8 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { useBrochureUpload } from '../../hooks/useBrochureActions.js';
-import { useIsOnline } from '../../hooks/useConnection.js';
+import { useBrochureUpload } from '../../hooks/brochure/useBrochureActions.js';
+import { useIsOnline } from '../../hooks/app/useConnection.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import AppText from '../ui/AppText.js';
 import Banner from '../ui/Banner.js';
@@ -14,7 +14,7 @@ import ProgressBar from '../ui/ProgressBar.js';
 import Row from '../ui/Row.js';
 
 function UploadProgress({ title, progress }) {
-  const { t } = useTranslation('brochures');
+  const { t } = useTranslation('brochure');
   return (
     <Row
       leading={<IconCircle icon="cloud-upload-outline" tone="info" />}
@@ -28,7 +28,7 @@ function UploadProgress({ title, progress }) {
 }
 
 export default function BrochureUploadFooter() {
-  const { t } = useTranslation('brochures');
+  const { t } = useTranslation('brochure');
   const isOnline = useIsOnline();
   const { add, upload, clearUpload } = useBrochureUpload();
   if (upload?.error === null)

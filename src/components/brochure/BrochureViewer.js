@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext.js';
-import { useBrochureFile } from '../../hooks/useBrochureFile.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useBrochureFile } from '../../hooks/brochure/useBrochureFile.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import AppText from '../ui/AppText.js';
 import ErrorState from '../ui/ErrorState.js';
@@ -18,7 +18,7 @@ import Screen from '../ui/Screen.js';
 import TopBar from '../ui/TopBar.js';
 
 function DownloadProgress({ progress }) {
-  const { t } = useTranslation('brochures');
+  const { t } = useTranslation('brochure');
   const styles = useStyles(createStyles);
   const label = t('viewer.downloading', { percent: Math.round(progress * 100) });
 
@@ -35,7 +35,7 @@ function DownloadProgress({ progress }) {
 }
 
 function Pages({ uri, onError }) {
-  const { t } = useTranslation('brochures');
+  const { t } = useTranslation('brochure');
   const styles = useStyles(createStyles);
   const { PdfView } = useDevice().pdf;
   const [pageCount, setPageCount] = useState(null);
@@ -58,7 +58,7 @@ function Pages({ uri, onError }) {
 }
 
 export default function BrochureViewer({ brochure, onClose }) {
-  const { t } = useTranslation('brochures');
+  const { t } = useTranslation('brochure');
   const styles = useStyles(createStyles);
   const { uri, progress, error, share, retry, reportRenderError } = useBrochureFile(brochure);
 
@@ -82,7 +82,7 @@ export default function BrochureViewer({ brochure, onClose }) {
     if (error === null) return progress === null ? null : <DownloadProgress progress={progress} />;
     return (
       <ErrorState
-        illustration={error.reason === 'brochures:notDownloaded' ? 'offline' : 'error'}
+        illustration={error.reason === 'brochure:notDownloaded' ? 'offline' : 'error'}
         title={t('viewer.errorTitle')}
         message={getErrorMessage(t, error)}
         onRetry={retry}

@@ -4,9 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { canAddBrochure } from '../../../domain/brochure.js';
+import { canAddBrochure } from '../../../domain/brochure/brochure.js';
 import { useSession } from '../../context/SessionContext.js';
-import { useBrochures } from '../../hooks/useBrochures.js';
+import { useBrochures } from '../../hooks/brochure/useBrochures.js';
 import SectionHeader from '../ui/SectionHeader.js';
 import BrochureRow from './BrochureRow.js';
 import NoBrochures from './NoBrochures.js';
@@ -14,7 +14,7 @@ import NoBrochures from './NoBrochures.js';
 const MAX_ROW_COUNT = 3;
 
 export default function BrochuresSection() {
-  const { t } = useTranslation('brochures');
+  const { t } = useTranslation('brochure');
   const navigation = useNavigation();
   const { profile } = useSession();
   const { brochures, ...status } = useBrochures();

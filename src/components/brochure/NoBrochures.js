@@ -2,14 +2,14 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { canAddBrochure } from '../../../domain/brochure.js';
+import { canAddBrochure } from '../../../domain/brochure/brochure.js';
 import { useSession } from '../../context/SessionContext.js';
 import LoadError from '../app/LoadError.js';
 import EmptyState from '../ui/EmptyState.js';
 import SkeletonRows from '../ui/SkeletonRows.js';
 
 export default function NoBrochures({ status: { isLoading, error, retry }, isCompact }) {
-  const { t } = useTranslation('brochures');
+  const { t } = useTranslation('brochure');
   const { profile } = useSession();
   const canAdd = canAddBrochure(profile);
 

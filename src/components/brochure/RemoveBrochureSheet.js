@@ -2,11 +2,11 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { useBrochureRemoval } from '../../hooks/useBrochureActions.js';
+import { useBrochureRemoval } from '../../hooks/brochure/useBrochureActions.js';
 import ServerActionSheet from '../app/ServerActionSheet.js';
 
 export default function RemoveBrochureSheet({ brochure, onClose }) {
-  const { t } = useTranslation('brochures');
+  const { t } = useTranslation('brochure');
   const removal = useBrochureRemoval(brochure, onClose);
 
   return (

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext.js';
-import { useAction } from '../../hooks/useAction.js';
-import { useCameraPermission } from '../../hooks/useCameraPermission.js';
+import { useAction } from '../../hooks/app/useAction.js';
+import { useCameraPermission } from '../../hooks/app/useCameraPermission.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import CheckInFrame from './CheckInFrame.js';

@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import Screen from '../ui/Screen.js';
 import StepProgress from '../ui/StepProgress.js';
 import TopBar from '../ui/TopBar.js';

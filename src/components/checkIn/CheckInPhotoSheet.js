@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
-import { useCheckInPhoto } from '../../hooks/useCheckInPhoto.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useCheckInPhoto } from '../../hooks/checkIn/useCheckInPhoto.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
 import Banner from '../ui/Banner.js';
 import Sheet from '../ui/Sheet.js';

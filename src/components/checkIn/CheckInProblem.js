@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
 import Button from '../ui/Button.js';
 import EmptyState from '../ui/EmptyState.js';
 import CheckInFrame from './CheckInFrame.js';

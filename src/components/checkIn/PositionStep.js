@@ -3,11 +3,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCheckInPosition } from '../../hooks/useCheckIn.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useLiveRegion } from '../../hooks/useLiveRegion.js';
-import { useStyles } from '../../hooks/useStyles.js';
-import { useTrackingSettings } from '../../hooks/useTrackingSettings.js';
+import { useCheckInPosition } from '../../hooks/checkIn/useCheckIn.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useLiveRegion } from '../../hooks/ui/useLiveRegion.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
+import { useTrackingSettings } from '../../hooks/shift/useTrackingSettings.js';
 import MapMarker from '../map/MapMarker.js';
 import TaskMap from '../task/TaskMap.js';
 import { TASK_KIND_STYLES, getTaskKind } from '../task/taskPresentation.js';

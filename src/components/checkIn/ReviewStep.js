@@ -5,10 +5,10 @@ import { noop } from 'es-toolkit/function/noop';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { useScreenBack } from '../../hooks/useScreenBack.js';
-import { useOwnCheckIns } from '../../hooks/useCheckIns.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useScreenBack } from '../../hooks/app/useScreenBack.js';
+import { useOwnCheckIns } from '../../hooks/checkIn/useCheckIns.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsOnline } from '../../hooks/useConnection.js';
-import { useLeadExport } from '../../hooks/useCsvExport.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useIsOnline } from '../../hooks/app/useConnection.js';
+import { useLeadExport } from '../../hooks/csvExport/useCsvExport.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import AppText from '../ui/AppText.js';
 import Banner from '../ui/Banner.js';

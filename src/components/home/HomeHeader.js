@@ -3,12 +3,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getDayPeriod } from '../../../domain/dayPeriod.js';
-import { getGreetingName } from '../../../domain/longName.js';
+import { getDayPeriod } from '../../../domain/home/dayPeriod.js';
+import { getGreetingName } from '../../utils/longName.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
-import { useClockValue, useToday } from '../../hooks/useClock.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useClockValue, useToday } from '../../hooks/app/useClock.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { preventLineBreaks } from '../../utils/preventLineBreaks.js';
 import Avatar from '../ui/Avatar.js';
 import ScreenHeader from '../ui/ScreenHeader.js';

@@ -3,13 +3,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useLiveRegion } from '../../hooks/useLiveRegion.js';
+import { useLiveRegion } from '../../hooks/ui/useLiveRegion.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 import ExistingLeadRow from './ExistingLeadRow.js';
 
 export default function DuplicateLeadCard({ lead, onPress, style }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const liveRegionProps = useLiveRegion(t('duplicate.title'));
 
   return (

@@ -3,10 +3,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { canDeleteLead } from '../../../domain/leadChange.js';
+import { canDeleteLead } from '../../../domain/lead/leadChange.js';
 import { formatPhone } from '../../../domain/phone.js';
-import { useEditLeadForm } from '../../hooks/useEditLeadForm.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useEditLeadForm } from '../../hooks/lead/useEditLeadForm.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import UnsavedChangesGuard from '../app/UnsavedChangesGuard.js';
 import AppText from '../ui/AppText.js';
@@ -18,7 +18,7 @@ import TopBar from '../ui/TopBar.js';
 import LeadFields from './LeadFields.js';
 
 export default function EditLeadForm({ lead }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { control, save, isSaved, hasUnsavedChanges } = useEditLeadForm(lead);

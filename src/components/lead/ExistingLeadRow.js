@@ -3,11 +3,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
 import LeadRow from './LeadRow.js';
 
 export default function ExistingLeadRow({ lead, ...rowProps }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const { userId } = useSession();
   const { formatDate } = useFormatters();
   const caption = t('duplicate.caption', {

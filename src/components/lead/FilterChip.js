@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { buildNameTokens, toSearchToken } from '../../../domain/leadSearch.js';
+import { buildNameTokens, toSearchToken } from '../../../domain/lead/leadSearch.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import CheckRow from '../ui/CheckRow.js';
 import Chip from '../ui/Chip.js';
@@ -16,7 +16,7 @@ const MIN_SEARCHABLE_OPTION_COUNT = 9;
 
 // The text is state of the sheet's content: passed through the portal, it would lag behind typing.
 function FilterOptions({ options, value, onSelect }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const [searchText, setSearchText] = useState('');
   const searchToken = toSearchToken(searchText);
   const tokensByIndex = useMemo(

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FOLLOW_UP_METHODS } from '../../../domain/followUp.js';
-import { useFollowUpForm } from '../../hooks/useFollowUpForm.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { FOLLOW_UP_METHODS } from '../../../domain/lead/followUp.js';
+import { useFollowUpForm } from '../../hooks/lead/useFollowUpForm.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import DiscardChangesSheet from '../app/DiscardChangesSheet.js';
 import Button from '../ui/Button.js';
@@ -18,7 +18,7 @@ import Sheet from '../ui/Sheet.js';
 import NextFollowUpField from './NextFollowUpField.js';
 
 function OpenFollowUpSheet({ lead, initialMethod = 'call', onClose }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { control, isDirty, save } = useFollowUpForm({ lead, initialMethod, onSaved: onClose });

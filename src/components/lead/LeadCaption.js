@@ -2,10 +2,10 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { summarizeLead } from '../../../domain/leadSummary.js';
+import { summarizeLead } from '../../../domain/lead/leadSummary.js';
 import { useSession } from '../../context/SessionContext.js';
-import { useNow } from '../../hooks/useClock.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useNow } from '../../hooks/app/useClock.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { preventLineBreaks } from '../../utils/preventLineBreaks.js';
 import AppText from '../ui/AppText.js';
 
@@ -32,7 +32,7 @@ function describeLead(lead, { t, formatters, now }) {
 }
 
 export default function LeadCaption({ lead }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const { profile } = useSession();
   const formatters = useFormatters();
   const now = useNow();

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext.js';
-import { useAction } from '../../hooks/useAction.js';
-import { useCallLead } from '../../hooks/useCallLead.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useAction } from '../../hooks/app/useAction.js';
+import { useCallLead } from '../../hooks/reminder/useCallLead.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 import ErrorText from '../ui/ErrorText.js';
@@ -31,7 +31,7 @@ function ActionTile({ icon, label, onPress }) {
 }
 
 export default function LeadContactActions({ lead }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { linking } = useDevice();

@@ -3,12 +3,12 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { INTENTIONS } from '../../../domain/lead.js';
+import { INTENTIONS } from '../../../domain/lead/lead.js';
 import FormTextField from '../ui/FormTextField.js';
 import OptionCards from '../ui/OptionCards.js';
 
 export default function LeadFields({ control, children }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const { value, onChange } = useController({ control, name: 'intention' }).field;
   const intentionOptions = INTENTIONS.map((intention) => ({
     value: intention,

@@ -4,7 +4,7 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { memo, useEffect, useRef } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import LoadError from '../app/LoadError.js';
 import AppList from '../ui/AppList.js';
 import SkeletonRows from '../ui/SkeletonRows.js';

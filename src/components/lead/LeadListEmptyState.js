@@ -12,7 +12,7 @@ export default function LeadListEmptyState({
   onAddLead,
   isCompact,
 }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
 
   if (isFiltered) {
     const noMatchProps = {

@@ -2,13 +2,13 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { getErpMessage } from '../../../domain/erpReason.js';
+import { getErpMessage } from '../../../domain/erp/erpReason.js';
 import { useSession } from '../../context/SessionContext.js';
 import RejectedLeadNotice from '../queue/RejectedLeadNotice.js';
 import Banner from '../ui/Banner.js';
 
 function ErpRefusalNotice({ reason }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const lines = [getErpMessage(reason), t('detail.erpRefusedAdvice')];
 
   return (
@@ -22,7 +22,7 @@ function ErpRefusalNotice({ reason }) {
 }
 
 export default function LeadNotices({ lead }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const { profile } = useSession();
 
   return (

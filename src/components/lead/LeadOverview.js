@@ -3,10 +3,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PIPELINE_STATUSES } from '../../../domain/leadStatus.js';
-import { isLongName } from '../../../domain/longName.js';
+import { PIPELINE_STATUSES } from '../../../domain/lead/leadStatus.js';
+import { isLongName } from '../../utils/longName.js';
 import { formatPhone } from '../../../domain/phone.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { INTENTION_TONES } from '../../theme/tones.js';
 import { joinCaption } from '../../utils/joinCaption.js';
 import AppText from '../ui/AppText.js';
@@ -15,7 +15,7 @@ import StepProgress from '../ui/StepProgress.js';
 import LeadStatusBadge from './LeadStatusBadge.js';
 
 export default function LeadOverview({ lead }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const { intention, status } = lead;
 

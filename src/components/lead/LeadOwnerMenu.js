@@ -4,9 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canDeleteLead } from '../../../domain/leadChange.js';
-import { ERP_STATUSES } from '../../../domain/leadStatus.js';
-import { useLeadActions } from '../../hooks/useLeadActions.js';
+import { canDeleteLead } from '../../../domain/lead/leadChange.js';
+import { ERP_STATUSES } from '../../../domain/lead/leadStatus.js';
+import { useLeadActions } from '../../hooks/lead/useLeadActions.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import Button from '../ui/Button.js';
 import ConfirmSheet from '../ui/ConfirmSheet.js';
@@ -38,7 +38,7 @@ function listStatusItems(t, status, { setFieldStatus, confirmLost }) {
 }
 
 export default function LeadOwnerMenu({ lead }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState(null);
   const { statusChange, deletion } = useLeadActions(lead, { onDeleted: navigation.goBack });

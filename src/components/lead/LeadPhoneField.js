@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { normalizePhone } from '../../../domain/phone.js';
-import { formatPhoneInput } from '../../../domain/phoneInput.js';
+import { formatPhoneInput } from '../../utils/phoneInput.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import Icon from '../ui/Icon.js';
 import TextField from '../ui/TextField.js';
@@ -26,7 +26,7 @@ function CheckIndicator({ status }) {
 
 /** `onComplete` is called when an edit produces a new valid number. */
 export default function LeadPhoneField({ control, checkStatus, onComplete }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const [isFocused, setIsFocused] = useState(true);
   const { field, fieldState } = useController({ control, name: 'phone' });
   const { ref, value, onChange } = field;

@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText.js';
 import { INTENTION_TONES } from '../../theme/tones.js';
 import IconCircle from '../ui/IconCircle.js';
 import Row from '../ui/Row.js';
@@ -17,7 +17,7 @@ export default function LeadRow({
   trailing = action ? null : <LeadStatusBadge status={lead.status} />,
   ...rowProps
 }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const { intention } = lead;
   // Large text needs the whole width, so the badge goes under the caption.
   const badgeProps = useIsLargeText() ? { children: trailing } : { trailing };

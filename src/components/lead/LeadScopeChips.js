@@ -3,14 +3,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext.js';
-import { useMembers } from '../../hooks/useMembers.js';
-import { useTeams } from '../../hooks/useTeams.js';
+import { useMembers } from '../../hooks/team/useMembers.js';
+import { useTeams } from '../../hooks/team/useTeams.js';
 import ChipRow from '../ui/ChipRow.js';
 import FilterChip from './FilterChip.js';
 
 /** `onChange` receives the changed `teamId` and `ownerId`. */
 export default function LeadScopeChips({ scope: { projectId, teamId, userId }, onChange }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const isDirector = useSession().profile.role === 'director';
   const { teams, error: teamsError } = useTeams();
   const { members, error: membersError } = useMembers({ scope: { projectId, teamId } });

@@ -9,7 +9,7 @@ const SEARCH_DEBOUNCE_MS = 300;
 
 /** `onSearch(text)` must keep its identity between renders. */
 export default function LeadSearchField({ isDebounced, onSearch, style }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const [text, setText] = useState('');
 
   useEffect(() => {

@@ -4,10 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { canOpenSourceTask } from '../../../domain/lead.js';
+import { canOpenSourceTask } from '../../../domain/lead/lead.js';
 import { useSession } from '../../context/SessionContext.js';
-import { useCurrentTasks } from '../../hooks/useCurrentTasks.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useCurrentTasks } from '../../hooks/task/useCurrentTasks.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppMap from '../map/AppMap.js';
 import PinMarker from '../map/PinMarker.js';
 import Card from '../ui/Card.js';
@@ -17,7 +17,7 @@ import Row from '../ui/Row.js';
 import SectionHeader from '../ui/SectionHeader.js';
 
 export default function LeadSource({ lead }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { accountTasks } = useCurrentTasks();

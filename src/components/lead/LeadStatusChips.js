@@ -3,7 +3,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LEAD_STATUSES } from '../../../domain/leadStatus.js';
+import { LEAD_STATUSES } from '../../../domain/lead/leadStatus.js';
 import { formatNumber } from '../../utils/formatNumber.js';
 import Chip from '../ui/Chip.js';
 import ChipRow from '../ui/ChipRow.js';
@@ -12,7 +12,7 @@ import ChipRow from '../ui/ChipRow.js';
 const SCROLL_INSET = 160;
 
 export default function LeadStatusChips({ value, totalCount, onChange }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const rowRef = useRef(null);
   const [offsetsByStatus, setOffsetsByStatus] = useState({});
   const selectedOffset = offsetsByStatus[value] ?? 0;

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { summarizeLead } from '../../../domain/leadSummary.js';
-import { useIsConnected } from '../../hooks/useConnection.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useLeadTimeline } from '../../hooks/useLeadTimeline.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { summarizeLead } from '../../../domain/lead/leadSummary.js';
+import { useIsConnected } from '../../hooks/app/useConnection.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useLeadTimeline } from '../../hooks/lead/useLeadTimeline.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
 import Banner from '../ui/Banner.js';
 import SectionHeader from '../ui/SectionHeader.js';
@@ -13,7 +13,7 @@ import SkeletonRows from '../ui/SkeletonRows.js';
 import TimelineEntry from './TimelineEntry.js';
 
 function NextFollowUp({ lead }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const { formatDay, getDayOffset } = useFormatters();
   const { kind, timestampMs } = summarizeLead(lead);
   if (kind !== 'nextFollowUp') return null;
@@ -28,7 +28,7 @@ function NextFollowUp({ lead }) {
 }
 
 export default function LeadTimeline({ lead }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const isConnected = useIsConnected();
   const { entries, isLoading, error, retry } = useLeadTimeline(lead);

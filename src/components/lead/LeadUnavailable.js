@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import LoadError from '../app/LoadError.js';
 import EmptyState from '../ui/EmptyState.js';
 import Screen from '../ui/Screen.js';
@@ -28,7 +28,7 @@ function LeadSkeleton() {
 }
 
 function Content({ lead, isLoading, error, retry }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const navigation = useNavigation();
   if (isLoading) return <LeadSkeleton />;
   if (error) return <LoadError error={error} onRetry={retry} />;

@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { getDefaultNextAt } from '../../../domain/followUp.js';
-import { isLeadClosed } from '../../../domain/reminder.js';
+import { getDefaultNextAt } from '../../../domain/lead/followUp.js';
+import { isLeadClosed } from '../../../domain/reminder/reminder.js';
 import { useSession } from '../../context/SessionContext.js';
-import { useNow, useToday } from '../../hooks/useClock.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useNow, useToday } from '../../hooks/app/useClock.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import ProjectDateTimePicker from '../app/ProjectDateTimePicker.js';
 import Chip from '../ui/Chip.js';
 import IconButton from '../ui/IconButton.js';
@@ -23,14 +23,14 @@ const QUICK_CHOICES = [
 
 /** Returns why a date on `lead` would set no reminder, or null when it would set one. */
 function useNoReminderHint(lead) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const { userId } = useSession();
   if (isLeadClosed(lead)) return t('followUp.noReminder.closed');
   return lead.ownerId === userId ? null : t('followUp.noReminder.notOwner');
 }
 
 export default function NextFollowUpField({ lead, value, onChange }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const { formatTime, formatWeekdayDate } = useFormatters();
   const today = useToday();

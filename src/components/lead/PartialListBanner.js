@@ -2,11 +2,11 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import Banner from '../ui/Banner.js';
 
 export default function PartialListBanner() {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
 
   return (

@@ -4,15 +4,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { useDuplicateCheck } from '../../hooks/useDuplicateCheck.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useDuplicateCheck } from '../../hooks/lead/useDuplicateCheck.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import EmptyState from '../ui/EmptyState.js';
 import SkeletonRows from '../ui/SkeletonRows.js';
 import DuplicateLeadCard from './DuplicateLeadCard.js';
 
 /** Other props go to the empty state that is shown when no lead is found. */
 export default function PhoneLookupResult({ phone, ...emptyStateProps }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { status, existingLead } = useDuplicateCheck({ phone, leadId: null });

@@ -8,7 +8,7 @@ import Badge from '../ui/Badge.js';
 const TONES = { saved: 'success', locating: 'info', unavailable: 'warning', offShift: 'neutral' };
 
 export default function SourceLocationBadge({ status, fix }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   // Only prospectors work shifts.
   if (useSession().profile.role !== 'prospector') return null;
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSession } from '../../context/SessionContext.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
 import Badge from '../ui/Badge.js';
 import Icon from '../ui/Icon.js';
@@ -41,7 +41,7 @@ function IconCaption({ icon, color, text }) {
 }
 
 export default function TimelineEntry({ entry }) {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const { profile } = useSession();
   const { formatDayTime } = useFormatters();

@@ -4,11 +4,11 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { getEnclosingRegion, getZoomLevel } from '../../../domain/mapRegion.js';
+import { getEnclosingRegion, getZoomLevel } from '../../../domain/map/mapRegion.js';
 import { useDevice } from '../../context/DeviceContext.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
-import { useMapDatum } from '../../hooks/useMapDatum.js';
+import { useMapDatum } from '../../hooks/map/useMapDatum.js';
 import { MapZoomContext } from './MapZoomContext.js';
 
 const PROJECT_SPAN = { latDelta: 0.02, lngDelta: 0.02 };

@@ -4,9 +4,9 @@ import { useContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createCheckInClusterer } from '../../../domain/checkInClusters.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { createCheckInClusterer } from '../../../domain/map/checkInClusters.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
 import CheckInThumbnail from './CheckInThumbnail.js';
 import MapMarker from './MapMarker.js';

@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '../../context/ThemeContext.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
 import CheckInPhotoSheet from '../checkIn/CheckInPhotoSheet.js';
 import AppText from '../ui/AppText.js';
 import Row from '../ui/Row.js';

@@ -2,7 +2,7 @@
 
 import { Image } from 'react-native';
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 
 export default function CheckInThumbnail({ checkIn, size, onLoad }) {
   const styles = useStyles(createStyles);

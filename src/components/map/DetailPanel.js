@@ -5,9 +5,9 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
-import { useLiveMapPadding } from '../../hooks/useLiveMapPadding.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText.js';
+import { useLiveMapPadding } from '../../hooks/map/useLiveMapPadding.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
 import IconButton from '../ui/IconButton.js';
 import { SHEET_PROPS } from '../ui/Sheet.js';

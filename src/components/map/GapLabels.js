@@ -4,10 +4,10 @@ import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { listGapLabels } from '../../../domain/gapLabels.js';
-import { getEnclosingRegion } from '../../../domain/mapRegion.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { listGapLabels } from '../../utils/gapLabels.js';
+import { getEnclosingRegion } from '../../../domain/map/mapRegion.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
 import MapMarker from './MapMarker.js';
 import { MapZoomContext } from './MapZoomContext.js';

@@ -2,7 +2,7 @@
 
 import { useMemo } from 'react';
 
-import { buildHeatBins } from '../../../domain/leadHeat.js';
+import { buildHeatBins } from '../../../domain/map/leadHeat.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { applyOpacity } from '../../theme/colorMath.js';
 import MapCircle from './MapCircle.js';

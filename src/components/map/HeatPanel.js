@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { applyOpacity } from '../../theme/colorMath.js';
-import PeriodControl from '../performance/PeriodControl.js';
+import PeriodControl from '../ranking/PeriodControl.js';
 import AppText from '../ui/AppText.js';
 import Chip from '../ui/Chip.js';
 import IconCircle from '../ui/IconCircle.js';

@@ -5,8 +5,8 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { REGULAR_PANEL_HEIGHT, useLiveMapPadding } from '../../hooks/useLiveMapPadding.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { REGULAR_PANEL_HEIGHT, useLiveMapPadding } from '../../hooks/map/useLiveMapPadding.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
 import IconButton from '../ui/IconButton.js';
 import { SHEET_PROPS } from '../ui/Sheet.js';

@@ -1,7 +1,7 @@
 // A circle of `radiusM` around `center`. Other props are those of react-native-maps' Circle.
 
 import { useDevice } from '../../context/DeviceContext.js';
-import { useMapDatum } from '../../hooks/useMapDatum.js';
+import { useMapDatum } from '../../hooks/map/useMapDatum.js';
 
 export default function MapCircle({ center, radiusM, ...circleProps }) {
   const { Circle } = useDevice().map;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDevice } from '../../context/DeviceContext.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import Banner from '../ui/Banner.js';
 import IconButton from '../ui/IconButton.js';
 import TeamChip from './TeamChip.js';

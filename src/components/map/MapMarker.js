@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
-import { useMapDatum } from '../../hooks/useMapDatum.js';
+import { useMapDatum } from '../../hooks/map/useMapDatum.js';
 
 const CENTER = { x: 0.5, y: 0.5 };
 // Lets the native views apply a render before they are captured.

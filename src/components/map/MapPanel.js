@@ -1,11 +1,11 @@
 // The Live map's bottom panel: the selection, else the latest overlay, else the members.
 
-import { useScreenBack } from '../../hooks/useScreenBack.js';
+import { useScreenBack } from '../../hooks/app/useScreenBack.js';
 import HeatPanel from './HeatPanel.js';
 import MemberDetails from './MemberDetails.js';
 import MemberList from './MemberList.js';
-import SpotDetails from './SpotDetails.js';
-import SpotList from './SpotList.js';
+import SpotDetails from '../spot/SpotDetails.js';
+import SpotList from '../spot/SpotList.js';
 
 export default function MapPanel({
   activity,

@@ -3,7 +3,7 @@
 import { useMemo } from 'react';
 
 import { useDevice } from '../../context/DeviceContext.js';
-import { useMapDatum } from '../../hooks/useMapDatum.js';
+import { useMapDatum } from '../../hooks/map/useMapDatum.js';
 
 export default function MapPolygon({ points, ...polygonProps }) {
   const { Polygon } = useDevice().map;

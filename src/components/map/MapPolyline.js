@@ -3,7 +3,7 @@
 import { useMemo } from 'react';
 
 import { useDevice } from '../../context/DeviceContext.js';
-import { useMapDatum } from '../../hooks/useMapDatum.js';
+import { useMapDatum } from '../../hooks/map/useMapDatum.js';
 
 // With a round cap, Android draws each dash as a dot.
 const DASHED_PROPS = { lineDashPattern: [7, 6], lineCap: 'butt' };

@@ -2,7 +2,7 @@
 
 import { View } from 'react-native';
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
 import { getInitials } from '../ui/Avatar.js';
 

@@ -4,12 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time.js';
-import { useCallMember } from '../../hooks/useCallMember.js';
-import { useClockValue } from '../../hooks/useClock.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useMemberDay } from '../../hooks/useMemberDay.js';
-import { useMemberPresence } from '../../hooks/useMemberPresence.js';
-import { UNKNOWN_VALUE } from '../performance/metrics.js';
+import { useCallMember } from '../../hooks/team/useCallMember.js';
+import { useClockValue } from '../../hooks/app/useClock.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useMemberDay } from '../../hooks/map/useMemberDay.js';
+import { useMemberPresence } from '../../hooks/map/useMemberPresence.js';
+import { UNKNOWN_VALUE } from '../ranking/metrics.js';
 import AppText from '../ui/AppText.js';
 import Banner from '../ui/Banner.js';
 import Button from '../ui/Button.js';

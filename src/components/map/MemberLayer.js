@@ -4,8 +4,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useMemberPresence } from '../../hooks/useMemberPresence.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useMemberPresence } from '../../hooks/map/useMemberPresence.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { applyOpacity } from '../../theme/colorMath.js';
 import MapMarker from './MapMarker.js';
 import MemberCircle from './MemberCircle.js';

@@ -3,9 +3,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getLatestShiftEndAt } from '../../../domain/shift.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useMemberPresence } from '../../hooks/useMemberPresence.js';
+import { getLatestShiftEndAt } from '../../../domain/shift/shift.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useMemberPresence } from '../../hooks/map/useMemberPresence.js';
 import { joinCaption } from '../../utils/joinCaption.js';
 import Badge from '../ui/Badge.js';
 import Row from '../ui/Row.js';

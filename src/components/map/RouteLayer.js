@@ -2,7 +2,7 @@
 
 import { useContext, useMemo } from 'react';
 
-import { simplifyLine } from '../../../domain/mapRegion.js';
+import { simplifyLine } from '../../../domain/map/mapRegion.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import MapPolyline from './MapPolyline.js';
 import { MapZoomContext } from './MapZoomContext.js';

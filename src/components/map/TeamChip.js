@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useSession } from '../../context/SessionContext.js';
-import { useTeams } from '../../hooks/useTeams.js';
+import { useTeams } from '../../hooks/team/useTeams.js';
 import Chip from '../ui/Chip.js';
 import OptionSheet from '../ui/OptionSheet.js';
 

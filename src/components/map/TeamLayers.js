@@ -2,10 +2,10 @@
 
 import { useContext } from 'react';
 
-import { areAtSameSite } from '../../../domain/checkInClusters.js';
+import { areAtSameSite } from '../../../domain/map/checkInClusters.js';
 import { getScope } from '../../../domain/scope.js';
 import { useSession } from '../../context/SessionContext.js';
-import { useRoutesByUserId } from '../../hooks/useLiveRoutes.js';
+import { useRoutesByUserId } from '../../hooks/map/useLiveRoutes.js';
 import TaskAreaLayer from '../task/TaskAreaLayer.js';
 import CheckInMarkers from './CheckInMarkers.js';
 import GapLabels from './GapLabels.js';

@@ -4,15 +4,15 @@ import { keyBy } from 'es-toolkit/array/keyBy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { listConversions } from '../../../domain/funnel.js';
-import { COUNT_FIELDS, sumCounts } from '../../../domain/ranking.js';
+import { listConversions } from '../../../domain/ranking/funnel.js';
+import { COUNT_FIELDS, sumCounts } from '../../../domain/ranking/ranking.js';
 import { useTheme } from '../../context/ThemeContext.js';
-import { useAttendance } from '../../hooks/useAttendance.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useAttendance } from '../../hooks/overview/useAttendance.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { formatNumber } from '../../utils/formatNumber.js';
 import LoadError from '../app/LoadError.js';
-import PeriodControl from '../performance/PeriodControl.js';
-import { METRIC_TONES, UNKNOWN_VALUE, formatRate } from '../performance/metrics.js';
+import PeriodControl from '../ranking/PeriodControl.js';
+import { METRIC_TONES, UNKNOWN_VALUE, formatRate } from '../ranking/metrics.js';
 import AppText from '../ui/AppText.js';
 import HeroCard from '../ui/HeroCard.js';
 import ProgressBar from '../ui/ProgressBar.js';
@@ -23,7 +23,7 @@ function FunnelStage({ field, value, rate, progress }) {
   const { color } = useTheme().tones[METRIC_TONES[field]];
   const styles = useStyles(createStyles);
   const metric = t(`metrics.${field}`);
-  const rateLabel = rate === null ? '' : `, ${t(`performance:rates.${field}`)} ${formatRate(rate)}`;
+  const rateLabel = rate === null ? '' : `, ${t(`ranking:rates.${field}`)} ${formatRate(rate)}`;
 
   return (
     <View accessible role="group" aria-label={`${metric}: ${value}${rateLabel}`}>

@@ -4,12 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { COUNT_FIELDS } from '../../../domain/ranking.js';
-import { useAttendance } from '../../hooks/useAttendance.js';
-import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
-import { useOwnRanking } from '../../hooks/useRanking.js';
-import { useStyles } from '../../hooks/useStyles.js';
-import { UNKNOWN_VALUE } from '../performance/metrics.js';
+import { COUNT_FIELDS } from '../../../domain/ranking/ranking.js';
+import { useAttendance } from '../../hooks/overview/useAttendance.js';
+import { useIsScreenVisible } from '../../hooks/app/useIsScreenVisible.js';
+import { useOwnRanking } from '../../hooks/ranking/useRanking.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
+import { UNKNOWN_VALUE } from '../ranking/metrics.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import ButtonRow from '../ui/ButtonRow.js';

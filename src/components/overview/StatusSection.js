@@ -3,13 +3,13 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { ERP_STATUSES } from '../../../domain/leadStatus.js';
+import { ERP_STATUSES } from '../../../domain/lead/leadStatus.js';
 import { useTheme } from '../../context/ThemeContext.js';
-import { useStatusCounts } from '../../hooks/useStatusCounts.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStatusCounts } from '../../hooks/lead/useStatusCounts.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { LEAD_STATUS_TONES } from '../../theme/tones.js';
 import LoadError from '../app/LoadError.js';
-import { UNKNOWN_VALUE } from '../performance/metrics.js';
+import { UNKNOWN_VALUE } from '../ranking/metrics.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 import SectionHeader from '../ui/SectionHeader.js';

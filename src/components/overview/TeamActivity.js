@@ -2,9 +2,9 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
-import { useRanking } from '../../hooks/useRanking.js';
-import { useTeamActivity } from '../../hooks/useTeamActivity.js';
+import { useIsScreenVisible } from '../../hooks/app/useIsScreenVisible.js';
+import { useRanking } from '../../hooks/ranking/useRanking.js';
+import { useTeamActivity } from '../../hooks/overview/useTeamActivity.js';
 import LoadError from '../app/LoadError.js';
 import { TaskProgressRow } from '../task/TeamTaskRow.js';
 import EmptyState from '../ui/EmptyState.js';
@@ -30,8 +30,8 @@ export default function TeamActivity({ teamId, periodType, onOpenMember, onOpenT
     <>
       <TeamMembersSection members={members} ranking={ranking} onOpenMember={onOpenMember} />
       <SectionHeader
-        title={t('tasks:today.title')}
-        actionLabel={t('tasks:today.allTasks')}
+        title={t('task:today.title')}
+        actionLabel={t('task:today.allTasks')}
         onAction={onOpenTasks}
       />
       {tasks.length === 0 ? (

@@ -5,9 +5,9 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useMemberPresence } from '../../hooks/useMemberPresence.js';
+import { useMemberPresence } from '../../hooks/map/useMemberPresence.js';
 import MemberStateBadge from '../map/MemberStateBadge.js';
-import { formatCounts } from '../performance/metrics.js';
+import { formatCounts } from '../ranking/metrics.js';
 import Avatar from '../ui/Avatar.js';
 import EmptyState from '../ui/EmptyState.js';
 import Row from '../ui/Row.js';
@@ -34,7 +34,7 @@ export default function TeamMembersSection({ members, ranking, onOpenMember }) {
 
   function getCaption({ id }) {
     if (ranking.isLoading || ranking.error) return null;
-    return id in rowsByUserId ? formatCounts(t, rowsByUserId[id]) : t('performance:noResults');
+    return id in rowsByUserId ? formatCounts(t, rowsByUserId[id]) : t('ranking:noResults');
   }
 
   return (

@@ -3,10 +3,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { listTeamStandings } from '../../../domain/ranking.js';
-import { useTeams } from '../../hooks/useTeams.js';
+import { listTeamStandings } from '../../../domain/ranking/ranking.js';
+import { useTeams } from '../../hooks/team/useTeams.js';
 import LoadError from '../app/LoadError.js';
-import RankingRow from '../performance/RankingRow.js';
+import RankingRow from '../ranking/RankingRow.js';
 import EmptyState from '../ui/EmptyState.js';
 import Icon from '../ui/Icon.js';
 import IconCircle from '../ui/IconCircle.js';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../context/DeviceContext.js';
-import { usePreference } from '../../hooks/usePreference.js';
+import { usePreference } from '../../hooks/app/usePreference.js';
 import OptionSheet from '../ui/OptionSheet.js';
 import SettingGroup from '../ui/SettingGroup.js';
 import SettingRow from '../ui/SettingRow.js';

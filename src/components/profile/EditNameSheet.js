@@ -3,7 +3,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDisplayNameForm } from '../../hooks/useDisplayNameForm.js';
+import { useDisplayNameForm } from '../../hooks/auth/useDisplayNameForm.js';
 import DiscardChangesSheet from '../app/DiscardChangesSheet.js';
 import ServerActionSheet from '../app/ServerActionSheet.js';
 import DisplayNameField from '../auth/DisplayNameField.js';

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSession } from '../../context/SessionContext.js';
-import { useOwnRanking } from '../../hooks/useRanking.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useOwnRanking } from '../../hooks/ranking/useRanking.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import LoadError from '../app/LoadError.js';
 import AppText from '../ui/AppText.js';
 import Badge from '../ui/Badge.js';

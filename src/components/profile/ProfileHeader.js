@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isLongName } from '../../../domain/longName.js';
+import { isLongName } from '../../utils/longName.js';
 import { formatPhone } from '../../../domain/phone.js';
 import { useSession } from '../../context/SessionContext.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
 import Avatar from '../ui/Avatar.js';
 import Badge from '../ui/Badge.js';

@@ -3,8 +3,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ROUTE_RETENTION_DAYS } from '../../../domain/retention.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { ROUTE_RETENTION_DAYS } from '../../../domain/shift/retention.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 import IconCircle from '../ui/IconCircle.js';

@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { usePasskeyRemoval } from '../../hooks/usePasskeys.js';
+import { usePasskeyRemoval } from '../../hooks/auth/usePasskeys.js';
 import ServerActionSheet from '../app/ServerActionSheet.js';
 
 export default function RemovePasskeySheet({ passkeyId, onClose }) {

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext.js';
-import { useQueueSummary } from '../../hooks/useQueuedItems.js';
+import { useQueueSummary } from '../../hooks/queue/useQueuedItems.js';
 import Badge from '../ui/Badge.js';
 import SettingGroup from '../ui/SettingGroup.js';
 import SettingRow from '../ui/SettingRow.js';

@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { useCopyText } from '../../hooks/useCopyText.js';
+import { useCopyText } from '../../hooks/app/useCopyText.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import Button from '../ui/Button.js';
 import ErrorText from '../ui/ErrorText.js';

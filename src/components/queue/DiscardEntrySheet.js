@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { useEntryDiscard } from '../../hooks/useUploadQueue.js';
+import { useEntryDiscard } from '../../hooks/queue/useUploadQueue.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import ConfirmSheet from '../ui/ConfirmSheet.js';
 

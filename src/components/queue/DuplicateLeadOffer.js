@@ -3,9 +3,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useLead } from '../../hooks/useLead.js';
-import { useDuplicateMerge } from '../../hooks/useUploadQueue.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useLead } from '../../hooks/lead/useLead.js';
+import { useDuplicateMerge } from '../../hooks/queue/useUploadQueue.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import LoadError from '../app/LoadError.js';
 import ExistingLeadRow from '../lead/ExistingLeadRow.js';

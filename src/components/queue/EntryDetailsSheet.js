@@ -5,7 +5,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import ButtonRow from '../ui/ButtonRow.js';

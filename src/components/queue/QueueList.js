@@ -4,7 +4,7 @@ import { partition } from 'es-toolkit/array/partition';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDescribeQueueItem } from '../../hooks/useUploadQueue.js';
+import { useDescribeQueueItem } from '../../hooks/queue/useUploadQueue.js';
 import GroupedList from '../app/GroupedList.js';
 import DiscardEntrySheet from './DiscardEntrySheet.js';
 import EntryDetailsSheet from './EntryDetailsSheet.js';

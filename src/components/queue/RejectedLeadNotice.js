@@ -3,9 +3,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { LEAD_ITEM_TYPES } from '../../../domain/leadOverlay.js';
-import { listQueueEntries } from '../../../domain/queueEntries.js';
-import { useQueuedItems } from '../../hooks/useQueuedItems.js';
+import { LEAD_ITEM_TYPES } from '../../../domain/lead/leadOverlay.js';
+import { listQueueEntries } from '../../../domain/queue/queueEntries.js';
+import { useQueuedItems } from '../../hooks/queue/useQueuedItems.js';
 import Card from '../ui/Card.js';
 import DiscardEntrySheet from './DiscardEntrySheet.js';
 import RejectionPanel from './RejectionPanel.js';

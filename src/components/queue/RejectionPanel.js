@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSession } from '../../context/SessionContext.js';
-import { useStyles } from '../../hooks/useStyles.js';
-import { useEntryRetry } from '../../hooks/useUploadQueue.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
+import { useEntryRetry } from '../../hooks/queue/useUploadQueue.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import Banner from '../ui/Banner.js';
 import Button from '../ui/Button.js';

@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatPhone } from '../../../domain/phone.js';
-import { useLatestCall } from '../../hooks/useCallLead.js';
+import { useLatestCall } from '../../hooks/reminder/useCallLead.js';
 import FollowUpSheet from '../lead/FollowUpSheet.js';
 import CopyButton from '../queue/CopyButton.js';
 import AppText from '../ui/AppText.js';
@@ -12,7 +12,7 @@ import ButtonRow from '../ui/ButtonRow.js';
 import Sheet from '../ui/Sheet.js';
 
 function DialFailureSheet({ lead, onClose }) {
-  const { t } = useTranslation('reminders');
+  const { t } = useTranslation('reminder');
   const footer = (
     <ButtonRow>
       <Button variant="outline" label={t('ui:close')} onPress={onClose} />

@@ -3,14 +3,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useCallLead } from '../../hooks/useCallLead.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useCallLead } from '../../hooks/reminder/useCallLead.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
 import LeadRow from '../lead/LeadRow.js';
 import AppText from '../ui/AppText.js';
 import IconButton from '../ui/IconButton.js';
 
 function DueCaption({ lead: { nextFollowUpAt, lastFollowUpNote } }) {
-  const { t } = useTranslation('reminders');
+  const { t } = useTranslation('reminder');
   const { getDayOffset, formatDayTime } = useFormatters();
   const dayOffset = getDayOffset(nextFollowUpAt);
   const isOverdue = dayOffset < 0;
@@ -28,7 +28,7 @@ function DueCaption({ lead: { nextFollowUpAt, lastFollowUpNote } }) {
 }
 
 export default function DueLeadRow({ lead }) {
-  const { t } = useTranslation('reminders');
+  const { t } = useTranslation('reminder');
   const navigation = useNavigation();
   const callLead = useCallLead();
 

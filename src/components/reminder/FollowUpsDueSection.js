@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSession } from '../../context/SessionContext.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { usePlannedFollowUps } from '../../hooks/usePlannedFollowUps.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { usePlannedFollowUps } from '../../hooks/reminder/usePlannedFollowUps.js';
 import LoadError from '../app/LoadError.js';
 import PartialListBanner from '../lead/PartialListBanner.js';
 import EmptyState from '../ui/EmptyState.js';
@@ -17,7 +17,7 @@ import DueLeadRow from './DueLeadRow.js';
 const MAX_ROW_COUNT = 3;
 
 function NothingDue({ nextLead }) {
-  const { t } = useTranslation('reminders');
+  const { t } = useTranslation('reminder');
   const { formatDayTime } = useFormatters();
   const message = nextLead
     ? t('due.next', { name: nextLead.name, time: formatDayTime(nextLead.nextFollowUpAt) })
@@ -28,7 +28,7 @@ function NothingDue({ nextLead }) {
 }
 
 export default function FollowUpsDueSection() {
-  const { t } = useTranslation('reminders');
+  const { t } = useTranslation('reminder');
   const navigation = useNavigation();
   const { role } = useSession().profile;
   const { leadsByGroup, isPartial, isLoading, error, retry } = usePlannedFollowUps();

@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useNews } from '../../hooks/useNews.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useNews } from '../../hooks/reminder/useNews.js';
 import LeadRow from '../lead/LeadRow.js';
 import LeadStatusBadge from '../lead/LeadStatusBadge.js';
 import SectionHeader from '../ui/SectionHeader.js';
@@ -17,7 +17,7 @@ const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 10;
 
 export default function NewsSection() {
-  const { t } = useTranslation('reminders');
+  const { t } = useTranslation('reminder');
   const navigation = useNavigation();
   const { formatDayTime } = useFormatters();
   const { newsItems, markLeadsSeen } = useNews();

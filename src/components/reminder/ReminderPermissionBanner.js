@@ -2,12 +2,12 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { useReminderPermission } from '../../hooks/useReminders.js';
+import { useReminderPermission } from '../../hooks/reminder/useReminders.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import Banner from '../ui/Banner.js';
 
 export default function ReminderPermissionBanner() {
-  const { t } = useTranslation('reminders');
+  const { t } = useTranslation('reminder');
   const { permissionStatus, enable } = useReminderPermission();
   if (permissionStatus === null || permissionStatus === 'granted') return null;
 

@@ -5,11 +5,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getOldestReplayDayAt } from '../../../domain/routeReplay.js';
+import { getOldestReplayDayAt } from '../../../domain/replay/routeReplay.js';
 import { DAY_MS } from '../../../domain/time.js';
-import { useToday } from '../../hooks/useClock.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useToday } from '../../hooks/app/useClock.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import ProjectDateTimePicker from '../app/ProjectDateTimePicker.js';
 import Chip from '../ui/Chip.js';
 import IconButton from '../ui/IconButton.js';

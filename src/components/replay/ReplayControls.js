@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useTheme } from '../../context/ThemeContext.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { usePlaybackTimer, useReplayFrame } from '../../hooks/usePlayback.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { usePlaybackTimer, useReplayFrame } from '../../hooks/replay/usePlayback.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
 import Chip from '../ui/Chip.js';
 import IconButton from '../ui/IconButton.js';

@@ -3,10 +3,10 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import LoadError from '../app/LoadError.js';
-import { UNKNOWN_VALUE } from '../performance/metrics.js';
+import { UNKNOWN_VALUE } from '../ranking/metrics.js';
 import AppList from '../ui/AppList.js';
 import Banner from '../ui/Banner.js';
 import EmptyState from '../ui/EmptyState.js';

@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { INTENTION_TONES } from '../../theme/tones.js';
 import IconButton from '../ui/IconButton.js';
 import IconCircle from '../ui/IconCircle.js';

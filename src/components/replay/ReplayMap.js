@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppMap from '../map/AppMap.js';
 import CheckInMarkers from '../map/CheckInMarkers.js';
 import GapLabels from '../map/GapLabels.js';

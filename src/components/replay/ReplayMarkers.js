@@ -3,9 +3,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useReplayFrame } from '../../hooks/usePlayback.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useReplayFrame } from '../../hooks/replay/usePlayback.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { INTENTION_TONES } from '../../theme/tones.js';
 import MapMarker from '../map/MapMarker.js';
 import { MARKER_Z_INDEXES } from '../map/zIndexes.js';

@@ -3,8 +3,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useActivityChecks, useSettingChecks } from '../../hooks/useTrackingHealth.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useActivityChecks, useSettingChecks } from '../../hooks/shift/useTrackingHealth.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import LoadError from '../app/LoadError.js';
 import Banner from '../ui/Banner.js';

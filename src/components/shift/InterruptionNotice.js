@@ -2,9 +2,9 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useStyles } from '../../hooks/useStyles.js';
-import { useInterruption } from '../../hooks/useTracking.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
+import { useInterruption } from '../../hooks/shift/useTracking.js';
 import Banner from '../ui/Banner.js';
 
 export default function InterruptionNotice() {

@@ -5,10 +5,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MANUFACTURER_GROUPS, getManufacturerGroup } from '../../../domain/trackingHealth.js';
+import { MANUFACTURER_GROUPS, getManufacturerGroup } from '../../../domain/shift/trackingHealth.js';
 import { useDevice } from '../../context/DeviceContext.js';
-import { useAction } from '../../hooks/useAction.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useAction } from '../../hooks/app/useAction.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 
-import { createSketchProjection } from '../../../domain/routeSketch.js';
+import { createSketchProjection } from '../../utils/routeSketch.js';
 import { useTheme } from '../../context/ThemeContext.js';
 
 const HALO_RADIUS = 9;

@@ -3,10 +3,10 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { containsChinese } from '../../../domain/textWidth.js';
-import { useClockValue } from '../../hooks/useClock.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { containsChinese } from '../../utils/textWidth.js';
+import { useClockValue } from '../../hooks/app/useClock.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
 import LiveDot from '../ui/LiveDot.js';
 import Touchable from '../ui/Touchable.js';

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useSession } from '../../context/SessionContext.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import LogoLockup from '../brand/LogoLockup.js';
 import AppText from '../ui/AppText.js';
 import Badge from '../ui/Badge.js';

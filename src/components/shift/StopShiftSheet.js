@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useStopShift } from '../../hooks/useTracking.js';
+import { useStopShift } from '../../hooks/shift/useTracking.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import ConfirmSheet from '../ui/ConfirmSheet.js';
 

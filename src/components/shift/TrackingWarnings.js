@@ -3,12 +3,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getTrackingWarning } from '../../../domain/trackingHealth.js';
-import { useAction } from '../../hooks/useAction.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useStyles } from '../../hooks/useStyles.js';
-import { useInterruption, useTrackingValue } from '../../hooks/useTracking.js';
-import { useTrackingSettings } from '../../hooks/useTrackingSettings.js';
+import { getTrackingWarning } from '../../../domain/shift/trackingHealth.js';
+import { useAction } from '../../hooks/app/useAction.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
+import { useInterruption, useTrackingValue } from '../../hooks/shift/useTracking.js';
+import { useTrackingSettings } from '../../hooks/shift/useTrackingSettings.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import Banner from '../ui/Banner.js';
 import ErrorText from '../ui/ErrorText.js';

@@ -4,8 +4,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useScreenBack } from '../../hooks/useScreenBack.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useScreenBack } from '../../hooks/app/useScreenBack.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import Banner from '../ui/Banner.js';
 import Button from '../ui/Button.js';
 import Screen from '../ui/Screen.js';

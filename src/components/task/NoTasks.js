@@ -6,7 +6,7 @@ import { useSession } from '../../context/SessionContext.js';
 import EmptyState from '../ui/EmptyState.js';
 
 export default function NoTasks({ group, ...emptyStateProps }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const isProspector = useSession().profile.role === 'prospector';
 
   return (

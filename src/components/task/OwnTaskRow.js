@@ -4,10 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { calculateDistanceM } from '../../../domain/geo.js';
-import { getTaskPoint, isMajorAccount } from '../../../domain/task.js';
-import { useCheckInState } from '../../hooks/useCheckInState.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useTrackingState } from '../../hooks/useTracking.js';
+import { getTaskPoint, isMajorAccount } from '../../../domain/task/task.js';
+import { useCheckInState } from '../../hooks/checkIn/useCheckInState.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useTrackingState } from '../../hooks/shift/useTracking.js';
 import { joinCaption } from '../../utils/joinCaption.js';
 import { CHECK_IN_TONES } from '../checkIn/CheckInStatus.js';
 import AppText from '../ui/AppText.js';
@@ -16,7 +16,7 @@ import TaskRow from './TaskRow.js';
 import { formatTaskWindow, getTaskKind } from './taskPresentation.js';
 
 export default function OwnTaskRow({ task, leadCount }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const navigation = useNavigation();
   const formatters = useFormatters();
   const { isDue, todayCheckIn } = useCheckInState(task);

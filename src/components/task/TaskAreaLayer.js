@@ -2,8 +2,8 @@
 
 import { useMemo } from 'react';
 
-import { getTaskPoint } from '../../../domain/task.js';
-import { parseArea } from '../../../domain/taskArea.js';
+import { getTaskPoint } from '../../../domain/task/task.js';
+import { parseArea } from '../../../domain/task/taskArea.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { applyOpacity } from '../../theme/colorMath.js';
 import MapCircle from '../map/MapCircle.js';

@@ -1,10 +1,10 @@
 // The tasks of one `group`. Past tasks and major accounts load page by page.
 
 import { useSession } from '../../context/SessionContext.js';
-import { useStyles } from '../../hooks/useStyles.js';
-import { useTaskList } from '../../hooks/useTaskList.js';
-import { useOwnTaskResults } from '../../hooks/useTaskResults.js';
-import { useTeams } from '../../hooks/useTeams.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
+import { useTaskList } from '../../hooks/task/useTaskList.js';
+import { useOwnTaskResults } from '../../hooks/task/useTaskResults.js';
+import { useTeams } from '../../hooks/team/useTeams.js';
 import LoadError from '../app/LoadError.js';
 import AppList from '../ui/AppList.js';
 import SkeletonRows from '../ui/SkeletonRows.js';

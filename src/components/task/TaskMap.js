@@ -2,8 +2,8 @@
 
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { getTaskPoint, listTaskExtentPoints } from '../../../domain/task.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { getTaskPoint, listTaskExtentPoints } from '../../../domain/task/task.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppMap from '../map/AppMap.js';
 import PinMarker from '../map/PinMarker.js';
 import TaskAreaLayer from './TaskAreaLayer.js';

@@ -13,7 +13,7 @@ import SkeletonRows from '../ui/SkeletonRows.js';
 import TopBar from '../ui/TopBar.js';
 
 export default function TaskPlaceholder({ isLoading, error, retry }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const { radii, spacing } = useTheme();
   const navigation = useNavigation();
 

@@ -4,8 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isTaskQueued } from '../../../domain/task.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { isTaskQueued } from '../../../domain/task/task.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { formatNumber } from '../../utils/formatNumber.js';
 import AppText from '../ui/AppText.js';
 import IconCircle from '../ui/IconCircle.js';
@@ -16,7 +16,7 @@ import { TASK_KIND_STYLES, getTaskKind } from './taskPresentation.js';
 
 /** `leadCount` is null while it is unknown. */
 export function LeadCount({ leadCount, target }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
 
   if (leadCount === null) return null;
   if (target === 0)

@@ -2,8 +2,8 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { getTaskPhase, isTaskQueued } from '../../../domain/task.js';
-import { useClockValue } from '../../hooks/useClock.js';
+import { getTaskPhase, isTaskQueued } from '../../../domain/task/task.js';
+import { useClockValue } from '../../hooks/app/useClock.js';
 import Badge from '../ui/Badge.js';
 
 const TONES = {
@@ -17,7 +17,7 @@ const TONES = {
 };
 
 export default function TaskStatusBadge({ task }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const phase = useClockValue((now) => getTaskPhase(task, now));
 
   if (isTaskQueued(task)) {

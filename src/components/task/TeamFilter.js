@@ -2,11 +2,11 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { useTeams } from '../../hooks/useTeams.js';
+import { useTeams } from '../../hooks/team/useTeams.js';
 import FilterChip from '../lead/FilterChip.js';
 
 export default function TeamFilter({ teamId, onChange }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const { teams, error } = useTeams();
   const options = [
     { value: null, label: t('list.allTeams') },

@@ -2,10 +2,13 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { isMajorAccount } from '../../../domain/task.js';
-import { calculateQualifiedPercent, calculateTeamTarget } from '../../../domain/taskResults.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useTaskLeadCount, useTeamTaskResults } from '../../hooks/useTaskResults.js';
+import { isMajorAccount } from '../../../domain/task/task.js';
+import {
+  calculateQualifiedPercent,
+  calculateTeamTarget,
+} from '../../../domain/task/taskResults.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useTaskLeadCount, useTeamTaskResults } from '../../hooks/task/useTaskResults.js';
 import { joinCaption } from '../../utils/joinCaption.js';
 import AppText from '../ui/AppText.js';
 import Skeleton from '../ui/Skeleton.js';
@@ -13,7 +16,7 @@ import TaskRow from './TaskRow.js';
 import { formatTaskWindow } from './taskPresentation.js';
 
 function TeamTaskRow({ task, teamName, leadCount = null, children }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const formatters = useFormatters();
   const count = task.assigneeNames.length;
   const caption = joinCaption([
@@ -35,7 +38,7 @@ export function TaskProgressRow({ task, teamName }) {
 }
 
 function ResultsSummary({ results, error }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
 
   if (results === null && error)
     return <AppText variant="caption">{t('results.unavailable')}</AppText>;

@@ -5,10 +5,10 @@ import { partition } from 'es-toolkit/array/partition';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isMajorAccount } from '../../../domain/task.js';
+import { isMajorAccount } from '../../../domain/task/task.js';
 import { useSession } from '../../context/SessionContext.js';
-import { useOwnTaskResults } from '../../hooks/useTaskResults.js';
-import { useTodayTasks } from '../../hooks/useTodayTasks.js';
+import { useOwnTaskResults } from '../../hooks/task/useTaskResults.js';
+import { useTodayTasks } from '../../hooks/task/useTodayTasks.js';
 import LoadError from '../app/LoadError.js';
 import SectionHeader from '../ui/SectionHeader.js';
 import SkeletonRows from '../ui/SkeletonRows.js';
@@ -40,7 +40,7 @@ function TodayTasks({ isProspector }) {
 }
 
 export default function TodayTasksSection() {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const navigation = useNavigation();
   const isProspector = useSession().profile.role === 'prospector';
   const openTaskList = () => navigation.navigate('TaskList');

@@ -1,6 +1,6 @@
 // How a task is named and drawn.
 
-import { isMajorAccount } from '../../../domain/task.js';
+import { isMajorAccount } from '../../../domain/task/task.js';
 
 export const TASK_KIND_STYLES = {
   route: { icon: 'walk-outline', tone: 'accent' },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useArchivedTeamMembers } from '../../hooks/useFormerMembers.js';
+import { useArchivedTeamMembers } from '../../hooks/team/useFormerMembers.js';
 import FormerMemberList from './FormerMemberList.js';
 
 export default function ArchivedTeamMembersSection() {

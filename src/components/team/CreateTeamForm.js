@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useCreateTeamForm } from '../../hooks/useCreateTeam.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useCreateTeamForm } from '../../hooks/team/useCreateTeam.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import ServerActionButton from '../app/ServerActionButton.js';
 import FormTextField from '../ui/FormTextField.js';
 import Screen from '../ui/Screen.js';

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getPeriodRange } from '../../../domain/period.js';
-import { ROUTE_RETENTION_DAYS } from '../../../domain/retention.js';
+import { ROUTE_RETENTION_DAYS } from '../../../domain/shift/retention.js';
 import { useSession } from '../../context/SessionContext.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
 import AppText from '../ui/AppText.js';
 import Avatar from '../ui/Avatar.js';
 import Icon from '../ui/Icon.js';

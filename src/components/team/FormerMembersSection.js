@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormerMembers } from '../../hooks/useFormerMembers.js';
+import { useFormerMembers } from '../../hooks/team/useFormerMembers.js';
 import FormerMemberList from './FormerMemberList.js';
 
 export default function FormerMembersSection({ teamId }) {

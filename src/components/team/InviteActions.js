@@ -3,8 +3,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../context/DeviceContext.js';
-import { useAction } from '../../hooks/useAction.js';
-import { useCopyText } from '../../hooks/useCopyText.js';
+import { useAction } from '../../hooks/app/useAction.js';
+import { useCopyText } from '../../hooks/app/useCopyText.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import Button from '../ui/Button.js';
 import ButtonRow from '../ui/ButtonRow.js';

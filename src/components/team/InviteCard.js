@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { buildInviteLink, formatInviteCode } from '../../../domain/invite.js';
+import { buildInviteLink, formatInviteCode } from '../../../domain/team/invite.js';
 import { useSession } from '../../context/SessionContext.js';
 import { ThemeProvider, useTheme } from '../../context/ThemeContext.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import LogoMark from '../brand/LogoMark.js';
 import AppText from '../ui/AppText.js';
 import Badge from '../ui/Badge.js';

@@ -3,9 +3,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useJoinTeam } from '../../hooks/useMembership.js';
-import { useScreenBack } from '../../hooks/useScreenBack.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useJoinTeam } from '../../hooks/team/useMembership.js';
+import { useScreenBack } from '../../hooks/app/useScreenBack.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import ServerActionButton from '../app/ServerActionButton.js';
 import AppText from '../ui/AppText.js';
 import Banner from '../ui/Banner.js';

@@ -2,8 +2,8 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { useIsKeyboardVisible } from '../../hooks/useKeyboard.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useIsKeyboardVisible } from '../../hooks/ui/useKeyboard.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import ServerActionButton from '../app/ServerActionButton.js';
 import Banner from '../ui/Banner.js';
 import FormTextField from '../ui/FormTextField.js';

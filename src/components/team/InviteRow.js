@@ -3,9 +3,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { formatInviteCode } from '../../../domain/invite.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useInvite } from '../../hooks/useInvite.js';
+import { formatInviteCode } from '../../../domain/team/invite.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useInvite } from '../../hooks/team/useInvite.js';
 import Badge from '../ui/Badge.js';
 import Icon from '../ui/Icon.js';
 import IconCircle from '../ui/IconCircle.js';

@@ -8,8 +8,8 @@ import { Path, Svg } from 'react-native-svg';
 
 import { useDevice } from '../../context/DeviceContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
-import { useCameraPermission } from '../../hooks/useCameraPermission.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useCameraPermission } from '../../hooks/app/useCameraPermission.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { COMPACT_FONT_SCALE } from '../../theme/typography.js';
 import OrDivider from '../auth/OrDivider.js';
 import AppText from '../ui/AppText.js';

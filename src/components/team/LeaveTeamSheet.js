@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext.js';
-import { useLeaveTeam } from '../../hooks/useMembership.js';
+import { useLeaveTeam } from '../../hooks/team/useMembership.js';
 import ServerActionSheet from '../app/ServerActionSheet.js';
 
 export default function LeaveTeamSheet({ onClose }) {

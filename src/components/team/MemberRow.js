@@ -2,12 +2,12 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { getMemberState } from '../../../domain/memberState.js';
+import { getMemberState } from '../../../domain/map/memberState.js';
 import { formatPhone } from '../../../domain/phone.js';
-import { getLatestShiftEndAt } from '../../../domain/shift.js';
-import { useClockValue } from '../../hooks/useClock.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useMemberRoute } from '../../hooks/useLiveRoutes.js';
+import { getLatestShiftEndAt } from '../../../domain/shift/shift.js';
+import { useClockValue } from '../../hooks/app/useClock.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useMemberRoute } from '../../hooks/map/useLiveRoutes.js';
 import MemberStateBadge from '../map/MemberStateBadge.js';
 import Avatar from '../ui/Avatar.js';
 import Row from '../ui/Row.js';

@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { useInviteRegeneration } from '../../hooks/useInvite.js';
+import { useInviteRegeneration } from '../../hooks/team/useInvite.js';
 import ServerActionSheet from '../app/ServerActionSheet.js';
 
 export default function RegenerateInviteSheet({ onClose }) {

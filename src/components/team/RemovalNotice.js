@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { usePreference } from '../../hooks/usePreference.js';
+import { usePreference } from '../../hooks/app/usePreference.js';
 import Banner from '../ui/Banner.js';
 
 export default function RemovalNotice() {

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext.js';
-import { useMemberRemoval } from '../../hooks/useMembership.js';
+import { useMemberRemoval } from '../../hooks/team/useMembership.js';
 import ServerActionSheet from '../app/ServerActionSheet.js';
 import OptionSheet from '../ui/OptionSheet.js';
 import PressableField from '../ui/PressableField.js';

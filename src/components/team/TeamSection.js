@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getScope } from '../../../domain/scope.js';
 import { useSession } from '../../context/SessionContext.js';
-import { useMembers } from '../../hooks/useMembers.js';
+import { useMembers } from '../../hooks/team/useMembers.js';
 import Icon from '../ui/Icon.js';
 import IconCircle from '../ui/IconCircle.js';
 import Row from '../ui/Row.js';

@@ -4,7 +4,7 @@ import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { TextInput } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { getMaxFontScale } from '../../theme/typography.js';
 
 export default function AppTextInput({ variant = 'input', onFocus, style, ...inputProps }) {

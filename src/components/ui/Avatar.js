@@ -1,6 +1,6 @@
 // A person's initials in a tinted circle.
 
-import { containsChinese } from '../../../domain/textWidth.js';
+import { containsChinese } from '../../utils/textWidth.js';
 import IconCircle from './IconCircle.js';
 
 /** Returns the last two characters of a Chinese `name`, or the first and last words' initials. */

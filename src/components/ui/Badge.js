@@ -3,7 +3,7 @@
 import { View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { COMPACT_FONT_SCALE } from '../../theme/typography.js';
 import AppText from './AppText.js';
 import LiveDot from './LiveDot.js';

@@ -3,9 +3,9 @@
 import { View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
-import { useLiveRegion } from '../../hooks/useLiveRegion.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText.js';
+import { useLiveRegion } from '../../hooks/ui/useLiveRegion.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';

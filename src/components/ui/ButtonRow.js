@@ -3,7 +3,7 @@
 import { Children } from 'react';
 import { View } from 'react-native';
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 
 export default function ButtonRow({ style, children }) {
   const styles = useStyles(createStyles);

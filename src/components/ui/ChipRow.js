@@ -2,7 +2,7 @@
 
 import { ScrollView } from 'react-native';
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 
 export default function ChipRow({ ref, children }) {
   const styles = useStyles(createStyles);

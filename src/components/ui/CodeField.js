@@ -4,7 +4,7 @@ import { range } from 'es-toolkit/math/range';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from './AppText.js';
 import AppTextInput from './AppTextInput.js';
 import Field from './Field.js';

@@ -2,9 +2,9 @@
 
 import { View } from 'react-native';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
-import { useLiveRegion } from '../../hooks/useLiveRegion.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText.js';
+import { useLiveRegion } from '../../hooks/ui/useLiveRegion.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import Illustration from './Illustration.js';

@@ -2,7 +2,7 @@
 
 import { StyleSheet, View } from 'react-native';
 
-import { useLiveRegion } from '../../hooks/useLiveRegion.js';
+import { useLiveRegion } from '../../hooks/ui/useLiveRegion.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 

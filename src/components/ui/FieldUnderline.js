@@ -2,7 +2,7 @@
 
 import { View } from 'react-native';
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 
 export default function FieldUnderline({ isFocused = false, isInvalid, children }) {
   const styles = useStyles(createStyles);

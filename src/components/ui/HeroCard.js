@@ -3,7 +3,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 
 import { ThemeProvider, useTheme } from '../../context/ThemeContext.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 
 const GRADIENT_GEOMETRY = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 }, locations: [0.42, 1] };
 

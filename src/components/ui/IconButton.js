@@ -1,6 +1,6 @@
 // An icon-only button. `variant` is `outline`, `accent`, `plain`, or `rail` for controls over a map.
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 

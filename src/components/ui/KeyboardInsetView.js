@@ -4,7 +4,7 @@
 import { useState } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 
-import { useKeyboardTop } from '../../hooks/useKeyboard.js';
+import { useKeyboardTop } from '../../hooks/ui/useKeyboard.js';
 
 // An edge-to-edge window does not resize for the keyboard. KeyboardAvoidingView pads only on an
 // event, and Android sends none when the keyboard stays open from the previous screen.

@@ -1,6 +1,6 @@
 // A field that shows `value` as text and opens a picker when pressed.
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from './AppText.js';
 import Field from './Field.js';
 import FieldUnderline from './FieldUnderline.js';

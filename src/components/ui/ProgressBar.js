@@ -4,7 +4,7 @@ import { clamp } from 'es-toolkit/math/clamp';
 import { View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 
 /** The bar is hidden from screen readers unless it has a `label`. */
 export default function ProgressBar({ progress, label, color = 'accent', isMuted = false, style }) {

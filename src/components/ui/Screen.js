@@ -5,7 +5,7 @@ import { createContext, useContext } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import KeyboardInsetView from './KeyboardInsetView.js';
 
 /** The app-wide element that screens with `hasBanner` show. It sets its own bottom margin. */

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppTextInput from './AppTextInput.js';
 import Icon from './Icon.js';
 import IconButton from './IconButton.js';

@@ -3,7 +3,7 @@
 import { Children } from 'react';
 import { View } from 'react-native';
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from './AppText.js';
 import Card from './Card.js';
 

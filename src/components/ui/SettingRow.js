@@ -2,8 +2,8 @@
 
 import { View } from 'react-native';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';

@@ -6,8 +6,8 @@ import { Keyboard, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAndroidBack } from '../../hooks/useAndroidBack.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useAndroidBack } from '../../hooks/app/useAndroidBack.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import SheetBackdrop from './SheetBackdrop.js';
 import SheetContent from './SheetContent.js';
 import { SheetLayer } from './SheetProvider.js';

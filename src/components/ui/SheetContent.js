@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDevice } from '../../context/DeviceContext.js';
-import { useIsKeyboardVisible } from '../../hooks/useKeyboard.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useIsKeyboardVisible } from '../../hooks/ui/useKeyboard.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from './AppText.js';
 
 function SheetHeader({ title, titleRef, message }) {

@@ -4,9 +4,9 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { estimateWidthEm } from '../../../domain/textWidth.js';
+import { estimateWidthEm } from '../../utils/textWidth.js';
 import { useTheme } from '../../context/ThemeContext.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { formatNumber } from '../../utils/formatNumber.js';
 import Stat from './Stat.js';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext.js';
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import { applyOpacity } from '../../theme/colorMath.js';
 import AppText from './AppText.js';
 import Button from './Button.js';

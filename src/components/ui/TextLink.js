@@ -1,6 +1,6 @@
 // A monospaced accent link with a full-size touch target.
 
-import { useStyles } from '../../hooks/useStyles.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from './AppText.js';
 import Touchable from './Touchable.js';
 

@@ -1,39 +1,39 @@
-import attention from './attention.js';
+import alert from './alert.js';
 import auth from './auth.js';
-import brochures from './brochures.js';
+import brochure from './brochure.js';
 import checkIn from './checkIn.js';
 import common from './common.js';
 import csvExport from './csvExport.js';
 import home from './home.js';
-import leads from './leads.js';
+import lead from './lead.js';
 import map from './map.js';
-import performance from './performance.js';
 import profile from './profile.js';
 import queue from './queue.js';
-import reminders from './reminders.js';
+import ranking from './ranking.js';
+import reminder from './reminder.js';
 import replay from './replay.js';
 import shift from './shift.js';
-import tasks from './tasks.js';
+import task from './task.js';
 import team from './team.js';
 import ui from './ui.js';
 
 export default {
-  attention,
+  alert,
   auth,
-  brochures,
+  brochure,
   checkIn,
   common,
   csvExport,
   home,
-  leads,
+  lead,
   map,
-  performance,
   profile,
   queue,
-  reminders,
+  ranking,
+  reminder,
   replay,
   shift,
-  tasks,
+  task,
   team,
   ui,
 };

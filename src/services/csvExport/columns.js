@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 
 import { toProjectDate } from '../../../domain/period.js';
 import { formatPhone } from '../../../domain/phone.js';
-import { COUNT_FIELDS } from '../../../domain/ranking.js';
+import { COUNT_FIELDS } from '../../../domain/ranking/ranking.js';
 
 function createColumnBuilders({ t, utcOffsetMinutes }) {
   function buildColumn(field, formatValue = (value) => value) {

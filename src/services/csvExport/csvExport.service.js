@@ -4,7 +4,7 @@
 // until the next export, the next start of the app, or a change of user or team.
 
 import { AppError } from '../../../domain/appError.js';
-import { BYTE_ORDER_MARK, formatCsvRows } from '../../../domain/csv.js';
+import { BYTE_ORDER_MARK, formatCsvRows } from '../../../domain/csvExport/csv.js';
 import { getPeriodKeys } from '../../../domain/period.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
 import { buildLeadPageQuery, buildLeadsQuery, getLeadCursor } from '../queries/leads.query.js';

@@ -1,4 +1,4 @@
-import { OPEN_LEAD_STATUSES } from '../../../domain/alerts.js';
+import { OPEN_LEAD_STATUSES } from '../../../domain/alert/alerts.js';
 import { buildScopeFilters } from './scope.js';
 
 export const MAX_STALE_LEAD_COUNT = 100;

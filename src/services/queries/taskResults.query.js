@@ -1,6 +1,6 @@
 // These queries are counted on the server, which costs one read per 1,000 leads.
 
-import { QUALIFIED_INTENTIONS } from '../../../domain/taskResults.js';
+import { QUALIFIED_INTENTIONS } from '../../../domain/task/taskResults.js';
 import { buildScopeFilters } from './scope.js';
 
 function selectTaskLeads({ id, projectId, teamId }, filters = []) {

@@ -9,8 +9,8 @@ import {
   NO_ACCESS_REJECTION,
   hasRegainedAccess,
   hasUploadAccess,
-} from '../../../domain/uploadAccess.js';
-import { listDependentItems, selectNextBatch } from '../../../domain/uploadOrder.js';
+} from '../../../domain/queue/uploadAccess.js';
+import { listDependentItems, selectNextBatch } from '../../../domain/queue/uploadOrder.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
 import { createBackoffTimer } from '../backoff.js';
 import { loadQueueItems } from './queueItems.js';

@@ -13,7 +13,7 @@ import { difference } from 'es-toolkit/array/difference';
 import { partition } from 'es-toolkit/array/partition';
 
 import { AppError } from '../../../domain/appError.js';
-import { NO_ACCESS_REJECTION } from '../../../domain/uploadAccess.js';
+import { NO_ACCESS_REJECTION } from '../../../domain/queue/uploadAccess.js';
 import { isPermissionDenied, recoverFromDenial } from '../firebase/errors.js';
 
 const UNKNOWN_DENIAL = { reason: 'queue:denied' };

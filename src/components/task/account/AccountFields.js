@@ -11,7 +11,7 @@ import { TASK_KIND_STYLES } from '../taskPresentation.js';
 const MAP_HEIGHT = 150;
 
 export default function AccountFields({ control, setFocus, onOpenPinPicker }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const { field, fieldState } = useController({ control, name: 'point' });
   const point = field.value;
 

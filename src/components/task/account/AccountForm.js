@@ -6,11 +6,11 @@ import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { majorAccountSchema } from '../../../../domain/majorAccount.js';
+import { majorAccountSchema } from '../../../../domain/task/majorAccount.js';
 import { useDevice } from '../../../context/DeviceContext.js';
-import { useIsOnline } from '../../../hooks/useConnection.js';
-import { useStyles } from '../../../hooks/useStyles.js';
-import { useSaveMajorAccount } from '../../../hooks/useTaskActions.js';
+import { useIsOnline } from '../../../hooks/app/useConnection.js';
+import { useStyles } from '../../../hooks/ui/useStyles.js';
+import { useSaveMajorAccount } from '../../../hooks/task/useTaskActions.js';
 import { getErrorMessage } from '../../../utils/errorMessage.js';
 import UnsavedChangesGuard from '../../app/UnsavedChangesGuard.js';
 import Banner from '../../ui/Banner.js';
@@ -23,7 +23,7 @@ import AccountFields from './AccountFields.js';
 import PinPicker from './PinPicker.js';
 
 export default function AccountForm({ taskId, defaultValues }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const navigation = useNavigation();
   const { haptics } = useDevice();
   const styles = useStyles(createStyles);

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../../context/DeviceContext.js';
-import { useTrackingState } from '../../../hooks/useTracking.js';
+import { useTrackingState } from '../../../hooks/shift/useTracking.js';
 import AppMap from '../../map/AppMap.js';
 import PinMarker from '../../map/PinMarker.js';
 import IconButton from '../../ui/IconButton.js';
@@ -12,7 +12,7 @@ import MapPickerFrame from '../MapPickerFrame.js';
 import { TASK_KIND_STYLES } from '../taskPresentation.js';
 
 export default function PinPicker({ point, onChange, onClose }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const { haptics } = useDevice();
   const lastFix = useTrackingState((state) => state.lastFix);
   const mapRef = useRef(null);

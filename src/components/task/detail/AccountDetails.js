@@ -2,15 +2,15 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../../hooks/useFormatters.js';
-import { useMajorAccount } from '../../../hooks/useTask.js';
+import { useFormatters } from '../../../hooks/app/useFormatters.js';
+import { useMajorAccount } from '../../../hooks/task/useTask.js';
 import { formatNumber } from '../../../utils/formatNumber.js';
 import LoadError from '../../app/LoadError.js';
 import SkeletonRows from '../../ui/SkeletonRows.js';
 import DetailGrid from './DetailGrid.js';
 
 export default function AccountDetails({ task }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const { formatDay } = useFormatters();
   const { majorAccount, error, retry } = useMajorAccount(task.id);
 

@@ -3,12 +3,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useCheckInState } from '../../../hooks/useCheckInState.js';
+import { useCheckInState } from '../../../hooks/checkIn/useCheckInState.js';
 import Button from '../../ui/Button.js';
 import ButtonRow from '../../ui/ButtonRow.js';
 
 export default function AssigneeActions({ task }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const navigation = useNavigation();
   const { isDue } = useCheckInState(task);
 

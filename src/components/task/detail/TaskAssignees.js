@@ -4,7 +4,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../../context/SessionContext.js';
-import { useTaskLeadCount } from '../../../hooks/useTaskResults.js';
+import { useTaskLeadCount } from '../../../hooks/task/useTaskResults.js';
 import Avatar from '../../ui/Avatar.js';
 import Icon from '../../ui/Icon.js';
 import Row from '../../ui/Row.js';
@@ -31,7 +31,7 @@ function AssigneeProgressRow({ task, assigneeId, name, onPress }) {
 }
 
 export default function TaskAssignees({ task, onOpenAssignee }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const { role } = useSession().profile;
 
   return (

@@ -3,8 +3,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTaskCheckIns } from '../../../hooks/useCheckIns.js';
-import { useFormatters } from '../../../hooks/useFormatters.js';
+import { useTaskCheckIns } from '../../../hooks/checkIn/useCheckIns.js';
+import { useFormatters } from '../../../hooks/app/useFormatters.js';
 import LoadError from '../../app/LoadError.js';
 import CheckInPhotoSheet from '../../checkIn/CheckInPhotoSheet.js';
 import CheckInStatus from '../../checkIn/CheckInStatus.js';

@@ -4,10 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isMajorAccount, isTaskQueued } from '../../../../domain/task.js';
+import { isMajorAccount, isTaskQueued } from '../../../../domain/task/task.js';
 import { useSession } from '../../../context/SessionContext.js';
-import { useIsOnline } from '../../../hooks/useConnection.js';
-import { useCloseTask } from '../../../hooks/useTaskActions.js';
+import { useIsOnline } from '../../../hooks/app/useConnection.js';
+import { useCloseTask } from '../../../hooks/task/useTaskActions.js';
 import { getErrorMessage } from '../../../utils/errorMessage.js';
 import ConfirmSheet from '../../ui/ConfirmSheet.js';
 import IconButton from '../../ui/IconButton.js';
@@ -20,7 +20,7 @@ const CLOSE_ACTIONS = {
 };
 
 function CloseTaskSheet({ task, actionName, onClose }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const { run, isBusy, isSaved, error } = useCloseTask(task.id);
   const { status, isDanger } = CLOSE_ACTIONS[actionName];
 
@@ -41,7 +41,7 @@ function CloseTaskSheet({ task, actionName, onClose }) {
 }
 
 export default function TaskMenu({ task }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const navigation = useNavigation();
   const { profile } = useSession();
   const isOnline = useIsOnline();

@@ -4,9 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 
-import { isMajorAccount } from '../../../../domain/task.js';
-import { useFormatters } from '../../../hooks/useFormatters.js';
-import { useStyles } from '../../../hooks/useStyles.js';
+import { isMajorAccount } from '../../../../domain/task/task.js';
+import { useFormatters } from '../../../hooks/app/useFormatters.js';
+import { useStyles } from '../../../hooks/ui/useStyles.js';
 import { getErrorMessage } from '../../../utils/errorMessage.js';
 import Badge from '../../ui/Badge.js';
 import Banner from '../../ui/Banner.js';
@@ -20,7 +20,7 @@ const MAX_MAP_HEIGHT = 280;
 const MAP_HEIGHT_RATIO = 1 / 3;
 
 export default function TaskOverview({ task }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const formatters = useFormatters();

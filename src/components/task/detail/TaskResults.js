@@ -3,15 +3,18 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getTaskDayGroup } from '../../../../domain/task.js';
-import { calculateQualifiedPercent, calculateTeamTarget } from '../../../../domain/taskResults.js';
+import { getTaskDayGroup } from '../../../../domain/task/task.js';
+import {
+  calculateQualifiedPercent,
+  calculateTeamTarget,
+} from '../../../../domain/task/taskResults.js';
 import { useTheme } from '../../../context/ThemeContext.js';
-import { useToday } from '../../../hooks/useClock.js';
-import { useStyles } from '../../../hooks/useStyles.js';
-import { useOwnTaskResults, useTeamTaskResults } from '../../../hooks/useTaskResults.js';
+import { useToday } from '../../../hooks/app/useClock.js';
+import { useStyles } from '../../../hooks/ui/useStyles.js';
+import { useOwnTaskResults, useTeamTaskResults } from '../../../hooks/task/useTaskResults.js';
 import { preventLineBreaks } from '../../../utils/preventLineBreaks.js';
 import LoadError from '../../app/LoadError.js';
-import { UNKNOWN_VALUE } from '../../performance/metrics.js';
+import { UNKNOWN_VALUE } from '../../ranking/metrics.js';
 import AppText from '../../ui/AppText.js';
 import Card from '../../ui/Card.js';
 import SectionHeader from '../../ui/SectionHeader.js';
@@ -20,7 +23,7 @@ import StatRow from '../../ui/StatRow.js';
 import { LeadProgressBar } from '../TaskRow.js';
 
 function ResultsCard({ task, results, target }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const styles = useStyles(createStyles);
   const today = useToday();
   const { leadCount, visitCount, signingCount } = results;
@@ -62,7 +65,7 @@ function ResultsCard({ task, results, target }) {
 }
 
 export function OwnTaskResults({ task }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const getResults = useOwnTaskResults();
 
   return (
@@ -74,7 +77,7 @@ export function OwnTaskResults({ task }) {
 }
 
 export function TeamTaskResults({ task }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const { radii } = useTheme();
   const { results, error, retry } = useTeamTaskResults(task);
 

@@ -3,10 +3,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getPolygonProblem } from '../../../../domain/taskArea.js';
-import { toLocationFields } from '../../../../domain/taskForm.js';
+import { getPolygonProblem } from '../../../../domain/task/taskArea.js';
+import { toLocationFields } from '../../../../domain/task/taskForm.js';
 import { useTheme } from '../../../context/ThemeContext.js';
-import { useStyles } from '../../../hooks/useStyles.js';
+import { useStyles } from '../../../hooks/ui/useStyles.js';
 import MapMarker from '../../map/MapMarker.js';
 import MapPolyline from '../../map/MapPolyline.js';
 import PinMarker from '../../map/PinMarker.js';
@@ -14,7 +14,7 @@ import AppText from '../../ui/AppText.js';
 import TaskAreaLayer from '../TaskAreaLayer.js';
 
 function PolygonDraft({ location, onChange }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { vertices } = location;
@@ -54,7 +54,7 @@ function PolygonDraft({ location, onChange }) {
 
 /** `onChange` receives the changed fields of `location`. */
 export default function AreaDraftLayer({ location, onChange }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
 
   if (location.shape === 'polygon') return <PolygonDraft location={location} onChange={onChange} />;
   if (location.point === null) return null;

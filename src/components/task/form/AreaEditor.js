@@ -3,8 +3,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_VERTEX_COUNT } from '../../../../domain/taskArea.js';
-import { getTaskLocationProblem, listLocationExtentPoints } from '../../../../domain/taskForm.js';
+import { MAX_VERTEX_COUNT } from '../../../../domain/task/taskArea.js';
+import {
+  getTaskLocationProblem,
+  listLocationExtentPoints,
+} from '../../../../domain/task/taskForm.js';
 import { useDevice } from '../../../context/DeviceContext.js';
 import AppMap from '../../map/AppMap.js';
 import IconButton from '../../ui/IconButton.js';
@@ -18,7 +21,7 @@ const SHAPES = ['polygon', 'circle'];
 const MAP_PADDING = { top: 56, right: 44, bottom: 0, left: 0 };
 
 export default function AreaEditor({ location, canDrawPolygon, onChange, onClose }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const { haptics } = useDevice();
   const [undoStack, setUndoStack] = useState([]);
   const { shape, vertices, point, radiusM } = location;

@@ -6,7 +6,7 @@ import {
   getTaskLocationProblem,
   listLocationExtentPoints,
   toLocationFields,
-} from '../../../../domain/taskForm.js';
+} from '../../../../domain/task/taskForm.js';
 import PinMarker from '../../map/PinMarker.js';
 import LocationField from '../LocationField.js';
 import TaskAreaLayer from '../TaskAreaLayer.js';
@@ -16,7 +16,7 @@ const RESERVED_HEIGHT = 400;
 const MIN_MAP_HEIGHT = 200;
 
 export default function AreaStep({ control, onOpenEditor }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const { height } = useWindowDimensions();
   const { field, fieldState } = useController({ control, name: 'location' });
   const location = field.value;

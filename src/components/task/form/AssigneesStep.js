@@ -14,7 +14,7 @@ import SkeletonRows from '../../ui/SkeletonRows.js';
 import TextLink from '../../ui/TextLink.js';
 
 export default function AssigneesStep({ control, candidates }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const navigation = useNavigation();
   const { field, fieldState } = useController({ control, name: 'assigneeIds' });
   const { value: assigneeIds, onChange } = field;

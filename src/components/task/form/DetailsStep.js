@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_LEAD_TARGET } from '../../../../domain/taskForm.js';
+import { MAX_LEAD_TARGET } from '../../../../domain/task/taskForm.js';
 import FormTextField from '../../ui/FormTextField.js';
 import OptionCards from '../../ui/OptionCards.js';
 import Stepper from '../../ui/Stepper.js';
@@ -10,7 +10,7 @@ import { TASK_KIND_STYLES } from '../taskPresentation.js';
 const MODES = ['route', 'checkin'];
 
 export default function DetailsStep({ control }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const { field: mode } = useController({ control, name: 'mode' });
   const { field: location } = useController({ control, name: 'location' });
   const { field: leadTarget } = useController({ control, name: 'leadTarget' });

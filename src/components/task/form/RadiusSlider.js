@@ -2,15 +2,15 @@ import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../../../domain/task.js';
+import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../../../domain/task/task.js';
 import { useTheme } from '../../../context/ThemeContext.js';
-import { useStyles } from '../../../hooks/useStyles.js';
+import { useStyles } from '../../../hooks/ui/useStyles.js';
 import AppText from '../../ui/AppText.js';
 
 const STEP_M = 50;
 
 export default function RadiusSlider({ radiusM, onChange }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
 

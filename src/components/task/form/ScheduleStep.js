@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DAY_MS } from '../../../../domain/time.js';
-import { useFormatters } from '../../../hooks/useFormatters.js';
+import { useFormatters } from '../../../hooks/app/useFormatters.js';
 import ProjectDateTimePicker from '../../app/ProjectDateTimePicker.js';
 import Chip from '../../ui/Chip.js';
 import ChipRow from '../../ui/ChipRow.js';
@@ -42,7 +42,7 @@ function DateTimeField({ value, onChange, ...fieldProps }) {
 }
 
 export default function ScheduleStep({ control }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const { getDayOffset, formatDay, formatDuration, formatWeekdayDate } = useFormatters();
   const { field: start } = useController({ control, name: 'startAt' });
   const { field: end, fieldState } = useController({ control, name: 'endAt' });

@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { useDevice } from '../../../context/DeviceContext.js';
-import { useTaskForm } from '../../../hooks/useTaskForm.js';
+import { useTaskForm } from '../../../hooks/task/useTaskForm.js';
 import UnsavedChangesGuard from '../../app/UnsavedChangesGuard.js';
 import AreaEditor from './AreaEditor.js';
 import TaskFormSteps from './TaskFormSteps.js';

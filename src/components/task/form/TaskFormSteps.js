@@ -3,10 +3,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useScreenBack } from '../../../hooks/useScreenBack.js';
-import { useIsOnline } from '../../../hooks/useConnection.js';
-import { useStyles } from '../../../hooks/useStyles.js';
-import { TASK_FORM_STEPS } from '../../../hooks/useTaskForm.js';
+import { useScreenBack } from '../../../hooks/app/useScreenBack.js';
+import { useIsOnline } from '../../../hooks/app/useConnection.js';
+import { useStyles } from '../../../hooks/ui/useStyles.js';
+import { TASK_FORM_STEPS } from '../../../hooks/task/useTaskForm.js';
 import { getErrorMessage } from '../../../utils/errorMessage.js';
 import Banner from '../../ui/Banner.js';
 import Button from '../../ui/Button.js';
@@ -23,7 +23,7 @@ import ScheduleStep from './ScheduleStep.js';
 
 /** `form` is the result of `useTaskForm`. */
 export default function TaskFormSteps({ form, isEditing, onOpenAreaEditor }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation('task');
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const isOnline = useIsOnline();

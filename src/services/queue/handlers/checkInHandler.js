@@ -1,7 +1,7 @@
 // Uploads a check-in together with its photo.
 
 import { AppError } from '../../../../domain/appError.js';
-import { evaluateFix, getTaskProblem } from '../../../../domain/checkIn.js';
+import { evaluateFix, getTaskProblem } from '../../../../domain/checkIn/checkIn.js';
 import { MINUTE_MS } from '../../../../domain/time.js';
 import { recoverFromDenial } from '../../firebase/errors.js';
 import { SERVER_TIMESTAMP } from '../../firebase/restFirestore.js';

@@ -3,13 +3,13 @@
 import { clamp } from 'es-toolkit/math/clamp';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
-import { getLeadPhoneId } from '../../../../domain/lead.js';
+import { getLeadPhoneId } from '../../../../domain/lead/lead.js';
 import {
   applyLeadChange,
   canDeleteLead,
   getChangedFields,
   toFollowUpChange,
-} from '../../../../domain/leadChange.js';
+} from '../../../../domain/lead/leadChange.js';
 import { AppError } from '../../../../domain/appError.js';
 import { explainClockSkew, uploadWithCorrectedTime } from './clockSkew.js';
 import { createStoredIdFinder } from './storedIdFinder.js';

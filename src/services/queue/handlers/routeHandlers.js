@@ -2,9 +2,9 @@
 
 import { arrayUnion, serverTimestamp } from 'firebase/firestore/lite';
 
-import { buildRouteSegments, buildTrackPoint } from '../../../../domain/routeSegment.js';
-import { getLatestShiftEndAt, getShiftEndAt } from '../../../../domain/shift.js';
-import { NO_ACCESS_REJECTION } from '../../../../domain/uploadAccess.js';
+import { buildRouteSegments, buildTrackPoint } from '../../../../domain/shift/routeSegment.js';
+import { getLatestShiftEndAt, getShiftEndAt } from '../../../../domain/shift/shift.js';
+import { NO_ACCESS_REJECTION } from '../../../../domain/queue/uploadAccess.js';
 import { buildDayShiftsQuery } from '../../queries/shifts.query.js';
 import { buildShiftPointsQuery } from '../../queries/trackPoints.query.js';
 import { createStoredIdFinder } from './storedIdFinder.js';

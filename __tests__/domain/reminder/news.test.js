@@ -1,0 +1,49 @@
+import {
+  getInitialSeenStages,
+  getStagesByLeadId,
+  listNews,
+} from '../../../domain/reminder/news.js';
+import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
+
+const NOW = 100 * DAY_MS;
+
+function buildStagedLead(id, stageTimes = {}) {
+  return { id, visitedAt: null, subscribedAt: null, signedAt: null, ...stageTimes };
+}
+
+function listStages(leads, seenStages) {
+  return listNews(leads, seenStages).map(({ lead, stage }) => [lead.id, stage]);
+}
+
+test('a first sign-in shows only the last two days', () => {
+  const leads = [
+    buildStagedLead('old', { signedAt: NOW - 3 * DAY_MS }),
+    buildStagedLead('recent', { visitedAt: NOW - HOUR_MS }),
+  ];
+
+  expect(listStages(leads, getInitialSeenStages(leads, {}, NOW))).toEqual([['recent', 'visited']]);
+});
+
+test('shows an event that is reported a week late', () => {
+  const seenStages = getStagesByLeadId([buildStagedLead('a')]);
+  const leads = [buildStagedLead('a', { visitedAt: NOW - 7 * DAY_MS })];
+
+  const nextSeenStages = { ...seenStages, ...getInitialSeenStages(leads, seenStages, NOW) };
+
+  expect(listStages(leads, nextSeenStages)).toEqual([['a', 'visited']]);
+});
+
+test('shows only the furthest unseen stage of a lead', () => {
+  const lead = buildStagedLead('a', { visitedAt: 1, subscribedAt: 2, signedAt: 3 });
+
+  expect(listStages([lead], { a: ['visited'] })).toEqual([['a', 'signed']]);
+});
+
+test('lists the newest event first', () => {
+  const leads = [buildStagedLead('a', { signedAt: 1 }), buildStagedLead('b', { visitedAt: 2 })];
+
+  expect(listStages(leads, { a: [], b: [] })).toEqual([
+    ['b', 'visited'],
+    ['a', 'signed'],
+  ]);
+});

@@ -1,0 +1,181 @@
+import { rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { getPeriodRange } from '../../../domain/period.js';
+import { DAY_MS } from '../../../domain/time.js';
+import { createDirector, createStaffedProject } from '../../support/fixtures.js';
+import { createLead } from '../../support/lead/leadFixtures.js';
+import { openLiveMap, pressMarker } from '../../support/map/mapSteps.js';
+import { createTestDevice } from '../../support/renderApp.js';
+import { createTask } from '../../support/task/taskFixtures.js';
+import { pressButton, pressControl, pressText } from '../../support/userSteps.js';
+
+const MALL_POINT = { lat: 31.2404, lng: 121.4737 };
+const PLACE_FILE = `name,category,lat,lng,datum
+Central Tower,office,31.2304,121.4737,wgs84
+North Mall,mall,${MALL_POINT.lat},${MALL_POINT.lng},wgs84
+`;
+
+let project;
+let manager;
+let prospector;
+
+beforeEach(async () => {
+  ({ project, manager, prospector } = await createStaffedProject());
+});
+
+describe('lead heat', () => {
+  test('draws leads from one position as one bin, with a legend', async () => {
+    await Promise.all([createLead(prospector), createLead(prospector)]);
+    await openLiveMap({ user: manager });
+
+    await pressButton('Lead heat');
+
+    expect(await screen.findByText('2 leads')).toBeOnTheScreen();
+    expect(screen.getAllByTestId('heat-bin')).toHaveLength(1);
+  });
+
+  test('hides the task areas', async () => {
+    await createTask(manager, [prospector]);
+    await openLiveMap({ user: manager });
+    await screen.findByTestId('task-area');
+
+    await pressButton('Lead heat');
+
+    await waitFor(() => expect(screen.queryByTestId('task-area')).toBeNull());
+  });
+
+  test('"A/B only" leaves out C leads', async () => {
+    await Promise.all(['A', 'B', 'C'].map((intention) => createLead(prospector, { intention })));
+    await openLiveMap({ user: manager });
+    await pressButton('Lead heat');
+    await screen.findByText('3 leads');
+
+    await pressButton('A/B only');
+
+    expect(await screen.findByText('2 leads')).toBeOnTheScreen();
+  });
+
+  test('a longer period adds older leads', async () => {
+    const monthStartAt = getPeriodRange('month', Date.now(), project.utcOffsetMinutes).startAt;
+    const device = createTestDevice();
+    device.clock.setNow(monthStartAt + 20.5 * DAY_MS);
+    await createLead(prospector, { createdAt: monthStartAt });
+    await openLiveMap({ user: manager, device });
+    await pressButton('Lead heat');
+    await screen.findByText('No leads with a location in this period');
+
+    await pressControl('radio', 'This month');
+
+    expect(await screen.findByText('1 lead')).toBeOnTheScreen();
+  });
+
+  test('Close hides it and returns to the members', async () => {
+    await createLead(prospector);
+    await openLiveMap({ user: manager });
+    await pressButton('Lead heat');
+    await screen.findByTestId('heat-bin');
+
+    await pressButton('Close');
+
+    expect(await screen.findByRole('heading', { name: 'Members' })).toBeOnTheScreen();
+    expect(screen.queryByTestId('heat-bin')).toBeNull();
+  });
+
+  test("opens its filters in place of a member's details", async () => {
+    await openLiveMap({ user: manager });
+    await pressText('Li Na');
+    await screen.findByRole('heading', { name: 'Li Na' });
+
+    await pressButton('Lead heat');
+
+    expect(await screen.findByRole('button', { name: 'A/B only' })).toBeOnTheScreen();
+  });
+
+  test('replaces the suggestions when the place data fails', async () => {
+    await createLead(prospector);
+    await openLiveMap({ user: manager });
+
+    await pressButton('Suggest spots');
+
+    expect(await screen.findByText(/the map shows lead heat only/)).toBeOnTheScreen();
+    expect(await screen.findByTestId('heat-bin')).toBeOnTheScreen();
+    expect(screen.queryByTestId('spot-marker')).toBeNull();
+  });
+});
+
+describe('suggested spots', () => {
+  let placeFilePath;
+
+  beforeEach(async () => {
+    placeFilePath = path.join(process.env.PLACES_DIRECTORY, `${project.erpProjectCode}.csv`);
+    await writeFile(placeFilePath, PLACE_FILE);
+    await createLead(prospector, { sourcePoint: MALL_POINT });
+  });
+
+  afterEach(() => rm(placeFilePath, { force: true }));
+
+  test('lists the best spot first, with its reason', async () => {
+    await openLiveMap({ user: manager });
+
+    await pressButton('Suggest spots');
+
+    const [firstRow, secondRow] = await screen.findAllByTestId('spot-row');
+    expect(firstRow).toHaveTextContent(/^1North Mall.*1 A\/B lead within 300 m · 0 places nearby$/);
+    expect(secondRow).toHaveTextContent(/^2Central Tower/);
+  });
+
+  test('a manager starts a task from the marker of a spot', async () => {
+    await openLiveMap({ user: manager });
+    await pressButton('Suggest spots');
+    pressMarker(await screen.findByLabelText('Spot 1: North Mall'));
+
+    await pressButton('Assign a task here');
+
+    expect(await screen.findByDisplayValue('North Mall')).toBeOnTheScreen();
+  });
+
+  test("stay on the map while lead heat's filters take the panel", async () => {
+    await openLiveMap({ user: manager });
+    await pressButton('Suggest spots');
+    await screen.findAllByTestId('spot-row');
+
+    await pressButton('Lead heat');
+
+    expect(await screen.findByRole('button', { name: 'A/B only' })).toBeOnTheScreen();
+    expect(screen.getAllByTestId('spot-marker')).toHaveLength(2);
+  });
+
+  test('take the panel from lead heat, which stays on the map', async () => {
+    await openLiveMap({ user: manager });
+    await pressButton('Lead heat');
+    await screen.findByTestId('heat-bin');
+
+    await pressButton('Suggest spots');
+
+    expect(await screen.findAllByTestId('spot-row')).toHaveLength(2);
+    expect(screen.getByTestId('heat-bin')).toBeOnTheScreen();
+  });
+
+  test('a director cannot assign a task', async () => {
+    await openLiveMap({ user: await createDirector(project) });
+
+    await pressButton('Suggest spots');
+    await screen.findAllByTestId('spot-row');
+
+    expect(screen.queryByText('Assign a task here')).toBeNull();
+  });
+
+  test('offline, they wait for the network', async () => {
+    const { device } = await openLiveMap({ user: manager });
+    device.network.setIsOnline(false);
+    await pressButton('Suggest spots');
+    await screen.findByText("You're offline");
+
+    device.network.setIsOnline(true);
+
+    expect(await screen.findAllByTestId('spot-marker')).toHaveLength(2);
+  });
+});

@@ -1,0 +1,197 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { getPeriodRange } from '../../../domain/period.js';
+import { DAY_MS, MINUTE_MS } from '../../../domain/time.js';
+import {
+  createDirector,
+  createMember,
+  createStaffedProject,
+  createTeam,
+} from '../../support/fixtures.js';
+import { isCached } from '../../support/lead/leadSteps.js';
+import { createCountedLead } from '../../support/ranking/rankingFixtures.js';
+import { createTestDevice, renderApp } from '../../support/renderApp.js';
+import { setWindowMetrics } from '../../support/setWindowMetrics.js';
+import { pressButton, pressControl } from '../../support/userSteps.js';
+import { waitUntil } from '../../support/waitUntil.js';
+
+let project;
+let team;
+let manager;
+let prospector;
+
+beforeEach(async () => {
+  ({ project, team, manager, prospector } = await createStaffedProject());
+});
+
+async function openPerformance(options) {
+  const app = await renderApp(options);
+  await pressControl('tab', 'Performance');
+  return app;
+}
+
+async function createRankedMember(memberTeam, displayName, leadOverrides) {
+  await createCountedLead(await createMember(memberTeam, { displayName }), leadOverrides);
+}
+
+describe('with results in two teams', () => {
+  beforeEach(async () => {
+    const { team: westTeam } = await createTeam(project, { name: 'West Team' });
+    await createCountedLead(prospector);
+    await createRankedMember(team, 'Zhang Wei', { createdAt: Date.now() - MINUTE_MS });
+    await createRankedMember(westTeam, 'Huang Lei', { visitedAt: Date.now() });
+  });
+
+  test.each([
+    ["a prospector's own", () => prospector, 1],
+    ["a manager's team's", () => manager, 2],
+    ["a director's project's", () => createDirector(project), 3],
+  ])('the tiles count %s leads', async (_description, getUser, expectedCount) => {
+    await openPerformance({ user: await getUser() });
+
+    expect(await screen.findByLabelText(`Leads: ${expectedCount}`)).toBeOnTheScreen();
+  });
+
+  test('the own row is marked, below an equal score that was reached earlier', async () => {
+    await openPerformance({ user: prospector });
+
+    expect(await screen.findByLabelText(/^Rank 2, Li Na, score 1, You,/)).toBeOnTheScreen();
+  });
+
+  test("the whole project's ranking names each person's team", async () => {
+    await openPerformance({ user: prospector });
+
+    await pressButton('See whole project');
+
+    expect(await screen.findByLabelText(/^Rank 1, Huang Lei, score 4, West/)).toBeOnTheScreen();
+  });
+
+  test('Teams ranks the teams', async () => {
+    await openPerformance({ user: prospector });
+
+    await pressButton('Teams');
+
+    expect(await screen.findByLabelText(/^Rank 2, East Team, score 2, Your/)).toBeOnTheScreen();
+  });
+});
+
+test('a rank below the top three is also shown above the list', async () => {
+  for (const name of ['Zhang Wei', 'Yang Fan', 'Luo Xin']) await createRankedMember(team, name);
+  await createCountedLead(prospector);
+
+  await openPerformance({ user: prospector });
+
+  expect(await screen.findByText("You're #4 of 4")).toBeOnTheScreen();
+});
+
+test("today's bars include the six days before", async () => {
+  await createCountedLead(prospector, { createdAt: Date.now() - 6 * DAY_MS });
+  await createCountedLead(prospector);
+
+  await openPerformance({ user: prospector });
+
+  expect(await screen.findByLabelText(/^Leads by day.*: 1, 0, 0, 0, 0, 0, 1$/)).toBeOnTheScreen();
+});
+
+test("the month's tiles and bars start on its first day", async () => {
+  const { startAt } = getPeriodRange('month', Date.now(), project.utcOffsetMinutes);
+  await createCountedLead(prospector, { createdAt: startAt });
+  const device = createTestDevice();
+  device.clock.setNow(startAt + 2.5 * DAY_MS);
+  await openPerformance({ user: prospector, device });
+
+  await pressControl('radio', 'This month');
+
+  expect(await screen.findByLabelText(/^Leads by day.*: 1, 0, 0$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Leads: 1')).toBeOnTheScreen();
+});
+
+test('at 320 points wide the bars fit beside a two-digit count', async () => {
+  setWindowMetrics({ width: 320, fontScale: 1 });
+  for (let index = 0; index < 10; index += 1) await createCountedLead(prospector);
+
+  await openPerformance({ user: prospector });
+
+  await screen.findByLabelText('Leads: 10');
+  expect(await screen.findByLabelText(/^Leads by day/)).toHaveStyle({ position: 'absolute' });
+});
+
+test('more visits than leads show as 100%+', async () => {
+  await createCountedLead(prospector, { createdAt: Date.now() - DAY_MS, visitedAt: Date.now() });
+  await createCountedLead(prospector, { visitedAt: Date.now() });
+
+  await openPerformance({ user: prospector });
+
+  expect(await screen.findByLabelText('Visit rate: 100%+')).toBeOnTheScreen();
+});
+
+test('a new lead appears while the screen is open', async () => {
+  await openPerformance({ user: manager });
+  await screen.findByText('Nobody has scored yet');
+
+  await createCountedLead(prospector);
+
+  expect(await screen.findByLabelText(/^Rank 1, Li Na, score 1,/)).toBeOnTheScreen();
+});
+
+test("Today starts again at the project's midnight", async () => {
+  await createCountedLead(prospector);
+  const { device } = await openPerformance({ user: prospector });
+  await screen.findByLabelText('Leads: 1');
+
+  device.clock.setNow(getPeriodRange('day', Date.now(), project.utcOffsetMinutes).endAt);
+
+  expect(await screen.findByLabelText('Leads: 0')).toBeOnTheScreen();
+  expect(await screen.findByText('Nobody has scored yet')).toBeOnTheScreen();
+});
+
+test("yesterday's ranking is removed from the phone's stored cache", async () => {
+  await createCountedLead(prospector);
+  const { device } = await openPerformance({ user: prospector });
+  await waitUntil(() => isCached(device, '_day_'));
+
+  device.clock.advance(DAY_MS);
+
+  await waitFor(async () => expect(await device.storage.getItem('cache')).not.toContain('_day_'));
+});
+
+describe('after a restart offline', () => {
+  async function openPerformanceOffline({ device, close }) {
+    await close();
+    device.network.setIsOnline(false);
+    await openPerformance({ device });
+  }
+
+  test('the last figures are shown', async () => {
+    await createCountedLead(prospector);
+    const app = await openPerformance({ user: prospector });
+    await waitUntil(() => isCached(app.device, '_day_'));
+    await waitUntil(() => isCached(app.device, '_week_'));
+
+    await openPerformanceOffline(app);
+
+    expect(await screen.findByText('Showing the last figures received')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Leads: 1')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Leads by day.*: 0, 0, 0, 0, 0, 0, 1$/)).toBeOnTheScreen();
+  });
+
+  test("the counts of Home's ranking are shown, without bars for days that were never read", async () => {
+    await createCountedLead(prospector);
+    const app = await renderApp({ user: prospector });
+    await waitUntil(() => isCached(app.device, '_day_'));
+
+    await openPerformanceOffline(app);
+
+    await screen.findByLabelText(/^Rank 1, Li Na, score 1,/);
+    expect(screen.getByLabelText('Leads: 1')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Leads by day/)).toBeNull();
+  });
+});
+
+test('the dates precede a long name, so that they are not cut off', async () => {
+  const user = await createMember(team, { displayName: 'Alexandria Featherstonehaugh' });
+
+  await openPerformance({ user });
+
+  expect(await screen.findByText(/^\w+ \d+ \w+ · Alexandria Feather/)).toBeOnTheScreen();
+});

@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+
+import { DAY_MS } from '../../../domain/time.js';
+import { buildErpEvent, postErpEvents } from '../../support/erp/erpClient.js';
+import { createStaffedProject } from '../../support/fixtures.js';
+import { createLead } from '../../support/lead/leadFixtures.js';
+import { createTestDevice, renderApp } from '../../support/renderApp.js';
+import { pressButton, pressText } from '../../support/userSteps.js';
+
+let project;
+let prospector;
+
+function createVisitedLead(name, visitedAt = Date.now()) {
+  return createLead(prospector, {
+    name,
+    status: 'visited',
+    erpStatus: 'visited',
+    erpStatusAt: visitedAt,
+    visitedAt,
+  });
+}
+
+beforeEach(async () => {
+  ({ project, prospector } = await createStaffedProject());
+  await createVisitedLead('Chen Jing');
+});
+
+test('a first sign-in shows recent news and not the history', async () => {
+  await createVisitedLead('Wu Lei', Date.now() - 10 * DAY_MS);
+
+  await renderApp({ user: prospector });
+
+  expect(await screen.findByText('Chen Jing')).toBeOnTheScreen();
+  expect(screen.queryByText('Wu Lei')).toBeNull();
+});
+
+test('shows a signing that the ERP reports a week late', async () => {
+  const lead = await createLead(prospector, {
+    name: 'Wu Lei',
+    createdAt: Date.now() - 20 * DAY_MS,
+  });
+  await renderApp({ user: prospector });
+  await pressButton('Clear');
+  const updatedAt = new Date(Date.now() - 7 * DAY_MS).toISOString();
+
+  await postErpEvents([buildErpEvent(project, lead, { status: 'signed', updatedAt })]);
+
+  expect(await screen.findByText('Wu Lei')).toBeOnTheScreen();
+});
+
+test('opened news stays read after a restart', async () => {
+  const { device, close } = await renderApp({ user: prospector });
+  await pressText('Chen Jing');
+  await screen.findByRole('button', { name: 'Add follow-up' });
+  await close();
+  await createVisitedLead('Xu Qing');
+
+  await renderApp({ device });
+
+  expect(await screen.findByText('Xu Qing')).toBeOnTheScreen();
+  expect(screen.queryByText('Chen Jing')).toBeNull();
+});
+
+test('shows news in Chinese', async () => {
+  await renderApp({ user: prospector, device: createTestDevice({ languageCode: 'zh' }) });
+
+  expect(await screen.findByText(/^到访案场 · 今天/)).toBeOnTheScreen();
+});

@@ -1,0 +1,147 @@
+import { range } from 'es-toolkit/math';
+
+import { createFakeDeviceCore } from '../../../dev/device/createFakeDeviceCore.js';
+import { getScope } from '../../../domain/scope.js';
+import { createCsvExportService } from '../../../src/services/csvExport/csvExport.service.js';
+import { createStaffedProject } from '../../support/fixtures.js';
+import { createLead } from '../../support/lead/leadFixtures.js';
+import { addLead } from '../../support/queue/queueSteps.js';
+import { readSharedCsv } from '../../support/csvExport/readSharedCsv.js';
+import { startProxy, startServices } from '../../support/startServices.js';
+import { waitUntil } from '../../support/waitUntil.js';
+
+const PAGE_SIZE = 2;
+
+let manager;
+let prospector;
+let filter;
+
+beforeEach(async () => {
+  ({ manager, prospector } = await createStaffedProject({ utcOffsetMinutes: 480 }));
+  filter = { scope: getScope(manager) };
+});
+
+async function startExporter(options) {
+  const services = await startServices({ user: manager, ...options });
+  return { ...services, csvExport: createCsvExportService({ ...services, pageSize: PAGE_SIZE }) };
+}
+
+async function exportRows(filterChanges, options) {
+  const { csvExport, device } = await startExporter(options);
+  await csvExport.exportLeads({ ...filter, ...filterChanges });
+  return readSharedCsv(device);
+}
+
+function createSimultaneousLeads(count) {
+  const createdAt = Date.now();
+  return Promise.all(
+    range(count).map((index) => createLead(prospector, { name: `Lead ${index}`, createdAt })),
+  );
+}
+
+function listExports({ files }) {
+  return files.listDirectory(files.getCacheUri('exports'));
+}
+
+test('writes Chinese headers and values for a Chinese interface', async () => {
+  await createLead(prospector, { name: '陈静', phone: '13800000000' });
+
+  const rows = await exportRows({}, { device: createFakeDeviceCore({ languageCode: 'zh' }) });
+
+  expect(rows).toMatchObject([{ 客户姓名: '陈静', 手机号: '138 0000 0000', 状态: '新客户' }]);
+});
+
+test('starts the file with the UTF-8 byte order mark', async () => {
+  await createLead(prospector);
+  const { csvExport, device } = await startExporter();
+
+  await csvExport.exportLeads(filter);
+
+  expect([...device.sharing.getSharedFiles()[0].bytes.slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
+});
+
+test("writes times in the project's time zone", async () => {
+  await createLead(prospector, { createdAt: Date.parse('2027-01-04T23:30:00Z') });
+
+  expect(await exportRows()).toMatchObject([{ Added: '2027-01-05 07:30', Visited: '' }]);
+});
+
+test('writes a multi-line formula in the notes as text', async () => {
+  await createLead(prospector, { notes: '=1+1\nCall after six' });
+
+  expect(await exportRows()).toMatchObject([{ Notes: "'=1+1\nCall after six" }]);
+});
+
+test('exports only the leads that match the filter', async () => {
+  await createLead(prospector, { name: 'Chen Jing', status: 'visited' });
+  await createLead(prospector, { name: 'Chen Hao' });
+  await createLead(prospector, { name: 'Sun Hao', status: 'visited' });
+
+  const rows = await exportRows({ status: 'visited', searchToken: 'chen' });
+
+  expect(rows).toMatchObject([{ Name: 'Chen Jing' }]);
+});
+
+test.each([4, 5])('exports each of %i leads with one creation time once', async (leadCount) => {
+  const leads = await createSimultaneousLeads(leadCount);
+
+  const rows = await exportRows();
+
+  expect(rows.map((row) => row.Name).sort()).toEqual(leads.map((lead) => lead.name));
+});
+
+test('includes a lead that was still queued', async () => {
+  const services = await startExporter();
+  jest.spyOn(services.database, 'commitBatch').mockRejectedValueOnce(new Error('ECONNRESET'));
+  await addLead(services, { name: 'Zhou Yan' });
+  await waitUntil(() => services.queue.store.getState().failure);
+
+  await services.csvExport.exportLeads(filter);
+
+  expect(await readSharedCsv(services.device)).toMatchObject([{ Name: 'Zhou Yan' }]);
+});
+
+test('reports progress after each page', async () => {
+  await createSimultaneousLeads(3);
+  const { csvExport } = await startExporter();
+  const onProgress = jest.fn();
+
+  await csvExport.exportLeads(filter, { onProgress });
+
+  expect(onProgress.mock.calls.flat()).toEqual([
+    { rowCount: 2, totalCount: 3 },
+    { rowCount: 3, totalCount: 3 },
+  ]);
+});
+
+test('a cancelled export leaves no file, shared or stored', async () => {
+  await createSimultaneousLeads(3);
+  const { csvExport, device } = await startExporter();
+
+  await csvExport.exportLeads(filter, { onProgress: csvExport.cancel });
+
+  expect(device.sharing.getSharedFiles()).toEqual([]);
+  expect(await listExports(device)).toEqual([]);
+});
+
+test('a connection lost between pages leaves no partial file', async () => {
+  await createSimultaneousLeads(3);
+  const { portOverrides, setMode } = await startProxy('firestore');
+  const { csvExport, device } = await startExporter({ portOverrides });
+
+  const request = csvExport.exportLeads(filter, { onProgress: () => setMode('down') });
+
+  await expect(request).rejects.toMatchObject({ reason: 'common:unreachable' });
+  expect(await listExports(device)).toEqual([]);
+});
+
+test('signing out deletes the exported file', async () => {
+  await createLead(prospector);
+  const { csvExport, device, session } = await startServices({ user: manager });
+  await csvExport.exportLeads(filter);
+  expect(await listExports(device)).toHaveLength(1);
+
+  await session.signOut();
+
+  await waitUntil(async () => (await listExports(device)).length === 0);
+});

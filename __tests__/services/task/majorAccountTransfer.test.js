@@ -1,0 +1,95 @@
+import { readDocument } from '../../../functions/src/database.js';
+import { removeMember } from '../../../functions/src/team/removeMember.js';
+import {
+  createMember,
+  createStaffedProject,
+  createUniqueId,
+  saveDocument,
+} from '../../support/fixtures.js';
+import { waitForEmptyQueue } from '../../support/queue/queueSteps.js';
+import { startShift } from '../../support/shift/shiftSteps.js';
+import { startServices } from '../../support/startServices.js';
+import { MAJOR_ACCOUNT_VALUES, createMajorAccount } from '../../support/task/taskFixtures.js';
+
+const DENIAL = { code: 'permission-denied' };
+
+let users;
+let task;
+
+beforeEach(async () => {
+  const { team, manager, prospector } = await createStaffedProject();
+  users = { manager, previousOwner: prospector, colleague: await createMember(team) };
+  task = await createMajorAccount(prospector);
+});
+
+async function transferAccount(recipient) {
+  const { id: memberId, teamId } = users.previousOwner;
+  await removeMember({ teamId, memberId, leadRecipientId: recipient.id });
+  task = await readDocument(`tasks/${task.id}`);
+}
+
+describe.each(['colleague', 'manager'])('a %s who received the account', (userKey) => {
+  let services;
+
+  beforeEach(async () => {
+    await transferAccount(users[userKey]);
+    services = await startServices({ user: users[userKey] });
+  });
+
+  test('can read its contact', async () => {
+    const account = await services.database.fetchDocument('majorAccounts', task.id);
+
+    expect(account.contact).toBe('Ms Qian, HR');
+  });
+
+  test('can edit it', async () => {
+    await services.tasks.updateMajorAccount(task.id, {
+      ...MAJOR_ACCOUNT_VALUES,
+      companyName: 'Haitong Cloud',
+    });
+
+    expect(await readDocument(`tasks/${task.id}`)).toMatchObject({ title: 'Haitong Cloud' });
+  });
+
+  test('can finish it', async () => {
+    await services.tasks.closeTask(task.id, 'done');
+
+    expect(await readDocument(`tasks/${task.id}`)).toMatchObject({ status: 'done' });
+  });
+});
+
+test('a colleague who received the account can check in to it', async () => {
+  await transferAccount(users.colleague);
+  const services = await startServices({ user: users.colleague });
+  await startShift(services);
+  const id = createUniqueId();
+  const photo = await services.device.camera.capturePhoto();
+
+  await services.checkIns.addCheckIn({ id, task, photo });
+  await waitForEmptyQueue(services);
+
+  expect(await readDocument(`checkIns/${id}`)).toMatchObject({ userId: users.colleague.id });
+});
+
+describe('the previous owner, after joining again,', () => {
+  let services;
+
+  beforeEach(async () => {
+    await transferAccount(users.colleague);
+    services = await startServices({ user: await saveDocument('users', users.previousOwner) });
+  });
+
+  test('cannot read the account', async () => {
+    const read = services.database.fetchDocument('majorAccounts', task.id);
+
+    await expect(read).rejects.toMatchObject(DENIAL);
+  });
+
+  test('cannot finish the account', async () => {
+    const write = services.database.commitBatch((writer) =>
+      writer.update('tasks', { id: task.id, status: 'done' }),
+    );
+
+    await expect(write).rejects.toMatchObject(DENIAL);
+  });
+});

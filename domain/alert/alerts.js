@@ -1,0 +1,80 @@
+// What needs a supervisor's attention: `{ id, kind, sinceAt?, member?, task?, lead? }` each.
+
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+
+import { listMemberAlerts } from './memberAlerts.js';
+import { DAY_MS } from '../time.js';
+
+export const STALE_LEAD_AGE_MS = 3 * DAY_MS;
+/** The statuses in which the field team still has to win the customer. */
+export const OPEN_LEAD_STATUSES = ['new', 'contacted', 'visited'];
+
+const MEMBER_KINDS_BY_URGENCY = [
+  'mockedLocation',
+  'noSignal',
+  'notOnShift',
+  'missedCheckIn',
+  'outsideArea',
+  'lowBattery',
+];
+
+function isLeadStale(lead, now) {
+  return (
+    lead.intention === 'A' &&
+    OPEN_LEAD_STATUSES.includes(lead.status) &&
+    now - lead.updatedAt >= STALE_LEAD_AGE_MS
+  );
+}
+
+function groupByAssignee(tasks) {
+  const assignments = tasks.flatMap((task) => task.assigneeIds.map((userId) => ({ userId, task })));
+  return groupBy(assignments, (assignment) => assignment.userId);
+}
+
+/**
+ * Returns the alerts on `members`, most urgent and longest-standing first, then those on `leads`,
+ * most recently touched first. `today` is the `{ startAt, endAt }` of the project's day.
+ */
+export function listAlerts({
+  members,
+  shiftsByUserId,
+  routesByUserId,
+  tasks,
+  checkIns,
+  leads,
+  today,
+  now,
+}) {
+  const assignmentsByUserId = groupByAssignee(tasks);
+  const checkInsByUserId = groupBy(checkIns, (checkIn) => checkIn.userId);
+
+  const memberAlerts = members.flatMap((member) =>
+    listMemberAlerts({
+      today,
+      now,
+      shift: shiftsByUserId[member.id] ?? null,
+      route: routesByUserId[member.id] ?? null,
+      // A member who has changed teams remains an assignee of the former team's tasks.
+      tasks: (assignmentsByUserId[member.id] ?? [])
+        .map(({ task }) => task)
+        .filter((task) => task.teamId === member.teamId),
+      checkIns: checkInsByUserId[member.id] ?? [],
+    }).map((alert) => ({
+      ...alert,
+      member,
+      id: [alert.kind, member.id, alert.task?.id].join('_'),
+    })),
+  );
+  const leadAlerts = leads
+    .filter((lead) => isLeadStale(lead, now))
+    .map((lead) => ({ id: lead.id, kind: 'staleLead', lead, sinceAt: lead.updatedAt }));
+
+  return [
+    ...sortBy(memberAlerts, [
+      ({ kind }) => MEMBER_KINDS_BY_URGENCY.indexOf(kind),
+      ({ sinceAt = 0 }) => sinceAt,
+    ]),
+    ...sortBy(leadAlerts, [({ sinceAt }) => -sinceAt]),
+  ];
+}

@@ -1,0 +1,54 @@
+// The bodies of the messages that go to the ERP.
+
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { pick } from 'es-toolkit/object/pick';
+
+import { encodeField } from '../documentCodec.js';
+
+// No field that the sync itself writes is listed, so its writes are never sent back.
+const LEAD_FIELDS = [
+  'name',
+  'phone',
+  'intention',
+  'notes',
+  'fieldStatus',
+  'fieldStatusAt',
+  'lostAt',
+  'teamId',
+  'ownerId',
+  'ownerName',
+  'createdBy',
+  'createdByName',
+  'sourceTaskTitle',
+  'sourceLat',
+  'sourceLng',
+  'createdAt',
+];
+const FOLLOW_UP_FIELDS = ['authorId', 'authorName', 'method', 'note', 'nextAt', 'createdAt'];
+
+/** Returns the part of `lead` that the ERP receives. A change to it is a new version. */
+export function getPushedContent(lead) {
+  return lead.deleted ? {} : pick(lead, LEAD_FIELDS);
+}
+
+function buildMessage(type, { project, lead }, fields) {
+  const data = {
+    erpProjectCode: project.erpProjectCode,
+    leadId: lead.id,
+    erpCustomerId: lead.erpCustomerId,
+    phone: lead.phone,
+    // A Date serializes as ISO 8601 in UTC.
+    ...mapValues(fields, (value, fieldName) => encodeField(fieldName, value)),
+  };
+  return { type, data };
+}
+
+export function buildLeadMessage({ project, lead, version }) {
+  const type = lead.deleted ? 'lead.deleted' : 'lead.upserted';
+  return buildMessage(type, { project, lead }, { version, ...getPushedContent(lead) });
+}
+
+export function buildFollowUpMessage({ project, lead, followUp }) {
+  const fields = { followUpId: followUp.id, ...pick(followUp, FOLLOW_UP_FIELDS) };
+  return buildMessage('followUp.created', { project, lead }, fields);
+}

@@ -1,0 +1,40 @@
+// The follow-up form.
+
+import { z } from 'zod';
+
+import { createMaxLengthCheck } from '../text.js';
+import { DAY_MS, HOUR_MS } from '../time.js';
+
+export const FOLLOW_UP_METHODS = ['call', 'visit', 'message'];
+export const MAX_NOTE_LENGTH = 2000;
+const DEFAULT_FOLLOW_UP_HOUR = 10;
+
+export const noteSchema = z
+  .string()
+  .trim()
+  .check(createMaxLengthCheck(MAX_NOTE_LENGTH, 'lead:validation.noteTooLong'));
+
+export const followUpFormSchema = z.object({
+  method: z.enum(FOLLOW_UP_METHODS),
+  note: noteSchema.min(1, 'lead:validation.noteRequired'),
+  nextAt: z.number().nullable(),
+});
+
+/** Returns 10:00 on the day that is `dayCount` days after the one starting at `todayStartAt`. */
+export function getDefaultNextAt(todayStartAt, dayCount) {
+  return todayStartAt + dayCount * DAY_MS + DEFAULT_FOLLOW_UP_HOUR * HOUR_MS;
+}
+
+/**
+ * Returns the next date that the form starts with. The owner's follow-up replaces the lead's date,
+ * so a date after `today` is repeated; a date that is due is fulfilled by this follow-up.
+ */
+export function getInitialNextAt({ lead, authorId, today }) {
+  const isUpcoming = lead.nextFollowUpAt !== null && lead.nextFollowUpAt >= today.endAt;
+  return authorId === lead.ownerId && isUpcoming ? lead.nextFollowUpAt : null;
+}
+
+/** The owner's follow-up must supersede their last one, even when that is dated after `nowMs`. */
+export function getFollowUpCreatedAt({ lead, authorId, nowMs }) {
+  return authorId === lead.ownerId ? Math.max(nowMs, (lead.lastFollowUpAt ?? 0) + 1) : nowMs;
+}

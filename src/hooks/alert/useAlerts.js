@@ -1,0 +1,67 @@
+import { useMemo, useState } from 'react';
+
+import { STALE_LEAD_AGE_MS, listAlerts } from '../../../domain/alert/alerts.js';
+import { getScope } from '../../../domain/scope.js';
+import { HOUR_MS, SECOND_MS } from '../../../domain/time.js';
+import { useSession } from '../../context/SessionContext.js';
+import { MAX_STALE_LEAD_COUNT, buildStaleLeadsQuery } from '../../services/queries/alerts.query.js';
+import { useCheckIns } from '../checkIn/useCheckIns.js';
+import { useNow, useToday } from '../app/useClock.js';
+import { useIsConnected } from '../app/useConnection.js';
+import { useIsScreenVisible } from '../app/useIsScreenVisible.js';
+import { useLiveQuery } from '../app/useLiveQuery.js';
+import { useRouteFeed } from '../map/useLiveRoutes.js';
+import { useMembers } from '../team/useMembers.js';
+import { useShifts } from '../shift/useShifts.js';
+import { useTodayTasks } from '../task/useTodayTasks.js';
+
+// Routes are sampled at this interval; a large project delivers several points a second.
+const EVALUATION_INTERVAL_MS = 5 * SECOND_MS;
+
+/**
+ * Returns the `alerts` of the user's scope at `evaluatedAt`; they are null until first evaluated.
+ * Stale data would flag everyone, so the last result is kept while any source is not synced.
+ * `isTruncated` means that more leads are stale than are listed.
+ */
+export function useAlerts() {
+  const scope = getScope(useSession().profile);
+  const isConnected = useIsConnected();
+  const isPaused = !useIsScreenVisible() || !isConnected;
+  const today = useToday();
+  const now = useNow(EVALUATION_INTERVAL_MS);
+  // The query includes the leads that become stale within the hour, so it changes only hourly.
+  const staleEndAt = useNow(HOUR_MS) + HOUR_MS - STALE_LEAD_AGE_MS;
+
+  const { members, ...memberStatus } = useMembers({ scope, isPaused });
+  const { tasks, ...taskStatus } = useTodayTasks({ isPaused });
+  const { shiftsByUserId, ...shiftStatus } = useShifts({ scope, dayKey: today.dayKey, isPaused });
+  const { checkIns, ...checkInStatus } = useCheckIns({ scope, ...today, isPaused });
+  const { getRoutesByUserId, ...routeStatus } = useRouteFeed({ scope, isPaused });
+  const { data: leads, ...leadStatus } = useLiveQuery(
+    buildStaleLeadsQuery({ scope, endAt: staleEndAt }),
+    { isPaused },
+  );
+
+  const statuses = [memberStatus, taskStatus, shiftStatus, checkInStatus, routeStatus, leadStatus];
+  const canEvaluate = !isPaused && statuses.every((status) => status.isSynced);
+
+  const result = useMemo(() => {
+    if (!canEvaluate) return null;
+    const records = { members, shiftsByUserId, tasks, checkIns, leads };
+    return {
+      alerts: listAlerts({ ...records, routesByUserId: getRoutesByUserId(), today, now }),
+      evaluatedAt: now,
+      isTruncated: leads.length === MAX_STALE_LEAD_COUNT,
+    };
+  }, [canEvaluate, getRoutesByUserId, members, shiftsByUserId, tasks, checkIns, leads, today, now]);
+
+  const [lastResult, setLastResult] = useState({ alerts: null });
+  if (result !== null && result.evaluatedAt !== lastResult.evaluatedAt) setLastResult(result);
+
+  return {
+    ...(result ?? lastResult),
+    isOffline: !isConnected,
+    hasFailed: statuses.some((status) => status.isReconnecting),
+    retry: () => statuses.forEach((status) => status.retry()),
+  };
+}

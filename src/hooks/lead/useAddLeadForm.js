@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { addLeadSchema } from '../../../domain/lead/leadForm.js';
+import { normalizePhone } from '../../../domain/phone.js';
+import { useDevice } from '../../context/DeviceContext.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { useSession } from '../../context/SessionContext.js';
+import { useAction } from '../app/useAction.js';
+import { useDuplicateCheck } from './useDuplicateCheck.js';
+
+const DEFAULT_VALUES = { phone: '', name: '', intention: 'B', notes: '' };
+
+/**
+ * `save` stores `sourceTask` and `sourcePoint` as they are at the moment of the tap. `merge` adds
+ * the values to `duplicateCheck.existingLead` instead. Either one sets `savedLeadId`.
+ */
+export function useAddLeadForm({ sourceTask, sourcePoint }) {
+  const { database, leadMerge, leads } = useServices();
+  const { clock, haptics } = useDevice();
+  const { userId } = useSession();
+  const [leadId] = useState(database.createId);
+  const [savedLeadId, setSavedLeadId] = useState(null);
+  const { control, formState, getValues, handleSubmit, setFocus, setValue } = useForm({
+    resolver: zodResolver(addLeadSchema),
+    defaultValues: DEFAULT_VALUES,
+  });
+  const phoneText = useWatch({ control, name: 'phone' });
+  const duplicateCheck = useDuplicateCheck({ phone: normalizePhone(phoneText), leadId });
+
+  const save = useAction(
+    handleSubmit(async (values) => {
+      await leads.addLead({ ...values, id: leadId, sourceTask, sourcePoint });
+      haptics.playSuccess();
+      setSavedLeadId(leadId);
+    }),
+  );
+
+  const { existingLead } = duplicateCheck;
+  const submitMerge = handleSubmit(async (values) => {
+    const duplicateLead = { ...values, id: leadId, ownerId: userId, createdAt: clock.now() };
+    await leadMerge.addMergedFollowUps({ duplicateLead, followUps: [], existingLead });
+    haptics.playSuccess();
+    setSavedLeadId(existingLead.id);
+  });
+  const merge = useAction(() => {
+    if (getValues('name').trim() === '') setValue('name', existingLead.name);
+    return submitMerge();
+  });
+
+  const { name: hasName, notes: hasNotes } = formState.dirtyFields;
+  const hasNewPhone = phoneText !== '' && duplicateCheck.status !== 'duplicate';
+  const hasUnsavedChanges = savedLeadId === null && Boolean(hasName || hasNotes || hasNewPhone);
+  return {
+    control,
+    setFocus,
+    duplicateCheck,
+    save,
+    merge,
+    savedLeadId,
+    hasNotes,
+    hasUnsavedChanges,
+  };
+}

@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+
+import { listReplayEvents, listStops } from '../../../domain/replay/routeReplay.js';
+import { getScope } from '../../../domain/scope.js';
+import { DAY_MS } from '../../../domain/time.js';
+import { useSession } from '../../context/SessionContext.js';
+import { useCheckIns } from '../checkIn/useCheckIns.js';
+import { useDayRoute } from './useDayRoute.js';
+import { useMemberLeads } from '../lead/useMemberLeads.js';
+import { useRecordedLeads } from '../lead/useRecordedLeads.js';
+
+/**
+ * Returns one member's `day`: `{ route, stops, leads, checkIns, events }`. With an `error`, the day
+ * holds what did load or is on this phone.
+ */
+export function useReplayDay({ userId, dayStartAt }) {
+  const { profile } = useSession();
+  const scope = { ...getScope(profile), userId };
+  const range = { startAt: dayStartAt, endAt: dayStartAt + DAY_MS };
+  const { route, ...routeStatus } = useDayRoute({ userId, dayStartAt });
+  const { checkIns, ...checkInStatus } = useCheckIns({ scope, ...range });
+  const ownLeadResult = useRecordedLeads(range);
+  const isOwnDay = userId === profile.id;
+  const memberLeadResult = useMemberLeads({ userId, ...range, isPaused: isOwnDay });
+  const { leads, ...leadStatus } = isOwnDay ? ownLeadResult : memberLeadResult;
+
+  const day = useMemo(() => {
+    const records = { route, stops: listStops(route), leads, checkIns };
+    return { ...records, events: listReplayEvents(records) };
+  }, [route, leads, checkIns]);
+
+  const statuses = [routeStatus, leadStatus, checkInStatus];
+  const failedStatuses = statuses.filter((status) => status.error !== null);
+  return {
+    day,
+    isLoading: statuses.some((status) => status.isLoading),
+    error: failedStatuses[0]?.error ?? null,
+    retry: () => failedStatuses.forEach((status) => status.retry()),
+  };
+}

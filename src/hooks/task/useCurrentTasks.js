@@ -1,0 +1,75 @@
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { unionBy } from 'es-toolkit/array/unionBy';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+
+import { getScope } from '../../../domain/scope.js';
+import { getUploadState } from '../../../domain/queue/uploadOrder.js';
+import { useSession } from '../../context/SessionContext.js';
+import {
+  buildOpenAccountsQuery,
+  buildRemainingTasksQuery,
+} from '../../services/queries/tasks.query.js';
+import { useToday } from '../app/useClock.js';
+import { useLiveQuery } from '../app/useLiveQuery.js';
+import { useQueuedItems } from '../queue/useQueuedItems.js';
+
+const NO_TASKS = [];
+
+function toQueuedTask(item) {
+  return { ...item.payload.task, uploadState: getUploadState(item), rejection: item.rejection };
+}
+
+/**
+ * Listens to the tasks that end today or later. The query changes daily, so its result is stored
+ * under a key without a date, which also serves an offline start on a later day.
+ */
+function useRemainingTasks({ scope, isPaused }) {
+  const queryClient = useQueryClient();
+  const { startAt } = useToday();
+  const live = useLiveQuery(buildRemainingTasksQuery({ scope, startAt }), { isPaused });
+  const queryKey = ['remainingTasks', scope];
+  const { data: storedTasks } = useQuery({
+    queryKey,
+    queryFn: skipToken,
+    meta: { isPersisted: true },
+    gcTime: Infinity,
+  });
+
+  const storeTasks = useEffectEvent((tasks) => queryClient.setQueryData(queryKey, tasks));
+  useEffect(() => {
+    if (live.data !== undefined) storeTasks(live.data);
+  }, [live.data]);
+
+  const data = live.data ?? storedTasks;
+  return data === undefined ? live : { ...live, data, isLoading: false, error: null };
+}
+
+/**
+ * Returns today's and the upcoming `assignedTasks`, and the open `accountTasks`, queued ones
+ * included. Works offline. `scope` defaults to the user's.
+ */
+export function useCurrentTasks({ scope: requestedScope, isPaused } = {}) {
+  const { profile } = useSession();
+  const scope = requestedScope ?? getScope(profile);
+  const remaining = useRemainingTasks({ scope, isPaused });
+  const accounts = useLiveQuery(buildOpenAccountsQuery({ scope }), { isPersisted: true, isPaused });
+  const items = useQueuedItems(['majorAccount']);
+
+  const accountTasks = useMemo(() => {
+    const queuedTasks = items.map(toQueuedTask).filter((task) => task.teamId === profile.teamId);
+    return unionBy(accounts.data ?? [], queuedTasks, (task) => task.id);
+  }, [accounts.data, items, profile.teamId]);
+
+  return {
+    assignedTasks: remaining.data ?? NO_TASKS,
+    accountTasks,
+    isLoading: remaining.isLoading || accounts.isLoading,
+    isSynced: remaining.isSynced && accounts.isSynced,
+    isReconnecting: remaining.isReconnecting || accounts.isReconnecting,
+    error: remaining.error ?? accounts.error,
+    retry() {
+      remaining.retry();
+      accounts.retry();
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { useCurrentTasks } from './useCurrentTasks.js';
+import { useLiveQuery } from '../app/useLiveQuery.js';
+import { useQueuedItems } from '../queue/useQueuedItems.js';
+
+/**
+ * Returns the live `task`, or null when it is missing or the user is no longer an assignee. A
+ * current or queued task is available offline.
+ */
+export function useTask(taskId) {
+  const { assignedTasks, accountTasks } = useCurrentTasks();
+  const {
+    data = null,
+    isLoading,
+    isDenied,
+    error,
+    retry,
+  } = useLiveQuery({ collection: 'tasks', id: taskId });
+  const currentTask = [...assignedTasks, ...accountTasks].find(({ id }) => id === taskId);
+  const task = currentTask ?? (isDenied ? null : data);
+  return {
+    task,
+    isLoading: task === null && isLoading,
+    error: task === null && !isDenied ? error : null,
+    retry,
+  };
+}
+
+/** Returns the `majorAccount` of `taskId`. It is available offline while queued or once opened. */
+export function useMajorAccount(taskId) {
+  const { data, isLoading, error, retry } = useLiveQuery(
+    { collection: 'majorAccounts', id: taskId },
+    { isPersisted: true },
+  );
+  const item = useQueuedItems(['majorAccount']).find(({ documentId }) => documentId === taskId);
+  return { majorAccount: data ?? item?.payload.majorAccount ?? null, isLoading, error, retry };
+}

@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+
+import { useSession } from '../../context/SessionContext.js';
+import { buildMembersQuery } from '../../services/queries/teams.query.js';
+import { compareNames } from '../../utils/compareNames.js';
+import { useLiveQuery } from '../app/useLiveQuery.js';
+
+/**
+ * Returns the `members` of the teams in `scope` by name, managers included. The list is empty for
+ * a prospector, who may not read it.
+ */
+export function useMembers({ scope, isPaused }) {
+  const { role } = useSession().profile;
+  const query = role === 'prospector' ? null : buildMembersQuery({ scope });
+  const { data, ...status } = useLiveQuery(query, { isPersisted: true, isPaused });
+
+  const members = useMemo(
+    () =>
+      (data ?? [])
+        .filter((user) => user.teamId !== null)
+        .sort((left, right) => compareNames(left.displayName, right.displayName)),
+    [data],
+  );
+  return { members, ...status };
+}

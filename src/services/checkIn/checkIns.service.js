@@ -1,0 +1,69 @@
+// Verifies the user's position and saves a check-in to the upload queue.
+
+import { AppError } from '../../../domain/appError.js';
+import { buildCheckIn, evaluateFix, getTaskProblem } from '../../../domain/checkIn/checkIn.js';
+import { getLocationProblem, isShiftActive } from '../../../domain/shift/shift.js';
+import { SECOND_MS } from '../../../domain/time.js';
+import { createThumbnail, storePhoto } from './checkInPhoto.js';
+import { PHOTO_TIMEOUT_MS } from '../queue/handlers/checkInHandler.js';
+
+const FIX_TIMEOUT_MS = 15 * SECOND_MS;
+
+function assertNoProblem(problem, details) {
+  if (problem !== null) {
+    throw new AppError(`checkIn:${problem}`, `Check-in refused: ${problem}`, details);
+  }
+}
+
+export function createCheckInsService({ device, database, queue, session, tracker }) {
+  const { clock, files, location } = device;
+
+  /** Location is read only on shift. */
+  async function findLocationProblem() {
+    const { shift } = tracker.store.getState();
+    if (shift === null || !isShiftActive(shift, clock.now())) return 'offShift';
+    return getLocationProblem(await location.getPermission());
+  }
+
+  /** Takes a new `fix` and returns it with the `problem` and `distanceM` of `evaluateFix`. */
+  async function measurePosition(task) {
+    const problem = await findLocationProblem();
+    if (problem !== null) return { problem, fix: null, distanceM: null };
+    const fix = await location.getCurrentFix({ timeoutMs: FIX_TIMEOUT_MS });
+    return { fix, ...evaluateFix(task, fix) };
+  }
+
+  return {
+    measurePosition,
+
+    /** Measures the position again, because the user can move while taking the `photo`. */
+    async addCheckIn({ id, task, photo }) {
+      const { problem, fix, distanceM } = await measurePosition(task);
+      assertNoProblem(problem, { distanceM, radiusM: task.radiusM });
+      const user = session.store.getState().profile;
+      const createdAt = clock.now();
+      assertNoProblem(getTaskProblem(task, user, createdAt));
+
+      const thumbnail = await createThumbnail(device, photo);
+      const checkIn = buildCheckIn({ id, user, task, fix, distanceM, thumbnail, createdAt });
+      const payload = { ...checkIn, photoFileName: `checkIns/${id}.jpg` };
+      // The system can delete the camera's temporary file before the upload.
+      const photoUri = files.getDocumentUri(payload.photoFileName);
+      await storePhoto(device, photo, photoUri);
+      try {
+        const draft = { type: 'checkIn', documentId: id, parentId: task.id, payload };
+        await queue.enqueue([draft], user.id);
+      } catch (error) {
+        await files.delete(photoUri);
+        throw error;
+      }
+    },
+
+    /** Returns the photo as base64, from the phone while the check-in is in the queue. */
+    async fetchPhoto({ id, photoFileName }) {
+      const uri = photoFileName && files.getDocumentUri(photoFileName);
+      if (uri && (await files.exists(uri))) return files.readBase64(uri);
+      return database.fetchBase64('checkInPhotos', id, { timeoutMs: PHOTO_TIMEOUT_MS });
+    },
+  };
+}

@@ -1,0 +1,96 @@
+// Finds leads, and saves leads, their changes and follow-ups to the upload queue. A form passes
+// the same `id` on every attempt, so repeated taps save one record.
+
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+
+import { buildLead, getLeadPhoneId } from '../../../domain/lead/lead.js';
+import { getDataKey } from '../cache/liveQueries.service.js';
+import { listenToLeadPages } from './leadPages.js';
+
+const PHONE_LOOKUP_OPTIONS = { timeoutMs: 8000 };
+
+export function createLeadsService({
+  device: { clock },
+  cache,
+  database,
+  listeners,
+  queue,
+  session,
+}) {
+  function getProfile() {
+    return session.store.getState().profile;
+  }
+
+  function enqueueChange(lead, change) {
+    const payload = { userId: getProfile().id, changedAt: clock.now(), ...change };
+    return queue.enqueue([
+      { type: 'leadChange', documentId: database.createId(), parentId: lead.id, payload },
+    ]);
+  }
+
+  return {
+    listenToPages: (filter, callbacks) => listenToLeadPages(listeners, filter, callbacks),
+
+    /** Returns the server's lead with `phone` in the user's project, or null, and caches it. */
+    async fetchLeadByPhone(phone) {
+      const phoneId = getLeadPhoneId({ projectId: getProfile().projectId, phone });
+      const reservation = await database.fetchDocument('leadPhones', phoneId, PHONE_LOOKUP_OPTIONS);
+      if (reservation === null) return null;
+      const lead = await database.fetchDocument('leads', reservation.leadId, PHONE_LOOKUP_OPTIONS);
+      cache.queryClient.setQueryData(
+        getDataKey({ collection: 'leads', id: reservation.leadId }),
+        lead,
+      );
+      return lead;
+    },
+
+    /** Returns the most recently received copy of each lead that any list or screen has cached. */
+    listCachedLeads() {
+      const queryKey = getDataKey({ collection: 'leads' });
+      const queries = cache.queryClient.getQueryCache().findAll({ queryKey });
+      const leads = orderBy(queries, [({ state }) => state.dataUpdatedAt], ['desc']).flatMap(
+        ({ state }) => state.data ?? [],
+      );
+      return uniqBy(leads, (lead) => lead.id);
+    },
+
+    /** `values` are the parameters of `buildLead`, without `owner` and `createdAt`. */
+    addLead(values) {
+      const lead = buildLead({ ...values, owner: getProfile(), createdAt: clock.now() });
+      return queue.enqueue([{ type: 'lead', documentId: lead.id, payload: lead }]);
+    },
+
+    editLead(lead, { name, intention, notes }) {
+      return enqueueChange(lead, { kind: 'edit', name, intention, notes });
+    },
+
+    setFieldStatus(lead, fieldStatus) {
+      // The change supersedes the status that the user sees, even when the phone's clock is behind.
+      const changedAt = Math.max(clock.now(), lead.fieldStatusAt + 1, (lead.erpStatusAt ?? 0) + 1);
+      return enqueueChange(lead, { kind: 'status', fieldStatus, changedAt });
+    },
+
+    deleteLead(lead) {
+      return enqueueChange(lead, { kind: 'delete' });
+    },
+
+    addFollowUp({ id, leadId, method, note, nextAt, createdAt = clock.now() }) {
+      const { id: authorId, displayName: authorName, projectId } = getProfile();
+      const payload = {
+        id,
+        projectId,
+        leadId,
+        authorId,
+        authorName,
+        origin: 'field',
+        method,
+        status: null,
+        note,
+        nextAt,
+        createdAt,
+      };
+      return queue.enqueue([{ type: 'followUp', documentId: id, parentId: leadId, payload }]);
+    },
+  };
+}

@@ -1,0 +1,84 @@
+// Keeps the phone's pending notifications equal to the planned follow-ups of the user's leads.
+
+import { Mutex } from 'async-mutex';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { differenceWith } from 'es-toolkit/array/differenceWith';
+import { intersectionBy } from 'es-toolkit/array/intersectionBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { createStore } from 'zustand/vanilla';
+
+import { selectReminderLeads } from '../../../domain/reminder/reminder.js';
+import { createErrorLogger } from '../../utils/errorLogger.js';
+
+const getId = ({ id }) => id;
+
+export function createRemindersService({ device: { clock, notifications }, i18n, session }) {
+  const store = createStore(() => ({ permissionStatus: null }));
+  const mutex = new Mutex();
+
+  function buildReminder(lead) {
+    return {
+      id: lead.id,
+      title: i18n.t('reminder:notification.title', { name: lead.name }),
+      body: lead.lastFollowUpNote || i18n.t('reminder:notification.body'),
+      triggerAt: lead.nextFollowUpAt,
+      url: `footfall://leads/${lead.id}`,
+    };
+  }
+
+  // The user can sign out while a call to `syncReminders` waits for the mutex.
+  function isOwnLead(lead) {
+    const { profile } = session.store.getState();
+    return lead.ownerId === profile?.id && lead.projectId === profile.projectId;
+  }
+
+  async function refreshPermissionStatus() {
+    const { status } = await notifications.getPermission();
+    store.setState({ permissionStatus: status });
+    return status;
+  }
+
+  async function replaceReminders(leads, isTruncated) {
+    const status = await refreshPermissionStatus();
+    const pendingReminders = await notifications.listReminders();
+    const reminders = selectReminderLeads({
+      leads: status === 'granted' ? leads.filter(isOwnLead) : [],
+      pendingReminders,
+      now: clock.now(),
+    }).map(buildReminder);
+
+    const knownReminders = isTruncated
+      ? intersectionBy(pendingReminders, leads, getId)
+      : pendingReminders;
+    for (const { id } of differenceBy(knownReminders, reminders, getId)) {
+      await notifications.cancelReminder(id);
+    }
+    const channelName = i18n.t('shift:notification.reminderChannelName');
+    for (const reminder of differenceWith(reminders, pendingReminders, isEqual)) {
+      if (reminder.triggerAt > clock.now()) {
+        await notifications.scheduleReminder({ ...reminder, channelName });
+      }
+    }
+  }
+
+  return {
+    store,
+    refreshPermissionStatus,
+
+    /** Cancels the pending reminders, and dismisses the delivered ones, which name customers. */
+    clearReminders: () =>
+      mutex.runExclusive(async () => {
+        await replaceReminders([], false);
+        await notifications.dismissReminders();
+      }),
+
+    /**
+     * Schedules the reminders of `leads` and cancels all others. With `isTruncated`, the reminder
+     * of a lead that is absent from `leads` stays. Never rejects.
+     */
+    syncReminders: (leads, { isTruncated }) =>
+      mutex
+        .runExclusive(() => replaceReminders(leads, isTruncated))
+        .catch(createErrorLogger('Scheduling reminders')),
+  };
+}

@@ -1,0 +1,47 @@
+// The phone's copy of the latest day's route, one storage key per hour. A point leaves the queue
+// when it uploads, which can happen while no listener runs, so offline screens read this copy.
+
+import { unionBy } from 'es-toolkit/array/unionBy';
+import { createStore } from 'zustand/vanilla';
+
+import { buildRouteSegments } from '../../../domain/shift/routeSegment.js';
+import { createStoredValue } from '../storedValue.js';
+
+const KEY_PREFIX = 'routeSegment/';
+
+function getKey(segment) {
+  return `${KEY_PREFIX}${segment.id}`;
+}
+
+export function createLocalRoute(storage) {
+  const store = createStore(() => ({ segments: [] }));
+
+  async function clear() {
+    const keys = store.getState().segments.map(getKey);
+    if (keys.length === 0) return;
+    await storage.multiRemove(keys);
+    store.setState({ segments: [] });
+  }
+
+  return {
+    store,
+    clear,
+
+    async restore() {
+      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+      const segments = await Promise.all(keys.map((key) => createStoredValue(storage, key).read()));
+      store.setState({ segments });
+    },
+
+    async append(shift, points) {
+      if (store.getState().segments.some(({ dayKey }) => dayKey !== shift.dayKey)) await clear();
+      for (const addition of buildRouteSegments(shift, points)) {
+        const { segments } = store.getState();
+        const storedPoints = segments.find(({ id }) => id === addition.id)?.points ?? [];
+        const segment = { ...addition, points: [...storedPoints, ...addition.points] };
+        await createStoredValue(storage, getKey(segment)).write(segment);
+        store.setState({ segments: unionBy([segment], segments, ({ id }) => id) });
+      }
+    },
+  };
+}

@@ -1,0 +1,69 @@
+// Creating, joining and leaving a team, and a manager's changes to it.
+
+import { createStore } from 'zustand/vanilla';
+
+import { AppError } from '../../../domain/appError.js';
+import { MINUTE_MS, SECOND_MS } from '../../../domain/time.js';
+import { endShiftAndFlush } from '../shift/endShiftAndFlush.js';
+
+const LEAVE_FLUSH_TIMEOUT_MS = 30 * SECOND_MS;
+// The function transfers every lead of the member before it answers.
+const REMOVAL_TIMEOUT_MS = 2 * MINUTE_MS;
+
+export function createTeamsService({ functions, preferences, queue, session, tracker }) {
+  // Creating a team replaces every screen, so the request to open its invite is kept here.
+  const store = createStore(() => ({ shouldOpenInvite: false }));
+  let isLeaving = false;
+
+  function updateRemovalNotice(profile, previousProfile) {
+    if (previousProfile === null || profile?.teamId === previousProfile.teamId) return;
+    const wasRemoved = profile?.teamId === null && !isLeaving;
+    preferences.setState({ removedFromTeamName: wasRemoved ? previousProfile.teamName : null });
+    isLeaving = false;
+  }
+
+  /** Returns `{ transferredLeadCount }`. */
+  function removeMember({ memberId, leadRecipientId }) {
+    return functions.call(
+      'removeTeamMember',
+      { memberId, leadRecipientId },
+      { timeoutMs: REMOVAL_TIMEOUT_MS },
+    );
+  }
+
+  return {
+    store,
+    removeMember,
+    updateRemovalNotice,
+    validateInvite: (code) => functions.call('validateInvite', { code }),
+    joinTeam: (code) => functions.call('joinTeam', { code }),
+    regenerateInvite: () => functions.call('regenerateInvite'),
+
+    async createTeam({ name, projectId }) {
+      // The profile listener can report the team before the call returns.
+      store.setState({ shouldOpenInvite: true });
+      try {
+        await functions.call('createTeam', { name, projectId });
+      } catch (error) {
+        store.setState({ shouldOpenInvite: false });
+        throw error;
+      }
+    },
+
+    /** Refuses while items wait, because the rules would deny their upload after leaving. */
+    async leaveTeam() {
+      const summary = await endShiftAndFlush({ queue, tracker }, LEAVE_FLUSH_TIMEOUT_MS);
+      const pendingCount = summary.recordCount + summary.routeItemCount;
+      if (pendingCount > 0) {
+        throw new AppError('team:uploadsPending', `pendingCount is ${pendingCount}`);
+      }
+      isLeaving = true;
+      try {
+        await removeMember({ memberId: session.store.getState().userId, leadRecipientId: null });
+      } catch (error) {
+        isLeaving = false;
+        throw error;
+      }
+    },
+  };
+}
