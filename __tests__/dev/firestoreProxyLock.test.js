@@ -37,7 +37,7 @@ test('a commit does not start during a target change', async () => {
   expect(commit.isStarted).toBe(false);
 });
 
-test('a commit overtakes a queued target change', async () => {
+test('a commit bypasses a queued target change', async () => {
   await submitOperation(lock.runCommit);
   await submitOperation(lock.runTargetChange);
 

@@ -1,4 +1,4 @@
-// What a scene or a browser test does to the phone in `page` from outside the app.
+// What a scenario or a browser test does to the phone in `page` from outside the app.
 
 import { POSITIONS } from '../preview/positions.js';
 import { TEST_LOGINS } from '../testLogins.js';

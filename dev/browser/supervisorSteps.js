@@ -1,4 +1,4 @@
-// Steps that the manager's and the director's scenes share.
+// Steps that the manager's and the director's scenarios share.
 
 import { createProject, createTeam } from '../../__tests__/support/fixtures.js';
 

@@ -1,4 +1,4 @@
-// Steps that the task and check-in scenes share.
+// Steps that the task and check-in scenarios share.
 
 import { clickButton } from './pageSteps.js';
 

@@ -1,4 +1,4 @@
-// npm run screenshots: captures the scenes of dev/browser/scenes/ from the preview, which it starts
+// npm run screenshots: captures the scenarios of dev/browser/scenarios/ from the preview, which it starts
 // unless `npm run dev` has.
 
 import path from 'node:path';
@@ -8,8 +8,8 @@ import { uniq } from 'es-toolkit/array';
 
 import { writeContactSheet } from '../browser/contactSheet.js';
 import { launchBrowser } from '../browser/driver.js';
-import { runScene } from '../browser/runScene.js';
-import { loadSceneFiles } from '../browser/sceneFiles.js';
+import { runScenario } from '../browser/runScenario.js';
+import { loadScenarioFiles } from '../browser/scenarioFiles.js';
 import { DEV_BASE_PORT } from '../config.js';
 import { startDevServer } from '../server/devServer.js';
 import { getEmulatorEnvironment, readPorts } from '../server/environment.js';
@@ -22,7 +22,7 @@ const LANGUAGES = ['en', 'zh'];
 const SIZES = { '390x844': { width: 390, height: 844 }, '320x568': { width: 320, height: 568 } };
 
 const command = new Command('npm run screenshots --')
-  .argument('[pattern]', 'FILE or FILE/SCENE, as regular expressions', '')
+  .argument('[pattern]', 'FILE or FILE/SCENARIO, as regular expressions', '')
   .addOption(new Option('--theme <theme>', 'only this theme').choices(THEMES))
   .addOption(new Option('--language <language>', 'only this language').choices(LANGUAGES))
   .addOption(new Option('--size <size>', 'only this screen size').choices(Object.keys(SIZES)))
@@ -43,15 +43,21 @@ function listVariants(language) {
   );
 }
 
-/** Returns the number of scenes that failed or logged an error. */
-async function captureSceneFile(browser, { url, sceneFile, language }) {
-  const outputDirectory = path.join(OUTPUT_DIRECTORY, sceneFile.name);
+/** Returns the number of scenarios that failed or logged an error. */
+async function captureScenarioFile(browser, { url, scenarioFile, language }) {
+  const outputDirectory = path.join(OUTPUT_DIRECTORY, scenarioFile.name);
   const variants = listVariants(language);
   const results = [];
-  for (const scene of sceneFile.scenes) {
-    const result = await runScene(browser, { url, scene, language, variants, outputDirectory });
+  for (const scenario of scenarioFile.scenarios) {
+    const result = await runScenario(browser, {
+      url,
+      scenario,
+      language,
+      variants,
+      outputDirectory,
+    });
     const outcome = result.errors.length === 0 ? 'ok' : 'FAILED';
-    console.log(`${outcome} ${sceneFile.name}/${scene.name} (${language})`);
+    console.log(`${outcome} ${scenarioFile.name}/${scenario.name} (${language})`);
     for (const error of uniq(result.errors)) console.error(error);
     results.push(result);
   }
@@ -70,18 +76,18 @@ async function captureSceneFile(browser, { url, sceneFile, language }) {
 
 await runCommand(async (addCleanup) => {
   const ports = readPorts(DEV_BASE_PORT);
-  // Scenes can create their own records with the Admin SDK.
+  // Scenarios can create their own records with the Admin SDK.
   Object.assign(process.env, getEmulatorEnvironment(ports));
-  const sceneFiles = await loadSceneFiles(command.processedArgs[0]);
+  const scenarioFiles = await loadScenarioFiles(command.processedArgs[0]);
   const browser = await launchBrowser();
   addCleanup(() => browser.close());
   if (!(await isMetroRunning(ports))) await startDevServer(ports, addCleanup);
 
   const url = getPreviewUrl(ports);
   let failureCount = 0;
-  for (const sceneFile of sceneFiles) {
+  for (const scenarioFile of scenarioFiles) {
     for (const language of selectValues('language', LANGUAGES)) {
-      failureCount += await captureSceneFile(browser, { url, sceneFile, language });
+      failureCount += await captureScenarioFile(browser, { url, scenarioFile, language });
     }
   }
   return failureCount === 0 ? 0 : 1;

@@ -1,4 +1,4 @@
-// Camera components that show a drawn scene.
+// Camera components that show a drawn scenario.
 
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { SAMPLE_PHOTO } from './samplePhoto.js';
 
-const SCENE_SOURCE = { uri: `data:image/jpeg;base64,${SAMPLE_PHOTO.base64}` };
+const SCENARIO_SOURCE = { uri: `data:image/jpeg;base64,${SAMPLE_PHOTO.base64}` };
 
 const getIsRunning = ({ isAvailable, permission }) =>
   isAvailable && permission.status === 'granted';
@@ -26,7 +26,7 @@ function Viewfinder({ camera, style, testID, onReady, onMountError }) {
 
   return (
     <View style={[styles.viewfinder, style]} testID={testID}>
-      {isRunning && <Image source={SCENE_SOURCE} resizeMode="cover" style={styles.scene} />}
+      {isRunning && <Image source={SCENARIO_SOURCE} resizeMode="cover" style={styles.scenario} />}
     </View>
   );
 }
@@ -53,5 +53,5 @@ export function FakePhotoCamera({ device: { camera }, ref, ...viewProps }) {
 
 const styles = StyleSheet.create({
   viewfinder: { backgroundColor: '#0B0C11', overflow: 'hidden' },
-  scene: { position: 'absolute', width: '100%', height: '100%' },
+  scenario: { position: 'absolute', width: '100%', height: '100%' },
 });

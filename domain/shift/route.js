@@ -5,14 +5,14 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { calculateDistanceM } from '../geo.js';
 import { extractTracks, splitSequence } from './routeOutliers.js';
-import { GAP_THRESHOLD_MS, MAX_CLOCK_SKEW_MS } from './trackSampling.js';
+import { GAP_THRESHOLD_MS, MAX_TRACKING_CLOCK_SKEW_MS } from './trackSampling.js';
 
 // Below the 25 m sampling distance, so each accurate point of a walk is a vertex.
 const MIN_STEP_M = 20;
 
 function orderPoints(points, now) {
   return points
-    .filter((point) => point.recordedAt <= now + MAX_CLOCK_SKEW_MS)
+    .filter((point) => point.recordedAt <= now + MAX_TRACKING_CLOCK_SKEW_MS)
     .sort((left, right) => left.recordedAt - right.recordedAt)
     .filter((point, index, all) => index === 0 || point.recordedAt !== all[index - 1].recordedAt);
 }

@@ -2,7 +2,7 @@
 
 import { getPeriodKeys, getPeriodRange } from '../period.js';
 import { MINUTE_MS } from '../time.js';
-import { MAX_CLOCK_SKEW_MS } from './trackSampling.js';
+import { MAX_TRACKING_CLOCK_SKEW_MS } from './trackSampling.js';
 
 export function buildShift({ id, user, startedAt, utcOffsetMinutes }) {
   return {
@@ -36,7 +36,7 @@ export function getLatestShiftEndAt(shift) {
 export function isFixWithinShift(shift, { recordedAt }, now) {
   return (
     recordedAt >= shift.startedAt &&
-    recordedAt <= Math.min(shift.expiresAt, now + MAX_CLOCK_SKEW_MS)
+    recordedAt <= Math.min(shift.expiresAt, now + MAX_TRACKING_CLOCK_SKEW_MS)
   );
 }
 

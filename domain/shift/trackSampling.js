@@ -6,7 +6,7 @@ import { MINUTE_MS, SECOND_MS } from '../time.js';
 export const MAX_ACCURACY_M = 100;
 export const GAP_THRESHOLD_MS = 2 * MINUTE_MS;
 /** A time further ahead than this is a wrong date, not clock drift. */
-export const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
+export const MAX_TRACKING_CLOCK_SKEW_MS = 10 * MINUTE_MS;
 
 const SAMPLE_INTERVAL_MS = 30 * SECOND_MS;
 const SAMPLE_DISTANCE_M = 25;
@@ -18,7 +18,7 @@ export function shouldRecordPoint(previousPoint, fix) {
 
   const elapsedMs = fix.recordedAt - previousPoint.recordedAt;
   // A late fix is dropped, but a previous point with a wrong date must not stop the recording.
-  if (elapsedMs <= 0) return elapsedMs < -MAX_CLOCK_SKEW_MS;
+  if (elapsedMs <= 0) return elapsedMs < -MAX_TRACKING_CLOCK_SKEW_MS;
   return (
     elapsedMs >= SAMPLE_INTERVAL_MS || calculateDistanceM(previousPoint, fix) >= SAMPLE_DISTANCE_M
   );

@@ -2,7 +2,7 @@
 
 import { getMajorAccountValues } from '../../domain/task/majorAccount.js';
 import TaskPlaceholder from '../components/task/TaskPlaceholder.js';
-import AccountForm from '../components/task/account/AccountForm.js';
+import MajorAccountForm from '../components/task/majorAccount/MajorAccountForm.js';
 import { useMajorAccount } from '../hooks/task/useTask.js';
 
 const NEW_ACCOUNT_VALUES = {
@@ -14,16 +14,16 @@ const NEW_ACCOUNT_VALUES = {
   notes: '',
 };
 
-function StoredAccountForm({ taskId }) {
+function StoredMajorAccountForm({ taskId }) {
   const { majorAccount, ...status } = useMajorAccount(taskId);
 
   if (majorAccount === null) return <TaskPlaceholder {...status} />;
-  return <AccountForm taskId={taskId} defaultValues={getMajorAccountValues(majorAccount)} />;
+  return <MajorAccountForm taskId={taskId} defaultValues={getMajorAccountValues(majorAccount)} />;
 }
 
 export default function MajorAccountScreen({ route }) {
   const { taskId } = route.params ?? {};
 
-  if (taskId) return <StoredAccountForm taskId={taskId} />;
-  return <AccountForm defaultValues={NEW_ACCOUNT_VALUES} />;
+  if (taskId) return <StoredMajorAccountForm taskId={taskId} />;
+  return <MajorAccountForm defaultValues={NEW_ACCOUNT_VALUES} />;
 }

@@ -5,7 +5,7 @@ import BrochuresSection from '../components/brochure/BrochuresSection.js';
 import HomeHeader from '../components/home/HomeHeader.js';
 import ManagerHero from '../components/overview/ManagerHero.js';
 import FollowUpsDueSection from '../components/reminder/FollowUpsDueSection.js';
-import NewsSection from '../components/reminder/NewsSection.js';
+import UnseenStagesSection from '../components/reminder/UnseenStagesSection.js';
 import TodayTasksSection from '../components/task/TodayTasksSection.js';
 import TeamSection from '../components/team/TeamSection.js';
 import Screen from '../components/ui/Screen.js';
@@ -18,7 +18,7 @@ export default function ManagerHomeScreen() {
       <AttentionSection />
       <TodayTasksSection />
       <FollowUpsDueSection />
-      <NewsSection />
+      <UnseenStagesSection />
       <TeamSection />
       <BrochuresSection />
     </Screen>

@@ -1,9 +1,9 @@
-// The prospector's day: the shift, tasks, customers to call, news and brochures.
+// The prospector's day: the shift, tasks, customers to call, unseen stages and brochures.
 
 import BrochuresSection from '../components/brochure/BrochuresSection.js';
 import HomeHeader from '../components/home/HomeHeader.js';
 import FollowUpsDueSection from '../components/reminder/FollowUpsDueSection.js';
-import NewsSection from '../components/reminder/NewsSection.js';
+import UnseenStagesSection from '../components/reminder/UnseenStagesSection.js';
 import ShiftHero from '../components/shift/ShiftHero.js';
 import ShiftLinks from '../components/shift/ShiftLinks.js';
 import TrackingWarnings from '../components/shift/TrackingWarnings.js';
@@ -25,7 +25,7 @@ export default function ProspectorHomeScreen({ navigation }) {
       <TrackingWarnings />
       <TodayTasksSection />
       <FollowUpsDueSection />
-      <NewsSection />
+      <UnseenStagesSection />
       <BrochuresSection />
       <ShiftLinks onOpenRoute={openOwnRoute} />
     </Screen>

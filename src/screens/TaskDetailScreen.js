@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getTaskDayGroup, isMajorAccount } from '../../domain/task/task.js';
 import TaskPlaceholder from '../components/task/TaskPlaceholder.js';
-import AccountDetails from '../components/task/detail/AccountDetails.js';
+import MajorAccountDetails from '../components/task/detail/MajorAccountDetails.js';
 import AssigneeActions from '../components/task/detail/AssigneeActions.js';
 import TaskAssignees from '../components/task/detail/TaskAssignees.js';
 import TaskCheckIns from '../components/task/detail/TaskCheckIns.js';
@@ -46,7 +46,7 @@ export default function TaskDetailScreen({ navigation, route }) {
       footer={renderFooter()}
     >
       <TaskOverview task={task} />
-      {isMajorAccount(task) ? <AccountDetails task={task} /> : null}
+      {isMajorAccount(task) ? <MajorAccountDetails task={task} /> : null}
       {isProspector ? <OwnTaskResults task={task} /> : <TeamTaskResults task={task} />}
       {task.mode === 'checkin' ? <TaskCheckIns task={task} /> : null}
       {isMajorAccount(task) ? null : (

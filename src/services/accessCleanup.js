@@ -19,7 +19,7 @@ export function createAccessCleanup(services) {
     csvExport.cancel();
     brochureUploads.clearUpload();
     calls.clearCall();
-    tracker.refresh();
+    tracker.syncTrackingState();
     // If this is interrupted, `cache.restore` discards the stored cache.
     cache.clear().catch(logCleanupError);
     queue.open().catch(createErrorLogger('Opening the queue'));

@@ -19,7 +19,7 @@ import { createListenersService } from './firebase/listeners.service.js';
 import { createLeadMergeService } from './lead/leadMerge.service.js';
 import { createLeadsService } from './lead/leads.service.js';
 import { createLiveRoutesService } from './map/liveRoutes.service.js';
-import { createNewsService } from './reminder/news.service.js';
+import { createSeenStagesService } from './reminder/seenStages.service.js';
 import { createPasskeysService } from './auth/passkeys.service.js';
 import { createCheckInHandler } from './queue/handlers/checkInHandler.js';
 import { createLeadHandlers } from './queue/handlers/leadHandlers.js';
@@ -85,7 +85,7 @@ export function createServices(options) {
     csvExport: createCsvExportService(core),
     leadMerge: createLeadMergeService({ ...core, leads }),
     liveRoutes: createLiveRoutesService(core),
-    news: createNewsService(core),
+    seenStages: createSeenStagesService(core),
     passkeys: createPasskeysService(core),
     reminders: createRemindersService(core),
     tasks: createTasksService(core),

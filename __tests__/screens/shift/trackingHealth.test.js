@@ -19,7 +19,7 @@ async function renderOnShift(deviceOptions) {
 
 async function changeInBackground(applyChange) {
   device.appState.setIsActive(false);
-  await services.tracker.refresh();
+  await services.tracker.syncTrackingState();
   applyChange();
   device.appState.setIsActive(true);
 }

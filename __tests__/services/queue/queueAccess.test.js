@@ -38,7 +38,7 @@ async function setMembership(membership) {
   await saveDocument('users', { ...prospector, ...membership });
   await uploadQueue(services);
   await waitUntil(() => services.session.store.getState().profile.teamId === membership.teamId);
-  await services.tracker.refresh();
+  await services.tracker.syncTrackingState();
   await waitForEmptyQueue(services);
 }
 

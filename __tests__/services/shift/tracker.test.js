@@ -36,7 +36,7 @@ function getPoints() {
 
 async function setIsActive(isActive) {
   device.appState.setIsActive(isActive);
-  await services.tracker.refresh({ shouldRestart: false });
+  await services.tracker.syncTrackingState({ shouldRestart: false });
 }
 
 async function countReadsWhileWalking() {

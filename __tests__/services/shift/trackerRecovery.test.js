@@ -30,7 +30,7 @@ function countLocalPoints() {
 }
 
 function runPeriodicCheck() {
-  return services.tracker.refresh({ shouldRestart: false });
+  return services.tracker.syncTrackingState({ shouldRestart: false });
 }
 
 describe('system failures', () => {

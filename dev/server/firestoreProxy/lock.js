@@ -5,7 +5,7 @@ import { memoize } from 'es-toolkit/function';
 
 const MAX_CONCURRENT_COMMITS = 1000;
 // Longer than the emulator's transaction lock timeout of 2 s.
-const MAX_OVERTAKING_MS = 3000;
+const MAX_QUEUE_BYPASS_MS = 3000;
 
 function createLock() {
   const semaphore = new Semaphore(MAX_CONCURRENT_COMMITS);
@@ -13,11 +13,11 @@ function createLock() {
 
   function isTargetChangeStarving() {
     const [oldestQueuedAt = Date.now()] = targetChangeQueuedTimes;
-    return Date.now() - oldestQueuedAt > MAX_OVERTAKING_MS;
+    return Date.now() - oldestQueuedAt > MAX_QUEUE_BYPASS_MS;
   }
 
   return {
-    /** Overtakes queued target changes, because a running commit may be waiting for this one. */
+    /** Bypasses queued target changes, because a running commit may be waiting for this one. */
     runCommit(callback) {
       return semaphore.runExclusive(callback, { priority: isTargetChangeStarving() ? 0 : 1 });
     },

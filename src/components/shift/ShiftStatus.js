@@ -10,11 +10,11 @@ import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
 import LiveDot from '../ui/LiveDot.js';
 import Touchable from '../ui/Touchable.js';
-import RouteSketch from './RouteSketch.js';
+import RouteThumbnail from './RouteThumbnail.js';
 
 const MIN_REGULAR_WIDTH = 385;
-const REGULAR_SKETCH_SIZE = { width: 104, height: 76 };
-const COMPACT_SKETCH_SIZE = { width: 80, height: 56 };
+const REGULAR_THUMBNAIL_SIZE = { width: 104, height: 76 };
+const COMPACT_THUMBNAIL_SIZE = { width: 80, height: 56 };
 // A narrow screen and Chinese units each take the next smaller variant.
 const ELAPSED_VARIANTS = ['display', 'largeTitle', 'title'];
 
@@ -61,9 +61,12 @@ export default function ShiftStatus({ shift, route, onOpenRoute }) {
         <Touchable
           aria-label={t('hero.openRoute')}
           onPress={onOpenRoute}
-          style={!isCompact && styles.raisedSketch}
+          style={!isCompact && styles.raisedThumbnail}
         >
-          <RouteSketch route={route} {...(isCompact ? COMPACT_SKETCH_SIZE : REGULAR_SKETCH_SIZE)} />
+          <RouteThumbnail
+            route={route}
+            {...(isCompact ? COMPACT_THUMBNAIL_SIZE : REGULAR_THUMBNAIL_SIZE)}
+          />
         </Touchable>
       </View>
     </View>
@@ -74,5 +77,5 @@ const createStyles = ({ spacing }) => ({
   status: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
-  raisedSketch: { marginTop: -spacing.xl },
+  raisedThumbnail: { marginTop: -spacing.xl },
 });

@@ -12,16 +12,16 @@ import AppText from '../ui/AppText.js';
 import Badge from '../ui/Badge.js';
 import HeroCard from '../ui/HeroCard.js';
 import StatRow from '../ui/StatRow.js';
-import RouteSketch from './RouteSketch.js';
+import RouteThumbnail from './RouteThumbnail.js';
 
-const SKETCH_HEIGHT_RATIO = 0.22;
+const THUMBNAIL_HEIGHT_RATIO = 0.22;
 const LOGO_SIZE = 24;
 
 function SummaryRoute({ route }) {
   const { t } = useTranslation('shift');
   const styles = useStyles(createStyles);
   const [width, setWidth] = useState(0);
-  const height = useWindowDimensions().height * SKETCH_HEIGHT_RATIO;
+  const height = useWindowDimensions().height * THUMBNAIL_HEIGHT_RATIO;
 
   if (route.lastPoint === null) {
     return (
@@ -32,7 +32,7 @@ function SummaryRoute({ route }) {
   }
   return (
     <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={{ height }}>
-      {width > 0 ? <RouteSketch route={route} width={width} height={height} /> : null}
+      {width > 0 ? <RouteThumbnail route={route} width={width} height={height} /> : null}
     </View>
   );
 }

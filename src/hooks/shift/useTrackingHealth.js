@@ -56,7 +56,7 @@ export function useSettingChecks() {
 
   const repair = useAction(async (check) => {
     await changeSetting(check);
-    await Promise.all([refetch(), tracker.refresh()]);
+    await Promise.all([refetch(), tracker.syncTrackingState()]);
   });
 
   return { checks: data ?? [], isLoading: isPending, error, retry: refetch, repair };
@@ -85,6 +85,6 @@ export function useActivityChecks() {
       state: uploadState,
       occurredAt: uploadState === 'delayed' ? oldestQueuedAt : lastUploadAt,
     },
-    restartTracking: () => tracker.refresh(),
+    restartTracking: () => tracker.syncTrackingState(),
   };
 }

@@ -25,7 +25,7 @@ export default {
     title: "The call wasn't placed",
     message: 'You can reach {{name}} on this number.',
   },
-  news: {
+  unseenStages: {
     title: 'Sales office news',
     clear: 'Clear',
     more: '{{total}} more',

@@ -16,7 +16,7 @@ export default {
   permission: { title: '提醒未开启', message: '请允许通知', enable: '开启' },
   notification: { title: '该跟进{{name}}了', body: '已到你计划的跟进时间。' },
   dialFailure: { title: '电话未拨出', message: '你可以通过这个号码联系{{name}}。' },
-  news: {
+  unseenStages: {
     title: '案场动态',
     clear: '标为已读',
     more: '还有 {{total}} 条',

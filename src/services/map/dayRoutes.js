@@ -4,7 +4,7 @@ import { getPeriodKeys, getPeriodRange } from '../../../domain/period.js';
 import { buildRoute } from '../../../domain/shift/route.js';
 import { decodeRouteSegment } from '../../../domain/shift/routeSegment.js';
 import { SECOND_MS } from '../../../domain/time.js';
-import { MAX_CLOCK_SKEW_MS } from '../../../domain/shift/trackSampling.js';
+import { MAX_TRACKING_CLOCK_SKEW_MS } from '../../../domain/shift/trackSampling.js';
 
 // `uploadedAt` is the time of the request, so concurrent batches can commit in the other order.
 const CURSOR_OVERLAP_MS = 5 * SECOND_MS;
@@ -12,7 +12,7 @@ const CURSOR_OVERLAP_MS = 5 * SECOND_MS;
 export function createDayRoutes({ clock, utcOffsetMinutes }) {
   const { startAt, endAt } = getPeriodRange('day', clock.now(), utcOffsetMinutes);
   const pointMapsByUserId = new Map();
-  let newestUploadedAt = startAt - MAX_CLOCK_SKEW_MS;
+  let newestUploadedAt = startAt - MAX_TRACKING_CLOCK_SKEW_MS;
 
   function containsTime(timestampMs) {
     return timestampMs >= startAt && timestampMs < endAt;

@@ -81,7 +81,7 @@ export function createTrackerService({ device, database, queue, session, i18n })
   }
 
   /** A registered task may have stopped delivering, so `shouldRestart` starts it again. */
-  async function reconcile({ shouldRestart }) {
+  async function applyTrackingState({ shouldRestart }) {
     if (!isShiftRunning()) return endShift();
     if (!appState.getIsActive()) {
       if (store.getState().mode !== 'foreground') return;
@@ -107,8 +107,8 @@ export function createTrackerService({ device, database, queue, session, i18n })
     store.setState({ mode: permission.level, problem: null });
   }
 
-  function refresh({ shouldRestart = true } = {}) {
-    return mutex.runExclusive(() => reconcile({ shouldRestart })).catch(logTrackingError);
+  function syncTrackingState({ shouldRestart = true } = {}) {
+    return mutex.runExclusive(() => applyTrackingState({ shouldRestart })).catch(logTrackingError);
   }
 
   function recordFixes(fixes) {
@@ -150,14 +150,14 @@ export function createTrackerService({ device, database, queue, session, i18n })
     }
     await recorder.recordStart(shift);
     // The shift has started. If the system refuses updates now, the periodic check retries.
-    await reconcile({ shouldRestart: true }).catch(logTrackingError);
+    await applyTrackingState({ shouldRestart: true }).catch(logTrackingError);
   }
 
   return {
     store,
     localRouteStore: localRoute.store,
     clearLocalRoute: () => mutex.runExclusive(localRoute.clear),
-    refresh,
+    syncTrackingState,
     recordFixes,
     /** The caller requests the permissions first. */
     startShift: () => mutex.runExclusive(beginShift),
@@ -169,10 +169,10 @@ export function createTrackerService({ device, database, queue, session, i18n })
     async start() {
       await recorder.restore();
       const checkTimer = setInterval(() => {
-        if (store.getState().shift !== null) refresh({ shouldRestart: false });
+        if (store.getState().shift !== null) syncTrackingState({ shouldRestart: false });
       }, CHECK_INTERVAL_MS);
-      cleanups = [() => clearInterval(checkTimer), appState.subscribe(() => refresh())];
-      await refresh();
+      cleanups = [() => clearInterval(checkTimer), appState.subscribe(() => syncTrackingState())];
+      await syncTrackingState();
     },
 
     /** Detaches from the device as the end of the process does. The shift continues. */

@@ -3,7 +3,7 @@
 import { DAY_MS } from '../../../../domain/time.js';
 import { isPermissionDenied } from '../../firebase/errors.js';
 
-const MAX_CLOCK_SKEW_MS = DAY_MS;
+const MAX_RECORD_CLOCK_SKEW_MS = DAY_MS;
 
 /**
  * Calls `upload(savedAt)`. When that is denied and the phone's clock has since been set back to
@@ -21,5 +21,5 @@ export async function uploadWithCorrectedTime({ clock, savedAt }, upload) {
 /** Returns the denial for a `savedAt` that the rules deny, otherwise null. */
 export async function explainClockSkew({ session, savedAt }) {
   const skewMs = savedAt - (await session.fetchServerTime());
-  return skewMs > MAX_CLOCK_SKEW_MS ? { reason: 'queue:clockAhead' } : null;
+  return skewMs > MAX_RECORD_CLOCK_SKEW_MS ? { reason: 'queue:clockAhead' } : null;
 }

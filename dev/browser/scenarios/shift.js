@@ -16,7 +16,7 @@ const LONG_NAMES = {
 function setLocationPermission(page, changes) {
   return page.evaluate((permission) => {
     window.footfall.device.location.setPermission(permission);
-    return window.footfall.services.tracker.refresh();
+    return window.footfall.services.tracker.syncTrackingState();
   }, changes);
 }
 
@@ -63,15 +63,15 @@ export default [
   {
     name: 'active',
     login: 'prospector',
-    async run(scene) {
-      const { page, capture, t } = scene;
-      await startUnsentShift(scene);
+    async run(scenario) {
+      const { page, capture, t } = scenario;
+      await startUnsentShift(scenario);
       await capture('home');
       await clickButton(page, t('shift:hero.stop'));
       await capture('stop');
       await clickButton(page, t('shift:stop.confirm'));
       await capture('summary');
-      await scene.goOffline();
+      await scenario.goOffline();
       await scrollToText(page, t('shift:summary.offline'));
       await capture('offline summary');
     },
@@ -79,10 +79,10 @@ export default [
   {
     name: 'warnings',
     login: 'prospector',
-    async run(scene) {
-      const { page, capture, t } = scene;
-      await startUnsentShift(scene);
-      await scene.goOffline();
+    async run(scenario) {
+      const { page, capture, t } = scenario;
+      await startUnsentShift(scenario);
+      await scenario.goOffline();
       await setLocationPermission(page, { level: 'foreground' });
       await capture('foreground');
       await page.evaluate((durationMs) => {
@@ -90,7 +90,7 @@ export default [
         device.battery.setIsOptimizationEnabled(true);
         device.location.setHasSignal(false);
         device.clock.advance(durationMs);
-        return services.tracker.refresh();
+        return services.tracker.syncTrackingState();
       }, 20 * MINUTE_MS);
       await setLocationPermission(page, { level: 'denied' });
       await capture('revoked after interruption');
@@ -103,10 +103,10 @@ export default [
   {
     name: 'healthy',
     login: null,
-    async run(scene) {
-      const { page, capture, t } = scene;
-      await scene.stallBackend('routeSegments');
-      await scene.signIn('prospector');
+    async run(scenario) {
+      const { page, capture, t } = scenario;
+      await scenario.stallBackend('routeSegments');
+      await scenario.signIn('prospector');
       await capture('loading home');
       await setLocationPermission(page, { level: 'background' });
       await page.evaluate(() => window.footfall.device.notifications.setPermission('granted'));

@@ -1,5 +1,5 @@
 // Home's section of the user's customers who visited, subscribed or signed. An item stays until it
-// is opened or cleared, and the section is absent without news.
+// is opened or cleared, and the section is absent without an unseen stage.
 
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../hooks/app/useFormatters.js';
-import { useNews } from '../../hooks/reminder/useNews.js';
+import { useUnseenStages } from '../../hooks/reminder/useUnseenStages.js';
 import LeadRow from '../lead/LeadRow.js';
 import LeadStatusBadge from '../lead/LeadStatusBadge.js';
 import SectionHeader from '../ui/SectionHeader.js';
@@ -16,14 +16,14 @@ import TextLink from '../ui/TextLink.js';
 const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 10;
 
-export default function NewsSection() {
+export default function UnseenStagesSection() {
   const { t } = useTranslation('reminder');
   const navigation = useNavigation();
   const { formatDayTime } = useFormatters();
-  const { newsItems, markLeadsSeen } = useNews();
+  const { unseenStages, markLeadsSeen } = useUnseenStages();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const visibleItems = newsItems.slice(0, rowCount);
-  if (newsItems.length === 0) return null;
+  const visibleItems = unseenStages.slice(0, rowCount);
+  if (unseenStages.length === 0) return null;
 
   function openLead(lead) {
     navigation.navigate('LeadDetail', { leadId: lead.id });
@@ -33,22 +33,22 @@ export default function NewsSection() {
   return (
     <View>
       <SectionHeader
-        title={t('news.title')}
-        actionLabel={t('news.clear')}
+        title={t('unseenStages.title')}
+        actionLabel={t('unseenStages.clear')}
         onAction={() => markLeadsSeen(visibleItems.map((item) => item.lead))}
       />
       {visibleItems.map(({ lead, stage, occurredAt }) => (
         <LeadRow
           key={lead.id}
           lead={lead}
-          caption={t(`news.stages.${stage}`, { time: formatDayTime(occurredAt) })}
+          caption={t(`unseenStages.stages.${stage}`, { time: formatDayTime(occurredAt) })}
           trailing={<LeadStatusBadge status={stage} />}
           onPress={() => openLead(lead)}
         />
       ))}
-      {newsItems.length > rowCount ? (
+      {unseenStages.length > rowCount ? (
         <TextLink
-          label={t('news.more', { total: newsItems.length - rowCount })}
+          label={t('unseenStages.more', { total: unseenStages.length - rowCount })}
           onPress={() => setRowCount(rowCount + PAGE_SIZE)}
         />
       ) : null}

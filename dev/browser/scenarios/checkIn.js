@@ -31,11 +31,11 @@ export default [
   {
     name: 'valid',
     login: 'prospector',
-    async run(scene) {
-      const { page, capture, t } = scene;
-      await openCheckIn(scene, 'nearCheckIn');
+    async run(scenario) {
+      const { page, capture, t } = scenario;
+      await openCheckIn(scenario, 'nearCheckIn');
       await capture('offShift');
-      await startShift(scene);
+      await startShift(scenario);
       await capture('inRange');
       await clickButton(page, t('checkIn:camera.open'));
       await capture('camera');
@@ -52,10 +52,10 @@ export default [
   {
     name: 'location',
     login: 'prospector',
-    async run(scene) {
-      const { page, capture, t } = scene;
-      await openCheckIn(scene, 'farFromCheckIn');
-      await startShift(scene);
+    async run(scenario) {
+      const { page, capture, t } = scenario;
+      await openCheckIn(scenario, 'farFromCheckIn');
+      await startShift(scenario);
       await changeLocationSettings(page, { level: 'denied' });
       await waitForText(page, t('checkIn:problemTitles.denied'));
       await capture('denied');
@@ -70,14 +70,14 @@ export default [
   {
     name: 'refused',
     login: 'prospector',
-    async run(scene) {
-      const { page, capture, t, moveTo } = scene;
+    async run(scenario) {
+      const { page, capture, t, moveTo } = scenario;
       const setIsMocked = (isMocked) =>
         page.evaluate((fields) => window.footfall.device.location.emitFix(fields), {
           isMocked,
         });
-      await openCheckIn(scene, 'farFromCheckIn');
-      await startShift(scene);
+      await openCheckIn(scenario, 'farFromCheckIn');
+      await startShift(scenario);
       await capture('outsideRadius');
       await setIsMocked(true);
       await waitForText(page, t('checkIn:problemTitles.mocked'));

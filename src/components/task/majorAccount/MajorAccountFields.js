@@ -10,7 +10,7 @@ import { TASK_KIND_STYLES } from '../taskPresentation.js';
 
 const MAP_HEIGHT = 150;
 
-export default function AccountFields({ control, setFocus, onOpenPinPicker }) {
+export default function MajorAccountFields({ control, setFocus, onOpenPinPicker }) {
   const { t } = useTranslation('task');
   const { field, fieldState } = useController({ control, name: 'point' });
   const point = field.value;

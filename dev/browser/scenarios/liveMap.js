@@ -8,18 +8,18 @@ function openMapTab({ page, t }) {
   return clickTab(page, t('tabs.Map'));
 }
 
-async function openLoadedMap(scene) {
-  await openMapTab(scene);
-  await scene.page.getByTestId('member-marker-zhang-wei').waitFor();
+async function openLoadedMap(scenario) {
+  await openMapTab(scenario);
+  await scenario.page.getByTestId('member-marker-zhang-wei').waitFor();
 }
 
 export default [
   {
     name: 'manager',
     login: 'manager',
-    async run(scene) {
-      const { page, capture, captureLoaded, goOffline, t } = scene;
-      await openLoadedMap(scene);
+    async run(scenario) {
+      const { page, capture, captureLoaded, goOffline, t } = scenario;
+      await openLoadedMap(scenario);
       await capture();
       await clickButton(page, t('map:panel.expand'));
       await capture('members');
@@ -38,28 +38,28 @@ export default [
   {
     name: 'task',
     login: 'manager',
-    async run(scene) {
-      await openTask(scene, 'Riverside office towers');
-      await clickButton(scene.page, scene.t('task:detail.openMap'));
-      await scene.page.getByTestId('live-map').waitFor();
-      await scene.captureLoaded();
+    async run(scenario) {
+      await openTask(scenario, 'Riverside office towers');
+      await clickButton(scenario.page, scenario.t('task:detail.openMap'));
+      await scenario.page.getByTestId('live-map').waitFor();
+      await scenario.captureLoaded();
     },
   },
   {
     name: 'check-ins',
     login: 'manager',
-    async run(scene) {
-      await openLoadedMap(scene);
-      await scene.page.getByTestId('check-in-marker').first().click();
-      await scene.captureLoaded();
+    async run(scenario) {
+      await openLoadedMap(scenario);
+      await scenario.page.getByTestId('check-in-marker').first().click();
+      await scenario.captureLoaded();
     },
   },
   {
     name: 'overlays',
     login: 'manager',
-    async run(scene) {
-      const { page, capture, captureLoaded, t } = scene;
-      await openLoadedMap(scene);
+    async run(scenario) {
+      const { page, capture, captureLoaded, t } = scenario;
+      await openLoadedMap(scenario);
       await clickButton(page, t('map:heat.toggle'));
       await page.getByTestId('heat-bin').first().waitFor({ state: 'attached' });
       await capture('heat');
@@ -76,15 +76,15 @@ export default [
   {
     name: 'overlay faults',
     login: 'manager',
-    async run(scene) {
-      const { page, capture, t } = scene;
-      await openLoadedMap(scene);
-      await scene.failBackend('leads');
+    async run(scenario) {
+      const { page, capture, t } = scenario;
+      await openLoadedMap(scenario);
+      await scenario.failBackend('leads');
       await clickButton(page, t('map:heat.toggle'));
       await waitForText(page, t('map:heat.failed'));
       await capture('heat error');
       await clickButton(page, t('ui:close'));
-      await scene.stallBackend('suggestSpots');
+      await scenario.stallBackend('suggestSpots');
       await clickButton(page, t('map:spots.toggle'));
       await capture('spots loading');
     },
@@ -92,9 +92,9 @@ export default [
   {
     name: 'director',
     login: 'director',
-    async run(scene) {
-      const { page, capture, t } = scene;
-      await openLoadedMap(scene);
+    async run(scenario) {
+      const { page, capture, t } = scenario;
+      await openLoadedMap(scenario);
       await capture();
       await page.getByRole('button', { name: t('map:allTeams') }).click();
       await capture('team filter');
@@ -103,9 +103,9 @@ export default [
   {
     name: 'empty',
     login: createEmptyTeamManager,
-    async run(scene) {
-      const { page, capture, t } = scene;
-      await openMapTab(scene);
+    async run(scenario) {
+      const { page, capture, t } = scenario;
+      await openMapTab(scenario);
       await waitForText(page, t('map:members.emptyMessage'));
       await capture();
       await clickButton(page, t('map:spots.toggle'));
@@ -116,24 +116,24 @@ export default [
   {
     name: 'loading',
     login: null,
-    async run(scene) {
-      await scene.stallBackend('routeSegments');
-      await scene.signIn('manager');
-      await openMapTab(scene);
-      await scene.capture();
-      await scene.goOffline();
-      await scene.capture('offline');
+    async run(scenario) {
+      await scenario.stallBackend('routeSegments');
+      await scenario.signIn('manager');
+      await openMapTab(scenario);
+      await scenario.capture();
+      await scenario.goOffline();
+      await scenario.capture('offline');
     },
   },
   {
     name: 'error',
     login: null,
-    async run(scene) {
-      await scene.failBackend('routeSegments');
-      await scene.signIn('manager');
-      await openMapTab(scene);
-      await waitForText(scene.page, scene.t('loadError.title'));
-      await scene.capture();
+    async run(scenario) {
+      await scenario.failBackend('routeSegments');
+      await scenario.signIn('manager');
+      await openMapTab(scenario);
+      await waitForText(scenario.page, scenario.t('loadError.title'));
+      await scenario.capture();
     },
   },
 ];

@@ -6,29 +6,29 @@ import { openTask, openTaskList } from '../taskSteps.js';
 const GROUPS = ['today', 'upcoming', 'past', 'accounts'];
 const TASK_DOCUMENT_PATH = encodeURIComponent('/documents/tasks/');
 
-function createListScene(name, login, groups) {
-  async function run(scene) {
-    await openTaskList(scene);
+function createListScenario(name, login, groups) {
+  async function run(scenario) {
+    await openTaskList(scenario);
     for (const group of groups) {
-      await clickButton(scene.page, scene.t(`task:list.groups.${group}`));
-      await scene.captureLoaded(group);
+      await clickButton(scenario.page, scenario.t(`task:list.groups.${group}`));
+      await scenario.captureLoaded(group);
     }
   }
   return { name, login, run };
 }
 
 export default [
-  createListScene('ownList', 'prospector', ['today', 'past']),
-  createListScene('teamList', 'manager', GROUPS),
+  createListScenario('ownList', 'prospector', ['today', 'past']),
+  createListScenario('teamList', 'manager', GROUPS),
   {
     name: 'projectList',
     login: 'director',
-    async run(scene) {
-      await clickButton(scene.page, scene.t('home:projectTasks'));
-      await scene.captureLoaded();
+    async run(scenario) {
+      await clickButton(scenario.page, scenario.t('home:projectTasks'));
+      await scenario.captureLoaded();
     },
   },
-  createListScene('emptyList', 'newMember', ['today', 'accounts']),
+  createListScenario('emptyList', 'newMember', ['today', 'accounts']),
   {
     name: 'listStates',
     login: 'newMember',
@@ -49,22 +49,22 @@ export default [
   {
     name: 'ownDetail',
     login: 'prospector',
-    async run(scene) {
-      await waitForText(scene.page, 'Metro exit 3 booth');
-      await scene.capture('home');
-      await openTask(scene, 'Metro exit 3 booth');
-      await scene.captureLoaded('top');
-      await scrollToText(scene.page, scene.t('task:results.ownTitle'));
-      await scene.capture('bottom');
+    async run(scenario) {
+      await waitForText(scenario.page, 'Metro exit 3 booth');
+      await scenario.capture('home');
+      await openTask(scenario, 'Metro exit 3 booth');
+      await scenario.captureLoaded('top');
+      await scrollToText(scenario.page, scenario.t('task:results.ownTitle'));
+      await scenario.capture('bottom');
     },
   },
   {
     name: 'teamDetail',
     login: 'manager',
-    async run(scene) {
-      const { page, capture, t, goOffline } = scene;
-      await openTask(scene, 'Riverside office towers');
-      await scene.captureLoaded('top');
+    async run(scenario) {
+      const { page, capture, t, goOffline } = scenario;
+      await openTask(scenario, 'Riverside office towers');
+      await scenario.captureLoaded('top');
       await scrollToText(page, t('task:detail.assignees'));
       await capture('assignees');
       await clickButton(page, t('task:menu.open'));
@@ -80,18 +80,18 @@ export default [
   {
     name: 'cancelled',
     login: 'prospector',
-    async run(scene) {
-      await openTask(scene, 'Park run finish line', 'past');
-      await scene.captureLoaded();
+    async run(scenario) {
+      await openTask(scenario, 'Park run finish line', 'past');
+      await scenario.captureLoaded();
     },
   },
   {
     name: 'detailStates',
     login: 'manager',
     // A past task is not among the stored ones, so its detail needs the server.
-    async run(scene) {
-      const { page, capture, t, stallBackend, restoreBackend, failBackend, goOffline } = scene;
-      await openTaskList(scene);
+    async run(scenario) {
+      const { page, capture, t, stallBackend, restoreBackend, failBackend, goOffline } = scenario;
+      await openTaskList(scenario);
       await clickButton(page, t('task:list.groups.past'));
       const rows = page.getByRole('button', { name: 'A/B' });
       await rows.nth(1).waitFor();
@@ -113,21 +113,21 @@ export default [
   {
     name: 'checkIns',
     login: 'manager',
-    async run(scene) {
-      const { page, t } = scene;
-      await openTask(scene, 'Sunrise Mall stand');
+    async run(scenario) {
+      const { page, t } = scenario;
+      await openTask(scenario, 'Sunrise Mall stand');
       await scrollToText(page, t('task:results.title'));
-      await scene.captureLoaded('list');
+      await scenario.captureLoaded('list');
       await page.getByTestId('check-in-thumbnail').last().click();
-      await scene.captureLoaded('photo');
+      await scenario.captureLoaded('photo');
     },
   },
   {
     name: 'account',
     login: 'manager',
-    async run(scene) {
-      await openTask(scene, 'Haitong Software', 'accounts');
-      await scene.captureLoaded();
+    async run(scenario) {
+      await openTask(scenario, 'Haitong Software', 'accounts');
+      await scenario.captureLoaded();
     },
   },
 ];

@@ -12,7 +12,7 @@ function getExtent(values) {
 }
 
 /** Returns a function from a point to `{ x, y }` that fits the non-empty `points`, north up. */
-export function createSketchProjection(points, { width, height, padding }) {
+export function createBoxProjection(points, { width, height, padding }) {
   const lngScale = Math.cos(toRadians(points[0].lat));
   const getEastM = ({ lng }) => toRadians(lng) * EARTH_RADIUS_M * lngScale;
   const getNorthM = ({ lat }) => toRadians(lat) * EARTH_RADIUS_M;

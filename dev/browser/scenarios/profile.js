@@ -12,7 +12,7 @@ const QUEUED_LEAD = {
   sourcePoint: null,
 };
 
-const roleScenes = ['prospector', 'manager', 'director'].map((role) => ({
+const roleScenarios = ['prospector', 'manager', 'director'].map((role) => ({
   name: role,
   login: role,
   async run({ page, capture, t }) {
@@ -23,7 +23,7 @@ const roleScenes = ['prospector', 'manager', 'director'].map((role) => ({
 }));
 
 export default [
-  ...roleScenes,
+  ...roleScenarios,
   {
     name: 'sheets',
     login: 'newMember',

@@ -25,7 +25,7 @@ beforeEach(async () => {
   await createVisitedLead('Chen Jing');
 });
 
-test('a first sign-in shows recent news and not the history', async () => {
+test('a first sign-in shows recent stages and not the history', async () => {
   await createVisitedLead('Wu Lei', Date.now() - 10 * DAY_MS);
 
   await renderApp({ user: prospector });
@@ -48,7 +48,7 @@ test('shows a signing that the ERP reports a week late', async () => {
   expect(await screen.findByText('Wu Lei')).toBeOnTheScreen();
 });
 
-test('opened news stays read after a restart', async () => {
+test('an opened stage stays seen after a restart', async () => {
   const { device, close } = await renderApp({ user: prospector });
   await pressText('Chen Jing');
   await screen.findByRole('button', { name: 'Add follow-up' });
@@ -61,7 +61,7 @@ test('opened news stays read after a restart', async () => {
   expect(screen.queryByText('Chen Jing')).toBeNull();
 });
 
-test('shows news in Chinese', async () => {
+test('shows unseen stages in Chinese', async () => {
   await renderApp({ user: prospector, device: createTestDevice({ languageCode: 'zh' }) });
 
   expect(await screen.findByText(/^到访案场 · 今天/)).toBeOnTheScreen();

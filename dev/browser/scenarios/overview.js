@@ -18,7 +18,7 @@ function scrollToSection(page, name) {
     .evaluate((heading) => heading.scrollIntoView());
 }
 
-function createFaultScene(login, collection) {
+function createFaultScenario(login, collection) {
   return {
     name: `${login} faults`,
     login: null,
@@ -63,7 +63,7 @@ export default [
       await capture();
     },
   },
-  createFaultScene('manager', 'routeSegments'),
+  createFaultScenario('manager', 'routeSegments'),
   {
     name: 'director',
     login: 'director',
@@ -82,7 +82,7 @@ export default [
       await capture('team offline');
     },
   },
-  createFaultScene('director', 'rankings'),
+  createFaultScenario('director', 'rankings'),
   {
     name: 'no teams',
     login: async () => createDirector(await createProject()),

@@ -8,7 +8,7 @@ import { clickButton, clickTab, scrollToText } from '../pageSteps.js';
 
 const getStressUsers = once(createStressProject);
 
-function createScene(role, run) {
+function createScenario(role, run) {
   return {
     name: role,
     login: async () => (await getStressUsers())[role],
@@ -23,7 +23,7 @@ function createScene(role, run) {
 }
 
 export default [
-  createScene('prospector', async ({ page, t, captureLoaded, captureTab }) => {
+  createScenario('prospector', async ({ page, t, captureLoaded, captureTab }) => {
     await captureTab('Home');
     await scrollToText(page, t('task:today.title'));
     await captureLoaded('tasks');
@@ -37,7 +37,7 @@ export default [
     await page.getByTestId('lead-row').first().click();
     await captureLoaded('lead');
   }),
-  createScene('manager', async ({ page, t, captureLoaded, captureTab }) => {
+  createScenario('manager', async ({ page, t, captureLoaded, captureTab }) => {
     await captureTab('Home');
     await scrollToText(page, t('task:today.title'));
     await captureLoaded('tasks');
@@ -60,7 +60,7 @@ export default [
       .click();
     await captureLoaded('member');
   }),
-  createScene('director', async ({ page, captureLoaded, captureTab }) => {
+  createScenario('director', async ({ page, captureLoaded, captureTab }) => {
     await captureTab('Performance');
     await captureTab('Home');
     await scrollToText(page, TEAM_NAMES[0]);

@@ -1,4 +1,4 @@
-// Runs one scene, `{ name, login, run }`. `login` is what `openPreview` accepts, or an async
+// Runs one scenario, `{ name, login, run }`. `login` is what `openPreview` accepts, or an async
 // function that returns it. `run` receives `{ page, capture, captureLoaded, t, language }` and every
 // function of phoneActions.js and backendFaults.js with its `page` argument bound.
 
@@ -25,11 +25,11 @@ async function applyVariant(page, { theme, size }) {
  * `variants` are `{ name, theme, size }`; each capture takes all of them from the same page.
  * Returns the `screenshots`, `{ variant, caption, filePath }`, and the `errors` as text.
  */
-export async function runScene(browser, { url, scene, language, variants, outputDirectory }) {
+export async function runScenario(browser, { url, scenario, language, variants, outputDirectory }) {
   const [initialVariant] = variants;
   const page = await openPreview(browser, {
     url,
-    login: typeof scene.login === 'function' ? await scene.login() : scene.login,
+    login: typeof scenario.login === 'function' ? await scenario.login() : scenario.login,
     language,
     colorScheme: initialVariant.theme,
     viewport: initialVariant.size,
@@ -38,7 +38,7 @@ export async function runScene(browser, { url, scene, language, variants, output
   const errors = [];
 
   async function capture(stateName = '') {
-    const caption = kebabCase(`${scene.name} ${stateName}`);
+    const caption = kebabCase(`${scenario.name} ${stateName}`);
     for (const variant of variants) {
       const filePath = path.join(outputDirectory, `${caption}.${variant.name}.png`);
       await applyVariant(page, variant);
@@ -58,9 +58,12 @@ export async function runScene(browser, { url, scene, language, variants, output
     action.bind(null, page),
   );
   try {
-    await scene.run({ ...actions, page, capture, captureLoaded, language, t });
+    await scenario.run({ ...actions, page, capture, captureLoaded, language, t });
   } catch (error) {
-    const filePath = path.join(outputDirectory, `${kebabCase(scene.name)}.failed-${language}.png`);
+    const filePath = path.join(
+      outputDirectory,
+      `${kebabCase(scenario.name)}.failed-${language}.png`,
+    );
     await page.screenshot({ path: filePath });
     errors.push(`${error.stack}\nThe screen at the failure is in ${filePath}.`);
   }

@@ -4,12 +4,12 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import { getInitialSeenStages, getStagesByLeadId } from '../../../domain/reminder/news.js';
+import { getInitialSeenStages, getStagesByLeadId } from '../../../domain/reminder/unseenStages.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
 import { createStoredValue } from '../storedValue.js';
 
 /** The store maps a user ID to that user's seen stages. No method rejects. */
-export function createNewsService({ device: { clock, storage } }) {
+export function createSeenStagesService({ device: { clock, storage } }) {
   const store = createStore(() => ({}));
   const mutex = new Mutex();
 
@@ -31,7 +31,7 @@ export function createNewsService({ device: { clock, storage } }) {
   return {
     store,
 
-    /** Starts to report news for those of `leads` that this phone has not seen before. */
+    /** Starts to report unseen stages for those of `leads` that this phone has not seen before. */
     registerLeads: (userId, leads) =>
       updateSeenStages(userId, (seenStages) =>
         getInitialSeenStages(leads, seenStages, clock.now()),

@@ -9,7 +9,7 @@ import LoadError from '../../app/LoadError.js';
 import SkeletonRows from '../../ui/SkeletonRows.js';
 import DetailGrid from './DetailGrid.js';
 
-export default function AccountDetails({ task }) {
+export default function MajorAccountDetails({ task }) {
   const { t } = useTranslation('task');
   const { formatDay } = useFormatters();
   const { majorAccount, error, retry } = useMajorAccount(task.id);

@@ -19,10 +19,10 @@ import ErrorText from '../../ui/ErrorText.js';
 import Headline from '../../ui/Headline.js';
 import Screen from '../../ui/Screen.js';
 import TopBar from '../../ui/TopBar.js';
-import AccountFields from './AccountFields.js';
+import MajorAccountFields from './MajorAccountFields.js';
 import PinPicker from './PinPicker.js';
 
-export default function AccountForm({ taskId, defaultValues }) {
+export default function MajorAccountForm({ taskId, defaultValues }) {
   const { t } = useTranslation('task');
   const navigation = useNavigation();
   const { haptics } = useDevice();
@@ -83,7 +83,7 @@ export default function AccountForm({ taskId, defaultValues }) {
           contentStyle={styles.content}
         >
           <Headline text={t(isEditing ? 'account.editHeadline' : 'account.headline')} />
-          <AccountFields
+          <MajorAccountFields
             control={control}
             setFocus={setFocus}
             onOpenPinPicker={() => setIsPinPickerOpen(true)}

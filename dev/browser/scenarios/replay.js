@@ -14,17 +14,17 @@ async function openOwnRoute({ page, t }) {
   await waitForRoute(page);
 }
 
-function createSupervisorScene(login) {
+function createSupervisorScenario(login) {
   return {
     name: login,
     login,
-    async run(scene) {
-      const { page, t } = scene;
+    async run(scenario) {
+      const { page, t } = scenario;
       await clickTab(page, t('tabs.Map'));
       await page.getByRole('button', { name: '刘佳' }).last().dispatchEvent('click');
       await clickButton(page, t('map:member.replay'));
       await waitForRoute(page);
-      await scene.capture();
+      await scenario.capture();
     },
   };
 }
@@ -33,9 +33,9 @@ export default [
   {
     name: 'own',
     login: 'prospector',
-    async run(scene) {
-      const { page, capture, t } = scene;
-      await openOwnRoute(scene);
+    async run(scenario) {
+      const { page, capture, t } = scenario;
+      await openOwnRoute(scenario);
       await capture('today');
       await page.getByTestId('replay-event').nth(4).click();
       await capture('event');
@@ -55,21 +55,21 @@ export default [
   {
     name: 'faults',
     login: 'prospector',
-    async run(scene) {
-      const { page, capture, t } = scene;
-      await openOwnRoute(scene);
-      await scene.failBackend('routeSegments');
+    async run(scenario) {
+      const { page, capture, t } = scenario;
+      await openOwnRoute(scenario);
+      await scenario.failBackend('routeSegments');
       await clickButton(page, t('replay:previousDay'));
       await page.getByRole('button', { name: t('actions.retry') }).waitFor();
       await capture('error');
-      await scene.restoreBackend();
-      await scene.stallBackend('routeSegments');
+      await scenario.restoreBackend();
+      await scenario.stallBackend('routeSegments');
       await clickButton(page, t('replay:previousDay'));
       await capture('loading');
-      await scene.goOffline();
+      await scenario.goOffline();
       await capture('offline');
     },
   },
-  createSupervisorScene('manager'),
-  createSupervisorScene('director'),
+  createSupervisorScenario('manager'),
+  createSupervisorScenario('director'),
 ];

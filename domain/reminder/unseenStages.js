@@ -6,7 +6,7 @@ import { orderBy } from 'es-toolkit/array/orderBy';
 import { ERP_STATUSES } from '../lead/leadStatus.js';
 import { DAY_MS } from '../time.js';
 
-const INITIAL_NEWS_AGE_MS = 2 * DAY_MS;
+const MAX_INITIAL_UNSEEN_AGE_MS = 2 * DAY_MS;
 
 function getStageTime(lead, stage) {
   return lead[`${stage}At`];
@@ -25,17 +25,17 @@ export function getStagesByLeadId(leads, endAt = Infinity) {
  */
 export function getInitialSeenStages(leads, seenStages, now) {
   const unknownLeads = leads.filter((lead) => seenStages[lead.id] === undefined);
-  return getStagesByLeadId(unknownLeads, now - INITIAL_NEWS_AGE_MS);
+  return getStagesByLeadId(unknownLeads, now - MAX_INITIAL_UNSEEN_AGE_MS);
 }
 
 /** Returns `{ lead, stage, occurredAt }` for the furthest unseen stage of each lead, newest first. */
-export function listNews(leads, seenStages) {
-  const news = leads.flatMap((lead) => {
+export function listUnseenStages(leads, seenStages) {
+  const unseenStages = leads.flatMap((lead) => {
     const excludedStages = seenStages[lead.id] ?? ERP_STATUSES;
     const stage = ERP_STATUSES.findLast(
       (candidate) => getStageTime(lead, candidate) !== null && !excludedStages.includes(candidate),
     );
     return stage ? [{ lead, stage, occurredAt: getStageTime(lead, stage) }] : [];
   });
-  return orderBy(news, ['occurredAt'], ['desc']);
+  return orderBy(unseenStages, ['occurredAt'], ['desc']);
 }

@@ -1,4 +1,4 @@
-// Follow-ups due, news, and the sheets that follow a call.
+// Follow-ups due, unseen stages, and the sheets that follow a call.
 
 import { createStaffedProject, createUniqueId } from '../../../__tests__/support/fixtures.js';
 import { buildTestLead } from '../../../__tests__/support/lead/leadFixtures.js';
@@ -65,19 +65,19 @@ export default [
   {
     name: 'loading',
     login: null,
-    async run(scene) {
-      await scene.stallBackend('collectionId');
-      await captureWithoutServerLeads(scene);
-      await scene.goOffline();
-      await scene.capture('offline');
+    async run(scenario) {
+      await scenario.stallBackend('collectionId');
+      await captureWithoutServerLeads(scenario);
+      await scenario.goOffline();
+      await scenario.capture('offline');
     },
   },
   {
     name: 'error',
     login: null,
-    async run(scene) {
-      await scene.failBackend('collectionId');
-      await captureWithoutServerLeads(scene);
+    async run(scenario) {
+      await scenario.failBackend('collectionId');
+      await captureWithoutServerLeads(scenario);
     },
   },
 ];

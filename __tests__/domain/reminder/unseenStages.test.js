@@ -1,8 +1,8 @@
 import {
   getInitialSeenStages,
   getStagesByLeadId,
-  listNews,
-} from '../../../domain/reminder/news.js';
+  listUnseenStages,
+} from '../../../domain/reminder/unseenStages.js';
 import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
 
 const NOW = 100 * DAY_MS;
@@ -12,7 +12,7 @@ function buildStagedLead(id, stageTimes = {}) {
 }
 
 function listStages(leads, seenStages) {
-  return listNews(leads, seenStages).map(({ lead, stage }) => [lead.id, stage]);
+  return listUnseenStages(leads, seenStages).map(({ lead, stage }) => [lead.id, stage]);
 }
 
 test('a first sign-in shows only the last two days', () => {

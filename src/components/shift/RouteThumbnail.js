@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 
-import { createSketchProjection } from '../../utils/routeSketch.js';
+import { createBoxProjection } from '../../utils/boxProjection.js';
 import { useTheme } from '../../context/ThemeContext.js';
 
 const HALO_RADIUS = 9;
@@ -21,7 +21,7 @@ function buildPath(lines, projectPoint) {
 function buildDrawing({ legs, gaps }, width, height) {
   if (legs.length === 0) return null;
   const points = legs.flat();
-  const projectPoint = createSketchProjection(points, { width, height, padding: HALO_RADIUS });
+  const projectPoint = createBoxProjection(points, { width, height, padding: HALO_RADIUS });
   const gapLines = gaps.map(({ from, to }) => [from, to]);
   return {
     legPath: buildPath(legs, projectPoint),
@@ -31,7 +31,7 @@ function buildDrawing({ legs, gaps }, width, height) {
   };
 }
 
-export default function RouteSketch({ route, width, height }) {
+export default function RouteThumbnail({ route, width, height }) {
   const { colors } = useTheme();
   const drawing = useMemo(() => buildDrawing(route, width, height), [route, width, height]);
 
