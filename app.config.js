@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { APP_ID, URL_SCHEME } from './domain/appIdentity.js';
 import { readBuildEnvironment } from './plugins/buildEnvironment.cjs';
 
-const APP_ID = 'com.footfall.app';
 const ACCENT_COLOR = '#E8743A';
 const LIGHT_BACKGROUND_COLOR = '#F4EFE6';
 const DARK_BACKGROUND_COLOR = '#14161D';
@@ -79,7 +79,7 @@ export default function createAppConfig({ config, projectRoot }) {
     slug: 'footfall',
     // Expo reads this from package.json.
     version: config.version,
-    scheme: 'footfall',
+    scheme: URL_SCHEME,
     platforms: ['android', 'ios'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',

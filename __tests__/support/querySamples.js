@@ -3,7 +3,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-const SOURCE_DIRECTORIES = ['src', 'functions/src', 'scripts'];
+const SOURCE_DIRECTORIES = ['domain', 'src', 'functions/src', 'scripts'];
 
 const DOCUMENT = { id: 'id', projectId: 'project', teamId: 'team', userId: 'user', endAt: 1 };
 const TEXT_PARAMETERS = [

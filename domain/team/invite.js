@@ -2,6 +2,7 @@
 
 import { z } from 'zod';
 
+import { URL_PREFIX } from '../appIdentity.js';
 import { normalizeCharacters } from '../text.js';
 import { DAY_MS } from '../time.js';
 
@@ -10,7 +11,7 @@ export const INVITE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const INVITE_CODE_LENGTH = 8;
 export const INVITE_LIFETIME_MS = 7 * DAY_MS;
 
-const LINK_PREFIX = 'footfall://join/';
+const LINK_PREFIX = `${URL_PREFIX}join/`;
 const GROUP_LENGTH = INVITE_CODE_LENGTH / 2;
 const GROUP = `[${INVITE_ALPHABET}]{${GROUP_LENGTH}}`;
 const CODE_PATTERN = new RegExp(`^${GROUP}${GROUP}$`);

@@ -3,7 +3,7 @@
 import { Command, InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 
-const APP_ID = 'com.footfall.app';
+import { APP_ID } from '../../domain/appIdentity.js';
 
 function parseDomain(text) {
   const domain = text.trim().toLowerCase();

@@ -1,7 +1,8 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { attempt } from 'es-toolkit/util/attempt';
 
-const URL_PREFIX = 'footfall://';
+import { URL_PREFIX } from '../../domain/appIdentity.js';
+
 const PATH_CONFIG = { screens: { JoinTeam: 'join/:code', LeadDetail: 'leads/:leadId([\\w-]+)' } };
 
 /** Returns the `{ name, params }` of the screen that `url` opens, or null. */

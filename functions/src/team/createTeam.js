@@ -1,11 +1,11 @@
 import { AppError } from '../../../domain/appError.js';
 import { encodeDocument } from '../../../domain/documentCodec.js';
 import { createTeamSchema } from '../../../domain/team/team.js';
+import { buildActiveTeamsQuery } from '../../../domain/team/teams.query.js';
 import { defineCallable } from '../callable.js';
 import { getDatabase, readDocument, readDocuments, updateDocument } from '../database.js';
 import { generateInvite } from './invites.js';
 import { assertCanEnterTeam, getMembershipFields } from './membership.js';
-import { buildActiveTeamsQuery } from './teams.query.js';
 
 function assertProjectGranted(user, projectId) {
   if (user.role !== 'manager') {

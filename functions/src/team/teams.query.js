@@ -2,16 +2,6 @@ export function buildTeamByInviteQuery({ inviteCode }) {
   return { collection: 'teams', filters: [['inviteCode', '==', inviteCode]], limit: 1 };
 }
 
-export function buildActiveTeamsQuery({ projectId }) {
-  return {
-    collection: 'teams',
-    filters: [
-      ['projectId', '==', projectId],
-      ['archivedAt', '==', null],
-    ],
-  };
-}
-
 export function buildTeamUsersQuery({ teamId, limit }) {
   return { collection: 'users', filters: [['teamId', '==', teamId]], limit };
 }

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 
-import { getScope } from '../../../domain/scope.js';
+import { buildActiveTeamsQuery } from '../../../domain/team/teams.query.js';
 import { useSession } from '../../context/SessionContext.js';
-import { buildActiveTeamsQuery } from '../../services/queries/teams.query.js';
 import { compareNames } from '../../utils/compareNames.js';
 import { useLiveQuery } from '../app/useLiveQuery.js';
 
@@ -10,7 +9,7 @@ import { useLiveQuery } from '../app/useLiveQuery.js';
 export function useTeams() {
   const { profile } = useSession();
   const query =
-    profile.role === 'director' ? buildActiveTeamsQuery({ scope: getScope(profile) }) : null;
+    profile.role === 'director' ? buildActiveTeamsQuery({ projectId: profile.projectId }) : null;
   const { data, ...status } = useLiveQuery(query, { isPersisted: true });
 
   const teams = useMemo(

@@ -7,10 +7,3 @@ export function buildMembersQuery({ scope: { projectId, teamId } }) {
 export function buildFormerMembersQuery({ scope: { projectId, teamId } }) {
   return { collection: 'formerMembers', filters: buildScopeFilters({ projectId, teamId }) };
 }
-
-export function buildActiveTeamsQuery({ scope: { projectId } }) {
-  return {
-    collection: 'teams',
-    filters: [...buildScopeFilters({ projectId }), ['archivedAt', '==', null]],
-  };
-}

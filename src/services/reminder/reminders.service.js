@@ -7,6 +7,7 @@ import { intersectionBy } from 'es-toolkit/array/intersectionBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore } from 'zustand/vanilla';
 
+import { URL_PREFIX } from '../../../domain/appIdentity.js';
 import { selectReminderLeads } from '../../../domain/reminder/reminder.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
 
@@ -22,7 +23,7 @@ export function createRemindersService({ device: { clock, notifications }, i18n,
       title: i18n.t('reminder:notification.title', { name: lead.name }),
       body: lead.lastFollowUpNote || i18n.t('reminder:notification.body'),
       triggerAt: lead.nextFollowUpAt,
-      url: `footfall://leads/${lead.id}`,
+      url: `${URL_PREFIX}leads/${lead.id}`,
     };
   }
 
