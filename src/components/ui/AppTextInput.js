@@ -40,7 +40,5 @@ const createStyles = ({ colors, sizes }) => ({
     minHeight: sizes.touchTarget,
     padding: 0,
     color: colors.textPrimary,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });
