@@ -147,11 +147,11 @@ service cloud.firestore {
     // Tasks
 
     // A major account and its task both store the name and the position.
-    function matchesOpenTask(account, task) {
+    function matchesOpenTask(majorAccount, task) {
       return task.status == 'open'
-        && task.title == account.companyName
-        && task.pointLat == account.lat
-        && task.pointLng == account.lng;
+        && task.title == majorAccount.companyName
+        && task.pointLat == majorAccount.lat
+        && task.pointLng == majorAccount.lng;
     }
 
     match /tasks/{taskId} {
@@ -232,21 +232,21 @@ service cloud.firestore {
     }
 
     match /majorAccounts/{taskId} {
-      function isValidMajorAccount(account) {
-        return hasExactFields(account, [
+      function isValidMajorAccount(majorAccount) {
+        return hasExactFields(majorAccount, [
             'taskId', 'projectId', 'teamId', 'createdBy', 'companyName', 'contact', 'headcount',
             'address', 'lat', 'lng', 'notes', 'createdAt'
           ])
-          && isCaller(account.createdBy)
-          && isInTeam(account)
-          && account.taskId == taskId
-          && isText(account.companyName, 1, 80)
-          && isText(account.contact, 0, 80)
-          && isInteger(account.headcount, 1, 1000000)
-          && isText(account.address, 0, 200)
-          && isPosition(account.lat, account.lng)
-          && isText(account.notes, 0, 2000)
-          && isRecordTime(account.createdAt);
+          && isCaller(majorAccount.createdBy)
+          && isInTeam(majorAccount)
+          && majorAccount.taskId == taskId
+          && isText(majorAccount.companyName, 1, 80)
+          && isText(majorAccount.contact, 0, 80)
+          && isInteger(majorAccount.headcount, 1, 1000000)
+          && isText(majorAccount.address, 0, 200)
+          && isPosition(majorAccount.lat, majorAccount.lng)
+          && isText(majorAccount.notes, 0, 2000)
+          && isRecordTime(majorAccount.createdAt);
       }
 
       allow get: if isMissingForMember() || isOwnerOrSupervisor('createdBy');

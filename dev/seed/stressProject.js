@@ -12,7 +12,7 @@ import {
 import { buildTestLead } from '../../__tests__/support/lead/leadFixtures.js';
 import { buildWalk } from '../../__tests__/support/shift/routeFixtures.js';
 import { buildTestTask } from '../../__tests__/support/task/taskFixtures.js';
-import { INTENTIONS } from '../../domain/lead/lead.js';
+import { INTENTIONS } from '../../domain/lead/leadFields.js';
 import { buildShift } from '../../domain/shift/shift.js';
 import { MAX_LEAD_TARGET } from '../../domain/task/taskForm.js';
 import { DAY_MS, HOUR_MS } from '../../domain/time.js';

@@ -118,12 +118,12 @@ function describeDistrictTasks({ id, teamId, titles, leadTarget, bounds, boundsB
 /** Returns the `tasks` and `majorAccounts` documents. */
 export function buildTasks(calendar) {
   const descriptions = [...DISTRICTS.flatMap(describeDistrictTasks), ...SINGLE_TASKS];
-  const accounts = buildMajorAccounts(calendar);
+  const majorAccounts = buildMajorAccounts(calendar);
   return {
     tasks: [
       ...descriptions.map((description) => buildAssignedTask(description, calendar)),
-      ...accounts.map(({ task }) => task),
+      ...majorAccounts.map(({ task }) => task),
     ],
-    majorAccounts: accounts.map(({ majorAccount }) => majorAccount),
+    majorAccounts: majorAccounts.map(({ majorAccount }) => majorAccount),
   };
 }

@@ -4,13 +4,14 @@ import { mapValues } from 'es-toolkit/object/mapValues';
 import { pick } from 'es-toolkit/object/pick';
 
 import { encodeField } from '../documentCodec.js';
+import { EDITABLE_LEAD_FIELDS } from '../lead/leadFields.js';
 
-// No field that the sync itself writes is listed, so its writes are never sent back.
+// No field that the sync itself writes is listed, so its writes are never sent back. The stored
+// `contentHash` of a job depends on the order, in which `name` precedes `phone`.
 const LEAD_FIELDS = [
   'name',
   'phone',
-  'intention',
-  'notes',
+  ...EDITABLE_LEAD_FIELDS,
   'fieldStatus',
   'fieldStatusAt',
   'lostAt',

@@ -1,8 +1,7 @@
 // A lead and its source.
 
+import { pickEditableFields } from './leadFields.js';
 import { buildSearchTokens } from './leadSearch.js';
-
-export const INTENTIONS = ['A', 'B', 'C'];
 
 /** Returns the ID of the `leadPhones` document that reserves `phone` within a project. */
 export function getLeadPhoneId({ projectId, phone }) {
@@ -10,17 +9,7 @@ export function getLeadPhoneId({ projectId, phone }) {
 }
 
 /** Returns a new lead owned by `owner`. `sourceTask` and `sourcePoint` can be null. */
-export function buildLead({
-  id,
-  owner,
-  name,
-  phone,
-  intention,
-  notes,
-  sourceTask,
-  sourcePoint,
-  createdAt,
-}) {
+export function buildLead({ id, owner, phone, sourceTask, sourcePoint, createdAt, ...values }) {
   return {
     id,
     projectId: owner.projectId,
@@ -29,11 +18,9 @@ export function buildLead({
     ownerName: owner.displayName,
     createdBy: owner.id,
     createdByName: owner.displayName,
-    name,
     phone,
-    intention,
-    notes,
-    searchTokens: buildSearchTokens({ name, phone }),
+    ...pickEditableFields(values),
+    searchTokens: buildSearchTokens({ name: values.name, phone }),
     sourceTaskId: sourceTask?.id ?? null,
     sourceTaskTitle: sourceTask?.title ?? null,
     sourceLat: sourcePoint?.lat ?? null,
@@ -60,10 +47,10 @@ export function buildLead({
 
 /**
  * Returns true when the user can read the task of `lead`: they added the lead, supervise its team,
- * or have the task among their `accountTasks`, as after taking over from a departed member.
+ * or have the task among their `majorAccountTasks`, as after taking over from a departed member.
  */
-export function canOpenSourceTask(lead, { id, role, teamId }, accountTasks) {
+export function canOpenSourceTask(lead, { id, role, teamId }, majorAccountTasks) {
   const isSupervisor = role === 'director' || (role === 'manager' && teamId === lead.teamId);
-  const hasAccount = accountTasks.some((task) => task.id === lead.sourceTaskId);
-  return lead.sourceTaskId !== null && (isSupervisor || lead.createdBy === id || hasAccount);
+  const hasMajorAccount = majorAccountTasks.some((task) => task.id === lead.sourceTaskId);
+  return lead.sourceTaskId !== null && (isSupervisor || lead.createdBy === id || hasMajorAccount);
 }

@@ -1,6 +1,7 @@
 // The owner's changes to a lead. The same functions produce the write to the server and the
 // preview of a change that is still queued. Applying a change twice equals applying it once.
 
+import { pickEditableFields } from './leadFields.js';
 import { buildSearchTokens } from './leadSearch.js';
 import { resolveLeadStatus } from './leadStatus.js';
 
@@ -17,8 +18,9 @@ function getStatusFields(lead, { fieldStatus, changedAt }) {
   return isSuperseded ? { lostAt } : { lostAt, fieldStatus, fieldStatusAt: changedAt };
 }
 
-function getEditFields(lead, { name, intention, notes }) {
-  return { name, intention, notes, searchTokens: buildSearchTokens({ name, phone: lead.phone }) };
+function getEditFields(lead, change) {
+  const fields = pickEditableFields(change);
+  return { ...fields, searchTokens: buildSearchTokens({ ...lead, ...fields }) };
 }
 
 function getDeleteFields(lead) {

@@ -1,24 +1,17 @@
-// The Add lead and Edit lead forms.
+// The Add lead form.
 
-import { z } from 'zod';
-
-import { noteSchema } from './followUp.js';
-import { INTENTIONS } from './lead.js';
 import { createPhoneSchema } from '../phone.js';
-import { createMaxLengthCheck, singleLineSchema } from '../text.js';
-import { MINUTE_MS } from '../time.js';
 import { MAX_ACCURACY_M } from '../shift/trackSampling.js';
+import { MINUTE_MS } from '../time.js';
+import { EDITABLE_LEAD_FIELDS, editLeadSchema } from './leadFields.js';
 
-const MAX_NAME_LENGTH = 40;
 const MAX_FIX_AGE_MS = MINUTE_MS;
 
-export const editLeadSchema = z.object({
-  name: singleLineSchema
-    .min(1, 'lead:validation.nameRequired')
-    .check(createMaxLengthCheck(MAX_NAME_LENGTH, 'lead:validation.nameTooLong')),
-  intention: z.enum(INTENTIONS),
-  notes: noteSchema,
-});
+export const INITIAL_LEAD_VALUES = {
+  ...Object.fromEntries(EDITABLE_LEAD_FIELDS.map((fieldName) => [fieldName, ''])),
+  intention: 'B',
+  phone: '',
+};
 
 export const addLeadSchema = editLeadSchema.extend({
   phone: createPhoneSchema('lead:validation.phoneInvalid'),

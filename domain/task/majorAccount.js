@@ -7,7 +7,7 @@ import { createMaxLengthCheck, singleLineSchema } from '../text.js';
 import { DAY_MS } from '../time.js';
 
 // Every task needs an `endAt`. An account ends when its owner finishes it.
-const ACCOUNT_DURATION_MS = 3650 * DAY_MS;
+const MAJOR_ACCOUNT_DURATION_MS = 3650 * DAY_MS;
 const MAX_HEADCOUNT = 1_000_000;
 const UNIT_MULTIPLIERS = { '': 1, 百: 100, k: 1000, 千: 1000, w: 10_000, 万: 10_000 };
 const QUALIFIER_PATTERN =
@@ -64,13 +64,13 @@ export function getMajorAccountValues(majorAccount) {
 export function toMajorAccountFields({ point, ...details }) {
   return {
     taskFields: { title: details.companyName, pointLat: point.lat, pointLng: point.lng },
-    accountFields: { ...point, ...details },
+    majorAccountFields: { ...point, ...details },
   };
 }
 
 /** Returns `{ task, majorAccount }` for the output of `majorAccountSchema`. Both have the ID `id`. */
 export function buildMajorAccount({ id, creator, createdAt, ...values }) {
-  const { taskFields, accountFields } = toMajorAccountFields(values);
+  const { taskFields, majorAccountFields } = toMajorAccountFields(values);
   const task = buildTask({
     ...taskFields,
     id,
@@ -81,7 +81,7 @@ export function buildMajorAccount({ id, creator, createdAt, ...values }) {
     area: null,
     radiusM: DEFAULT_RADIUS_M,
     startAt: createdAt,
-    endAt: createdAt + ACCOUNT_DURATION_MS,
+    endAt: createdAt + MAJOR_ACCOUNT_DURATION_MS,
     leadTarget: 0,
     assigneeIds: [creator.id],
     assigneeNames: [creator.displayName],
@@ -89,6 +89,14 @@ export function buildMajorAccount({ id, creator, createdAt, ...values }) {
   const { projectId, teamId, createdBy } = task;
   return {
     task,
-    majorAccount: { id, taskId: id, projectId, teamId, createdBy, createdAt, ...accountFields },
+    majorAccount: {
+      id,
+      taskId: id,
+      projectId,
+      teamId,
+      createdBy,
+      createdAt,
+      ...majorAccountFields,
+    },
   };
 }

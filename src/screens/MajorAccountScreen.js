@@ -5,7 +5,7 @@ import TaskPlaceholder from '../components/task/TaskPlaceholder.js';
 import MajorAccountForm from '../components/task/majorAccount/MajorAccountForm.js';
 import { useMajorAccount } from '../hooks/task/useTask.js';
 
-const NEW_ACCOUNT_VALUES = {
+const NEW_MAJOR_ACCOUNT_VALUES = {
   companyName: '',
   headcount: '',
   point: null,
@@ -25,5 +25,5 @@ export default function MajorAccountScreen({ route }) {
   const { taskId } = route.params ?? {};
 
   if (taskId) return <StoredMajorAccountForm taskId={taskId} />;
-  return <MajorAccountForm defaultValues={NEW_ACCOUNT_VALUES} />;
+  return <MajorAccountForm defaultValues={NEW_MAJOR_ACCOUNT_VALUES} />;
 }

@@ -14,10 +14,10 @@ import ScreenHeader from '../components/ui/ScreenHeader.js';
 import TopBar from '../components/ui/TopBar.js';
 import { useSession } from '../context/SessionContext.js';
 
-const GROUPS = ['today', 'upcoming', 'past', 'accounts'];
+const GROUPS = ['today', 'upcoming', 'past', 'majorAccounts'];
 // What each role can add, and the groups whose empty state offers it.
 const ADD_ACTIONS = {
-  prospector: { labelKey: 'addAccount', routeName: 'MajorAccount', groups: ['accounts'] },
+  prospector: { labelKey: 'addMajorAccount', routeName: 'MajorAccount', groups: ['majorAccounts'] },
   manager: { labelKey: 'assign', routeName: 'TaskAssign', groups: ['today', 'upcoming'] },
 };
 

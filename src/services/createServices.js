@@ -21,10 +21,7 @@ import { createLeadsService } from './lead/leads.service.js';
 import { createLiveRoutesService } from './map/liveRoutes.service.js';
 import { createSeenStagesService } from './reminder/seenStages.service.js';
 import { createPasskeysService } from './auth/passkeys.service.js';
-import { createCheckInHandler } from './queue/handlers/checkInHandler.js';
-import { createLeadHandlers } from './queue/handlers/leadHandlers.js';
-import { createMajorAccountHandler } from './queue/handlers/majorAccountHandler.js';
-import { createRouteHandlers } from './queue/handlers/routeHandlers.js';
+import { createQueueHandlers } from './queue/handlers/createQueueHandlers.js';
 import { createQueueService } from './queue/queue.service.js';
 import { createRemindersService } from './reminder/reminders.service.js';
 import { createSessionService } from './session.service.js';
@@ -43,13 +40,7 @@ function createCoreServices({ device, requestTimeoutMs, ...clientOptions }) {
   const cache = createCacheService({ storage, session });
 
   const getQueueItems = () => queue.store.getState().items;
-  const handlerDependencies = { database, device, session, getQueueItems };
-  const handlers = {
-    ...createLeadHandlers(handlerDependencies),
-    ...createRouteHandlers(handlerDependencies),
-    checkIn: createCheckInHandler(handlerDependencies),
-    majorAccount: createMajorAccountHandler(handlerDependencies),
-  };
+  const handlers = createQueueHandlers({ database, device, session, getQueueItems });
   const queue = createQueueService({ storage, clock, session, connection, handlers });
 
   return {

@@ -1,5 +1,6 @@
 // The content of a queue item, or of a route entry, as text.
 
+import { pickEditableFields } from '../../domain/lead/leadFields.js';
 import { formatPhone } from '../../domain/phone.js';
 import { joinCaption } from './joinCaption.js';
 
@@ -15,8 +16,7 @@ function getCustomerValues(lead) {
 function describeLead(lead, { t }) {
   const values = {
     ...getCustomerValues(lead),
-    intention: lead.intention,
-    notes: lead.notes,
+    ...pickEditableFields(lead),
     task: lead.sourceTaskTitle,
   };
   return {
@@ -29,14 +29,14 @@ function describeLead(lead, { t }) {
 }
 
 function describeLeadChange(change, { t, lead }) {
-  const { name = lead?.name, intention, notes, fieldStatus } = change;
+  const { name = lead?.name, notes, fieldStatus } = change;
   const status = fieldStatus && t(`common:leadStatus.${fieldStatus}`);
   return {
     icon: change.kind === 'delete' ? 'trash-outline' : 'create-outline',
     kind: t(`kinds.${change.kind}`),
     subject: name,
     summary: status ?? notes,
-    values: { ...getCustomerValues(lead), name, intention, notes, status },
+    values: { ...getCustomerValues(lead), ...pickEditableFields(change), status },
   };
 }
 
@@ -100,7 +100,7 @@ function describeRoute(route, { t, formatters }) {
   };
 }
 
-const DESCRIBERS = {
+export const DESCRIBERS = {
   lead: describeLead,
   leadChange: describeLeadChange,
   followUp: describeFollowUp,

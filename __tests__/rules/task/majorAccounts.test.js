@@ -37,25 +37,30 @@ const FIELD_VALUE_CASES = [
   ['denied', 'a taskId that differs from its ID', { taskId: 'other-task' }],
 ];
 
-function attemptCreate(actorId, task, account) {
-  return attemptBatch(actorId, [buildSet('tasks', task), buildSet('majorAccounts', account)]);
+function attemptCreate(actorId, task, majorAccount) {
+  return attemptBatch(actorId, [buildSet('tasks', task), buildSet('majorAccounts', majorAccount)]);
 }
 
 /** Stores a matching task and account of `ownerId`, and returns their ID. */
-async function seedAccount(ownerId, taskOverrides) {
+async function seedMajorAccount(ownerId, taskOverrides) {
   const task = await seedDocument('tasks', buildTestMajorAccountTask(ownerId, taskOverrides));
   await seedDocument('majorAccounts', buildTestMajorAccount(task, { companyName: task.title }));
   return task.id;
 }
 
 /** Renames and moves the account `id` and its task in one commit. */
-function attemptEdit(actorId, id, { accountOverrides, taskOverrides } = {}) {
-  const accountChanges = { companyName: 'Renamed', lat: 30, lng: 120, ...accountOverrides };
-  const { companyName: title, lat: pointLat, lng: pointLng } = accountChanges;
+function attemptEdit(actorId, id, { majorAccountOverrides, taskOverrides } = {}) {
+  const majorAccountChanges = {
+    companyName: 'Renamed',
+    lat: 30,
+    lng: 120,
+    ...majorAccountOverrides,
+  };
+  const { companyName: title, lat: pointLat, lng: pointLng } = majorAccountChanges;
   const taskChanges = { title, pointLat, pointLng, updatedAt: Date.now(), ...taskOverrides };
   return attemptBatch(actorId, [
     buildUpdate('tasks', id, taskChanges),
-    buildUpdate('majorAccounts', id, accountChanges),
+    buildUpdate('majorAccounts', id, majorAccountChanges),
   ]);
 }
 
@@ -76,18 +81,18 @@ describe('creating a major account with its task', () => {
     ...buildFieldSetCases(buildTestMajorAccount(buildTestMajorAccountTask('owner'))),
   ])('%s: create with %s', async (expected, description, overrides) => {
     const task = buildTestMajorAccountTask('owner');
-    const account = buildTestMajorAccount(task, overrides);
+    const majorAccount = buildTestMajorAccount(task, overrides);
 
-    expect(await attemptCreate('owner', task, account)).toBe(expected);
+    expect(await attemptCreate('owner', task, majorAccount)).toBe(expected);
   });
 
   test.each(RECORD_TIME_CASES)(
     '%s: create with createdAt %s',
     async (expected, description, offsetMs) => {
       const task = buildTestMajorAccountTask('owner');
-      const account = buildTestMajorAccount(task, { createdAt: Date.now() + offsetMs });
+      const majorAccount = buildTestMajorAccount(task, { createdAt: Date.now() + offsetMs });
 
-      expect(await attemptCreate('owner', task, account)).toBe(expected);
+      expect(await attemptCreate('owner', task, majorAccount)).toBe(expected);
     },
   );
 
@@ -132,7 +137,7 @@ describe('creating a major account with its task', () => {
 
 describe('editing a major account with its task', () => {
   test.each(buildActorCases(['owner']))('%s: edit by %s', async (expected, actorId) => {
-    const id = await seedAccount('owner');
+    const id = await seedMajorAccount('owner');
 
     expect(await attemptEdit(actorId, id)).toBe(expected);
   });
@@ -142,7 +147,7 @@ describe('editing a major account with its task', () => {
     ['denied', 'otherManager'],
     ['denied', 'removedMember'],
   ])('%s: edit by %s, who is named in createdBy', async (expected, actorId) => {
-    const id = await seedAccount(actorId);
+    const id = await seedMajorAccount(actorId);
 
     expect(await attemptEdit(actorId, id)).toBe(expected);
   });
@@ -152,10 +157,10 @@ describe('editing a major account with its task', () => {
     ['denied', 'another createdAt', { createdAt: 0 }],
     ['denied', 'an extra field', { extraField: true }],
     ['denied', 'no notes', { notes: deleteField() }],
-  ])('%s: edit with %s', async (expected, description, accountOverrides) => {
-    const id = await seedAccount('owner');
+  ])('%s: edit with %s', async (expected, description, majorAccountOverrides) => {
+    const id = await seedMajorAccount('owner');
 
-    expect(await attemptEdit('owner', id, { accountOverrides })).toBe(expected);
+    expect(await attemptEdit('owner', id, { majorAccountOverrides })).toBe(expected);
   });
 
   test.each([
@@ -167,13 +172,13 @@ describe('editing a major account with its task', () => {
     ['another assignee', { assigneeIds: ['teammate'] }],
     ['another type', { type: 'assigned' }],
   ])('denied: edit that gives the task %s', async (description, taskOverrides) => {
-    const id = await seedAccount('owner');
+    const id = await seedMajorAccount('owner');
 
     expect(await attemptEdit('owner', id, { taskOverrides })).toBe('denied');
   });
 
   test('denied: edit by a teammate who claims createdBy', async () => {
-    const id = await seedAccount('owner');
+    const id = await seedMajorAccount('owner');
 
     expect(await attemptUpdate('teammate', 'majorAccounts', id, { createdBy: 'teammate' })).toBe(
       'denied',
@@ -181,7 +186,7 @@ describe('editing a major account with its task', () => {
   });
 
   test.each(['done', 'cancelled'])('denied: edit when the task is %s', async (status) => {
-    const id = await seedAccount('owner', { status });
+    const id = await seedMajorAccount('owner', { status });
 
     expect(await attemptEdit('owner', id)).toBe('denied');
   });
@@ -189,13 +194,13 @@ describe('editing a major account with its task', () => {
 
 describe('updating only one document of a major account', () => {
   test.each(buildActorCases(['owner']))('%s: update of notes by %s', async (expected, actorId) => {
-    const id = await seedAccount('owner');
+    const id = await seedMajorAccount('owner');
 
     expect(await attemptUpdate(actorId, 'majorAccounts', id, { notes: 'Call' })).toBe(expected);
   });
 
   test('denied: update of notes when the task is done', async () => {
-    const id = await seedAccount('owner', { status: 'done' });
+    const id = await seedMajorAccount('owner', { status: 'done' });
 
     expect(await attemptUpdate('owner', 'majorAccounts', id, { notes: 'Call' })).toBe('denied');
   });
@@ -208,7 +213,7 @@ describe('updating only one document of a major account', () => {
     ['tasks', { pointLat: 30 }],
     ['tasks', { pointLng: 120 }],
   ])('denied: update in %s with %j', async (path, changes) => {
-    const id = await seedAccount('owner');
+    const id = await seedMajorAccount('owner');
 
     expect(await attemptUpdate('owner', path, id, changes)).toBe('denied');
   });

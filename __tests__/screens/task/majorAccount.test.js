@@ -19,7 +19,7 @@ beforeEach(async () => {
   ({ project, manager, prospector } = await createStaffedProject());
 });
 
-async function fillAccount() {
+async function fillMajorAccount() {
   await pressButton('+ Major account');
   await fillField('Company', ' 仁和医院 ');
   await fillField('Headcount', '约1,800人');
@@ -34,7 +34,7 @@ async function placePin() {
 test('a major account is saved offline and uploads with its task', async () => {
   const { device, services } = await renderApp({ user: prospector });
   device.network.setIsOnline(false);
-  await fillAccount();
+  await fillMajorAccount();
   await placePin();
   await pressButton('Save account');
   await screen.findByText('Waiting to upload');
@@ -51,7 +51,7 @@ test('a major account is saved offline and uploads with its task', async () => {
 
 test('the pin is saved where it was dragged', async () => {
   const { services } = await renderApp({ user: prospector });
-  await fillAccount();
+  await fillMajorAccount();
   await pressButton('Place the pin');
   await pressMap('Company location map', PROJECT_CENTER);
 
@@ -77,7 +77,7 @@ test('the pin picker says how to move a placed pin', async () => {
 
 test('Save opens the pin picker when only the pin is missing', async () => {
   await renderApp({ user: prospector });
-  await fillAccount();
+  await fillMajorAccount();
 
   await pressButton('Save account');
 
@@ -123,7 +123,7 @@ test('a major account is shown to the manager with its details, read-only', asyn
 test('a major account cannot be edited until it has uploaded', async () => {
   const { services } = await renderApp({ user: prospector });
   await services.queue.stop();
-  await fillAccount();
+  await fillMajorAccount();
   await placePin();
   await pressButton('Save account');
 
@@ -137,7 +137,7 @@ test('a major account cannot be edited until it has uploaded', async () => {
 
 test('Home shows the new name of an account that was edited right after its upload', async () => {
   await renderApp({ user: prospector });
-  await fillAccount();
+  await fillMajorAccount();
   await placePin();
   await pressButton('Save account');
   await pressButton('Task actions');
@@ -164,14 +164,14 @@ describe('editing a major account', () => {
   });
 
   test('changes only the edited field', async () => {
-    const storedAccount = await readDocument(`majorAccounts/${task.id}`);
+    const storedMajorAccount = await readDocument(`majorAccounts/${task.id}`);
     await fillField('Headcount', '1,200');
 
     await pressButton('Save changes');
 
     await screen.findByText('1,200');
     expect(await readDocument(`majorAccounts/${task.id}`)).toEqual({
-      ...storedAccount,
+      ...storedMajorAccount,
       headcount: 1200,
     });
     expect(await readDocument(`tasks/${task.id}`)).toEqual({

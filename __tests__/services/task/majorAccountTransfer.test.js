@@ -22,7 +22,7 @@ beforeEach(async () => {
   task = await createMajorAccount(prospector);
 });
 
-async function transferAccount(recipient) {
+async function transferMajorAccount(recipient) {
   const { id: memberId, teamId } = users.previousOwner;
   await removeMember({ teamId, memberId, leadRecipientId: recipient.id });
   task = await readDocument(`tasks/${task.id}`);
@@ -32,14 +32,14 @@ describe.each(['colleague', 'manager'])('a %s who received the account', (userKe
   let services;
 
   beforeEach(async () => {
-    await transferAccount(users[userKey]);
+    await transferMajorAccount(users[userKey]);
     services = await startServices({ user: users[userKey] });
   });
 
   test('can read its contact', async () => {
-    const account = await services.database.fetchDocument('majorAccounts', task.id);
+    const majorAccount = await services.database.fetchDocument('majorAccounts', task.id);
 
-    expect(account.contact).toBe('Ms Qian, HR');
+    expect(majorAccount.contact).toBe('Ms Qian, HR');
   });
 
   test('can edit it', async () => {
@@ -59,7 +59,7 @@ describe.each(['colleague', 'manager'])('a %s who received the account', (userKe
 });
 
 test('a colleague who received the account can check in to it', async () => {
-  await transferAccount(users.colleague);
+  await transferMajorAccount(users.colleague);
   const services = await startServices({ user: users.colleague });
   await startShift(services);
   const id = createUniqueId();
@@ -75,7 +75,7 @@ describe('the previous owner, after joining again,', () => {
   let services;
 
   beforeEach(async () => {
-    await transferAccount(users.colleague);
+    await transferMajorAccount(users.colleague);
     services = await startServices({ user: await saveDocument('users', users.previousOwner) });
   });
 

@@ -85,41 +85,41 @@ export default [
     },
   },
   {
-    name: 'account',
+    name: 'majorAccount',
     login: 'prospector',
     async run({ page, capture, t, goOffline }) {
-      await clickButton(page, t('task:today.addAccount'));
+      await clickButton(page, t('task:today.addMajorAccount'));
       await capture('empty');
-      await clickButton(page, t('task:account.save'));
+      await clickButton(page, t('task:majorAccount.save'));
       await capture('invalid');
       await page
-        .getByLabel(t('task:account.company'), { exact: true })
+        .getByLabel(t('task:majorAccount.company'), { exact: true })
         .fill('Huaxin Design Institute');
-      await page.getByLabel(t('task:account.headcount')).fill('1,200');
-      await clickButton(page, t('task:account.placePin'));
-      await pressMap(page, t('task:account.pinMapLabel'), [[0.5, 0.5]]);
+      await page.getByLabel(t('task:majorAccount.headcount')).fill('1,200');
+      await clickButton(page, t('task:majorAccount.placePin'));
+      await pressMap(page, t('task:majorAccount.pinMapLabel'), [[0.5, 0.5]]);
       await capture('pin');
       await clickButton(page, t('actions.done'));
       await capture('filled');
       await goOffline();
-      await clickButton(page, t('task:account.save'));
+      await clickButton(page, t('task:majorAccount.save'));
       await waitForText(page, t('task:results.ownTitle'));
       await capture('queued');
     },
   },
   {
-    name: 'editAccount',
+    name: 'editMajorAccount',
     login: 'prospector',
     async run({ page, capture, t, goOffline }) {
-      await openTask({ page, t }, 'Haitong Software', 'accounts');
+      await openTask({ page, t }, 'Haitong Software', 'majorAccounts');
       await clickButton(page, t('task:menu.open'));
       await capture('menu');
-      await clickButton(page, t('task:menu.editAccount'));
+      await clickButton(page, t('task:menu.editMajorAccount'));
       await waitForText(page, t('task:form.saveChanges'));
       await capture('form');
       await goOffline();
       await waitForText(page, t('needsConnection'));
-      await page.getByLabel(t('task:account.notes')).last().scrollIntoViewIfNeeded();
+      await page.getByLabel(t('task:majorAccount.notes')).last().scrollIntoViewIfNeeded();
       await capture('offline');
     },
   },

@@ -3,7 +3,7 @@
 import { clickButton, scrollToText, waitForText } from '../pageSteps.js';
 import { openTask, openTaskList } from '../taskSteps.js';
 
-const GROUPS = ['today', 'upcoming', 'past', 'accounts'];
+const GROUPS = ['today', 'upcoming', 'past', 'majorAccounts'];
 const TASK_DOCUMENT_PATH = encodeURIComponent('/documents/tasks/');
 
 function createListScenario(name, login, groups) {
@@ -28,7 +28,7 @@ export default [
       await scenario.captureLoaded();
     },
   },
-  createListScenario('emptyList', 'newMember', ['today', 'accounts']),
+  createListScenario('emptyList', 'newMember', ['today', 'majorAccounts']),
   {
     name: 'listStates',
     login: 'newMember',
@@ -39,7 +39,7 @@ export default [
       await clickButton(page, t('task:list.groups.past'));
       await capture('loading');
       await failBackend('runQuery');
-      await clickButton(page, t('task:list.groups.accounts'));
+      await clickButton(page, t('task:list.groups.majorAccounts'));
       await waitForText(page, t('loadError.title'));
       await capture('error');
       await goOffline();
@@ -123,10 +123,10 @@ export default [
     },
   },
   {
-    name: 'account',
+    name: 'majorAccount',
     login: 'manager',
     async run(scenario) {
-      await openTask(scenario, 'Haitong Software', 'accounts');
+      await openTask(scenario, 'Haitong Software', 'majorAccounts');
       await scenario.captureLoaded();
     },
   },

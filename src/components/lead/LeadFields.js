@@ -3,7 +3,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { INTENTIONS } from '../../../domain/lead/lead.js';
+import { INTENTIONS } from '../../../domain/lead/leadFields.js';
 import FormTextField from '../ui/FormTextField.js';
 import OptionCards from '../ui/OptionCards.js';
 

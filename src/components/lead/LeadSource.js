@@ -20,8 +20,8 @@ export default function LeadSource({ lead }) {
   const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const { accountTasks } = useCurrentTasks();
-  const canOpenTask = canOpenSourceTask(lead, useSession().profile, accountTasks);
+  const { majorAccountTasks } = useCurrentTasks();
+  const canOpenTask = canOpenSourceTask(lead, useSession().profile, majorAccountTasks);
   const point = lead.sourceLat === null ? null : { lat: lead.sourceLat, lng: lead.sourceLng };
 
   function openTask() {

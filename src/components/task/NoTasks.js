@@ -1,4 +1,4 @@
-// The empty state of a task `group`: 'today', 'upcoming', 'past' or 'accounts'.
+// The empty state of a task `group`: 'today', 'upcoming', 'past' or 'majorAccounts'.
 
 import { useTranslation } from 'react-i18next';
 

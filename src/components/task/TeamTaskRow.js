@@ -21,7 +21,7 @@ function TeamTaskRow({ task, teamName, leadCount = null, children }) {
   const count = task.assigneeNames.length;
   const caption = joinCaption([
     teamName,
-    isMajorAccount(task) ? t('kinds.account') : formatTaskWindow(task, formatters),
+    isMajorAccount(task) ? t('kinds.majorAccount') : formatTaskWindow(task, formatters),
     count === 1 ? task.assigneeNames[0] : t('assigneeCount', { count }),
     task.status === 'done' && t('phases.done'),
   ]);

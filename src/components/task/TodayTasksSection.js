@@ -17,7 +17,7 @@ import NoTasks from './NoTasks.js';
 import OwnTaskRow from './OwnTaskRow.js';
 import { TaskProgressRow } from './TeamTaskRow.js';
 
-const MAX_ACCOUNT_ROW_COUNT = 3;
+const MAX_MAJOR_ACCOUNT_ROW_COUNT = 3;
 
 function OwnTaskRows({ tasks }) {
   const getResults = useOwnTaskResults();
@@ -28,8 +28,11 @@ function OwnTaskRows({ tasks }) {
 
 function TodayTasks({ isProspector }) {
   const { tasks, isLoading, error, retry } = useTodayTasks();
-  const [accountTasks, assignedTasks] = partition(tasks, isMajorAccount);
-  const visibleTasks = [...assignedTasks, ...accountTasks.slice(0, MAX_ACCOUNT_ROW_COUNT)];
+  const [majorAccountTasks, assignedTasks] = partition(tasks, isMajorAccount);
+  const visibleTasks = [
+    ...assignedTasks,
+    ...majorAccountTasks.slice(0, MAX_MAJOR_ACCOUNT_ROW_COUNT),
+  ];
 
   if (tasks.length === 0) {
     if (error) return <LoadError isCompact error={error} onRetry={retry} />;
@@ -49,7 +52,7 @@ export default function TodayTasksSection() {
     <View>
       <SectionHeader
         title={t('today.title')}
-        actionLabel={t(isProspector ? 'today.addAccount' : 'today.allTasks')}
+        actionLabel={t(isProspector ? 'today.addMajorAccount' : 'today.allTasks')}
         onAction={isProspector ? () => navigation.navigate('MajorAccount') : openTaskList}
       />
       <TodayTasks isProspector={isProspector} />

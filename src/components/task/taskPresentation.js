@@ -5,12 +5,12 @@ import { isMajorAccount } from '../../../domain/task/task.js';
 export const TASK_KIND_STYLES = {
   route: { icon: 'walk-outline', tone: 'accent' },
   checkin: { icon: 'camera-outline', tone: 'info' },
-  account: { icon: 'business-outline', tone: 'warning' },
+  majorAccount: { icon: 'business-outline', tone: 'warning' },
 };
 
 /** Returns a key of TASK_KIND_STYLES. */
 export function getTaskKind(task) {
-  return isMajorAccount(task) ? 'account' : task.mode;
+  return isMajorAccount(task) ? 'majorAccount' : task.mode;
 }
 
 /** "09:00–14:00" today, "Tomorrow 09:00–14:00", or "Today 09:00 – 12 Jan 18:00". */

@@ -2,15 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { addLeadSchema } from '../../../domain/lead/leadForm.js';
+import { INITIAL_LEAD_VALUES, addLeadSchema } from '../../../domain/lead/leadForm.js';
 import { normalizePhone } from '../../../domain/phone.js';
 import { useDevice } from '../../context/DeviceContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useAction } from '../app/useAction.js';
 import { useDuplicateCheck } from './useDuplicateCheck.js';
-
-const DEFAULT_VALUES = { phone: '', name: '', intention: 'B', notes: '' };
 
 /**
  * `save` stores `sourceTask` and `sourcePoint` as they are at the moment of the tap. `merge` adds
@@ -24,7 +22,7 @@ export function useAddLeadForm({ sourceTask, sourcePoint }) {
   const [savedLeadId, setSavedLeadId] = useState(null);
   const { control, formState, getValues, handleSubmit, setFocus, setValue } = useForm({
     resolver: zodResolver(addLeadSchema),
-    defaultValues: DEFAULT_VALUES,
+    defaultValues: INITIAL_LEAD_VALUES,
   });
   const phoneText = useWatch({ control, name: 'phone' });
   const duplicateCheck = useDuplicateCheck({ phone: normalizePhone(phoneText), leadId });

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { editLeadSchema } from '../../../domain/lead/leadForm.js';
+import { editLeadSchema, pickEditableFields } from '../../../domain/lead/leadFields.js';
 import { useDevice } from '../../context/DeviceContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAction } from '../app/useAction.js';
@@ -13,7 +13,7 @@ export function useEditLeadForm(lead) {
   const [isSaved, setIsSaved] = useState(false);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(editLeadSchema),
-    defaultValues: { name: lead.name, intention: lead.intention, notes: lead.notes },
+    defaultValues: pickEditableFields(lead),
   });
   const { isDirty } = formState;
 

@@ -6,7 +6,7 @@ import { getScope } from '../../../domain/scope.js';
 import { getUploadState } from '../../../domain/queue/uploadOrder.js';
 import { useSession } from '../../context/SessionContext.js';
 import {
-  buildOpenAccountsQuery,
+  buildOpenMajorAccountsQuery,
   buildRemainingTasksQuery,
 } from '../../services/queries/tasks.query.js';
 import { useToday } from '../app/useClock.js';
@@ -45,31 +45,34 @@ function useRemainingTasks({ scope, isPaused }) {
 }
 
 /**
- * Returns today's and the upcoming `assignedTasks`, and the open `accountTasks`, queued ones
+ * Returns today's and the upcoming `assignedTasks`, and the open `majorAccountTasks`, queued ones
  * included. Works offline. `scope` defaults to the user's.
  */
 export function useCurrentTasks({ scope: requestedScope, isPaused } = {}) {
   const { profile } = useSession();
   const scope = requestedScope ?? getScope(profile);
   const remaining = useRemainingTasks({ scope, isPaused });
-  const accounts = useLiveQuery(buildOpenAccountsQuery({ scope }), { isPersisted: true, isPaused });
+  const majorAccounts = useLiveQuery(buildOpenMajorAccountsQuery({ scope }), {
+    isPersisted: true,
+    isPaused,
+  });
   const items = useQueuedItems(['majorAccount']);
 
-  const accountTasks = useMemo(() => {
+  const majorAccountTasks = useMemo(() => {
     const queuedTasks = items.map(toQueuedTask).filter((task) => task.teamId === profile.teamId);
-    return unionBy(accounts.data ?? [], queuedTasks, (task) => task.id);
-  }, [accounts.data, items, profile.teamId]);
+    return unionBy(majorAccounts.data ?? [], queuedTasks, (task) => task.id);
+  }, [majorAccounts.data, items, profile.teamId]);
 
   return {
     assignedTasks: remaining.data ?? NO_TASKS,
-    accountTasks,
-    isLoading: remaining.isLoading || accounts.isLoading,
-    isSynced: remaining.isSynced && accounts.isSynced,
-    isReconnecting: remaining.isReconnecting || accounts.isReconnecting,
-    error: remaining.error ?? accounts.error,
+    majorAccountTasks,
+    isLoading: remaining.isLoading || majorAccounts.isLoading,
+    isSynced: remaining.isSynced && majorAccounts.isSynced,
+    isReconnecting: remaining.isReconnecting || majorAccounts.isReconnecting,
+    error: remaining.error ?? majorAccounts.error,
     retry() {
       remaining.retry();
-      accounts.retry();
+      majorAccounts.retry();
     },
   };
 }

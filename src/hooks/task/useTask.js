@@ -7,7 +7,7 @@ import { useQueuedItems } from '../queue/useQueuedItems.js';
  * current or queued task is available offline.
  */
 export function useTask(taskId) {
-  const { assignedTasks, accountTasks } = useCurrentTasks();
+  const { assignedTasks, majorAccountTasks } = useCurrentTasks();
   const {
     data = null,
     isLoading,
@@ -15,7 +15,7 @@ export function useTask(taskId) {
     error,
     retry,
   } = useLiveQuery({ collection: 'tasks', id: taskId });
-  const currentTask = [...assignedTasks, ...accountTasks].find(({ id }) => id === taskId);
+  const currentTask = [...assignedTasks, ...majorAccountTasks].find(({ id }) => id === taskId);
   const task = currentTask ?? (isDenied ? null : data);
   return {
     task,

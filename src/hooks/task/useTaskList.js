@@ -7,7 +7,7 @@ import { getTaskDayGroup, sortBySchedule } from '../../../domain/task/task.js';
 import { useServices } from '../../context/ServicesContext.js';
 import {
   TASK_PAGE_SIZE,
-  buildAccountsQuery,
+  buildMajorAccountsQuery,
   buildPastTasksQuery,
 } from '../../services/queries/tasks.query.js';
 import { useToday } from '../app/useClock.js';
@@ -17,7 +17,7 @@ import { OFFLINE_ERROR } from '../app/useLiveQuery.js';
 
 export const TASK_PAGES_KEY = ['taskPages'];
 
-const PAGE_QUERY_BUILDERS = { past: buildPastTasksQuery, accounts: buildAccountsQuery };
+const PAGE_QUERY_BUILDERS = { past: buildPastTasksQuery, majorAccounts: buildMajorAccountsQuery };
 
 function useTaskPages({ group, scope }) {
   const { database } = useServices();
@@ -47,23 +47,23 @@ function useTaskPages({ group, scope }) {
 }
 
 /**
- * Returns the `tasks` of `group`: 'today', 'upcoming', 'past' or 'accounts'. Current tasks are
+ * Returns the `tasks` of `group`: 'today', 'upcoming', 'past' or 'majorAccounts'. Current tasks are
  * live; `loadMore` adds a page of older ones. `isLoading` and `error` can accompany tasks.
  */
 export function useTaskList({ group, scope }) {
   const today = useToday();
-  const { assignedTasks, accountTasks, ...current } = useCurrentTasks({ scope });
+  const { assignedTasks, majorAccountTasks, ...current } = useCurrentTasks({ scope });
   const { pages, ...history } = useTaskPages({ group, scope });
 
   const tasks = useMemo(() => {
     const liveTasks =
-      group === 'accounts'
-        ? accountTasks
+      group === 'majorAccounts'
+        ? majorAccountTasks
         : assignedTasks.filter((task) => getTaskDayGroup(task, today) === group);
     if (!(group in PAGE_QUERY_BUILDERS)) return sortBySchedule(liveTasks);
     const allTasks = unionBy(liveTasks, pages?.flat() ?? [], (task) => task.id);
     return orderBy(allTasks, ['endAt', 'id'], ['desc', 'desc']);
-  }, [group, assignedTasks, accountTasks, pages, today]);
+  }, [group, assignedTasks, majorAccountTasks, pages, today]);
 
   return {
     tasks,

@@ -11,7 +11,7 @@ import { useCurrentTasks } from './useCurrentTasks.js';
  * (see `isMajorAccount`). Works offline. `options` are `scope` and `isPaused`.
  */
 export function useTodayTasks(options) {
-  const { assignedTasks, accountTasks, ...status } = useCurrentTasks(options);
+  const { assignedTasks, majorAccountTasks, ...status } = useCurrentTasks(options);
   const { teamId } = useSession().profile;
   const today = useToday();
 
@@ -22,9 +22,9 @@ export function useTodayTasks(options) {
     // A prospector who has changed teams remains an assignee of the former team's tasks.
     return [
       ...sortBySchedule(scheduledTasks),
-      ...orderBy(accountTasks, ['createdAt'], ['desc']),
+      ...orderBy(majorAccountTasks, ['createdAt'], ['desc']),
     ].filter((task) => teamId === null || task.teamId === teamId);
-  }, [assignedTasks, accountTasks, teamId, today]);
+  }, [assignedTasks, majorAccountTasks, teamId, today]);
 
   return { tasks, ...status };
 }

@@ -1,5 +1,5 @@
 export default {
-  kinds: { route: 'Route', checkin: 'Check-in', account: 'Major account' },
+  kinds: { route: 'Route', checkin: 'Check-in', majorAccount: 'Major account' },
   phases: {
     upcoming: 'Upcoming',
     active: 'In progress',
@@ -8,7 +8,7 @@ export default {
     cancelled: 'Cancelled',
   },
   assign: 'Assign task',
-  addAccount: 'Add major account',
+  addMajorAccount: 'Add major account',
   distanceAway: '{{distance}} away',
   assigneeCount_one: '{{count}} person',
   assigneeCount_other: '{{count}} people',
@@ -17,7 +17,7 @@ export default {
   leadProgress: '{{leadCount}} of {{target}} leads',
   today: {
     title: "Today's tasks",
-    addAccount: '+ Major account',
+    addMajorAccount: '+ Major account',
     allTasks: 'All tasks',
     otherDays: 'Past and upcoming',
   },
@@ -29,7 +29,7 @@ export default {
     },
     team: 'Team',
     allTeams: 'All teams',
-    groups: { today: 'Today', upcoming: 'Upcoming', past: 'Past', accounts: 'Accounts' },
+    groups: { today: 'Today', upcoming: 'Upcoming', past: 'Past', majorAccounts: 'Accounts' },
   },
   empty: {
     today: {
@@ -47,7 +47,7 @@ export default {
       own: 'Your earlier tasks stay here with the leads you added.',
       team: 'Earlier tasks stay here with their results.',
     },
-    accounts: {
+    majorAccounts: {
       title: 'No major accounts yet',
       own: 'Add a company whose staff might buy, and keep its leads together.',
       team: 'Companies that prospectors add appear here.',
@@ -82,7 +82,7 @@ export default {
   menu: {
     open: 'Task actions',
     edit: 'Edit task',
-    editAccount: 'Edit account',
+    editMajorAccount: 'Edit account',
     duplicate: 'Duplicate for another day',
     needsUpload: 'Available once this major account has uploaded.',
     keepOpen: 'Keep it open',
@@ -96,7 +96,7 @@ export default {
       title: 'Cancel this task?',
       message: "It leaves everyone's Home. Leads already added stay. You can't reopen it.",
     },
-    finishAccount: {
+    finishMajorAccount: {
       action: 'Finish account',
       title: 'Finish this account?',
       message: "It leaves your Home and takes no new leads. Its leads stay. You can't reopen it.",
@@ -151,7 +151,7 @@ export default {
     polygonSummary: 'An area with {{vertexCount}} corners',
     circleSummary: 'Within {{radius}} of the point',
   },
-  account: {
+  majorAccount: {
     headline: 'New major <accent>account</accent>',
     editHeadline: 'Edit major <accent>account</accent>',
     company: 'Company',

@@ -1,5 +1,5 @@
 export default {
-  kinds: { route: '轨迹拓客', checkin: '定点打卡', account: '大客户' },
+  kinds: { route: '轨迹拓客', checkin: '定点打卡', majorAccount: '大客户' },
   phases: {
     upcoming: '未开始',
     active: '进行中',
@@ -8,14 +8,14 @@ export default {
     cancelled: '已取消',
   },
   assign: '派发任务',
-  addAccount: '添加大客户',
+  addMajorAccount: '添加大客户',
   distanceAway: '距你 {{distance}}',
   assigneeCount_other: '{{count}} 人',
   leadCount_other: '获客 {{count}}',
   leadProgress: '已获客 {{leadCount}}，目标 {{target}}',
   today: {
     title: '今日任务',
-    addAccount: '+ 大客户',
+    addMajorAccount: '+ 大客户',
     allTasks: '全部任务',
     otherDays: '历史与后续任务',
   },
@@ -27,7 +27,7 @@ export default {
     },
     team: '团队',
     allTeams: '全部团队',
-    groups: { today: '今日', upcoming: '后续', past: '历史', accounts: '大客户' },
+    groups: { today: '今日', upcoming: '后续', past: '历史', majorAccounts: '大客户' },
   },
   empty: {
     today: {
@@ -45,7 +45,7 @@ export default {
       own: '做过的任务和获客数会保留在这里。',
       team: '以往的任务和成果会保留在这里。',
     },
-    accounts: {
+    majorAccounts: {
       title: '还没有大客户',
       own: '添加有团购潜力的单位，集中管理客户。',
       team: '拓客专员添加的单位会显示在这里。',
@@ -79,7 +79,7 @@ export default {
   menu: {
     open: '任务操作',
     edit: '编辑任务',
-    editAccount: '编辑大客户',
+    editMajorAccount: '编辑大客户',
     duplicate: '复制到其他日期',
     needsUpload: '大客户上传后才能操作。',
     keepOpen: '暂不',
@@ -93,7 +93,7 @@ export default {
       title: '取消这个任务？',
       message: '任务将从所有人的首页移除，且不能恢复。已添加的客户会保留。',
     },
-    finishAccount: {
+    finishMajorAccount: {
       action: '结束拓展',
       title: '结束拓展这个大客户？',
       message: '结束后将从首页移除，不能再添加客户，也不能重新开启。已有客户会保留。',
@@ -148,7 +148,7 @@ export default {
     polygonSummary: '由 {{vertexCount}} 个顶点围成的区域',
     circleSummary: '中心点周围 {{radius}}',
   },
-  account: {
+  majorAccount: {
     headline: '添加<accent>大客户</accent>',
     editHeadline: '编辑<accent>大客户</accent>',
     company: '单位',

@@ -5,6 +5,7 @@ import { orderBy } from 'es-toolkit/array/orderBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { buildLead, getLeadPhoneId } from '../../../domain/lead/lead.js';
+import { pickEditableFields } from '../../../domain/lead/leadFields.js';
 import { getDataKey } from '../cache/liveQueries.service.js';
 import { listenToLeadPages } from './leadPages.js';
 
@@ -61,8 +62,8 @@ export function createLeadsService({
       return queue.enqueue([{ type: 'lead', documentId: lead.id, payload: lead }]);
     },
 
-    editLead(lead, { name, intention, notes }) {
-      return enqueueChange(lead, { kind: 'edit', name, intention, notes });
+    editLead(lead, values) {
+      return enqueueChange(lead, { kind: 'edit', ...pickEditableFields(values) });
     },
 
     setFieldStatus(lead, fieldStatus) {

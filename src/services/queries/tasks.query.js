@@ -1,7 +1,7 @@
 import { buildScopeFilters } from './scope.js';
 
 export const TASK_PAGE_SIZE = 50;
-const MAX_OPEN_ACCOUNT_COUNT = 200;
+const MAX_OPEN_MAJOR_ACCOUNT_COUNT = 200;
 
 function selectTasks({ userId, ...teamScope }, type, filters = []) {
   return {
@@ -39,14 +39,14 @@ export function buildPastTasksQuery({ scope, endAt, lastTask }) {
   return selectPage(selectTasks(scope, 'assigned', [['endAt', '<=', endAt]]), lastTask);
 }
 
-export function buildOpenAccountsQuery({ scope }) {
+export function buildOpenMajorAccountsQuery({ scope }) {
   return {
     ...selectTasks(scope, 'major_account', [['status', '==', 'open']]),
-    limit: MAX_OPEN_ACCOUNT_COUNT,
+    limit: MAX_OPEN_MAJOR_ACCOUNT_COUNT,
   };
 }
 
 /** The page after `lastTask` of all major accounts, newest first. */
-export function buildAccountsQuery({ scope, lastTask }) {
+export function buildMajorAccountsQuery({ scope, lastTask }) {
   return selectPage(selectTasks(scope, 'major_account'), lastTask);
 }

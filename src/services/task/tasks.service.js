@@ -52,11 +52,11 @@ export function createTasksService({ device: { clock }, database, queue, session
 
     /** Updates the account `id` and its task atomically. `values` are as for `addMajorAccount`. */
     updateMajorAccount(id, values) {
-      const { taskFields, accountFields } = toMajorAccountFields(values);
+      const { taskFields, majorAccountFields } = toMajorAccountFields(values);
       return database.runTransaction('tasks', id, (writer, task) => {
         assertTaskOpen(task);
         writer.update('tasks', { ...taskFields, id, updatedAt: clock.now() });
-        writer.update('majorAccounts', { ...accountFields, id });
+        writer.update('majorAccounts', { ...majorAccountFields, id });
       });
     },
 

@@ -25,12 +25,12 @@ export default function MajorAccountDetails({ task }) {
   return (
     <DetailGrid
       items={[
-        { label: t('account.headcount'), value: formatNumber(majorAccount.headcount) },
-        { label: t('account.owner'), value: task.assigneeNames[0] },
-        { label: t('account.added'), value: formatDay(majorAccount.createdAt) },
-        { label: t('account.contact'), value: majorAccount.contact, isFullWidth: true },
-        { label: t('account.address'), value: majorAccount.address, isFullWidth: true },
-        { label: t('account.notes'), value: majorAccount.notes, isFullWidth: true },
+        { label: t('majorAccount.headcount'), value: formatNumber(majorAccount.headcount) },
+        { label: t('majorAccount.owner'), value: task.assigneeNames[0] },
+        { label: t('majorAccount.added'), value: formatDay(majorAccount.createdAt) },
+        { label: t('majorAccount.contact'), value: majorAccount.contact, isFullWidth: true },
+        { label: t('majorAccount.address'), value: majorAccount.address, isFullWidth: true },
+        { label: t('majorAccount.notes'), value: majorAccount.notes, isFullWidth: true },
       ]}
     />
   );

@@ -15,7 +15,7 @@ import MenuSheet from '../../ui/MenuSheet.js';
 
 const CLOSE_ACTIONS = {
   finish: { status: 'done', icon: 'checkmark-done-outline', isDanger: false },
-  finishAccount: { status: 'done', icon: 'checkmark-done-outline', isDanger: false },
+  finishMajorAccount: { status: 'done', icon: 'checkmark-done-outline', isDanger: false },
   cancel: { status: 'cancelled', icon: 'close-circle-outline', isDanger: true },
 };
 
@@ -50,7 +50,7 @@ export default function TaskMenu({ task }) {
 
   const canChange = task.createdBy === profile.id && task.status === 'open';
   const canAssign = profile.role === 'manager' && !isMajorAccount(task);
-  const closeActionNames = isMajorAccount(task) ? ['finishAccount'] : ['finish', 'cancel'];
+  const closeActionNames = isMajorAccount(task) ? ['finishMajorAccount'] : ['finish', 'cancel'];
 
   const items = [];
   if (canAssign && canChange) {
@@ -59,7 +59,7 @@ export default function TaskMenu({ task }) {
   }
   if (isMajorAccount(task) && canChange) {
     const onPress = () => navigation.navigate('MajorAccount', { taskId: task.id });
-    items.push({ label: t('menu.editAccount'), icon: 'create-outline', onPress });
+    items.push({ label: t('menu.editMajorAccount'), icon: 'create-outline', onPress });
   }
   if (canAssign) {
     const onPress = () => navigation.navigate('TaskAssign', { sourceTaskId: task.id });

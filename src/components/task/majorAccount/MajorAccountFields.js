@@ -20,8 +20,8 @@ export default function MajorAccountFields({ control, setFocus, onOpenPinPicker 
       <FormTextField
         control={control}
         name="companyName"
-        label={t('account.company')}
-        placeholder={t('account.companyPlaceholder')}
+        label={t('majorAccount.company')}
+        placeholder={t('majorAccount.companyPlaceholder')}
         autoCapitalize="words"
         enterKeyHint="next"
         submitBehavior="submit"
@@ -30,28 +30,28 @@ export default function MajorAccountFields({ control, setFocus, onOpenPinPicker 
       <FormTextField
         control={control}
         name="headcount"
-        label={t('account.headcount')}
-        placeholder={t('account.headcountPlaceholder')}
+        label={t('majorAccount.headcount')}
+        placeholder={t('majorAccount.headcountPlaceholder')}
         inputMode="numeric"
         enterKeyHint="done"
         inputAccessoryViewButtonLabel={t('common:actions.done')}
       />
       <LocationField
-        label={t('account.location')}
+        label={t('majorAccount.location')}
         points={point ? [point] : []}
         height={MAP_HEIGHT}
-        actionLabel={t(point ? 'account.movePin' : 'account.placePin')}
+        actionLabel={t(point ? 'majorAccount.movePin' : 'majorAccount.placePin')}
         error={fieldState.error && t(fieldState.error.message)}
         onPress={onOpenPinPicker}
       >
-        {point ? <PinMarker point={point} icon={TASK_KIND_STYLES.account.icon} /> : null}
+        {point ? <PinMarker point={point} icon={TASK_KIND_STYLES.majorAccount.icon} /> : null}
       </LocationField>
       <FormTextField
         isOptional
         control={control}
         name="address"
-        label={t('account.address')}
-        placeholder={t('account.addressPlaceholder')}
+        label={t('majorAccount.address')}
+        placeholder={t('majorAccount.addressPlaceholder')}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('contact')}
@@ -60,8 +60,8 @@ export default function MajorAccountFields({ control, setFocus, onOpenPinPicker 
         isOptional
         control={control}
         name="contact"
-        label={t('account.contact')}
-        placeholder={t('account.contactPlaceholder')}
+        label={t('majorAccount.contact')}
+        placeholder={t('majorAccount.contactPlaceholder')}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('notes')}
@@ -71,8 +71,8 @@ export default function MajorAccountFields({ control, setFocus, onOpenPinPicker 
         multiline
         control={control}
         name="notes"
-        label={t('account.notes')}
-        placeholder={t('account.notesPlaceholder')}
+        label={t('majorAccount.notes')}
+        placeholder={t('majorAccount.notesPlaceholder')}
       />
     </>
   );

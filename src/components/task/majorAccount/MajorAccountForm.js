@@ -59,7 +59,7 @@ export default function MajorAccountForm({ taskId, defaultValues }) {
         <Banner tone="warning" icon="cloud-offline-outline" message={t('common:needsConnection')} />
       )}
       <Button
-        label={t(isEditing ? 'form.saveChanges' : 'account.save')}
+        label={t(isEditing ? 'form.saveChanges' : 'majorAccount.save')}
         isBusy={isBusy}
         isDisabled={!canSave}
         onPress={handleSubmit(run, handleInvalid)}
@@ -82,7 +82,7 @@ export default function MajorAccountForm({ taskId, defaultValues }) {
           footer={footer}
           contentStyle={styles.content}
         >
-          <Headline text={t(isEditing ? 'account.editHeadline' : 'account.headline')} />
+          <Headline text={t(isEditing ? 'majorAccount.editHeadline' : 'majorAccount.headline')} />
           <MajorAccountFields
             control={control}
             setFocus={setFocus}

@@ -32,15 +32,15 @@ export default function PinPicker({ point, onChange, onClose }) {
     <IconButton
       variant="rail"
       icon="locate-outline"
-      label={t('account.useOwnPosition')}
+      label={t('majorAccount.useOwnPosition')}
       onPress={placePinOnUser}
     />
   );
 
   return (
     <MapPickerFrame
-      title={t('account.placePin')}
-      hint={t(point ? 'area.hints.movePin' : 'account.pinHint')}
+      title={t('majorAccount.placePin')}
+      hint={t(point ? 'area.hints.movePin' : 'majorAccount.pinHint')}
       rail={rail}
       isComplete={point !== null}
       onClose={onClose}
@@ -48,13 +48,13 @@ export default function PinPicker({ point, onChange, onClose }) {
       <AppMap
         ref={mapRef}
         initialPoints={initialPoint ? [initialPoint] : []}
-        accessibilityLabel={t('account.pinMapLabel')}
+        accessibilityLabel={t('majorAccount.pinMapLabel')}
         onPress={placePin}
       >
         {point ? (
           <PinMarker
             point={point}
-            icon={TASK_KIND_STYLES.account.icon}
+            icon={TASK_KIND_STYLES.majorAccount.icon}
             accessibilityLabel={t('area.pin')}
             onDragEnd={placePin}
           />

@@ -5,7 +5,7 @@ import { createStoredIdFinder } from './storedIdFinder.js';
 import { getUploadTeamId } from './uploadTeam.js';
 
 export function createMajorAccountHandler({ database, device: { clock }, session }) {
-  function commitAccount({ task, majorAccount }, createdAt) {
+  function commitMajorAccount({ task, majorAccount }, createdAt) {
     const teamId = getUploadTeamId(session, task);
     return database.commitBatch((writer) => {
       writer.set('tasks', { ...task, teamId, createdAt, startAt: createdAt, updatedAt: createdAt });
@@ -16,7 +16,7 @@ export function createMajorAccountHandler({ database, device: { clock }, session
   return {
     upload: ([{ payload }]) =>
       uploadWithCorrectedTime({ clock, savedAt: payload.task.createdAt }, (savedAt) =>
-        commitAccount(payload, savedAt),
+        commitMajorAccount(payload, savedAt),
       ),
 
     findStoredIds: createStoredIdFinder(database, 'tasks'),

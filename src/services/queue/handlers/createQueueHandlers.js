@@ -1,0 +1,15 @@
+// The handler of each queue item type. uploadBatch.js describes a handler.
+
+import { createCheckInHandler } from './checkInHandler.js';
+import { createLeadHandlers } from './leadHandlers.js';
+import { createMajorAccountHandler } from './majorAccountHandler.js';
+import { createRouteHandlers } from './routeHandlers.js';
+
+export function createQueueHandlers(dependencies) {
+  return {
+    ...createLeadHandlers(dependencies),
+    ...createRouteHandlers(dependencies),
+    checkIn: createCheckInHandler(dependencies),
+    majorAccount: createMajorAccountHandler(dependencies),
+  };
+}
