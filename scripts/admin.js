@@ -7,10 +7,12 @@ import { checkPlacesCommand } from './commands/checkPlaces.js';
 import { deleteUserCommand } from './commands/deleteUser.js';
 import { erpPushesCommand } from './commands/erpPushes.js';
 import { importProjectCommand } from './commands/importProject.js';
+import { createMigrateCommand } from './commands/migrate.js';
 import { printPasskeyFilesCommand } from './commands/printPasskeyFiles.js';
 import { rebuildRankingsCommand } from './commands/rebuildRankings.js';
 import { transferBrochuresCommand } from './commands/transferBrochures.js';
 import { transferTeamCommand } from './commands/transferTeam.js';
+import { MIGRATION_STEPS } from './migration/steps.js';
 
 const program = new Command('npm run admin --').description(
   'Operator commands for the Firebase project named by GCLOUD_PROJECT.',
@@ -21,6 +23,7 @@ program.addCommand(transferBrochuresCommand);
 program.addCommand(deleteUserCommand);
 program.addCommand(printPasskeyFilesCommand);
 program.addCommand(checkPlacesCommand);
+program.addCommand(createMigrateCommand(MIGRATION_STEPS));
 program.addCommand(rebuildRankingsCommand);
 program.addCommand(erpPushesCommand);
 
