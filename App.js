@@ -13,6 +13,7 @@ import { ServicesContext } from './src/context/ServicesContext.js';
 import { SessionProvider } from './src/context/SessionContext.js';
 import { ThemeProvider } from './src/context/ThemeContext.js';
 import RootNavigator from './src/navigation/RootNavigator.js';
+import UpdateGate from './src/navigation/UpdateGate.js';
 
 export default function App({ device, services }) {
   const appearance = useStore(services.preferences, (state) => state.appearance);
@@ -28,7 +29,9 @@ export default function App({ device, services }) {
                 <ErrorBoundary>
                   <StartupLoader>
                     <SessionProvider>
-                      <RootNavigator />
+                      <UpdateGate>
+                        <RootNavigator />
+                      </UpdateGate>
                     </SessionProvider>
                   </StartupLoader>
                 </ErrorBoundary>

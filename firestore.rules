@@ -129,6 +129,11 @@ service cloud.firestore {
       allow read, delete: if isCaller(resource.data.userId);
     }
 
+    // Public, because an app that is too old may be unable to sign in.
+    match /settings/minimumVersion {
+      allow get: if true;
+    }
+
     match /projects/{projectId} {
       allow get: if isInProject(projectId)
         || (request.auth != null && hasRole('manager') && projectId in getCaller().grantedProjectIds);

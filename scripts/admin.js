@@ -8,6 +8,7 @@ import { deleteUserCommand } from './commands/deleteUser.js';
 import { erpPushesCommand } from './commands/erpPushes.js';
 import { importProjectCommand } from './commands/importProject.js';
 import { createMigrateCommand } from './commands/migrate.js';
+import { minimumVersionCommand } from './commands/minimumVersion.js';
 import { printPasskeyFilesCommand } from './commands/printPasskeyFiles.js';
 import { rebuildRankingsCommand } from './commands/rebuildRankings.js';
 import { transferBrochuresCommand } from './commands/transferBrochures.js';
@@ -24,6 +25,7 @@ program.addCommand(deleteUserCommand);
 program.addCommand(printPasskeyFilesCommand);
 program.addCommand(checkPlacesCommand);
 program.addCommand(createMigrateCommand(MIGRATION_STEPS));
+program.addCommand(minimumVersionCommand);
 program.addCommand(rebuildRankingsCommand);
 program.addCommand(erpPushesCommand);
 

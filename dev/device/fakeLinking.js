@@ -15,6 +15,7 @@ export function createFakeLinking(initialUrl) {
     subscribe: listeners.subscribe,
     openDialer: (phone) => recordOpenedUrl(`tel:${phone}`),
     openMessages: (phone) => recordOpenedUrl(`sms:${phone}`),
+    openWebPage: recordOpenedUrl,
     openAppSettings: () => recordOpenedUrl('app-settings:'),
 
     store,

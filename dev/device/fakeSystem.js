@@ -116,7 +116,7 @@ export function createFakeSystem({ platform, manufacturer }) {
   return {
     platform,
     manufacturer,
-    appVersion: '1.0.0',
+    appVersion: '2.0.0',
     openBatteryOptimizationSettings: () => openSettings('batteryOptimization'),
     openLocationServicesSettings: () => openSettings('locationServices'),
     openNotificationSettings: () => openSettings('notifications'),

@@ -8,6 +8,13 @@ export function isRouteItem(item) {
   return ROUTE_ITEM_TYPES.includes(item.type);
 }
 
+/** Counts all that has not reached the server, whether it is pending or rejected. */
+export function summarizeUnsentItems(items) {
+  const unsentItems = items.filter((item) => !item.uploaded);
+  const recordCount = unsentItems.filter((item) => !isRouteItem(item)).length;
+  return { recordCount, hasRoute: recordCount < unsentItems.length };
+}
+
 /**
  * Route items are counted apart from the records that the user saved, so that two leads read as
  * "2 queued" however long the shift has been offline. A rejected route counts once per shift.

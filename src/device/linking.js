@@ -19,5 +19,6 @@ export const linking = {
 
   openDialer: (phone) => Linking.openURL(`tel:${encodeURIComponent(phone)}`),
   openMessages: (phone) => Linking.openURL(`sms:${encodeURIComponent(phone)}`),
+  openWebPage: (url) => Linking.openURL(url),
   openAppSettings: () => Linking.openSettings(),
 };

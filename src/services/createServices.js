@@ -28,20 +28,22 @@ import { createSessionService } from './session.service.js';
 import { createTasksService } from './task/tasks.service.js';
 import { createTeamsService } from './team/teams.service.js';
 import { createTrackerService } from './shift/tracker.service.js';
+import { createMinimumVersionService } from './update/minimumVersion.service.js';
 import { createLifecycle } from './lifecycle.js';
 
 function createCoreServices({ device, requestTimeoutMs, ...clientOptions }) {
-  const { clock, network, storage } = device;
+  const { network, storage } = device;
   const clients = createFirebaseClients(clientOptions);
   const database = createDatabaseService({ ...clients, requestTimeoutMs });
   const listeners = createListenersService(clients);
   const connection = createConnectionService({ ...clients, network });
   const session = createSessionService({ ...clients, listeners, connection, storage });
   const cache = createCacheService({ storage, session });
+  const minimumVersion = createMinimumVersionService({ device, database, listeners, connection });
 
   const getQueueItems = () => queue.store.getState().items;
   const handlers = createQueueHandlers({ database, device, session, getQueueItems });
-  const queue = createQueueService({ storage, clock, session, connection, handlers });
+  const queue = createQueueService({ device, session, connection, minimumVersion, handlers });
 
   return {
     device,
@@ -51,6 +53,7 @@ function createCoreServices({ device, requestTimeoutMs, ...clientOptions }) {
     connection,
     session,
     cache,
+    minimumVersion,
     functions: createFunctionsService(clients),
     liveQueries: createLiveQueriesService({ listeners, queryClient: cache.queryClient }),
     queue,

@@ -13,7 +13,7 @@ const BACKGROUND_FLUSH_TIMEOUT_MS = 10_000;
 export function createLifecycle(services) {
   const { device, firebaseApp, cache, connection, i18n, preferences, queue, session, tracker } =
     services;
-  const { brochureDownloads, calls, csvExport, liveQueries, liveRoutes } = services;
+  const { brochureDownloads, calls, csvExport, liveQueries, liveRoutes, minimumVersion } = services;
   const accessCleanup = createAccessCleanup(services);
   let startup = null;
   let cleanups = [];
@@ -37,10 +37,15 @@ export function createLifecycle(services) {
     if (isOnline) queue.flush();
   }
 
+  function handleMinimumVersionChange({ isUpdateRequired }, previousState) {
+    if (previousState.isUpdateRequired && !isUpdateRequired) queue.flush();
+  }
+
   async function restoreAndStart() {
     await Promise.all([
       preferences.persist.rehydrate(),
       session.restore(),
+      minimumVersion.restore(),
       connection.refreshIsOnline(),
     ]);
     applyLanguage();
@@ -54,8 +59,10 @@ export function createLifecycle(services) {
       device.appState.subscribe(handleAppStateChange),
       device.appState.subscribe(calls.handleAppStateChange),
       connection.store.subscribe(handleConnectionChange),
+      minimumVersion.store.subscribe(handleMinimumVersionChange),
     ];
     session.start();
+    minimumVersion.start();
   }
 
   /** Reads the phone's stored state; needs no network. Runs once, or again after a failure. */
@@ -82,6 +89,7 @@ export function createLifecycle(services) {
       liveQueries.dropListeners();
       liveRoutes.stop();
       session.stop();
+      minimumVersion.stop();
       connection.stop();
       await tracker.stop();
       await queue.stop();

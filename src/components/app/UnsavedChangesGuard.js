@@ -3,6 +3,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { useUpdateDeferral } from '../../hooks/update/useUpdateDeferral.js';
 import DiscardChangesSheet from './DiscardChangesSheet.js';
 
 /** After a save, navigate from an effect, so that `hasUnsavedChanges` is already false. */
@@ -10,6 +11,7 @@ export default function UnsavedChangesGuard({ hasUnsavedChanges }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  useUpdateDeferral(hasUnsavedChanges);
 
   return (
     <DiscardChangesSheet

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { FOLLOW_UP_METHODS } from '../../../domain/lead/followUp.js';
 import { useFollowUpForm } from '../../hooks/lead/useFollowUpForm.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
+import { useUpdateDeferral } from '../../hooks/update/useUpdateDeferral.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import DiscardChangesSheet from '../app/DiscardChangesSheet.js';
 import Button from '../ui/Button.js';
@@ -24,6 +25,7 @@ function OpenFollowUpSheet({ lead, initialMethod = 'call', onClose }) {
   const { control, isDirty, save } = useFollowUpForm({ lead, initialMethod, onSaved: onClose });
   const { value: method, onChange: setMethod } = useController({ control, name: 'method' }).field;
   const { value: nextAt, onChange: setNextAt } = useController({ control, name: 'nextAt' }).field;
+  useUpdateDeferral(isDirty);
 
   function requestClose() {
     if (isDirty) setIsConfirmingDiscard(true);

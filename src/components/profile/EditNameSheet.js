@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDisplayNameForm } from '../../hooks/auth/useDisplayNameForm.js';
+import { useUpdateDeferral } from '../../hooks/update/useUpdateDeferral.js';
 import DiscardChangesSheet from '../app/DiscardChangesSheet.js';
 import ServerActionSheet from '../app/ServerActionSheet.js';
 import DisplayNameField from '../auth/DisplayNameField.js';
@@ -12,6 +13,7 @@ export default function EditNameSheet({ onClose }) {
   const { t } = useTranslation('profile');
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { control, isDirty, save } = useDisplayNameForm({ onSaved: onClose });
+  useUpdateDeferral(isDirty);
 
   return (
     <>

@@ -49,6 +49,11 @@ export const ILLUSTRATION_PATHS = {
       'M34 66v13a5 5 0 0 0 5 5h42a5 5 0 0 0 5-5V66H71l-3 7H52l-3-7Z M34 66l7-15h6 M86 66l-7-15h-6',
     accent: 'M60 62V34 M52 42l8-8l8 8',
   },
+  update: {
+    outline:
+      'M48 30h24a6 6 0 0 1 6 6v48a6 6 0 0 1-6 6H48a6 6 0 0 1-6-6V36a6 6 0 0 1 6-6Z M56 36h8 M54 84h12',
+    accent: 'M60 48v21 M52 61l8 8l8-8',
+  },
   passkey: {
     outline: 'M58 60a13 13 0 1 1-26 0a13 13 0 1 1 26 0ZM58 60H88V71M77 60V68',
     accent: 'M49 60a4 4 0 1 1-8 0a4 4 0 1 1 8 0Z',

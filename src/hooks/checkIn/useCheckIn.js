@@ -8,6 +8,7 @@ import { useDevice } from '../../context/DeviceContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
 import { useAction } from '../app/useAction.js';
+import { useUpdateDeferral } from '../update/useUpdateDeferral.js';
 
 /**
  * Returns the `position`, `{ problem, fix, distanceM }`, or null while it is being measured. It is
@@ -46,6 +47,7 @@ export function useCheckInDraft(task) {
   const [checkInId] = useState(() => database.createId());
   const [photo, setPhoto] = useState(null);
   const [isSaved, setIsSaved] = useState(false);
+  useUpdateDeferral(photo !== null && !isSaved);
 
   useEffect(() => {
     if (photo === null) return undefined;

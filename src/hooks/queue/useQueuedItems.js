@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { summarizeQueue } from '../../../domain/queue/queueSummary.js';
+import { summarizeQueue, summarizeUnsentItems } from '../../../domain/queue/queueSummary.js';
 import { useServices } from '../../context/ServicesContext.js';
 
 /** Returns the queue items of `types`, oldest first. Items of other types cause no render. */
@@ -16,5 +16,11 @@ export function useQueueSummary() {
     ...summarizeQueue(items),
     failure,
   }));
+  return useStore(useServices().queue.store, selectSummary);
+}
+
+/** Returns the result of `summarizeUnsentItems`. */
+export function useUnsentSummary() {
+  const selectSummary = useShallow(({ items }) => summarizeUnsentItems(items));
   return useStore(useServices().queue.store, selectSummary);
 }

@@ -16,6 +16,7 @@ import shift from './shift.js';
 import task from './task.js';
 import team from './team.js';
 import ui from './ui.js';
+import update from './update.js';
 
 export default {
   alert,
@@ -36,4 +37,5 @@ export default {
   task,
   team,
   ui,
+  update,
 };

@@ -1,6 +1,7 @@
 // The upload queue. Every field write is stored on the phone first, then uploaded oldest first.
 // An uploaded record stays, with `uploaded: true`, until `prune` is called, so that screens can
 // show it before their listeners have received it.
+// An app below the minimum version uploads nothing.
 
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
@@ -11,6 +12,10 @@ import {
   hasUploadAccess,
 } from '../../../domain/queue/uploadAccess.js';
 import { listDependentItems, selectNextBatch } from '../../../domain/queue/uploadOrder.js';
+import {
+  isRejectedByOtherVersion,
+  listSupersededDeletions,
+} from '../../../domain/queue/versionRetry.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
 import { createBackoffTimer } from '../backoff.js';
 import { loadQueueItems } from './queueItems.js';
@@ -25,7 +30,9 @@ function getFailure(error) {
   return error.reason === 'common:storageFailed' ? 'storage' : 'unreachable';
 }
 
-export function createQueueService({ storage, clock, session, connection, handlers }) {
+export function createQueueService({ device, session, connection, minimumVersion, handlers }) {
+  const { clock, storage } = device;
+  const { appVersion } = device.system;
   const store = createStore(() => EMPTY_STATE);
   const flushMutex = new Mutex();
   const retryTimer = createBackoffTimer();
@@ -88,9 +95,19 @@ export function createQueueService({ storage, clock, session, connection, handle
     }
   }
 
+  async function clearObsoleteRejections(userItems, profile) {
+    const deletions = listSupersededDeletions(userItems.getAll(), appVersion);
+    if (deletions.length > 0) await userItems.update(deletions, { isSuperseded: true });
+    await userItems.clearRejections(
+      (item) => hasRegainedAccess(item, profile) || isRejectedByOtherVersion(item, appVersion),
+    );
+  }
+
   async function uploadNextBatch(userId, userItems) {
     const batch = selectNextBatch(userItems.getAll(), (type) => handlers[type].maxBatchSize ?? 1);
     if (batch.length === 0) return false;
+    await minimumVersion.refreshIfStale();
+    if (minimumVersion.store.getState().isUpdateRequired) return false;
 
     const handler = handlers[batch[0].type];
     const initialOpenCount = openCount;
@@ -110,7 +127,8 @@ export function createQueueService({ storage, clock, session, connection, handle
           throw new Error(`Access of userId ${userId} changed or is not known yet`);
         }
         const hasAccess = hasUploadAccess(items[0], profile);
-        await userItems.setRejection(items, hasAccess ? rejection : NO_ACCESS_REJECTION);
+        const cause = hasAccess ? rejection : NO_ACCESS_REJECTION;
+        await userItems.setRejection(items, { ...cause, appVersion });
         rejectionCount += 1;
       },
     });
@@ -147,7 +165,7 @@ export function createQueueService({ storage, clock, session, connection, handle
 
     /**
      * Shows the signed-in user's items, and only theirs, and starts to upload them, including those
-     * that were rejected while the user lacked their present membership.
+     * that were rejected by another app version or while the user lacked their present membership.
      */
     async open() {
       const { userId, profile } = session.store.getState();
@@ -157,7 +175,7 @@ export function createQueueService({ storage, clock, session, connection, handle
       try {
         const userItems = await loadItems(userId);
         publishState(userId, { items: userItems.getAll() });
-        await userItems.clearRejections((item) => hasRegainedAccess(item, profile));
+        await clearObsoleteRejections(userItems, profile);
       } finally {
         flush();
       }
