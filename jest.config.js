@@ -1,5 +1,16 @@
 const MINUTE_MS = 60_000;
-const ADMIN_TEARDOWN_PATH = '<rootDir>/__tests__/support/jest/adminTeardown.js';
+const SUPPORT_DIRECTORY = '<rootDir>/__tests__/support/jest';
+const EMULATOR_SETUP_PATH = `${SUPPORT_DIRECTORY}/emulatorSetup.js`;
+const TRANSFORMER_PATH = `${SUPPORT_DIRECTORY}/transformer.cjs`;
+const SOURCE_DIRECTORIES = [
+  '__tests__',
+  'bench',
+  'dev',
+  'domain',
+  'functions/src',
+  'scripts',
+  'src',
+];
 
 // Packages that ship only ES modules or untranspiled React Native source.
 const TRANSPILED_PACKAGES = [
@@ -16,47 +27,65 @@ const TRANSPILED_PACKAGES = [
   'supercluster',
 ];
 
-const sharedOptions = {
-  modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/dist/'],
-  transformIgnorePatterns: [
-    `/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`,
-    '/node_modules/react-native-reanimated/plugin/',
-    '/node_modules/@react-native/babel-preset/',
-  ],
-};
+// In Jest's sandbox, reading a global calls into C++. These become parameters of each module.
+const INJECTED_GLOBALS = ['Array', 'JSON', 'Math', 'Number', 'Object', 'Reflect', 'String'];
 
-function createNativeProject(platform) {
+function createProject(name, options) {
   return {
-    ...sharedOptions,
-    displayName: platform,
-    preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/__tests__/{acceptance,components,device,screens}/**/*.test.js'],
-    testEnvironment: '<rootDir>/__tests__/support/jest/nativeEnvironment.cjs',
-    resolver: '<rootDir>/__tests__/support/jest/nativeResolver.cjs',
-    setupFilesAfterEnv: ['<rootDir>/__tests__/support/jest/nativeSetup.js', ADMIN_TEARDOWN_PATH],
+    displayName: name,
+    // The ID names the transform cache. The default depends on the path of the checkout.
+    id: `footfall-${name}`,
+    // Jest crawls these on every start. The default root includes node_modules.
+    roots: SOURCE_DIRECTORIES.map((directory) => `<rootDir>/${directory}`),
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    ...options,
   };
 }
 
-const nodeProject = {
-  ...sharedOptions,
-  displayName: 'node',
-  testMatch: [
-    '<rootDir>/__tests__/{browser,dev,domain,functions,rules,scripts,services,utils}/**/*.test.js',
-  ],
-  setupFilesAfterEnv: [ADMIN_TEARDOWN_PATH],
-  transform: {
-    '\\.js$': [
-      'babel-jest',
-      { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
+function createNodeProject(name, options) {
+  const babelOptions = { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] };
+  return createProject(name, {
+    transform: { '\\.js$': [TRANSFORMER_PATH, babelOptions] },
+    ...options,
+  });
+}
+
+function createNativeProject(platform, screenFilePattern) {
+  // As for the phones, Babel leaves alone the syntax that Hermes runs.
+  const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform };
+  return createProject(platform, {
+    preset: `jest-expo/${platform}`,
+    testMatch: [
+      '<rootDir>/__tests__/{acceptance,components,device}/**/*.test.js',
+      `<rootDir>/__tests__/screens/**/${screenFilePattern}`,
     ],
-  },
-};
+    transform: { '\\.[jt]sx?$': [TRANSFORMER_PATH, { caller }] },
+    testEnvironment: `${SUPPORT_DIRECTORY}/nativeEnvironment.cjs`,
+    resolver: `${SUPPORT_DIRECTORY}/nativeResolver.cjs`,
+    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/nativeSetup.js`, EMULATOR_SETUP_PATH],
+  });
+}
 
 export default {
-  projects: [nodeProject, createNativeProject('android'), createNativeProject('ios')],
-  // The emulators need the remaining cores.
-  maxWorkers: '50%',
-  // Jest reports a leak when a worker needs over 500 ms to exit, as freeing a 1 GB heap can.
-  workerIdleMemoryLimit: '400MB',
+  projects: [
+    createNodeProject('unit', { testMatch: ['<rootDir>/__tests__/{domain,utils}/**/*.test.js'] }),
+    createNodeProject('node', {
+      testMatch: [
+        '<rootDir>/__tests__/{browser,dev,functions,rules,scripts,services}/**/*.test.js',
+      ],
+      setupFilesAfterEnv: [EMULATOR_SETUP_PATH],
+    }),
+    createNativeProject('android', '*.test.js'),
+    createNativeProject('ios', '*.platforms.test.js'),
+  ],
+  // A worker waits for the emulators about a third of the time, which leaves them enough CPU.
+  maxWorkers: '100%',
+  // A restarted worker resolves and compiles every module again.
+  workerIdleMemoryLimit: '1200MB',
   testTimeout: 2 * MINUTE_MS,
 };

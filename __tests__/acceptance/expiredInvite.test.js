@@ -4,8 +4,11 @@ import { INVITE_LIFETIME_MS, buildInviteLink } from '../../domain/team/invite.js
 import { DAY_MS } from '../../domain/time.js';
 import { readDocument } from '../../functions/src/database.js';
 import { startScanner } from '../support/auth/accountSteps.js';
+import { enableCloudFunctions } from '../support/enableCloudFunctions.js';
 import { createProject, createTeam, createUser } from '../support/fixtures.js';
 import { renderApp } from '../support/renderApp.js';
+
+enableCloudFunctions();
 
 test('scanning an 8-day-old invite shows "Invite no longer valid" and adds no member', async () => {
   const issuedAt = Date.now() - 8 * DAY_MS;

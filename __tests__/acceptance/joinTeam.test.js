@@ -4,6 +4,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { findUserId } from '../../functions/src/auth/accounts.js';
 import { readDocument } from '../../functions/src/database.js';
 import { signInWithCode, startScanner } from '../support/auth/accountSteps.js';
+import { enableCloudFunctions } from '../support/enableCloudFunctions.js';
 import { createProject, createUniquePhone, createUser } from '../support/fixtures.js';
 import { renderApp } from '../support/renderApp.js';
 import { fillField, pressButton } from '../support/userSteps.js';
@@ -17,6 +18,8 @@ async function createTeamInApp(manager, teamName) {
   await close();
   return value;
 }
+
+enableCloudFunctions();
 
 test("a new user who scans a team's QR code and taps Join is a prospector in that team", async () => {
   const project = await createProject();

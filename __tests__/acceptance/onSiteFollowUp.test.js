@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { enableCloudFunctions } from '../support/enableCloudFunctions.js';
 import { buildErpEvent, postErpEvents } from '../support/erp/erpClient.js';
 import { readLead } from '../support/erp/erpFixtures.js';
 import { createStaffedProject } from '../support/fixtures.js';
@@ -11,6 +12,8 @@ import { waitUntil } from '../support/waitUntil.js';
 let project;
 let prospector;
 let lead;
+
+enableCloudFunctions();
 
 beforeEach(async () => {
   ({ project, prospector } = await createStaffedProject());

@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { enableCloudFunctions } from '../support/enableCloudFunctions.js';
 import { buildErpEvent, postErpEvents } from '../support/erp/erpClient.js';
 import { createMember, createStaffedProject, createUniquePhone } from '../support/fixtures.js';
 import { createLead } from '../support/lead/leadFixtures.js';
 import { addLead, waitForEmptyQueue } from '../support/queue/queueSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { pressControl } from '../support/userSteps.js';
+
+enableCloudFunctions();
 
 test('4 leads and 1 signing score 14 and rank between scores of 15 and 5', async () => {
   const { project, team, prospector } = await createStaffedProject();

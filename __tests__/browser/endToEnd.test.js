@@ -9,6 +9,7 @@ import { getAfternoonUtcOffsetMinutes } from '../../dev/seed/timeZone.js';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time.js';
 import { buildProjectFile } from '../support/auth/accountFixtures.js';
 import { addCleanup } from '../support/cleanup.js';
+import { enableCloudFunctions } from '../support/enableCloudFunctions.js';
 import { createUniquePhone } from '../support/fixtures.js';
 import { openPhone } from '../support/openPhone.js';
 import { runAdminCommand } from '../support/runAdminCommand.js';
@@ -60,6 +61,8 @@ async function countRoutePoints(page) {
 function waitForLeadRow(page, text) {
   return page.getByTestId('lead-row').filter({ hasText: text }).waitFor();
 }
+
+enableCloudFunctions();
 
 test(
   "a new manager sees a new prospector's route and leads, including one added offline",

@@ -1,9 +1,12 @@
 import { clickButton, clickTab } from '../../dev/browser/pageSteps.js';
 import { addVirtualAuthenticator } from '../../dev/browser/virtualAuthenticator.js';
 import { getConsoleErrors } from '../../dev/browser/consoleErrors.js';
+import { enableCloudFunctions } from '../support/enableCloudFunctions.js';
 import { createStaffedProject } from '../support/fixtures.js';
 import { openPhone } from '../support/openPhone.js';
 import { signInWithCode } from './userSteps.js';
+
+enableCloudFunctions();
 
 test('a passkey created after phone sign-in signs the user in without a number', async () => {
   const { prospector } = await createStaffedProject();

@@ -1,9 +1,12 @@
 import { clickButton, clickTab } from '../../dev/browser/pageSteps.js';
 import { waitForStableLayout } from '../../dev/browser/waitForStableLayout.js';
+import { enableCloudFunctions } from '../support/enableCloudFunctions.js';
 import { createStaffedProject } from '../support/fixtures.js';
 import { openPhone } from '../support/openPhone.js';
 
 let page;
+
+enableCloudFunctions();
 
 beforeEach(async () => {
   page = await openPhone({ login: (await createStaffedProject()).prospector });

@@ -1,13 +1,10 @@
 import { closeAdminApps } from './closeAdminApps.js';
-import { createUniqueId } from './fixtures.js';
+import { createIsolatedProjectId } from './isolatedProjectId.js';
 
-/**
- * Gives each test of the file its own emulated Firebase project, with the rules and no functions.
- * A file that saves many leads needs it: their triggers would delay every other file's functions.
- */
+/** Gives each test an empty database, for code that reads or counts a whole collection. */
 export function isolateDatabasePerTest() {
   beforeEach(() => {
-    process.env.GCLOUD_PROJECT = `demo-${createUniqueId()}`;
+    process.env.GCLOUD_PROJECT = createIsolatedProjectId();
   });
   afterEach(closeAdminApps);
 }

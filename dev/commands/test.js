@@ -4,13 +4,15 @@ import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 
 import { TEST_BASE_PORT } from '../config.js';
-import { startBackend } from '../server/backend.js';
+import { startTestBackend } from '../server/backend.js';
 import { isEmulatorSuiteRunning } from '../server/emulators.js';
 import { getEmulatorEnvironment, readPorts } from '../server/environment.js';
 import { isMetroRunning, startMetro } from '../server/metro.js';
 import { runCommand } from '../server/runCommand.js';
 
 const BROWSER_TEST_DIRECTORY = '/__tests__/browser/';
+// React's development build allocates enough to fill the default 16 MB many times per render.
+const JEST_NODE_OPTIONS = '--max-semi-space-size=64';
 
 const jestArguments = process.argv.slice(2);
 
@@ -23,7 +25,7 @@ function isBrowserTestSelected() {
 await runCommand(async (addCleanup) => {
   const ports = readPorts(TEST_BASE_PORT);
   if (!(await isEmulatorSuiteRunning(ports))) {
-    const backend = await startBackend(ports);
+    const backend = await startTestBackend(ports);
     addCleanup(backend.stop);
   }
 
@@ -35,7 +37,7 @@ await runCommand(async (addCleanup) => {
 
   const jest = spawn('jest', jestArguments, {
     stdio: 'inherit',
-    env: { ...process.env, ...getEmulatorEnvironment(ports) },
+    env: { NODE_OPTIONS: JEST_NODE_OPTIONS, ...process.env, ...getEmulatorEnvironment(ports) },
   });
   addCleanup(() => jest.kill());
   const [exitCode] = await once(jest, 'exit');

@@ -5,11 +5,14 @@ import { startFakeSmsGateway } from './fakeSmsGateway.js';
 import { startFirestoreProxy } from './firestoreProxy/firestoreProxy.js';
 import { assertInstalled, assertPortsFree } from './prerequisites.js';
 
+// A test run ends before the JVM's optimizing compiler and concurrent collector repay their CPU time.
+const TEST_JAVA_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 /**
  * Starts the emulators and the fake external services, and points this process at them. With
  * `hasFirestoreProxy` false, `ports.firestore` is the emulator itself.
  */
-export async function startBackend(ports, { hasFirestoreProxy = true } = {}) {
+export async function startBackend(ports, { hasFirestoreProxy = true, javaOptions } = {}) {
   assertInstalled('java', 'Java 17 or later');
   assertInstalled('firebase', 'the Firebase CLI: npm install --global firebase-tools@14');
   await assertPortsFree(ports);
@@ -20,7 +23,7 @@ export async function startBackend(ports, { hasFirestoreProxy = true } = {}) {
   const proxy = hasFirestoreProxy
     ? await startFirestoreProxy(ports.firestore, firestorePort)
     : null;
-  const emulators = await startEmulators(ports, firestorePort);
+  const emulators = await startEmulators(ports, firestorePort, javaOptions);
   Object.assign(process.env, getEmulatorEnvironment(ports));
 
   return {
@@ -31,4 +34,8 @@ export async function startBackend(ports, { hasFirestoreProxy = true } = {}) {
       await smsGateway.stop();
     },
   };
+}
+
+export function startTestBackend(ports) {
+  return startBackend(ports, { javaOptions: TEST_JAVA_OPTIONS });
 }

@@ -31,7 +31,7 @@ function createFirebaseConfig(functionsDirectory, ports, firestorePort) {
       eventarc: createAddress(ports.eventarc),
       tasks: createAddress(ports.tasks),
       ui: { enabled: false },
-      // Rules tests use their own project IDs, in which no function is triggered.
+      // Most tests use their own project IDs, in which no function is triggered.
       singleProjectMode: false,
     },
   };
@@ -59,7 +59,7 @@ export async function isEmulatorSuiteRunning(ports) {
 }
 
 /** The Firestore emulator listens on `firestorePort`; its clients connect to `ports.firestore`. */
-export async function startEmulators(ports, firestorePort) {
+export async function startEmulators(ports, firestorePort, javaOptions) {
   const workingDirectory = getEmulatorDirectory(ports);
   const functionsDirectory = path.join(workingDirectory, 'functions');
   const logPath = path.join(workingDirectory, 'emulators.log');
@@ -86,6 +86,7 @@ export async function startEmulators(ports, firestorePort) {
       // In its own process group the CLI receives one SIGINT, from stop(), and shuts down cleanly.
       detached: true,
       env: {
+        JAVA_TOOL_OPTIONS: javaOptions,
         ...process.env,
         TMPDIR: temporaryDirectory,
         METADATA_SERVER_DETECTION: 'none',

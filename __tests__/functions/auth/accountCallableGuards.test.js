@@ -1,7 +1,10 @@
 import { callFunction } from '../../support/callFunction.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import { createStaffedProject } from '../../support/fixtures.js';
 
 const CREDENTIAL = { id: 'abcd', response: { clientDataJSON: 'e30' } };
+
+enableCloudFunctions();
 
 test.each([
   ['startPasskeyRegistration', {}],

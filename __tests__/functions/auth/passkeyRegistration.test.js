@@ -1,6 +1,7 @@
 import { readDocument } from '../../../functions/src/database.js';
 import { buildCallableError, updateFields } from '../../support/auth/accountFixtures.js';
 import { callFunction } from '../../support/callFunction.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import { createUniqueId, createUser, saveDocument } from '../../support/fixtures.js';
 import { createSoftwareAuthenticator } from '../../support/auth/softwareAuthenticator.js';
 
@@ -11,6 +12,8 @@ let options;
 function finishRegistration(credential, deviceName = 'Pixel 9') {
   return callFunction(user, 'finishPasskeyRegistration', { credential, deviceName });
 }
+
+enableCloudFunctions();
 
 beforeEach(async () => {
   user = await createUser();

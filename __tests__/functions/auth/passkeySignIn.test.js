@@ -5,6 +5,7 @@ import {
   updateFields,
 } from '../../support/auth/accountFixtures.js';
 import { callFunction } from '../../support/callFunction.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import { createUser } from '../../support/fixtures.js';
 import { createSoftwareAuthenticator } from '../../support/auth/softwareAuthenticator.js';
 
@@ -18,6 +19,8 @@ async function createAssertion(overrides) {
 function finishSignIn(credential) {
   return callFunction(null, 'finishPasskeySignIn', { credential });
 }
+
+enableCloudFunctions();
 
 beforeEach(async () => {
   user = await createUser();

@@ -10,6 +10,7 @@ import {
   updateFields,
 } from '../../support/auth/accountFixtures.js';
 import { callFunction } from '../../support/callFunction.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import { createProject, createUniquePhone, createUser } from '../../support/fixtures.js';
 
 let phone;
@@ -33,6 +34,8 @@ function setRequestTimes(requestCount, ageMs) {
     requestTimes: Array(requestCount).fill(Date.now() - ageMs),
   });
 }
+
+enableCloudFunctions();
 
 beforeEach(async () => {
   phone = createUniquePhone();

@@ -8,9 +8,12 @@ import { startJsonServer } from '../../../dev/server/httpServer.js';
 import { sendPhoneCode } from '../../../functions/src/auth/sendPhoneCode.js';
 import { buildCallableError, requestCode } from '../../support/auth/accountFixtures.js';
 import { callFunction } from '../../support/callFunction.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import { createUniquePhone } from '../../support/fixtures.js';
 
 jest.mock('firebase-functions/logger');
+
+enableCloudFunctions();
 
 describe('when the SMS gateway fails', () => {
   let phone;

@@ -5,6 +5,7 @@ import { Webhook } from 'standardwebhooks';
 import { SECRETS, getFunctionUrl } from '../../../dev/config.js';
 import { postErpRequest } from '../../../dev/server/fakeErpEvents.js';
 import { HOUR_MS } from '../../../domain/time.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import { buildErpEvent, postErpEvents, postOnSiteEvent } from '../../support/erp/erpClient.js';
 import { readLead, readMessageTypes } from '../../support/erp/erpFixtures.js';
 import { createStaffedProject } from '../../support/fixtures.js';
@@ -28,6 +29,8 @@ function postSignedBytes(body, sentDate = new Date()) {
   };
   return fetch(ENDPOINT_URL, { method: 'POST', headers, body });
 }
+
+enableCloudFunctions();
 
 describe('receiveErpEvents', () => {
   test('applies a signed event', async () => {

@@ -1,8 +1,11 @@
 import { updateFields } from '../../support/auth/accountFixtures.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import { createStaffedProject } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
 import { readRanking } from '../../support/ranking/rankingFixtures.js';
 import { waitUntil } from '../../support/waitUntil.js';
+
+enableCloudFunctions();
 
 test('counts a lead saved at 07:30 Beijing time for that Beijing day', async () => {
   const { prospector } = await createStaffedProject({ utcOffsetMinutes: 480 });

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { buildCallableError } from '../../support/auth/accountFixtures.js';
 import { callFunction } from '../../support/callFunction.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import {
   PROJECT_CENTER,
   createDirector,
@@ -19,6 +20,8 @@ North Mall,mall,${MALL_POINT.lat},${MALL_POINT.lng},wgs84
 const PLACES_UNAVAILABLE = buildCallableError('map:placesUnavailable');
 
 let project, manager, prospector, placeFilePath;
+
+enableCloudFunctions();
 
 beforeEach(async () => {
   ({ project, manager, prospector } = await createStaffedProject());

@@ -3,6 +3,7 @@ import { DAY_MS } from '../../../domain/time.js';
 import { readDocument } from '../../../functions/src/database.js';
 import { buildCallableError, updateFields } from '../../support/auth/accountFixtures.js';
 import { callFunction } from '../../support/callFunction.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import { createProject, createTeam, createUser } from '../../support/fixtures.js';
 
 let project;
@@ -15,6 +16,8 @@ function callCreateTeam(overrides) {
     ...overrides,
   });
 }
+
+enableCloudFunctions();
 
 beforeEach(async () => {
   project = await createProject();

@@ -8,6 +8,7 @@ import {
   updateFields,
 } from '../../support/auth/accountFixtures.js';
 import { callFunction } from '../../support/callFunction.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import {
   createDirector,
   createStaffedProject,
@@ -20,6 +21,8 @@ let team;
 let manager;
 let prospector;
 let newUser;
+
+enableCloudFunctions();
 
 beforeEach(async () => {
   ({ project, team, manager, prospector } = await createStaffedProject());

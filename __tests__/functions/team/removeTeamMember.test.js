@@ -1,6 +1,7 @@
 import { readDocument } from '../../../functions/src/database.js';
 import { buildCallableError, saveGrant } from '../../support/auth/accountFixtures.js';
 import { callFunction } from '../../support/callFunction.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import {
   NO_MEMBERSHIP,
   createDirector,
@@ -22,6 +23,8 @@ function leaveTeam(user) {
 function removeProspector(caller, leadRecipientId) {
   return callFunction(caller, 'removeTeamMember', { memberId: prospector.id, leadRecipientId });
 }
+
+enableCloudFunctions();
 
 beforeEach(async () => {
   ({ project, team, manager, prospector } = await createStaffedProject());

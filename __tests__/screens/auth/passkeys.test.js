@@ -5,6 +5,7 @@ import { getDatabase, readDocuments } from '../../../functions/src/database.js';
 import { signInWithCode } from '../../support/auth/accountSteps.js';
 import { updateFields } from '../../support/auth/accountFixtures.js';
 import { callFunction } from '../../support/callFunction.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import { createUser } from '../../support/fixtures.js';
 import { createTestDevice, renderApp } from '../../support/renderApp.js';
 import { createSoftwareAuthenticator } from '../../support/auth/softwareAuthenticator.js';
@@ -15,6 +16,8 @@ const OFFER_TITLE = 'Skip the code next time';
 let user;
 let authenticator;
 let device;
+
+enableCloudFunctions();
 
 beforeEach(async () => {
   user = await createUser();

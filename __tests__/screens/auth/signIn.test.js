@@ -4,6 +4,7 @@ import { formatPhone } from '../../../domain/phone.js';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time.js';
 import { enterSentCode, submitPhone } from '../../support/auth/accountSteps.js';
 import { fetchSentCode, requestCode, updateFields } from '../../support/auth/accountFixtures.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import {
   createSignInToken,
   createUniquePhone,
@@ -15,6 +16,8 @@ import { startProxy } from '../../support/startServices.js';
 import { fillField, pressButton } from '../../support/userSteps.js';
 
 let phone;
+
+enableCloudFunctions();
 
 beforeEach(() => {
   phone = createUniquePhone();

@@ -5,6 +5,7 @@ import { toPosition } from '../../../dev/device/map/projection.js';
 import { convertToDatum } from '../../../domain/mapDatum.js';
 import { applyOpacity } from '../../../src/theme/colorMath.js';
 import { LIGHT_THEME } from '../../../src/theme/themes.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import {
   PROJECT_CENTER,
   createDirector,
@@ -117,6 +118,8 @@ describe('opened on cached routes', () => {
 });
 
 describe('opened from Task detail', () => {
+  enableCloudFunctions();
+
   const TASK_POINT = moveNorth(PROJECT_CENTER, 8000);
   let task;
 

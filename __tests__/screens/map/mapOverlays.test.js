@@ -5,6 +5,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { getPeriodRange } from '../../../domain/period.js';
 import { DAY_MS } from '../../../domain/time.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import { createDirector, createStaffedProject } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
 import { openLiveMap, pressMarker } from '../../support/map/mapSteps.js';
@@ -21,6 +22,8 @@ North Mall,mall,${MALL_POINT.lat},${MALL_POINT.lng},wgs84
 let project;
 let manager;
 let prospector;
+
+enableCloudFunctions();
 
 beforeEach(async () => {
   ({ project, manager, prospector } = await createStaffedProject());

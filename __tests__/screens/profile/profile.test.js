@@ -4,6 +4,7 @@ import { readDocument } from '../../../functions/src/database.js';
 import { DARK_THEME } from '../../../src/theme/themes.js';
 import { openProfile } from '../../support/auth/accountSteps.js';
 import { signIn } from '../../support/buildServices.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import { createDirector, createStaffedProject, createUser } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
 import { addLead } from '../../support/queue/queueSteps.js';
@@ -34,6 +35,8 @@ async function chooseSetting(title, optionName) {
 }
 
 describe('Profile', () => {
+  enableCloudFunctions();
+
   test('shows the role, team and project', async () => {
     await renderProfile();
 
@@ -101,6 +104,8 @@ describe('Profile', () => {
 });
 
 describe('Leave team', () => {
+  enableCloudFunctions();
+
   async function leaveTeam() {
     await pressButton('Leave team');
     await pressButton('Leave');

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../../domain/time.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import { buildErpEvent, postErpEvents } from '../../support/erp/erpClient.js';
 import { createStaffedProject } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
@@ -19,6 +20,8 @@ function createVisitedLead(name, visitedAt = Date.now()) {
     visitedAt,
   });
 }
+
+enableCloudFunctions();
 
 beforeEach(async () => {
   ({ project, prospector } = await createStaffedProject());

@@ -6,6 +6,7 @@ import { openProfile, startScanner } from '../../support/auth/accountSteps.js';
 import { updateFields } from '../../support/auth/accountFixtures.js';
 import { signIn } from '../../support/buildServices.js';
 import { callFunction } from '../../support/callFunction.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import { createProject, createStaffedProject, createUser } from '../../support/fixtures.js';
 import { mockAndroidBack } from '../../support/mockAndroidBack.js';
 import { createTestDevice, renderApp } from '../../support/renderApp.js';
@@ -16,6 +17,8 @@ let team;
 let manager;
 let prospector;
 let inviteLink;
+
+enableCloudFunctions();
 
 beforeEach(async () => {
   ({ project, team, manager, prospector } = await createStaffedProject());

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '../../../domain/time.js';
 import { readDocument } from '../../../functions/src/database.js';
 import { openProfile } from '../../support/auth/accountSteps.js';
 import { callFunction } from '../../support/callFunction.js';
+import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import { createMember, createStaffedProject } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
 import { openLeadLink } from '../../support/lead/leadSteps.js';
@@ -18,6 +19,8 @@ import { waitUntil } from '../../support/waitUntil.js';
 let team;
 let manager;
 let prospector;
+
+enableCloudFunctions();
 
 beforeEach(async () => {
   ({ team, manager, prospector } = await createStaffedProject());

@@ -44,3 +44,6 @@ Object.assign(globalThis, globalThis.nodeGlobals);
 
 // A function's first invocation starts a new emulator process.
 configure({ asyncUtilTimeout: 30_000 });
+
+// React's development build captures a stack for every element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 15;

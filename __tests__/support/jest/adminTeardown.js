@@ -1,3 +1,0 @@
-import { closeAdminApps } from '../closeAdminApps.js';
-
-afterAll(closeAdminApps);

@@ -1,0 +1,8 @@
+// Gives each test file its own emulated Firebase project, with the rules and no functions.
+
+import { closeAdminApps } from '../closeAdminApps.js';
+import { createIsolatedProjectId } from '../isolatedProjectId.js';
+
+process.env.GCLOUD_PROJECT = createIsolatedProjectId();
+
+afterAll(closeAdminApps);
