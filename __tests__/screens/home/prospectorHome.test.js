@@ -5,6 +5,7 @@ import { readDocument } from '../../../functions/src/database.js';
 import { PROJECT_CENTER, createStaffedProject, saveDocument } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
 import { addLead, waitForEmptyQueue } from '../../support/queue/queueSteps.js';
+import { createCountedLead } from '../../support/ranking/rankingFixtures.js';
 import { createTestDevice, renderApp } from '../../support/renderApp.js';
 import { rewindClock, startShift, walkDistance } from '../../support/shift/shiftSteps.js';
 import { startProxy } from '../../support/startServices.js';
@@ -94,7 +95,7 @@ describe('Home', () => {
   });
 
   test('shows the rank in the team', async () => {
-    await createLead(prospector);
+    await createCountedLead(prospector);
 
     expect(await screen.findByLabelText('In team: #1')).toBeOnTheScreen();
   });

@@ -19,7 +19,7 @@ let device;
 let services;
 let oldestLead;
 
-// The long leads exist only in the cache, because each one on the server would run its triggers.
+// The long leads exist only in the cache, because saving 400 of them to the server is slow.
 async function cacheLeads(prospector) {
   const longLeads = range(400).map((index) =>
     buildTestLead(prospector, { notes: '三'.repeat(1900) + index }),
