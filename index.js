@@ -1,28 +1,44 @@
-// Phone entry: builds the real device adapters and services, and hands them to <App>.
+// Phone entry. The system can start the app for the background task alone, so only tracking and the
+// upload queue load here. The interface loads when it is first shown.
 
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { getReactNativePersistence } from 'firebase/auth';
-import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { lazy } from 'react';
 
-import App from './App.js';
 import { backendConfig } from './src/config/backendConfig.js';
-import { createDevice } from './src/device/createDevice.js';
-import { createServices } from './src/services/createServices.js';
+import { createCoreDevice } from './src/device/createCoreDevice.js';
+import { createCoreServices } from './src/services/createCoreServices.js';
 import { createAuthStorage } from './src/services/firebase/authStorage.js';
 
-const device = createDevice();
-const authPersistence = getReactNativePersistence(createAuthStorage(device.storage));
-const services = createServices({ device, backendConfig, authPersistence });
+// The splash screen stays until `device.splash.hide()`.
+preventAutoHideAsync();
 
-// The system can start the app for this task alone, without rendering anything.
-device.location.defineBackgroundTask(services.tracker.handleFixes);
+const coreDevice = createCoreDevice();
+const authPersistence = getReactNativePersistence(createAuthStorage(coreDevice.storage));
+const coreServices = createCoreServices({ device: coreDevice, backendConfig, authPersistence });
 
-function PhoneRoot() {
-  return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <App device={device} services={services} />
-    </SafeAreaProvider>
-  );
+coreDevice.location.defineBackgroundTask(coreServices.handleBackgroundFixes);
+
+async function loadPhoneRoot() {
+  // iOS also renders the root when it starts the app in the background.
+  await coreDevice.appState.waitUntilActive();
+  const { SafeAreaProvider, initialWindowMetrics } = await import('react-native-safe-area-context');
+  const { default: App } = await import('./App.js');
+  const { createDevice } = await import('./src/device/createDevice.js');
+  const { createServices } = await import('./src/services/createServices.js');
+
+  const device = createDevice(coreDevice);
+  const services = createServices({ device, coreServices });
+
+  function PhoneRoot() {
+    return (
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <App device={device} services={services} />
+      </SafeAreaProvider>
+    );
+  }
+  return { default: PhoneRoot };
 }
 
-registerRootComponent(PhoneRoot);
+registerRootComponent(lazy(loadPhoneRoot));

@@ -3,6 +3,7 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { AccessibilityInfo, Linking, Platform } from 'react-native';
 
 import { createFakeDevice } from '../../dev/device/createFakeDevice.js';
+import { createCoreDevice } from '../../src/device/createCoreDevice.js';
 import { createDevice } from '../../src/device/createDevice.js';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -30,14 +31,14 @@ function listMembers(device) {
 
 test('the fake offers every member of the real device', () => {
   expect(listMembers(createFakeDevice())).toEqual(
-    expect.arrayContaining(listMembers(createDevice())),
+    expect.arrayContaining(listMembers(createDevice(createCoreDevice()))),
   );
 });
 
 test("moves the screen reader's focus with an accessibility event", () => {
   const view = {};
 
-  createDevice().accessibility.moveFocus(view);
+  createDevice(createCoreDevice()).accessibility.moveFocus(view);
 
   expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(view, 'focus');
 });
@@ -48,7 +49,7 @@ test.each([
 ])('maps the native battery level %d to %s', async (nativeLevel, expectedLevel) => {
   getBatteryLevelAsync.mockResolvedValue(nativeLevel);
 
-  expect(await createDevice().battery.getLevel()).toBe(expectedLevel);
+  expect(await createDevice(createCoreDevice()).battery.getLevel()).toBe(expectedLevel);
 });
 
 test("opens location settings by intent on Android and the app's settings on iOS", async () => {
@@ -57,7 +58,7 @@ test("opens location settings by intent on Android and the app's settings on iOS
     ios: [Linking.openSettings, []],
   });
 
-  await createDevice().system.openLocationServicesSettings();
+  await createDevice(createCoreDevice()).system.openLocationServicesSettings();
 
   expect(openPage).toHaveBeenCalledWith(...expectedArguments);
 });

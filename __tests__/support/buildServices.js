@@ -2,6 +2,7 @@
 
 import { getEmulatorBackendConfig } from '../../dev/config.js';
 import { createFakeAuthPersistence } from '../../dev/device/fakeAuthPersistence.js';
+import { createCoreServices } from '../../src/services/createCoreServices.js';
 import { createServices } from '../../src/services/createServices.js';
 import { createAuthStorage } from '../../src/services/firebase/authStorage.js';
 import { createSignInToken, createUniqueId } from './fixtures.js';
@@ -12,9 +13,9 @@ import { waitUntil } from './waitUntil.js';
 const appNamesByDevice = new WeakMap();
 
 /** `portOverrides`, such as `{ firestore: proxy.port }`, route an emulator through a proxy. */
-export function buildServices(device, { portOverrides = {}, requestTimeoutMs } = {}) {
+export function buildCoreServices(device, { portOverrides = {}, requestTimeoutMs } = {}) {
   if (!appNamesByDevice.has(device)) appNamesByDevice.set(device, createUniqueId());
-  const services = createServices({
+  const coreServices = createCoreServices({
     device,
     backendConfig: {
       ...getEmulatorBackendConfig({ ...ports, ...portOverrides }),
@@ -24,8 +25,12 @@ export function buildServices(device, { portOverrides = {}, requestTimeoutMs } =
     appName: appNamesByDevice.get(device),
     requestTimeoutMs,
   });
-  device.location.defineBackgroundTask(services.tracker.handleFixes);
-  return services;
+  device.location.defineBackgroundTask(coreServices.handleBackgroundFixes);
+  return coreServices;
+}
+
+export function buildServices(device, options) {
+  return createServices({ device, coreServices: buildCoreServices(device, options) });
 }
 
 export async function signIn(services, user) {

@@ -42,6 +42,9 @@ export function createFakeAppState() {
   return {
     getIsActive: () => store.getState().isActive,
     subscribe: (listener) => subscribeToField(store, 'isActive', listener),
+    async waitUntilActive() {
+      if (!store.getState().isActive) await new Promise(store.subscribe);
+    },
 
     store,
     setIsActive: (isActive) => store.setState({ isActive }),

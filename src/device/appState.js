@@ -17,4 +17,14 @@ export const appState = {
     });
     return () => subscription.remove();
   },
+
+  async waitUntilActive() {
+    if (appState.getIsActive()) return;
+    await new Promise((resolve) => {
+      const unsubscribe = appState.subscribe(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
+  },
 };

@@ -48,20 +48,6 @@ async function getPermission() {
   };
 }
 
-// Android delivers a permission result before the activity resumes, and refuses to start the
-// location service until it has.
-async function waitUntilActive() {
-  if (appState.getIsActive()) {
-    return;
-  }
-  await new Promise((resolve) => {
-    const unsubscribe = appState.subscribe(() => {
-      unsubscribe();
-      resolve();
-    });
-  });
-}
-
 async function requestFix() {
   try {
     return toFix(await Location.getCurrentPositionAsync(FIX_OPTIONS));
@@ -78,15 +64,17 @@ export const location = {
 
   getPermission,
 
+  // Android delivers a permission result before the activity resumes, and refuses to start the
+  // location service until it has.
   async requestForegroundPermission() {
     await Location.requestForegroundPermissionsAsync();
-    await waitUntilActive();
+    await appState.waitUntilActive();
     return getPermission();
   },
 
   async requestBackgroundPermission() {
     await Location.requestBackgroundPermissionsAsync();
-    await waitUntilActive();
+    await appState.waitUntilActive();
     return getPermission();
   },
 

@@ -1,18 +1,14 @@
 // `isOnline` is the phone's own report. `isServerReachable` is false while listeners cannot reach
 // Firestore, which also happens on a network without a route to it.
 
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { createStore } from 'zustand/vanilla';
 
-export function createConnectionService({ network, fullFirestore }) {
+export function createConnectionService({ network }) {
   const store = createStore(() => ({ isOnline: true, isServerReachable: true }));
 
   function setIsOnline(isOnline) {
     if (isOnline === store.getState().isOnline) return;
     store.setState({ isOnline });
-    // Enabling the network reconnects at once; the SDK's own backoff would wait up to a minute.
-    if (isOnline) enableNetwork(fullFirestore);
-    else disableNetwork(fullFirestore);
   }
 
   return {

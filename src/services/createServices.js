@@ -1,8 +1,5 @@
-// Builds and connects every service. The entry point calls this outside React, because the
-// background location task can run when no screen exists.
+// Builds the services that the interface needs, on top of the core services.
 
-import { createI18n } from '../i18n/createI18n.js';
-import { createPreferencesStore } from '../store/preferencesStore.js';
 import { createAccountService } from './auth/account.service.js';
 import { createBrochureDownloadsService } from './brochure/brochureDownloads.service.js';
 import { createBrochureUploadsService } from './brochure/brochureUploads.service.js';
@@ -10,81 +7,53 @@ import { createCacheService } from './cache/cache.service.js';
 import { createLiveQueriesService } from './cache/liveQueries.service.js';
 import { createCallsService } from './reminder/calls.service.js';
 import { createCheckInsService } from './checkIn/checkIns.service.js';
-import { createConnectionService } from './connection.service.js';
 import { createCsvExportService } from './csvExport/csvExport.service.js';
-import { createFirebaseClients } from './firebase/clients.js';
-import { createDatabaseService } from './firebase/database.service.js';
 import { createFunctionsService } from './firebase/functions.service.js';
+import { createInterfaceClients } from './firebase/interfaceClients.js';
 import { createListenersService } from './firebase/listeners.service.js';
 import { createLeadMergeService } from './lead/leadMerge.service.js';
 import { createLeadsService } from './lead/leads.service.js';
 import { createLiveRoutesService } from './map/liveRoutes.service.js';
 import { createSeenStagesService } from './reminder/seenStages.service.js';
 import { createPasskeysService } from './auth/passkeys.service.js';
-import { createQueueHandlers } from './queue/handlers/createQueueHandlers.js';
-import { createQueueService } from './queue/queue.service.js';
 import { createRemindersService } from './reminder/reminders.service.js';
-import { createSessionService } from './session.service.js';
 import { createTasksService } from './task/tasks.service.js';
 import { createTeamsService } from './team/teams.service.js';
-import { createTrackerService } from './shift/tracker.service.js';
-import { createMinimumVersionService } from './update/minimumVersion.service.js';
 import { createLifecycle } from './lifecycle.js';
 
-function createCoreServices({ device, requestTimeoutMs, ...clientOptions }) {
-  const { network, storage } = device;
-  const clients = createFirebaseClients(clientOptions);
-  const database = createDatabaseService({ ...clients, requestTimeoutMs });
+function createSharedServices({ device, coreServices }) {
+  const clients = createInterfaceClients(coreServices);
   const listeners = createListenersService(clients);
-  const connection = createConnectionService({ ...clients, network });
-  const session = createSessionService({ ...clients, listeners, connection, storage });
-  const cache = createCacheService({ storage, session });
-  const minimumVersion = createMinimumVersionService({ device, database, listeners, connection });
-
-  const getQueueItems = () => queue.store.getState().items;
-  const handlers = createQueueHandlers({ database, device, session, getQueueItems });
-  const queue = createQueueService({ device, session, connection, minimumVersion, handlers });
-
+  const cache = createCacheService({ storage: device.storage, session: coreServices.session });
   return {
+    ...coreServices,
     device,
-    firebaseApp: clients.app,
-    database,
     listeners,
-    connection,
-    session,
     cache,
-    minimumVersion,
     functions: createFunctionsService(clients),
     liveQueries: createLiveQueriesService({ listeners, queryClient: cache.queryClient }),
-    queue,
-    preferences: createPreferencesStore(storage),
-    i18n: createI18n(),
   };
 }
 
-/** `options` are `device`, `backendConfig`, `authPersistence`, and optionally `appName` and `requestTimeoutMs`. */
-export function createServices(options) {
-  const core = createCoreServices(options);
-  const tracker = createTrackerService(core);
-  const leads = createLeadsService(core);
+export function createServices({ device, coreServices }) {
+  const shared = createSharedServices({ device, coreServices });
+  const leads = createLeadsService(shared);
   const services = {
-    ...core,
-    tracker,
+    ...shared,
     leads,
-    account: createAccountService({ ...core, tracker }),
-    brochureDownloads: createBrochureDownloadsService(core),
-    brochureUploads: createBrochureUploadsService(core),
-    calls: createCallsService(core),
-    checkIns: createCheckInsService({ ...core, tracker }),
-    csvExport: createCsvExportService(core),
-    leadMerge: createLeadMergeService({ ...core, leads }),
-    liveRoutes: createLiveRoutesService(core),
-    seenStages: createSeenStagesService(core),
-    passkeys: createPasskeysService(core),
-    reminders: createRemindersService(core),
-    tasks: createTasksService(core),
-    teams: createTeamsService({ ...core, tracker }),
+    account: createAccountService(shared),
+    brochureDownloads: createBrochureDownloadsService(shared),
+    brochureUploads: createBrochureUploadsService(shared),
+    calls: createCallsService(shared),
+    checkIns: createCheckInsService(shared),
+    csvExport: createCsvExportService(shared),
+    leadMerge: createLeadMergeService({ ...shared, leads }),
+    liveRoutes: createLiveRoutesService(shared),
+    seenStages: createSeenStagesService(shared),
+    passkeys: createPasskeysService(shared),
+    reminders: createRemindersService(shared),
+    tasks: createTasksService(shared),
+    teams: createTeamsService(shared),
   };
-  const { start, stop, handleBackgroundFixes } = createLifecycle(services);
-  return { ...services, start, stop, tracker: { ...tracker, handleFixes: handleBackgroundFixes } };
+  return { ...services, ...createLifecycle(services, coreServices) };
 }

@@ -1,88 +1,33 @@
-// Start-up order, the reactions of one service to another, and shutdown.
+// Start-up order, reactions and shutdown of the services that the interface adds to the core.
 
-import { deleteApp } from 'firebase/app';
-import pTimeout from 'p-timeout';
-
-import { resolveLanguage } from '../i18n/createI18n.js';
 import { createErrorLogger } from '../utils/errorLogger.js';
 import { createAccessCleanup } from './accessCleanup.js';
+import { startOnce } from './startOnce.js';
 
-// Android ends a background task invocation after 15 s.
-const BACKGROUND_FLUSH_TIMEOUT_MS = 10_000;
-
-export function createLifecycle(services) {
-  const { device, firebaseApp, cache, connection, i18n, preferences, queue, session, tracker } =
-    services;
-  const { brochureDownloads, calls, csvExport, liveQueries, liveRoutes, minimumVersion } = services;
+export function createLifecycle(services, coreServices) {
+  const { device, cache, connection, listeners, minimumVersion, session } = services;
+  const { brochureDownloads, calls, csvExport, liveQueries, liveRoutes } = services;
   const accessCleanup = createAccessCleanup(services);
-  let startup = null;
   let cleanups = [];
 
-  function applyLanguage() {
-    const language = resolveLanguage(
-      preferences.getState().language,
-      device.localization.getLanguageCode(),
-    );
-    if (language !== i18n.language) i18n.changeLanguage(language);
-  }
-
-  function handleAppStateChange(isActive) {
-    if (!isActive) return;
-    applyLanguage();
-    connection.refreshIsOnline();
-    queue.flush();
-  }
-
-  function handleConnectionChange({ isOnline }) {
-    if (isOnline) queue.flush();
-  }
-
-  function handleMinimumVersionChange({ isUpdateRequired }, previousState) {
-    if (previousState.isUpdateRequired && !isUpdateRequired) queue.flush();
-  }
-
-  async function restoreAndStart() {
-    await Promise.all([
-      preferences.persist.rehydrate(),
-      session.restore(),
-      minimumVersion.restore(),
-      connection.refreshIsOnline(),
-    ]);
-    applyLanguage();
-    await Promise.all([cache.restore(), queue.open(), brochureDownloads.restore()]);
-    await tracker.start();
+  const start = startOnce(async () => {
+    await coreServices.start();
+    await Promise.all([cache.restore(), brochureDownloads.restore()]);
     await accessCleanup.resumeCleanup();
     await csvExport.deleteExports().catch(createErrorLogger('Deleting exports'));
+    listeners.setIsOnline(connection.store.getState().isOnline);
     cleanups = [
-      preferences.subscribe(applyLanguage),
       session.store.subscribe(accessCleanup.handleSessionChange),
-      device.appState.subscribe(handleAppStateChange),
       device.appState.subscribe(calls.handleAppStateChange),
-      connection.store.subscribe(handleConnectionChange),
-      minimumVersion.store.subscribe(handleMinimumVersionChange),
+      connection.store.subscribe(({ isOnline }) => listeners.setIsOnline(isOnline)),
     ];
-    session.start();
-    minimumVersion.start();
-  }
-
-  /** Reads the phone's stored state; needs no network. Runs once, or again after a failure. */
-  function start() {
-    startup ??= restoreAndStart().catch((error) => {
-      startup = null;
-      throw error;
-    });
-    return startup;
-  }
+    session.start(listeners);
+    minimumVersion.start(listeners);
+  });
 
   return {
+    /** Reads the phone's stored state and starts the listeners; needs no network. */
     start,
-
-    async handleBackgroundFixes(fixes) {
-      await start();
-      await tracker.recordFixes(fixes);
-      // JavaScript is suspended when the task returns, so the upload is awaited here.
-      await pTimeout(queue.flush(), { milliseconds: BACKGROUND_FLUSH_TIMEOUT_MS, message: false });
-    },
 
     async stop() {
       for (const cleanup of cleanups) cleanup();
@@ -90,11 +35,8 @@ export function createLifecycle(services) {
       liveRoutes.stop();
       session.stop();
       minimumVersion.stop();
-      connection.stop();
-      await tracker.stop();
-      await queue.stop();
+      await coreServices.stop();
       cache.stop();
-      await deleteApp(firebaseApp);
     },
   };
 }

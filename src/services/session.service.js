@@ -15,7 +15,7 @@ import { createStoredValue } from './storedValue.js';
 
 const SIGNED_OUT_SESSION = { userId: null, profile: null, project: null };
 
-export function createSessionService({ auth, listeners, connection, storage }) {
+export function createSessionService({ auth, connection, storage }) {
   const store = createStore(() => ({ ...SIGNED_OUT_SESSION, error: null }));
   const storedSession = createStoredValue(storage, 'session');
   let stopAuthListener;
@@ -33,7 +33,7 @@ export function createSessionService({ auth, listeners, connection, storage }) {
   }
 
   // The profile is published together with its project, so screens never see one without the other.
-  function handleProfile(profile) {
+  function handleProfile(listeners, profile) {
     connection.setIsServerReachable(true);
     stopProjectListener?.();
     if (profile === null) {
@@ -56,7 +56,7 @@ export function createSessionService({ auth, listeners, connection, storage }) {
     stopProjectListener?.();
   }
 
-  function handleAuthUser(user) {
+  function handleAuthUser(listeners, user) {
     const userId = user?.uid ?? null;
     stopDocumentListeners();
     connection.setIsServerReachable(true);
@@ -65,7 +65,7 @@ export function createSessionService({ auth, listeners, connection, storage }) {
     stopProfileListener = listeners.listenToDocument(
       { collection: 'users', id: userId },
       {
-        onData: handleProfile,
+        onData: (profile) => handleProfile(listeners, profile),
         onError: setError,
         onDisconnect: () => connection.setIsServerReachable(false),
       },
@@ -79,8 +79,9 @@ export function createSessionService({ auth, listeners, connection, storage }) {
       store.setState((await storedSession.read()) ?? SIGNED_OUT_SESSION);
     },
 
-    start() {
-      stopAuthListener = onAuthStateChanged(auth, handleAuthUser);
+    /** Follows the server. A headless start does not call this, and uses the stored session. */
+    start(listeners) {
+      stopAuthListener = onAuthStateChanged(auth, (user) => handleAuthUser(listeners, user));
     },
 
     stop() {

@@ -45,7 +45,7 @@ test('appends uploaded points to the route segments', async () => {
   const { services, shift } = await startEmptyShift();
   const fixes = buildFixes(shift, 3);
 
-  for (const fix of fixes) await services.tracker.handleFixes([fix]);
+  for (const fix of fixes) await services.handleBackgroundFixes([fix]);
   await waitForEmptyQueue(services);
 
   const segments = await readShiftDocuments('routeSegments', shift);

@@ -1,5 +1,6 @@
 import { browserSessionPersistence } from 'firebase/auth';
 
+import { createCoreServices } from '../../../src/services/createCoreServices.js';
 import { createServices } from '../../../src/services/createServices.js';
 import { getEmulatorBackendConfig } from '../../config.js';
 import { ports } from '../ports.js';
@@ -9,12 +10,13 @@ import { createPreviewDevice } from './previewDevice.js';
 /** Returns the app's dependencies and the controls that the panel and the browser driver use. */
 export function createPhone() {
   const device = createPreviewDevice();
-  const services = createServices({
+  const coreServices = createCoreServices({
     device,
     backendConfig: getEmulatorBackendConfig(ports),
     authPersistence: browserSessionPersistence,
   });
-  device.location.defineBackgroundTask(services.tracker.handleFixes);
+  device.location.defineBackgroundTask(coreServices.handleBackgroundFixes);
+  const services = createServices({ device, coreServices });
 
   return {
     device,

@@ -48,9 +48,19 @@ function subscribeWithRetry(target, { onSnapshot, onError }) {
   };
 }
 
-/** Each method returns a function that stops its listener. */
+/** Each `listenTo` method returns a function that stops its listener. */
 export function createListenersService({ fullFirestore }) {
+  let wasOnline = true;
+
   return {
+    setIsOnline(isOnline) {
+      if (isOnline === wasOnline) return;
+      wasOnline = isOnline;
+      // Enabling the network reconnects at once; the SDK's own backoff would wait up to a minute.
+      if (isOnline) full.enableNetwork(fullFirestore);
+      else full.disableNetwork(fullFirestore);
+    },
+
     /** Calls `onData(document)`, with null for a missing one, and `onDisconnect()` while offline. */
     listenToDocument({ collection, id }, { onData, onError, onDisconnect }) {
       function onSnapshot(snapshot) {

@@ -16,7 +16,7 @@ const MAX_AGE_MS = 15 * MINUTE_MS;
 
 const logError = createErrorLogger('Updating the minimum version');
 
-export function createMinimumVersionService({ device, database, listeners, connection }) {
+export function createMinimumVersionService({ device, database, connection }) {
   const { clock, storage, system } = device;
   const store = createStore(() => ({ minimum: null, isUpdateRequired: false }));
   const storedMinimum = createStoredValue(storage, 'minimumVersion');
@@ -58,7 +58,7 @@ export function createMinimumVersionService({ device, database, listeners, conne
       if (confirmationCount === initialCount) confirmMinimum(minimum);
     },
 
-    start() {
+    start(listeners) {
       cleanups = [
         connection.store.subscribe(handleConnectionChange),
         listeners.listenToDocument(MINIMUM_VERSION_DOCUMENT, {

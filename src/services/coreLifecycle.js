@@ -1,0 +1,77 @@
+// Start-up order, reactions and shutdown of the core services.
+
+import { deleteApp } from 'firebase/app';
+import pTimeout from 'p-timeout';
+
+import { resolveLanguage } from '../i18n/createI18n.js';
+import { startOnce } from './startOnce.js';
+
+// Android ends a background task invocation after 15 s.
+const BACKGROUND_FLUSH_TIMEOUT_MS = 10_000;
+
+export function createCoreLifecycle(services) {
+  const { device, firebaseApp, connection, i18n, minimumVersion, preferences } = services;
+  const { queue, session, tracker } = services;
+  let cleanups = [];
+
+  function applyLanguage() {
+    const language = resolveLanguage(
+      preferences.getState().language,
+      device.localization.getLanguageCode(),
+    );
+    if (language !== i18n.language) i18n.changeLanguage(language);
+  }
+
+  function handleAppStateChange(isActive) {
+    if (!isActive) return;
+    applyLanguage();
+    connection.refreshIsOnline();
+    queue.flush();
+  }
+
+  function handleConnectionChange({ isOnline }) {
+    if (isOnline) queue.flush();
+  }
+
+  function handleMinimumVersionChange({ isUpdateRequired }, previousState) {
+    if (previousState.isUpdateRequired && !isUpdateRequired) queue.flush();
+  }
+
+  const start = startOnce(async () => {
+    await Promise.all([
+      preferences.persist.rehydrate(),
+      session.restore(),
+      minimumVersion.restore(),
+      connection.refreshIsOnline(),
+    ]);
+    applyLanguage();
+    await queue.open();
+    await tracker.start();
+    cleanups = [
+      preferences.subscribe(applyLanguage),
+      device.appState.subscribe(handleAppStateChange),
+      connection.store.subscribe(handleConnectionChange),
+      minimumVersion.store.subscribe(handleMinimumVersionChange),
+    ];
+  });
+
+  return {
+    /** Reads the phone's stored state; needs no network. */
+    start,
+
+    async handleBackgroundFixes(fixes) {
+      await start();
+      await tracker.recordFixes(fixes);
+      // JavaScript is suspended when the task returns, so the upload is awaited here.
+      await pTimeout(queue.flush(), { milliseconds: BACKGROUND_FLUSH_TIMEOUT_MS, message: false });
+    },
+
+    async stop() {
+      for (const cleanup of cleanups) cleanup();
+      connection.stop();
+      await tracker.stop();
+      await queue.stop();
+      await deleteApp(firebaseApp);
+    },
+  };
+}
