@@ -12,8 +12,14 @@ import { waitUntil } from './waitUntil.js';
 // Auth stores its session under the Firebase app's name, so a device keeps one across restarts.
 const appNamesByDevice = new WeakMap();
 
-/** `portOverrides`, such as `{ firestore: proxy.port }`, route an emulator through a proxy. */
-export function buildCoreServices(device, { portOverrides = {}, requestTimeoutMs } = {}) {
+/**
+ * `portOverrides`, such as `{ firestore: proxy.port }`, route an emulator through a proxy. The
+ * emulators cannot follow the fake clock, so it reports the server's time when `isTimeSimulated`.
+ */
+export function buildCoreServices(
+  device,
+  { isTimeSimulated = true, portOverrides = {}, requestTimeoutMs } = {},
+) {
   if (!appNamesByDevice.has(device)) appNamesByDevice.set(device, createUniqueId());
   const coreServices = createCoreServices({
     device,
@@ -23,6 +29,7 @@ export function buildCoreServices(device, { portOverrides = {}, requestTimeoutMs
     },
     authPersistence: createFakeAuthPersistence(createAuthStorage(device.storage)),
     appName: appNamesByDevice.get(device),
+    fetchServerTime: isTimeSimulated ? async () => device.clock.getRealTime() : undefined,
     requestTimeoutMs,
   });
   device.location.defineBackgroundTask(coreServices.handleBackgroundFixes);

@@ -10,16 +10,29 @@ function subscribeToField(store, fieldName, listener) {
   });
 }
 
-/** The clock keeps running: its controls change an offset from real time. */
+/**
+ * The clock keeps running. `advance`, `setNow` and `sleep` simulate the passage of time, which
+ * `getRealTime` reports in place of the server. `setSkew` makes only the phone's clock wrong.
+ */
 export function createFakeClock() {
-  const store = createStore(() => ({ offsetMs: 0 }));
+  const store = createStore(() => ({ offsetMs: 0, skewMs: 0, sleptMs: 0 }));
+  const getRealTime = () => Date.now() + store.getState().offsetMs;
   return {
-    now: () => Date.now() + store.getState().offsetMs,
+    now: () => getRealTime() + store.getState().skewMs,
+    getUptimeMs: () => getRealTime() - store.getState().sleptMs,
 
     store,
+    getRealTime,
     advance: (durationMs) =>
       store.setState(({ offsetMs }) => ({ offsetMs: offsetMs + durationMs })),
     setNow: (timestampMs) => store.setState({ offsetMs: timestampMs - Date.now() }),
+    /** Uptime stops meanwhile, as on a phone. */
+    sleep: (durationMs) =>
+      store.setState(({ offsetMs, sleptMs }) => ({
+        offsetMs: offsetMs + durationMs,
+        sleptMs: sleptMs + durationMs,
+      })),
+    setSkew: (skewMs) => store.setState({ skewMs }),
   };
 }
 

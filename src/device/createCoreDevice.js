@@ -27,7 +27,7 @@ export function createCoreDevice() {
   return {
     appState,
     battery,
-    clock: { now: () => Date.now() },
+    clock: { now: () => Date.now(), getUptimeMs: () => performance.now() },
     files,
     localization: { getLanguageCode: () => getLocales()[0].languageCode },
     location,

@@ -11,7 +11,7 @@ const BACKGROUND_FLUSH_TIMEOUT_MS = 10_000;
 
 export function createCoreLifecycle(services) {
   const { device, firebaseApp, connection, i18n, minimumVersion, preferences } = services;
-  const { queue, session, tracker } = services;
+  const { clock, queue, session, tracker } = services;
   let cleanups = [];
 
   function applyLanguage() {
@@ -40,6 +40,7 @@ export function createCoreLifecycle(services) {
   const start = startOnce(async () => {
     await Promise.all([
       preferences.persist.rehydrate(),
+      clock.restore(),
       session.restore(),
       minimumVersion.restore(),
       connection.refreshIsOnline(),

@@ -3,6 +3,7 @@
 
 import { createI18n } from '../i18n/createI18n.js';
 import { createPreferencesStore } from '../store/preferencesStore.js';
+import { createClockService } from './clock/clock.service.js';
 import { createConnectionService } from './connection.service.js';
 import { createCoreLifecycle } from './coreLifecycle.js';
 import { createFirebaseClients } from './firebase/clients.js';
@@ -13,24 +14,41 @@ import { createSessionService } from './session.service.js';
 import { createTrackerService } from './shift/tracker.service.js';
 import { createMinimumVersionService } from './update/minimumVersion.service.js';
 
-/** `clientOptions` are `backendConfig`, `authPersistence`, and optionally `appName`. */
-export function createCoreServices({ device, requestTimeoutMs, ...clientOptions }) {
+/**
+ * `clientOptions` are `backendConfig`, `authPersistence`, and optionally `appName`.
+ * `fetchServerTime` replaces the session's as the clock's source.
+ */
+export function createCoreServices({
+  device,
+  fetchServerTime,
+  requestTimeoutMs,
+  ...clientOptions
+}) {
   const { network, storage } = device;
   const clients = createFirebaseClients(clientOptions);
   const database = createDatabaseService({ ...clients, requestTimeoutMs });
   const connection = createConnectionService({ network });
   const session = createSessionService({ ...clients, connection, storage });
-  const minimumVersion = createMinimumVersionService({ device, database, connection });
+  const clock = createClockService({ device, connection, session, fetchServerTime });
+  const minimumVersion = createMinimumVersionService({ clock, device, database, connection });
   const i18n = createI18n();
 
   const getQueueItems = () => queue.store.getState().items;
-  const handlers = createQueueHandlers({ database, device, session, getQueueItems });
-  const queue = createQueueService({ device, session, connection, minimumVersion, handlers });
+  const handlers = createQueueHandlers({ clock, database, device, session, getQueueItems });
+  const queue = createQueueService({
+    clock,
+    device,
+    session,
+    connection,
+    minimumVersion,
+    handlers,
+  });
 
   const services = {
     device,
     backendConfig: clientOptions.backendConfig,
     firebaseApp: clients.app,
+    clock,
     database,
     connection,
     session,
@@ -38,7 +56,7 @@ export function createCoreServices({ device, requestTimeoutMs, ...clientOptions 
     queue,
     preferences: createPreferencesStore(storage),
     i18n,
-    tracker: createTrackerService({ device, database, queue, session, i18n }),
+    tracker: createTrackerService({ clock, device, database, queue, session, i18n }),
   };
   return { ...services, ...createCoreLifecycle(services) };
 }

@@ -9,7 +9,7 @@ let calls;
 
 beforeEach(async () => {
   device = createFakeDeviceCore();
-  calls = createCallsService({ device });
+  calls = createCallsService({ clock: device.clock, device });
   await calls.callLead(LEAD);
 });
 

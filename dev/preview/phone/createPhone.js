@@ -13,6 +13,7 @@ export function createPhone() {
   const coreServices = createCoreServices({
     device,
     backendConfig: getEmulatorBackendConfig(ports),
+    fetchServerTime: async () => device.clock.getRealTime(),
     authPersistence: browserSessionPersistence,
   });
   device.location.defineBackgroundTask(coreServices.handleBackgroundFixes);

@@ -4,7 +4,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 
 import { getPeriodKeys, getPeriodRange } from '../../../domain/period.js';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time.js';
-import { useDevice } from '../../context/DeviceContext.js';
+import { useServices } from '../../context/ServicesContext.js';
 import { useSession } from '../../context/SessionContext.js';
 
 const tickListeners = new Set();
@@ -25,7 +25,7 @@ function subscribeToTicks(listener) {
 
 /** Returns `selectValue(now)`, which must be a primitive. It is evaluated every second. */
 export function useClockValue(selectValue) {
-  const { clock } = useDevice();
+  const { clock } = useServices();
   return useSyncExternalStore(subscribeToTicks, () => selectValue(clock.now()));
 }
 

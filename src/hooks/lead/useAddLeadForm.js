@@ -15,8 +15,8 @@ import { useDuplicateCheck } from './useDuplicateCheck.js';
  * the values to `duplicateCheck.existingLead` instead. Either one sets `savedLeadId`.
  */
 export function useAddLeadForm({ sourceTask, sourcePoint }) {
-  const { database, leadMerge, leads } = useServices();
-  const { clock, haptics } = useDevice();
+  const { clock, database, leadMerge, leads } = useServices();
+  const { haptics } = useDevice();
   const { userId } = useSession();
   const [leadId] = useState(database.createId);
   const [savedLeadId, setSavedLeadId] = useState(null);

@@ -15,8 +15,8 @@ import { useToday } from '../app/useClock.js';
 
 /** Returns the form's `control` and `isDirty`, and the `save` action, which ends with `onSaved()`. */
 export function useFollowUpForm({ lead, initialMethod, onSaved }) {
-  const { database, leads } = useServices();
-  const { clock, haptics } = useDevice();
+  const { clock, database, leads } = useServices();
+  const { haptics } = useDevice();
   const { userId } = useSession();
   const today = useToday();
   const [id] = useState(database.createId);

@@ -2,7 +2,7 @@ import { unionBy } from 'es-toolkit/array/unionBy';
 import { useState } from 'react';
 
 import { selectCurrentTask } from '../../../domain/task/task.js';
-import { useDevice } from '../../context/DeviceContext.js';
+import { useServices } from '../../context/ServicesContext.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useCurrentTasks } from '../task/useCurrentTasks.js';
 import { useTodayTasks } from '../task/useTodayTasks.js';
@@ -13,7 +13,7 @@ import { useTodayTasks } from '../task/useTodayTasks.js';
  */
 export function useSourceTask(initialTaskId, point) {
   const { profile } = useSession();
-  const [openedAt] = useState(useDevice().clock.now);
+  const [openedAt] = useState(useServices().clock.now);
   const [selectedTaskId, selectTask] = useState(initialTaskId);
   const { tasks: todayTasks } = useTodayTasks();
   const { assignedTasks } = useCurrentTasks();

@@ -7,7 +7,6 @@ import { getPeriodKeys } from '../../../domain/period.js';
 import { buildRoute } from '../../../domain/shift/route.js';
 import { decodeRouteSegment } from '../../../domain/shift/routeSegment.js';
 import { getScope } from '../../../domain/scope.js';
-import { useDevice } from '../../context/DeviceContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useSession } from '../../context/SessionContext.js';
 import { buildDaySegmentsQuery } from '../../services/queries/dayRoute.query.js';
@@ -24,8 +23,7 @@ function toQueuedPoint({ payload }) {
  * this phone recorded is included with or without a connection; the status is the server query's.
  */
 export function useDayRoute({ userId, dayStartAt, shiftId = null, isPaused = false }) {
-  const { clock } = useDevice();
-  const { queue, tracker } = useServices();
+  const { clock, queue, tracker } = useServices();
   const { profile, project } = useSession();
   const dayKey = getPeriodKeys(dayStartAt, project.utcOffsetMinutes).day;
   const isSelected = (record) => record.userId === userId && record.dayKey === dayKey;

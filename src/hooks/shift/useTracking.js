@@ -21,7 +21,7 @@ export function useActiveShift() {
 /** Returns `selectValue(trackingState, now)`, which must be a primitive. */
 export function useTrackingValue(selectValue) {
   const { store } = useServices().tracker;
-  const { clock } = useDevice();
+  const { clock } = useServices();
   // Renders as soon as the state changes the value, without waiting for the clock's next tick.
   useStore(store, (state) => selectValue(state, clock.now()));
   return useClockValue((now) => selectValue(store.getState(), now));

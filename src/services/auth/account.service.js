@@ -8,7 +8,7 @@ import { endShiftAndFlush } from '../shift/endShiftAndFlush.js';
 
 const SIGN_OUT_FLUSH_TIMEOUT_MS = 8 * SECOND_MS;
 
-export function createAccountService({ device, database, functions, queue, session, tracker }) {
+export function createAccountService({ clock, database, functions, queue, session, tracker }) {
   // `verifiedPhone` is the last number whose code was entered since the app started.
   const store = createStore(() => ({ verifiedPhone: null }));
 
@@ -19,10 +19,10 @@ export function createAccountService({ device, database, functions, queue, sessi
     async requestPhoneCode(phone) {
       try {
         await functions.call('requestPhoneCode', { phone });
-        return { resendAt: device.clock.now() + PHONE_CODE_RESEND_INTERVAL_MS, isNewCode: true };
+        return { resendAt: clock.now() + PHONE_CODE_RESEND_INTERVAL_MS, isNewCode: true };
       } catch (error) {
         if (error.reason !== 'auth:codeTooSoon') throw error;
-        const resendAt = device.clock.now() + error.details.retryAfterSeconds * SECOND_MS;
+        const resendAt = clock.now() + error.details.retryAfterSeconds * SECOND_MS;
         return { resendAt, isNewCode: false };
       }
     },

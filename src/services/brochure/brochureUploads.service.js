@@ -16,8 +16,8 @@ import {
 import { createBrochureChunks } from './brochureChunks.js';
 
 /** The store's `upload` is null, or the `{ id, title, progress, error }` of a running or failed one. */
-export function createBrochureUploadsService({ database, device, session }) {
-  const { clock, crypto, files } = device;
+export function createBrochureUploadsService({ clock, database, device, session }) {
+  const { crypto, files } = device;
   const { uploadChunks, deleteChunks } = createBrochureChunks({ database, device });
   const store = createStore(() => ({ upload: null }));
   const cleanupMutex = new Mutex();

@@ -15,8 +15,8 @@ function assertNoProblem(problem, details) {
   }
 }
 
-export function createCheckInsService({ device, database, queue, session, tracker }) {
-  const { clock, files, location } = device;
+export function createCheckInsService({ clock, device, database, queue, session, tracker }) {
+  const { files, location } = device;
 
   /** Location is read only on shift. */
   async function findLocationProblem() {

@@ -15,6 +15,7 @@ const PAGE_SIZE = 500;
 const DIRECTORY_NAME = 'exports';
 
 export function createCsvExportService({
+  clock,
   database,
   device,
   i18n,
@@ -22,7 +23,7 @@ export function createCsvExportService({
   session,
   pageSize = PAGE_SIZE,
 }) {
-  const { clock, files, sharing } = device;
+  const { files, sharing } = device;
   let controller = null;
 
   function cancel() {

@@ -11,14 +11,7 @@ import { listenToLeadPages } from './leadPages.js';
 
 const PHONE_LOOKUP_OPTIONS = { timeoutMs: 8000 };
 
-export function createLeadsService({
-  device: { clock },
-  cache,
-  database,
-  listeners,
-  queue,
-  session,
-}) {
+export function createLeadsService({ clock, cache, database, listeners, queue, session }) {
   function getProfile() {
     return session.store.getState().profile;
   }

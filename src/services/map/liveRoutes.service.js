@@ -5,8 +5,15 @@ import { hashKey } from '@tanstack/react-query';
 
 import { createRouteFeed } from './routeFeed.js';
 
-export function createLiveRoutesService({ connection, database, device, listeners, session }) {
-  const { appState, clock } = device;
+export function createLiveRoutesService({
+  clock,
+  connection,
+  database,
+  device,
+  listeners,
+  session,
+}) {
+  const { appState } = device;
   const entriesByHash = new Map();
 
   function getEntry(scope) {

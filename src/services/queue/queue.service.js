@@ -30,8 +30,15 @@ function getFailure(error) {
   return error.reason === 'common:storageFailed' ? 'storage' : 'unreachable';
 }
 
-export function createQueueService({ device, session, connection, minimumVersion, handlers }) {
-  const { clock, storage } = device;
+export function createQueueService({
+  clock,
+  device,
+  session,
+  connection,
+  minimumVersion,
+  handlers,
+}) {
+  const { storage } = device;
   const { appVersion } = device.system;
   const store = createStore(() => EMPTY_STATE);
   const flushMutex = new Mutex();

@@ -9,7 +9,7 @@ const DIAL_TIMEOUT_MS = 30 * SECOND_MS;
 const IDLE_STATE = { status: 'idle', lead: null, dialedAt: null };
 
 /** The store's `status` is 'idle', 'dialing', 'failed', 'calling' or 'returned'. */
-export function createCallsService({ device: { clock, linking } }) {
+export function createCallsService({ clock, device: { linking } }) {
   const store = createStore(() => IDLE_STATE);
 
   return {

@@ -13,7 +13,7 @@ import { createErrorLogger } from '../../utils/errorLogger.js';
 
 const getId = ({ id }) => id;
 
-export function createRemindersService({ device: { clock, notifications }, i18n, session }) {
+export function createRemindersService({ clock, device: { notifications }, i18n, session }) {
   const store = createStore(() => ({ permissionStatus: null }));
   const mutex = new Mutex();
 

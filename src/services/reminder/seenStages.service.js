@@ -9,7 +9,7 @@ import { createErrorLogger } from '../../utils/errorLogger.js';
 import { createStoredValue } from '../storedValue.js';
 
 /** The store maps a user ID to that user's seen stages. No method rejects. */
-export function createSeenStagesService({ device: { clock, storage } }) {
+export function createSeenStagesService({ clock, device: { storage } }) {
   const store = createStore(() => ({}));
   const mutex = new Mutex();
 

@@ -22,7 +22,7 @@ export const NO_RECORDING = {
 
 const logStorageError = createErrorLogger('Storing the shift');
 
-export function createShiftRecorder({ device, queue, store, localRoute }) {
+export function createShiftRecorder({ clock, device, queue, store, localRoute }) {
   const storedRecording = createStoredValue(device.storage, 'shiftRecording');
 
   /** Applies `changes` only once they are stored. */
@@ -99,10 +99,7 @@ export function createShiftRecorder({ device, queue, store, localRoute }) {
     /** Returns the ended shift. */
     async recordEnd() {
       const { shift, lastPoint } = store.getState();
-      const endedAt = getShiftEndAt(
-        shift,
-        Math.max(device.clock.now(), lastPoint?.recordedAt ?? 0),
-      );
+      const endedAt = getShiftEndAt(shift, Math.max(clock.now(), lastPoint?.recordedAt ?? 0));
       const draft = {
         type: 'shiftEnd',
         documentId: `${shift.id}_end`,

@@ -30,11 +30,11 @@ const NOT_TRACKING = { mode: null, problem: null, lastFix: null, resumedAt: null
 
 const logTrackingError = createErrorLogger('Tracking');
 
-export function createTrackerService({ device, database, queue, session, i18n }) {
-  const { appState, clock, location } = device;
+export function createTrackerService({ clock, device, database, queue, session, i18n }) {
+  const { appState, location } = device;
   const store = createStore(() => ({ ...NO_RECORDING, ...NOT_TRACKING }));
   const localRoute = createLocalRoute(device.storage);
-  const recorder = createShiftRecorder({ device, queue, store, localRoute });
+  const recorder = createShiftRecorder({ clock, device, queue, store, localRoute });
   const remoteEnd = createRemoteEndDetector({ queue, session });
   const onFix = (fix) => recordFixes([fix]).catch(logTrackingError);
   const updates = createLocationUpdates({ device, i18n, onFix });

@@ -15,7 +15,7 @@ function assertTaskOpen({ id, status }) {
   if (status !== 'open') throw new AppError('task:closed', `Task ${id} has status ${status}`);
 }
 
-export function createTasksService({ device: { clock }, database, queue, session }) {
+export function createTasksService({ clock, database, queue, session }) {
   function getCreationFields(id) {
     return { id, creator: session.store.getState().profile, createdAt: clock.now() };
   }

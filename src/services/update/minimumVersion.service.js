@@ -16,8 +16,8 @@ const MAX_AGE_MS = 15 * MINUTE_MS;
 
 const logError = createErrorLogger('Updating the minimum version');
 
-export function createMinimumVersionService({ device, database, connection }) {
-  const { clock, storage, system } = device;
+export function createMinimumVersionService({ clock, device, database, connection }) {
+  const { storage, system } = device;
   const store = createStore(() => ({ minimum: null, isUpdateRequired: false }));
   const storedMinimum = createStoredValue(storage, 'minimumVersion');
   let confirmedAt = -Infinity;

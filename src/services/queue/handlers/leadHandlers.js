@@ -25,7 +25,7 @@ function getChangeTime(lead, { savedAt, originalSavedAt }) {
   return clamp(lead.updatedAt, savedAt, originalSavedAt);
 }
 
-function createLeadHandler({ database, device: { clock }, session }) {
+function createLeadHandler({ database, clock, session }) {
   function commitLead(lead, createdAt) {
     const { id: leadId, projectId } = lead;
     const times = { createdAt, fieldStatusAt: createdAt, updatedAt: createdAt };
@@ -51,7 +51,7 @@ function createLeadHandler({ database, device: { clock }, session }) {
   };
 }
 
-function createLeadChangeHandler({ database, device: { clock }, session }) {
+function createLeadChangeHandler({ database, clock, session }) {
   function commitChange({ parentId: leadId, payload: change, isSuperseded }, savedAt) {
     return database.runTransaction('leads', leadId, (writer, lead) => {
       assertLeadExists(lead, leadId);
@@ -95,7 +95,7 @@ function createLeadChangeHandler({ database, device: { clock }, session }) {
   };
 }
 
-function createFollowUpHandler({ database, device: { clock }, session }) {
+function createFollowUpHandler({ database, clock, session }) {
   function commitFollowUp(payload, savedAt) {
     return database.runTransaction('leads', payload.leadId, (writer, lead) => {
       assertLeadExists(lead, payload.leadId);

@@ -4,7 +4,7 @@ import { explainClockSkew, uploadWithCorrectedTime } from './clockSkew.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
 import { getUploadTeamId } from './uploadTeam.js';
 
-export function createMajorAccountHandler({ database, device: { clock }, session }) {
+export function createMajorAccountHandler({ database, clock, session }) {
   function commitMajorAccount({ task, majorAccount }, createdAt) {
     const teamId = getUploadTeamId(session, task);
     return database.commitBatch((writer) => {

@@ -1,0 +1,146 @@
+// The time of every record, fix and screen: the phone's time plus a stored offset to the server's.
+//
+// A `revision` numbers a span in which the clock ran without a break. It ends with a measurement, a
+// restart, sleep or a jump. An error that a measurement finds therefore holds for that whole
+// revision, and is kept in `corrections`, with which the upload queue corrects its items.
+
+import pTimeout from 'p-timeout';
+import { createStore } from 'zustand/vanilla';
+
+import {
+  CLOCK_TOLERANCE_MS,
+  calculateClockErrorMs,
+  findClockStep,
+} from '../../../domain/clock/clockStep.js';
+import { SECOND_MS } from '../../../domain/time.js';
+import { createErrorLogger } from '../../utils/errorLogger.js';
+import { createStoredValue } from '../storedValue.js';
+
+// Revision 0 lasts until the first measurement. `serverAt` is the last time that the server sent.
+const INITIAL_STATE = { offsetMs: 0, serverAt: null, revision: 0, corrections: [] };
+// Another user's queue on this phone is corrected only when they sign in again.
+const MAX_CORRECTION_COUNT = 20;
+const MEASUREMENT_TIMEOUT_MS = 30 * SECOND_MS;
+const MAX_FIX_DELAY_MS = 10 * SECOND_MS;
+
+const logStorageError = createErrorLogger('Storing the clock offset');
+
+export function createClockService({
+  device,
+  connection,
+  session,
+  fetchServerTime = session.fetchServerTime,
+}) {
+  const store = createStore(() => INITIAL_STATE);
+  const storedState = createStoredValue(device.storage, 'clock');
+  let lastReading = readPhoneClock();
+  let isVerified = false;
+  let measurement = null;
+
+  function readPhoneClock() {
+    return { phoneAt: device.clock.now(), uptimeMs: device.clock.getUptimeMs() };
+  }
+
+  function saveState(changes) {
+    store.setState(changes);
+    storedState.write(store.getState()).catch(logStorageError);
+  }
+
+  function startUnverifiedRevision(offsetChangeMs) {
+    const { offsetMs, serverAt, revision } = store.getState();
+    isVerified = false;
+    saveState({
+      offsetMs: offsetMs + offsetChangeMs,
+      revision: serverAt === null ? revision : revision + 1,
+    });
+  }
+
+  function now() {
+    const reading = readPhoneClock();
+    const step = findClockStep(lastReading, reading);
+    lastReading = reading;
+    if (step !== null) {
+      startUnverifiedRevision(-step.jumpMs);
+      renewOffset();
+    }
+    return reading.phoneAt + store.getState().offsetMs;
+  }
+
+  async function measureOffset() {
+    const requestedAt = now();
+    const serverAt = await pTimeout(fetchServerTime(), { milliseconds: MEASUREMENT_TIMEOUT_MS });
+    const errorMs = calculateClockErrorMs({ requestedAt, receivedAt: now(), serverAt });
+    const { offsetMs, revision, corrections } = store.getState();
+    isVerified = true;
+    saveState({
+      offsetMs: offsetMs + errorMs,
+      serverAt,
+      revision: revision + 1,
+      corrections:
+        Math.abs(errorMs) > CLOCK_TOLERANCE_MS
+          ? [...corrections, { revision, errorMs }].slice(-MAX_CORRECTION_COUNT)
+          : corrections,
+    });
+  }
+
+  function joinMeasurement() {
+    // Deferred, because `measureOffset` reads the clock, which can call this function.
+    measurement ??= Promise.resolve()
+      .then(measureOffset)
+      .finally(() => {
+        measurement = null;
+      });
+    return measurement;
+  }
+
+  /** Measures the offset when the server can be asked. After a failure `verify` tries again. */
+  async function renewOffset() {
+    if (!connection.store.getState().isOnline || session.store.getState().userId === null) return;
+    await Promise.allSettled([joinMeasurement()]);
+  }
+
+  return {
+    store,
+    now,
+    renewOffset,
+
+    /** A clock that was set back while the app was closed resumes at the last server time. */
+    async restore() {
+      const state = await storedState.read();
+      if (state === null) return;
+      store.setState(state);
+      lastReading = readPhoneClock();
+      const restoredAt = lastReading.phoneAt + state.offsetMs;
+      startUnverifiedRevision(Math.max(0, (state.serverAt ?? 0) - restoredAt));
+    },
+
+    /** Measures the offset unless the clock has run unbroken since. Throws a network failure. */
+    async verify() {
+      now();
+      if (!isVerified) await joinMeasurement();
+    },
+
+    /** Resolves when the measurement in progress, if any, has settled, or after `timeoutMs`. */
+    async waitForMeasurement(timeoutMs) {
+      now();
+      if (measurement === null) return;
+      await pTimeout(Promise.allSettled([measurement]), {
+        milliseconds: timeoutMs,
+        message: false,
+      });
+    },
+
+    /** Returns the reading that the phone's clock will have at `time`. */
+    toPhoneTime: (time) => time - store.getState().offsetMs,
+
+    /** Returns `fix` with `recordedAt` on this clock. */
+    convertFix(fix) {
+      const currentAt = now();
+      const convertedAt = fix.recordedAt + store.getState().offsetMs;
+      // Some Android providers date a fix by the satellites, whose time needs no offset.
+      const maxDelayMs = Math.min(MAX_FIX_DELAY_MS, Math.abs(currentAt - convertedAt));
+      const isSatelliteTime = Math.abs(currentAt - fix.recordedAt) < maxDelayMs;
+      return isSatelliteTime ? fix : { ...fix, recordedAt: convertedAt };
+    },
+  };
+}
