@@ -354,7 +354,7 @@ service cloud.firestore {
       function isValidShiftStart(shift) {
         return hasExactFields(shift, [
             'projectId', 'teamId', 'userId', 'userName', 'dayKey', 'startedAt', 'endedAt',
-            'expiresAt', 'status'
+            'expiresAt', 'status', 'uploadedAt'
           ])
           && isCaller(shift.userId)
           && isInTeam(shift)
@@ -362,6 +362,7 @@ service cloud.firestore {
           && shift.status == 'active'
           && shift.endedAt == null
           && isTrackingTime(shift.startedAt)
+          && shift.uploadedAt == request.time
           && matchesProjectDay(shift)
           && shift.startedAt <= shift.expiresAt;
       }
@@ -487,7 +488,7 @@ service cloud.firestore {
             'searchTokens', 'fieldStatus', 'fieldStatusAt', 'lostAt', 'nextFollowUpAt',
             'lastFollowUpAt', 'lastFollowUpNote', 'deleted', 'teamId', 'ownerId', 'ownerName',
             'erpCustomerId', 'erpStatus', 'erpStatusAt', 'visitedAt', 'subscribedAt', 'signedAt',
-            'erpPushError', 'status', 'updatedAt'
+            'erpPushError', 'status', 'updatedAt', 'uploadedAt'
           ])
           && isCaller(lead.ownerId)
           && isCaller(lead.createdBy)
@@ -496,6 +497,7 @@ service cloud.firestore {
           && isText(lead.createdByName, 1, 40)
           && lead.phone.matches('1[0-9]{10}')
           && isRecordTime(lead.createdAt)
+          && lead.uploadedAt == request.time
           && hasValidDetails(lead)
           && hasValidSource(lead)
           && hasInitialState(lead);
@@ -579,7 +581,7 @@ service cloud.firestore {
         let lead = getDataAfter('leads', followUp.leadId);
         return hasExactFields(followUp, [
             'projectId', 'leadId', 'authorId', 'authorName', 'origin', 'method', 'status', 'note',
-            'nextAt', 'createdAt'
+            'nextAt', 'createdAt', 'uploadedAt'
           ])
           && isOwner(followUp, 'authorId')
           && lead.projectId == followUp.projectId
@@ -590,7 +592,8 @@ service cloud.firestore {
           && followUp.status == null
           && isText(followUp.note, 0, 2000)
           && (followUp.nextAt == null || followUp.nextAt is timestamp)
-          && isRecordTime(followUp.createdAt);
+          && isRecordTime(followUp.createdAt)
+          && followUp.uploadedAt == request.time;
       }
 
       allow get: if isMissingForMember() || isInProject(resource.data.projectId);

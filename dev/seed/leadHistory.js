@@ -18,6 +18,7 @@ function buildOwnerFollowUp(lead, fields) {
     authorName: lead.ownerName,
     origin: 'field',
     status: null,
+    uploadedAt: fields.createdAt,
   };
 }
 

@@ -52,5 +52,6 @@ export function buildOnSiteFollowUp(lead, event) {
     note: followUp?.note ?? '',
     nextAt: followUp?.nextAt ?? null,
     createdAt: event.updatedAt,
+    uploadedAt: null,
   };
 }

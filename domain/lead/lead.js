@@ -42,6 +42,7 @@ export function buildLead({ id, owner, phone, sourceTask, sourcePoint, createdAt
     deleted: false,
     createdAt,
     updatedAt: createdAt,
+    uploadedAt: null,
   };
 }
 

@@ -16,6 +16,7 @@ export function buildShift({ id, user, startedAt, utcOffsetMinutes }) {
     endedAt: null,
     expiresAt: getPeriodRange('day', startedAt, utcOffsetMinutes).endAt - MINUTE_MS,
     status: 'active',
+    uploadedAt: null,
   };
 }
 

@@ -1,4 +1,6 @@
 // The steps of `npm run admin -- migrate`, in the order in which they run. Each is a file in
 // ./steps/; migrateDocument.js describes a step.
 
-export const MIGRATION_STEPS = [];
+import { addUploadedAtSteps } from './steps/addUploadedAt.js';
+
+export const MIGRATION_STEPS = [...addUploadedAtSteps];

@@ -86,6 +86,7 @@ describe('buildOnSiteFollowUp', () => {
       authorId: null,
       authorName: null,
       origin: 'onsite',
+      uploadedAt: null,
       method: null,
       status: 'signed',
       note: '',

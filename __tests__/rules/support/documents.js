@@ -107,7 +107,7 @@ export function buildTestShift({
   ...overrides
 } = {}) {
   const shift = buildShift({ id: randomUUID(), user: OWNER, startedAt, utcOffsetMinutes });
-  return { ...shift, ...overrides };
+  return { ...shift, uploadedAt: serverTimestamp(), ...overrides };
 }
 
 /** Returns a point as the tracker records it, the input of `domain/shift/routeSegment.js`. */
@@ -144,7 +144,7 @@ export function buildTestLead({ createdAt = Date.now(), ...overrides } = {}) {
     sourcePoint: POSITION,
     createdAt,
   });
-  return { ...lead, ...overrides };
+  return { ...lead, uploadedAt: serverTimestamp(), ...overrides };
 }
 
 export function buildTestLeadPhone(lead, overrides) {
@@ -164,6 +164,7 @@ export function buildTestFollowUp(lead, overrides) {
     note: 'Asked for floor plans',
     nextAt: null,
     createdAt: Date.now(),
+    uploadedAt: serverTimestamp(),
     ...overrides,
   };
 }

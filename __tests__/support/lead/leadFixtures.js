@@ -52,6 +52,7 @@ export function createFollowUp(lead, overrides = {}) {
     note: 'Will visit on Saturday',
     nextAt: null,
     createdAt: Date.now(),
+    uploadedAt: null,
     ...overrides,
   });
 }

@@ -2,6 +2,7 @@
 
 import { clamp } from 'es-toolkit/math/clamp';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { serverTimestamp } from 'firebase/firestore/lite';
 
 import { getLeadPhoneId } from '../../../../domain/lead/lead.js';
 import {
@@ -30,7 +31,12 @@ function createLeadHandler({ database, clock, session }) {
     const { id: leadId, projectId } = lead;
     const times = { createdAt, fieldStatusAt: createdAt, updatedAt: createdAt };
     return database.commitBatch((writer) => {
-      writer.set('leads', { ...lead, ...times, teamId: getUploadTeamId(session, lead) });
+      writer.set('leads', {
+        ...lead,
+        ...times,
+        teamId: getUploadTeamId(session, lead),
+        uploadedAt: serverTimestamp(),
+      });
       writer.set('leadPhones', { id: getLeadPhoneId(lead), projectId, leadId });
     });
   }
@@ -101,7 +107,7 @@ function createFollowUpHandler({ database, clock, session }) {
       assertLeadExists(lead, payload.leadId);
       const createdAt = getChangeTime(lead, { savedAt, originalSavedAt: payload.createdAt });
       const followUp = { ...payload, createdAt };
-      writer.set('followUps', followUp);
+      writer.set('followUps', { ...followUp, uploadedAt: serverTimestamp() });
       if (lead.ownerId === followUp.authorId) {
         writer.update('leads', {
           id: lead.id,

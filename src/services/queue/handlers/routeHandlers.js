@@ -36,7 +36,9 @@ function createShiftStartHandler({ database, getQueueItems }) {
   return {
     async upload([{ payload: shift }]) {
       await endEarlierShifts(shift);
-      await database.commitBatch((writer) => writer.set('shifts', shift));
+      await database.commitBatch((writer) =>
+        writer.set('shifts', { ...shift, uploadedAt: serverTimestamp() }),
+      );
     },
 
     findStoredIds: createStoredIdFinder(database, 'shifts'),
