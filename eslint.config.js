@@ -76,7 +76,10 @@ const ITERATOR_HELPER_SYNTAX = {
 };
 
 // __tests__/rules/indexes.test.js sees only the descriptors that *.query.js files return.
-const QUERY_CONVERTERS = ['src/services/firebase/createQuery.js', 'functions/src/database.js'];
+const QUERY_CONVERTERS = [
+  'src/services/firebase/{createQuery,restQuery}.js',
+  'functions/src/database.js',
+];
 const QUERY_SYNTAX = [
   'CallExpression[callee.property.name=/^(where|orderBy)$/]',
   'ImportDeclaration[source.value=/firestore/] > [imported.name=/^(where|orderBy)$/]',

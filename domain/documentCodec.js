@@ -1,5 +1,5 @@
 // A top-level field whose name ends in "At" is a Timestamp in Firestore and epoch milliseconds in
-// JavaScript. The full, lite and Admin SDKs all accept a Date, so one codec serves all three.
+// JavaScript. The SDK, the Admin SDK and the REST client all accept a Date, so one codec serves all three.
 
 import { mapValues } from 'es-toolkit/object/mapValues';
 

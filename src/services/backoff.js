@@ -2,19 +2,22 @@ const INITIAL_DELAY_MS = 1000;
 const MAX_DELAY_MS = 30_000;
 
 /** Returns a timer whose delay doubles with each `schedule` call until `reset`. */
-export function createBackoffTimer() {
-  let delayMs = INITIAL_DELAY_MS;
+export function createBackoffTimer({ maxDelayMs = MAX_DELAY_MS } = {}) {
+  let nextDelayMs = INITIAL_DELAY_MS;
   let timer;
 
   return {
+    /** Returns the delay. */
     schedule(callback) {
+      const delayMs = nextDelayMs;
       clearTimeout(timer);
       timer = setTimeout(callback, delayMs);
-      delayMs = Math.min(2 * delayMs, MAX_DELAY_MS);
+      nextDelayMs = Math.min(2 * delayMs, maxDelayMs);
+      return delayMs;
     },
     reset() {
       clearTimeout(timer);
-      delayMs = INITIAL_DELAY_MS;
+      nextDelayMs = INITIAL_DELAY_MS;
     },
   };
 }

@@ -64,7 +64,10 @@ export function createCoreLifecycle(services) {
       await start();
       await tracker.recordFixes(fixes);
       // JavaScript is suspended when the task returns, so the upload is awaited here.
-      await pTimeout(queue.flush(), { milliseconds: BACKGROUND_FLUSH_TIMEOUT_MS, message: false });
+      await pTimeout(queue.flushIfDue(), {
+        milliseconds: BACKGROUND_FLUSH_TIMEOUT_MS,
+        message: false,
+      });
     },
 
     async stop() {

@@ -37,6 +37,7 @@ export function createCoreServices({
   const handlers = createQueueHandlers({ clock, database, device, session, getQueueItems });
   const queue = createQueueService({
     clock,
+    database,
     device,
     session,
     connection,

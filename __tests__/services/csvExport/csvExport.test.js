@@ -1,3 +1,4 @@
+import { AppError } from '../../../domain/appError.js';
 import { range } from 'es-toolkit/math';
 
 import { createFakeDeviceCore } from '../../../dev/device/createFakeDeviceCore.js';
@@ -92,7 +93,9 @@ test.each([4, 5])('exports each of %i leads with one creation time once', async 
 
 test('includes a lead that was still queued', async () => {
   const services = await startExporter();
-  jest.spyOn(services.database, 'commitBatch').mockRejectedValueOnce(new Error('ECONNRESET'));
+  jest
+    .spyOn(services.database, 'commitBatch')
+    .mockRejectedValueOnce(new AppError('common:unreachable', 'ECONNRESET'));
   await addLead(services, { name: 'Zhou Yan' });
   await waitUntil(() => services.queue.store.getState().failure);
 

@@ -1,4 +1,4 @@
-// Forwards HTTP/1.1: the lite SDK's requests, and the WebChannel of a browser or a phone.
+// Forwards HTTP/1.1: the app's REST requests, and the WebChannel of a browser or a phone.
 
 import { createServer, request as sendRequest } from 'node:http';
 import { pipeline } from 'node:stream/promises';

@@ -87,6 +87,8 @@ export default {
       "The photo couldn't be read from your phone's storage. Restart the phone, then retry.",
     shiftEnded:
       'This shift had already ended, for example because you started one on another phone.',
+    uploadFailed:
+      "Footfall couldn't upload this. Retry, or copy what you need. It's tried again after the next update.",
     duplicateLead: 'This phone number is already a lead on this project.',
     leadDeleted:
       'The lead was deleted before this could be uploaded. Copy anything you still need, then discard this.',

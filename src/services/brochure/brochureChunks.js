@@ -6,11 +6,12 @@ import { range } from 'es-toolkit/math/range';
 import { AppError } from '../../../domain/appError.js';
 import { CHUNK_SIZE_BYTES } from '../../../domain/brochure/brochure.js';
 import { MINUTE_MS } from '../../../domain/time.js';
+import { createBytes } from '../firebase/restValues.js';
 import { throwStorageError } from '../storedValue.js';
 
 const MAX_CONCURRENT_REQUESTS = 3;
 // Three chunks are 3.7 MB as base64, which takes this long at 165 kbit/s.
-const REQUEST_OPTIONS = { timeoutMs: 3 * MINUTE_MS };
+const UPLOAD_OPTIONS = { timeoutMs: 3 * MINUTE_MS };
 // Deleted documents count toward the 10 MiB limit of a commit.
 const MAX_DELETES_PER_BATCH = 10;
 
@@ -24,14 +25,14 @@ export function createBrochureChunks({ database, device: { files } }) {
     const offset = index * CHUNK_SIZE_BYTES;
     const length = Math.min(CHUNK_SIZE_BYTES, sizeBytes - offset);
     const base64 = await files.readBase64Range(uri, { offset, length });
-    const document = { id: String(index), data: { base64 } };
-    await database.commitWithBase64({ [pdfPath]: document }, REQUEST_OPTIONS);
+    const document = { id: String(index), data: createBytes(base64) };
+    await database.commitBatch((writer) => writer.set(pdfPath, document), UPLOAD_OPTIONS);
   }
 
   async function fetchChunk({ pdfPath }, index) {
-    const base64 = await database.fetchBase64(pdfPath, String(index), REQUEST_OPTIONS);
-    if (base64 === null) throw new AppError('brochure:corrupt', `${pdfPath}/${index} is missing`);
-    return base64;
+    const document = await database.fetchDocument(pdfPath, String(index));
+    if (document === null) throw new AppError('brochure:corrupt', `${pdfPath}/${index} is missing`);
+    return document.data;
   }
 
   return {

@@ -5,7 +5,6 @@ import { buildCheckIn, evaluateFix, getTaskProblem } from '../../../domain/check
 import { getLocationProblem, isShiftActive } from '../../../domain/shift/shift.js';
 import { SECOND_MS } from '../../../domain/time.js';
 import { createThumbnail, storePhoto } from './checkInPhoto.js';
-import { PHOTO_TIMEOUT_MS } from '../queue/handlers/checkInHandler.js';
 
 const FIX_TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -63,7 +62,7 @@ export function createCheckInsService({ clock, device, database, queue, session,
     async fetchPhoto({ id, photoFileName }) {
       const uri = photoFileName && files.getDocumentUri(photoFileName);
       if (uri && (await files.exists(uri))) return files.readBase64(uri);
-      return database.fetchBase64('checkInPhotos', id, { timeoutMs: PHOTO_TIMEOUT_MS });
+      return (await database.fetchDocument('checkInPhotos', id))?.data ?? null;
     },
   };
 }

@@ -1,10 +1,12 @@
+import * as sdk from 'firebase/firestore';
+
 import { encodeField } from '../../../domain/documentCodec.js';
 
 /**
- * Converts a query descriptor to a query of `sdk`, the full or the lite Firestore module.
+ * Converts a query descriptor to a listener's query. restQuery.js converts it for single reads.
  * `startAfter` and `endAt` are cursors with one value per `orderBy` entry.
  */
-export function createQuery(sdk, firestore, descriptor) {
+export function createQuery(firestore, descriptor) {
   const { collection, filters = [], orderBy = [], startAfter, endAt, limit } = descriptor;
   const encodeCursor = (values) =>
     values.map((value, index) => encodeField(orderBy[index][0], value));

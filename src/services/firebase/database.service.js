@@ -1,126 +1,97 @@
 // Single reads and writes. Each reaches the server or throws; none is cached or buffered.
+// A request is aborted when no byte of its response arrives for `timeoutMs`.
 
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import * as lite from 'firebase/firestore/lite';
-import pTimeout from 'p-timeout';
+import { FirebaseError } from 'firebase/app';
 
-import { decodeSnapshot, encodeDocument } from '../../../domain/documentCodec.js';
-import { createQuery } from './createQuery.js';
+import { createDocumentId } from './documentId.js';
 import { awaitRequest } from './errors.js';
+import { DOCUMENT_ID_FIELD, buildStructuredQuery } from './restQuery.js';
+import { decodeRestDocument } from './restValues.js';
+import { addPrecondition, collectWrites } from './restWrites.js';
 
-const REQUEST_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 const MAX_TRANSACTION_ATTEMPTS = 3;
 // Rules see the current document, so a commit that is based on a stale read can also be denied.
-const CONTENTION_CODES = ['aborted', 'failed-precondition', 'permission-denied'];
+const CONTENTION_CODES = ['aborted', 'already-exists', 'failed-precondition', 'permission-denied'];
 
-export function createDatabaseService({
-  liteFirestore,
-  restFirestore,
-  requestTimeoutMs = REQUEST_TIMEOUT_MS,
-}) {
-  function getReference(collection, id) {
-    return lite.doc(liteFirestore, collection, id);
+export function createDatabaseService({ restFirestore, requestTimeoutMs = REQUEST_TIMEOUT_MS }) {
+  const { getName } = restFirestore;
+
+  function sendRequest(methodName, body, { timeoutMs = requestTimeoutMs, signal } = {}) {
+    return awaitRequest(restFirestore.post(methodName, body, { timeoutMs, signal }));
   }
 
-  function sendRequest(request, timeoutMs = requestTimeoutMs) {
-    return awaitRequest(pTimeout(request, { milliseconds: timeoutMs }));
+  /** Returns the `document`, and the `precondition` that holds until it changes. */
+  async function fetchVersion(name, options) {
+    const [{ found }] = await sendRequest('batchGet', { documents: [name] }, options);
+    if (!found) return { document: null, precondition: { exists: false } };
+    return { document: decodeRestDocument(found), precondition: { updateTime: found.updateTime } };
   }
 
-  /** Wraps a batch or a transaction. Each `document` carries its `id`. */
-  function createWriter(target) {
-    return {
-      set: (collection, document, options = {}) =>
-        target.set(getReference(collection, document.id), encodeDocument(document), options),
-      update: (collection, document) =>
-        target.update(getReference(collection, document.id), encodeDocument(document)),
-      delete: (collection, id) => target.delete(getReference(collection, id)),
-    };
-  }
-
-  async function attemptTransaction(collection, id, addWrites) {
-    let isAbandoned = false;
-    async function readAndWrite(transaction) {
-      const document = decodeSnapshot(await transaction.get(getReference(collection, id)));
-      // A read that returns after the timeout must not overwrite the changes made since.
-      if (!isAbandoned) addWrites(createWriter(transaction), document);
-    }
-    try {
-      await sendRequest(lite.runTransaction(liteFirestore, readAndWrite, { maxAttempts: 1 }));
-    } finally {
-      isAbandoned = true;
-    }
+  async function runQuery(structuredQuery) {
+    const results = await sendRequest('runQuery', { structuredQuery });
+    return results.flatMap(({ document }) => (document ? [decodeRestDocument(document)] : []));
   }
 
   return {
-    /** Returns a new random document ID without contacting the server. */
-    createId() {
-      return lite.doc(lite.collection(liteFirestore, 'ids')).id;
+    requestTimeoutMs,
+
+    createId: createDocumentId,
+
+    /** Returns the document, or null when it does not exist. `options` has `timeoutMs`. */
+    async fetchDocument(collection, id, options) {
+      return (await fetchVersion(getName(collection, id), options)).document;
     },
 
-    /** Returns the document, or null when it does not exist. */
-    async fetchDocument(collection, id, { timeoutMs } = {}) {
-      return decodeSnapshot(
-        await sendRequest(lite.getDoc(getReference(collection, id)), timeoutMs),
-      );
-    },
+    fetchDocuments: async (descriptor) => runQuery(buildStructuredQuery(getName, descriptor)),
 
-    /** Returns the bytes field `data` as base64, or null when the document does not exist. */
-    async fetchBase64(collection, id, { timeoutMs } = {}) {
-      const fields = await sendRequest(restFirestore.fetchFields(`${collection}/${id}`), timeoutMs);
-      return fields?.data.bytesValue ?? null;
-    },
-
-    /**
-     * Atomically sets one document in each collection. A field is a string, a number,
-     * SERVER_TIMESTAMP, or bytes as `{ base64 }`.
-     */
-    async commitWithBase64(documentsByCollection, { timeoutMs }) {
-      await sendRequest(restFirestore.setDocuments(documentsByCollection), timeoutMs);
-    },
-
-    async fetchDocuments(descriptor) {
-      const snapshot = await sendRequest(
-        lite.getDocs(createQuery(lite, liteFirestore, descriptor)),
-      );
-      return snapshot.docs.map(decodeSnapshot);
+    /** Transfers no field of the matching documents. */
+    async fetchIds(descriptor) {
+      const select = { fields: [{ fieldPath: DOCUMENT_ID_FIELD }] };
+      const documents = await runQuery({ ...buildStructuredQuery(getName, descriptor), select });
+      return documents.map(({ id }) => id);
     },
 
     async fetchCount(descriptor) {
-      const snapshot = await sendRequest(
-        lite.getCount(createQuery(lite, liteFirestore, descriptor)),
-      );
-      return snapshot.data().count;
+      const results = await sendRequest('runAggregationQuery', {
+        structuredAggregationQuery: {
+          structuredQuery: buildStructuredQuery(getName, descriptor),
+          aggregations: [{ alias: 'count', count: {} }],
+        },
+      });
+      return Number(results.find(({ result }) => result).result.aggregateFields.count.integerValue);
     },
 
-    /** Atomically commits the writes that `addWrites(writer)` adds. */
-    async commitBatch(addWrites, { timeoutMs } = {}) {
-      const batch = lite.writeBatch(liteFirestore);
-      addWrites(createWriter(batch));
-      await sendRequest(batch.commit(), timeoutMs);
+    /**
+     * Atomically commits the writes that `addWrites(writer)` adds; restWrites.js describes a writer.
+     * `options` has `timeoutMs` and an abort `signal`.
+     */
+    async commitBatch(addWrites, options) {
+      await sendRequest('commit', { writes: collectWrites(getName, addWrites) }, options);
     },
 
     /** Reads one document and commits `addWrites(writer, document)` unless it changed meanwhile. */
     async runTransaction(collection, id, addWrites) {
+      const name = getName(collection, id);
       let previousFailure = null;
       for (let attempt = 1; attempt <= MAX_TRANSACTION_ATTEMPTS; attempt += 1) {
-        let document;
+        const { document, precondition } = await fetchVersion(name);
+        const writes = collectWrites(getName, (writer) => addWrites(writer, document));
         try {
-          return await attemptTransaction(collection, id, (writer, currentDocument) => {
-            document = currentDocument;
-            addWrites(writer, document);
-          });
+          await sendRequest('commit', { writes: addPrecondition(writes, name, precondition) });
+          return;
         } catch (error) {
           // The same failure on an unchanged document is the server's answer, not contention.
-          const failure = { code: error.code, document };
+          const failure = { code: error.code, precondition };
           if (!CONTENTION_CODES.includes(error.code) || isEqual(failure, previousFailure)) {
             throw error;
           }
           previousFailure = failure;
         }
       }
-      throw new Error(
-        `${collection}/${id} changed in each of ${MAX_TRANSACTION_ATTEMPTS} attempts`,
-      );
+      const message = `${collection}/${id} changed in each of ${MAX_TRANSACTION_ATTEMPTS} attempts`;
+      throw new FirebaseError('aborted', message);
     },
   };
 }

@@ -1,6 +1,6 @@
 import { AppError } from '../../../domain/appError.js';
 
-// A failed HTTP request surfaces as "unknown" in Firestore lite and as "internal" in callables.
+// A failed HTTP request surfaces as "internal" in callables.
 const UNREACHABLE_CODES = [
   'auth/network-request-failed',
   'deadline-exceeded',
@@ -13,6 +13,14 @@ const UNREACHABLE_CODES = [
 
 export function isPermissionDenied(error) {
   return error.code === 'permission-denied';
+}
+
+export function isUnreachable(error) {
+  return error.reason === 'common:unreachable';
+}
+
+export function isTimeout(error) {
+  return error.details?.code === 'deadline-exceeded';
 }
 
 /** Returns the result of `request`, or `fallback` when the rules deny it. */
@@ -28,7 +36,7 @@ export async function recoverFromDenial(request, fallback) {
 /** Converts a Firebase error that a user can act on to an AppError. Returns any other unchanged. */
 function convertFirebaseError(error) {
   if (error.name === 'TimeoutError' || UNREACHABLE_CODES.includes(error.code)) {
-    return new AppError('common:unreachable', error.message);
+    return new AppError('common:unreachable', error.message, { code: error.code });
   }
   if (error.code === 'functions/failed-precondition' && error.details?.reason) {
     return new AppError(error.details.reason, error.message, error.details.details);

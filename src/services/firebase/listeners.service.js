@@ -82,7 +82,7 @@ export function createListenersService({ fullFirestore }) {
         documentsById = new Map(documents.map((document) => [document.id, document]));
         onData(documents);
       }
-      return subscribeWithRetry(createQuery(full, fullFirestore, descriptor), {
+      return subscribeWithRetry(createQuery(fullFirestore, descriptor), {
         onSnapshot,
         onError,
       });
@@ -95,7 +95,7 @@ export function createListenersService({ fullFirestore }) {
         if (snapshot.metadata.fromCache && additions.length === 0) return;
         onData(additions.map((change) => decodeDocument(change.doc)));
       }
-      return subscribeWithRetry(createQuery(full, fullFirestore, descriptor), {
+      return subscribeWithRetry(createQuery(fullFirestore, descriptor), {
         onSnapshot,
         onError,
       });

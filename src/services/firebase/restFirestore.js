@@ -1,28 +1,54 @@
-// Transfers documents through Firestore's REST API, which leaves bytes as base64. The SDK's React
-// Native build decodes bytes with one function argument each, and Hermes' stack holds 131,072
-// values. It encodes them in three JavaScript loops over every byte, which block the interface.
+// Sends requests to Firestore's REST API. Neither SDK can abort a request, so on a slow link their
+// timed-out requests keep using the bandwidth. Their React Native builds also decode bytes with one
+// function argument each, and Hermes' stack holds 131,072 values.
 
-import { mapValues } from 'es-toolkit/object/mapValues';
-import { omit } from 'es-toolkit/object/omit';
+import { debounce } from 'es-toolkit/function/debounce';
+import { kebabCase } from 'es-toolkit/string/kebabCase';
+import { attempt } from 'es-toolkit/util/attempt';
 import { FirebaseError } from 'firebase/app';
+import pTimeout from 'p-timeout';
 
-import { encodeDocument } from '../../../domain/documentCodec.js';
+const HTTP_UNAUTHORIZED = 401;
 
-/** A field value that the server replaces with the time of the request. */
-export const SERVER_TIMESTAMP = Symbol('serverTimestamp');
-
-const ERROR_CODES_BY_STATUS = { 400: 'invalid-argument', 403: 'permission-denied' };
-
-function toTypedValue(value) {
-  if (typeof value === 'string') return { stringValue: value };
-  if (Number.isSafeInteger(value)) return { integerValue: String(value) };
-  if (typeof value === 'number') return { doubleValue: value };
-  if (value instanceof Date) return { timestampValue: value.toISOString() };
-  return { bytesValue: value.base64 };
+async function readText(response, onProgress) {
+  const reader = response.body.getReader();
+  const decoder = new TextDecoder();
+  let text = '';
+  for (let result = await reader.read(); !result.done; result = await reader.read()) {
+    onProgress();
+    text += decoder.decode(result.value, { stream: true });
+  }
+  return text;
 }
 
-function throwUnavailable(error) {
-  throw new FirebaseError('unavailable', error.message);
+/** Aborts the request when `signal` does, or when no byte of the response arrives for `timeoutMs`. */
+async function fetchText(url, request, { timeoutMs, signal }) {
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  const restartTimeout = debounce(abortRequest, timeoutMs);
+  if (signal?.aborted) abortRequest();
+  signal?.addEventListener('abort', abortRequest);
+  try {
+    restartTimeout();
+    const response = await fetch(url, { ...request, signal: controller.signal });
+    return { status: response.status, text: await readText(response, restartTimeout) };
+  } catch (error) {
+    const code = controller.signal.aborted ? 'deadline-exceeded' : 'unavailable';
+    throw new FirebaseError(code, error.message);
+  } finally {
+    restartTimeout.cancel();
+    signal?.removeEventListener('abort', abortRequest);
+  }
+}
+
+/** A body that is not Firestore's comes from a gateway or a captive portal, whatever its status. */
+function parseResponse(methodName, { status, text }) {
+  const [, body] = attempt(() => JSON.parse(text));
+  // A streaming method answers with an array, whose last element can be an error.
+  const error = [body].flat().at(-1)?.error;
+  if (status === 200 && body && !error) return body;
+  const code = error?.status ? kebabCase(error.status) : 'unavailable';
+  throw new FirebaseError(code, `${methodName} failed with HTTP ${status} (${code})`);
 }
 
 export function createRestFirestore(auth, { projectId, emulators }) {
@@ -30,53 +56,26 @@ export function createRestFirestore(auth, { projectId, emulators }) {
     ? `http://${emulators.host}:${emulators.firestorePort}`
     : 'https://firestore.googleapis.com';
   const rootPath = `projects/${projectId}/databases/(default)/documents`;
+  // Auth judges a token's expiry by the phone's clock, so the server can refuse it earlier.
+  let isTokenRefused = false;
 
-  async function postRequest(methodName, body) {
+  async function fetchAuthHeaders() {
     await auth.authStateReady();
-    const response = await fetch(`${origin}/v1/${rootPath}:${methodName}`, {
-      method: 'POST',
-      headers: {
-        Authorization: `Bearer ${await auth.currentUser.getIdToken()}`,
-        'Content-Type': 'application/json',
-      },
-      body: JSON.stringify(body),
-    }).catch(throwUnavailable);
-    if (!response.ok) {
-      const code = ERROR_CODES_BY_STATUS[response.status] ?? 'unavailable';
-      throw new FirebaseError(code, `${methodName} failed with HTTP ${response.status}`);
-    }
-    return response.json().catch(throwUnavailable);
-  }
-
-  function buildSetWrite(collection, document) {
-    const fields = encodeDocument(document);
-    const serverFieldNames = Object.keys(fields).filter(
-      (name) => fields[name] === SERVER_TIMESTAMP,
-    );
-    return {
-      update: {
-        name: `${rootPath}/${collection}/${document.id}`,
-        fields: mapValues(omit(fields, serverFieldNames), toTypedValue),
-      },
-      updateTransforms: serverFieldNames.map((fieldPath) => ({
-        fieldPath,
-        setToServerValue: 'REQUEST_TIME',
-      })),
-    };
+    const token = await auth.currentUser?.getIdToken(isTokenRefused);
+    return token ? { Authorization: `Bearer ${token}` } : {};
   }
 
   return {
-    /** Returns the typed values of the document at `path` by field name, or null when it is missing. */
-    async fetchFields(path) {
-      const [{ found }] = await postRequest('batchGet', { documents: [`${rootPath}/${path}`] });
-      return found?.fields ?? null;
-    },
+    getName: (collection, id) => `${rootPath}/${collection}/${id}`,
 
-    async setDocuments(documentsByCollection) {
-      const writes = Object.entries(documentsByCollection).map(([collection, document]) =>
-        buildSetWrite(collection, document),
-      );
-      await postRequest('commit', { writes });
+    /** Returns the parsed response. Throws a FirebaseError with the SDK's code for the failure. */
+    async post(methodName, body, options) {
+      const authHeaders = await pTimeout(fetchAuthHeaders(), { milliseconds: options.timeoutMs });
+      const headers = { ...authHeaders, 'Content-Type': 'application/json' };
+      const request = { method: 'POST', headers, body: JSON.stringify(body) };
+      const response = await fetchText(`${origin}/v1/${rootPath}:${methodName}`, request, options);
+      isTokenRefused = response.status === HTTP_UNAUTHORIZED;
+      return parseResponse(methodName, response);
     },
   };
 }

@@ -4,22 +4,25 @@
 // An app below the minimum version uploads nothing.
 
 import { Mutex } from 'async-mutex';
+import { memoize } from 'es-toolkit/function/memoize';
 import { createStore } from 'zustand/vanilla';
 
+import { AppError } from '../../../domain/appError.js';
+import { isRouteItem } from '../../../domain/queue/queueSummary.js';
 import {
   NO_ACCESS_REJECTION,
   hasRegainedAccess,
   hasUploadAccess,
 } from '../../../domain/queue/uploadAccess.js';
-import { listDependentItems, selectNextBatch } from '../../../domain/queue/uploadOrder.js';
+import { listDependentItems, listUploadableItems } from '../../../domain/queue/uploadOrder.js';
 import {
   isRejectedByOtherVersion,
   listSupersededDeletions,
 } from '../../../domain/queue/versionRetry.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
-import { createBackoffTimer } from '../backoff.js';
 import { loadQueueItems } from './queueItems.js';
-import { uploadBatch } from './uploadBatch.js';
+import { createUploadBackoff } from './uploadBackoff.js';
+import { createUploader } from './uploader.js';
 
 // `failure` is what stopped the last flush: 'storage', 'unreachable' or null.
 const EMPTY_STATE = { items: [], lastUploadAt: null, failure: null };
@@ -32,6 +35,7 @@ function getFailure(error) {
 
 export function createQueueService({
   clock,
+  database,
   device,
   session,
   connection,
@@ -42,9 +46,13 @@ export function createQueueService({
   const { appVersion } = device.system;
   const store = createStore(() => EMPTY_STATE);
   const flushMutex = new Mutex();
-  const retryTimer = createBackoffTimer();
+  const backoff = createUploadBackoff(clock);
   const itemsByUserId = new Map();
+  const getUploader = memoize((userItems) =>
+    createUploader({ database, handlers, getItems: userItems.getAll }),
+  );
   let waitingFlush = null;
+  let isFlushForced = false;
   let isStopped = false;
   let openCount = 0;
   let rejectionCount = 0;
@@ -80,7 +88,7 @@ export function createQueueService({
   // A request that was sent with another user's credentials says nothing about the item.
   async function assertAuthenticatedAs(userId) {
     if (isStopped || !(await session.isAuthenticatedAs(userId))) {
-      throw new Error(`Flush aborted: userId ${userId} is not signed in`);
+      throw new AppError('common:unreachable', `Flush aborted: userId ${userId} is not signed in`);
     }
   }
 
@@ -111,19 +119,18 @@ export function createQueueService({
   }
 
   async function uploadNextBatch(userId, userItems) {
-    const batch = selectNextBatch(userItems.getAll(), (type) => handlers[type].maxBatchSize ?? 1);
-    if (batch.length === 0) return false;
+    if (listUploadableItems(userItems.getAll()).length === 0) return false;
     await minimumVersion.refreshIfStale();
     if (minimumVersion.store.getState().isUpdateRequired) return false;
 
-    const handler = handlers[batch[0].type];
     const initialOpenCount = openCount;
     await assertAuthenticatedAs(userId);
-    await uploadBatch(handler, batch, {
+    await getUploader(userItems).uploadNext({
       async markUploaded(items) {
         await markSupersededItems(userItems, items[0]);
-        if (handler.isRemovedOnUpload) await removeItems(userItems, items);
+        if (handlers[items[0].type].isRemovedOnUpload) await removeItems(userItems, items);
         else await keepUploadedItems(userItems, items);
+        backoff.reset();
         publishState(userId, { lastUploadAt: clock.now(), failure: null });
       },
       async markRejected(items, rejection) {
@@ -131,7 +138,10 @@ export function createQueueService({
         const { profile } = session.store.getState();
         // The denial can result from the previous credentials or team. A new profile flushes again.
         if (profile === null || openCount !== initialOpenCount) {
-          throw new Error(`Access of userId ${userId} changed or is not known yet`);
+          throw new AppError(
+            'common:unreachable',
+            `Access of userId ${userId} changed or is unknown`,
+          );
         }
         const hasAccess = hasUploadAccess(items[0], profile);
         const cause = hasAccess ? rejection : NO_ACCESS_REJECTION;
@@ -147,27 +157,37 @@ export function createQueueService({
     if (isStopped || userId === null) return;
     try {
       const userItems = await loadItems(userId);
-      const isOnline = await connection.refreshIsOnline();
-      while (isOnline && (await uploadNextBatch(userId, userItems))) retryTimer.reset();
+      let hasMoreItems = await connection.refreshIsOnline();
+      while (hasMoreItems) hasMoreItems = await uploadNextBatch(userId, userItems);
+      backoff.reset();
       publishState(userId, { failure: null });
     } catch (error) {
       publishState(userId, { failure: getFailure(error) });
-      if (!isStopped) retryTimer.schedule(flush);
+      if (!isStopped) backoff.start(flush);
     }
+  }
+
+  /** Like `flush`, but sends no request during the backoff that follows a failure. */
+  function flushIfDue() {
+    waitingFlush ??= flushMutex.runExclusive(async () => {
+      const isDue = isFlushForced || !backoff.isActive();
+      waitingFlush = null;
+      isFlushForced = false;
+      if (isDue) await uploadAll();
+    });
+    return waitingFlush;
   }
 
   /** Resolves when everything queued so far has been attempted. Never rejects. */
   function flush() {
-    waitingFlush ??= flushMutex.runExclusive(() => {
-      waitingFlush = null;
-      return uploadAll();
-    });
-    return waitingFlush;
+    isFlushForced = true;
+    return flushIfDue();
   }
 
   return {
     store,
     flush,
+    flushIfDue,
     getRejectionCount: () => rejectionCount,
 
     /**
@@ -195,7 +215,12 @@ export function createQueueService({
     async enqueue(drafts, userId = getUserId()) {
       const userItems = await loadItems(userId);
       await userItems.append(drafts);
-      flush();
+      if (drafts.every(isRouteItem)) {
+        flushIfDue();
+      } else {
+        getUploader(userItems).abortDeferredUpload();
+        flush();
+      }
     },
 
     async retry(items) {
@@ -224,7 +249,7 @@ export function createQueueService({
     /** Starts no further request, and resolves when the one in flight has settled. */
     async stop() {
       isStopped = true;
-      retryTimer.reset();
+      backoff.reset();
       await flushMutex.waitForUnlock();
     },
   };

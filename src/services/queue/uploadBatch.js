@@ -1,28 +1,40 @@
 // Uploads one batch and decides what a refusal means. A handler has:
-//   upload(items)          writes the items in one atomic request
+//   upload(items, options) writes the items in one atomic request. A large one uses `options`
 //   findStoredIds(items)   returns the document IDs of those that are already on the server
 //   explainDenial(items)   optional; returns `{ reason, details, deniedItems }`, or null when the
 //                          cause is unknown. By default `details` is empty and all items are denied
 //   supersedes(item, old)  optional; true when a retry of the item `old` would overwrite `item`
 //   deleteFiles(item)      optional; runs when the item leaves the queue
 //   maxBatchSize           optional; 1 by default
+//   isLarge                optional; the request can outlast its timeout on a slow link, and no
+//                          record of another kind depends on the items
 //   isRemovedOnUpload      optional; the items are not kept for screens once uploaded
 
 import { chunk } from 'es-toolkit/array/chunk';
 import { difference } from 'es-toolkit/array/difference';
 import { partition } from 'es-toolkit/array/partition';
+import { FirebaseError } from 'firebase/app';
 
 import { AppError } from '../../../domain/appError.js';
 import { NO_ACCESS_REJECTION } from '../../../domain/queue/uploadAccess.js';
-import { isPermissionDenied, recoverFromDenial } from '../firebase/errors.js';
+import { createErrorLogger } from '../../utils/errorLogger.js';
+import { isPermissionDenied, isUnreachable, recoverFromDenial } from '../firebase/errors.js';
 
 const UNKNOWN_DENIAL = { reason: 'queue:denied' };
-// Firestore lite reports the server's INVALID_ARGUMENT, an HTTP 400, as "failed-precondition".
+const APP_FAILURE = { reason: 'queue:uploadFailed', details: {} };
+const MAX_ATTEMPT_COUNT = 3;
 const INVALID_REQUEST_CODES = ['invalid-argument', 'failed-precondition'];
 
-/** Returns true when repeating the request cannot succeed. Anything unknown counts as transient. */
+const logUploadError = createErrorLogger('Uploading a queue item');
+
+/** Returns true for an error that neither the server, the network nor a guard of the app reported. */
+function isUnexpected(error) {
+  return !(error instanceof AppError || error instanceof FirebaseError);
+}
+
+/** Returns true when repeating the request cannot succeed. */
 function isRefusal(error) {
-  if (error instanceof AppError) return error.reason !== 'common:unreachable';
+  if (error instanceof AppError) return !isUnreachable(error);
   return isPermissionDenied(error) || INVALID_REQUEST_CODES.includes(error.code);
 }
 
@@ -43,25 +55,24 @@ async function attemptUpload(handler, items) {
   }
 }
 
-/** Bisection costs four requests per denied item, so the handler names those that it can first. */
-async function isolateDeniedItems(handler, items, { refusal, isRetry }, outcomes) {
-  const denial = await explainRefusal(handler, items, refusal);
-  if (denial === null && items.length > 1) {
-    for (const half of chunk(items, Math.ceil(items.length / 2))) {
-      await uploadBatch(handler, half, outcomes);
-    }
-    return;
+async function uploadHalves(handler, items, outcomes) {
+  for (const half of chunk(items, Math.ceil(items.length / 2))) {
+    await uploadBatch(handler, half, outcomes);
   }
+}
+
+/** Bisection costs four requests per denied item, so the handler names those that it can first. */
+async function isolateDeniedItems(handler, items, { refusal, attemptCount }, outcomes) {
+  const denial = await explainRefusal(handler, items, refusal);
+  if (denial === null && items.length > 1) return uploadHalves(handler, items, outcomes);
   // The cause, such as a phone reservation, can end between the denial and its lookup.
-  if (denial === null && !isRetry) return uploadBatch(handler, items, outcomes, { isRetry: true });
+  if (denial === null && attemptCount === 1) return uploadBatch(handler, items, outcomes, 2);
   const { reason, details = {}, deniedItems = items } = denial ?? UNKNOWN_DENIAL;
   await outcomes.markRejected(deniedItems, { reason, details });
   await uploadBatch(handler, difference(items, deniedItems), outcomes);
 }
 
-/** Reports each of `items` to `markUploaded` or `markRejected`, or throws a transient failure. */
-export async function uploadBatch(handler, items, outcomes, { isRetry = false } = {}) {
-  if (items.length === 0) return;
+async function uploadOrReject(handler, items, outcomes, attemptCount) {
   const refusal = await attemptUpload(handler, items);
   if (refusal === null) return outcomes.markUploaded(items);
 
@@ -75,6 +86,31 @@ export async function uploadBatch(handler, items, outcomes, { isRetry = false } 
     await outcomes.markUploaded(storedItems);
     await uploadBatch(handler, missingItems, outcomes);
   } else {
-    await isolateDeniedItems(handler, items, { refusal, isRetry }, outcomes);
+    await isolateDeniedItems(handler, items, { refusal, attemptCount }, outcomes);
+  }
+}
+
+/** Reports each of `items` to `markUploaded` or `markRejected`, or throws a transient failure. */
+export async function uploadBatch(handler, items, outcomes, attemptCount = 1) {
+  if (items.length === 0) return;
+  try {
+    await uploadOrReject(handler, items, outcomes, attemptCount);
+  } catch (error) {
+    if (!isUnexpected(error)) throw error;
+    if (items.length > 1) return uploadHalves(handler, items, outcomes);
+    logUploadError(error);
+    if (attemptCount >= MAX_ATTEMPT_COUNT) return outcomes.markRejected(items, APP_FAILURE);
+    await uploadBatch(handler, items, outcomes, attemptCount + 1);
+  }
+}
+
+/** Returns those of `items` that the server has. A failed lookup is left to their next upload. */
+export async function findStoredItems(handler, items) {
+  try {
+    const storedIds = new Set(await handler.findStoredIds(items));
+    return items.filter((item) => storedIds.has(item.documentId));
+  } catch (error) {
+    if (isUnreachable(error)) throw error;
+    return [];
   }
 }

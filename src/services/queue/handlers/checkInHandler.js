@@ -2,13 +2,9 @@
 
 import { AppError } from '../../../../domain/appError.js';
 import { evaluateFix, getTaskProblem } from '../../../../domain/checkIn/checkIn.js';
-import { MINUTE_MS } from '../../../../domain/time.js';
 import { recoverFromDenial } from '../../firebase/errors.js';
-import { SERVER_TIMESTAMP } from '../../firebase/restFirestore.js';
+import { SERVER_TIMESTAMP, createBytes } from '../../firebase/restValues.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
-
-/** The largest photo is 683 KB as base64, which takes this long at 30 kbit/s. */
-export const PHOTO_TIMEOUT_MS = 3 * MINUTE_MS;
 
 /** `task` is null when `user` cannot read it. */
 function findDenialCause(checkIn, task, user) {
@@ -34,20 +30,21 @@ export function createCheckInHandler({ database, device: { files }, session }) {
   }
 
   return {
-    async upload([{ payload }]) {
+    isLarge: true,
+
+    async upload([{ payload }], requestOptions) {
       const { photoFileName, ...checkIn } = payload;
       const { id, projectId, teamId, userId } = checkIn;
-      const data = { base64: await readPhotoBase64(photoFileName) };
-      const documentsByCollection = {
-        checkInPhotos: { id, projectId, teamId, userId, data },
-        checkIns: {
+      const data = createBytes(await readPhotoBase64(photoFileName));
+      await database.commitBatch((writer) => {
+        writer.set('checkInPhotos', { id, projectId, teamId, userId, data });
+        writer.set('checkIns', {
           ...checkIn,
-          thumbnail: { base64: checkIn.thumbnail },
+          thumbnail: createBytes(checkIn.thumbnail),
           status: 'uploaded',
           uploadedAt: SERVER_TIMESTAMP,
-        },
-      };
-      await database.commitWithBase64(documentsByCollection, { timeoutMs: PHOTO_TIMEOUT_MS });
+        });
+      }, requestOptions);
     },
 
     findStoredIds: createStoredIdFinder(database, 'checkIns'),

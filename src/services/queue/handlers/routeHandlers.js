@@ -1,10 +1,9 @@
 // Uploads the start and end of shifts, and their track points.
 
-import { arrayUnion, serverTimestamp } from 'firebase/firestore/lite';
-
 import { buildRouteSegments, buildTrackPoint } from '../../../../domain/shift/routeSegment.js';
 import { getLatestShiftEndAt, getShiftEndAt } from '../../../../domain/shift/shift.js';
 import { NO_ACCESS_REJECTION } from '../../../../domain/queue/uploadAccess.js';
+import { SERVER_TIMESTAMP, createArrayUnion } from '../../firebase/restValues.js';
 import { buildDayShiftsQuery } from '../../queries/shifts.query.js';
 import { buildShiftPointsQuery } from '../../queries/trackPoints.query.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
@@ -62,35 +61,35 @@ function createShiftEndHandler({ database }) {
 function createTrackPointHandler({ database }) {
   return {
     maxBatchSize: MAX_POINTS_PER_BATCH,
+    isLarge: true,
     isRemovedOnUpload: true,
 
-    upload(items) {
+    upload(items, requestOptions) {
       const { shift } = items[0].payload;
       const points = items.map((item) => item.payload.point);
-      const uploadedAt = serverTimestamp();
+      const uploadedAt = SERVER_TIMESTAMP;
       return database.commitBatch((writer) => {
         for (const point of points)
           writer.set('trackPoints', { ...buildTrackPoint(shift, point), uploadedAt });
         for (const segment of buildRouteSegments(shift, points)) {
           writer.set(
             'routeSegments',
-            { ...segment, points: arrayUnion(...segment.points), uploadedAt },
+            { ...segment, points: createArrayUnion(segment.points), uploadedAt },
             { merge: true },
           );
         }
-      });
+      }, requestOptions);
     },
 
-    async findStoredIds(items) {
+    findStoredIds(items) {
       const times = items.map((item) => item.payload.point.recordedAt);
-      const storedPoints = await database.fetchDocuments(
+      return database.fetchIds(
         buildShiftPointsQuery({
           shift: items[0].payload.shift,
           startAt: Math.min(...times),
           endAt: Math.max(...times),
         }),
       );
-      return storedPoints.map((point) => point.id);
     },
 
     async explainDenial(items) {

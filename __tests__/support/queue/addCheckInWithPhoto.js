@@ -1,0 +1,15 @@
+import { createUniqueId } from '../fixtures.js';
+
+const PHOTO_DIMENSION = 1280;
+
+/** Saves a check-in to `task` whose compressed photo is `bytes`, and returns its ID. */
+export async function addCheckInWithPhoto(services, { task, bytes }) {
+  const id = createUniqueId();
+  const { camera, files, images } = services.device;
+  images.resizeJpeg = async (photo, { maxDimension }) => {
+    const content = maxDimension === PHOTO_DIMENSION ? bytes : 'thumbnail';
+    return { uri: await files.writeTemporaryFile('jpg', content) };
+  };
+  await services.checkIns.addCheckIn({ id, task, photo: await camera.capturePhoto() });
+  return id;
+}
