@@ -3,6 +3,7 @@ import { createMember, createStaffedProject } from '../support/fixtures.js';
 import { createLead, readProjectLeads } from '../support/lead/leadFixtures.js';
 import {
   addLead,
+  failCommits,
   getQueueItems,
   getUploadStates,
   uploadQueue,
@@ -118,7 +119,7 @@ test('items whose first read failed are shown once a later read succeeds', async
   services.device.network.setIsOnline(true);
   await signIn(services, prospector);
   failingRead.mockRestore();
-  jest.spyOn(services.database, 'commitBatch').mockRejectedValue(new Error('ECONNRESET'));
+  failCommits(services);
 
   await services.queue.flush();
 

@@ -10,6 +10,7 @@ import { openLeadLink } from '../../support/lead/leadSteps.js';
 import {
   addFollowUp,
   addLead,
+  failCommits,
   getQueueItems,
   uploadQueue,
 } from '../../support/queue/queueSteps.js';
@@ -79,8 +80,7 @@ describe('waiting items', () => {
 
   test('Upload now empties the queue without waiting for the next automatic retry', async () => {
     // Only the writes fail, because a listener that reconnects would also start an upload.
-    const commitSpy = jest.spyOn(services.database, 'commitBatch');
-    commitSpy.mockRejectedValue(new Error('Request timed out'));
+    const commitSpy = failCommits(services);
     device.network.setIsOnline(true);
     await addLead(services);
     await pressText('1 queued');

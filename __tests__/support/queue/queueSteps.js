@@ -1,3 +1,4 @@
+import { AppError } from '../../../domain/appError.js';
 import { getUploadState, listUploadableItems } from '../../../domain/queue/uploadOrder.js';
 import { createUniqueId, createUniquePhone } from '../fixtures.js';
 import { waitUntil } from '../waitUntil.js';
@@ -41,4 +42,10 @@ export function waitForEmptyQueue(services, options) {
 export function uploadQueue(services) {
   services.device.network.setIsOnline(true);
   return waitForEmptyQueue(services);
+}
+
+/** Makes every commit fail as it does without a route to the server. Returns the spy. */
+export function failCommits(services) {
+  const error = new AppError('common:unreachable', 'ECONNRESET');
+  return jest.spyOn(services.database, 'commitBatch').mockRejectedValue(error);
 }

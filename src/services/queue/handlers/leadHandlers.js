@@ -2,7 +2,6 @@
 
 import { clamp } from 'es-toolkit/math/clamp';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { serverTimestamp } from 'firebase/firestore/lite';
 
 import { getLeadPhoneId } from '../../../../domain/lead/lead.js';
 import {
@@ -12,6 +11,7 @@ import {
   toFollowUpChange,
 } from '../../../../domain/lead/leadChange.js';
 import { AppError } from '../../../../domain/appError.js';
+import { SERVER_TIMESTAMP } from '../../firebase/restValues.js';
 import { explainClockSkew, uploadWithCorrectedTime } from './clockSkew.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
 import { getUploadTeamId } from './uploadTeam.js';
@@ -35,7 +35,7 @@ function createLeadHandler({ database, clock, session }) {
         ...lead,
         ...times,
         teamId: getUploadTeamId(session, lead),
-        uploadedAt: serverTimestamp(),
+        uploadedAt: SERVER_TIMESTAMP,
       });
       writer.set('leadPhones', { id: getLeadPhoneId(lead), projectId, leadId });
     });
@@ -107,7 +107,7 @@ function createFollowUpHandler({ database, clock, session }) {
       assertLeadExists(lead, payload.leadId);
       const createdAt = getChangeTime(lead, { savedAt, originalSavedAt: payload.createdAt });
       const followUp = { ...payload, createdAt };
-      writer.set('followUps', { ...followUp, uploadedAt: serverTimestamp() });
+      writer.set('followUps', { ...followUp, uploadedAt: SERVER_TIMESTAMP });
       if (lead.ownerId === followUp.authorId) {
         writer.update('leads', {
           id: lead.id,

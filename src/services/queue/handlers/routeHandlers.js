@@ -36,7 +36,7 @@ function createShiftStartHandler({ database, getQueueItems }) {
     async upload([{ payload: shift }]) {
       await endEarlierShifts(shift);
       await database.commitBatch((writer) =>
-        writer.set('shifts', { ...shift, uploadedAt: serverTimestamp() }),
+        writer.set('shifts', { ...shift, uploadedAt: SERVER_TIMESTAMP }),
       );
     },
 
