@@ -1,4 +1,4 @@
-// Cloud Build installs functions/package.json alone, without the root's packages or lock file.
+// Cloud Build installs functions/package.json alone, without the root's packages.
 
 import { isBuiltin } from 'node:module';
 
@@ -8,6 +8,7 @@ import { build, stop as stopEsbuild } from 'esbuild';
 import functionsPackage from '../../functions/package.json';
 import lockFile from '../../package-lock.json';
 import { getFunctionsBuildOptions } from '../../scripts/functionsBuildOptions.js';
+import { buildFunctionsLockFile } from '../../scripts/functionsLockFile.js';
 
 const PACKAGE_NAME_PATTERN = /^(@[^/]+\/)?[^/]+/;
 
@@ -33,4 +34,27 @@ test('pins each package to the version that the tests run', () => {
     lockFile.packages[`node_modules/${packageName}`].version;
 
   expect(dependencies).toEqual(mapValues(dependencies, getLockedVersion));
+});
+
+describe('the lock file', () => {
+  let rootPackage;
+  let packages;
+
+  beforeAll(async () => {
+    ({ '': rootPackage, ...packages } = JSON.parse(await buildFunctionsLockFile()).packages);
+  });
+
+  test('is that of functions/package.json', () => {
+    expect(rootPackage.dependencies).toEqual(functionsPackage.dependencies);
+  });
+
+  test('locks every package to the contents that the tests run', () => {
+    expect(mapValues(packages, ({ integrity }) => integrity)).toEqual(
+      mapValues(packages, (entry, path) => lockFile.packages[path].integrity),
+    );
+  });
+
+  test('names no registry', () => {
+    expect(Object.values(packages).filter((entry) => 'resolved' in entry)).toEqual([]);
+  });
 });

@@ -21,7 +21,8 @@ function createFirebaseConfig(functionsDirectory, ports, firestorePort) {
   const createAddress = (port) => ({ host: LOOPBACK_HOST, port });
   return {
     firestore: { rules: 'firestore.rules' },
-    functions: { source: functionsDirectory, runtime: 'nodejs22' },
+    // The emulator runs the functions on the installed Node.js, whatever the runtime.
+    functions: { source: functionsDirectory, runtime: 'nodejs24' },
     emulators: {
       auth: createAddress(ports.auth),
       firestore: { ...createAddress(firestorePort), websocketPort: ports.firestoreWebSocket },

@@ -6,4 +6,5 @@ const region = defineString('DEPLOY_REGION', {
 });
 
 // The loaded code alone takes nearly half of the default 256 MiB, and requests share an instance.
-setGlobalOptions({ region, memory: '512MiB' });
+// `maxInstances` bounds the bill under a flood: each function serves up to 800 requests at once.
+setGlobalOptions({ region, memory: '512MiB', maxInstances: 10 });
