@@ -26,8 +26,17 @@ service cloud.firestore {
 
     // The caller's scope
 
+    // Null for a revoked session, which fails every rule that reads one of the caller's fields.
+    // Mirrors functions/src/auth/sessions.js.
     function getCaller() {
-      return getData('users', request.auth.uid);
+      let user = getData('users', request.auth.uid);
+      return user.get('sessionVersion', 0) == request.auth.token.get('sessionVersion', 0)
+        ? user
+        : null;
+    }
+
+    function isSignedIn() {
+      return request.auth != null && getCaller() != null;
     }
 
     function isCaller(userId) {
@@ -114,11 +123,20 @@ service cloud.firestore {
     // People
 
     match /users/{userId} {
-      allow get: if isCaller(userId);
+      // Mirrors domain/text.js.
+      function isBlank(text) {
+        return text.matches(
+          '[\\p{Cc}\\p{Cf}\\p{Z}\\p{M}\\x{115f}\\x{1160}\\x{2800}\\x{3164}\\x{ffa0}]*');
+      }
+
+      // A deleted user reads that their document is missing.
+      allow get: if isCaller(userId) && (resource == null || isSignedIn());
       allow read: if isSupervisor(resource.data);
       allow update: if isCaller(userId)
+        && isSignedIn()
         && changesOnly(['displayName'])
-        && isText(request.resource.data.displayName, 1, 40);
+        && isText(request.resource.data.displayName, 1, 40)
+        && !isBlank(request.resource.data.displayName);
     }
 
     match /formerMembers/{formerMemberId} {
@@ -126,7 +144,9 @@ service cloud.firestore {
     }
 
     match /passkeys/{credentialId} {
-      allow read, delete: if isCaller(resource.data.userId);
+      allow read: if isSignedIn() && isCaller(resource.data.userId);
+      // A deletion is repeated when its response was lost.
+      allow delete: if isSignedIn() && (resource == null || isCaller(resource.data.userId));
     }
 
     // Public, because an app that is too old may be unable to sign in.

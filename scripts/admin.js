@@ -11,6 +11,7 @@ import { createMigrateCommand } from './commands/migrate.js';
 import { minimumVersionCommand } from './commands/minimumVersion.js';
 import { printPasskeyFilesCommand } from './commands/printPasskeyFiles.js';
 import { rebuildRankingsCommand } from './commands/rebuildRankings.js';
+import { revokeSessionsCommand } from './commands/revokeSessions.js';
 import { transferBrochuresCommand } from './commands/transferBrochures.js';
 import { transferTeamCommand } from './commands/transferTeam.js';
 import { MIGRATION_STEPS } from './migration/steps.js';
@@ -21,6 +22,7 @@ const program = new Command('npm run admin --').description(
 program.addCommand(importProjectCommand);
 program.addCommand(transferTeamCommand);
 program.addCommand(transferBrochuresCommand);
+program.addCommand(revokeSessionsCommand);
 program.addCommand(deleteUserCommand);
 program.addCommand(printPasskeyFilesCommand);
 program.addCommand(checkPlacesCommand);

@@ -23,7 +23,16 @@ describe.each([
     expect(schema.parse('👩\u200d💼')).toBe('👩\u200d💼');
   });
 
-  test('cannot be invisible', () => {
-    expect(schema.safeParse('\u200b').success).toBe(false);
+  test.each([
+    ['a zero-width space', '\u200b'],
+    ['joiners', '\u200d \u200c'],
+    ['a soft hyphen', '\u00ad'],
+    ['a Hangul filler', '\u3164'],
+    ['a blank Braille pattern', '\u2800'],
+    ['a variation selector', '\ufe0f'],
+    ['a tag character', '\u{e0041}'],
+    ['a control character', '\u0007'],
+  ])('cannot be only %s', (characterName, text) => {
+    expect(schema.safeParse(text).success).toBe(false);
   });
 });

@@ -1,5 +1,7 @@
+import { getAuth } from 'firebase-admin/auth';
+
 import { findUserId } from '../../functions/src/auth/accounts.js';
-import { getDatabase, readDocument } from '../../functions/src/database.js';
+import { getAdminApp, getDatabase, readDocument } from '../../functions/src/database.js';
 import { deleteUser } from '../../scripts/commands/deleteUser.js';
 import { saveGrant } from '../support/auth/accountFixtures.js';
 import {
@@ -10,6 +12,7 @@ import {
 } from '../support/fixtures.js';
 import { createLead } from '../support/lead/leadFixtures.js';
 import { runAdminCommand } from '../support/runAdminCommand.js';
+import { createCheckIn, createTask } from '../support/task/taskFixtures.js';
 
 let project;
 let manager;
@@ -51,6 +54,48 @@ test('deletes passkeys', async () => {
   await deleteAccount(prospector);
 
   expect(await readDocument(`passkeys/${passkey.id}`)).toBeNull();
+});
+
+describe('a check-in', () => {
+  let task;
+
+  beforeEach(async () => {
+    task = await createTask(manager, [prospector, manager]);
+  });
+
+  test('of the user loses its photo and thumbnail, and remains', async () => {
+    const { id } = await createCheckIn(prospector, task);
+
+    await deleteAccount(prospector);
+
+    expect(await readDocument(`checkInPhotos/${id}`)).toBeNull();
+    expect(await readDocument(`checkIns/${id}`)).toMatchObject({ thumbnail: null });
+  });
+
+  test('of a colleague keeps its photo', async () => {
+    const { id } = await createCheckIn(manager, task);
+
+    await deleteAccount(prospector);
+
+    expect(await readDocument(`checkInPhotos/${id}`)).not.toBeNull();
+  });
+});
+
+test('deletes an account whose number was unlinked in Auth', async () => {
+  await getAuth(getAdminApp()).updateUser(prospector.id, { phoneNumber: null });
+
+  await deleteAccount(prospector);
+
+  expect(await readDocument(`users/${prospector.id}`)).toBeNull();
+  await expect(getAuth(getAdminApp()).getUser(prospector.id)).rejects.toThrow('no user record');
+});
+
+test('deletes an account whose Auth user is gone', async () => {
+  await getAuth(getAdminApp()).deleteUser(prospector.id);
+
+  await deleteAccount(prospector);
+
+  expect(await readDocument(`users/${prospector.id}`)).toBeNull();
 });
 
 test('deletes grants', async () => {

@@ -17,6 +17,10 @@ export function isSignalStale(signalAt, now) {
   return now - signalAt > SIGNAL_TIMEOUT_MS;
 }
 
+export function getLastSignalAt({ shift, lastPoint }) {
+  return Math.max(shift.startedAt, shift.endedAt ?? 0, lastPoint?.recordedAt ?? 0);
+}
+
 /**
  * Returns `onShift`, `noSignal`, `shiftEnded` or `notStarted`. `shift` is the member's latest
  * shift of the day and `lastPoint` that of their route; either can be absent.
@@ -24,8 +28,7 @@ export function isSignalStale(signalAt, now) {
 export function getMemberState({ shift, lastPoint }, now) {
   if (!shift) return 'notStarted';
   if (!isShiftActive(shift, now)) return 'shiftEnded';
-  const lastSignalAt = Math.max(shift.startedAt, lastPoint?.recordedAt ?? 0);
-  return isSignalStale(lastSignalAt, now) ? 'noSignal' : 'onShift';
+  return isSignalStale(getLastSignalAt({ shift, lastPoint }), now) ? 'noSignal' : 'onShift';
 }
 
 /** Returns the `members` who work in the field: on shift, then finished, then not started. */

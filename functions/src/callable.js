@@ -4,6 +4,7 @@ import { HttpsError, onCall } from 'firebase-functions/https';
 import { prettifyError } from 'zod';
 
 import { AppError } from '../../domain/appError.js';
+import { isSessionValid } from './auth/sessions.js';
 import { readDocument } from './database.js';
 
 /**
@@ -24,12 +25,18 @@ export function definePublicCallable({ inputSchema, ...options }, handle) {
   });
 }
 
+/** Returns the user document of the session that sent `request`, or throws. */
+export async function readCaller({ auth }, transaction) {
+  const caller = auth ? await readDocument(`users/${auth.uid}`, transaction) : null;
+  if (!isSessionValid(auth?.token, caller)) {
+    throw new HttpsError('unauthenticated', 'request.auth is missing, deleted or revoked');
+  }
+  return caller;
+}
+
 /** Defines a callable for signed-in users. `handle` also receives the `caller`'s user document. */
 export function defineCallable(options, handle) {
-  return definePublicCallable(options, async ({ input, request }) => {
-    const caller = request.auth ? await readDocument(`users/${request.auth.uid}`) : null;
-    if (caller === null)
-      throw new HttpsError('unauthenticated', 'request.auth must identify an existing user');
-    return handle({ input, request, caller });
-  });
+  return definePublicCallable(options, async ({ input, request }) =>
+    handle({ input, request, caller: await readCaller(request) }),
+  );
 }

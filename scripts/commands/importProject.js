@@ -7,10 +7,8 @@ import { encodeDocument } from '../../domain/documentCodec.js';
 import { getGrantId, resolveRoleFields } from '../../domain/project/grant.js';
 import { InputError } from '../../domain/inputError.js';
 import { parseProjectFile } from '../../domain/project/projectFile.js';
-import {
-  buildPhoneGrantsQuery,
-  buildUserByPhoneQuery,
-} from '../../functions/src/auth/accounts.query.js';
+import { readAccounts } from '../../functions/src/auth/accounts.js';
+import { buildPhoneGrantsQuery } from '../../functions/src/auth/accounts.query.js';
 import { getDatabase, readDocuments } from '../../functions/src/database.js';
 import { buildProjectByErpCodeQuery } from '../../functions/src/erp/erp.query.js';
 import { readJsonFile } from '../readJsonFile.js';
@@ -40,47 +38,48 @@ async function assertErpCodeAvailable(project, transaction) {
   }
 }
 
-/** Returns the `user` of `phone` and its `grant` in the file, each possibly null, and its `otherGrants`. */
+/** Returns the `users` of `phone`, its `grant` in the file or null, and its `otherGrants`. */
 async function readAccount({ phone, project, grants }, transaction) {
-  const [user = null] = await readDocuments(buildUserByPhoneQuery({ phone }), transaction);
+  const users = await readAccounts(phone, transaction);
   const storedGrants = await readDocuments(buildPhoneGrantsQuery({ phone }), transaction);
   return {
     phone,
-    user,
+    users,
     grant: grants.find((grant) => grant.phone === phone) ?? null,
     otherGrants: storedGrants.filter((grant) => grant.projectId !== project.id),
   };
 }
 
-function assertGrantApplicable({ phone, user, grant, otherGrants }, project) {
+function assertGrantApplicable({ phone, users, grant, otherGrants }, project) {
   const [otherGrant] = otherGrants;
   if (grant && otherGrant && [grant.role, otherGrant.role].includes('director')) {
     throw new InputError(
       `${grant.role}Phones contains ${phone}, a ${otherGrant.role} of project "${otherGrant.projectId}". A director has one project and no other role.`,
     );
   }
-  const isManagingTeam = user?.role === 'manager' && user.projectId === project.id;
-  if (isManagingTeam && grant?.role !== 'manager') {
+  const manager = users.find((user) => user.role === 'manager' && user.projectId === project.id);
+  if (manager && grant?.role !== 'manager') {
     throw new InputError(
-      `managerPhones omits ${phone}, who manages the team "${user.teamName}". Run transfer-team first.`,
+      `managerPhones omits ${phone}, who manages the team "${manager.teamName}". Run transfer-team first.`,
     );
   }
 }
 
-function writeGrant({ phone, user, grant, otherGrants }, project, transaction) {
+function writeGrant({ phone, users, grant, otherGrants }, project, transaction) {
   const database = getDatabase();
   const grantReference = database.doc(`grants/${getGrantId({ projectId: project.id, phone })}`);
   if (grant) transaction.set(grantReference, grant);
   else transaction.delete(grantReference);
-  if (user === null) return;
 
-  const userReference = database.doc(`users/${user.id}`);
   const roleFields = resolveRoleFields(grant ? [...otherGrants, grant] : otherGrants);
-  // A prospector in a team is left unchanged: the manager role would expose that team's data.
-  if (user.teamId === null) {
-    transaction.update(userReference, roleFields);
-  } else if (user.role === 'manager') {
-    transaction.update(userReference, { grantedProjectIds: roleFields.grantedProjectIds });
+  for (const user of users) {
+    const userReference = database.doc(`users/${user.id}`);
+    // A prospector in a team is left unchanged: the manager role would expose that team's data.
+    if (user.teamId === null) {
+      transaction.update(userReference, roleFields);
+    } else if (user.role === 'manager') {
+      transaction.update(userReference, { grantedProjectIds: roleFields.grantedProjectIds });
+    }
   }
 }
 
@@ -110,7 +109,7 @@ export async function importProject(projectFile) {
   });
 }
 
-function describeOutcome({ user, grant }) {
+function describeOutcome({ users: [user = null], grant }) {
   if (grant === null) return 'role revoked';
   if (user === null) return `${grant.role} from their first sign-in`;
   if (user.role === 'prospector' && user.teamId !== null) {

@@ -4,7 +4,7 @@ import { Command } from 'commander';
 import { uniq } from 'es-toolkit/array';
 
 import { InputError } from '../../domain/inputError.js';
-import { buildUserByPhoneQuery } from '../../functions/src/auth/accounts.query.js';
+import { readAccounts } from '../../functions/src/auth/accounts.js';
 import { readDocument, readDocuments } from '../../functions/src/database.js';
 import { buildCreatedAttachmentsQuery } from '../createdDocuments.query.js';
 import { parsePhoneArgument } from '../phoneArgument.js';
@@ -22,7 +22,7 @@ function getSupervisedProjectId(user) {
 
 /** Returns the `recipient`, whose phone number is `to`, and the `brochureCount` that they got. */
 export async function transferBrochures({ to }) {
-  const [recipient = null] = await readDocuments(buildUserByPhoneQuery({ phone: to }));
+  const [recipient = null] = await readAccounts(to);
   const projectId = getSupervisedProjectId(recipient);
   if (projectId === null) throw new InputError(`--to ${to} must be a director or manage a team.`);
 

@@ -4,14 +4,8 @@
 import { Command } from 'commander';
 
 import { InputError } from '../../domain/inputError.js';
-import { readGrantedRoleFields } from '../../functions/src/auth/accounts.js';
-import { buildUserByPhoneQuery } from '../../functions/src/auth/accounts.query.js';
-import {
-  getDatabase,
-  readDocument,
-  readDocuments,
-  updateDocument,
-} from '../../functions/src/database.js';
+import { readAccounts, readGrantedRoleFields } from '../../functions/src/auth/accounts.js';
+import { getDatabase, readDocument, updateDocument } from '../../functions/src/database.js';
 import { getMembershipFields } from '../../functions/src/team/membership.js';
 import { removeMember } from '../../functions/src/team/removeMember.js';
 import {
@@ -26,16 +20,13 @@ The new manager must have signed in, be listed in the project's managerPhones, a
 or be a prospector in this one. They receive the previous manager's leads, open tasks and brochures.`;
 
 async function replaceManager({ from, to }, transaction) {
-  const [previousManager] = await readDocuments(
-    buildUserByPhoneQuery({ phone: from }),
-    transaction,
-  );
+  const [previousManager] = await readAccounts(from, transaction);
   if (previousManager?.role !== 'manager' || previousManager.teamId === null) {
     throw new InputError(`--from ${from} does not manage a team.`);
   }
   const team = await readDocument(`teams/${previousManager.teamId}`, transaction);
 
-  const [newManager] = await readDocuments(buildUserByPhoneQuery({ phone: to }), transaction);
+  const [newManager] = await readAccounts(to, transaction);
   if (!newManager?.displayName)
     throw new InputError(`--to ${to} must sign in and enter a name first.`);
   if (newManager.teamId !== null && newManager.teamId !== team.id) {
@@ -74,7 +65,6 @@ export async function transferTeam({ from, to }) {
   const { transferredLeadCount } = await removeMember({
     teamId: transfer.team.id,
     memberId: transfer.previousManager.id,
-    shouldRegenerateInvite: true,
   });
   return { ...transfer, transferredLeadCount };
 }

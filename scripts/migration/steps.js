@@ -1,6 +1,7 @@
 // The steps of `npm run admin -- migrate`, in the order in which they run. Each is a file in
 // ./steps/; migrateDocument.js describes a step.
 
+import { deleteDuplicateAccountsStep } from './steps/deleteDuplicateAccounts.js';
 import { addUploadedAtSteps } from './steps/addUploadedAt.js';
 
-export const MIGRATION_STEPS = [...addUploadedAtSteps];
+export const MIGRATION_STEPS = [deleteDuplicateAccountsStep, ...addUploadedAtSteps];

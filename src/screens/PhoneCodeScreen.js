@@ -38,7 +38,7 @@ export default function PhoneCodeScreen({ navigation, route }) {
       <CodeField
         autoFocus
         label={t('code.label')}
-        hint={delivery.isNewCode ? null : t('errors.codeTooSoon')}
+        hint={delivery.notice && getErrorMessage(t, { reason: delivery.notice })}
         error={fieldState.error ? t(fieldState.error.message) : getErrorMessage(t, verify.error)}
         value={code}
         onChangeText={setCode}

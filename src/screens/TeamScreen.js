@@ -10,6 +10,7 @@ import MemberMenuSheet from '../components/team/MemberMenuSheet.js';
 import MemberRow from '../components/team/MemberRow.js';
 import RemovalResultBanner from '../components/team/RemovalResultBanner.js';
 import RemoveMemberSheet from '../components/team/RemoveMemberSheet.js';
+import SilentPhoneWarning from '../components/team/SilentPhoneWarning.js';
 import AppList from '../components/ui/AppList.js';
 import EmptyState from '../components/ui/EmptyState.js';
 import ErrorText from '../components/ui/ErrorText.js';
@@ -104,6 +105,15 @@ export default function TeamScreen({ navigation }) {
         <RemoveMemberSheet
           member={memberToRemove}
           staff={staff}
+          warning={
+            isStateKnown ? (
+              <SilentPhoneWarning
+                member={memberToRemove}
+                scope={scope}
+                shift={shiftsByUserId[memberToRemove.id]}
+              />
+            ) : null
+          }
           onRemoved={handleRemoved}
           onClose={() => setMemberToRemove(null)}
         />

@@ -10,7 +10,7 @@ import {
 import { createStore } from 'zustand/vanilla';
 
 import { createErrorLogger } from '../utils/errorLogger.js';
-import { awaitRequest } from './firebase/errors.js';
+import { awaitRequest, isPermissionDenied } from './firebase/errors.js';
 import { createStoredValue } from './storedValue.js';
 
 const SIGNED_OUT_SESSION = { userId: null, profile: null, project: null };
@@ -51,6 +51,13 @@ export function createSessionService({ auth, connection, storage }) {
     );
   }
 
+  // The rules deny users their own profile only when the session is revoked.
+  function handleProfileError(userId, error) {
+    const isRevoked = isPermissionDenied(error) && auth.currentUser?.uid === userId;
+    if (isRevoked) signOut(auth).catch(setError);
+    else setError(error);
+  }
+
   function stopDocumentListeners() {
     stopProfileListener?.();
     stopProjectListener?.();
@@ -66,7 +73,7 @@ export function createSessionService({ auth, connection, storage }) {
       { collection: 'users', id: userId },
       {
         onData: (profile) => handleProfile(listeners, profile),
-        onError: setError,
+        onError: (error) => handleProfileError(userId, error),
         onDisconnect: () => connection.setIsServerReachable(false),
       },
     );

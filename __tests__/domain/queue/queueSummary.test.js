@@ -16,6 +16,13 @@ test('counts the rejected points of a shift once', () => {
   expect(summarizeQueue(buildPoints(REJECTION)).rejectedCount).toBe(1);
 });
 
+test.each(['queue:noAccess', 'queue:shiftEnded'])(
+  'does not count points that are rejected with %s',
+  (reason) => {
+    expect(summarizeQueue(buildPoints({ reason, details: {} })).rejectedCount).toBe(0);
+  },
+);
+
 test('does not count the follow-up of a rejected lead as queued', () => {
   const summary = summarizeQueue([{ ...LEAD_ITEM, rejection: REJECTION }, buildFollowUpItem()]);
 

@@ -11,13 +11,18 @@ import {
 } from '../../support/auth/accountFixtures.js';
 import { callFunction } from '../../support/callFunction.js';
 import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
-import { createProject, createUniquePhone, createUser } from '../../support/fixtures.js';
+import {
+  createProject,
+  createUniqueId,
+  createUniquePhone,
+  createUser,
+} from '../../support/fixtures.js';
 
 let phone;
 let code;
 
-function verifyCode(typedCode) {
-  return callFunction(null, 'verifyPhoneCode', { phone, code: typedCode });
+function verifyCode(typedCode, signInId = createUniqueId()) {
+  return callFunction(null, 'verifyPhoneCode', { phone, code: typedCode, signInId });
 }
 
 function verifyIncorrectCode() {
@@ -75,6 +80,21 @@ describe('requestPhoneCode', () => {
     );
   });
 
+  test('says within that minute that the code is used', async () => {
+    await verifyCode(code);
+
+    await expect(requestCode(phone)).rejects.toMatchObject(
+      buildCallableError('auth:codeTooSoon', { codeProblem: 'auth:codeUsed' }),
+    );
+  });
+
+  test('sends a valid code after the previous one was used', async () => {
+    await verifyCode(code);
+    await setRequestTimes(1, MINUTE_MS);
+
+    expect(await verifyCode(await requestCode(phone))).toHaveProperty('token');
+  });
+
   test('sends a valid code again after a minute', async () => {
     await setRequestTimes(9, MINUTE_MS);
 
@@ -123,6 +143,20 @@ describe('verifyPhoneCode', () => {
 
   test('leaves an existing account unchanged', async () => {
     const user = await createUser({ phone, role: 'manager' });
+
+    expect(await signIn()).toEqual(user);
+  });
+
+  test('returns the existing account after its number was unlinked in Auth', async () => {
+    const user = await createUser({ phone, role: 'director' });
+    await getAuth(getAdminApp()).updateUser(user.id, { phoneNumber: null });
+
+    expect(await signIn()).toEqual(user);
+  });
+
+  test('returns the existing account after its Auth user was deleted', async () => {
+    const user = await createUser({ phone, role: 'director' });
+    await getAuth(getAdminApp()).deleteUser(user.id);
 
     expect(await signIn()).toEqual(user);
   });
@@ -176,7 +210,33 @@ describe('verifyPhoneCode', () => {
   test('refuses a used code', async () => {
     await verifyCode(code);
 
-    await expect(verifyCode(code)).rejects.toMatchObject(buildCallableError('auth:codeExpired'));
+    await expect(verifyCode(code)).rejects.toMatchObject(buildCallableError('auth:codeUsed'));
+  });
+
+  test('accepts a used code from a retry of the same sign-in', async () => {
+    const signInId = createUniqueId();
+    const { token } = await verifyCode(code, signInId);
+
+    const retry = await verifyCode(code, signInId);
+
+    expect(getTokenUserId(retry.token)).toBe(getTokenUserId(token));
+  });
+
+  test('leaves time for a retry when the code was about to expire', async () => {
+    await updateFields(`phoneCodes/${phone}`, { codeExpiresAt: Date.now() + MINUTE_MS });
+
+    await verifyCode(code);
+
+    const { codeExpiresAt } = await readDocument(`phoneCodes/${phone}`);
+    expect(codeExpiresAt).toBeGreaterThan(Date.now() + 4 * MINUTE_MS);
+  });
+
+  test('accepts a code once from an app that sends no signInId', async () => {
+    await callFunction(null, 'verifyPhoneCode', { phone, code });
+
+    await expect(callFunction(null, 'verifyPhoneCode', { phone, code })).rejects.toMatchObject(
+      buildCallableError('auth:codeUsed'),
+    );
   });
 
   test("refuses another phone's code", async () => {

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
 import { getDatabase, readDocument } from '../../../functions/src/database.js';
+import { readDeparture } from '../../../functions/src/team/departures.js';
 import { removeMember } from '../../../functions/src/team/removeMember.js';
 import { createStaffedProject, createUniqueId, saveDocument } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
@@ -15,7 +16,6 @@ function removeProspector() {
   return removeMember({
     teamId: team.id,
     memberId: prospector.id,
-    shouldRegenerateInvite: true,
     pageSize: 2,
   });
 }
@@ -54,6 +54,16 @@ test('transfers more leads than fit one page', async () => {
 
   expect(await removeProspector()).toEqual({ transferredLeadCount: 3 });
   expect(await readOwnerIds(leads)).toEqual(Array(3).fill(manager.id));
+});
+
+test('records the leads of all pages as one transfer', async () => {
+  await createThreeLeads();
+
+  await removeProspector();
+
+  expect(await readDeparture({ teamId: team.id, memberId: prospector.id })).toMatchObject({
+    transfers: [{ recipientId: manager.id, leadCount: 3 }],
+  });
 });
 
 test('completes an interrupted removal when repeated', async () => {

@@ -122,6 +122,28 @@ describe('a removal', () => {
     expect(await readDocument(`teams/${team.id}`)).toEqual(updatedTeam);
   });
 
+  test('reports the first recipient when it is repeated with another', async () => {
+    await createLead(prospector);
+    const teammate = await createMember(team, { displayName: 'Sun Hao' });
+    await removeProspector(manager, teammate.id);
+
+    expect(await removeProspector(manager, manager.id)).toEqual({
+      hasLeft: false,
+      transfers: [{ recipientId: teammate.id, recipientName: 'Sun Hao', leadCount: 1 }],
+    });
+  });
+
+  test('reports that the member had left, and that the manager has their leads', async () => {
+    await createLead(prospector);
+    const teammate = await createMember(team);
+    await leaveTeam(prospector);
+
+    expect(await removeProspector(manager, teammate.id)).toMatchObject({
+      hasLeft: true,
+      transfers: [{ recipientId: manager.id, leadCount: 1 }],
+    });
+  });
+
   test('refuses a recipient in another team', async () => {
     const { manager: otherManager } = await createTeam(project);
 

@@ -10,3 +10,10 @@ test.each(buildActorCases(['owner']))('%s: delete by %s', async (expected, actor
 
   expect(await attemptDelete(actorId, 'passkeys', id)).toBe(expected);
 });
+
+test.each([
+  ['allowed', 'owner'],
+  ['denied', 'signedOut'],
+])('%s: repeated delete by %s', async (expected, actorId) => {
+  expect(await attemptDelete(actorId, 'passkeys', randomUUID())).toBe(expected);
+});

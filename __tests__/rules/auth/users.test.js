@@ -27,6 +27,8 @@ describe('writing users', () => {
     ['allowed', 'emoji of 40 UTF-16 code units', { displayName: '😀'.repeat(20) }],
     ['denied', 'emoji of 42 UTF-16 code units', { displayName: '😀'.repeat(21) }],
     ...buildValueCases('displayName', { denied: ['', null] }),
+    ['denied', 'only invisible characters', { displayName: '\u200d \u3164\ufe0f\u2800' }],
+    ['denied', 'a forged sessionVersion', { sessionVersion: 1 }],
     ...buildValueCases('role', { denied: ['manager', 'director'] }),
     ...buildValueCases('projectId', { denied: [OTHER_PROJECT_ID, null] }),
     ...buildValueCases('teamId', { denied: [OTHER_TEAM_ID, null] }),

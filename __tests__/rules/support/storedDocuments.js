@@ -20,9 +20,11 @@ import {
 import { buildSet, seedWrites } from './requests.js';
 
 export const SERVER_COLLECTIONS = [
+  'departures',
   'erpEvents',
   'erpJobs',
   'grants',
+  'inviteCutoffs',
   'passkeyChallenges',
   'phoneCodes',
   'rankingActivities',

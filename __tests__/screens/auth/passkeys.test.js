@@ -6,10 +6,10 @@ import { signInWithCode } from '../../support/auth/accountSteps.js';
 import { updateFields } from '../../support/auth/accountFixtures.js';
 import { callFunction } from '../../support/callFunction.js';
 import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
-import { createUser } from '../../support/fixtures.js';
+import { createUniquePhone, createUser } from '../../support/fixtures.js';
 import { createTestDevice, renderApp } from '../../support/renderApp.js';
 import { createSoftwareAuthenticator } from '../../support/auth/softwareAuthenticator.js';
-import { pressButton } from '../../support/userSteps.js';
+import { fillField, pressButton } from '../../support/userSteps.js';
 
 const OFFER_TITLE = 'Skip the code next time';
 
@@ -52,7 +52,7 @@ async function openPasskeys() {
 }
 
 describe('the passkey offer', () => {
-  test('creates a passkey after the first phone sign-in', async () => {
+  test('creates a passkey after a returning user signs in by code', async () => {
     await renderApp({ device });
     await signInWithCode(user.phone);
 
@@ -60,6 +60,17 @@ describe('the passkey offer', () => {
 
     await waitFor(() => expect(screen.queryByText(OFFER_TITLE)).not.toBeOnTheScreen());
     expect(await readPasskeys()).toHaveLength(1);
+  });
+
+  test('does not come between a new user and Join team', async () => {
+    await renderApp({ device });
+    await signInWithCode(createUniquePhone());
+    await fillField('Your name', 'Tang Wen');
+
+    await pressButton('Continue');
+
+    await screen.findByLabelText('Invite code');
+    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
 
   test('does not return after it was declined', async () => {

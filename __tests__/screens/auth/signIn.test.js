@@ -82,6 +82,20 @@ describe('the mobile number', () => {
     expect(await screen.findByLabelText('Your name')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['used', { usedBy: 'another sign-in' }, /already used/],
+    ['locked', { remainingAttemptCount: 0 }, /Too many wrong tries/],
+  ])('says that a code from moments ago is %s', async (state, fields, expectedText) => {
+    await requestCode(phone);
+    await updateFields(`phoneCodes/${phone}`, fields);
+    await renderApp();
+
+    await submitPhone(phone);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.queryByText(/Enter that one/)).toBeNull();
+  });
+
   test('is sent with Retry after the server was unreachable', async () => {
     const { portOverrides, setMode } = await startProxy('functions');
     setMode('down');
@@ -141,10 +155,14 @@ describe('the code', () => {
     expect(await screen.findByText(/That code has expired/)).toBeOnTheScreen();
   });
 
-  test('is kept for Retry when the server is unreachable', async () => {
-    const { portOverrides, setMode } = await startProxy('functions');
+  test.each([
+    ['the server was unreachable', 'functions', 'down'],
+    ['the reply was lost', 'functions', 'loseResponses'],
+    ['Auth was unreachable', 'auth', 'down'],
+  ])('signs in with Retry after %s', async (description, emulatorName, mode) => {
+    const { portOverrides, setMode } = await startProxy(emulatorName);
     await openCodeScreen({ portOverrides });
-    setMode('down');
+    setMode(mode);
     await enterSentCode(phone);
     await screen.findByText(/couldn't reach the server/);
     setMode('up');

@@ -5,7 +5,7 @@ import { readDocument } from '../../../functions/src/database.js';
 import { openProfile } from '../../support/auth/accountSteps.js';
 import { callFunction } from '../../support/callFunction.js';
 import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
-import { createMember, createStaffedProject } from '../../support/fixtures.js';
+import { createMember, createStaffedProject, createUniquePhone } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
 import { openLeadLink } from '../../support/lead/leadSteps.js';
 import { addLead, waitForEmptyQueue } from '../../support/queue/queueSteps.js';
@@ -74,6 +74,54 @@ describe('the Team screen', () => {
 
     expect(await screen.findByText('1 lead went to Wang Fang.')).toBeOnTheScreen();
     expect(await readDocument(`users/${prospector.id}`)).toMatchObject({ teamId: null });
+  });
+
+  test('says that the member had left, and who has their leads', async () => {
+    await createMember(team, { displayName: 'Zhang Wei' });
+    await createLead(prospector);
+    await pressButton('Li Na');
+    await pressButton('Remove from team');
+    await pressText('Wang Fang (you)');
+    await pressControl('radio', 'Zhang Wei');
+    await callFunction(prospector, 'removeTeamMember', { memberId: prospector.id });
+
+    await pressButton('Remove');
+
+    expect(await screen.findByText('Li Na had already left')).toBeOnTheScreen();
+    expect(screen.getByText('1 lead went to Wang Fang.')).toBeOnTheScreen();
+  });
+
+  test('tells apart two possible recipients with the same name', async () => {
+    const namesakes = await Promise.all(
+      ['0417', '2210'].map((suffix) =>
+        createMember(team, {
+          displayName: 'Zhang Wei',
+          phone: createUniquePhone().slice(0, -4) + suffix,
+        }),
+      ),
+    );
+    await pressButton('Li Na');
+    await pressButton('Remove from team');
+
+    await pressText('Wang Fang (you)');
+
+    for (const { phone } of namesakes) {
+      const name = `Zhang Wei (${phone.slice(-4)})`;
+      expect(await screen.findByRole('radio', { name })).toBeOnTheScreen();
+    }
+  });
+
+  test("warns before a removal once the member's phone is silent", async () => {
+    await startShift(await startServices({ user: prospector }));
+    await screen.findByText('On shift');
+    await pressButton('Li Na');
+    await pressButton('Remove from team');
+    await screen.findByText('Remove Li Na?');
+    expect(screen.queryByText(/Check with them first/)).toBeNull();
+
+    device.clock.advance(11 * MINUTE_MS);
+
+    expect(await screen.findByText(/^No signal since \d\d:\d\d$/)).toBeOnTheScreen();
   });
 
   test("gives a removed member's leads to the chosen colleague", async () => {
@@ -167,6 +215,17 @@ describe("a removed member's open app", () => {
     await removeProspector();
 
     await waitFor(async () => expect(await readStoredText(device)).not.toContain('Zhou Yan'));
+  });
+
+  test('names the lead that did not upload', async () => {
+    const { device, services } = await renderApp({ user: prospector });
+    device.network.setIsOnline(false);
+    await addLead(services, { name: 'Zhou Yan' });
+    await removeProspector();
+
+    device.network.setIsOnline(true);
+
+    expect(await screen.findByText(/^Route .* never received: Zhou Yan\.$/)).toBeOnTheScreen();
   });
 
   test('keeps a lead that was queued at the time, and shows it in the banner', async () => {

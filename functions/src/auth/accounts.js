@@ -1,11 +1,13 @@
-// An account is an Auth user, identified by phone number, and its `users` document.
+// An account is a `users` document, identified by its phone number. Auth cannot identify it: a
+// client can unlink the number from its Auth user, and any sign-in recreates a deleted one.
 
+import { orderBy } from 'es-toolkit/array';
 import { getAuth } from 'firebase-admin/auth';
 
 import { encodeDocument } from '../../../domain/documentCodec.js';
 import { resolveRoleFields } from '../../../domain/project/grant.js';
-import { getAdminApp, getDatabase, readDocument, readDocuments } from '../database.js';
-import { buildPhoneGrantsQuery } from './accounts.query.js';
+import { getAdminApp, getDatabase, readDocuments } from '../database.js';
+import { buildPhoneGrantsQuery, buildUsersByPhoneQuery } from './accounts.query.js';
 
 const COUNTRY_CALLING_CODE = '+86';
 
@@ -24,18 +26,36 @@ async function createAuthUser(phone) {
   return uid;
 }
 
+/** Releases before 2.0.0 could give one phone several accounts. Sign-in uses the first of this order. */
+export function sortAccounts(users) {
+  return orderBy(users, [(user) => Number(user.teamId !== null), 'createdAt'], ['desc', 'desc']);
+}
+
+export async function readAccounts(phone, transaction) {
+  return sortAccounts(await readDocuments(buildUsersByPhoneQuery({ phone }), transaction));
+}
+
+/** Returns true when `phone` has an account or a granted role. */
+export async function isKnownPhone(phone) {
+  const results = await Promise.all([
+    readAccounts(phone),
+    readDocuments(buildPhoneGrantsQuery({ phone })),
+  ]);
+  return results.flat().length > 0;
+}
+
 /** Returns the role fields that the operator's grants give the teamless owner of `phone`. */
 export async function readGrantedRoleFields(phone, transaction) {
   return resolveRoleFields(await readDocuments(buildPhoneGrantsQuery({ phone }), transaction));
 }
 
-/** Returns the uid for a verified `phone`, creating whichever part of the account is missing. */
-export async function ensureAccount(phone) {
+async function createAccount(phone) {
   const userId = (await findUserId(phone)) ?? (await createAuthUser(phone));
-  const path = `users/${userId}`;
-  await getDatabase().runTransaction(async (transaction) => {
-    if ((await readDocument(path, transaction)) !== null) return;
+  return getDatabase().runTransaction(async (transaction) => {
+    const [concurrentUser] = await readAccounts(phone, transaction);
+    if (concurrentUser) return concurrentUser;
     const user = {
+      id: userId,
       displayName: null,
       phone,
       teamId: null,
@@ -43,11 +63,13 @@ export async function ensureAccount(phone) {
       createdAt: Date.now(),
       ...(await readGrantedRoleFields(phone, transaction)),
     };
-    transaction.create(getDatabase().doc(path), encodeDocument(user));
+    transaction.create(getDatabase().doc(`users/${userId}`), encodeDocument(user));
+    return user;
   });
-  return userId;
 }
 
-export function createSignInToken(userId) {
-  return getAuth(getAdminApp()).createCustomToken(userId);
+/** Returns the account of a verified `phone`, which is created if there is none. */
+export async function ensureAccount(phone) {
+  const [user] = await readAccounts(phone);
+  return user ?? createAccount(phone);
 }

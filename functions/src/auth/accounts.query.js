@@ -1,5 +1,5 @@
-export function buildUserByPhoneQuery({ phone }) {
-  return { collection: 'users', filters: [['phone', '==', phone]], limit: 1 };
+export function buildUsersByPhoneQuery({ phone }) {
+  return { collection: 'users', filters: [['phone', '==', phone]] };
 }
 
 export function buildPhoneGrantsQuery({ phone }) {

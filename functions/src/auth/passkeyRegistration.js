@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { AppError } from '../../../domain/appError.js';
 import { encodeDocument } from '../../../domain/documentCodec.js';
 import { formatPhone } from '../../../domain/phone.js';
-import { defineCallable } from '../callable.js';
+import { defineCallable, readCaller } from '../callable.js';
 import { getDatabase, readDocument, readDocuments } from '../database.js';
 import { enforceRateLimit } from '../rateLimit.js';
 import { buildUserPasskeysQuery } from './accounts.query.js';
@@ -66,7 +66,7 @@ export const startPasskeyRegistration = defineCallable(
 
 export const finishPasskeyRegistration = defineCallable(
   { inputSchema: finishInputSchema },
-  async ({ input: { credential, deviceName }, caller }) => {
+  async ({ input: { credential, deviceName }, request, caller }) => {
     const { registrationInfo } = await verifyCeremony(verifyRegistrationResponse, {
       response: credential,
       expectedChallenge: await consumeChallenge(credential, caller.id),
@@ -82,6 +82,8 @@ export const finishPasskeyRegistration = defineCallable(
 
     const path = `passkeys/${credential.id}`;
     await getDatabase().runTransaction(async (transaction) => {
+      // A passkey that is stored just after a revocation would outlive it.
+      await readCaller(request, transaction);
       if ((await readDocument(path, transaction)) !== null) {
         throw new AppError('auth:passkeyRejected', 'credential.id is already registered');
       }

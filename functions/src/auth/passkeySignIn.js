@@ -13,7 +13,6 @@ import { encodeDocument } from '../../../domain/documentCodec.js';
 import { definePublicCallable } from '../callable.js';
 import { getDatabase, readDocument } from '../database.js';
 import { enforceRateLimit } from '../rateLimit.js';
-import { createSignInToken } from './accounts.js';
 import { getClientAddress } from './clientAddress.js';
 import {
   CHALLENGE_LIFETIME_MS,
@@ -24,14 +23,15 @@ import {
   saveChallenge,
   verifyCeremony,
 } from './passkeyCeremony.js';
+import { createSignInToken } from './sessions.js';
 
-/** Verifies `credential` against its stored passkey, records the use and returns the owner's uid. */
+/** Verifies `credential` against its stored passkey, records the use and returns its owner. */
 function verifyAssertion(credential, expectedChallenge) {
   const path = `passkeys/${credential.id}`;
   return getDatabase().runTransaction(async (transaction) => {
     const passkey = await readDocument(path, transaction);
-    if (passkey === null)
-      throw new AppError('auth:passkeyUnknown', 'credential.id is not registered');
+    const user = passkey && (await readDocument(`users/${passkey.userId}`, transaction));
+    if (user === null) throw new AppError('auth:passkeyUnknown', 'credential.id is not registered');
 
     const { authenticationInfo } = await verifyCeremony(verifyAuthenticationResponse, {
       response: credential,
@@ -46,7 +46,7 @@ function verifyAssertion(credential, expectedChallenge) {
       getDatabase().doc(path),
       encodeDocument({ counter: authenticationInfo.newCounter, lastUsedAt: Date.now() }),
     );
-    return passkey.userId;
+    return user;
   });
 }
 
@@ -69,7 +69,7 @@ export const startPasskeySignIn = definePublicCallable(
 export const finishPasskeySignIn = definePublicCallable(
   { inputSchema: z.object({ credential: credentialSchema }) },
   async ({ input: { credential } }) => {
-    const userId = await verifyAssertion(credential, await consumeChallenge(credential, null));
-    return { token: await createSignInToken(userId) };
+    const user = await verifyAssertion(credential, await consumeChallenge(credential, null));
+    return { token: await createSignInToken(user) };
   },
 );

@@ -19,6 +19,7 @@ const EMPTY_RECORD = {
   codeHash: null,
   codeExpiresAt: null,
   remainingAttemptCount: 0,
+  usedBy: null,
 };
 
 function getReference(phone) {
@@ -26,7 +27,14 @@ function getReference(phone) {
 }
 
 async function readRecord(phone, transaction) {
-  return (await readDocument(getReference(phone).path, transaction)) ?? EMPTY_RECORD;
+  return { ...EMPTY_RECORD, ...(await readDocument(getReference(phone).path, transaction)) };
+}
+
+/** Returns the error reason for which the code of `record` no longer signs `signInId` in, or null. */
+function getCodeProblem({ codeHash, usedBy, remainingAttemptCount }, signInId) {
+  if (codeHash === null) return null;
+  if (usedBy !== null && usedBy !== signInId) return 'auth:codeUsed';
+  return remainingAttemptCount === 0 ? 'auth:tooManyAttempts' : null;
 }
 
 /** Records a request for `phone` at `now`, or throws when the phone has no allowance left. */
@@ -38,7 +46,10 @@ export function reserveCodeRequest(phone, now) {
       throw createRetryLaterError('auth:dailyLimitReached', requestTimes[0] + DAY_MS - now);
     }
     const retryAfterMs = (requestTimes.at(-1) ?? 0) + PHONE_CODE_RESEND_INTERVAL_MS - now;
-    if (retryAfterMs > 0) throw createRetryLaterError('auth:codeTooSoon', retryAfterMs);
+    if (retryAfterMs > 0) {
+      const codeProblem = getCodeProblem(record, null);
+      throw createRetryLaterError('auth:codeTooSoon', retryAfterMs, { codeProblem });
+    }
 
     transaction.set(
       getReference(phone),
@@ -59,6 +70,7 @@ export function saveCodeHash(phone, codeHash) {
       codeHash,
       codeExpiresAt: Date.now() + CODE_LIFETIME_MS,
       remainingAttemptCount: MAX_ATTEMPT_COUNT,
+      usedBy: null,
     }),
   );
 }
@@ -69,21 +81,28 @@ function createAttemptError(remainingAttemptCount) {
     : new AppError('auth:codeIncorrect', 'code does not match', { remainingAttemptCount });
 }
 
-/** Invalidates the code of `phone` when `codeHash` matches it. Otherwise counts the attempt and throws. */
-export async function consumeCode(phone, codeHash) {
+/** The first use restarts the lifetime, so that a retry has time even if the code was about to expire. */
+function getUseFields({ usedBy }, signInId) {
+  return usedBy === null ? { usedBy: signInId, codeExpiresAt: Date.now() + CODE_LIFETIME_MS } : {};
+}
+
+/**
+ * Reserves the code of `phone` for `signInId` when `codeHash` matches it, so that only a retry of
+ * that sign-in can use it again. Otherwise counts the attempt and throws.
+ */
+export async function consumeCode({ phone, codeHash, signInId }) {
   const attempt = await getDatabase().runTransaction(async (transaction) => {
     const record = await readRecord(phone, transaction);
+    const problem = getCodeProblem(record, signInId);
+    if (problem !== null) throw new AppError(problem, 'code is used or locked');
     if (record.codeHash === null || record.codeExpiresAt <= Date.now()) {
       throw new AppError('auth:codeExpired', 'phone has no unexpired code');
     }
-    if (record.remainingAttemptCount === 0) throw createAttemptError(0);
 
     const isMatch = timingSafeEqual(Buffer.from(record.codeHash), Buffer.from(codeHash));
     const remainingAttemptCount = record.remainingAttemptCount - 1;
-    transaction.update(
-      getReference(phone),
-      isMatch ? { codeHash: null } : { remainingAttemptCount },
-    );
+    const changes = isMatch ? getUseFields(record, signInId) : { remainingAttemptCount };
+    transaction.set(getReference(phone), encodeDocument({ ...record, ...changes }));
     return { isMatch, remainingAttemptCount };
   });
   // Throwing inside the transaction would roll back the attempt count.

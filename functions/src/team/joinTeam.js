@@ -6,6 +6,7 @@ import { MINUTE_MS } from '../../../domain/time.js';
 import { defineCallable } from '../callable.js';
 import { getDatabase, readDocument, updateDocument } from '../database.js';
 import { enforceRateLimit } from '../rateLimit.js';
+import { isInviteCutOff } from './inviteCutoffs.js';
 import { findTeamByInvite } from './invites.js';
 import { assertCanEnterTeam, getMembershipFields } from './membership.js';
 
@@ -25,8 +26,15 @@ async function resolveInvite(inviteCode, user, transaction) {
   if (team !== null && team.id === user.teamId) return team;
 
   assertCanEnterTeam(user);
-  if (team === null || team.inviteExpiresAt <= Date.now()) {
-    throw new AppError('team:inviteInvalid', 'code is unknown or expired');
+  const isValid =
+    team !== null &&
+    team.inviteExpiresAt > Date.now() &&
+    !(await isInviteCutOff(team, user.phone, transaction));
+  if (!isValid) {
+    throw new AppError(
+      'team:inviteInvalid',
+      "code is unknown, expired or predates the user's removal",
+    );
   }
   return team;
 }

@@ -5,7 +5,9 @@
 import { AppError } from '../../../domain/appError.js';
 import { readGrantedRoleFields } from '../auth/accounts.js';
 import { getDatabase, readDocument, readDocuments, updateDocument } from '../database.js';
+import { addTransfer, readDeparture, saveDeparture } from './departures.js';
 import { saveFormerMember } from './formerMembers.js';
+import { saveInviteCutoff } from './inviteCutoffs.js';
 import { generateInvite } from './invites.js';
 import { readMemberRecords, releaseMemberRecords } from './memberRecords.js';
 import { buildTeamUsersQuery } from './teams.query.js';
@@ -30,10 +32,10 @@ async function readRecipient(team, { memberId, leadRecipientId }, transaction) {
 }
 
 /** Returns the changes that the departure makes to the team document, or null. */
-async function prepareTeamChanges(team, { memberId, shouldRegenerateInvite }, transaction) {
+async function prepareTeamChanges(team, { memberId, isVoluntary }, transaction) {
   if (memberId === team.managerId)
     return { archivedAt: Date.now(), inviteCode: null, inviteExpiresAt: null };
-  return shouldRegenerateInvite ? generateInvite(transaction) : null;
+  return isVoluntary ? null : generateInvite(transaction);
 }
 
 /** A role granted to a prospector during their membership takes effect when it ends. */
@@ -42,30 +44,57 @@ async function prepareUserChanges(member, transaction) {
   return { ...NO_MEMBERSHIP_FIELDS, ...(await readGrantedRoleFields(member.phone, transaction)) };
 }
 
+/** Someone who leaves just before their removal must not return with an invite that they know. */
+async function removeDepartedMember(removal, { member, team, departure }, transaction) {
+  const cutoffAt = Date.now();
+  updateDocument(`teams/${team.id}`, await generateInvite(transaction), transaction);
+  saveInviteCutoff({ phone: member.phone, projectId: team.projectId, cutoffAt }, transaction);
+  saveDeparture(removal, { ...departure, status: 'removedAfterLeaving' }, transaction);
+}
+
+/** Returns the departure's status. It reads, so it must precede every other write. */
+async function endMembership(removal, { member, team }, transaction) {
+  // Taken before the new invite is issued, so that the manager can invite the member back with it.
+  const cutoffAt = Date.now();
+  const userChanges = await prepareUserChanges(member, transaction);
+  const teamChanges = await prepareTeamChanges(team, removal, transaction);
+  await saveFormerMember(member, transaction);
+  updateDocument(`users/${member.id}`, userChanges, transaction);
+  if (teamChanges !== null) updateDocument(`teams/${team.id}`, teamChanges, transaction);
+  if (removal.isVoluntary) return 'left';
+  saveInviteCutoff({ phone: member.phone, projectId: team.projectId, cutoffAt }, transaction);
+  return 'removed';
+}
+
 async function removePage(removal, transaction) {
   const { teamId, memberId } = removal;
   const member = await readDocument(`users/${memberId}`, transaction);
-  if (member?.teamId !== teamId) return { leadCount: 0, isLastPage: true };
-
   const team = await readDocument(`teams/${teamId}`, transaction);
+  const departure = await readDeparture(removal, transaction);
+  if (member?.teamId !== teamId) {
+    if (member !== null && departure?.status === 'left' && !removal.isVoluntary) {
+      await removeDepartedMember(removal, { member, team, departure }, transaction);
+    }
+    return { leadCount: 0, isLastPage: true };
+  }
+
   const recipient = await readRecipient(team, removal, transaction);
   const records = await readMemberRecords(removal, transaction);
   if (memberId === team.managerId) await assertTeamEmpty(teamId, records.leads, transaction);
 
-  if (records.isLastPage) {
-    const userChanges = await prepareUserChanges(member, transaction);
-    const teamChanges = await prepareTeamChanges(team, removal, transaction);
-    await saveFormerMember(member, transaction);
-    updateDocument(`users/${memberId}`, userChanges, transaction);
-    if (teamChanges !== null) updateDocument(`teams/${teamId}`, teamChanges, transaction);
-  }
+  const status = records.isLastPage
+    ? await endMembership(removal, { member, team }, transaction)
+    : 'inProgress';
   releaseMemberRecords(records, { memberId, recipient }, transaction);
+  const transfers = addTransfer(departure, recipient, records.leads.length);
+  saveDeparture(removal, { status, transfers }, transaction);
   return { leadCount: records.leads.length, isLastPage: records.isLastPage };
 }
 
 /**
- * Performs `removal`: `{ teamId, memberId, leadRecipientId, shouldRegenerateInvite, pageSize }`.
+ * Performs `removal`: `{ teamId, memberId, leadRecipientId, isVoluntary, pageSize }`.
  * Leads go to the manager unless `leadRecipientId` is set. Removing the manager archives the team.
+ * Unless `isVoluntary`, the invite is replaced and no earlier one admits the member.
  */
 export async function removeMember(removal) {
   let transferredLeadCount = 0;

@@ -4,8 +4,8 @@ import { z } from 'zod';
 
 import { AppError } from '../../../domain/appError.js';
 import { defineCallable } from '../callable.js';
-import { readDocument } from '../database.js';
 import { documentIdSchema } from '../documentIdSchema.js';
+import { readDeparture } from './departures.js';
 import { readManagedTeam } from './membership.js';
 import { removeMember } from './removeMember.js';
 
@@ -20,17 +20,20 @@ function leaveTeam(caller) {
   return removeMember({
     teamId: caller.teamId,
     memberId: caller.id,
-    shouldRegenerateInvite: false,
+    isVoluntary: true,
   });
 }
 
+/** Returns `{ hasLeft, transfers }` of the departure, which an earlier request can have made. */
 async function removeAsManager(caller, { memberId, leadRecipientId }) {
   const team = await readManagedTeam(caller);
-  const member = await readDocument(`users/${memberId}`);
-  if (member === null || (member.teamId !== null && member.teamId !== team.id)) {
+  const removal = { teamId: team.id, memberId, leadRecipientId };
+  await removeMember(removal);
+  const departure = await readDeparture(removal);
+  if (departure === null) {
     throw new AppError('team:memberNotInTeam', `memberId ${memberId} is not in team ${team.id}`);
   }
-  return removeMember({ teamId: team.id, memberId, leadRecipientId, shouldRegenerateInvite: true });
+  return { hasLeft: departure.status !== 'removed', transfers: departure.transfers };
 }
 
 export const removeTeamMember = defineCallable(

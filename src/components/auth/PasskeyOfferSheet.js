@@ -1,4 +1,4 @@
-// Offers a passkey above whichever screen follows the first sign-in by code.
+// Offers a passkey above whichever screen follows a returning user's sign-in by code.
 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

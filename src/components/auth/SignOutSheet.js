@@ -2,23 +2,25 @@
 
 import { useTranslation } from 'react-i18next';
 
+import { useIsConnected } from '../../hooks/app/useConnection.js';
 import { useQueueSummary } from '../../hooks/queue/useQueuedItems.js';
 import { useSignOut } from '../../hooks/auth/useSignOut.js';
 import { useActiveShift } from '../../hooks/shift/useTracking.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import ConfirmSheet from '../ui/ConfirmSheet.js';
 
-function getQueuedTitle(t, { recordCount, rejectedCount, routeItemCount }) {
+function getQueuedTitle(t, { recordCount, rejectedCount, routeItemCount }, isShiftEndDelayed) {
   const count = recordCount + rejectedCount;
   if (count > 0) return t('signOut.queuedTitle', { count });
-  return routeItemCount > 0 ? t('signOut.routeQueuedTitle') : null;
+  return routeItemCount > 0 || isShiftEndDelayed ? t('signOut.routeQueuedTitle') : null;
 }
 
 export default function SignOutSheet({ onClose }) {
   const { t } = useTranslation('profile');
   const { signOut, isFlushIncomplete } = useSignOut();
   const isOnShift = useActiveShift() !== null;
-  const queuedTitle = getQueuedTitle(t, useQueueSummary());
+  const isConnected = useIsConnected();
+  const queuedTitle = getQueuedTitle(t, useQueueSummary(), isOnShift && !isConnected);
 
   const texts =
     isFlushIncomplete && queuedTitle !== null

@@ -17,16 +17,15 @@ const PHOTO_HEIGHT_RATIO = 0.5;
 const BACKDROP_BLUR_RADIUS = 12;
 
 // The thumbnail is shown until the photo has loaded, and fills the frame around it.
-function PhotoDetails({ checkIn }) {
+function Photo({ checkIn }) {
   const { t } = useTranslation('checkIn');
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { height } = useWindowDimensions();
-  const { formatDayTime, formatDistance } = useFormatters();
   const { photo, isLoading, error, retry } = useCheckInPhoto(checkIn);
 
   return (
-    <View style={styles.details}>
+    <>
       <PhotoFrame height={height * PHOTO_HEIGHT_RATIO}>
         <Image
           aria-hidden
@@ -51,6 +50,22 @@ function PhotoDetails({ checkIn }) {
           onAction={retry}
         />
       ) : null}
+    </>
+  );
+}
+
+function PhotoDetails({ checkIn }) {
+  const { t } = useTranslation('checkIn');
+  const styles = useStyles(createStyles);
+  const { formatDayTime, formatDistance } = useFormatters();
+
+  return (
+    <View style={styles.details}>
+      {checkIn.photoPath === null ? (
+        <Banner icon="image-outline" message={t('photoDeleted')} />
+      ) : (
+        <Photo checkIn={checkIn} />
+      )}
       <View style={styles.caption}>
         <AppText variant="label">
           {t('caption', {

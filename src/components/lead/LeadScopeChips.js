@@ -16,9 +16,9 @@ export default function LeadScopeChips({ scope: { projectId, teamId, userId }, o
   const { members, error: membersError } = useMembers({ scope: { projectId, teamId } });
 
   const teamOptions = teams.map(({ id, name }) => ({ value: id, label: name }));
-  const ownerOptions = members.map(({ id, displayName, teamName }) => ({
+  const ownerOptions = members.map(({ id, label, teamName }) => ({
     value: id,
-    label: displayName,
+    label,
     caption: teamId === null ? teamName : null,
   }));
 

@@ -1,12 +1,21 @@
-// The small photo that a check-in carries.
+// The small photo that a check-in carries. It is null once the operator has deleted its user.
 
-import { Image } from 'react-native';
+import { Image, View } from 'react-native';
 
 import { useStyles } from '../../hooks/ui/useStyles.js';
+import Icon from '../ui/Icon.js';
 
 export default function CheckInThumbnail({ checkIn, size, onLoad }) {
   const styles = useStyles(createStyles);
+  const style = [styles.image, { width: size, height: size }];
 
+  if (checkIn.thumbnail === null) {
+    return (
+      <View onLayout={onLoad} style={[style, styles.placeholder]}>
+        <Icon name="image-outline" color="textSecondary" />
+      </View>
+    );
+  }
   return (
     <Image
       source={{ uri: `data:image/jpeg;base64,${checkIn.thumbnail}` }}
@@ -14,11 +23,12 @@ export default function CheckInThumbnail({ checkIn, size, onLoad }) {
       fadeDuration={0}
       onLoad={onLoad}
       testID="check-in-thumbnail"
-      style={[styles.image, { width: size, height: size }]}
+      style={style}
     />
   );
 }
 
 const createStyles = ({ colors, radii }) => ({
   image: { borderRadius: radii.banner, backgroundColor: colors.surfaceInset },
+  placeholder: { alignItems: 'center', justifyContent: 'center' },
 });

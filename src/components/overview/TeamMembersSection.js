@@ -19,7 +19,7 @@ function MemberRow({ member, caption, onPress }) {
   return (
     <Row
       leading={<Avatar name={member.displayName} />}
-      title={member.displayName}
+      title={member.label}
       titleTrailing={<MemberStateBadge state={state} />}
       caption={caption}
       onPress={onPress}

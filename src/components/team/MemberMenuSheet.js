@@ -36,5 +36,5 @@ export default function MemberMenuSheet({ member, onCall, onRemove, onClose }) {
     },
   ];
 
-  return <MenuSheet isOpen title={member.displayName} items={items} onClose={onClose} />;
+  return <MenuSheet isOpen title={member.label} items={items} onClose={onClose} />;
 }

@@ -32,7 +32,7 @@ export default function MemberRow({ member, scope, shift, isStateKnown, onPress 
   return (
     <Row
       leading={<Avatar name={member.displayName} />}
-      title={member.displayName}
+      title={member.label}
       caption={getCaption()}
       titleTrailing={isStateKnown ? <MemberStateBadge state={state} /> : null}
       onPress={onPress}

@@ -9,8 +9,8 @@ import ServerActionSheet from '../app/ServerActionSheet.js';
 import OptionSheet from '../ui/OptionSheet.js';
 import PressableField from '../ui/PressableField.js';
 
-/** `staff` is every member except the manager. */
-export default function RemoveMemberSheet({ member, staff, onRemoved, onClose }) {
+/** `staff` is every member except the manager. `warning` is shown above the recipient. */
+export default function RemoveMemberSheet({ member, staff, warning, onRemoved, onClose }) {
   const { t } = useTranslation('team');
   const { profile } = useSession();
   const [recipient, setRecipient] = useState(profile);
@@ -18,8 +18,8 @@ export default function RemoveMemberSheet({ member, staff, onRemoved, onClose })
   const remove = useMemberRemoval({ member, recipient, onRemoved });
   const candidates = [profile, ...staff.filter(({ id }) => id !== member.id)];
 
-  function getLabel({ id, displayName }) {
-    return id === profile.id ? t('removal.self', { name: displayName }) : displayName;
+  function getLabel({ id, displayName, label }) {
+    return id === profile.id ? t('removal.self', { name: displayName }) : label;
   }
 
   return (
@@ -27,11 +27,12 @@ export default function RemoveMemberSheet({ member, staff, onRemoved, onClose })
       <ServerActionSheet
         isDanger
         action={remove}
-        title={t('removal.title', { name: member.displayName })}
+        title={t('removal.title', { name: member.label })}
         message={t('removal.message')}
         confirmLabel={t('removal.confirm')}
         onClose={onClose}
       >
+        {warning}
         <PressableField
           label={t('removal.recipient')}
           value={getLabel(recipient)}

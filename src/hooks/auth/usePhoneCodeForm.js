@@ -6,7 +6,9 @@ import { verifyPhoneCodeSchema } from '../../../domain/auth/account.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAction } from '../app/useAction.js';
 
-/** `delivery` is the `{ resendAt, isNewCode }` of the latest request for a code. */
+const UNUSABLE_CODE_REASONS = ['auth:codeExpired', 'auth:codeUsed', 'auth:tooManyAttempts'];
+
+/** `delivery` is the `{ resendAt, notice }` of the latest request for a code. */
 export function usePhoneCodeForm({ phone, initialDelivery }) {
   const { account, device } = useServices();
   const [delivery, setDelivery] = useState(initialDelivery);
@@ -25,6 +27,9 @@ export function usePhoneCodeForm({ phone, initialDelivery }) {
         device.haptics.playError();
         // A code that did not reach the server stays, for Retry.
         if (error.reason !== 'common:unreachable') resetField('code');
+        if (UNUSABLE_CODE_REASONS.includes(error.reason)) {
+          setDelivery((current) => ({ ...current, notice: error.reason }));
+        }
         throw error;
       }
     }),

@@ -5,11 +5,11 @@ import { useAction } from '../app/useAction.js';
 
 /** When items remain queued, the first `signOut` only sets `isFlushIncomplete`; a second proceeds. */
 export function useSignOut() {
-  const { account, session } = useServices();
+  const { account } = useServices();
   const [isFlushIncomplete, setIsFlushIncomplete] = useState(false);
 
   const signOut = useAction(async () => {
-    if (isFlushIncomplete || (await account.prepareSignOut())) await session.signOut();
+    if (isFlushIncomplete || (await account.prepareSignOut())) await account.signOut();
     else setIsFlushIncomplete(true);
   });
 

@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 
+import { addMemberLabels } from '../../../domain/team/memberLabels.js';
 import { useSession } from '../../context/SessionContext.js';
 import { buildMembersQuery } from '../../services/queries/teams.query.js';
 import { compareNames } from '../../utils/compareNames.js';
 import { useLiveQuery } from '../app/useLiveQuery.js';
 
 /**
- * Returns the `members` of the teams in `scope` by name, managers included. The list is empty for
- * a prospector, who may not read it.
+ * Returns the `members` of the teams in `scope` by name, managers included, each with a distinct
+ * `label`. The list is empty for a prospector, who may not read it.
  */
 export function useMembers({ scope, isPaused }) {
   const { role } = useSession().profile;
@@ -16,9 +17,9 @@ export function useMembers({ scope, isPaused }) {
 
   const members = useMemo(
     () =>
-      (data ?? [])
-        .filter((user) => user.teamId !== null)
-        .sort((left, right) => compareNames(left.displayName, right.displayName)),
+      addMemberLabels((data ?? []).filter((user) => user.teamId !== null)).sort((left, right) =>
+        compareNames(left.displayName, right.displayName),
+      ),
     [data],
   );
   return { members, ...status };

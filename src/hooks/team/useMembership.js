@@ -16,12 +16,12 @@ export function useLeaveTeam() {
   return useAction(useServices().teams.leaveTeam);
 }
 
-/** Ends with `onRemoved({ member, recipient, transferredLeadCount })`. */
+/** Ends with `onRemoved({ member, hasLeft, transfers })`; see `teams.removeMember`. */
 export function useMemberRemoval({ member, recipient, onRemoved }) {
   const { teams } = useServices();
 
   return useAction(async () => {
     const result = await teams.removeMember({ memberId: member.id, leadRecipientId: recipient.id });
-    onRemoved({ member, recipient, ...result });
+    onRemoved({ member, ...result });
   });
 }

@@ -41,10 +41,12 @@ export default {
   errors: {
     codeIncorrect: "That code isn't right. Tries left: {{remainingAttemptCount}}.",
     codeExpired: 'That code has expired. Request a new one.',
+    codeUsed: 'That code was already used. Request a new one.',
     codeTooSoon: 'We sent you a code less than a minute ago. Enter that one.',
     tooManyAttempts: 'Too many wrong tries. Request a new code.',
     dailyLimitReached:
       'This number has had too many codes in 24 hours. Use a passkey, or try again tomorrow.',
+    signUpLimitReached: "We can't text any more new numbers today. Try again tomorrow.",
     tooManyRequests: 'Too many sign-in attempts. Try again in 10 minutes.',
     smsFailed: "We couldn't send the text message. Check the number and try again.",
     passkeyCancelled: 'No passkey was used. Sign in with your mobile number instead.',

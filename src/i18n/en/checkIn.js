@@ -42,6 +42,7 @@ export default {
   caption: '{{time}} · {{distance}} from the point',
   photoLabel: 'Check-in photo by {{userName}}',
   photoFailed: "The full photo didn't load.",
+  photoDeleted: "The photo was deleted with this person's account.",
   problemTitles: {
     offShift: 'Start your shift first',
     servicesOff: 'Location is off',

@@ -5,6 +5,9 @@ export default {
   removalNotice: {
     title: "You're no longer in {{teamName}}",
     message: 'Route recording is off, and your leads stay with the team.',
+    unsentMessage: 'Route recording is off. The team never received: {{titles}}.',
+    titleSeparator: ', ',
+    moreTitles: '{{count}} more',
   },
   join: {
     headline: 'Join your <accent>team</accent>',
@@ -75,12 +78,16 @@ export default {
     title: 'Remove {{name}}?',
     message:
       'Their shift and access end, open tasks assigned only to them are cancelled, and the invite code changes.',
+    silentSince: 'No signal since {{time}}',
+    silentToday: 'No signal today',
+    silentMessage: "Leads still on their phone won't reach the team. Check with them first.",
     recipient: 'Leads and major accounts go to',
     recipientHint: "They can't be passed on later, so choose who will work them.",
     pickerTitle: 'Who takes over?',
     self: '{{name}} (you)',
     confirm: 'Remove',
     doneTitle: '{{name}} was removed',
+    leftTitle: '{{name}} had already left',
     doneMessage_one: '{{count}} lead went to {{name}}.',
     doneMessage_other: '{{count}} leads went to {{name}}.',
   },
@@ -88,7 +95,7 @@ export default {
     action: 'Leave team',
     title: 'Leave {{teamName}}?',
     prospector:
-      'Your shift ends, anything queued uploads first, and your leads and major accounts go to your manager. You need an invite to come back.',
+      'Anything queued uploads first. Your shift ends, and your leads and major accounts go to your manager. You need an invite to come back.',
     manager:
       'The team closes and its invite stops working. This is possible only when it has no members and no leads.',
     confirm: 'Leave',
@@ -115,6 +122,8 @@ export default {
     teamNotEmpty:
       'The team still has members. Remove them, or ask your administrator to transfer the team.',
     teamHasLeads: 'The team still has leads. Ask your administrator to transfer the team.',
+    uploadsRejected:
+      "Some of your work was just refused, so you're still in the team. Check the upload queue before you leave.",
     uploadsPending:
       "Some of your work hasn't uploaded yet, so you're still in the team. Try again with a better signal.",
   },

@@ -41,9 +41,11 @@ export default {
   errors: {
     codeIncorrect: '验证码不正确，还可以尝试 {{remainingAttemptCount}} 次。',
     codeExpired: '验证码已过期，请重新获取。',
+    codeUsed: '验证码已被使用，请重新获取。',
     codeTooSoon: '一分钟内已发送过验证码，请直接输入。',
     tooManyAttempts: '输错次数过多，请重新获取验证码。',
     dailyLimitReached: '该号码 24 小时内获取验证码的次数已达上限，请用通行密钥登录或明天再试。',
+    signUpLimitReached: '今天新号码的验证码已达上限，请明天再试。',
     tooManyRequests: '操作过于频繁，请 10 分钟后再试。',
     smsFailed: '短信发送失败，请检查手机号后重试。',
     passkeyCancelled: '未使用通行密钥，请用手机号登录。',

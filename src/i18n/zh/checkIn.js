@@ -34,6 +34,7 @@ export default {
   caption: '{{time}} · 距打卡点 {{distance}}',
   photoLabel: '{{userName}}的打卡照片',
   photoFailed: '原图加载失败。',
+  photoDeleted: '照片已随该成员的账号一并删除。',
   problemTitles: {
     offShift: '请先开始出勤',
     servicesOff: '定位服务已关闭',

@@ -4,6 +4,9 @@ export default {
   removalNotice: {
     title: '你已不在“{{teamName}}”',
     message: '轨迹已停止记录，客户留在原团队。',
+    unsentMessage: '轨迹已停止记录。团队未收到：{{titles}}。',
+    titleSeparator: '、',
+    moreTitles: '另外 {{count}} 条',
   },
   join: {
     headline: '加入<accent>团队</accent>',
@@ -71,19 +74,23 @@ export default {
   removal: {
     title: '将{{name}}移出团队？',
     message: '对方的出勤将结束，无法再查看项目数据；仅由其负责的未结束任务将取消，邀请码也会更换。',
+    silentSince: '{{time}} 后没有信号',
+    silentToday: '今天没有信号',
+    silentMessage: '对方手机上未上传的客户将无法交给团队，请先与其确认。',
     recipient: '客户和大客户交接给',
     recipientHint: '交接后无法再转交，请选择实际跟进的人。',
     pickerTitle: '选择接手人',
     self: '{{name}}（我）',
     confirm: '移出',
     doneTitle: '已移出{{name}}',
+    leftTitle: '{{name}}已自行退出',
     doneMessage_other: '{{count}} 位客户已交接给{{name}}。',
   },
   leave: {
     action: '退出团队',
     title: '退出“{{teamName}}”？',
     prospector:
-      '退出前会结束出勤并完成上传，你的客户和大客户将交接给经理。如需重新加入，请向经理索取邀请码。',
+      '退出前会先完成上传。出勤随即结束，你的客户和大客户将交接给经理。如需重新加入，请向经理索取邀请码。',
     manager: '团队将解散，邀请随即失效。只有团队没有成员和客户时才能退出。',
     confirm: '退出',
   },
@@ -108,6 +115,7 @@ export default {
     recipientNotInTeam: '接手人已离开团队，请另选一人接手。',
     teamNotEmpty: '团队里还有成员。请先移出成员，或联系管理员转交团队。',
     teamHasLeads: '团队里还有客户，请联系管理员转交团队。',
+    uploadsRejected: '有内容刚刚上传失败，暂未退出团队。请先查看上传队列。',
     uploadsPending: '还有内容未上传，暂未退出团队。请在信号较好时重试。',
   },
 };

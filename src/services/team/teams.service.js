@@ -4,13 +4,13 @@ import { createStore } from 'zustand/vanilla';
 
 import { AppError } from '../../../domain/appError.js';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time.js';
-import { endShiftAndFlush } from '../shift/endShiftAndFlush.js';
+import { flushQueuedItems } from '../queue/flushQueuedItems.js';
 
 const LEAVE_FLUSH_TIMEOUT_MS = 30 * SECOND_MS;
 // The function transfers every lead of the member before it answers.
 const REMOVAL_TIMEOUT_MS = 2 * MINUTE_MS;
 
-export function createTeamsService({ functions, preferences, queue, session, tracker }) {
+export function createTeamsService({ functions, preferences, queue, session }) {
   // Creating a team replaces every screen, so the request to open its invite is kept here.
   const store = createStore(() => ({ shouldOpenInvite: false }));
   let isLeaving = false;
@@ -22,7 +22,10 @@ export function createTeamsService({ functions, preferences, queue, session, tra
     isLeaving = false;
   }
 
-  /** Returns `{ transferredLeadCount }`. */
+  /**
+   * For a manager, returns what happened, possibly before this request: `hasLeft` when the member
+   * left by choice, and the `transfers`, each `{ recipientName, leadCount }`.
+   */
   function removeMember({ memberId, leadRecipientId }) {
     return functions.call(
       'removeTeamMember',
@@ -50,9 +53,15 @@ export function createTeamsService({ functions, preferences, queue, session, tra
       }
     },
 
-    /** Refuses while items wait, because the rules would deny their upload after leaving. */
+    /**
+     * Refuses unless the waiting items upload, because the rules deny them after leaving. The server
+     * ends the shift together with the membership, so it continues when leaving fails.
+     */
     async leaveTeam() {
-      const summary = await endShiftAndFlush({ queue, tracker }, LEAVE_FLUSH_TIMEOUT_MS);
+      const summary = await flushQueuedItems(queue, LEAVE_FLUSH_TIMEOUT_MS);
+      if (summary.rejectedCount > 0) {
+        throw new AppError('team:uploadsRejected', `rejectedCount is ${summary.rejectedCount}`);
+      }
       const pendingCount = summary.recordCount + summary.routeItemCount;
       if (pendingCount > 0) {
         throw new AppError('team:uploadsPending', `pendingCount is ${pendingCount}`);

@@ -52,11 +52,11 @@ export default function AssigneesStep({ control, candidates }) {
         />
       </View>
       <ErrorText message={fieldState.error && t(fieldState.error.message)} />
-      {members.map(({ id, displayName }) => (
+      {members.map(({ id, displayName, label }) => (
         <CheckRow
           key={id}
           leading={<Avatar name={displayName} />}
-          title={displayName}
+          title={label}
           isChecked={assigneeIds.includes(id)}
           onChange={() => onChange(xor(assigneeIds, [id]))}
         />

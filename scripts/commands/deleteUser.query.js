@@ -1,0 +1,3 @@
+export function buildUserCheckInsQuery({ userId }) {
+  return { collection: 'checkIns', filters: [['userId', '==', userId]] };
+}

@@ -1,0 +1,32 @@
+// Warns a manager that a member's phone can hold leads that a removal would strand.
+
+import { useTranslation } from 'react-i18next';
+
+import { getLastSignalAt, isSignalStale } from '../../../domain/map/memberState.js';
+import { useClockValue } from '../../hooks/app/useClock.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useMemberRoute } from '../../hooks/map/useLiveRoutes.js';
+import Banner from '../ui/Banner.js';
+
+/** `shift` is the member's latest of the day, if they have one. */
+export default function SilentPhoneWarning({ member, scope, shift }) {
+  const { t } = useTranslation('team');
+  const { formatTime } = useFormatters();
+  const route = useMemberRoute({ scope, userId: member.id });
+  const signalAt = shift ? getLastSignalAt({ shift, lastPoint: route?.lastPoint }) : null;
+  const isSilent = useClockValue((now) => signalAt === null || isSignalStale(signalAt, now));
+
+  if (!isSilent) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-offline-outline"
+      title={
+        signalAt === null
+          ? t('removal.silentToday')
+          : t('removal.silentSince', { time: formatTime(signalAt) })
+      }
+      message={t('removal.silentMessage')}
+    />
+  );
+}
