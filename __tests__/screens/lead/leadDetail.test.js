@@ -44,7 +44,6 @@ test.each([
   ['Registered to an agency (HTTP 422)', `Registered to an agency ${ERP_REFUSAL_ADVICE}`],
   ['HTTP 422', ERP_REFUSAL_ADVICE],
 ])('shows the ERP refusal "%s" with advice and no status', async (erpPushError, expectedText) => {
-  await waitUntil(async () => (await readLead(lead)).erpCustomerId);
   await changeLead(lead, { erpPushError });
 
   await renderDetail();
