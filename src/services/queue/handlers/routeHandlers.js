@@ -1,5 +1,7 @@
 // Uploads the start and end of shifts, and their track points.
 
+import { sortBy } from 'es-toolkit/array/sortBy';
+
 import { buildRouteSegments, buildTrackPoint } from '../../../../domain/shift/routeSegment.js';
 import { getLatestShiftEndAt, getShiftEndAt } from '../../../../domain/shift/shift.js';
 import { NO_ACCESS_REJECTION } from '../../../../domain/queue/uploadAccess.js';
@@ -17,27 +19,36 @@ function createShiftStartHandler({ database, getQueueItems }) {
     return getQueueItems().some((item) => item.type === 'shiftEnd' && item.parentId === shift.id);
   }
 
-  /** Ends the shifts that a previous installation or another phone left active. */
-  async function endEarlierShifts({ projectId, userId, dayKey, startedAt }) {
-    const isSuperseded = (shift) =>
-      shift.status === 'active' && shift.startedAt < startedAt && !hasQueuedEnd(shift);
-    const dayShifts = await database.fetchDocuments(
-      buildDayShiftsQuery({ scope: { projectId, userId }, dayKey }),
+  function fetchDayShifts({ projectId, userId, dayKey }) {
+    return database.fetchDocuments(buildDayShiftsQuery({ scope: { projectId, userId }, dayKey }));
+  }
+
+  /** Ends each active shift at the start of the next, whichever phone uploaded first. */
+  async function endSupersededShifts(dayShifts) {
+    const activeShifts = sortBy(
+      dayShifts.filter((shift) => shift.status === 'active'),
+      ['startedAt', 'id'],
     );
-    for (const { id } of dayShifts.filter(isSuperseded)) {
+    for (const [index, { id }] of activeShifts.slice(0, -1).entries()) {
+      const nextStartedAt = activeShifts[index + 1].startedAt;
       await database.runTransaction('shifts', id, (writer, shift) => {
-        if (!isSuperseded(shift)) return;
-        writer.update('shifts', { id, status: 'ended', endedAt: getShiftEndAt(shift, startedAt) });
+        if (shift.status !== 'active' || hasQueuedEnd(shift)) return;
+        const endedAt = getShiftEndAt(shift, nextStartedAt);
+        writer.update('shifts', { id, status: 'ended', endedAt });
       });
     }
   }
 
   return {
+    // Of two phones that upload at once, at least one reads the other's shift after its own write.
     async upload([{ payload: shift }]) {
-      await endEarlierShifts(shift);
-      await database.commitBatch((writer) =>
-        writer.set('shifts', { ...shift, uploadedAt: SERVER_TIMESTAMP }),
-      );
+      const isStored = (await fetchDayShifts(shift)).some(({ id }) => id === shift.id);
+      if (!isStored) {
+        await database.commitBatch((writer) =>
+          writer.set('shifts', { ...shift, uploadedAt: SERVER_TIMESTAMP }),
+        );
+      }
+      await endSupersededShifts(await fetchDayShifts(shift));
     },
 
     findStoredIds: createStoredIdFinder(database, 'shifts'),
