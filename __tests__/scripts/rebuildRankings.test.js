@@ -1,13 +1,11 @@
 import { createStaffedProject, saveDocument } from '../support/fixtures.js';
-import { createLead } from '../support/lead/leadFixtures.js';
-import { readRanking } from '../support/ranking/rankingFixtures.js';
+import { createCountedLead, readRanking } from '../support/ranking/rankingFixtures.js';
 import { runAdminCommand } from '../support/runAdminCommand.js';
-import { waitUntil } from '../support/waitUntil.js';
 
 test('reports the rankings that it corrected', async () => {
   const { project, prospector } = await createStaffedProject();
-  await createLead(prospector);
-  const ranking = await waitUntil(() => readRanking(prospector));
+  await createCountedLead(prospector);
+  const ranking = await readRanking(prospector);
   await saveDocument('rankings', { ...ranking, score: 99 });
 
   expect(await runAdminCommand(['rebuild-rankings', project.id])).toMatchObject({

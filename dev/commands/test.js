@@ -5,7 +5,7 @@ import { once } from 'node:events';
 
 import { TEST_BASE_PORT } from '../config.js';
 import { startTestBackend } from '../server/backend.js';
-import { isEmulatorSuiteRunning } from '../server/emulators.js';
+import { haveRulesChanged, isEmulatorSuiteRunning } from '../server/emulators.js';
 import { getEmulatorEnvironment, readPorts } from '../server/environment.js';
 import { isMetroRunning, startMetro } from '../server/metro.js';
 import { runCommand } from '../server/runCommand.js';
@@ -37,7 +37,12 @@ await runCommand(async (addCleanup) => {
 
   const jest = spawn('jest', jestArguments, {
     stdio: 'inherit',
-    env: { NODE_OPTIONS: JEST_NODE_OPTIONS, ...process.env, ...getEmulatorEnvironment(ports) },
+    env: {
+      NODE_OPTIONS: JEST_NODE_OPTIONS,
+      ...process.env,
+      ...getEmulatorEnvironment(ports),
+      FOOTFALL_RULES_CHANGED: String(haveRulesChanged(ports)),
+    },
   });
   addCleanup(() => jest.kill());
   const [exitCode] = await once(jest, 'exit');

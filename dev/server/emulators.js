@@ -2,7 +2,7 @@
 
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createWriteStream, existsSync } from 'node:fs';
+import { createWriteStream, existsSync, statSync } from 'node:fs';
 import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -57,6 +57,11 @@ function getConfigPath(ports) {
 /** Returns true when this checkout's emulators are listening on `ports`. */
 export async function isEmulatorSuiteRunning(ports) {
   return existsSync(getConfigPath(ports)) && !(await isPortFree(ports.hub));
+}
+
+/** Returns true when firestore.rules was written after the emulators on `ports` started. */
+export function haveRulesChanged(ports) {
+  return statSync('firestore.rules').mtimeMs > statSync(getConfigPath(ports)).mtimeMs;
 }
 
 /** The Firestore emulator listens on `firestorePort`; its clients connect to `ports.firestore`. */

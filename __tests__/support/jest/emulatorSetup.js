@@ -2,7 +2,9 @@
 
 import { closeAdminApps } from '../closeAdminApps.js';
 import { createIsolatedProjectId } from '../isolatedProjectId.js';
+import { uploadChangedRules } from '../uploadChangedRules.js';
 
 process.env.GCLOUD_PROJECT = createIsolatedProjectId();
 
+beforeAll(uploadChangedRules);
 afterAll(closeAdminApps);
