@@ -79,6 +79,11 @@ service cloud.firestore {
       return data.size() == fields.size() && data.keys().hasAll(fields);
     }
 
+    function hasFields(data, requiredFields, optionalFields) {
+      return data.keys().hasAll(requiredFields)
+        && data.keys().hasOnly(requiredFields.concat(optionalFields));
+    }
+
     function changesOnly(fields) {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
@@ -193,15 +198,21 @@ service cloud.firestore {
         return isTextList(task.assigneeIds, 100, 128)
           && isTextList(task.assigneeNames, 100, 40)
           && task.assigneeIds.size() > 0
-          && task.assigneeIds.size() == task.assigneeNames.size();
+          && task.assigneeIds.size() == task.assigneeNames.size()
+          && task.get('assignedAtByUserId', {}) is map
+          && task.get('assignedAtByUserId', {}).size() <= 100;
+      }
+
+      function isRemovedMajorAccount(task) {
+        return task.deleted == true && task.type == 'major_account' && task.status == 'cancelled';
       }
 
       function isValidTask(task) {
-        return hasExactFields(task, [
+        return hasFields(task, [
             'projectId', 'teamId', 'createdBy', 'type', 'mode', 'title', 'area', 'pointLat',
             'pointLng', 'radiusM', 'startAt', 'endAt', 'leadTarget', 'assigneeIds',
             'assigneeNames', 'status', 'createdAt', 'updatedAt'
-          ])
+          ], ['assignedAtByUserId', 'deleted'])
           && isCaller(task.createdBy)
           && isInTeam(task)
           && task.mode in ['route', 'checkin']
@@ -209,6 +220,7 @@ service cloud.firestore {
           && isText(task.title, 1, 80)
           && hasValidLocation(task)
           && hasValidAssignees(task)
+          && (!('deleted' in task) || isRemovedMajorAccount(task))
           && isInteger(task.radiusM, 50, 2000)
           && isInteger(task.leadTarget, 0, 999)
           && task.startAt is timestamp
@@ -234,9 +246,10 @@ service cloud.firestore {
         return isManagerAssignment(task)
           ? [
               'mode', 'title', 'area', 'pointLat', 'pointLng', 'radiusM', 'startAt', 'endAt',
-              'leadTarget', 'assigneeIds', 'assigneeNames', 'status', 'updatedAt'
+              'leadTarget', 'assigneeIds', 'assigneeNames', 'assignedAtByUserId', 'status',
+              'updatedAt'
             ]
-          : ['status', 'updatedAt'];
+          : ['status', 'deleted', 'updatedAt'];
       }
 
       function isMajorAccountEdit(task) {
@@ -247,13 +260,35 @@ service cloud.firestore {
 
       allow get: if isMissingForMember();
       allow read: if isSupervisor(resource.data)
-        || (isInProject(resource.data.projectId) && request.auth.uid in resource.data.assigneeIds);
+        || (isInProject(resource.data.projectId) && request.auth.uid in resource.data.assigneeIds)
+        || (isInTeam(resource.data) && resource.data.type == 'major_account');
       allow create: if isValidTask(request.resource.data)
         && request.resource.data.status == 'open'
         && (isManagerAssignment(request.resource.data) || isOwnMajorAccount(request.resource.data));
       allow update: if isValidTask(request.resource.data)
         && (changesOnly(getEditableFields(resource.data))
           || isMajorAccountEdit(request.resource.data));
+    }
+
+    // The check-in conditions of a task as they were until `replacedAt`.
+    match /taskRevisions/{revisionId} {
+      function isValidRevision(revision) {
+        let task = getData('tasks', revision.taskId);
+        let copiedFields = [
+          'projectId', 'teamId', 'status', 'mode', 'area', 'pointLat', 'pointLng', 'radiusM',
+          'startAt', 'endAt', 'assigneeIds'
+        ];
+        return hasExactFields(revision, copiedFields.concat(['taskId', 'replacedAt']))
+          && isCaller(task.createdBy)
+          && isInTeam(task)
+          && task.status == 'open'
+          && revision.diff(task).unchangedKeys().hasAll(copiedFields)
+          && revision.replacedAt == getDataAfter('tasks', revision.taskId).updatedAt;
+      }
+
+      allow list: if isInProject(resource.data.projectId)
+        && request.auth.uid in resource.data.assigneeIds;
+      allow create: if isValidRevision(request.resource.data);
     }
 
     match /majorAccounts/{taskId} {
@@ -285,10 +320,10 @@ service cloud.firestore {
 
     match /checkIns/{checkInId} {
       function isValidCheckIn(checkIn) {
-        return hasExactFields(checkIn, [
+        return hasFields(checkIn, [
             'projectId', 'teamId', 'userId', 'userName', 'taskId', 'taskTitle', 'lat', 'lng',
             'accuracyM', 'distanceM', 'photoPath', 'thumbnail', 'status', 'createdAt', 'uploadedAt'
-          ])
+          ], ['taskRevisionId'])
           && isCaller(checkIn.userId)
           && isInTeam(checkIn)
           && isText(checkIn.userName, 1, 40)
@@ -298,17 +333,20 @@ service cloud.firestore {
           && checkIn.accuracyM >= 0
           && checkIn.photoPath == 'checkInPhotos/' + checkInId
           && isBytes(checkIn.thumbnail, 10240)
+          && (!('taskRevisionId' in checkIn) || isText(checkIn.taskRevisionId, 1, 128))
           && checkIn.status == 'uploaded'
           && isTrackingTime(checkIn.createdAt)
           && checkIn.uploadedAt == request.time;
       }
 
       // `toleranceM` covers rounding and the difference from the app's haversine formula.
+      // Above an accuracy of 100 m, the whole error circle must be inside the radius.
       function isInsideRadius(checkIn, task) {
         let distanceM = latlng.value(checkIn.lat, checkIn.lng)
           .distance(latlng.value(task.pointLat, task.pointLng));
         let toleranceM = 1 + distanceM * 0.005;
-        return distanceM <= task.radiusM + toleranceM
+        let errorM = checkIn.accuracyM > 100 ? checkIn.accuracyM : 0;
+        return distanceM + errorM <= task.radiusM + toleranceM
           && isNumber(checkIn.distanceM, distanceM - toleranceM, distanceM + toleranceM);
       }
 
@@ -323,10 +361,23 @@ service cloud.firestore {
           && isInsideRadius(checkIn, task);
       }
 
+      // A check-in that was queued before its task changed is judged by the task as it was then.
+      function satisfiesRevision(checkIn) {
+        let revision = getData('taskRevisions', checkIn.taskRevisionId);
+        return revision.taskId == checkIn.taskId
+          && checkIn.createdAt <= revision.replacedAt
+          && satisfiesTask(checkIn, revision);
+      }
+
+      function satisfiesTaskOrRevision(checkIn) {
+        return ('taskRevisionId' in checkIn && satisfiesRevision(checkIn))
+          || satisfiesTask(checkIn, getData('tasks', checkIn.taskId));
+      }
+
       allow get: if isMissingForMember();
       allow read: if isOwnerOrSupervisor('userId');
       allow create: if isValidCheckIn(request.resource.data)
-        && satisfiesTask(request.resource.data, getData('tasks', request.resource.data.taskId))
+        && satisfiesTaskOrRevision(request.resource.data)
         && isCreatedInCommit('checkInPhotos', checkInId);
     }
 

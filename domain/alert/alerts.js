@@ -4,6 +4,7 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { listMemberAlerts } from './memberAlerts.js';
+import { getAssignedAt } from '../task/task.js';
 import { DAY_MS } from '../time.js';
 
 export const STALE_LEAD_AGE_MS = 3 * DAY_MS;
@@ -57,7 +58,7 @@ export function listAlerts({
       route: routesByUserId[member.id] ?? null,
       // A member who has changed teams remains an assignee of the former team's tasks.
       tasks: (assignmentsByUserId[member.id] ?? [])
-        .map(({ task }) => task)
+        .map(({ task }) => ({ ...task, assignedAt: getAssignedAt(task, member.id) }))
         .filter((task) => task.teamId === member.teamId),
       checkIns: checkInsByUserId[member.id] ?? [],
     }).map((alert) => ({

@@ -14,11 +14,11 @@ const LOW_BATTERY_LEVEL = 0.2;
 
 /**
  * Returns when assignees are expected at `task` today. A task of several days starts at the same
- * time each day, and nobody is expected before the task was assigned.
+ * time each day, and nobody is expected before they were assigned.
  */
 function getExpectedAt(task, today) {
   const elapsedDayCount = Math.max(0, Math.ceil((today.startAt - task.startAt) / DAY_MS));
-  return Math.max(task.startAt + elapsedDayCount * DAY_MS, task.createdAt);
+  return Math.max(task.startAt + elapsedDayCount * DAY_MS, task.assignedAt);
 }
 
 function findRequiredTask({ tasks, today, now }) {
@@ -104,8 +104,8 @@ const RULES = [
 ];
 
 /**
- * `memberDay` has the member's latest `shift` and `route` (each can be null), their `tasks` and
- * `checkIns` of `today`, and `now`.
+ * `memberDay` has the member's latest `shift` and `route` (each can be null), their `tasks`, each with
+ * `assignedAt`, their `checkIns` of `today`, and `now`.
  */
 export function listMemberAlerts(memberDay) {
   return RULES.flatMap((checkRule) => checkRule(memberDay));

@@ -4,9 +4,11 @@ import { orderBy } from 'es-toolkit/array/orderBy';
 import { unionBy } from 'es-toolkit/array/unionBy';
 
 import { calculateDistanceM } from '../geo.js';
+import { getPeriodRange } from '../period.js';
 import { getTaskPoint } from '../task/task.js';
 import { MAX_ACCURACY_M } from '../shift/trackSampling.js';
 import { getUploadState } from '../queue/uploadOrder.js';
+import { DAY_MS } from '../time.js';
 
 const CLOSED_TASK_PROBLEMS = { done: 'taskFinished', cancelled: 'taskCancelled' };
 
@@ -19,15 +21,41 @@ export function getTaskProblem(task, user, checkInAt) {
   return checkInAt > task.endAt ? 'windowEnded' : null;
 }
 
-/** Returns the `distanceM` from `fix` to `task`, and the `problem` that prevents a check-in, or null. */
+/**
+ * Returns the `distanceM` from `fix` to `task`, and the `problem` that prevents a check-in, or null.
+ * A fix that is too inaccurate for a route still decides when its whole error circle is on one side
+ * of the radius.
+ */
 export function evaluateFix(task, fix) {
   if (fix === null) return { problem: 'noFix', distanceM: null };
   if (fix.isMocked) return { problem: 'mocked', distanceM: null };
-  if (fix.accuracyM === null || fix.accuracyM > MAX_ACCURACY_M) {
+  const distanceM = Math.round(calculateDistanceM(getTaskPoint(task), fix));
+  const accuracyM = fix.accuracyM ?? Infinity;
+  if (accuracyM > Math.max(MAX_ACCURACY_M, Math.abs(task.radiusM - distanceM))) {
     return { problem: 'inaccurate', distanceM: null };
   }
-  const distanceM = Math.round(calculateDistanceM(getTaskPoint(task), fix));
   return { problem: distanceM > task.radiusM ? 'outsideRadius' : null, distanceM };
+}
+
+/** `locationProblem` is why the phone could not be asked for a `fix`, or null. */
+export function evaluatePosition(task, { locationProblem, fix }) {
+  if (locationProblem !== null) return { problem: locationProblem, distanceM: null };
+  return evaluateFix(task, fix);
+}
+
+/** Evaluates the position at which a photo was taken. Walking closer does not fix its problem. */
+export function evaluateCapture(task, capture) {
+  const { problem, distanceM } = evaluatePosition(task, capture);
+  return { problem: problem === 'outsideRadius' ? 'photoOutsideRadius' : problem, distanceM };
+}
+
+/**
+ * Returns the start of the last day on which `task` asks for a check-in. A task of several days
+ * asks at its starting time on each day.
+ */
+export function getLastCheckInDayAt({ startAt, endAt }, utcOffsetMinutes) {
+  const lastStartAt = startAt + Math.floor((endAt - 1 - startAt) / DAY_MS) * DAY_MS;
+  return getPeriodRange('day', lastStartAt, utcOffsetMinutes).startAt;
 }
 
 /** `thumbnail` is base64. The upload converts it to bytes and adds `uploadedAt`. */

@@ -13,6 +13,7 @@ const UNIT_MULTIPLIERS = { '': 1, 百: 100, k: 1000, 千: 1000, w: 10_000, 万: 
 const QUALIFIER_PATTERN =
   /^(about|around|approx\.?|大约|大概|约|~)|(people|staff|employees|左右|以上|多|余|人|名|\+)+$/g;
 const HEADCOUNT_PATTERN = /^(\d{1,3}(?:,\d{3})+|\d+(?:\.\d{1,2})?)([百k千w万]?)$/;
+const LEGAL_FORM_PATTERN = /((股份)?(有限(责任)?)?公司|( (co|company|corp|inc|llc|ltd|limited))+)$/;
 
 /** Returns the whole number in `text`, such as "1,200", "500+" or "约1.2万人", or null. */
 export function parseHeadcount(text) {
@@ -22,6 +23,23 @@ export function parseHeadcount(text) {
   const [, digits, unit] = match;
   if (digits.includes('.') && unit === '') return null;
   return Math.round(Number(digits.replaceAll(',', '')) * UNIT_MULTIPLIERS[unit]);
+}
+
+function normalizeCompanyName(name) {
+  return name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim()
+    .replace(LEGAL_FORM_PATTERN, '')
+    .replaceAll(' ', '');
+}
+
+/** Returns the first of `tasks` named `companyName`, ignoring case, punctuation and legal form. */
+export function findCompanyTask(tasks, companyName) {
+  const normalizedName = normalizeCompanyName(companyName);
+  if (normalizedName === '') return null;
+  return tasks.find((task) => normalizeCompanyName(task.title) === normalizedName) ?? null;
 }
 
 function createTextSchema(maxLength, message) {
@@ -60,10 +78,13 @@ export function getMajorAccountValues(majorAccount) {
   };
 }
 
-/** Splits the output of `majorAccountSchema` into the editable fields of the two documents. */
+/** Splits the output of `majorAccountSchema`, or a part of it, into fields of the two documents. */
 export function toMajorAccountFields({ point, ...details }) {
   return {
-    taskFields: { title: details.companyName, pointLat: point.lat, pointLng: point.lng },
+    taskFields: {
+      ...(details.companyName && { title: details.companyName }),
+      ...(point && { pointLat: point.lat, pointLng: point.lng }),
+    },
     majorAccountFields: { ...point, ...details },
   };
 }

@@ -21,6 +21,11 @@ export function isTaskQueued({ uploadState }) {
   return uploadState === 'pending' || uploadState === 'rejected';
 }
 
+/** `assignedAtByUserId` lists only the assignments that an edit made. */
+export function getAssignedAt(task, userId) {
+  return task.assignedAtByUserId?.[userId] ?? task.createdAt;
+}
+
 /** Returns the center of `task`, or null when it has a polygon. */
 export function getTaskPoint({ area, pointLat, pointLng }) {
   return area === null ? { lat: pointLat, lng: pointLng } : null;

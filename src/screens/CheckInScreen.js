@@ -57,7 +57,7 @@ function CheckInSteps({ task, onClose }) {
     );
   }
   if (shift === null) return <OffShiftStep task={task} />;
-  if (isCameraOpen) return <CameraStep task={task} onPhoto={draft.setPhoto} />;
+  if (isCameraOpen) return <CameraStep task={task} onCapture={draft.capturePhoto} />;
   return <PositionStep task={task} onOpenCamera={() => setIsCameraOpen(true)} />;
 }
 

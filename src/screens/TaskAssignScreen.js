@@ -15,7 +15,7 @@ function StoredTaskForm({ taskId, sourceTaskId, now }) {
   const { task, ...status } = useTask(taskId ?? sourceTaskId);
 
   if (task === null) return <TaskPlaceholder {...status} />;
-  if (taskId) return <TaskForm taskId={taskId} defaultValues={getTaskValues(task)} />;
+  if (taskId) return <TaskForm task={task} defaultValues={getTaskValues(task)} />;
   return <TaskForm defaultValues={getDuplicateTaskValues(task, now)} initialStep="schedule" />;
 }
 

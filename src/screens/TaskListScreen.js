@@ -24,7 +24,7 @@ const ADD_ACTIONS = {
 export default function TaskListScreen({ navigation, route }) {
   const { t } = useTranslation('task');
   const { profile, project } = useSession();
-  const [selectedGroup, setSelectedGroup] = useState('today');
+  const [selectedGroup, setSelectedGroup] = useState(route.params?.group ?? 'today');
   const [teamId, setTeamId] = useState(route.params?.teamId ?? null);
   const scope = teamId ? { projectId: project.id, teamId } : getScope(profile);
   const addAction = ADD_ACTIONS[profile.role];

@@ -134,3 +134,13 @@ test('lists the most urgent alert first', () => {
     'staleLead',
   ]);
 });
+
+test.each([
+  [1, []],
+  [15, ['notOnShift']],
+  [31, ['notOnShift', 'missedCheckIn']],
+])('an assignee who was added to a running task %i minutes ago raises %j', (minutes, expected) => {
+  const task = { mode: 'checkin', assignedAtByUserId: { [MEMBER.id]: subtractMinutes(minutes) } };
+
+  expect(listKinds({ ...NOT_STARTED, task })).toEqual(expected);
+});

@@ -1,4 +1,8 @@
-import { majorAccountSchema, parseHeadcount } from '../../../domain/task/majorAccount.js';
+import {
+  findCompanyTask,
+  majorAccountSchema,
+  parseHeadcount,
+} from '../../../domain/task/majorAccount.js';
 
 const VALUES = {
   companyName: 'Haitong Software',
@@ -45,4 +49,14 @@ test.each([
   const { error } = majorAccountSchema.safeParse({ ...VALUES, ...overrides });
 
   expect(error.issues.map((issue) => issue.message)).toEqual([`task:validation.${expected}`]);
+});
+
+test.each([
+  ['Haitong Software', ' haitong  software Co., Ltd.', true],
+  ['海通软件（上海）有限公司', '海通软件(上海)', true],
+  ['Haitong Software', 'Haitong', false],
+  ['Tesco', 'Tes', false],
+  ['公司', '', false],
+])('whether the account "%s" is the company "%s" is %s', (title, companyName, expected) => {
+  expect(findCompanyTask([{ title }], companyName) !== null).toBe(expected);
 });

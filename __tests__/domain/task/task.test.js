@@ -11,6 +11,7 @@ import {
   parseArea,
   serializeArea,
 } from '../../../domain/task/taskArea.js';
+import { moveNorth } from '../../support/shift/shiftSteps.js';
 import {
   calculateQualifiedPercent,
   calculateTeamTarget,
@@ -44,6 +45,21 @@ describe('polygons', () => {
     ['two vertices', 'tooFewVertices', SQUARE.slice(2)],
     ['a repeated tap on one vertex', null, [SOUTHWEST, SOUTHEAST, SOUTHEAST, NORTHEAST]],
     ['three taps on one position', 'tooFewVertices', [SOUTHWEST, SOUTHWEST, SOUTHWEST]],
+    [
+      'three corners on one line',
+      'tooNarrow',
+      [SOUTHWEST, moveNorth(SOUTHWEST, 100), moveNorth(SOUTHWEST, 300)],
+    ],
+    [
+      'three corners 3 m off one line',
+      'tooNarrow',
+      [SOUTHWEST, SOUTHEAST, moveNorth(SOUTHEAST, 3)],
+    ],
+    [
+      'a street 10 m wide',
+      null,
+      [SOUTHWEST, SOUTHEAST, moveNorth(SOUTHEAST, 10), moveNorth(SOUTHWEST, 10)],
+    ],
     ['crossing edges', 'selfIntersecting', [SOUTHWEST, NORTHEAST, SOUTHEAST, NORTHWEST]],
   ])('%s has the problem %s', (description, expected, vertices) => {
     expect(getPolygonProblem(vertices)).toBe(expected);

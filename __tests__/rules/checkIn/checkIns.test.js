@@ -67,6 +67,7 @@ describe('creating a check-in', () => {
     ['denied', 'a string as thumbnail', { thumbnail: 'jpeg' }],
     ['denied', 'the photoPath of another check-in', { photoPath: 'checkInPhotos/other' }],
     ['denied', 'the taskId of a missing task', { taskId: 'missing' }],
+    ['denied', 'a number as taskRevisionId', { taskRevisionId: 1 }],
     ['denied', 'a client uploadedAt', { uploadedAt: Date.now() }],
   ])('%s: create with %s', async (expected, description, overrides) => {
     expect(await attemptCreate('owner', buildTestCheckIn(task, overrides))).toBe(expected);
@@ -108,6 +109,23 @@ describe('the conditions of the task', () => {
 
     expect(await attemptCreate('owner', checkIn)).toBe(expected);
   });
+
+  test.each([
+    ['allowed', 20, 150, 500],
+    ['denied', 120, 150, 200],
+    ['allowed', 190, 30, 200],
+    ['allowed', 190, 100, 200],
+    ['denied', 190, 101, 200],
+    ['denied', 20, 50_000, 2000],
+  ])(
+    '%s: create from %i m with accuracyM %i and radiusM %i',
+    async (expected, distanceM, accuracyM, radiusM) => {
+      const task = await seedDocument('tasks', buildTestTask({ radiusM }));
+      const checkIn = buildTestCheckIn(task, { ...buildOffsetFields(distanceM), accuracyM });
+
+      expect(await attemptCreate('owner', checkIn)).toBe(expected);
+    },
+  );
 
   test.each([
     ['denied', 'is assigned to a teammate', { assigneeIds: ['teammate'] }],

@@ -4,6 +4,7 @@ import { range } from 'es-toolkit/math';
 import { deleteField } from 'firebase/firestore';
 
 import { DAY_MS } from '../../../domain/time.js';
+import { PROJECT_ID, TEAM_ID, TEAM_MEMBERS } from '../support/actors.js';
 import {
   RECORD_TIME_CASES,
   buildActorCases,
@@ -14,7 +15,14 @@ import {
   buildValueCases,
 } from '../support/cases.js';
 import { POSITION, buildTestMajorAccountTask, buildTestTask } from '../support/documents.js';
-import { attemptSet, attemptUpdate, seedDocument, setUpRulesProject } from '../support/requests.js';
+import {
+  attemptGet,
+  attemptList,
+  attemptSet,
+  attemptUpdate,
+  seedDocument,
+  setUpRulesProject,
+} from '../support/requests.js';
 
 const AREA_FIELDS = { mode: 'route', area: '{"type":"Polygon"}', pointLat: null, pointLng: null };
 
@@ -89,6 +97,9 @@ describe('updating an assigned task', () => {
     ...buildValueCases('status', { allowed: ['cancelled'], denied: ['unknown'] }),
     ['allowed', 'an area replacing the point', AREA_FIELDS],
     ['allowed', 'other assignees', buildAssignees(2)],
+    ['allowed', 'an assignment time', { assignedAtByUserId: { owner: Date.now() } }],
+    ['denied', 'a list as assignedAtByUserId', { assignedAtByUserId: [] }],
+    ['denied', 'a removal', { status: 'cancelled', deleted: true }],
     ['allowed', 'a later updatedAt', { updatedAt: Date.now() }],
     ['denied', 'updatedAt 2 days ahead', { updatedAt: Date.now() + 2 * DAY_MS }],
     ...buildForgeryCases('createdBy'),
@@ -113,6 +124,8 @@ describe('updating a major-account task', () => {
   });
 
   test.each([
+    ['allowed', 'a removal', { status: 'cancelled', deleted: true }],
+    ['denied', 'a removal that is not a cancellation', { deleted: true }],
     ['denied', 'another title', { title: 'Renamed' }],
     ['denied', 'another assignee', { assigneeIds: ['teammate'] }],
     ['denied', 'another point', { pointLat: 30 }],
@@ -122,5 +135,25 @@ describe('updating a major-account task', () => {
     const changes = { status: 'done', updatedAt: Date.now(), ...overrides };
 
     expect(await attemptUpdate('owner', 'tasks', id, changes)).toBe(expected);
+  });
+});
+
+describe('reading major-account tasks', () => {
+  const actorCases = buildActorCases([...TEAM_MEMBERS, 'director']);
+
+  test.each(actorCases)('%s: get by %s', async (expected, actorId) => {
+    const { id } = await seedDocument('tasks', buildTestMajorAccountTask('owner'));
+
+    expect(await attemptGet(actorId, 'tasks', id)).toBe(expected);
+  });
+
+  test.each(actorCases)("%s: list of the team's by %s", async (expected, actorId) => {
+    const filters = [
+      ['projectId', '==', PROJECT_ID],
+      ['teamId', '==', TEAM_ID],
+      ['type', '==', 'major_account'],
+    ];
+
+    expect(await attemptList(actorId, 'tasks', filters)).toBe(expected);
   });
 });

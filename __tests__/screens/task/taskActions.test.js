@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../../domain/time.js';
 import { readDocument } from '../../../functions/src/database.js';
-import { createStaffedProject } from '../../support/fixtures.js';
+import { createStaffedProject, saveDocument } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { createTask, readProjectDocuments } from '../../support/task/taskFixtures.js';
 import { goToNextStep, openTask } from '../../support/task/taskSteps.js';
@@ -44,6 +44,18 @@ test('an edit can be saved from the first step', async () => {
   await pressButton('Save');
 
   expect(await screen.findByRole('heading', { name: NEW_TITLE })).toBeOnTheScreen();
+});
+
+test('an edit keeps what another phone changed while the form was open', async () => {
+  await pressButton('Edit task');
+  await fillField('Title', NEW_TITLE);
+  await saveDocument('tasks', { ...task, leadTarget: 20 });
+  await screen.findByText('20 each', { includeHiddenElements: true });
+
+  await pressButton('Save');
+
+  await screen.findByRole('heading', { name: NEW_TITLE });
+  expect(await readProjectDocuments('tasks', project)).toMatchObject([{ leadTarget: 20 }]);
 });
 
 test('a duplicate opens on its schedule', async () => {

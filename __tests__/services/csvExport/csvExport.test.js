@@ -4,11 +4,12 @@ import { range } from 'es-toolkit/math';
 import { createFakeDeviceCore } from '../../../dev/device/createFakeDeviceCore.js';
 import { getScope } from '../../../domain/scope.js';
 import { createCsvExportService } from '../../../src/services/csvExport/csvExport.service.js';
-import { createStaffedProject } from '../../support/fixtures.js';
+import { createStaffedProject, saveDocument } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
 import { addLead } from '../../support/queue/queueSteps.js';
 import { readSharedCsv } from '../../support/csvExport/readSharedCsv.js';
 import { startProxy, startServices } from '../../support/startServices.js';
+import { createMajorAccount } from '../../support/task/taskFixtures.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
 const PAGE_SIZE = 2;
@@ -50,6 +51,14 @@ test('writes Chinese headers and values for a Chinese interface', async () => {
   const rows = await exportRows({}, { device: createFakeDeviceCore({ languageCode: 'zh' }) });
 
   expect(rows).toMatchObject([{ 客户姓名: '陈静', 手机号: '138 0000 0000', 状态: '新客户' }]);
+});
+
+test('names a renamed major account by its current name', async () => {
+  const sourceTask = await createMajorAccount(prospector);
+  await createLead(prospector, { sourceTask });
+  await saveDocument('tasks', { ...sourceTask, title: 'Haitong Cloud' });
+
+  expect(await exportRows()).toMatchObject([{ 'Source task': 'Haitong Cloud' }]);
 });
 
 test('starts the file with the UTF-8 byte order mark', async () => {

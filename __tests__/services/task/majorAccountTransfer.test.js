@@ -1,15 +1,14 @@
 import { readDocument } from '../../../functions/src/database.js';
 import { removeMember } from '../../../functions/src/team/removeMember.js';
-import {
-  createMember,
-  createStaffedProject,
-  createUniqueId,
-  saveDocument,
-} from '../../support/fixtures.js';
+import { createMember, createStaffedProject, saveDocument } from '../../support/fixtures.js';
 import { waitForEmptyQueue } from '../../support/queue/queueSteps.js';
 import { startShift } from '../../support/shift/shiftSteps.js';
 import { startServices } from '../../support/startServices.js';
-import { MAJOR_ACCOUNT_VALUES, createMajorAccount } from '../../support/task/taskFixtures.js';
+import {
+  MAJOR_ACCOUNT_VALUES,
+  addTestCheckIn,
+  createMajorAccount,
+} from '../../support/task/taskFixtures.js';
 
 const DENIAL = { code: 'permission-denied' };
 
@@ -43,10 +42,11 @@ describe.each(['colleague', 'manager'])('a %s who received the account', (userKe
   });
 
   test('can edit it', async () => {
-    await services.tasks.updateMajorAccount(task.id, {
-      ...MAJOR_ACCOUNT_VALUES,
-      companyName: 'Haitong Cloud',
-    });
+    await services.tasks.updateMajorAccount(
+      task.id,
+      { ...MAJOR_ACCOUNT_VALUES, companyName: 'Haitong Cloud' },
+      [MAJOR_ACCOUNT_VALUES],
+    );
 
     expect(await readDocument(`tasks/${task.id}`)).toMatchObject({ title: 'Haitong Cloud' });
   });
@@ -62,10 +62,8 @@ test('a colleague who received the account can check in to it', async () => {
   await transferMajorAccount(users.colleague);
   const services = await startServices({ user: users.colleague });
   await startShift(services);
-  const id = createUniqueId();
-  const photo = await services.device.camera.capturePhoto();
 
-  await services.checkIns.addCheckIn({ id, task, photo });
+  const id = await addTestCheckIn(services, task);
   await waitForEmptyQueue(services);
 
   expect(await readDocument(`checkIns/${id}`)).toMatchObject({ userId: users.colleague.id });

@@ -40,9 +40,9 @@ test('a save that is repeated after a lost response keeps one task, with the lat
   const { tasks } = await startServices({ user: manager });
   const fields = pick(buildTestTask(manager, [prospector]), FORM_FIELD_NAMES);
   const id = createUniqueId();
-  await tasks.saveTask(id, fields);
+  await tasks.saveTask(id, fields, []);
 
-  await tasks.saveTask(id, { ...fields, title: 'Corrected title' });
+  await tasks.saveTask(id, { ...fields, title: 'Corrected title' }, [fields]);
 
   expect(await readProjectDocuments('tasks', project)).toMatchObject([
     { id, title: 'Corrected title' },
@@ -53,7 +53,7 @@ test('refuses to edit a task that was cancelled meanwhile', async () => {
   const { tasks } = await startServices({ user: manager });
   const task = await createTask(manager, [prospector], { status: 'cancelled' });
 
-  const saving = tasks.saveTask(task.id, pick(task, FORM_FIELD_NAMES));
+  const saving = tasks.saveTask(task.id, pick(task, FORM_FIELD_NAMES), [task]);
 
   await expect(saving).rejects.toMatchObject({ reason: 'task:closed' });
 });

@@ -1,3 +1,4 @@
+import { addTestCheckIn } from '../task/taskFixtures.js';
 import { createUniqueId } from '../fixtures.js';
 
 const PHOTO_DIMENSION = 1280;
@@ -5,11 +6,11 @@ const PHOTO_DIMENSION = 1280;
 /** Saves a check-in to `task` whose compressed photo is `bytes`, and returns its ID. */
 export async function addCheckInWithPhoto(services, { task, bytes }) {
   const id = createUniqueId();
-  const { camera, files, images } = services.device;
+  const { files, images } = services.device;
   images.resizeJpeg = async (photo, { maxDimension }) => {
     const content = maxDimension === PHOTO_DIMENSION ? bytes : 'thumbnail';
     return { uri: await files.writeTemporaryFile('jpg', content) };
   };
-  await services.checkIns.addCheckIn({ id, task, photo: await camera.capturePhoto() });
+  await addTestCheckIn(services, task, id);
   return id;
 }

@@ -3,7 +3,7 @@ import { buildCheckIn } from '../../../domain/checkIn/checkIn.js';
 import { buildMajorAccount } from '../../../domain/task/majorAccount.js';
 import { getTaskPoint } from '../../../domain/task/task.js';
 import { HOUR_MS } from '../../../domain/time.js';
-import { readDocuments } from '../../../functions/src/database.js';
+import { readDocument, readDocuments } from '../../../functions/src/database.js';
 import { PROJECT_CENTER, createUniqueId, saveDocument } from '../fixtures.js';
 import { moveNorth } from '../shift/shiftSteps.js';
 
@@ -47,6 +47,12 @@ export function createTask(creator, assignees, overrides) {
   return saveDocument('tasks', buildTestTask(creator, assignees, overrides));
 }
 
+/** Saves `changes` to the task `id` as its form does. */
+export async function editTask({ tasks }, id, changes) {
+  const task = await readDocument(`tasks/${id}`);
+  await tasks.saveTask(id, { ...task, ...changes }, [task]);
+}
+
 /** Saves a check-in of `user` 80 m from the point of `task`, and its photo. */
 export async function createCheckIn(user, task, overrides = {}) {
   const checkIn = buildCheckIn({
@@ -67,6 +73,13 @@ export async function createCheckIn(user, task, overrides = {}) {
     uploadedAt: Date.now(),
     ...overrides,
   });
+}
+
+/** Takes a photo at the phone's position, queues a check-in to `task` and returns its ID. */
+export async function addTestCheckIn({ checkIns, device }, task, id = createUniqueId()) {
+  const capture = await checkIns.capturePhoto(device.camera.capturePhoto);
+  await checkIns.addCheckIn({ id, task, capture });
+  return id;
 }
 
 /** Saves a major account of `creator` and returns its task. */

@@ -1,15 +1,17 @@
 // The leads, open tasks and active shifts that refer to a departing member.
 
 import { getShiftEndAt } from '../../../domain/shift/shift.js';
-import { readDocuments, updateDocument } from '../database.js';
+import { encodeDocument } from '../../../domain/documentCodec.js';
+import { buildTaskRevision } from '../../../domain/task/taskRevision.js';
+import { getDatabase, readDocuments, updateDocument } from '../database.js';
 import {
   buildMemberActiveShiftsQuery,
   buildMemberLeadsQuery,
   buildMemberOpenTasksQuery,
 } from './teams.query.js';
 
-// One page each of leads, tasks, major accounts and shifts fits the 500 writes of a transaction.
-const PAGE_SIZE = 120;
+// One page each of leads, tasks, revisions, major accounts and shifts fits the 500 writes of a transaction.
+const PAGE_SIZE = 90;
 
 export async function readMemberRecords({ teamId, memberId, pageSize = PAGE_SIZE }, transaction) {
   const parameters = { teamId, userId: memberId, nowMs: Date.now(), limit: pageSize };
@@ -28,6 +30,13 @@ function getTaskChanges({ assigneeIds, assigneeNames }, memberId) {
     assigneeIds: remainingIds,
     assigneeNames: assigneeNames.filter((name, index) => assigneeIds[index] !== memberId),
   };
+}
+
+/** A member who joins again can still upload the check-ins that they queued before leaving. */
+function saveTaskRevision(task, replacedAt, transaction) {
+  const revision = buildTaskRevision(task, replacedAt);
+  if (revision === null) return;
+  transaction.create(getDatabase().collection('taskRevisions').doc(), encodeDocument(revision));
 }
 
 /** The rules give the right to read and finish a major account to its `createdBy`. */
@@ -56,6 +65,7 @@ export function releaseMemberRecords(
   // The default recipient is the manager, who is also the member when the team is archived.
   const hasRecipient = recipient.id !== memberId;
   for (const task of tasks) {
+    saveTaskRevision(task, now, transaction);
     if (task.type === 'major_account' && hasRecipient) {
       transferMajorAccount(task, { recipient, updatedAt: now }, transaction);
     } else {

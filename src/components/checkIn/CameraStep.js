@@ -13,14 +13,15 @@ import CheckInFrame from './CheckInFrame.js';
 import CheckInProblem from './CheckInProblem.js';
 import PhotoFrame from './PhotoFrame.js';
 
-export default function CameraStep({ task, onPhoto }) {
+/** `onCapture(takePhoto)` runs when the shutter is pressed. */
+export default function CameraStep({ task, onCapture }) {
   const { t } = useTranslation('checkIn');
   const { camera, linking } = useDevice();
   const { permission, requestPermission } = useCameraPermission();
   const cameraRef = useRef(null);
   // 'starting', 'ready' or 'failed'.
   const [cameraState, setCameraState] = useState('starting');
-  const capture = useAction(async () => onPhoto(await cameraRef.current.takePhoto()));
+  const capture = useAction(() => onCapture(() => cameraRef.current.takePhoto()));
   const problemProps = { task, step: 'camera', illustration: 'camera' };
 
   const isUndetermined = permission?.status === 'undetermined';

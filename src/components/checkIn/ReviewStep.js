@@ -61,13 +61,13 @@ function ResultSheet({ checkIn, onClose }) {
 export default function ReviewStep({ task, draft }) {
   const { t } = useTranslation('checkIn');
   const navigation = useNavigation();
-  const { checkInId, photo, setPhoto, submission, isSaved } = draft;
+  const { checkInId, photo, positionError, discardPhoto, submission, isSaved } = draft;
   const checkIn = useOwnCheckIns(task.id).find(({ id }) => id === checkInId);
   const isLocked = submission.isBusy || isSaved;
 
   function retakePhoto() {
     submission.clearError();
-    setPhoto(null);
+    discardPhoto();
   }
 
   // Leaving deletes the camera's file, which the submission is still reading.
@@ -76,7 +76,9 @@ export default function ReviewStep({ task, draft }) {
 
   const footer = (
     <>
-      <ErrorText message={getErrorMessage(t, submission.error)} />
+      <ErrorText
+        message={getErrorMessage(t, isSaved ? null : (positionError ?? submission.error))}
+      />
       <ButtonRow>
         <Button
           variant="outline"
@@ -87,7 +89,7 @@ export default function ReviewStep({ task, draft }) {
         <Button
           label={t('action')}
           isBusy={submission.isBusy}
-          isDisabled={isSaved}
+          isDisabled={isSaved || positionError !== null}
           onPress={() => submission.run()}
         />
       </ButtonRow>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { PIPELINE_STATUSES } from '../../../domain/lead/leadStatus.js';
 import { isLongName } from '../../utils/longName.js';
 import { formatPhone } from '../../../domain/phone.js';
+import { useSourceTaskTitle } from '../../hooks/lead/useSourceTaskTitle.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import { INTENTION_TONES } from '../../theme/tones.js';
 import { joinCaption } from '../../utils/joinCaption.js';
@@ -17,6 +18,7 @@ import LeadStatusBadge from './LeadStatusBadge.js';
 export default function LeadOverview({ lead }) {
   const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
+  const sourceTaskTitle = useSourceTaskTitle(lead);
   const { intention, status } = lead;
 
   return (
@@ -29,7 +31,7 @@ export default function LeadOverview({ lead }) {
         {lead.name}
       </AppText>
       <AppText selectable color="textSecondary">
-        {joinCaption([formatPhone(lead.phone), lead.sourceTaskTitle])}
+        {joinCaption([formatPhone(lead.phone), sourceTaskTitle])}
       </AppText>
       <StepProgress
         steps={PIPELINE_STATUSES.map((step) => t(`common:leadStatus.${step}`))}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { canOpenSourceTask } from '../../../domain/lead/lead.js';
 import { useSession } from '../../context/SessionContext.js';
+import { useSourceTaskTitle } from '../../hooks/lead/useSourceTaskTitle.js';
 import { useCurrentTasks } from '../../hooks/task/useCurrentTasks.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppMap from '../map/AppMap.js';
@@ -22,6 +23,7 @@ export default function LeadSource({ lead }) {
   const navigation = useNavigation();
   const { majorAccountTasks } = useCurrentTasks();
   const canOpenTask = canOpenSourceTask(lead, useSession().profile, majorAccountTasks);
+  const sourceTaskTitle = useSourceTaskTitle(lead);
   const point = lead.sourceLat === null ? null : { lat: lead.sourceLat, lng: lead.sourceLng };
 
   function openTask() {
@@ -46,7 +48,7 @@ export default function LeadSource({ lead }) {
           leading={
             <IconCircle icon="flag-outline" tone={lead.sourceTaskId ? 'accent' : 'neutral'} />
           }
-          title={lead.sourceTaskTitle ?? t('form.noTask')}
+          title={sourceTaskTitle ?? t('form.noTask')}
           caption={point ? t('form.sourceTask') : t('detail.noSourcePoint')}
           trailing={canOpenTask ? <Icon name="chevron-forward" size={16} /> : null}
           hasDivider={false}

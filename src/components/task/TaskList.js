@@ -23,7 +23,7 @@ export default function TaskList({ group, scope, emptyAction }) {
 
   function renderTask({ item: task }) {
     if (role === 'prospector') {
-      return <OwnTaskRow task={task} leadCount={getResults(task.id).leadCount} />;
+      return <OwnTaskRow task={task} leadCount={getResults(task).leadCount} />;
     }
     const TeamRow = group === 'upcoming' ? TaskProgressRow : TaskResultsRow;
     const team = scope.teamId ? null : teams.find(({ id }) => id === task.teamId);

@@ -10,23 +10,29 @@ import { useSession } from '../../context/SessionContext.js';
 import { useOwnTaskResults } from '../../hooks/task/useTaskResults.js';
 import { useTodayTasks } from '../../hooks/task/useTodayTasks.js';
 import LoadError from '../app/LoadError.js';
+import Icon from '../ui/Icon.js';
+import IconCircle from '../ui/IconCircle.js';
+import Row from '../ui/Row.js';
 import SectionHeader from '../ui/SectionHeader.js';
 import SkeletonRows from '../ui/SkeletonRows.js';
 import TextLink from '../ui/TextLink.js';
 import NoTasks from './NoTasks.js';
 import OwnTaskRow from './OwnTaskRow.js';
 import { TaskProgressRow } from './TeamTaskRow.js';
+import { TASK_KIND_STYLES } from './taskPresentation.js';
 
 const MAX_MAJOR_ACCOUNT_ROW_COUNT = 3;
 
 function OwnTaskRows({ tasks }) {
   const getResults = useOwnTaskResults();
   return tasks.map((task) => (
-    <OwnTaskRow key={task.id} task={task} leadCount={getResults(task.id).leadCount} />
+    <OwnTaskRow key={task.id} task={task} leadCount={getResults(task).leadCount} />
   ));
 }
 
 function TodayTasks({ isProspector }) {
+  const { t } = useTranslation('task');
+  const navigation = useNavigation();
   const { tasks, isLoading, error, retry } = useTodayTasks();
   const [majorAccountTasks, assignedTasks] = partition(tasks, isMajorAccount);
   const visibleTasks = [
@@ -38,8 +44,23 @@ function TodayTasks({ isProspector }) {
     if (error) return <LoadError isCompact error={error} onRetry={retry} />;
     return isLoading ? <SkeletonRows count={2} /> : <NoTasks isCompact group="today" />;
   }
-  if (isProspector) return <OwnTaskRows tasks={visibleTasks} />;
-  return visibleTasks.map((task) => <TaskProgressRow key={task.id} task={task} />);
+  return (
+    <>
+      {isProspector ? (
+        <OwnTaskRows tasks={visibleTasks} />
+      ) : (
+        visibleTasks.map((task) => <TaskProgressRow key={task.id} task={task} />)
+      )}
+      {tasks.length > visibleTasks.length ? (
+        <Row
+          leading={<IconCircle icon={TASK_KIND_STYLES.majorAccount.icon} tone="neutral" />}
+          title={t('today.moreAccounts', { count: tasks.length - visibleTasks.length })}
+          trailing={<Icon name="chevron-forward" size={16} />}
+          onPress={() => navigation.navigate('TaskList', { group: 'majorAccounts' })}
+        />
+      ) : null}
+    </>
+  );
 }
 
 export default function TodayTasksSection() {

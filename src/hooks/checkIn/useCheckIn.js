@@ -3,7 +3,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { evaluateFix } from '../../../domain/checkIn/checkIn.js';
+import { evaluateCapture, evaluateFix } from '../../../domain/checkIn/checkIn.js';
 import { useDevice } from '../../context/DeviceContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
@@ -40,12 +40,21 @@ export function useCheckInPosition(task) {
   return { position: isFetching ? null : position, measure: () => refetch() };
 }
 
-/** Holds the camera's temporary `photo`. `submission.run()` queues the check-in `checkInId`. */
+function getPositionError(task, capture) {
+  const { problem, distanceM } = evaluateCapture(task, capture);
+  return problem && { reason: `checkIn:${problem}`, details: { distanceM, radiusM: task.radiusM } };
+}
+
+/**
+ * Holds the camera's temporary `photo` and the `positionError` of where it was taken, or null.
+ * `submission.run()` queues the check-in `checkInId`.
+ */
 export function useCheckInDraft(task) {
   const { checkIns, database } = useServices();
   const { files } = useDevice();
   const [checkInId] = useState(() => database.createId());
-  const [photo, setPhoto] = useState(null);
+  const [capture, setCapture] = useState(null);
+  const photo = capture?.photo ?? null;
   const [isSaved, setIsSaved] = useState(false);
   useUpdateDeferral(photo !== null && !isSaved);
 
@@ -57,9 +66,17 @@ export function useCheckInDraft(task) {
   }, [files, photo]);
 
   const submission = useAction(async () => {
-    await checkIns.addCheckIn({ id: checkInId, task, photo });
+    await checkIns.addCheckIn({ id: checkInId, task, capture });
     setIsSaved(true);
   });
 
-  return { checkInId, photo, setPhoto, submission, isSaved };
+  return {
+    checkInId,
+    photo,
+    positionError: capture && getPositionError(task, capture),
+    capturePhoto: async (takePhoto) => setCapture(await checkIns.capturePhoto(takePhoto)),
+    discardPhoto: () => setCapture(null),
+    submission,
+    isSaved,
+  };
 }

@@ -1,3 +1,4 @@
+import { useSession } from '../../context/SessionContext.js';
 import { useCurrentTasks } from './useCurrentTasks.js';
 import { useLiveQuery } from '../app/useLiveQuery.js';
 import { useQueuedItems } from '../queue/useQueuedItems.js';
@@ -7,6 +8,7 @@ import { useQueuedItems } from '../queue/useQueuedItems.js';
  * current or queued task is available offline.
  */
 export function useTask(taskId) {
+  const { profile } = useSession();
   const { assignedTasks, majorAccountTasks } = useCurrentTasks();
   const {
     data = null,
@@ -16,7 +18,9 @@ export function useTask(taskId) {
     retry,
   } = useLiveQuery({ collection: 'tasks', id: taskId });
   const currentTask = [...assignedTasks, ...majorAccountTasks].find(({ id }) => id === taskId);
-  const task = currentTask ?? (isDenied ? null : data);
+  // The rules let a prospector read a colleague's major account, for its name.
+  const canOpen = profile.role !== 'prospector' || data?.assigneeIds.includes(profile.id);
+  const task = currentTask ?? (canOpen && !isDenied ? data : null);
   return {
     task,
     isLoading: task === null && isLoading,

@@ -19,16 +19,18 @@ const STEP_FIELDS = {
 
 export const TASK_FORM_STEPS = Object.keys(STEP_FIELDS);
 
-/** The state of the Assign task form. It edits `taskId`, or creates a task when that is undefined. */
-export function useTaskForm({ taskId, defaultValues, initialStep = 'details' }) {
+/** The state of the Assign task form. It edits `task`, or creates a task when that is undefined. */
+export function useTaskForm({ task, defaultValues, initialStep = 'details' }) {
   const { haptics } = useDevice();
   const now = useNow();
   const { members: teamMembers, ...status } = useMembers({ scope: getScope(useSession().profile) });
   const members = teamMembers.filter(({ role }) => role === 'prospector');
-  const submission = useSaveTask(taskId);
+  const submission = useSaveTask(task);
   const [stepIndex, setStepIndex] = useState(TASK_FORM_STEPS.indexOf(initialStep));
+  const [initialEndAt] = useState(task?.endAt ?? Infinity);
   // A task that has already ended can still be corrected.
-  const schema = createTaskFormSchema({ members, minEndAt: taskId ? 0 : now });
+  const hasEnded = initialEndAt < now;
+  const schema = createTaskFormSchema({ members, minEndAt: hasEnded ? 0 : now });
   const { clearErrors, control, formState, handleSubmit, trigger } = useForm({
     defaultValues,
     mode: 'onChange',

@@ -1,11 +1,12 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { unionBy } from 'es-toolkit/array/unionBy';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 
-import { getTaskDayGroup, sortBySchedule } from '../../../domain/task/task.js';
+import { getTaskDayGroup, isMajorAccount, sortBySchedule } from '../../../domain/task/task.js';
 import { useServices } from '../../context/ServicesContext.js';
 import {
+  MAX_OPEN_MAJOR_ACCOUNT_COUNT,
   TASK_PAGE_SIZE,
   buildMajorAccountsQuery,
   buildPastTasksQuery,
@@ -19,7 +20,21 @@ export const TASK_PAGES_KEY = ['taskPages'];
 
 const PAGE_QUERY_BUILDERS = { past: buildPastTasksQuery, majorAccounts: buildMajorAccountsQuery };
 
-function useTaskPages({ group, scope }) {
+/**
+ * A page is a snapshot. An account that it holds as open and that the live list lacks has since been
+ * closed or passed on, unless the live list is at its limit.
+ */
+function isOutdated(task, openTasks) {
+  return (
+    isMajorAccount(task) &&
+    task.status === 'open' &&
+    openTasks.length < MAX_OPEN_MAJOR_ACCOUNT_COUNT &&
+    !openTasks.some(({ id }) => id === task.id)
+  );
+}
+
+/** The pages are read again when an open account is added to or leaves `openTasks`. */
+function useTaskPages({ group, scope, openTasks }) {
   const { database } = useServices();
   const endAt = useToday().startAt;
   const isOnline = useIsOnline();
@@ -32,6 +47,14 @@ function useTaskPages({ group, scope }) {
     getNextPageParam: (page) => page[TASK_PAGE_SIZE - 1],
     enabled: isPaged && isOnline,
   });
+
+  const openIds = openTasks.map((task) => task.id).join();
+  const refreshPages = useEffectEvent(() => {
+    if (group === 'majorAccounts' && isOnline && query.data !== undefined) query.refetch();
+  });
+  useEffect(() => {
+    refreshPages();
+  }, [openIds]);
 
   function loadMore() {
     if (isOnline && query.hasNextPage && !query.isFetching) query.fetchNextPage();
@@ -53,7 +76,7 @@ function useTaskPages({ group, scope }) {
 export function useTaskList({ group, scope }) {
   const today = useToday();
   const { assignedTasks, majorAccountTasks, ...current } = useCurrentTasks({ scope });
-  const { pages, ...history } = useTaskPages({ group, scope });
+  const { pages, ...history } = useTaskPages({ group, scope, openTasks: majorAccountTasks });
 
   const tasks = useMemo(() => {
     const liveTasks =
@@ -61,7 +84,10 @@ export function useTaskList({ group, scope }) {
         ? majorAccountTasks
         : assignedTasks.filter((task) => getTaskDayGroup(task, today) === group);
     if (!(group in PAGE_QUERY_BUILDERS)) return sortBySchedule(liveTasks);
-    const allTasks = unionBy(liveTasks, pages?.flat() ?? [], (task) => task.id);
+    const pagedTasks = (pages?.flat() ?? []).filter(
+      (task) => !task.deleted && !isOutdated(task, majorAccountTasks),
+    );
+    const allTasks = unionBy(liveTasks, pagedTasks, (task) => task.id);
     return orderBy(allTasks, ['endAt', 'id'], ['desc', 'desc']);
   }, [group, assignedTasks, majorAccountTasks, pages, today]);
 

@@ -5,7 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { useMemo } from 'react';
 
-import { getTaskPhase } from '../../../domain/task/task.js';
+import { getTaskPhase, isMajorAccount } from '../../../domain/task/task.js';
 import { countTaskResults } from '../../../domain/task/taskResults.js';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time.js';
 import { useServices } from '../../context/ServicesContext.js';
@@ -61,15 +61,23 @@ export function useTaskLeadCount(task, assigneeId) {
   return useServerCounts(task, assigneeId ?? 'team', fetchCount).data;
 }
 
-/** Returns `getResults(taskId)`, the user's own results. Queued leads count; rejected ones do not. */
+/**
+ * Returns `getResults(task)`: the leads that the user added to a task, or all that they own of a
+ * major account, which can be inherited. Queued leads count; rejected ones do not.
+ */
 export function useOwnTaskResults() {
   const { userId } = useSession();
   const { leads } = useOwnLeads();
   return useMemo(() => {
     const leadsByTaskId = groupBy(
-      leads.filter((lead) => lead.createdBy === userId && !lead.rejection),
+      leads.filter((lead) => !lead.rejection),
       (lead) => lead.sourceTaskId,
     );
-    return (taskId) => countTaskResults(leadsByTaskId[taskId] ?? []);
+    return (task) =>
+      countTaskResults(
+        (leadsByTaskId[task.id] ?? []).filter(
+          (lead) => isMajorAccount(task) || lead.createdBy === userId,
+        ),
+      );
   }, [leads, userId]);
 }

@@ -1,5 +1,6 @@
 export default {
   action: 'Check in',
+  missed: 'Missed',
   steps: { position: 'Distance', camera: 'Photo', review: 'Confirm' },
   position: {
     locating: 'Finding your location…',
@@ -67,19 +68,19 @@ export default {
     denied: 'Allow Footfall to use your location to check in.',
     approximate: 'Turn on precise location for Footfall to check in.',
     noFix: 'There is no GPS signal here. Step outside or near a window and try again.',
-    inaccurate: "Your location isn't accurate enough. Move into the open and try again.",
+    inaccurate:
+      "Your location isn't accurate enough. Move closer to the point or into the open, or turn on Wi-Fi.",
     mocked: 'Another app is simulating your location. Turn it off to check in.',
     outsideRadius: "You're {{distanceM}} m away. Get within {{radiusM}} m to check in.",
+    photoOutsideRadius:
+      'This photo was taken {{distanceM}} m away. Retake it within {{radiusM}} m.',
     notStarted: "You can check in once the task's time starts.",
     windowEnded: "The task's time has ended. Ask your manager to extend it.",
     taskFinished: 'This task was finished, so it takes no more check-ins.',
     taskCancelled: 'This task was cancelled, so it takes no more check-ins.',
     notAssigned: "You're no longer assigned to this task. Ask your manager.",
     notCheckInTask: 'This is now a route task, which has no check-in.',
-    taskRescheduled: "The task's time was changed, and this check-in falls outside it.",
     taskMoved: "The task's point or radius was changed, and this check-in falls outside it.",
-    clockAhead:
-      "Your phone's clock seems to be ahead. Set the date and time to automatic, then check in again.",
     cameraDenied: 'A check-in needs a photo taken on the spot. Allow Footfall to use the camera.',
     cameraUnavailable: 'Close other apps that use the camera and try again.',
     photoTooLarge: "This photo couldn't be made small enough. Take another one.",

@@ -19,6 +19,8 @@ export default {
     title: "Today's tasks",
     addMajorAccount: '+ Major account',
     allTasks: 'All tasks',
+    moreAccounts_one: '{{count}} more account',
+    moreAccounts_other: '{{count}} more accounts',
     otherDays: 'Past and upcoming',
   },
   list: {
@@ -96,6 +98,11 @@ export default {
       title: 'Cancel this task?',
       message: "It leaves everyone's Home. Leads already added stay. You can't reopen it.",
     },
+    removeMajorAccount: {
+      action: 'Remove account',
+      title: 'Remove this account?',
+      message: "It leaves your lists and your manager's. Its leads stay. You can't undo this.",
+    },
     finishMajorAccount: {
       action: 'Finish account',
       title: 'Finish this account?',
@@ -172,6 +179,8 @@ export default {
     movePin: 'Move the pin',
     pinHint: "Tap the company's entrance.",
     pinMapLabel: 'Company location map',
+    ownDuplicate: 'You already have {{companyName}}.',
+    teamDuplicate: '{{ownerName}} already has {{companyName}}.',
     useOwnPosition: 'Put the pin where I am',
   },
   validation: {
@@ -180,6 +189,7 @@ export default {
     pointRequired: 'Place a point on the map.',
     tooFewVertices: 'Draw an area with at least 3 corners.',
     selfIntersecting: 'The outline crosses itself. Undo or move a corner.',
+    tooNarrow: 'The corners are on one line. Move one to the side.',
     endBeforeStart: 'The end must be after the start.',
     endInPast: 'That time has passed. Choose a later one.',
     assigneeRequired: 'Choose at least one person.',
@@ -191,5 +201,8 @@ export default {
     pinRequired: 'Place the pin on the map.',
     notesTooLong: 'Use at most 2,000 characters.',
   },
-  errors: { closed: 'This task has already been finished or cancelled.' },
+  errors: {
+    closed: 'This task has already been finished or cancelled.',
+    editConflict: 'This task has changed, and your edit no longer fits. Close it and edit again.',
+  },
 };

@@ -17,6 +17,7 @@ export default {
     title: '今日任务',
     addMajorAccount: '+ 大客户',
     allTasks: '全部任务',
+    moreAccounts_other: '还有 {{count}} 个大客户',
     otherDays: '历史与后续任务',
   },
   list: {
@@ -92,6 +93,11 @@ export default {
       action: '取消任务',
       title: '取消这个任务？',
       message: '任务将从所有人的首页移除，且不能恢复。已添加的客户会保留。',
+    },
+    removeMajorAccount: {
+      action: '删除大客户',
+      title: '删除这个大客户？',
+      message: '你和经理的列表中将不再显示，已登记的客户会保留。删除后无法恢复。',
     },
     finishMajorAccount: {
       action: '结束拓展',
@@ -169,6 +175,8 @@ export default {
     movePin: '修改位置',
     pinHint: '在地图上点出单位入口的位置。',
     pinMapLabel: '单位位置地图',
+    ownDuplicate: '你已添加过“{{companyName}}”。',
+    teamDuplicate: '{{ownerName}}已在拓展“{{companyName}}”。',
     useOwnPosition: '标记在我的位置',
   },
   validation: {
@@ -177,6 +185,7 @@ export default {
     pointRequired: '请在地图上放置中心点。',
     tooFewVertices: '请画出至少有 3 个顶点的区域。',
     selfIntersecting: '边线有交叉，请撤销或移动顶点。',
+    tooNarrow: '顶点在一条直线上，请把其中一个移开。',
     endBeforeStart: '结束时间必须晚于开始时间。',
     endInPast: '结束时间已过，请重新选择。',
     assigneeRequired: '请至少选择一人。',
@@ -188,5 +197,8 @@ export default {
     pinRequired: '请在地图上标记位置。',
     notesTooLong: '最多 2000 个字。',
   },
-  errors: { closed: '这个任务已完成或已取消。' },
+  errors: {
+    closed: '这个任务已完成或已取消。',
+    editConflict: '任务已有变动，与你的修改冲突。请关闭后重新编辑。',
+  },
 };

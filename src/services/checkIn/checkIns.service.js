@@ -1,7 +1,12 @@
 // Verifies the user's position and saves a check-in to the upload queue.
 
 import { AppError } from '../../../domain/appError.js';
-import { buildCheckIn, evaluateFix, getTaskProblem } from '../../../domain/checkIn/checkIn.js';
+import {
+  buildCheckIn,
+  evaluateCapture,
+  evaluatePosition,
+  getTaskProblem,
+} from '../../../domain/checkIn/checkIn.js';
 import { getLocationProblem, isShiftActive } from '../../../domain/shift/shift.js';
 import { SECOND_MS } from '../../../domain/time.js';
 import { createThumbnail, storePhoto } from './checkInPhoto.js';
@@ -24,23 +29,33 @@ export function createCheckInsService({ clock, device, database, queue, session,
     return getLocationProblem(await location.getPermission());
   }
 
-  /** Takes a new `fix` and returns it with the `problem` and `distanceM` of `evaluateFix`. */
-  async function measurePosition(task) {
-    const problem = await findLocationProblem();
-    if (problem !== null) return { problem, fix: null, distanceM: null };
-    const fix = await location.getCurrentFix({ timeoutMs: FIX_TIMEOUT_MS });
-    return { fix, ...evaluateFix(task, fix) };
+  /** Returns a new `fix`, or null and possibly the `locationProblem` that prevents one. */
+  async function readPosition() {
+    const locationProblem = await findLocationProblem();
+    if (locationProblem !== null) return { locationProblem, fix: null };
+    return { locationProblem, fix: await location.getCurrentFix({ timeoutMs: FIX_TIMEOUT_MS }) };
   }
 
   return {
-    measurePosition,
+    /** Takes a new `fix` and returns it with the `problem` and `distanceM` of `evaluateFix`. */
+    async measurePosition(task) {
+      const position = await readPosition();
+      return { fix: position.fix, ...evaluatePosition(task, position) };
+    },
 
-    /** Measures the position again, because the user can move while taking the `photo`. */
-    async addCheckIn({ id, task, photo }) {
-      const { problem, fix, distanceM } = await measurePosition(task);
+    /** Returns a `capture`: the `photo` from `takePhoto()`, with its position and `capturedAt`. */
+    async capturePhoto(takePhoto) {
+      const capturedAt = clock.now();
+      const [photo, position] = await Promise.all([takePhoto(), readPosition()]);
+      return { photo, capturedAt, ...position };
+    },
+
+    /** A check-in has the position and time of its `capture`, wherever and whenever it is confirmed. */
+    async addCheckIn({ id, task, capture }) {
+      const { photo, fix, capturedAt: createdAt } = capture;
+      const { problem, distanceM } = evaluateCapture(task, capture);
       assertNoProblem(problem, { distanceM, radiusM: task.radiusM });
       const user = session.store.getState().profile;
-      const createdAt = clock.now();
       assertNoProblem(getTaskProblem(task, user, createdAt));
 
       const thumbnail = await createThumbnail(device, photo);

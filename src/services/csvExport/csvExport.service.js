@@ -9,6 +9,7 @@ import { getPeriodKeys } from '../../../domain/period.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
 import { buildLeadPageQuery, buildLeadsQuery, getLeadCursor } from '../queries/leads.query.js';
 import { throwStorageError } from '../storedValue.js';
+import { fetchMajorAccountNames } from '../task/majorAccountNames.js';
 import { buildLeadColumns, buildRankingColumns } from './columns.js';
 
 const PAGE_SIZE = 500;
@@ -77,6 +78,7 @@ export function createCsvExportService({
       const locale = getLocale();
       let rowCount = 0;
       let totalCount = null;
+      let accountNames = null;
 
       async function countLeads() {
         // The list shows queued changes, so they are uploaded before the server is read.
@@ -88,10 +90,15 @@ export function createCsvExportService({
 
       async function fetchPage(lastLead) {
         totalCount ??= await countLeads();
+        accountNames ??= await fetchMajorAccountNames(database, session.store.getState().profile);
         const startAfter = lastLead ? getLeadCursor(lastLead) : null;
-        const records = await database.fetchDocuments(
+        const leads = await database.fetchDocuments(
           buildLeadPageQuery({ ...filter, startAfter, limit: pageSize }),
         );
+        const records = leads.map((lead) => ({
+          ...lead,
+          sourceTaskTitle: accountNames.get(lead.sourceTaskId) ?? lead.sourceTaskTitle,
+        }));
         rowCount += records.length;
         onProgress?.({ rowCount, totalCount: Math.max(totalCount, rowCount) });
         return { records, hasMore: records.length === pageSize };

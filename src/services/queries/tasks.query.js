@@ -1,7 +1,7 @@
 import { buildScopeFilters } from './scope.js';
 
 export const TASK_PAGE_SIZE = 50;
-const MAX_OPEN_MAJOR_ACCOUNT_COUNT = 200;
+export const MAX_OPEN_MAJOR_ACCOUNT_COUNT = 200;
 
 function selectTasks({ userId, ...teamScope }, type, filters = []) {
   return {
@@ -49,4 +49,19 @@ export function buildOpenMajorAccountsQuery({ scope }) {
 /** The page after `lastTask` of all major accounts, newest first. */
 export function buildMajorAccountsQuery({ scope, lastTask }) {
   return selectPage(selectTasks(scope, 'major_account'), lastTask);
+}
+
+/** The first revision of `taskId` that names `userId` and was replaced at or after `sinceAt`. */
+export function buildTaskRevisionQuery({ projectId, taskId, userId, sinceAt }) {
+  return {
+    collection: 'taskRevisions',
+    filters: [
+      ['projectId', '==', projectId],
+      ['taskId', '==', taskId],
+      ['assigneeIds', 'array-contains', userId],
+      ['replacedAt', '>=', sinceAt],
+    ],
+    orderBy: [['replacedAt', 'asc']],
+    limit: 1,
+  };
 }

@@ -5,6 +5,12 @@ import { AppError } from '../../../domain/appError.js';
 import { buildMajorAccount, toMajorAccountFields } from '../../../domain/task/majorAccount.js';
 import { buildTask } from '../../../domain/task/task.js';
 import {
+  getTaskChanges,
+  hasEditConflict,
+  pickEditedFields,
+} from '../../../domain/task/taskEdit.js';
+import { buildTaskRevision } from '../../../domain/task/taskRevision.js';
+import {
   buildQualifiedTaskLeadsQuery,
   buildSignedTaskLeadsQuery,
   buildTaskLeadsQuery,
@@ -20,29 +26,49 @@ export function createTasksService({ clock, database, queue, session }) {
     return { id, creator: session.store.getState().profile, createdAt: clock.now() };
   }
 
+  function writeTaskEdit(writer, task, changes) {
+    const updatedAt = clock.now();
+    const revision = buildTaskRevision(task, updatedAt);
+    if (revision !== null) writer.set('taskRevisions', { ...revision, id: database.createId() });
+    writer.update('tasks', { ...changes, id: task.id, updatedAt });
+  }
+
+  async function writeClosure(id, changes) {
+    await database.runTransaction('tasks', id, (writer, task) => {
+      if (task.status === changes.status) return;
+      assertTaskOpen(task);
+      writer.update('tasks', { ...changes, id, updatedAt: clock.now() });
+    });
+    // The queue's copy of a recently uploaded major account would still show it as open.
+    await queue.prune(queue.store.getState().items.filter((item) => item.documentId === id));
+  }
+
   return {
-    /** Creates or updates the assigned task `id`. `fields` come from `toTaskFields`. */
-    saveTask(id, fields) {
+    /**
+     * Creates the assigned task `id`, or writes those of `fields` that differ from `baselines`; see
+     * taskEdit.js. `fields` come from `toTaskFields`.
+     */
+    saveTask(id, fields, baselines) {
       return database.runTransaction('tasks', id, (writer, task) => {
         if (task === null) {
           writer.set('tasks', buildTask({ ...fields, ...getCreationFields(id), type: 'assigned' }));
           return;
         }
         assertTaskOpen(task);
-        writer.update('tasks', { ...fields, id, updatedAt: clock.now() });
+        const now = clock.now();
+        const changes = getTaskChanges({ task, fields, baselines, now });
+        if (hasEditConflict(task, changes, now)) {
+          throw new AppError('task:editConflict', `The changes contradict the stored task ${id}`);
+        }
+        writeTaskEdit(writer, task, changes);
       });
     },
 
     /** `status` is 'done' or 'cancelled'. */
-    async closeTask(id, status) {
-      await database.runTransaction('tasks', id, (writer, task) => {
-        if (task.status === status) return;
-        assertTaskOpen(task);
-        writer.update('tasks', { id, status, updatedAt: clock.now() });
-      });
-      // The queue's copy of a recently uploaded major account would still show it as open.
-      await queue.prune(queue.store.getState().items.filter((item) => item.documentId === id));
-    },
+    closeTask: (id, status) => writeClosure(id, { status }),
+
+    /** Removes the account from every list. Its leads and check-ins can still refer to it. */
+    removeMajorAccount: (id) => writeClosure(id, { status: 'cancelled', deleted: true }),
 
     /** `values` are the output of `majorAccountSchema`. */
     addMajorAccount(id, values) {
@@ -50,12 +76,13 @@ export function createTasksService({ clock, database, queue, session }) {
       return queue.enqueue([{ type: 'majorAccount', documentId: id, payload }]);
     },
 
-    /** Updates the account `id` and its task atomically. `values` are as for `addMajorAccount`. */
-    updateMajorAccount(id, values) {
-      const { taskFields, majorAccountFields } = toMajorAccountFields(values);
+    /** Atomically writes those of `values` that differ from `baselines` to the account and its task. */
+    updateMajorAccount(id, values, baselines) {
+      const editedValues = pickEditedFields(values, baselines);
+      const { taskFields, majorAccountFields } = toMajorAccountFields(editedValues);
       return database.runTransaction('tasks', id, (writer, task) => {
         assertTaskOpen(task);
-        writer.update('tasks', { ...taskFields, id, updatedAt: clock.now() });
+        writeTaskEdit(writer, task, taskFields);
         writer.update('majorAccounts', { ...majorAccountFields, id });
       });
     },

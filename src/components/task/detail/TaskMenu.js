@@ -1,13 +1,13 @@
-// Edit, duplicate, finish and cancel. Only a task's creator can change it, and only online.
+// Edit, duplicate, finish, cancel and remove. Only a task's creator can change it, and only online.
 
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isMajorAccount, isTaskQueued } from '../../../../domain/task/task.js';
 import { useSession } from '../../../context/SessionContext.js';
 import { useIsOnline } from '../../../hooks/app/useConnection.js';
-import { useCloseTask } from '../../../hooks/task/useTaskActions.js';
+import { useCloseTask, useRemoveMajorAccount } from '../../../hooks/task/useTaskActions.js';
 import { getErrorMessage } from '../../../utils/errorMessage.js';
 import ConfirmSheet from '../../ui/ConfirmSheet.js';
 import IconButton from '../../ui/IconButton.js';
@@ -17,12 +17,20 @@ const CLOSE_ACTIONS = {
   finish: { status: 'done', icon: 'checkmark-done-outline', isDanger: false },
   finishMajorAccount: { status: 'done', icon: 'checkmark-done-outline', isDanger: false },
   cancel: { status: 'cancelled', icon: 'close-circle-outline', isDanger: true },
+  removeMajorAccount: { icon: 'trash-outline', isDanger: true },
 };
 
 function CloseTaskSheet({ task, actionName, onClose }) {
   const { t } = useTranslation('task');
-  const { run, isBusy, isSaved, error } = useCloseTask(task.id);
+  const navigation = useNavigation();
+  const closure = useCloseTask(task.id);
+  const removal = useRemoveMajorAccount(task.id);
+  const { run, isBusy, isSaved, error } = actionName === 'removeMajorAccount' ? removal : closure;
   const { status, isDanger } = CLOSE_ACTIONS[actionName];
+
+  useEffect(() => {
+    if (removal.isSaved) navigation.goBack();
+  }, [navigation, removal.isSaved]);
 
   return (
     <ConfirmSheet
@@ -50,7 +58,9 @@ export default function TaskMenu({ task }) {
 
   const canChange = task.createdBy === profile.id && task.status === 'open';
   const canAssign = profile.role === 'manager' && !isMajorAccount(task);
-  const closeActionNames = isMajorAccount(task) ? ['finishMajorAccount'] : ['finish', 'cancel'];
+  const closeActionNames = isMajorAccount(task)
+    ? ['finishMajorAccount', 'removeMajorAccount']
+    : ['finish', 'cancel'];
 
   const items = [];
   if (canAssign && canChange) {
@@ -69,18 +79,19 @@ export default function TaskMenu({ task }) {
     const onPress = () => setCloseActionName(name);
     items.push({ ...CLOSE_ACTIONS[name], label: t(`menu.${name}.action`), onPress });
   }
-  if (items.length === 0) return null;
 
   const isDisabled = !isOnline || isTaskQueued(task);
   const disabledReason = t(isOnline ? 'menu.needsUpload' : 'common:needsConnection');
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('menu.open')}
-        onPress={() => setIsOpen(true)}
-      />
+      {items.length > 0 ? (
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('menu.open')}
+          onPress={() => setIsOpen(true)}
+        />
+      ) : null}
       <MenuSheet
         isOpen={isOpen}
         title={task.title}

@@ -71,7 +71,7 @@ export function OwnTaskResults({ task }) {
   return (
     <>
       <SectionHeader title={t('results.ownTitle')} />
-      <ResultsCard task={task} results={getResults(task.id)} target={task.leadTarget} />
+      <ResultsCard task={task} results={getResults(task)} target={task.leadTarget} />
     </>
   );
 }

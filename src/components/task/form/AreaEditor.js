@@ -17,6 +17,7 @@ import AreaDraftLayer from './AreaDraftLayer.js';
 import RadiusSlider from './RadiusSlider.js';
 
 const SHAPES = ['polygon', 'circle'];
+const OUTLINE_PROBLEMS = ['selfIntersecting', 'tooNarrow'];
 // Keeps the corners of an existing area clear of the hint and the buttons.
 const MAP_PADDING = { top: 56, right: 44, bottom: 0, left: 0 };
 
@@ -93,7 +94,7 @@ export default function AreaEditor({ location, canDrawPolygon, onChange, onClose
     <MapPickerFrame
       title={t('area.title')}
       hint={t(`area.hints.${getHintName()}`)}
-      error={problem === 'selfIntersecting' ? t('validation.selfIntersecting') : null}
+      error={OUTLINE_PROBLEMS.includes(problem) ? t(`validation.${problem}`) : null}
       rail={rail}
       controls={controls}
       isComplete={problem === null}

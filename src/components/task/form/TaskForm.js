@@ -10,15 +10,15 @@ import UnsavedChangesGuard from '../../app/UnsavedChangesGuard.js';
 import AreaEditor from './AreaEditor.js';
 import TaskFormSteps from './TaskFormSteps.js';
 
-export default function TaskForm({ taskId, defaultValues, initialStep }) {
+export default function TaskForm({ task, defaultValues, initialStep }) {
   const navigation = useNavigation();
   const { haptics } = useDevice();
-  const form = useTaskForm({ taskId, defaultValues, initialStep });
+  const form = useTaskForm({ task, defaultValues, initialStep });
   const mode = useWatch({ control: form.control, name: 'mode' });
   const { field: location } = useController({ control: form.control, name: 'location' });
   const [isAreaEditorOpen, setIsAreaEditorOpen] = useState(false);
   const { isSaved, taskId: savedTaskId } = form.submission;
-  const isEditing = taskId !== undefined;
+  const isEditing = task !== undefined;
 
   useEffect(() => {
     if (!isSaved) return;

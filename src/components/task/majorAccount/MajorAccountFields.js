@@ -7,10 +7,11 @@ import PinMarker from '../../map/PinMarker.js';
 import FormTextField from '../../ui/FormTextField.js';
 import LocationField from '../LocationField.js';
 import { TASK_KIND_STYLES } from '../taskPresentation.js';
+import DuplicateCompanyNotice from './DuplicateCompanyNotice.js';
 
 const MAP_HEIGHT = 150;
 
-export default function MajorAccountFields({ control, setFocus, onOpenPinPicker }) {
+export default function MajorAccountFields({ taskId, control, setFocus, onOpenPinPicker }) {
   const { t } = useTranslation('task');
   const { field, fieldState } = useController({ control, name: 'point' });
   const point = field.value;
@@ -27,6 +28,7 @@ export default function MajorAccountFields({ control, setFocus, onOpenPinPicker 
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('headcount')}
       />
+      <DuplicateCompanyNotice taskId={taskId} control={control} />
       <FormTextField
         control={control}
         name="headcount"

@@ -28,7 +28,14 @@ export default function MajorAccountForm({ taskId, defaultValues }) {
   const { haptics } = useDevice();
   const styles = useStyles(createStyles);
   const isOnline = useIsOnline();
-  const { run, isBusy, isSaved, error, taskId: savedTaskId } = useSaveMajorAccount(taskId);
+  const initialValues = majorAccountSchema.safeParse(defaultValues).data;
+  const {
+    run,
+    isBusy,
+    isSaved,
+    error,
+    taskId: savedTaskId,
+  } = useSaveMajorAccount(taskId, initialValues);
   const { control, formState, handleSubmit, setFocus } = useForm({
     defaultValues,
     resolver: zodResolver(majorAccountSchema),
@@ -62,7 +69,7 @@ export default function MajorAccountForm({ taskId, defaultValues }) {
         label={t(isEditing ? 'form.saveChanges' : 'majorAccount.save')}
         isBusy={isBusy}
         isDisabled={!canSave}
-        onPress={handleSubmit(run, handleInvalid)}
+        onPress={handleSubmit((values) => run(values), handleInvalid)}
       />
     </>
   );
@@ -84,6 +91,7 @@ export default function MajorAccountForm({ taskId, defaultValues }) {
         >
           <Headline text={t(isEditing ? 'majorAccount.editHeadline' : 'majorAccount.headline')} />
           <MajorAccountFields
+            taskId={savedTaskId}
             control={control}
             setFocus={setFocus}
             onOpenPinPicker={() => setIsPinPickerOpen(true)}

@@ -4,18 +4,20 @@ import { AppError } from '../../../../domain/appError.js';
 import { evaluateFix, getTaskProblem } from '../../../../domain/checkIn/checkIn.js';
 import { recoverFromDenial } from '../../firebase/errors.js';
 import { SERVER_TIMESTAMP, createBytes } from '../../firebase/restValues.js';
+import { buildTaskRevisionQuery } from '../../queries/tasks.query.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
 
-/** `task` is null when `user` cannot read it. */
+/**
+ * `task` is null when `user` cannot read it. Returns null when `checkIn` satisfies it, as when the
+ * task changed during the upload.
+ */
 function findDenialCause(checkIn, task, user) {
   if (task === null) return 'notAssigned';
   // The rules accept a check-in that precedes the closing of its task.
   const status = checkIn.createdAt <= task.updatedAt ? 'open' : task.status;
   const taskProblem = getTaskProblem({ ...task, status }, user, checkIn.createdAt);
-  if (taskProblem === 'notStarted' || taskProblem === 'windowEnded') return 'taskRescheduled';
   if (taskProblem !== null) return taskProblem;
-  // The last condition in the rules compares `createdAt` with the server's time.
-  return evaluateFix(task, checkIn).problem === 'outsideRadius' ? 'taskMoved' : 'clockAhead';
+  return evaluateFix(task, checkIn).problem === null ? null : 'taskMoved';
 }
 
 export function createCheckInHandler({ database, device: { files }, session }) {
@@ -29,6 +31,13 @@ export function createCheckInHandler({ database, device: { files }, session }) {
     });
   }
 
+  /** Returns the task's conditions at the time of `checkIn`, or null when they still apply. */
+  async function fetchTaskRevision({ projectId, taskId, userId, createdAt }) {
+    const query = buildTaskRevisionQuery({ projectId, taskId, userId, sinceAt: createdAt });
+    const [revision = null] = await database.fetchDocuments(query);
+    return revision;
+  }
+
   return {
     isLarge: true,
 
@@ -36,10 +45,12 @@ export function createCheckInHandler({ database, device: { files }, session }) {
       const { photoFileName, ...checkIn } = payload;
       const { id, projectId, teamId, userId } = checkIn;
       const data = createBytes(await readPhotoBase64(photoFileName));
+      const revision = await fetchTaskRevision(checkIn);
       await database.commitBatch((writer) => {
         writer.set('checkInPhotos', { id, projectId, teamId, userId, data });
         writer.set('checkIns', {
           ...checkIn,
+          ...(revision && { taskRevisionId: revision.id }),
           thumbnail: createBytes(checkIn.thumbnail),
           status: 'uploaded',
           uploadedAt: SERVER_TIMESTAMP,
@@ -51,8 +62,11 @@ export function createCheckInHandler({ database, device: { files }, session }) {
 
     async explainDenial([{ payload: checkIn }]) {
       const { profile } = session.store.getState();
-      const task = await recoverFromDenial(database.fetchDocument('tasks', checkIn.taskId), null);
-      return { reason: `checkIn:${findDenialCause(checkIn, task, profile)}` };
+      const task =
+        (await fetchTaskRevision(checkIn)) ??
+        (await recoverFromDenial(database.fetchDocument('tasks', checkIn.taskId), null));
+      const cause = findDenialCause(checkIn, task, profile);
+      return cause && { reason: `checkIn:${cause}` };
     },
 
     deleteFiles: ({ payload }) => files.delete(files.getDocumentUri(payload.photoFileName)),

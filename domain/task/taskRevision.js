@@ -1,0 +1,24 @@
+// A task's check-in conditions as they were until a change. The rules judge a check-in that was
+// queued before `replacedAt` by them.
+
+import { pick } from 'es-toolkit/object/pick';
+
+const COPIED_FIELDS = [
+  'projectId',
+  'teamId',
+  'status',
+  'mode',
+  'area',
+  'pointLat',
+  'pointLng',
+  'radiusM',
+  'startAt',
+  'endAt',
+  'assigneeIds',
+];
+
+/** Returns the revision to store with a change of `task`, or null when it takes no check-ins. */
+export function buildTaskRevision(task, replacedAt) {
+  if (task.mode !== 'checkin') return null;
+  return { ...pick(task, COPIED_FIELDS), taskId: task.id, replacedAt };
+}

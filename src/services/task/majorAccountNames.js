@@ -1,0 +1,14 @@
+import { TASK_PAGE_SIZE, buildMajorAccountsQuery } from '../queries/tasks.query.js';
+
+/** Returns a Map from task ID to name for the accounts of a team, or without one, of the project. */
+export async function fetchMajorAccountNames(database, { projectId, teamId }) {
+  const namesByTaskId = new Map();
+  let lastTask = null;
+  do {
+    const query = buildMajorAccountsQuery({ scope: { projectId, teamId }, lastTask });
+    const page = await database.fetchDocuments(query);
+    for (const task of page) namesByTaskId.set(task.id, task.title);
+    lastTask = page[TASK_PAGE_SIZE - 1];
+  } while (lastTask);
+  return namesByTaskId;
+}
