@@ -3,13 +3,10 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
 import sortedLastIndexBy from 'es-toolkit/compat/sortedLastIndexBy';
 
-import { calculateDistanceM } from '../geo.js';
 import { ROUTE_RETENTION_DAYS } from '../shift/retention.js';
 import { splitSequence } from '../shift/routeOutliers.js';
-import { DAY_MS, MINUTE_MS } from '../time.js';
-
-const MIN_STOP_DURATION_MS = 5 * MINUTE_MS;
-const STOP_RADIUS_M = 20;
+import { findStops } from '../shift/routeStops.js';
+import { DAY_MS } from '../time.js';
 
 /** Returns the start of the oldest day of which no point has been purged. */
 export function getOldestReplayDayAt(todayStartAt) {
@@ -23,49 +20,47 @@ function interpolatePoint(from, to, fraction) {
   };
 }
 
-/** Groups consecutive `points` that stay near their running mean. */
-function clusterPoints(points) {
-  const clusters = [];
-  let pointCount = 0;
-  for (const point of points) {
-    const cluster = clusters.at(-1);
-    if (cluster && calculateDistanceM(cluster.point, point) <= STOP_RADIUS_M + point.accuracyM) {
-      pointCount += 1;
-      cluster.point = interpolatePoint(cluster.point, point, 1 / pointCount);
-      cluster.durationMs = point.recordedAt - cluster.startAt;
-    } else {
-      pointCount = 1;
-      clusters.push({ point, startAt: point.recordedAt, durationMs: 0 });
-    }
-  }
-  return clusters;
-}
-
 /** Returns `{ point, startAt, durationMs }` for each stop. Unrecorded time is never part of one. */
 export function listStops({ points, gaps }) {
   const gapEndPoints = new Set(gaps.map((gap) => gap.to));
   const isBoundary = (previous, point) =>
     gapEndPoints.has(point) || point.shiftId !== previous.shiftId;
-  return splitSequence(points, isBoundary)
-    .flatMap(clusterPoints)
-    .filter(({ durationMs }) => durationMs >= MIN_STOP_DURATION_MS);
+  return splitSequence(points, isBoundary).flatMap((recordedPoints) =>
+    findStops(recordedPoints).map(({ point, firstIndex, lastIndex }) => {
+      const startAt = recordedPoints[firstIndex].recordedAt;
+      return { point, startAt, durationMs: recordedPoints[lastIndex].recordedAt - startAt };
+    }),
+  );
 }
 
 function findLastIndexAt(items, timeField, timestampMs) {
   return sortedLastIndexBy(items, { [timeField]: timestampMs }, (item) => item[timeField]) - 1;
 }
 
+function isInEdgeGap({ from, to, startAt, durationMs }, timestampMs) {
+  if (timestampMs < startAt) return false;
+  if (to === null) return timestampMs <= startAt + durationMs;
+  return from === null && timestampMs < startAt + durationMs;
+}
+
 /**
- * Returns the `point` and the `activity` ('moving', 'stop', 'gap', 'offShift' or 'end') at
- * `timestampMs`, which is not before the first point. It reads O(log n) of the route's points.
+ * Returns the `point` and the `activity` ('start', 'moving', 'stop', 'gap', 'offShift' or 'end') at
+ * `timestampMs`, which is not before the first span. It reads O(log n) of the route's points, of
+ * which there must be one.
  */
-export function getReplayFrame({ route: { points, gaps }, stops }, timestampMs) {
+export function getReplayFrame({ route: { points, gaps, spans }, stops }, timestampMs) {
+  const span = spans[findLastIndexAt(spans, 'startAt', timestampMs)];
   const index = findLastIndexAt(points, 'recordedAt', timestampMs);
   const from = points[index];
   const to = points[index + 1];
-  if (to === undefined) return { point: from, activity: 'end' };
-  if (to.shiftId !== from.shiftId) return { point: from, activity: 'offShift' };
-  if (gaps.some((gap) => gap.from === from)) return { point: from, activity: 'gap' };
+  const hasStarted = from?.shiftId === span.shiftId;
+  const point = hasStarted ? from : (span.firstPoint ?? from ?? to);
+
+  if (timestampMs > span.endAt) return { point, activity: 'offShift' };
+  if (gaps.some((gap) => isInEdgeGap(gap, timestampMs))) return { point, activity: 'gap' };
+  if (!hasStarted) return { point, activity: 'start' };
+  if (to?.shiftId !== from.shiftId) return { point, activity: 'end' };
+  if (gaps.some((gap) => gap.from === from)) return { point, activity: 'gap' };
 
   const stop = stops[findLastIndexAt(stops, 'startAt', timestampMs)];
   if (stop && timestampMs < stop.startAt + stop.durationMs) {
@@ -75,17 +70,16 @@ export function getReplayFrame({ route: { points, gaps }, stops }, timestampMs) 
   return { point: interpolatePoint(from, to, fraction), activity: 'moving' };
 }
 
-function buildPointEvent(type, point, fields) {
-  return { id: `${type}/${point.recordedAt}`, type, startAt: point.recordedAt, point, ...fields };
+function listSpanEvents({ shiftId, startAt, endAt, firstPoint, lastPoint, isEnded }) {
+  const events = [{ id: `start/${shiftId}`, type: 'start', startAt, point: firstPoint }];
+  const endEvent = { id: `end/${shiftId}`, point: lastPoint };
+  if (isEnded) events.push({ ...endEvent, type: 'end', startAt: endAt });
+  else if (lastPoint) events.push({ ...endEvent, type: 'latest', startAt: lastPoint.recordedAt });
+  return events;
 }
 
-function listShiftEvents(points) {
-  return splitSequence(points, (previous, point) => point.shiftId !== previous.shiftId).flatMap(
-    (shiftPoints) => [
-      buildPointEvent('start', shiftPoints[0]),
-      buildPointEvent('end', shiftPoints.at(-1)),
-    ],
-  );
+function buildGapEvent({ from, to, startAt, durationMs }) {
+  return { id: `gap/${startAt}`, type: 'gap', startAt, durationMs, point: from ?? to };
 }
 
 function buildLeadEvent(lead) {
@@ -97,12 +91,12 @@ function buildCheckInEvent(checkIn) {
   return { id: checkIn.id, type: 'checkIn', startAt: checkIn.createdAt, point: checkIn, checkIn };
 }
 
-/** Returns `{ id, type, startAt, point }` in time order. A lead added off shift has no `point`. */
+/** Returns `{ id, type, startAt, point }` in time order. An unknown `point` is null. */
 export function listReplayEvents({ route, stops, leads, checkIns }) {
   const events = [
-    ...listShiftEvents(route.points),
+    ...route.spans.flatMap(listSpanEvents),
     ...stops.map((stop) => ({ ...stop, id: `stop/${stop.startAt}`, type: 'stop' })),
-    ...route.gaps.map(({ from, durationMs }) => buildPointEvent('gap', from, { durationMs })),
+    ...route.gaps.map(buildGapEvent),
     ...leads.map(buildLeadEvent),
     ...checkIns.map(buildCheckInEvent),
   ];

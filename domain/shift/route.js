@@ -5,10 +5,13 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { calculateDistanceM } from '../geo.js';
 import { extractTracks, splitSequence } from './routeOutliers.js';
+import { collapseStops } from './routeStops.js';
 import { GAP_THRESHOLD_MS, MAX_TRACKING_CLOCK_SKEW_MS } from './trackSampling.js';
 
 // Below the 25 m sampling distance, so each accurate point of a walk is a vertex.
 const MIN_STEP_M = 20;
+// In multiples of the accuracy. Sideways error lengthens a shorter step, and a longer one cuts corners.
+const MEASURED_STEP_FACTOR = 2;
 
 function orderPoints(points, now) {
   return points
@@ -41,8 +44,21 @@ function listGaps(recordings) {
     .map(([before, after]) => ({
       from: before.tracks.at(-1).at(-1),
       to: after.tracks[0][0],
+      startAt: before.endAt,
       durationMs: after.startAt - before.endAt,
     }));
+}
+
+function listSpans(recordings) {
+  const isNewShift = (previous, recording) => recording.shiftId !== previous.shiftId;
+  return splitSequence(recordings, isNewShift).map((shiftRecordings) => ({
+    shiftId: shiftRecordings[0].shiftId,
+    startAt: shiftRecordings[0].startAt,
+    endAt: shiftRecordings.at(-1).endAt,
+    firstPoint: shiftRecordings[0].tracks[0][0],
+    lastPoint: shiftRecordings.at(-1).tracks.at(-1).at(-1),
+    isEnded: false,
+  }));
 }
 
 function isStepToward(from, point, to) {
@@ -69,16 +85,24 @@ function removeDrift(track) {
 }
 
 function measureLegM(leg) {
-  return sumBy(leg, (point, index) =>
-    index === 0 ? 0 : calculateDistanceM(leg[index - 1], point),
-  );
+  let lengthM = 0;
+  let stepStart = leg[0];
+  for (const point of leg) {
+    const stepM = calculateDistanceM(stepStart, point);
+    if (stepM < MEASURED_STEP_FACTOR * point.accuracyM) continue;
+    lengthM += stepM;
+    stepStart = point;
+  }
+  return lengthM + calculateDistanceM(stepStart, leg.at(-1));
 }
 
 /**
  * Returns the route of `trackPoints`, which can be unordered and repeated:
  * - `points`: the points in time order, without outliers.
- * - `legs`: the lines to draw, without drift. The leg of a person who stood still has one point.
- * - `gaps`: `{ from, to, durationMs }` for each interruption within a shift.
+ * - `legs`: the lines to draw, without drift. A stop is one point.
+ * - `gaps`: `{ from, to, startAt, durationMs }` for each interruption between points of a shift.
+ * - `spans`: `{ shiftId, startAt, endAt, firstPoint, lastPoint, isEnded }` for each shift's points.
+ *   `applyShifts` extends `gaps` and `spans` to the times of the shifts.
  * - `distanceM`: the length of the legs.
  * - `lastPoint`: the newest point, at the last plausible position, or null.
  * - `hasMockedPoints`: whether the phone reported any point as mocked.
@@ -88,13 +112,14 @@ export function buildRoute(trackPoints, now) {
   const recordings = splitSequence(orderedPoints, isInterruption).map(buildRecording);
   const tracks = recordings.flatMap((recording) => recording.tracks);
   const points = [].concat(...tracks);
-  const legs = tracks.map(removeDrift);
+  const legs = tracks.map((track) => removeDrift(collapseStops(track)));
   const position = points.at(-1);
 
   return {
     points,
     legs,
     gaps: listGaps(recordings),
+    spans: listSpans(recordings),
     distanceM: sumBy(legs, measureLegM),
     lastPoint: position ? { ...orderedPoints.at(-1), lat: position.lat, lng: position.lng } : null,
     hasMockedPoints: orderedPoints.some((point) => point.isMocked),

@@ -4,12 +4,14 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { areAtSameSite } from '../../domain/map/markerClusters.js';
 import { getScope } from '../../domain/scope.js';
 import AppMap from '../components/map/AppMap.js';
 import CheckInSheets from '../components/map/CheckInSheets.js';
 import HeatLayer from '../components/map/HeatLayer.js';
 import MapControls from '../components/map/MapControls.js';
 import MapPanel from '../components/map/MapPanel.js';
+import MemberSheet from '../components/map/MemberSheet.js';
 import SpotMarkers from '../components/spot/SpotMarkers.js';
 import TeamLayers from '../components/map/TeamLayers.js';
 import { useSession } from '../context/SessionContext.js';
@@ -25,16 +27,18 @@ export default function LiveMapScreen({ navigation, route: { params } }) {
   const padding = useLiveMapPadding();
   const [region, setRegion] = useState(null);
   const [openCheckIns, setOpenCheckIns] = useState([]);
+  const [openMemberIds, setOpenMemberIds] = useState([]);
   const teamId = profile.teamId ?? params?.teamId ?? null;
 
   const activity = useTeamActivity({ teamId, isPaused });
-  const { heat, suggestions, isHeatOnly, closeOverlays } = useMapOverlays({
+  const { heat, suggestions, closeOverlays } = useMapOverlays({
     scope: { ...getScope(profile), teamId },
     isPaused,
   });
   const selectedTask = activity.tasks.find(({ id }) => id === params?.taskId) ?? null;
-  const { mapRef, fitToTeam, cancelRefit } = useLiveMapCamera({
+  const { mapRef, fitToLayer, cancelRefit } = useLiveMapCamera({
     activity,
+    heat,
     suggestions,
     teamId,
     selectedTask,
@@ -45,7 +49,22 @@ export default function LiveMapScreen({ navigation, route: { params } }) {
     (userId) => navigation.setParams({ userId, taskId: null }),
     [navigation],
   );
-  const isTeamShown = activity.isReady && (!isHeatOnly || selectedMember !== null);
+  const openMembers = useCallback(
+    (members) => {
+      if (members.length === 1) selectMember(members[0].id);
+      else setOpenMemberIds(members.map(({ id }) => id));
+    },
+    [selectMember],
+  );
+  const openCheckInCluster = useCallback(
+    (checkIns) => {
+      if (areAtSameSite(checkIns)) setOpenCheckIns(checkIns);
+      else mapRef.current.fitToPoints(checkIns);
+    },
+    [mapRef],
+  );
+  // Heat has the color of routes, so the map shows one or the other.
+  const isHeatLayerShown = heat.isShown && selectedMember === null;
 
   // Both overlays hide task areas.
   const revealTaskAreas = useEffectEvent(closeOverlays);
@@ -54,7 +73,7 @@ export default function LiveMapScreen({ navigation, route: { params } }) {
   }, [params]);
 
   function toggleHeat() {
-    if (!heat.isShown) selectMember(null);
+    selectMember(null);
     heat.toggle();
   }
 
@@ -77,19 +96,17 @@ export default function LiveMapScreen({ navigation, route: { params } }) {
         onRegionChange={setRegion}
         testID="live-map"
       >
-        {heat.isShown && region !== null ? (
+        {isHeatLayerShown && region !== null ? (
           <HeatLayer points={heat.points} region={region} />
         ) : null}
-        {isTeamShown ? (
+        {activity.isReady && !isHeatLayerShown ? (
           <TeamLayers
             activity={activity}
             selectedMember={selectedMember}
             selectedTask={selectedTask}
             isDimmed={suggestions.isShown && selectedMember === null}
-            hasTaskAreas={!heat.isShown}
-            onSelectMember={selectMember}
-            onOpenCheckIns={setOpenCheckIns}
-            onZoomToPoints={(points) => mapRef.current.fitToPoints(points)}
+            onPressMembers={openMembers}
+            onPressCheckIns={openCheckInCluster}
           />
         ) : null}
         {suggestions.isShown ? (
@@ -104,11 +121,11 @@ export default function LiveMapScreen({ navigation, route: { params } }) {
         activity={activity}
         teamId={teamId}
         heat={heat}
-        areSpotsShown={suggestions.isShown}
+        suggestions={suggestions}
         onSelectTeam={(id) => navigation.setParams({ teamId: id, userId: null, taskId: null })}
         onToggleHeat={toggleHeat}
         onToggleSpots={toggleSpots}
-        onFitToTeam={fitToTeam}
+        onFit={fitToLayer}
       />
       <MapPanel
         activity={activity}
@@ -117,6 +134,12 @@ export default function LiveMapScreen({ navigation, route: { params } }) {
         hasTeamNames={teamId === null}
         selectedMember={selectedMember}
         onSelectMember={selectMember}
+      />
+      <MemberSheet
+        members={activity.members.filter(({ id }) => openMemberIds.includes(id))}
+        hasTeamNames={teamId === null}
+        onSelect={selectMember}
+        onClose={() => setOpenMemberIds([])}
       />
       <CheckInSheets checkIns={openCheckIns} onChange={setOpenCheckIns} />
     </View>

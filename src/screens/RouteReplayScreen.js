@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import CheckInPhotoSheet from '../components/checkIn/CheckInPhotoSheet.js';
+import CheckInSheets from '../components/map/CheckInSheets.js';
 import DayPicker from '../components/replay/DayPicker.js';
 import ReplayControls from '../components/replay/ReplayControls.js';
 import ReplayEventList from '../components/replay/ReplayEventList.js';
@@ -25,10 +25,10 @@ export default function RouteReplayScreen({ navigation, route: { params } }) {
   const today = useToday();
   const mapRef = useRef(null);
   const [dayStartAt, setDayStartAt] = useState(params.dayStartAt ?? today.startAt);
-  const [openCheckIn, setOpenCheckIn] = useState(null);
+  const [openCheckIns, setOpenCheckIns] = useState([]);
   const [playback] = useState(createPlaybackStore);
   const replay = useReplayDay({ userId, dayStartAt });
-  const lastPoint = replay.day.route.points.at(-1);
+  const { lastPoint, spans } = replay.day.route;
   const title = isOwnRoute ? t('ownTitle') : t('memberTitle', { name: userName });
 
   function changeDay(nextDayStartAt) {
@@ -39,13 +39,13 @@ export default function RouteReplayScreen({ navigation, route: { params } }) {
   function seekToEvent({ startAt, point }) {
     const { pause, seekTo } = playback.getState();
     pause();
-    if (lastPoint) seekTo(startAt, lastPoint.recordedAt);
+    if (lastPoint) seekTo(startAt, spans.at(-1).endAt);
     if (point) mapRef.current.centerOn(point);
   }
 
   function openEvent({ lead, checkIn }) {
     if (lead) navigation.navigate('LeadDetail', { leadId: lead.id });
-    else setOpenCheckIn(checkIn);
+    else setOpenCheckIns([checkIn]);
   }
 
   return (
@@ -56,7 +56,7 @@ export default function RouteReplayScreen({ navigation, route: { params } }) {
         playback={playback}
         userName={userName}
         onPressEvent={(event) => (event.lead ? openEvent(event) : seekToEvent(event))}
-        onPressCheckIn={setOpenCheckIn}
+        onPressCheckIns={setOpenCheckIns}
       >
         <DayPicker dayStartAt={dayStartAt} onChange={changeDay} />
       </ReplayMap>
@@ -64,7 +64,7 @@ export default function RouteReplayScreen({ navigation, route: { params } }) {
         {lastPoint ? <ReplayControls playback={playback} day={replay.day} /> : null}
         <ReplayEventList replay={replay} onSeek={seekToEvent} onOpen={openEvent} />
       </View>
-      <CheckInPhotoSheet checkIn={openCheckIn} onClose={() => setOpenCheckIn(null)} />
+      <CheckInSheets checkIns={openCheckIns} onChange={setOpenCheckIns} />
     </Screen>
   );
 }

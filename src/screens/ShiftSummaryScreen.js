@@ -1,8 +1,9 @@
-// The results of the shift that just ended, `route.params.shift`, as an image to share.
+// The results of an ended shift, `route.params.shift`, as an image to share.
 
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getPeriodRange } from '../../domain/period.js';
 import ShiftSummaryCard from '../components/shift/ShiftSummaryCard.js';
 import AppText from '../components/ui/AppText.js';
 import Banner from '../components/ui/Banner.js';
@@ -14,6 +15,7 @@ import ScreenHeader from '../components/ui/ScreenHeader.js';
 import TextLink from '../components/ui/TextLink.js';
 import TopBar from '../components/ui/TopBar.js';
 import { useDevice } from '../context/DeviceContext.js';
+import { useSession } from '../context/SessionContext.js';
 import { useAction } from '../hooks/app/useAction.js';
 import { useIsOnline } from '../hooks/app/useConnection.js';
 import { useShiftSummary } from '../hooks/shift/useShiftSummary.js';
@@ -25,6 +27,7 @@ export default function ShiftSummaryScreen({ navigation, route }) {
   const { t } = useTranslation('shift');
   const styles = useStyles(createStyles);
   const { sharing } = useDevice();
+  const { utcOffsetMinutes } = useSession().project;
   const isOnline = useIsOnline();
   const summary = useShiftSummary(shift);
   const cardRef = useRef(null);
@@ -33,7 +36,12 @@ export default function ShiftSummaryScreen({ navigation, route }) {
   );
 
   function openReplay() {
-    navigation.navigate('RouteReplay', { userId: shift.userId, userName: shift.userName });
+    const { startAt: dayStartAt } = getPeriodRange('day', shift.startedAt, utcOffsetMinutes);
+    navigation.navigate('RouteReplay', {
+      userId: shift.userId,
+      userName: shift.userName,
+      dayStartAt,
+    });
   }
 
   const header = (
@@ -60,6 +68,9 @@ export default function ShiftSummaryScreen({ navigation, route }) {
   return (
     <Screen isScrollable header={header} footer={footer}>
       <ScreenHeader headline={t('summary.headline')} />
+      {shift.endedAt === shift.expiresAt ? (
+        <Banner icon="moon-outline" message={t('summary.expired')} style={styles.notice} />
+      ) : null}
       <ShiftSummaryCard ref={cardRef} shift={shift} summary={summary} />
       <AppText variant="caption" align="center" style={styles.note}>
         {t('summary.privacy')}
@@ -77,5 +88,6 @@ export default function ShiftSummaryScreen({ navigation, route }) {
 }
 
 const createStyles = ({ spacing }) => ({
+  notice: { marginBottom: spacing.md },
   note: { marginTop: spacing.md },
 });

@@ -1,43 +1,17 @@
-// Places the labels of route gaps so that they overlap neither each other nor a marker. Sizes and
-// offsets are in screen points, with `y` increasing downward.
+// Places the labels of route gaps so that they overlap neither each other nor a marker.
 
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 
-import { toRadians } from '../../domain/geo.js';
-import { getDegreesPerPoint } from '../../domain/map/mapRegion.js';
+import { countOverlaps, getLatPerPoint, toMarkerBox } from './mapBoxes.js';
 
 export const MAX_LABEL_COUNT = 30;
 
 const LABEL_SIZE = { x: 104, y: 24 };
-const MARKER_SIZE = { x: 40, y: 40 };
 // Above and below the gap's line. Each clears a marker on that line.
 const LABEL_OFFSETS_Y = [-34, 34];
 // Positions along the gap, in order of preference.
 const GAP_FRACTIONS = [0.5, 0.25, 0.75, 0, 1];
-// `zoomLevel` is rounded down, so a distance on screen is up to twice the calculated one.
-const SCALE_LIMITS = [1, 2];
-
-function getLatPerPoint(lat, zoomLevel) {
-  return getDegreesPerPoint(zoomLevel) * Math.cos(toRadians(lat));
-}
-
-/** A box is `{ lat, lng, offsetY, size }`. */
-function areOverlapping(box, otherBox, zoomLevel) {
-  const lngPerPoint = getDegreesPerPoint(zoomLevel);
-  const latPerPoint = getLatPerPoint(box.lat, zoomLevel);
-
-  function isOverlappingOnAxis(axis, anchorDelta, offsetDelta) {
-    const clearance = (box.size[axis] + otherBox.size[axis]) / 2;
-    const centerDeltas = SCALE_LIMITS.map((scale) => anchorDelta * scale + offsetDelta);
-    return Math.min(...centerDeltas) < clearance && Math.max(...centerDeltas) > -clearance;
-  }
-
-  return (
-    isOverlappingOnAxis('x', (otherBox.lng - box.lng) / lngPerPoint, 0) &&
-    isOverlappingOnAxis('y', (box.lat - otherBox.lat) / latPerPoint, otherBox.offsetY - box.offsetY)
-  );
-}
 
 /** Controls and a panel cover what is north and south of the `region` that the camera fits. */
 function isCovered(box, region, zoomLevel) {
@@ -46,7 +20,10 @@ function isCovered(box, region, zoomLevel) {
   return Math.abs(centerY) + box.size.y / 2 > region.latDelta / latPerPoint / 2;
 }
 
-function listCandidateBoxes({ from, to }) {
+/** The first and the last gap of a shift have only one point. */
+function listCandidateBoxes(gap) {
+  const from = gap.from ?? gap.to;
+  const to = gap.to ?? gap.from;
   return GAP_FRACTIONS.flatMap((fraction) =>
     LABEL_OFFSETS_Y.map((offsetY) => ({
       lat: from.lat + (to.lat - from.lat) * fraction,
@@ -63,23 +40,25 @@ function listCandidateBoxes({ from, to }) {
  * it where they can, and a gap that is surrounded by markers has one too.
  */
 export function listGapLabels({ gaps, markerPoints, zoomLevel, routeRegion = null }) {
-  const markers = markerPoints.map(({ lat, lng }) => ({ lat, lng, offsetY: 0, size: MARKER_SIZE }));
+  const markers = markerPoints.map(toMarkerBox);
   const labels = [];
-  const countOverlaps = (box, otherBoxes) =>
-    otherBoxes.filter((otherBox) => areOverlapping(box, otherBox, zoomLevel)).length;
   const isNearLabelledGap = (box) =>
-    labels.some((label) => areOverlapping({ ...box, offsetY: label.offsetY }, label, zoomLevel));
+    labels.some(
+      (label) => countOverlaps({ ...box, offsetY: label.offsetY }, [label], zoomLevel) > 0,
+    );
 
   for (const gap of orderBy(gaps, ['durationMs'], ['desc'])) {
     const candidates = listCandidateBoxes(gap);
     if (isNearLabelledGap(candidates[0])) continue;
-    const unusedBoxes = candidates.filter((candidate) => countOverlaps(candidate, labels) === 0);
+    const unusedBoxes = candidates.filter(
+      (candidate) => countOverlaps(candidate, labels, zoomLevel) === 0,
+    );
     const box = routeRegion
       ? sortBy(unusedBoxes, [
           (candidate) => isCovered(candidate, routeRegion, zoomLevel),
-          (candidate) => countOverlaps(candidate, markers),
+          (candidate) => countOverlaps(candidate, markers, zoomLevel),
         ])[0]
-      : unusedBoxes.find((candidate) => countOverlaps(candidate, markers) === 0);
+      : unusedBoxes.find((candidate) => countOverlaps(candidate, markers, zoomLevel) === 0);
     if (box) labels.push({ ...box, durationMs: gap.durationMs });
     if (labels.length === MAX_LABEL_COUNT) break;
   }

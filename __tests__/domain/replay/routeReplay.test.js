@@ -3,6 +3,7 @@ import { range } from 'es-toolkit/math';
 import { calculateDistanceM } from '../../../domain/geo.js';
 import { buildRoute } from '../../../domain/shift/route.js';
 import { getReplayFrame, listReplayEvents, listStops } from '../../../domain/replay/routeReplay.js';
+import { applyShifts } from '../../../domain/shift/shiftRoute.js';
 import { MINUTE_MS } from '../../../domain/time.js';
 import { PROJECT_CENTER } from '../../support/fixtures.js';
 import { moveNorth } from '../../support/shift/shiftSteps.js';
@@ -87,7 +88,7 @@ describe('a day with a stop, a gap and two shifts', () => {
 
     const types = listReplayEvents({ ...day, leads, checkIns }).map((event) => event.type);
 
-    expect(types).toEqual(['start', 'stop', 'lead', 'gap', 'checkIn', 'end', 'start', 'end']);
+    expect(types).toEqual(['start', 'stop', 'lead', 'gap', 'checkIn', 'latest', 'start', 'latest']);
   });
 
   test('gives no point to a lead that was added off shift', () => {
@@ -96,6 +97,32 @@ describe('a day with a stop, a gap and two shifts', () => {
     const [event] = listReplayEvents({ ...day, leads, checkIns: [] });
 
     expect(event).toMatchObject({ type: 'lead', point: null });
+  });
+});
+
+describe('a shift with points only from minute 10 to 11 of 60', () => {
+  const shift = { id: 'first', status: 'ended', startedAt: getTime(0), endedAt: getTime(60) };
+  const { route, stops } = buildDay(buildPoints(10, [100, 140, 180]));
+  const day = { route: applyShifts(route, [shift], getTime(90)), stops };
+
+  test.each([
+    [5, 100],
+    [30, 180],
+    [60, 180],
+  ])('the frame at minute %s is a gap at %s m', (minute, expectedDistanceM) => {
+    const { activity, point } = getReplayFrame(day, getTime(minute));
+
+    expect(activity).toBe('gap');
+    expect(calculateDistanceM(PROJECT_CENTER, point)).toBeCloseTo(expectedDistanceM);
+  });
+
+  test("lists the shift's own start and end around its gaps", () => {
+    expect(listReplayEvents({ ...day, leads: [], checkIns: [] })).toMatchObject([
+      { type: 'start', startAt: getTime(0) },
+      { type: 'gap', startAt: getTime(0) },
+      { type: 'gap', startAt: getTime(11) },
+      { type: 'end', startAt: getTime(60) },
+    ]);
   });
 });
 

@@ -85,7 +85,7 @@ describe('interruptions', () => {
     const after = buildPoints([400, 430], { startSeconds: 390 });
 
     expect(buildRoute([...before, ...after], NOW).gaps).toEqual([
-      { from: before[1], to: after[0], durationMs: 6 * MINUTE_MS },
+      { from: before[1], to: after[0], startAt: before[1].recordedAt, durationMs: 6 * MINUTE_MS },
     ]);
   });
 

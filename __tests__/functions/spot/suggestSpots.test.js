@@ -89,10 +89,12 @@ test('denies a manager without a project', async () => {
   });
 });
 
-test('reports unavailable places when the file is missing', async () => {
+test('reports that no places are set up when the file is missing', async () => {
   await rm(placeFilePath);
 
-  await expect(callFunction(manager, 'suggestSpots')).rejects.toMatchObject(PLACES_UNAVAILABLE);
+  await expect(callFunction(manager, 'suggestSpots')).rejects.toMatchObject(
+    buildCallableError('map:placesMissing'),
+  );
 });
 
 test('reports unavailable places when a row is invalid', async () => {

@@ -91,7 +91,7 @@ describe('Home', () => {
 
     await screen.findAllByText(/when you have signal again/);
     expect(screen.getByLabelText('Leads today: –')).toBeOnTheScreen();
-    expect(screen.getByLabelText('km walked: –')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Visits: –')).toBeOnTheScreen();
   });
 
   test('shows the rank in the team', async () => {
@@ -107,7 +107,7 @@ describe('Home', () => {
 
     await restartOffline();
 
-    expect(await screen.findByLabelText('km walked: 0.3')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Traveled today: 3\d\d\sm$/)).toBeOnTheScreen();
     expect(screen.getByText(/^On shift · since/)).toBeOnTheScreen();
   });
 
@@ -233,7 +233,7 @@ describe('stopping a shift', () => {
     await pressButtons('Stop shift', 'Stop now');
 
     const card = within(await screen.findByTestId('shift-summary-card'));
-    expect(card.getByLabelText('km walked: 0.3')).toBeOnTheScreen();
+    expect(card.getByLabelText('km traveled: 0.3')).toBeOnTheScreen();
     expect(card.getByLabelText('Leads: 1')).toBeOnTheScreen();
   });
 

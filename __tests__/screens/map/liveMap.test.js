@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { calculateDistanceM } from '../../../domain/geo.js';
 import { getPeriodRange } from '../../../domain/period.js';
@@ -96,7 +96,9 @@ describe('positions', () => {
 test("labels only the longer of two members' gaps at one position", async () => {
   async function createRouteWithGap(member, durationMs) {
     const endAt = Date.now();
-    const shift = await createRoute(member, project, { count: 1, endAt: endAt - durationMs });
+    const startedAt = endAt - durationMs;
+    const shift = await createShift(member, project, { startedAt });
+    await savePoints(shift, buildWalk({ count: 1, endAt: startedAt }));
     await savePoints(shift, buildWalk({ count: 1, endAt }));
   }
   await createRouteWithGap(prospector, 4 * MINUTE_MS);
@@ -128,6 +130,38 @@ test('check-ins at one site share a marker that leads to each photo', async () =
   await pressButton('Evening booth');
 
   expect(await screen.findByText(/^Today \d\d:\d\d · 95 m/)).toBeOnTheScreen();
+});
+
+describe('members at one place', () => {
+  beforeEach(async () => {
+    const teammate = await createMember(team, { displayName: 'Zhang Wei' });
+    await Promise.all([createRoute(prospector, project), createRoute(teammate, project)]);
+    await openLiveMap({ user: manager });
+  });
+
+  test('share one marker with their count', async () => {
+    const marker = await screen.findByLabelText('2 people here');
+
+    expect(within(marker).getByText('2')).toBeOnTheScreen();
+    expect(screen.getAllByTestId(/^member-marker/)).toHaveLength(1);
+  });
+
+  test('are listed when it is pressed, and each opens', async () => {
+    pressMarker(await screen.findByLabelText('2 people here'));
+    await screen.findByRole('heading', { name: '2 people here' });
+
+    await userEvent.press(screen.getAllByRole('button', { name: /Zhang Wei/ }).at(-1));
+
+    expect(await screen.findByRole('heading', { name: 'Zhang Wei' })).toBeOnTheScreen();
+  });
+});
+
+test('a member on shift without a point has one gap', async () => {
+  await createShift(prospector, project, { startedAt: Date.now() - 20 * MINUTE_MS });
+
+  await openLiveMap({ user: manager });
+
+  expect(await screen.findByText('1 gap · 20 min')).toBeOnTheScreen();
 });
 
 test('keeps the routes and shows "Reconnecting" when the server is lost', async () => {

@@ -1,16 +1,16 @@
 import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
-import { getPeriodRange } from '../../../domain/period.js';
 import { DAY_MS } from '../../../domain/time.js';
 import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import { createDirector, createStaffedProject } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
 import { openLiveMap, pressMarker } from '../../support/map/mapSteps.js';
-import { createTestDevice } from '../../support/renderApp.js';
-import { createTask } from '../../support/task/taskFixtures.js';
+import { createRoute } from '../../support/shift/routeFixtures.js';
+import { moveNorth } from '../../support/shift/shiftSteps.js';
+import { createCheckIn, createTask } from '../../support/task/taskFixtures.js';
 import { pressButton, pressControl, pressText } from '../../support/userSteps.js';
 
 const MALL_POINT = { lat: 31.2404, lng: 121.4737 };
@@ -40,14 +40,17 @@ describe('lead heat', () => {
     expect(screen.getAllByTestId('heat-bin')).toHaveLength(1);
   });
 
-  test('hides the task areas', async () => {
-    await createTask(manager, [prospector]);
+  test('is shown without task areas, routes, markers and gap labels', async () => {
+    const task = await createTask(manager, [prospector]);
+    await Promise.all([createRoute(prospector, project), createCheckIn(prospector, task)]);
     await openLiveMap({ user: manager });
-    await screen.findByTestId('task-area');
+    await screen.findByText(/^Gap/);
 
     await pressButton('Lead heat');
 
-    await waitFor(() => expect(screen.queryByTestId('task-area')).toBeNull());
+    await screen.findByTestId('map-details');
+    expect(screen.queryAllByTestId(/task-area|route-leg|marker/)).toEqual([]);
+    expect(screen.queryByText(/^Gap/)).toBeNull();
   });
 
   test('"A/B only" leaves out C leads', async () => {
@@ -61,18 +64,36 @@ describe('lead heat', () => {
     expect(await screen.findByText('2 leads')).toBeOnTheScreen();
   });
 
+  test('covers the last 30 days at first', async () => {
+    const getCreatedAt = (dayCount) => Date.now() - dayCount * DAY_MS;
+    await Promise.all(
+      [29, 30].map((age) => createLead(prospector, { createdAt: getCreatedAt(age) })),
+    );
+    await openLiveMap({ user: manager });
+
+    await pressButton('Lead heat');
+
+    expect(await screen.findByText('1 lead')).toBeOnTheScreen();
+  });
+
   test('a longer period adds older leads', async () => {
-    const monthStartAt = getPeriodRange('month', Date.now(), project.utcOffsetMinutes).startAt;
-    const device = createTestDevice();
-    device.clock.setNow(monthStartAt + 20.5 * DAY_MS);
-    await createLead(prospector, { createdAt: monthStartAt });
-    await openLiveMap({ user: manager, device });
+    await createLead(prospector, { createdAt: Date.now() - 40 * DAY_MS });
+    await openLiveMap({ user: manager });
     await pressButton('Lead heat');
     await screen.findByText('No leads with a location in this period');
 
-    await pressControl('radio', 'This month');
+    await pressControl('radio', '90 days');
 
     expect(await screen.findByText('1 lead')).toBeOnTheScreen();
+  });
+
+  test('moves the camera to leads that are out of view', async () => {
+    await createLead(prospector, { sourcePoint: moveNorth(MALL_POINT, 20_000) });
+    await openLiveMap({ user: manager });
+
+    await pressButton('Lead heat');
+
+    expect(await screen.findByTestId('heat-bin')).toBeOnTheScreen();
   });
 
   test('Close hides it and returns to the members', async () => {
@@ -97,16 +118,25 @@ describe('lead heat', () => {
     expect(await screen.findByRole('button', { name: 'A/B only' })).toBeOnTheScreen();
   });
 
-  test('replaces the suggestions when the place data fails', async () => {
+  test('replaces the suggestions of a project without places, with no Retry', async () => {
     await createLead(prospector);
     await openLiveMap({ user: manager });
 
     await pressButton('Suggest spots');
 
-    expect(await screen.findByText(/the map shows lead heat only/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^No places are set up/)).toBeOnTheScreen();
     expect(await screen.findByTestId('heat-bin')).toBeOnTheScreen();
-    expect(screen.queryByTestId('spot-marker')).toBeNull();
+    expect(screen.queryByText('Retry')).toBeNull();
   });
+});
+
+test.each([
+  ['Lead heat', 'Heat'],
+  ['Suggest spots', 'Spots'],
+])('the rail button "%s" reads "%s"', async (name, caption) => {
+  await openLiveMap({ user: manager });
+
+  expect(within(screen.getByRole('button', { name })).getByText(caption)).toBeOnTheScreen();
 });
 
 describe('suggested spots', () => {
@@ -169,6 +199,50 @@ describe('suggested spots', () => {
     await screen.findAllByTestId('spot-row');
 
     expect(screen.queryByText('Assign a task here')).toBeNull();
+  });
+
+  async function showSpots() {
+    const app = await openLiveMap({ user: manager });
+    await pressButton('Suggest spots');
+    await screen.findAllByTestId('spot-marker');
+    return app;
+  }
+
+  function requestSpotsAgain({ services }) {
+    return services.cache.queryClient.invalidateQueries({ queryKey: ['spotSuggestions'] });
+  }
+
+  test('give way to lead heat and its filters when the place data fails later', async () => {
+    const app = await showSpots();
+    await writeFile(placeFilePath, 'not a place file');
+
+    await requestSpotsAgain(app);
+
+    expect(await screen.findByText(/^Place data didn't load/)).toBeOnTheScreen();
+    expect(await screen.findByRole('radio', { name: '7 days' })).toBeOnTheScreen();
+    expect(screen.queryByTestId('spot-marker')).toBeNull();
+  });
+
+  test('return with Retry once the place data loads', async () => {
+    await writeFile(placeFilePath, 'not a place file');
+    await openLiveMap({ user: manager });
+    await pressButton('Suggest spots');
+    await screen.findByText(/^Place data didn't load/);
+    await writeFile(placeFilePath, PLACE_FILE);
+
+    await pressButton('Retry');
+
+    expect(await screen.findAllByTestId('spot-marker')).toHaveLength(2);
+  });
+
+  test('stay with their time when a later request fails', async () => {
+    const app = await showSpots();
+    jest.spyOn(app.services.functions, 'call').mockRejectedValue(new Error('Request failed'));
+
+    await requestSpotsAgain(app);
+
+    expect(await screen.findByText(/^Spots didn't update.*\d\d:\d\d$/)).toBeOnTheScreen();
+    expect(screen.getAllByTestId('spot-marker')).toHaveLength(2);
   });
 
   test('offline, they wait for the network', async () => {

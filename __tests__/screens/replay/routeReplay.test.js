@@ -4,7 +4,7 @@ import { getPeriodRange } from '../../../domain/period.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time.js';
 import { PROJECT_CENTER, createDirector, createStaffedProject } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
-import { openLiveMap } from '../../support/map/mapSteps.js';
+import { openLiveMap, pressMarker } from '../../support/map/mapSteps.js';
 import { createTestDevice, renderApp } from '../../support/renderApp.js';
 import {
   buildWalk,
@@ -38,7 +38,11 @@ function getMorningTime(minute, dayOffset = 0) {
 
 /** Saves 800 m from 09:00 to 09:40, with a stop from 09:05 to 09:15 and a gap until 09:35. */
 async function createMorningRoute(dayOffset = 0) {
-  const shift = await createShift(prospector, project, { startedAt: getMorningTime(0, dayOffset) });
+  const shift = await createShift(prospector, project, {
+    startedAt: getMorningTime(0, dayOffset),
+    endedAt: getMorningTime(40, dayOffset),
+    status: 'ended',
+  });
   const buildSegment = (northM, endMinute, options) =>
     buildWalk({
       start: moveNorth(PROJECT_CENTER, northM),
@@ -109,6 +113,18 @@ describe("a prospector's own day", () => {
     expect(screen.getByTestId('check-in-marker')).toBeOnTheScreen();
   });
 
+  test('check-ins at one place show a count and open a list', async () => {
+    const task = await createTask(manager, [prospector]);
+    await createCheckIn(prospector, task, { createdAt: getMorningTime(1), distanceM: 95 });
+    await createCheckIn(prospector, task, { createdAt: getMorningTime(2) });
+    await openOwnReplay();
+
+    pressMarker(await screen.findByLabelText('2 check-ins'));
+    await pressText('09:01');
+
+    expect(await screen.findByText(/^Today 09:01 · 95 m/)).toBeOnTheScreen();
+  });
+
   test('the scrubber selects a time', async () => {
     await openOwnReplay();
 
@@ -150,6 +166,36 @@ describe("a prospector's own day", () => {
     await pressButton('查看今日轨迹');
 
     expect(await screen.findByText('停留 10 分钟')).toBeOnTheScreen();
+  });
+});
+
+describe('a shift from 09:00 to 17:00', () => {
+  async function openYesterday(points) {
+    const shift = await createShift(prospector, project, {
+      startedAt: getMorningTime(0, -1),
+      endedAt: getMorningTime(480, -1),
+      status: 'ended',
+    });
+    await savePoints(shift, points);
+    await openOwnReplay();
+    await pressButton('Previous day');
+  }
+
+  test('whose last point is at 09:52 has a 7-hour gap until its real end', async () => {
+    await openYesterday(buildWalk({ count: 105, endAt: getMorningTime(52, -1) }));
+
+    await screen.findByText('Gap of 7h 8m');
+    const [startRow, gapRow, endRow] = screen.getAllByTestId('replay-event');
+    expect(startRow).toHaveTextContent(/Shift started09:00$/);
+    expect(gapRow).toHaveTextContent(/09:52–17:00$/);
+    expect(endRow).toHaveTextContent(/Shift ended17:00$/);
+  });
+
+  test('without a point is one gap', async () => {
+    await openYesterday([]);
+
+    expect(await screen.findByLabelText('Gaps: 1')).toBeOnTheScreen();
+    expect(screen.getByText('09:00–17:00')).toBeOnTheScreen();
   });
 });
 

@@ -13,6 +13,7 @@ import {
   toCoordinate,
   toPosition,
 } from './projection.js';
+import { useReattachCount } from './reattachment.js';
 import { useDragResponder } from './useDragResponder.js';
 
 // Applies until the first layout event, which Jest never sends.
@@ -41,13 +42,18 @@ export default function FakeMapView({
     initialRegion ? getRegionBounds(initialRegion) : DEFAULT_BOUNDS,
   );
 
+  const reattachCount = useReattachCount();
+
   const { top, right, bottom, left } = mapPadding ?? {};
   const viewport = useMemo(
     () => insetRectangle({ x: 0, y: 0, ...size }, { top, right, bottom, left }),
     [size, top, right, bottom, left],
   );
   const projection = useMemo(() => createProjection(camera, viewport), [camera, viewport]);
-  const context = useMemo(() => ({ projection, size }), [projection, size]);
+  const context = useMemo(
+    () => ({ projection, size, reattachCount }),
+    [projection, size, reattachCount],
+  );
 
   const getCoordinate = (screenPoint) => toCoordinate(projection.fromScreenPoint(screenPoint));
 
@@ -60,7 +66,7 @@ export default function FakeMapView({
   const reportReady = useEffectEvent(() => onMapReady?.());
   useEffect(() => {
     reportReady();
-  }, []);
+  }, [reattachCount]);
 
   const reportRegion = useEffectEvent(() => {
     const farCorner = { x: viewport.x + viewport.width, y: viewport.y + viewport.height };

@@ -1,7 +1,7 @@
 // Stands in for react-native-maps' Marker.
 
 import { useContext, useImperativeHandle, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { MapContext } from './MapContext.js';
 import { toCoordinate, toPosition } from './projection.js';
@@ -26,6 +26,7 @@ export default function FakeMarker({
 }) {
   const { projection } = useContext(MapContext);
   const [dragOffset, setDragOffset] = useState(NO_OFFSET);
+  const [minBounds, setMinBounds] = useState({ minWidth: 0, minHeight: 0 });
   const { x, y } = projection.toScreenPoint(toPosition(coordinate));
 
   // The children are live views here, so there is no bitmap to capture again.
@@ -44,6 +45,14 @@ export default function FakeMarker({
     },
   });
 
+  // On iOS a marker's bounds grow with its children and never shrink.
+  function growBounds({ nativeEvent: { layout } }) {
+    setMinBounds(({ minWidth, minHeight }) => ({
+      minWidth: Math.max(minWidth, layout.width),
+      minHeight: Math.max(minHeight, layout.height),
+    }));
+  }
+
   const transform = [
     { translateX: x + dragOffset.x },
     { translateY: y + dragOffset.y },
@@ -59,7 +68,8 @@ export default function FakeMarker({
       accessibilityRole={onPress ? 'button' : undefined}
       coordinate={coordinate}
       testID={testID}
-      style={[styles.marker, { transform, zIndex: BASE_Z_INDEX + zIndex }]}
+      onLayout={Platform.OS === 'ios' ? growBounds : undefined}
+      style={[styles.marker, minBounds, { transform, zIndex: BASE_Z_INDEX + zIndex }]}
     >
       {children}
     </View>

@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** `{ projection, size }` of the enclosing fake map view. */
+/** `{ projection, size, reattachCount }` of the enclosing fake map view. */
 export const MapContext = createContext(null);

@@ -1,12 +1,18 @@
 // Stand in for react-native-maps' Polyline, Polygon and Circle. The view that has the `testID` also
-// has the shape's props, such as `coordinates`, so tests can read them.
+// has the shape's props as they are shown, with lengths in screen points, so tests can read them.
 
 import { useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
 import { MapContext } from './MapContext.js';
 import { toPosition } from './projection.js';
+import { useShownProps } from './reattachment.js';
+
+// Android takes a circle's stroke and a dash in pixels, and other widths in screen points.
+function fromNativeLength(length) {
+  return Platform.OS === 'android' ? length / PixelRatio.get() : length;
+}
 
 function Shape({ path, ...shapeProps }) {
   const { size } = useContext(MapContext);
@@ -45,22 +51,35 @@ function useLinePath(coordinates) {
     .join('');
 }
 
-export function FakePolyline(props) {
-  return <Shape {...props} path={useLinePath(props.coordinates)} />;
+export function FakePolyline(currentProps) {
+  const props = useShownProps(currentProps);
+  return (
+    <Shape
+      {...props}
+      lineDashPattern={props.lineDashPattern?.map(fromNativeLength)}
+      path={useLinePath(props.coordinates)}
+    />
+  );
 }
 
-export function FakePolygon(props) {
+export function FakePolygon(currentProps) {
+  const props = useShownProps(currentProps);
   const linePath = useLinePath(props.coordinates);
   return <Shape {...props} path={linePath && `${linePath}z`} />;
 }
 
-export function FakeCircle(props) {
+export function FakeCircle(currentProps) {
+  const props = useShownProps(currentProps);
   const { projection } = useContext(MapContext);
   const { x, y } = projection.toScreenPoint(toPosition(props.center));
   const radius = props.radius * projection.scale;
   const arc = `a${radius} ${radius} 0 1 0`;
   return (
-    <Shape {...props} path={`M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0z`} />
+    <Shape
+      {...props}
+      strokeWidth={fromNativeLength(props.strokeWidth ?? 1)}
+      path={`M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0z`}
+    />
   );
 }
 

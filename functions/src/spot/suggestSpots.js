@@ -31,12 +31,15 @@ async function readPlaces(project) {
     const { places } = await readPlaceFile(filePath);
     return places;
   } catch (error) {
+    if (error.cause?.code === 'ENOENT') {
+      throw new AppError('map:placesMissing', `Project ${project.id} has no file ${filePath}`);
+    }
     logError('Place data failed to load', {
       projectId: project.id,
       filePath,
       cause: error.message,
     });
-    throw new AppError('map:placesUnavailable', `Project ${project.id} has no valid place file`);
+    throw new AppError('map:placesUnavailable', `Project ${project.id} has an invalid place file`);
   }
 }
 

@@ -1,6 +1,6 @@
 // The themed map. It and its layers take and return WGS-84 `{ lat, lng }` points.
 
-import { useImperativeHandle, useRef, useState } from 'react';
+import { Fragment, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -49,6 +49,7 @@ export default function AppMap({
       ? getEnclosingRegion(initialPoints)
       : { lat: project.centerLat, lng: project.centerLng, ...PROJECT_SPAN },
   );
+  const [reattachCount, setReattachCount] = useState(0);
   const [zoomLevel, setZoomLevel] = useState(getZoomLevel(initialRegion, width));
 
   function toMapRegion(region) {
@@ -66,7 +67,11 @@ export default function AppMap({
   }
 
   function handleMapReady() {
-    if (isReadyRef.current) return;
+    if (isReadyRef.current) {
+      // Android has attached the map again, and added each shape as it first was. Mount them anew.
+      setReattachCount((count) => count + 1);
+      return;
+    }
     isReadyRef.current = true;
     // iOS sends no event for the initial region.
     onRegionChange?.(initialRegion);
@@ -129,7 +134,7 @@ export default function AppMap({
           testID={testID}
           style={StyleSheet.absoluteFill}
         >
-          {children}
+          <Fragment key={reattachCount}>{children}</Fragment>
         </MapView>
       </MapZoomContext>
     </View>

@@ -42,12 +42,12 @@ const GapLabel = memo(function GapLabel({ lat, lng, offsetY, durationMs }) {
 
 export default function GapLabels({ routes, markerPoints }) {
   const zoomLevel = useContext(MapZoomContext);
-  const gaps = routes.flatMap((route) => route.gaps);
+  const gaps = routes.flatMap((route) => route.gaps).filter(({ from, to }) => from || to);
   if (gaps.length === 0) return null;
   const routeRegion = routes.length === 1 ? getEnclosingRegion(routes[0].legs.flat()) : null;
 
   return listGapLabels({ gaps, markerPoints, zoomLevel, routeRegion }).map((label) => (
-    <GapLabel key={`${label.lat}/${label.lng}`} {...label} />
+    <GapLabel key={`${label.lat}/${label.lng}/${label.offsetY}`} {...label} />
   ));
 }
 

@@ -4,13 +4,14 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { HEAT_DAY_COUNTS } from '../../../domain/map/heatScope.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import { applyOpacity } from '../../theme/colorMath.js';
-import PeriodControl from '../ranking/PeriodControl.js';
 import AppText from '../ui/AppText.js';
 import Chip from '../ui/Chip.js';
 import IconCircle from '../ui/IconCircle.js';
+import SegmentedControl from '../ui/SegmentedControl.js';
 import DetailPanel from './DetailPanel.js';
 
 const HORIZONTAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
@@ -28,6 +29,10 @@ export default function HeatPanel({ heat, onClose }) {
   const { t } = useTranslation('map');
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const periodOptions = HEAT_DAY_COUNTS.map((value) => ({
+    value,
+    label: value === 1 ? t('common:periods.day') : t('heat.days', { count: value }),
+  }));
 
   return (
     <DetailPanel
@@ -36,7 +41,12 @@ export default function HeatPanel({ heat, onClose }) {
       caption={describeLeads(t, heat)}
       onClose={onClose}
     >
-      <PeriodControl value={heat.periodType} onChange={heat.setPeriodType} />
+      <SegmentedControl
+        label={t('ranking:period')}
+        options={periodOptions}
+        value={heat.dayCount}
+        onChange={heat.setDayCount}
+      />
       <View style={styles.legend}>
         <Chip
           label={t('heat.qualifiedOnly')}

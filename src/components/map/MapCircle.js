@@ -2,10 +2,18 @@
 
 import { useDevice } from '../../context/DeviceContext.js';
 import { useMapDatum } from '../../hooks/map/useMapDatum.js';
+import { toStrokeLength } from './strokeLength.js';
 
-export default function MapCircle({ center, radiusM, ...circleProps }) {
+export default function MapCircle({ center, radiusM, strokeWidth, ...circleProps }) {
   const { Circle } = useDevice().map;
   const { toCoordinate } = useMapDatum();
 
-  return <Circle center={toCoordinate(center)} radius={radiusM} {...circleProps} />;
+  return (
+    <Circle
+      center={toCoordinate(center)}
+      radius={radiusM}
+      strokeWidth={toStrokeLength(strokeWidth)}
+      {...circleProps}
+    />
+  );
 }

@@ -4,32 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useDevice } from '../../context/DeviceContext.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
+import SpotNotice from '../spot/SpotNotice.js';
 import Banner from '../ui/Banner.js';
-import IconButton from '../ui/IconButton.js';
+import RailButton from './RailButton.js';
 import TeamChip from './TeamChip.js';
-
-function RailButton({ onPress, ...buttonProps }) {
-  const { haptics } = useDevice();
-
-  function handlePress() {
-    haptics.playSelection();
-    onPress();
-  }
-
-  return <IconButton variant="rail" onPress={handlePress} {...buttonProps} />;
-}
 
 export default function MapControls({
   activity,
   teamId,
   heat,
-  areSpotsShown,
+  suggestions,
   onSelectTeam,
   onToggleHeat,
   onToggleSpots,
-  onFitToTeam,
+  onFit,
 }) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
@@ -42,8 +31,11 @@ export default function MapControls({
           activity={activity}
           teamId={teamId}
           onSelectTeam={onSelectTeam}
-          onFitToTeam={onFitToTeam}
+          onFitToTeam={onFit}
         />
+        {suggestions.isShown ? (
+          <SpotNotice suggestions={suggestions} style={styles.banner} />
+        ) : null}
         {heat.isShown && heat.error !== null ? (
           <Banner
             tone="danger"
@@ -67,16 +59,22 @@ export default function MapControls({
         <RailButton
           icon={heat.isShown ? 'flame' : 'flame-outline'}
           label={t('heat.toggle')}
+          caption={t('heat.caption')}
           isActive={heat.isShown}
           onPress={onToggleHeat}
         />
         <RailButton
-          icon={areSpotsShown ? 'sparkles' : 'sparkles-outline'}
+          icon={suggestions.isShown ? 'sparkles' : 'sparkles-outline'}
           label={t('spots.toggle')}
-          isActive={areSpotsShown}
+          caption={t('spots.caption')}
+          isActive={suggestions.isShown}
           onPress={onToggleSpots}
         />
-        <RailButton icon="scan-outline" label={t('fitToTeam')} onPress={onFitToTeam} />
+        <RailButton
+          icon="scan-outline"
+          label={heat.isShown ? t('heat.fit') : t('fitToTeam')}
+          onPress={onFit}
+        />
       </View>
     </View>
   );
@@ -95,5 +93,5 @@ const createStyles = ({ shadows, spacing }) => ({
   },
   column: { flex: 1, gap: spacing.xs, pointerEvents: 'box-none' },
   banner: { boxShadow: shadows.floating },
-  rail: { gap: 10, pointerEvents: 'box-none' },
+  rail: { gap: spacing.sm, pointerEvents: 'box-none' },
 });

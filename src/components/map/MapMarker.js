@@ -1,7 +1,7 @@
 // A marker that shows its children, centered on `point`.
 
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
@@ -36,6 +36,8 @@ export default function MapMarker({
 
   return (
     <Marker
+      // On iOS a marker's bounds never shrink, which would leave smaller children off center.
+      key={Platform.OS === 'ios' ? String(redrawKey) : undefined}
       ref={markerRef}
       coordinate={toCoordinate(point)}
       anchor={CENTER}

@@ -4,9 +4,10 @@ import { useMemo } from 'react';
 
 import { useDevice } from '../../context/DeviceContext.js';
 import { useMapDatum } from '../../hooks/map/useMapDatum.js';
+import { toStrokeLength } from './strokeLength.js';
 
 // With a round cap, Android draws each dash as a dot.
-const DASHED_PROPS = { lineDashPattern: [7, 6], lineCap: 'butt' };
+const DASHED_PROPS = { lineDashPattern: [7, 6].map(toStrokeLength), lineCap: 'butt' };
 const SOLID_PROPS = { lineCap: 'round' };
 
 export default function MapPolyline({ points, isDashed = false, ...polylineProps }) {

@@ -8,9 +8,9 @@ import { useCallMember } from '../../hooks/team/useCallMember.js';
 import { useClockValue } from '../../hooks/app/useClock.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useMemberDay } from '../../hooks/map/useMemberDay.js';
+import { useMemberGaps } from '../../hooks/map/useMemberGaps.js';
 import { useMemberPresence } from '../../hooks/map/useMemberPresence.js';
 import { UNKNOWN_VALUE } from '../ranking/metrics.js';
-import AppText from '../ui/AppText.js';
 import Banner from '../ui/Banner.js';
 import Button from '../ui/Button.js';
 import ButtonRow from '../ui/ButtonRow.js';
@@ -18,6 +18,7 @@ import StatRow from '../ui/StatRow.js';
 import DetailPanel from './DetailPanel.js';
 import MemberCircle from './MemberCircle.js';
 import MemberStateBadge from './MemberStateBadge.js';
+import RouteWarnings from './RouteWarnings.js';
 
 function SignalBadge({ state, lastPoint }) {
   const { t } = useTranslation('map');
@@ -72,21 +73,19 @@ export default function MemberDetails({ member, activity, onClose }) {
   const { route, lastPoint, state, color } = useMemberPresence(member);
   const { taskTitle, leadCount, checkInCount } = useMemberDay(member, activity, lastPoint);
   const batteryLevel = lastPoint?.batteryLevel ?? null;
-  const taskCaption = taskTitle ?? t('member.noTask');
-  const mockedWarning = (
-    <AppText key="mocked" variant="caption" weight="semibold" color="danger">
-      {t('member.mocked')}
-    </AppText>
-  );
+  const gaps = useMemberGaps(member);
 
   return (
     <DetailPanel
       leading={<MemberCircle name={member.displayName} color={color} />}
       title={member.displayName}
-      caption={route?.hasMockedPoints ? [mockedWarning, ` · ${taskCaption}`] : taskCaption}
+      caption={taskTitle ?? t('member.noTask')}
       badge={<SignalBadge state={state} lastPoint={lastPoint} />}
       onClose={onClose}
     >
+      {route?.hasMockedPoints || gaps.length > 0 ? (
+        <RouteWarnings gaps={gaps} hasMockedPoints={route?.hasMockedPoints} />
+      ) : null}
       <StatRow
         items={[
           { label: t('common:metrics.leadCount'), value: leadCount ?? UNKNOWN_VALUE },

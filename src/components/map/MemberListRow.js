@@ -5,17 +5,19 @@ import { useTranslation } from 'react-i18next';
 
 import { getLatestShiftEndAt } from '../../../domain/shift/shift.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useMemberGaps } from '../../hooks/map/useMemberGaps.js';
 import { useMemberPresence } from '../../hooks/map/useMemberPresence.js';
 import { joinCaption } from '../../utils/joinCaption.js';
-import Badge from '../ui/Badge.js';
 import Row from '../ui/Row.js';
 import MemberCircle from './MemberCircle.js';
 import MemberStateBadge from './MemberStateBadge.js';
+import RouteWarnings from './RouteWarnings.js';
 
 function MemberListRow({ member, hasTeamName, onSelect }) {
   const { t } = useTranslation('map');
   const { formatTime, formatDistance } = useFormatters();
   const { route, lastPoint, state, color } = useMemberPresence(member);
+  const gaps = useMemberGaps(member);
   const { shift } = member;
 
   function describeShift() {
@@ -44,7 +46,9 @@ function MemberListRow({ member, hasTeamName, onSelect }) {
       onPress={() => onSelect(member.id)}
       testID={`member-row-${member.id}`}
     >
-      {route?.hasMockedPoints ? <Badge tone="danger" label={t('member.mocked')} /> : null}
+      {route?.hasMockedPoints || gaps.length > 0 ? (
+        <RouteWarnings gaps={gaps} hasMockedPoints={route?.hasMockedPoints} />
+      ) : null}
     </Row>
   );
 }

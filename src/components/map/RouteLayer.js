@@ -3,6 +3,7 @@
 import { useContext, useMemo } from 'react';
 
 import { simplifyLine } from '../../../domain/map/mapRegion.js';
+import { listConnectingGaps } from '../../../domain/shift/shiftRoute.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import MapPolyline from './MapPolyline.js';
 import { MapZoomContext } from './MapZoomContext.js';
@@ -44,7 +45,7 @@ export default function RouteLayer({
             testID={testID}
           />
         ))}
-      {route.gaps.map((gap) => (
+      {listConnectingGaps(route.gaps).map((gap) => (
         <MapPolyline
           key={gap.from.recordedAt}
           isDashed

@@ -14,13 +14,12 @@ import SkeletonRows from '../ui/SkeletonRows.js';
 import StatRow from '../ui/StatRow.js';
 import ReplayEventRow from './ReplayEventRow.js';
 
-function DayTotals({ replay: { day, error, retry } }) {
+function DayTotals({ replay: { day, isRouteComplete, error, retry } }) {
   const { t } = useTranslation('replay');
   const styles = useStyles(createStyles);
   const { formatKilometers } = useFormatters();
   const isOffline = error?.reason === 'common:offline';
-  const isRouteKnown = error === null || day.route.lastPoint !== null;
-  const formatTotal = (value) => (isRouteKnown ? value : UNKNOWN_VALUE);
+  const formatTotal = (value) => (isRouteComplete ? value : UNKNOWN_VALUE);
 
   return (
     <View style={styles.totals}>

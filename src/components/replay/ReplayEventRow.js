@@ -11,6 +11,7 @@ import Row from '../ui/Row.js';
 const CIRCLE_PROPS = {
   start: { icon: 'footsteps-outline', tone: 'success' },
   end: { icon: 'flag-outline', tone: 'neutral' },
+  latest: { icon: 'location-outline', tone: 'neutral' },
   stop: { icon: 'pause', tone: 'info' },
   gap: { icon: 'unlink-outline', tone: 'warning' },
   checkIn: { icon: 'camera-outline', tone: 'success' },

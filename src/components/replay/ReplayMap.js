@@ -7,14 +7,12 @@ import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppMap from '../map/AppMap.js';
-import CheckInMarkers from '../map/CheckInMarkers.js';
-import GapLabels from '../map/GapLabels.js';
 import RouteLayer from '../map/RouteLayer.js';
 import IconButton from '../ui/IconButton.js';
-import { EventMarker, PositionMarker } from './ReplayMarkers.js';
+import ReplayEventMarkers from './ReplayEventMarkers.js';
+import { PositionMarker } from './ReplayMarkers.js';
 
 const MAP_PADDING = { top: 52, right: 0, bottom: 22, left: 0 };
-const MARKED_EVENT_TYPES = ['stop', 'lead'];
 
 export default function ReplayMap({
   mapRef,
@@ -22,7 +20,7 @@ export default function ReplayMap({
   playback,
   userName,
   onPressEvent,
-  onPressCheckIn,
+  onPressCheckIns,
   children,
 }) {
   const { t } = useTranslation('replay');
@@ -30,14 +28,6 @@ export default function ReplayMap({
   const styles = useStyles(createStyles);
   const { points } = day.route;
   const routeStartAt = points[0]?.recordedAt ?? null;
-  const markedEvents = day.events.filter(
-    ({ type, point }) => MARKED_EVENT_TYPES.includes(type) && point !== null,
-  );
-  const markerPoints = [
-    ...markedEvents.map(({ point }) => point),
-    ...day.checkIns,
-    ...points.slice(-1),
-  ];
 
   const fitRoute = () => mapRef.current.fitToPoints(points);
   // The camera moves for another day's route, and not when today's grows.
@@ -50,11 +40,11 @@ export default function ReplayMap({
     <View style={styles.container}>
       <AppMap ref={mapRef} initialPoints={points} padding={MAP_PADDING} testID="replay-map">
         <RouteLayer isSelected route={day.route} color={colors.accent} />
-        <GapLabels routes={[day.route]} markerPoints={markerPoints} />
-        {markedEvents.map((event) => (
-          <EventMarker key={event.id} event={event} onPress={onPressEvent} />
-        ))}
-        <CheckInMarkers checkIns={day.checkIns} onPress={(checkIn) => onPressCheckIn(checkIn)} />
+        <ReplayEventMarkers
+          day={day}
+          onPressEvent={onPressEvent}
+          onPressCheckIns={onPressCheckIns}
+        />
         {routeStartAt === null ? null : (
           <PositionMarker playback={playback} day={day} userName={userName} />
         )}

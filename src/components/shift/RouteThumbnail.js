@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 
+import { listConnectingGaps } from '../../../domain/shift/shiftRoute.js';
 import { createBoxProjection } from '../../utils/boxProjection.js';
 import { useTheme } from '../../context/ThemeContext.js';
 
@@ -22,7 +23,7 @@ function buildDrawing({ legs, gaps }, width, height) {
   if (legs.length === 0) return null;
   const points = legs.flat();
   const projectPoint = createBoxProjection(points, { width, height, padding: HALO_RADIUS });
-  const gapLines = gaps.map(({ from, to }) => [from, to]);
+  const gapLines = listConnectingGaps(gaps).map(({ from, to }) => [from, to]);
   return {
     legPath: buildPath(legs, projectPoint),
     gapPath: buildPath(gapLines, projectPoint),

@@ -1,16 +1,16 @@
 // The prospector's hero card: the shift, today's figures, and the two main actions.
 
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext.js';
 import { useToday } from '../../hooks/app/useClock.js';
 import { useDayRoute } from '../../hooks/replay/useDayRoute.js';
-import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useIsScreenVisible } from '../../hooks/app/useIsScreenVisible.js';
 import { useOwnRanking } from '../../hooks/ranking/useRanking.js';
 import { useRecordedLeads } from '../../hooks/lead/useRecordedLeads.js';
+import { useExpiredShiftSummary } from '../../hooks/shift/useExpiredShiftSummary.js';
 import { useStartShift } from '../../hooks/shift/useStartShift.js';
 import { useActiveShift } from '../../hooks/shift/useTracking.js';
 import { UNKNOWN_VALUE } from '../ranking/metrics.js';
@@ -29,29 +29,34 @@ function hasLoaded({ isLoading, error }) {
 function TodayFigures({ shift, onOpenRoute }) {
   const { t } = useTranslation('shift');
   const { userId } = useSession();
-  const { formatKilometers } = useFormatters();
   const today = useToday();
   // A listener would download the current hour's segment again after each uploaded point.
   const isPaused = !useIsScreenVisible();
-  const { route, ...routeStatus } = useDayRoute({
+  const shifts = useMemo(() => (shift ? [shift] : []), [shift]);
+  const { route, isComplete } = useDayRoute({
     userId,
     dayStartAt: today.startAt,
+    shifts,
     isPaused,
   });
   const { leads, ...leadsStatus } = useRecordedLeads(today);
-  const { rank } = useOwnRanking('day');
+  const { counts, rank, ...rankingStatus } = useOwnRanking('day');
   const isLeadCountKnown = hasLoaded(leadsStatus) || leads.length > 0;
-  const isDistanceKnown = hasLoaded(routeStatus) || route.lastPoint !== null;
 
   return (
     <>
-      <ShiftStatus shift={shift} route={route} onOpenRoute={onOpenRoute} />
+      <ShiftStatus
+        shift={shift}
+        route={route}
+        isRouteComplete={isComplete}
+        onOpenRoute={onOpenRoute}
+      />
       <StatRow
         items={[
           { label: t('stats.leadsToday'), value: isLeadCountKnown ? leads.length : UNKNOWN_VALUE },
           {
-            label: t('stats.distance'),
-            value: isDistanceKnown ? formatKilometers(route.distanceM) : UNKNOWN_VALUE,
+            label: t('common:metrics.visitCount'),
+            value: hasLoaded(rankingStatus) ? counts.visitCount : UNKNOWN_VALUE,
           },
           { label: t('stats.rank'), value: rank === null ? UNKNOWN_VALUE : `#${rank}` },
         ]}
@@ -66,6 +71,7 @@ export default function ShiftHero({ onOpenRoute }) {
   const shift = useActiveShift();
   const startFlow = useStartShift();
   const [isStopSheetOpen, setIsStopSheetOpen] = useState(false);
+  useExpiredShiftSummary();
 
   return (
     <>

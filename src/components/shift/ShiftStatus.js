@@ -7,6 +7,7 @@ import { containsChinese } from '../../utils/textWidth.js';
 import { useClockValue } from '../../hooks/app/useClock.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
+import { UNKNOWN_VALUE } from '../ranking/metrics.js';
 import AppText from '../ui/AppText.js';
 import LiveDot from '../ui/LiveDot.js';
 import Touchable from '../ui/Touchable.js';
@@ -30,10 +31,11 @@ function ElapsedTime({ shift, isCompact }) {
   );
 }
 
-export default function ShiftStatus({ shift, route, onOpenRoute }) {
+export default function ShiftStatus({ shift, route, isRouteComplete, onOpenRoute }) {
   const { t } = useTranslation('shift');
   const styles = useStyles(createStyles);
-  const { formatTime } = useFormatters();
+  const { formatDistance, formatTime } = useFormatters();
+  const distance = isRouteComplete ? formatDistance(route.distanceM) : UNKNOWN_VALUE;
   const { width, fontScale } = useWindowDimensions();
   const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
 
@@ -48,7 +50,10 @@ export default function ShiftStatus({ shift, route, onOpenRoute }) {
       <View style={styles.row}>
         <View style={styles.text}>
           {shift ? (
-            <ElapsedTime shift={shift} isCompact={isCompact} />
+            <>
+              <ElapsedTime shift={shift} isCompact={isCompact} />
+              <AppText variant="caption">{t('hero.distance', { distance })}</AppText>
+            </>
           ) : (
             <>
               <AppText variant={isCompact ? 'section' : 'title'}>

@@ -1,5 +1,6 @@
 // The image of a finished shift that the user shares. It has counts, but no customer and no map.
 
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -8,6 +9,8 @@ import { useSession } from '../../context/SessionContext.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import LogoLockup from '../brand/LogoLockup.js';
+import RouteWarnings from '../map/RouteWarnings.js';
+import { UNKNOWN_VALUE } from '../ranking/metrics.js';
 import AppText from '../ui/AppText.js';
 import Badge from '../ui/Badge.js';
 import HeroCard from '../ui/HeroCard.js';
@@ -16,6 +19,24 @@ import RouteThumbnail from './RouteThumbnail.js';
 
 const THUMBNAIL_HEIGHT_RATIO = 0.22;
 const LOGO_SIZE = 24;
+
+function SummaryGaps({ gaps }) {
+  const { t } = useTranslation('shift');
+  const styles = useStyles(createStyles);
+  const { formatTime } = useFormatters();
+  const [longestGap] = orderBy(gaps, ['durationMs'], ['desc']);
+  const { startAt, durationMs } = longestGap;
+  const period = `${formatTime(startAt)}–${formatTime(startAt + durationMs)}`;
+
+  return (
+    <View style={[styles.row, styles.gaps]}>
+      <RouteWarnings gaps={gaps} />
+      <AppText variant="footnote">
+        {gaps.length === 1 ? period : t('summary.longestGap', { period })}
+      </AppText>
+    </View>
+  );
+}
 
 function SummaryRoute({ route }) {
   const { t } = useTranslation('shift');
@@ -57,7 +78,7 @@ export default function ShiftSummaryCard({ ref, shift, summary }) {
   const styles = useStyles(createStyles);
   const { formatDuration, formatKilometers, formatTime, formatWeekdayDate } = useFormatters();
   const { startedAt, endedAt } = shift;
-  const { route, leadCount, checkInCount, rank } = summary;
+  const { route, isRouteComplete, leadCount, checkInCount, rank } = summary;
 
   return (
     <View ref={ref} collapsable={false} testID="shift-summary-card" style={styles.capture}>
@@ -72,11 +93,15 @@ export default function ShiftSummaryCard({ ref, shift, summary }) {
           </View>
         </View>
         <SummaryRoute route={route} />
+        {route.gaps.length > 0 ? <SummaryGaps gaps={route.gaps} /> : null}
         <StatRow
           items={[
-            { label: t('stats.distance'), value: formatKilometers(route.distanceM) },
             { label: t('common:metrics.leadCount'), value: leadCount },
             { label: t('stats.checkIns'), value: checkInCount },
+            {
+              label: t('stats.distance'),
+              value: isRouteComplete ? formatKilometers(route.distanceM) : UNKNOWN_VALUE,
+            },
           ]}
         />
         <SummaryFooter />
@@ -90,6 +115,7 @@ const createStyles = ({ colors, spacing }) => ({
   capture: { backgroundColor: colors.background },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
   duration: { flexWrap: 'wrap', justifyContent: 'space-between', marginTop: spacing.xs },
+  gaps: { flexWrap: 'wrap', rowGap: spacing.xs },
   noRoute: { paddingBottom: spacing.sm },
   footer: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.divider },
   author: { flex: 1 },

@@ -42,16 +42,11 @@ function SpotRow({ spot, onSelect }) {
   );
 }
 
-function ListPlaceholder({ suggestions: { isLoading, error, arePlacesUnavailable, retry } }) {
+function ListPlaceholder({ suggestions: { isLoading, error, retry } }) {
   const { t } = useTranslation('map');
   const { formatDistance } = useFormatters();
 
   if (isLoading) return <SkeletonRows count={3} />;
-  if (arePlacesUnavailable) {
-    return (
-      <LoadError isCompact error={error} title={t('spots.unavailableTitle')} onRetry={retry} />
-    );
-  }
   if (error !== null) return <LoadError isCompact error={error} onRetry={retry} />;
   return (
     <EmptyState

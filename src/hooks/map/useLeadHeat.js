@@ -1,18 +1,16 @@
 import { useMemo, useState } from 'react';
 
+import { DEFAULT_HEAT_DAY_COUNT, getHeatRange } from '../../../domain/map/heatScope.js';
 import { listSourcePoints } from '../../../domain/map/leadHeat.js';
-import { getPeriodRange } from '../../../domain/period.js';
-import { useSession } from '../../context/SessionContext.js';
 import { MAX_HEAT_LEAD_COUNT, buildHeatLeadsQuery } from '../../services/queries/leadHeat.query.js';
 import { useToday } from '../app/useClock.js';
 import { useLiveQuery } from '../app/useLiveQuery.js';
 
 /** Returns the source `points` of the leads in `scope`, and the filters that select them. */
 export function useLeadHeat({ scope, isPaused }) {
-  const { utcOffsetMinutes } = useSession().project;
-  const [periodType, setPeriodType] = useState('week');
+  const [dayCount, setDayCount] = useState(DEFAULT_HEAT_DAY_COUNT);
   const [isQualifiedOnly, setIsQualifiedOnly] = useState(false);
-  const range = getPeriodRange(periodType, useToday().startAt, utcOffsetMinutes);
+  const range = getHeatRange(useToday(), dayCount);
   const { data, isLoading, error, retry } = useLiveQuery(buildHeatLeadsQuery({ scope, ...range }), {
     isPaused,
   });
@@ -24,8 +22,8 @@ export function useLeadHeat({ scope, isPaused }) {
   return {
     points,
     isTruncated: data?.length === MAX_HEAT_LEAD_COUNT,
-    periodType,
-    setPeriodType,
+    dayCount,
+    setDayCount,
     isQualifiedOnly,
     setIsQualifiedOnly,
     isLoading,

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsLargeText } from '../ui/useIsLargeText.js';
 
 const CHIP_ROW_HEIGHT = 56;
-const RAIL_WIDTH = 44;
+export const RAIL_WIDTH = 52;
 export const REGULAR_PANEL_HEIGHT = 236;
 const MAX_PANEL_RATIO = 0.35;
 const LARGE_TEXT_PANEL_RATIO = 0.4;

@@ -44,3 +44,9 @@ export function useMemberRoute({ scope, userId }) {
 export function useRoutesByUserId(scope) {
   return useStore(useServices().liveRoutes.getStore(scope), (state) => state.routesByUserId);
 }
+
+/** Returns false while the routes of `scope` may lack points that the server has. */
+export function useIsRouteFeedSynced(scope) {
+  const isSynced = useStore(useServices().liveRoutes.getStore(scope), (state) => state.isSynced);
+  return useIsConnected() && isSynced;
+}

@@ -5,7 +5,7 @@ import { useSpotSuggestions } from '../spot/useSpotSuggestions.js';
 
 /**
  * Returns the Live map's `heat` and `suggestions`, each with its data, `isShown` and `toggle`. When
- * both are shown, `heat.hasPanel` tells whether it was turned on last.
+ * both are shown, `heat.hasPanel` tells whether it was turned on last or replaces the spots.
  */
 export function useMapOverlays({ scope, isPaused }) {
   const [isHeatRequested, setIsHeatRequested] = useState(false);
@@ -45,19 +45,18 @@ export function useMapOverlays({ scope, isPaused }) {
   }
 
   return {
-    isHeatOnly,
     closeOverlays,
     heat: {
       ...heat,
       isShown: isHeatShown,
-      hasPanel: isHeatRequested && (isHeatLatest || !areSpotsShown),
+      hasPanel: isHeatOnly || (isHeatRequested && (isHeatLatest || !areSpotsShown)),
       toggle: isHeatShown ? closeHeat : openHeat,
     },
     suggestions: {
       ...suggestions,
       isShown: areSpotsShown,
       toggle: areSpotsShown ? closeSpots : openSpots,
-      selectedSpot,
+      selectedSpot: isHeatOnly ? null : selectedSpot,
       selectSpot: setSelectedSpot,
     },
   };

@@ -18,14 +18,14 @@ function filterByTeam(records, teamId) {
 }
 
 /**
- * Returns today's `members` (each with `color` and latest `shift`), assigned `tasks` and `checkIns`.
+ * Returns today's `members` (with `color`, `shifts`, latest `shift`), assigned `tasks` and `checkIns`.
  * The user's whole scope is read once, so changing `teamId` (null for all teams) reads nothing.
  */
 export function useTeamActivity({ teamId, isPaused }) {
   const scope = getScope(useSession().profile);
   const { dayKey, startAt, endAt } = useToday();
   const { members: allMembers, ...memberStatus } = useMembers({ scope, isPaused });
-  const { shiftsByUserId, ...shiftStatus } = useShifts({ scope, dayKey, isPaused });
+  const { shifts, shiftsByUserId, ...shiftStatus } = useShifts({ scope, dayKey, isPaused });
   const { getRoutesByUserId, ...routeStatus } = useRouteFeed({ scope, isPaused });
   const { tasks, ...taskStatus } = useTodayTasks({ isPaused });
   const { checkIns, ...checkInStatus } = useCheckIns({ scope, startAt, endAt, isPaused });
@@ -36,8 +36,9 @@ export function useTeamActivity({ teamId, isPaused }) {
       ...member,
       color: colorsById[member.id] ?? getMemberColor(member.id),
       shift: shiftsByUserId[member.id] ?? null,
+      shifts: shifts.filter(({ userId }) => userId === member.id),
     }));
-  }, [allMembers, shiftsByUserId, teamId]);
+  }, [allMembers, shifts, shiftsByUserId, teamId]);
 
   const requiredStatuses = [memberStatus, shiftStatus, routeStatus];
   const statuses = [...requiredStatuses, taskStatus, checkInStatus];

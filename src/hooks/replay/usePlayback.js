@@ -11,8 +11,8 @@ const FRAME_INTERVAL_MS = 50;
 
 /** Returns the current frame (see `getReplayFrame`), its `positionAt`, and the route's range. */
 export function useReplayFrame(playback, day) {
-  const startAt = day.route.points[0].recordedAt;
-  const endAt = day.route.points.at(-1).recordedAt;
+  const startAt = day.route.spans[0].startAt;
+  const endAt = day.route.spans.at(-1).endAt;
   const positionAt = useStore(playback, (state) =>
     clamp(state.positionAt ?? endAt, startAt, endAt),
   );

@@ -6,6 +6,7 @@ import { DAY_MS } from '../../../domain/time.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useCheckIns } from '../checkIn/useCheckIns.js';
 import { useDayRoute } from './useDayRoute.js';
+import { useDayShifts } from './useDayShifts.js';
 import { useMemberLeads } from '../lead/useMemberLeads.js';
 import { useRecordedLeads } from '../lead/useRecordedLeads.js';
 
@@ -17,7 +18,8 @@ export function useReplayDay({ userId, dayStartAt }) {
   const { profile } = useSession();
   const scope = { ...getScope(profile), userId };
   const range = { startAt: dayStartAt, endAt: dayStartAt + DAY_MS };
-  const { route, ...routeStatus } = useDayRoute({ userId, dayStartAt });
+  const { shifts, ...shiftStatus } = useDayShifts({ userId, dayStartAt });
+  const { route, isComplete, ...routeStatus } = useDayRoute({ userId, dayStartAt, shifts });
   const { checkIns, ...checkInStatus } = useCheckIns({ scope, ...range });
   const ownLeadResult = useRecordedLeads(range);
   const isOwnDay = userId === profile.id;
@@ -29,10 +31,11 @@ export function useReplayDay({ userId, dayStartAt }) {
     return { ...records, events: listReplayEvents(records) };
   }, [route, leads, checkIns]);
 
-  const statuses = [routeStatus, leadStatus, checkInStatus];
+  const statuses = [routeStatus, shiftStatus, leadStatus, checkInStatus];
   const failedStatuses = statuses.filter((status) => status.error !== null);
   return {
     day,
+    isRouteComplete: isComplete && !shiftStatus.isLoading,
     isLoading: statuses.some((status) => status.isLoading),
     error: failedStatuses[0]?.error ?? null,
     retry: () => failedStatuses.forEach((status) => status.retry()),

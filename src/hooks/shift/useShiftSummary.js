@@ -1,6 +1,9 @@
+import { useMemo } from 'react';
+
 import { mergeCheckIns } from '../../../domain/checkIn/checkIn.js';
 import { getOwnScope } from '../../../domain/scope.js';
 import { useSession } from '../../context/SessionContext.js';
+import { useToday } from '../app/useClock.js';
 import { useCheckIns, useLatestCheckIns } from '../checkIn/useCheckIns.js';
 import { useDayRoute } from '../replay/useDayRoute.js';
 import { useOwnRanking } from '../ranking/useRanking.js';
@@ -15,16 +18,25 @@ function useCheckInCount({ startAt, endAt }) {
   ).length;
 }
 
-/** Returns the results of the user's ended `shift`, and today's `rank` or null. Works offline. */
+/** Returns the results of the user's ended `shift`, and its `rank` if it was today. Works offline. */
 export function useShiftSummary(shift) {
   const range = { startAt: shift.startedAt, endAt: shift.endedAt + 1 };
-  const { route } = useDayRoute({
+  const shifts = useMemo(() => [shift], [shift]);
+  const { route, isComplete } = useDayRoute({
     userId: shift.userId,
     dayStartAt: shift.startedAt,
+    shifts,
     shiftId: shift.id,
   });
   const { leads } = useRecordedLeads(range);
   const checkInCount = useCheckInCount(range);
   const { rank } = useOwnRanking('day');
-  return { route, leadCount: leads.length, checkInCount, rank };
+  const isToday = useToday().dayKey === shift.dayKey;
+  return {
+    route,
+    isRouteComplete: isComplete,
+    leadCount: leads.length,
+    checkInCount,
+    rank: isToday ? rank : null,
+  };
 }

@@ -4,9 +4,14 @@ import { indexLatestShifts } from '../../../domain/map/memberState.js';
 import { buildDayShiftsQuery } from '../../services/queries/shifts.query.js';
 import { useLiveQuery } from '../app/useLiveQuery.js';
 
-/** Returns `shiftsByUserId`: the latest shift on `dayKey` of each user in `scope`. */
+const NO_SHIFTS = [];
+
+/** Returns the `shifts` of `scope` on `dayKey`, and each user's latest as `shiftsByUserId`. */
 export function useShifts({ scope, dayKey, isPaused }) {
-  const { data, ...status } = useLiveQuery(buildDayShiftsQuery({ scope, dayKey }), { isPaused });
-  const shiftsByUserId = useMemo(() => indexLatestShifts(data ?? []), [data]);
-  return { shiftsByUserId, ...status };
+  const { data: shifts = NO_SHIFTS, ...status } = useLiveQuery(
+    buildDayShiftsQuery({ scope, dayKey }),
+    { isPaused },
+  );
+  const shiftsByUserId = useMemo(() => indexLatestShifts(shifts), [shifts]);
+  return { shifts, shiftsByUserId, ...status };
 }

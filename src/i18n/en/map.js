@@ -16,6 +16,8 @@ export default {
     title: 'Members',
     count_one: '{{count}} person',
     count_other: '{{count}} people',
+    here_one: '{{count}} person here',
+    here_other: '{{count}} people here',
     emptyTitle: 'Nobody to show yet',
     emptyMessage: 'People appear here as soon as they join the team.',
     invite: 'Invite staff',
@@ -32,6 +34,8 @@ export default {
     checkIns: 'Check-ins',
     battery: 'Battery',
     mocked: 'Simulated location',
+    gaps_one: '{{count}} gap · {{duration}}',
+    gaps_other: '{{count}} gaps · {{duration}}',
     replay: 'Replay route',
   },
   checkIns: {
@@ -41,6 +45,10 @@ export default {
   },
   heat: {
     toggle: 'Lead heat',
+    caption: 'Heat',
+    fit: 'Show all leads',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
     qualifiedOnly: 'A/B only',
     fewer: 'Fewer',
     more: 'More',
@@ -53,6 +61,7 @@ export default {
   },
   spots: {
     toggle: 'Suggest spots',
+    caption: 'Spots',
     title: 'Suggested spots',
     marker: 'Spot {{rank}}: {{name}}',
     categories: { office: 'Office', mall: 'Mall', residential: 'Residential' },
@@ -64,9 +73,10 @@ export default {
     assign: 'Assign a task here',
     emptyTitle: 'No spots to suggest',
     emptyMessage: "None of this project's places is within {{distance}} of it.",
-    unavailableTitle: 'No suggestions right now',
+    outdated: "Spots didn't update. Last loaded: {{time}}",
   },
   errors: {
+    placesMissing: 'No places are set up for this project, so the map shows lead heat only.',
     placesUnavailable: "Place data didn't load, so the map shows lead heat only.",
   },
 };

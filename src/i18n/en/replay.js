@@ -10,6 +10,7 @@ export default {
   speed: 'Speed: {{speed}} times',
   scrubber: 'Time of day',
   activities: {
+    start: 'Shift started',
     moving: 'On the move',
     stop: 'Stopped',
     gap: 'No location recorded',
@@ -18,8 +19,9 @@ export default {
   },
   totals: { distance: 'km', stops: 'Stops', gaps: 'Gaps' },
   events: {
-    start: 'Route starts',
-    end: 'Last location',
+    start: 'Shift started',
+    end: 'Shift ended',
+    latest: 'Last location',
     stop: 'Stopped for {{duration}}',
     gap: 'Gap of {{duration}}',
     lead: 'Lead added',

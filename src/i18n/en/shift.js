@@ -62,6 +62,7 @@ export default {
     beforeShift: 'Ready to go?',
     afterShift: 'Good work',
     notTracking: "Your location isn't recorded",
+    distance: 'Traveled today: {{distance}}',
     openRoute: "Open today's route",
     addLead: 'Add lead',
     start: 'Start shift',
@@ -69,7 +70,7 @@ export default {
   },
   stats: {
     leadsToday: 'Leads today',
-    distance: 'km walked',
+    distance: 'km traveled',
     rank: 'In team',
     checkIns: 'Check-ins',
   },
@@ -109,6 +110,8 @@ export default {
   summary: {
     headline: 'Shift <accent>complete</accent>',
     rank: '#{{rank}} in team',
+    expired: 'Your shift was still running, so it ended by itself at 23:59.',
+    longestGap: 'Longest {{period}}',
     noRoute: 'No route was recorded on this shift.',
     privacy: 'The image has no customer details and no map.',
     offline: "You're offline. This shift is saved on your phone and uploads when you have signal.",

@@ -15,6 +15,7 @@ export default {
   members: {
     title: '成员',
     count_other: '{{count}} 人',
+    here_other: '这里有 {{count}} 人',
     emptyTitle: '还没有成员',
     emptyMessage: '成员加入团队后会显示在这里。',
     invite: '邀请成员',
@@ -31,6 +32,7 @@ export default {
     checkIns: '打卡',
     battery: '电量',
     mocked: '虚拟定位',
+    gaps_other: '中断 {{count}} 次 · {{duration}}',
     replay: '回放轨迹',
   },
   checkIns: {
@@ -39,6 +41,9 @@ export default {
   },
   heat: {
     toggle: '客户热力图',
+    caption: '热力图',
+    fit: '显示全部客户',
+    days_other: '近 {{count}} 天',
     qualifiedOnly: '仅 A/B 类',
     fewer: '少',
     more: '多',
@@ -50,6 +55,7 @@ export default {
   },
   spots: {
     toggle: '推荐拓客点',
+    caption: '拓客点',
     title: '推荐拓客点',
     marker: '第 {{rank}} 个拓客点：{{name}}',
     categories: { office: '写字楼', mall: '商场', residential: '住宅小区' },
@@ -59,9 +65,10 @@ export default {
     assign: '在此派发任务',
     emptyTitle: '暂无可推荐的拓客点',
     emptyMessage: '项目周边 {{distance}}内还没有收录场所。',
-    unavailableTitle: '暂时无法推荐',
+    outdated: '拓客点未能更新，上次加载：{{time}}',
   },
   errors: {
+    placesMissing: '本项目还没有设置场所，地图仅显示客户热力图。',
     placesUnavailable: '场所数据加载失败，地图仅显示客户热力图。',
   },
 };

@@ -10,6 +10,7 @@ export default {
   speed: '播放速度：{{speed}} 倍',
   scrubber: '回放时间',
   activities: {
+    start: '开始出勤',
     moving: '行进中',
     stop: '停留中',
     gap: '没有定位记录',
@@ -18,8 +19,9 @@ export default {
   },
   totals: { distance: '公里', stops: '停留', gaps: '中断' },
   events: {
-    start: '轨迹起点',
-    end: '最后位置',
+    start: '开始出勤',
+    end: '收工',
+    latest: '最后位置',
     stop: '停留 {{duration}}',
     gap: '轨迹中断 {{duration}}',
     lead: '录入客户',

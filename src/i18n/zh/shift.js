@@ -54,12 +54,13 @@ export default {
     beforeShift: '准备出发？',
     afterShift: '今天辛苦了',
     notTracking: '当前不会记录你的位置',
+    distance: '今日行程 {{distance}}',
     openRoute: '查看今日轨迹',
     addLead: '添加客户',
     start: '开始出勤',
     stop: '结束出勤',
   },
-  stats: { leadsToday: '今日获客', distance: '步行公里数', rank: '团队排名', checkIns: '打卡' },
+  stats: { leadsToday: '今日获客', distance: '行程公里数', rank: '团队排名', checkIns: '打卡' },
   stop: {
     title: '结束本次出勤？',
     message: '结束后不再获取你的位置。你仍可添加客户，也可以稍后再次出勤。',
@@ -90,6 +91,8 @@ export default {
   summary: {
     headline: '出勤<accent>小结</accent>',
     rank: '团队第 {{rank}} 名',
+    expired: '你没有手动收工，本次出勤已于 23:59 自动结束。',
+    longestGap: '最长 {{period}}',
     noRoute: '本次出勤没有记录到轨迹。',
     privacy: '图片不含客户信息，也不含地图。',
     offline: '当前无网络。本次出勤已保存在手机上，恢复信号后自动上传。',

@@ -18,6 +18,7 @@ import {
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time.js';
 import { GAP_THRESHOLD_MS } from '../../../domain/shift/trackSampling.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
+import { createExpiredShift } from './expiredShift.js';
 import { createLocalRoute } from './localRoute.js';
 import { createLocationUpdates } from './locationUpdates.js';
 import { createRemoteEndDetector } from './remoteEndDetector.js';
@@ -34,6 +35,7 @@ export function createTrackerService({ clock, device, database, queue, session, 
   const { appState, location } = device;
   const store = createStore(() => ({ ...NO_RECORDING, ...NOT_TRACKING }));
   const localRoute = createLocalRoute(device.storage);
+  const expiredShift = createExpiredShift(device.storage);
   const recorder = createShiftRecorder({ clock, device, queue, store, localRoute });
   const remoteEnd = createRemoteEndDetector({ queue, session });
   const onFix = (fix) => recordFixes([fix]).catch(logTrackingError);
@@ -49,6 +51,9 @@ export function createTrackerService({ clock, device, database, queue, session, 
     store.setState(NOT_TRACKING);
     if (shift === null) return null;
     const endedShift = remoteEnd.hasEndedOnServer(shift) ? null : await recorder.recordEnd();
+    if (endedShift?.endedAt === shift.expiresAt) {
+      await expiredShift.save(endedShift).catch(logTrackingError);
+    }
     await recorder.clear();
     return endedShift;
   }
@@ -156,7 +161,10 @@ export function createTrackerService({ clock, device, database, queue, session, 
   return {
     store,
     localRouteStore: localRoute.store,
-    clearLocalRoute: () => mutex.runExclusive(localRoute.clear),
+    clearLocalRoute: () =>
+      mutex.runExclusive(() => Promise.all([localRoute.clear(), expiredShift.clear()])),
+    expiredShiftStore: expiredShift.store,
+    dismissExpiredShift: () => expiredShift.clear().catch(logTrackingError),
     syncTrackingState,
     recordFixes,
     /** The caller requests the permissions first. */
@@ -168,6 +176,7 @@ export function createTrackerService({ clock, device, database, queue, session, 
 
     async start() {
       await recorder.restore();
+      await expiredShift.restore();
       const checkTimer = setInterval(() => {
         if (store.getState().shift !== null) syncTrackingState({ shouldRestart: false });
       }, CHECK_INTERVAL_MS);

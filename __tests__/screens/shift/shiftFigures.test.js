@@ -1,0 +1,117 @@
+import { screen } from '@testing-library/react-native';
+
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time.js';
+import { PROJECT_CENTER, createStaffedProject } from '../../support/fixtures.js';
+import { waitForEmptyQueue } from '../../support/queue/queueSteps.js';
+import { createTestDevice, renderApp } from '../../support/renderApp.js';
+import {
+  moveNorth,
+  rewindClock,
+  startShift,
+  walkDistance,
+} from '../../support/shift/shiftSteps.js';
+import { startProxy } from '../../support/startServices.js';
+import { pressButton } from '../../support/userSteps.js';
+
+let app;
+let device;
+let shift;
+
+beforeEach(async () => {
+  const { prospector } = await createStaffedProject();
+  device = createTestDevice();
+  rewindClock(device);
+  app = await renderApp({ user: prospector, device });
+  shift = await startShift(app.services);
+});
+
+describe('a 5 km bus ride', () => {
+  beforeEach(async () => {
+    for (let distanceM = 250; distanceM <= 5000; distanceM += 250) {
+      device.clock.advance(25 * SECOND_MS);
+      await device.location.emitFix(moveNorth(PROJECT_CENTER, distanceM));
+    }
+  });
+
+  test('is a detail on Home, not one of its figures', async () => {
+    expect(await screen.findByText(/^Traveled today: 5\.0\skm$/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/km.*: 5\.0/)).toBeNull();
+  });
+
+  test('is not called walking on the summary', async () => {
+    await pressButton('Stop shift');
+    await pressButton('Stop now');
+
+    expect(await screen.findByLabelText('km traveled: 5.0')).toBeOnTheScreen();
+  });
+});
+
+describe('restarted offline, when the earlier points are only on the server', () => {
+  beforeEach(async () => {
+    await walkDistance(device, 300);
+    await waitForEmptyQueue(app.services);
+    await app.services.tracker.clearLocalRoute();
+    await app.close();
+    const { portOverrides, setMode } = await startProxy('firestore');
+    setMode('down');
+    device.network.setIsOnline(false);
+    app = await renderApp({ device, portOverrides });
+    device.clock.advance(MINUTE_MS);
+    await walkDistance(device, 30);
+  });
+
+  test('Home shows a dash for the distance', async () => {
+    expect(await screen.findByText('Traveled today: –')).toBeOnTheScreen();
+  });
+
+  test('the replay shows a dash for the distance and the gaps', async () => {
+    await pressButton("Open today's route");
+
+    expect(await screen.findByLabelText('km: –')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Gaps: –')).toBeOnTheScreen();
+  });
+});
+
+describe('a shift that ends by itself at 23:59', () => {
+  async function expireInBackground() {
+    await walkDistance(device, 310);
+    device.appState.setIsActive(false);
+    device.clock.setNow(shift.expiresAt + 8 * HOUR_MS);
+    await app.services.tracker.syncTrackingState();
+  }
+
+  async function reopenApp() {
+    await app.close();
+    device.appState.setIsActive(true);
+    app = await renderApp({ device });
+  }
+
+  test('shows its summary on the next opening', async () => {
+    await expireInBackground();
+
+    await reopenApp();
+
+    expect(await screen.findByText(/ended by itself at 23:59/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText('km traveled: 0.3')).toBeOnTheScreen();
+  });
+
+  test('is replayed on its own day', async () => {
+    await expireInBackground();
+    await reopenApp();
+
+    await pressButton('Replay route');
+
+    expect(await screen.findByText('Shift ended')).toBeOnTheScreen();
+  });
+
+  test('shows its summary only once', async () => {
+    await expireInBackground();
+    await reopenApp();
+    await pressButton('Done');
+
+    await reopenApp();
+
+    expect(await screen.findByRole('button', { name: 'Start shift' })).toBeOnTheScreen();
+    expect(screen.queryByTestId('shift-summary-card')).toBeNull();
+  });
+});

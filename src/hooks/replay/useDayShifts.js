@@ -1,0 +1,39 @@
+import { unionBy } from 'es-toolkit/array/unionBy';
+import { useMemo } from 'react';
+
+import { getPeriodKeys } from '../../../domain/period.js';
+import { getScope } from '../../../domain/scope.js';
+import { useSession } from '../../context/SessionContext.js';
+import { buildDayShiftsQuery } from '../../services/queries/shifts.query.js';
+import { useLiveQuery } from '../app/useLiveQuery.js';
+import { useQueuedItems } from '../queue/useQueuedItems.js';
+import { useActiveShift } from '../shift/useTracking.js';
+
+function applyQueuedEnd(shift, items) {
+  const endItem = items.find(({ type, parentId }) => type === 'shiftEnd' && parentId === shift.id);
+  return endItem ? { ...shift, status: 'ended', endedAt: endItem.payload.endedAt } : shift;
+}
+
+/** Returns the `shifts` of `userId` on one day, with those that this phone has not uploaded. */
+export function useDayShifts({ userId, dayStartAt }) {
+  const { profile, project } = useSession();
+  const dayKey = getPeriodKeys(dayStartAt, project.utcOffsetMinutes).day;
+  const { data, ...status } = useLiveQuery(
+    buildDayShiftsQuery({ scope: { ...getScope(profile), userId }, dayKey }),
+  );
+  const activeShift = useActiveShift();
+  const items = useQueuedItems(['shiftStart', 'shiftEnd']);
+
+  const shifts = useMemo(() => {
+    const localShifts = items
+      .filter(({ type }) => type === 'shiftStart')
+      .map(({ payload }) => payload)
+      .concat(activeShift ?? [])
+      .filter((shift) => shift.userId === userId && shift.dayKey === dayKey);
+    return unionBy(data ?? [], localShifts, ({ id }) => id).map((shift) =>
+      applyQueuedEnd(shift, items),
+    );
+  }, [data, activeShift, items, userId, dayKey]);
+
+  return { shifts, ...status };
+}
