@@ -7,7 +7,6 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time.js';
 /** A smaller difference between two clocks is not worth a request or a change to a record. */
 export const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
-const SERVER_RESOLUTION_MS = SECOND_MS;
 const MAX_JITTER_MS = SECOND_MS;
 // Uptime stops while the phone sleeps, but a sleeping phone is still awake for seconds every hour.
 const MAX_SLEEP_PER_UPTIME = 1000;
@@ -27,6 +26,6 @@ export function findClockStep(previousReading, reading) {
 
 /** Returns the smallest addition to `receivedAt` that agrees with a response dated `serverAt`. */
 export function calculateClockErrorMs({ requestedAt, receivedAt, serverAt }) {
-  const latestAt = serverAt + SERVER_RESOLUTION_MS + Math.max(0, receivedAt - requestedAt);
+  const latestAt = serverAt + MAX_JITTER_MS + Math.max(0, receivedAt - requestedAt);
   return clamp(receivedAt, serverAt, latestAt) - receivedAt;
 }

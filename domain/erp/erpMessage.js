@@ -3,6 +3,7 @@
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { pick } from 'es-toolkit/object/pick';
 
+import { isUploadedLate } from '../clock/lateUpload.js';
 import { encodeField } from '../documentCodec.js';
 import { EDITABLE_LEAD_FIELDS } from '../lead/leadFields.js';
 
@@ -44,12 +45,22 @@ function buildMessage(type, { project, lead }, fields) {
   return { type, data };
 }
 
+/** `uploadedAt` never changes, so it is sent without being part of a version. */
+function getUploadFields({ createdAt, uploadedAt = null }) {
+  return { uploadedAt, isUploadedLate: isUploadedLate({ createdAt, uploadedAt }) };
+}
+
 export function buildLeadMessage({ project, lead, version }) {
-  const type = lead.deleted ? 'lead.deleted' : 'lead.upserted';
-  return buildMessage(type, { project, lead }, { version, ...getPushedContent(lead) });
+  if (lead.deleted) return buildMessage('lead.deleted', { project, lead }, { version });
+  const fields = { version, ...getPushedContent(lead), ...getUploadFields(lead) };
+  return buildMessage('lead.upserted', { project, lead }, fields);
 }
 
 export function buildFollowUpMessage({ project, lead, followUp }) {
-  const fields = { followUpId: followUp.id, ...pick(followUp, FOLLOW_UP_FIELDS) };
+  const fields = {
+    followUpId: followUp.id,
+    ...pick(followUp, FOLLOW_UP_FIELDS),
+    ...getUploadFields(followUp),
+  };
   return buildMessage('followUp.created', { project, lead }, fields);
 }

@@ -4,6 +4,14 @@ import { getPeriodKeys, getPeriodRange } from '../period.js';
 import { MINUTE_MS } from '../time.js';
 import { MAX_TRACKING_CLOCK_SKEW_MS } from './trackSampling.js';
 
+/** Returns the `dayKey` and `expiresAt` of a shift that starts at `startedAt`. */
+export function getShiftDay(startedAt, utcOffsetMinutes) {
+  return {
+    dayKey: getPeriodKeys(startedAt, utcOffsetMinutes).day,
+    expiresAt: getPeriodRange('day', startedAt, utcOffsetMinutes).endAt - MINUTE_MS,
+  };
+}
+
 export function buildShift({ id, user, startedAt, utcOffsetMinutes }) {
   return {
     id,
@@ -11,10 +19,9 @@ export function buildShift({ id, user, startedAt, utcOffsetMinutes }) {
     teamId: user.teamId,
     userId: user.id,
     userName: user.displayName,
-    dayKey: getPeriodKeys(startedAt, utcOffsetMinutes).day,
+    ...getShiftDay(startedAt, utcOffsetMinutes),
     startedAt,
     endedAt: null,
-    expiresAt: getPeriodRange('day', startedAt, utcOffsetMinutes).endAt - MINUTE_MS,
     status: 'active',
     uploadedAt: null,
   };

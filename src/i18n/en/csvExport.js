@@ -25,6 +25,7 @@ export default {
     lastFollowUpNote: 'Last follow-up note',
     nextFollowUpAt: 'Next follow-up',
     notes: 'Notes',
+    uploadedAt: 'Uploaded',
     rank: 'Rank',
     score: 'Score',
     lastActivityAt: 'Last activity',

@@ -79,8 +79,6 @@ export default {
   errors: {
     denied:
       "The server didn't accept this. Check your phone's date and time and retry, or ask your manager.",
-    clockAhead:
-      "Your phone's date was in the future when you saved this. Set the date and time to automatic, then retry.",
     noAccess:
       "You're no longer in the team this was saved for. It uploads by itself if you join again.",
     photoUnreadable:

@@ -25,6 +25,7 @@ export default {
     lastFollowUpNote: '最近跟进内容',
     nextFollowUpAt: '下次跟进时间',
     notes: '备注',
+    uploadedAt: '上传时间',
     rank: '名次',
     score: '积分',
     lastActivityAt: '最近得分时间',

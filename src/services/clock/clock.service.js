@@ -16,11 +16,17 @@ import { SECOND_MS } from '../../../domain/time.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
 import { createStoredValue } from '../storedValue.js';
 
-// Revision 0 lasts until the first measurement. `serverAt` is the last time that the server sent.
-const INITIAL_STATE = { offsetMs: 0, serverAt: null, revision: 0, corrections: [] };
+// `serverAt` is the last time that the server sent. While the offset is unknown, no break can make
+// it less certain, so the revision lasts until the next measurement.
+const INITIAL_STATE = {
+  offsetMs: 0,
+  isOffsetKnown: false,
+  serverAt: 0,
+  revision: 0,
+  corrections: [],
+};
 // Another user's queue on this phone is corrected only when they sign in again.
 const MAX_CORRECTION_COUNT = 20;
-const MEASUREMENT_TIMEOUT_MS = 30 * SECOND_MS;
 const MAX_FIX_DELAY_MS = 10 * SECOND_MS;
 
 const logStorageError = createErrorLogger('Storing the clock offset');
@@ -47,11 +53,11 @@ export function createClockService({
   }
 
   function startUnverifiedRevision(offsetChangeMs) {
-    const { offsetMs, serverAt, revision } = store.getState();
+    const { offsetMs, isOffsetKnown, revision } = store.getState();
     isVerified = false;
     saveState({
       offsetMs: offsetMs + offsetChangeMs,
-      revision: serverAt === null ? revision : revision + 1,
+      revision: isOffsetKnown ? revision + 1 : revision,
     });
   }
 
@@ -68,12 +74,13 @@ export function createClockService({
 
   async function measureOffset() {
     const requestedAt = now();
-    const serverAt = await pTimeout(fetchServerTime(), { milliseconds: MEASUREMENT_TIMEOUT_MS });
+    const serverAt = await fetchServerTime();
     const errorMs = calculateClockErrorMs({ requestedAt, receivedAt: now(), serverAt });
     const { offsetMs, revision, corrections } = store.getState();
     isVerified = true;
     saveState({
       offsetMs: offsetMs + errorMs,
+      isOffsetKnown: true,
       serverAt,
       revision: revision + 1,
       corrections:
@@ -93,16 +100,16 @@ export function createClockService({
     return measurement;
   }
 
-  /** Measures the offset when the server can be asked. After a failure `verify` tries again. */
+  /** Measures the offset when online. Never rejects: `verify` repeats a failed measurement. */
   async function renewOffset() {
-    if (!connection.store.getState().isOnline || session.store.getState().userId === null) return;
-    await Promise.allSettled([joinMeasurement()]);
+    if (connection.store.getState().isOnline) await Promise.allSettled([joinMeasurement()]);
   }
 
   return {
     store,
     now,
     renewOffset,
+    getIsVerified: () => isVerified,
 
     /** A clock that was set back while the app was closed resumes at the last server time. */
     async restore() {
@@ -110,8 +117,9 @@ export function createClockService({
       if (state === null) return;
       store.setState(state);
       lastReading = readPhoneClock();
-      const restoredAt = lastReading.phoneAt + state.offsetMs;
-      startUnverifiedRevision(Math.max(0, (state.serverAt ?? 0) - restoredAt));
+      const lagMs = Math.max(0, state.serverAt - (lastReading.phoneAt + state.offsetMs));
+      startUnverifiedRevision(lagMs);
+      if (lagMs > CLOCK_TOLERANCE_MS) saveState({ isOffsetKnown: false });
     },
 
     /** Measures the offset unless the clock has run unbroken since. Throws a network failure. */

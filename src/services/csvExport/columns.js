@@ -1,6 +1,7 @@
 // The columns of each export, in order: a header and the function that reads its cell.
 
 import { format } from 'date-fns/format';
+import { isNil } from 'es-toolkit/predicate/isNil';
 
 import { toProjectDate } from '../../../domain/period.js';
 import { formatPhone } from '../../../domain/phone.js';
@@ -10,7 +11,7 @@ function createColumnBuilders({ t, utcOffsetMinutes }) {
   function buildColumn(field, formatValue = (value) => value) {
     return {
       header: t(`csvExport:columns.${field}`),
-      readCell: (record) => (record[field] === null ? null : formatValue(record[field])),
+      readCell: (record) => (isNil(record[field]) ? null : formatValue(record[field])),
     };
   }
 
@@ -42,6 +43,7 @@ export function buildLeadColumns({ t, utcOffsetMinutes }) {
     buildColumn('lastFollowUpNote'),
     buildTimeColumn('nextFollowUpAt'),
     buildColumn('notes'),
+    buildTimeColumn('uploadedAt'),
   ];
 }
 

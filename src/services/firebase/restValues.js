@@ -40,7 +40,7 @@ export function encodeValue(value) {
 }
 
 /** Keeps the fraction of a millisecond, as the listeners' `Timestamp.toMillis` does. */
-function decodeTimestamp(timestamp) {
+export function decodeTimestamp(timestamp) {
   const [dateTime, fraction = ''] = timestamp.slice(0, -1).split('.');
   const nanoseconds = Number(fraction.padEnd(NANOSECOND_DIGIT_COUNT, '0'));
   return Date.parse(`${dateTime}Z`) + nanoseconds / NANOSECONDS_PER_MS;

@@ -21,6 +21,7 @@ import {
 } from '../../../domain/queue/versionRetry.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
 import { loadQueueItems } from './queueItems.js';
+import { createTimeCorrector } from './timeCorrector.js';
 import { createUploadBackoff } from './uploadBackoff.js';
 import { createUploader } from './uploader.js';
 
@@ -47,6 +48,7 @@ export function createQueueService({
   const store = createStore(() => EMPTY_STATE);
   const flushMutex = new Mutex();
   const backoff = createUploadBackoff(clock);
+  const correctTimes = createTimeCorrector({ clock, session });
   const itemsByUserId = new Map();
   const getUploader = memoize((userItems) =>
     createUploader({ database, handlers, getItems: userItems.getAll }),
@@ -125,6 +127,8 @@ export function createQueueService({
 
     const initialOpenCount = openCount;
     await assertAuthenticatedAs(userId);
+    await clock.verify();
+    await correctTimes(userItems);
     await getUploader(userItems).uploadNext({
       async markUploaded(items) {
         await markSupersededItems(userItems, items[0]);
@@ -221,6 +225,11 @@ export function createQueueService({
         getUploader(userItems).abortDeferredUpload();
         flush();
       }
+    },
+
+    /** Applies what the clock has measured to the waiting items, as every upload does first. */
+    async correctTimes() {
+      await correctTimes(await loadItems(getUserId()));
     },
 
     async retry(items) {

@@ -1,8 +1,10 @@
 // One user's queue items. Every change is written to storage before it appears in memory.
 
 import { Mutex } from 'async-mutex';
+import { keyBy } from 'es-toolkit/array/keyBy';
 import { noop } from 'es-toolkit/function/noop';
 
+import { listCorrectedItems } from '../../../domain/queue/timeCorrection.js';
 import { throwStorageError } from '../storedValue.js';
 import { QUEUE_SCHEMA_VERSION, createQueueStorage } from './queueStorage.js';
 
@@ -11,7 +13,7 @@ export async function loadQueueItems({ storage, clock, userId, onChange }) {
   const queueStorage = createQueueStorage(storage, userId);
   const mutex = new Mutex();
   let { items, lastSequence } = await queueStorage.readAll().catch(throwStorageError);
-  const queuedIds = new Set(items.map((item) => item.documentId));
+  let queuedIds = new Set(items.map((item) => item.documentId));
   onChange(items);
 
   /** `writeChange` writes to storage and returns the next list of items. */
@@ -32,6 +34,7 @@ export async function loadQueueItems({ storage, clock, userId, onChange }) {
       parentId,
       payload,
       queuedAt: clock.now(),
+      clockRevision: clock.store.getState().revision,
       uploaded: false,
       rejection: null,
       isSuperseded: false,
@@ -78,6 +81,18 @@ export async function loadQueueItems({ storage, clock, userId, onChange }) {
 
     update: (selectedItems, fields) =>
       updateItems(createMatcher(selectedItems), fields, queueStorage.write),
+
+    /** Like a rejection, a correction needs no free storage: it is repeated after a restart. */
+    correctTimes: (options) =>
+      applyChange(async () => {
+        const correctedItems = listCorrectedItems(items, options);
+        if (correctedItems.length === 0) return items;
+        await queueStorage.write(correctedItems).catch(noop);
+        const itemsBySequence = keyBy(correctedItems, (item) => item.sequence);
+        const nextItems = items.map((item) => itemsBySequence[item.sequence] ?? item);
+        queuedIds = new Set(nextItems.map((item) => item.documentId));
+        return nextItems;
+      }),
 
     setRejection: (selectedItems, rejection) =>
       setRejection(createMatcher(selectedItems), rejection),

@@ -12,7 +12,6 @@ import {
 } from '../../../../domain/lead/leadChange.js';
 import { AppError } from '../../../../domain/appError.js';
 import { SERVER_TIMESTAMP } from '../../firebase/restValues.js';
-import { explainClockSkew, uploadWithCorrectedTime } from './clockSkew.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
 import { getUploadTeamId } from './uploadTeam.js';
 
@@ -21,44 +20,36 @@ function assertLeadExists(lead, leadId) {
     throw new AppError('queue:leadDeleted', `Lead ${leadId} is deleted`);
 }
 
-/** A corrected time that preceded the lead's last update would count as superseded. */
-function getChangeTime(lead, { savedAt, originalSavedAt }) {
-  return clamp(lead.updatedAt, savedAt, originalSavedAt);
+/** The lead can hold times from the fast clock on which `change` superseded them. */
+function getOrderedFields(lead, change, correctionMs = 0) {
+  const lastChangedAt = Math.max(lead.fieldStatusAt, lead.lastFollowUpAt ?? 0);
+  const latestAt = change.changedAt - Math.min(0, correctionMs);
+  const changedAt = clamp(lastChangedAt, change.changedAt, latestAt);
+  return getChangedFields(lead, { ...change, changedAt });
 }
 
-function createLeadHandler({ database, clock, session }) {
-  function commitLead(lead, createdAt) {
-    const { id: leadId, projectId } = lead;
-    const times = { createdAt, fieldStatusAt: createdAt, updatedAt: createdAt };
-    return database.commitBatch((writer) => {
-      writer.set('leads', {
-        ...lead,
-        ...times,
-        teamId: getUploadTeamId(session, lead),
-        uploadedAt: SERVER_TIMESTAMP,
-      });
-      writer.set('leadPhones', { id: getLeadPhoneId(lead), projectId, leadId });
-    });
-  }
-
+function createLeadHandler({ database, session }) {
   return {
     upload: ([{ payload: lead }]) =>
-      uploadWithCorrectedTime({ clock, savedAt: lead.createdAt }, (savedAt) =>
-        commitLead(lead, savedAt),
-      ),
+      database.commitBatch((writer) => {
+        const { id: leadId, projectId } = lead;
+        const teamId = getUploadTeamId(session, lead);
+        writer.set('leads', { ...lead, teamId, uploadedAt: SERVER_TIMESTAMP });
+        writer.set('leadPhones', { id: getLeadPhoneId(lead), projectId, leadId });
+      }),
 
     findStoredIds: createStoredIdFinder(database, 'leads'),
 
     async explainDenial([{ payload: lead }]) {
       const reservation = await database.fetchDocument('leadPhones', getLeadPhoneId(lead));
-      if (reservation === null) return explainClockSkew({ session, savedAt: lead.createdAt });
+      if (reservation === null) return null;
       return { reason: 'queue:duplicateLead', details: { leadId: reservation.leadId } };
     },
   };
 }
 
-function createLeadChangeHandler({ database, clock, session }) {
-  function commitChange({ parentId: leadId, payload: change, isSuperseded }, savedAt) {
+function createLeadChangeHandler({ database }) {
+  function commitChange({ parentId: leadId, payload: change, isSuperseded, correctionMs }) {
     return database.runTransaction('leads', leadId, (writer, lead) => {
       assertLeadExists(lead, leadId);
       if (lead.ownerId !== change.userId) {
@@ -73,18 +64,12 @@ function createLeadChangeHandler({ database, clock, session }) {
         }
         writer.delete('leadPhones', getLeadPhoneId(lead));
       }
-      const changedAt = getChangeTime(lead, { savedAt, originalSavedAt: change.changedAt });
-      writer.update('leads', { id: leadId, ...getChangedFields(lead, { ...change, changedAt }) });
+      writer.update('leads', { id: leadId, ...getOrderedFields(lead, change, correctionMs) });
     });
   }
 
   return {
-    upload: ([item]) =>
-      uploadWithCorrectedTime({ clock, savedAt: item.payload.changedAt }, (savedAt) =>
-        commitChange(item, savedAt),
-      ),
-
-    explainDenial: ([{ payload }]) => explainClockSkew({ session, savedAt: payload.changedAt }),
+    upload: ([item]) => commitChange(item),
 
     async findStoredIds([{ documentId, parentId: leadId, payload: change }]) {
       const lead = await database.fetchDocument('leads', leadId);
@@ -101,29 +86,22 @@ function createLeadChangeHandler({ database, clock, session }) {
   };
 }
 
-function createFollowUpHandler({ database, clock, session }) {
-  function commitFollowUp(payload, savedAt) {
-    return database.runTransaction('leads', payload.leadId, (writer, lead) => {
-      assertLeadExists(lead, payload.leadId);
-      const createdAt = getChangeTime(lead, { savedAt, originalSavedAt: payload.createdAt });
-      const followUp = { ...payload, createdAt };
+function createFollowUpHandler({ database }) {
+  function commitFollowUp({ payload: followUp, correctionMs }) {
+    return database.runTransaction('leads', followUp.leadId, (writer, lead) => {
+      assertLeadExists(lead, followUp.leadId);
       writer.set('followUps', { ...followUp, uploadedAt: SERVER_TIMESTAMP });
       if (lead.ownerId === followUp.authorId) {
         writer.update('leads', {
           id: lead.id,
-          ...getChangedFields(lead, toFollowUpChange(followUp)),
+          ...getOrderedFields(lead, toFollowUpChange(followUp), correctionMs),
         });
       }
     });
   }
 
   return {
-    upload: ([{ payload }]) =>
-      uploadWithCorrectedTime({ clock, savedAt: payload.createdAt }, (savedAt) =>
-        commitFollowUp(payload, savedAt),
-      ),
-
-    explainDenial: ([{ payload }]) => explainClockSkew({ session, savedAt: payload.createdAt }),
+    upload: ([item]) => commitFollowUp(item),
 
     findStoredIds: createStoredIdFinder(database, 'followUps'),
   };
