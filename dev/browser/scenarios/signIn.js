@@ -1,5 +1,9 @@
-import { fetchSentCode } from '../../../__tests__/support/auth/accountFixtures.js';
-import { createUniquePhone } from '../../../__tests__/support/fixtures.js';
+import {
+  fetchSentCode,
+  requestCode,
+  updateFields,
+} from '../../../__tests__/support/auth/accountFixtures.js';
+import { createUniquePhone, createUser } from '../../../__tests__/support/fixtures.js';
 import { TEST_LOGINS } from '../../testLogins.js';
 import { clickButton, waitForText } from '../pageSteps.js';
 import { addVirtualAuthenticator } from '../virtualAuthenticator.js';
@@ -47,7 +51,21 @@ export default [
       await codeField.fill(code);
       await page.getByLabel(t('auth:name.label')).fill('Tang Wen');
       await capture('name');
-      await clickButton(page, t('auth:name.submit'));
+    },
+  },
+  {
+    name: 'returning user',
+    login: null,
+    async run({ page, capture, t }) {
+      const { phone } = await createUser();
+      const code = await requestCode(phone);
+      await updateFields(`phoneCodes/${phone}`, { usedBy: 'another sign-in' });
+      await page.getByLabel(t('auth:signIn.phone')).fill(phone);
+      await clickButton(page, t('auth:signIn.sendCode'));
+      await waitForText(page, t('auth:errors.codeUsed'));
+      await capture('used code');
+      await updateFields(`phoneCodes/${phone}`, { usedBy: null });
+      await page.getByLabel(t('auth:code.label'), { exact: true }).fill(code);
       await page.getByRole('dialog').waitFor();
       await capture('passkey offer');
     },

@@ -1,14 +1,14 @@
-import { readAccounts } from '../../functions/src/auth/accounts.js';
-import { readDocument } from '../../functions/src/database.js';
-import { revokeSessions } from '../../scripts/commands/revokeSessions.js';
-import { runMigration } from '../../scripts/migration/runMigration.js';
-import { MIGRATION_STEPS } from '../../scripts/migration/steps.js';
-import { createUniqueId, saveDocument } from '../support/fixtures.js';
-import { isolateDatabasePerTest } from '../support/isolateDatabasePerTest.js';
-import { FIXTURE_IDS } from '../support/upgrade/readFixtures.js';
-import { startUpgradedServices } from '../support/upgrade/startUpgradedServices.js';
-import { loadProject } from '../support/upgrade/upgradeSteps.js';
-import { waitUntil } from '../support/waitUntil.js';
+import { readAccounts } from '../../../functions/src/auth/accounts.js';
+import { readDocument } from '../../../functions/src/database.js';
+import { revokeSessions } from '../../../scripts/commands/revokeSessions.js';
+import { runMigration } from '../../../scripts/migration/runMigration.js';
+import { MIGRATION_STEPS } from '../../../scripts/migration/steps.js';
+import { createUniqueId, saveDocument } from '../../support/fixtures.js';
+import { isolateDatabasePerTest } from '../../support/isolateDatabasePerTest.js';
+import { FIXTURE_IDS } from '../../support/upgrade/readFixtures.js';
+import { startUpgradedServices } from '../../support/upgrade/startUpgradedServices.js';
+import { loadProject } from '../../support/upgrade/upgradeSteps.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
 isolateDatabasePerTest();
 
