@@ -28,6 +28,11 @@ function isLeadStale(lead, now) {
   );
 }
 
+/** Any other alert ends when its cause does. */
+export function canDismissAlert({ kind }) {
+  return kind === 'mockedLocation';
+}
+
 function groupByAssignee(tasks) {
   const assignments = tasks.flatMap((task) => task.assigneeIds.map((userId) => ({ userId, task })));
   return groupBy(assignments, (assignment) => assignment.userId);
@@ -64,7 +69,7 @@ export function listAlerts({
     }).map((alert) => ({
       ...alert,
       member,
-      id: [alert.kind, member.id, alert.task?.id].join('_'),
+      id: [alert.kind, member.id, alert.task?.id, alert.revision].join('_'),
     })),
   );
   const leadAlerts = leads

@@ -5,28 +5,37 @@ import { takeRightWhile } from 'es-toolkit/array/takeRightWhile';
 import { getMemberState } from '../map/memberState.js';
 import { isShiftActive } from '../shift/shift.js';
 import { getTaskPhase, isInsideTask, isMajorAccount } from '../task/task.js';
-import { DAY_MS, MINUTE_MS } from '../time.js';
+import { MINUTE_MS } from '../time.js';
+import { getAttendanceWindow, getCheckInStartAt } from './attendanceWindow.js';
 
 const ARRIVAL_GRACE_MS = 15 * MINUTE_MS;
 const CHECK_IN_GRACE_MS = 30 * MINUTE_MS;
 const MIN_OUTSIDE_DURATION_MS = 5 * MINUTE_MS;
 const LOW_BATTERY_LEVEL = 0.2;
 
-/**
- * Returns when assignees are expected at `task` today. A task of several days starts at the same
- * time each day, and nobody is expected before they were assigned.
- */
-function getExpectedAt(task, today) {
-  const elapsedDayCount = Math.max(0, Math.ceil((today.startAt - task.startAt) / DAY_MS));
-  return Math.max(task.startAt + elapsedDayCount * DAY_MS, task.assignedAt);
+/** Returns the task's attendance window, or null. Nobody is expected before they were assigned. */
+function getOwnWindow(task, { today, now }) {
+  const taskWindow = getAttendanceWindow(task, { today, now });
+  if (taskWindow === null || task.assignedAt >= taskWindow.endAt) return null;
+  return { ...taskWindow, startAt: Math.max(taskWindow.startAt, task.assignedAt) };
 }
 
-function findRequiredTask({ tasks, today, now }) {
-  return tasks.find(
-    (task) =>
-      !isMajorAccount(task) &&
-      getTaskPhase(task, now) === 'active' &&
-      now >= getExpectedAt(task, today) + ARRIVAL_GRACE_MS,
+/** Returns each open assigned task that has a window today, as `{ task, startAt, endAt }`. */
+function listTaskWindows(memberDay) {
+  return memberDay.tasks
+    .filter((task) => task.status === 'open' && !isMajorAccount(task))
+    .flatMap((task) => {
+      const ownWindow = getOwnWindow(task, memberDay);
+      return ownWindow ? [{ task, ...ownWindow }] : [];
+    });
+}
+
+function findRequiredWindow(memberDay) {
+  const { today, now } = memberDay;
+  // Every shift ends at 23:59, so a night window has a second grace after midnight.
+  return listTaskWindows(memberDay).find(
+    ({ startAt, endAt }) =>
+      now >= Math.max(startAt, today.startAt) + ARRIVAL_GRACE_MS && now < endAt,
   );
 }
 
@@ -37,8 +46,11 @@ function getLivePoint({ shift, route, now }) {
   return lastPoint && lastPoint.recordedAt >= shift.startedAt ? lastPoint : null;
 }
 
+/** A further mocked point, even one that uploads late, is a new `revision` that is not dismissed. */
 function checkMockedLocation({ route }) {
-  return route?.hasMockedPoints ? [{ kind: 'mockedLocation' }] : [];
+  if (!route?.hasMockedPoints) return [];
+  const { mockedTimes } = route;
+  return [{ kind: 'mockedLocation', sinceAt: mockedTimes.at(-1), revision: mockedTimes.length }];
 }
 
 function checkSignal({ shift, route, now }) {
@@ -48,17 +60,15 @@ function checkSignal({ shift, route, now }) {
 }
 
 function checkAttendance(memberDay) {
-  const { shift, today, now } = memberDay;
-  const task = findRequiredTask(memberDay);
-  if (!task || (shift !== null && isShiftActive(shift, now))) return [];
-  const hasFinishedForToday = shift !== null && task.endAt > today.endAt;
-  if (hasFinishedForToday) return [];
-  return [{ kind: 'notOnShift', task, sinceAt: getExpectedAt(task, today) }];
+  const { shift, now } = memberDay;
+  const requiredWindow = findRequiredWindow(memberDay);
+  if (!requiredWindow || (shift !== null && isShiftActive(shift, now))) return [];
+  return [{ kind: 'notOnShift', task: requiredWindow.task, sinceAt: requiredWindow.startAt }];
 }
 
 function checkArea(memberDay) {
   const { shift, route, tasks, now } = memberDay;
-  const task = findRequiredTask(memberDay);
+  const task = findRequiredWindow(memberDay)?.task;
   const livePoint = getLivePoint(memberDay);
   if (!task || livePoint === null || now < shift.startedAt + ARRIVAL_GRACE_MS) return [];
 
@@ -73,19 +83,19 @@ function checkArea(memberDay) {
   return wasInsideAnyTask ? [] : [{ kind: 'outsideArea', task }];
 }
 
-function checkCheckIns({ tasks, checkIns, today, now }) {
-  function isMissed(task) {
-    const expectedAt = getExpectedAt(task, today);
+function checkCheckIns(memberDay) {
+  const { checkIns, now } = memberDay;
+  function isMissed({ task, startAt, endAt }) {
+    const checkInStartAt = getCheckInStartAt(task, memberDay);
     return (
-      expectedAt < task.endAt &&
-      now > Math.min(expectedAt + CHECK_IN_GRACE_MS, task.endAt) &&
-      !checkIns.some((checkIn) => checkIn.taskId === task.id)
+      now > Math.min(startAt + CHECK_IN_GRACE_MS, endAt) &&
+      !checkIns.some(({ taskId, createdAt }) => taskId === task.id && createdAt >= checkInStartAt)
     );
   }
-  return tasks
-    .filter((task) => task.mode === 'checkin' && task.status === 'open' && !isMajorAccount(task))
+  return listTaskWindows(memberDay)
+    .filter(({ task }) => task.mode === 'checkin')
     .filter(isMissed)
-    .map((task) => ({ kind: 'missedCheckIn', task, sinceAt: getExpectedAt(task, today) }));
+    .map(({ task, startAt }) => ({ kind: 'missedCheckIn', task, sinceAt: startAt }));
 }
 
 function checkBattery(memberDay) {
@@ -105,7 +115,7 @@ const RULES = [
 
 /**
  * `memberDay` has the member's latest `shift` and `route` (each can be null), their `tasks`, each with
- * `assignedAt`, their `checkIns` of `today`, and `now`.
+ * `assignedAt`, their `checkIns` since `getCheckInStartAt`, `today` and `now`.
  */
 export function listMemberAlerts(memberDay) {
   return RULES.flatMap((checkRule) => checkRule(memberDay));

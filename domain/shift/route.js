@@ -105,7 +105,7 @@ function measureLegM(leg) {
  *   `applyShifts` extends `gaps` and `spans` to the times of the shifts.
  * - `distanceM`: the length of the legs.
  * - `lastPoint`: the newest point, at the last plausible position, or null.
- * - `hasMockedPoints`: whether the phone reported any point as mocked.
+ * - `hasMockedPoints`: whether the phone reported any point as mocked, and `mockedTimes`: when.
  */
 export function buildRoute(trackPoints, now) {
   const orderedPoints = orderPoints(trackPoints, now);
@@ -114,6 +114,9 @@ export function buildRoute(trackPoints, now) {
   const points = [].concat(...tracks);
   const legs = tracks.map((track) => removeDrift(collapseStops(track)));
   const position = points.at(-1);
+  const mockedTimes = orderedPoints
+    .filter((point) => point.isMocked)
+    .map((point) => point.recordedAt);
 
   return {
     points,
@@ -122,6 +125,7 @@ export function buildRoute(trackPoints, now) {
     spans: listSpans(recordings),
     distanceM: sumBy(legs, measureLegM),
     lastPoint: position ? { ...orderedPoints.at(-1), lat: position.lat, lng: position.lng } : null,
-    hasMockedPoints: orderedPoints.some((point) => point.isMocked),
+    hasMockedPoints: mockedTimes.length > 0,
+    mockedTimes,
   };
 }

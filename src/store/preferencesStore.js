@@ -6,6 +6,7 @@ import { createStore } from 'zustand/vanilla';
 const DEFAULT_PREFERENCES = {
   appearance: 'system',
   language: 'system',
+  dismissedAlerts: {},
   passkeyOfferUserIds: [],
   removedFromTeamName: null,
   shiftIntroUserId: null,

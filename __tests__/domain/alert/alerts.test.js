@@ -30,8 +30,8 @@ function buildStaleLead(overrides) {
 }
 
 /** By default the member is on shift, inside the area of a route task, with a current signal. */
-function listKinds({ shift = buildActiveShift(), walk = {}, task, ...overrides }) {
-  const alerts = listAlerts({
+function listTestAlerts({ shift = buildActiveShift(), walk = {}, task, ...overrides }) {
+  return listAlerts({
     members: [MEMBER],
     shiftsByUserId: { [MEMBER.id]: shift },
     routesByUserId: { [MEMBER.id]: walk && buildRoute(buildWalk({ endAt: NOW, ...walk }), NOW) },
@@ -42,7 +42,10 @@ function listKinds({ shift = buildActiveShift(), walk = {}, task, ...overrides }
     now: NOW,
     ...overrides,
   });
-  return alerts.map((alert) => alert.kind);
+}
+
+function listKinds(records) {
+  return listTestAlerts(records).map((alert) => alert.kind);
 }
 
 const ENDED_SHIFT = { ...buildActiveShift(), status: 'ended' };
@@ -64,7 +67,10 @@ test.each([
   [
     'missedCheckIn',
     "only a teammate's check-in",
-    { task: { mode: 'checkin' }, checkIns: [{ taskId: 'task', userId: 'zhang-wei' }] },
+    {
+      task: { mode: 'checkin' },
+      checkIns: [{ taskId: 'task', userId: 'zhang-wei', createdAt: NOW }],
+    },
   ],
   ['lowBattery', 'a battery at 20%', { walk: { batteryLevel: 0.2 } }],
   ['staleLead', 'an A lead untouched for 3 days', { leads: [buildStaleLead()] }],
@@ -84,7 +90,10 @@ test.each([
   ['a major account', { ...NOT_STARTED, task: { type: 'major_account', mode: 'checkin' } }],
   [
     'a task of several days before its daily start time',
-    { ...NOT_STARTED, task: { mode: 'checkin', startAt: NOW - 23 * HOUR_MS, endAt: NOW + DAY_MS } },
+    {
+      ...NOT_STARTED,
+      task: { mode: 'checkin', startAt: NOW - 23 * HOUR_MS, endAt: NOW + 29 * HOUR_MS },
+    },
   ],
   [
     'the end of one day of a task of several days',
@@ -101,7 +110,10 @@ test.each([
   ],
   [
     'a member who checked in',
-    { task: { mode: 'checkin' }, checkIns: [{ taskId: 'task', userId: MEMBER.id }] },
+    {
+      task: { mode: 'checkin' },
+      checkIns: [{ taskId: 'task', userId: MEMBER.id, createdAt: NOW }],
+    },
   ],
   ['an unknown battery level', { walk: { batteryLevel: null } }],
   ['a low battery off shift', { shift: ENDED_SHIFT, tasks: [], walk: { batteryLevel: 0.1 } }],
@@ -143,4 +155,81 @@ test.each([
   const task = { mode: 'checkin', assignedAtByUserId: { [MEMBER.id]: subtractMinutes(minutes) } };
 
   expect(listKinds({ ...NOT_STARTED, task })).toEqual(expected);
+});
+
+describe('simulated location', () => {
+  const walk = { isMocked: true, count: 2, endAt: subtractMinutes(90) };
+  const getAlert = (overrides) => listTestAlerts({ walk: { ...walk, ...overrides } })[0];
+
+  test('gives the time of the last mocked point', () => {
+    expect(getAlert()).toMatchObject({ kind: 'mockedLocation', sinceAt: walk.endAt });
+  });
+
+  test('is a new alert once another mocked point arrives', () => {
+    expect(getAlert({ count: 3 }).id).not.toBe(getAlert().id);
+  });
+});
+
+describe('tasks that span days', () => {
+  const parseTime = (dayAndTime) => Date.parse(`2027-01-${dayAndTime}:00+08:00`);
+  const WEEKEND = { startAt: parseTime('09T18:00'), endAt: parseTime('10T17:00') };
+  const WEEK = { startAt: parseTime('11T09:00'), endAt: parseTime('15T17:00') };
+  const NIGHT = { startAt: parseTime('09T22:00'), endAt: parseTime('10T02:00') };
+
+  function listKindsAt(dayAndTime, records) {
+    const now = parseTime(dayAndTime);
+    return listKinds({ ...NOT_STARTED, now, today: getPeriodRange('day', now, 480), ...records });
+  }
+
+  function buildEndedShift(start, end) {
+    return { ...buildActiveShift(parseTime(start)), status: 'ended', endedAt: parseTime(end) };
+  }
+
+  test.each([
+    ['09T18:30', WEEKEND],
+    ['10T10:00', WEEKEND],
+    ['10T16:30', WEEKEND],
+    ['13T09:15', WEEK],
+    ['10T01:00', NIGHT],
+  ])('flags an absent assignee at %s', (dayAndTime, task) => {
+    expect(listKindsAt(dayAndTime, { task })).toEqual(['notOnShift']);
+  });
+
+  test.each([
+    ['10T03:00', WEEKEND],
+    ['10T17:30', WEEKEND],
+    ['13T08:00', WEEK],
+    ['13T18:00', WEEK],
+    ['10T00:10', NIGHT],
+  ])('expects nobody at %s', (dayAndTime, task) => {
+    expect(listKindsAt(dayAndTime, { task })).toEqual([]);
+  });
+
+  test('flags an assignee who was on shift for one minute', () => {
+    const shift = buildEndedShift('13T09:00', '13T09:01');
+
+    expect(listKindsAt('13T11:00', { task: WEEK, shift })).toEqual(['notOnShift']);
+  });
+
+  test("flags an assignee whose only shift preceded the evening's task", () => {
+    const shift = buildEndedShift('09T09:00', '09T12:00');
+
+    expect(listKindsAt('09T19:00', { task: WEEKEND, shift })).toEqual(['notOnShift']);
+  });
+
+  test.each([
+    ['a night task without a check-in', NIGHT, '10T09:00', [], ['missedCheckIn']],
+    ['a night task with one before midnight', NIGHT, '10T09:00', ['09T22:05'], []],
+    ["a day with only yesterday's check-in", WEEK, '13T18:00', ['12T09:05'], ['missedCheckIn']],
+  ])('judges the check-in of %s', (description, schedule, dayAndTime, times, expectedKinds) => {
+    const checkIns = times.map((time) => ({
+      taskId: 'task',
+      userId: MEMBER.id,
+      createdAt: parseTime(time),
+    }));
+
+    expect(listKindsAt(dayAndTime, { task: { ...schedule, mode: 'checkin' }, checkIns })).toEqual(
+      expectedKinds,
+    );
+  });
 });

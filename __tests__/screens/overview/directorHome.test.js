@@ -14,6 +14,8 @@ import { createRoute } from '../../support/shift/routeFixtures.js';
 import { createTask } from '../../support/task/taskFixtures.js';
 import { pressButton, pressControl, pressText } from '../../support/userSteps.js';
 
+const MOCKED_ALERT_PATTERN = /^Simulated location at \d\d:\d\d · West Team$/;
+
 let project;
 let team;
 let manager;
@@ -76,7 +78,16 @@ test("an alert names the member's team", async () => {
 
   await renderApp({ user: director });
 
-  expect(await screen.findByText('Simulated location · West Team')).toBeOnTheScreen();
+  expect(await screen.findByText(MOCKED_ALERT_PATTERN)).toBeOnTheScreen();
+});
+
+test('a simulated-location alert can be dismissed', async () => {
+  await createRoute(westMember, project, { isMocked: true });
+  await renderApp({ user: director });
+
+  await pressButton('Dismiss the alert about Huang Lei');
+
+  expect(await screen.findByText('All clear')).toBeOnTheScreen();
 });
 
 test('an alert opens its member although the map was filtered to another team', async () => {
@@ -88,7 +99,7 @@ test('an alert opens its member although the map was filtered to another team', 
   await screen.findByText('East Team · 0 on shift');
   await pressControl('tab', 'Home');
 
-  await pressText('Simulated location · West Team');
+  await pressText(MOCKED_ALERT_PATTERN);
 
   expect(await findSelectedMember()).toHaveTextContent('Huang Lei');
 });

@@ -2,7 +2,9 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { canDismissAlert } from '../../../domain/alert/alerts.js';
 import { DAY_MS } from '../../../domain/time.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
@@ -31,12 +33,12 @@ function getDestination({ kind, member, task, lead }) {
   return ['Map', { userId: member.id }];
 }
 
-export default function AlertRow({ alert, now }) {
+export default function AlertRow({ alert, now, onDismiss }) {
   const { t } = useTranslation('alert');
   const navigation = useNavigation();
   const { callMember, errorMessage } = useCallMember();
   const { tones } = useTheme();
-  const { formatDuration } = useFormatters();
+  const { formatDuration, formatTime } = useFormatters();
   const isDirector = useSession().profile.role === 'director';
   const { kind, member, task, lead, sinceAt = now, batteryLevel = 0 } = alert;
   const { icon, tone } = APPEARANCES[kind];
@@ -44,6 +46,7 @@ export default function AlertRow({ alert, now }) {
   const problem = t(`kinds.${kind}`, {
     context: task && now <= task.endAt ? 'active' : undefined,
     duration: formatDuration(now - sinceAt),
+    time: formatTime(sinceAt),
     days: Math.floor((now - sinceAt) / DAY_MS),
     percent: Math.round(batteryLevel * 100),
   });
@@ -62,11 +65,21 @@ export default function AlertRow({ alert, now }) {
       trailing={member ? null : <Icon name="chevron-forward" size={16} color="textSecondary" />}
       action={
         member ? (
-          <IconButton
-            icon="call-outline"
-            label={t('call', { name: member.displayName })}
-            onPress={() => callMember(member)}
-          />
+          <View style={styles.actions}>
+            {canDismissAlert(alert) ? (
+              <IconButton
+                variant="plain"
+                icon="close"
+                label={t('dismiss', { name: member.displayName })}
+                onPress={() => onDismiss(alert)}
+              />
+            ) : null}
+            <IconButton
+              icon="call-outline"
+              label={t('call', { name: member.displayName })}
+              onPress={() => callMember(member)}
+            />
+          </View>
         ) : null
       }
       onPress={() => navigation.navigate(...getDestination(alert))}
@@ -75,3 +88,7 @@ export default function AlertRow({ alert, now }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
+});

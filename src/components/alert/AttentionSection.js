@@ -18,7 +18,7 @@ import AlertRow from './AlertRow.js';
 const COLLAPSED_ROW_COUNT = 4;
 const PAGE_ROW_COUNT = 20;
 
-function AlertList({ alerts, now }) {
+function AlertList({ alerts, now, onDismiss }) {
   const { t } = useTranslation('alert');
   const [rowLimit, setRowLimit] = useState(COLLAPSED_ROW_COUNT);
   const visibleAlerts = alerts.slice(0, rowLimit);
@@ -27,7 +27,7 @@ function AlertList({ alerts, now }) {
   return (
     <>
       {visibleAlerts.map((alert) => (
-        <AlertRow key={alert.id} alert={alert} now={now} />
+        <AlertRow key={alert.id} alert={alert} now={now} onDismiss={onDismiss} />
       ))}
       <View style={styles.links}>
         {nextRowCount > 0 ? (
@@ -44,7 +44,7 @@ function AlertList({ alerts, now }) {
   );
 }
 
-function AttentionContent({ alerts, evaluatedAt, isOffline, hasFailed, retry }) {
+function AttentionContent({ alerts, evaluatedAt, isOffline, hasFailed, retry, dismissAlert }) {
   const { t } = useTranslation('alert');
 
   if (isOffline) {
@@ -59,7 +59,8 @@ function AttentionContent({ alerts, evaluatedAt, isOffline, hasFailed, retry }) 
   }
   if (hasFailed) return <ErrorState isCompact onRetry={retry} />;
   if (alerts === null) return <SkeletonRows count={2} />;
-  if (alerts.length > 0) return <AlertList alerts={alerts} now={evaluatedAt} />;
+  if (alerts.length > 0)
+    return <AlertList alerts={alerts} now={evaluatedAt} onDismiss={dismissAlert} />;
   return (
     <Row
       leading={<IconCircle icon="checkmark" tone="success" />}

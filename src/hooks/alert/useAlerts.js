@@ -1,7 +1,9 @@
 import { useMemo, useState } from 'react';
 
 import { STALE_LEAD_AGE_MS, listAlerts } from '../../../domain/alert/alerts.js';
+import { getCheckInStartAt } from '../../../domain/alert/attendanceWindow.js';
 import { getScope } from '../../../domain/scope.js';
+import { isMajorAccount } from '../../../domain/task/task.js';
 import { HOUR_MS, SECOND_MS } from '../../../domain/time.js';
 import { useSession } from '../../context/SessionContext.js';
 import { MAX_STALE_LEAD_COUNT, buildStaleLeadsQuery } from '../../services/queries/alerts.query.js';
@@ -14,6 +16,7 @@ import { useRouteFeed } from '../map/useLiveRoutes.js';
 import { useMembers } from '../team/useMembers.js';
 import { useShifts } from '../shift/useShifts.js';
 import { useTodayTasks } from '../task/useTodayTasks.js';
+import { useDismissedAlerts } from './useDismissedAlerts.js';
 
 // Routes are sampled at this interval; a large project delivers several points a second.
 const EVALUATION_INTERVAL_MS = 5 * SECOND_MS;
@@ -35,7 +38,18 @@ export function useAlerts() {
   const { members, ...memberStatus } = useMembers({ scope, isPaused });
   const { tasks, ...taskStatus } = useTodayTasks({ isPaused });
   const { shiftsByUserId, ...shiftStatus } = useShifts({ scope, dayKey: today.dayKey, isPaused });
-  const { checkIns, ...checkInStatus } = useCheckIns({ scope, ...today, isPaused });
+  const checkInStartAt = Math.min(
+    today.startAt,
+    ...tasks
+      .filter((task) => task.mode === 'checkin' && !isMajorAccount(task))
+      .map((task) => getCheckInStartAt(task, { today, now })),
+  );
+  const { checkIns, ...checkInStatus } = useCheckIns({
+    scope,
+    startAt: checkInStartAt,
+    endAt: today.endAt,
+    isPaused,
+  });
   const { getRoutesByUserId, ...routeStatus } = useRouteFeed({ scope, isPaused });
   const { data: leads, ...leadStatus } = useLiveQuery(
     buildStaleLeadsQuery({ scope, endAt: staleEndAt }),
@@ -58,8 +72,13 @@ export function useAlerts() {
   const [lastResult, setLastResult] = useState({ alerts: null });
   if (result !== null && result.evaluatedAt !== lastResult.evaluatedAt) setLastResult(result);
 
+  const { isDismissed, dismissAlert } = useDismissedAlerts();
+  const { alerts, ...evaluation } = result ?? lastResult;
+
   return {
-    ...(result ?? lastResult),
+    ...evaluation,
+    alerts: alerts?.filter((alert) => !isDismissed(alert)) ?? null,
+    dismissAlert,
     isOffline: !isConnected,
     hasFailed: statuses.some((status) => status.isReconnecting),
     retry: () => statuses.forEach((status) => status.retry()),

@@ -1,7 +1,7 @@
 export default {
   title: 'Needs attention',
   kinds: {
-    mockedLocation: 'Simulated location',
+    mockedLocation: 'Simulated location at {{time}}',
     noSignal: 'No signal for {{duration}}',
     notOnShift: 'Not on shift',
     missedCheckIn: 'Missed check-in',
@@ -11,6 +11,7 @@ export default {
     staleLead: 'Intention A, untouched for {{days}} days',
   },
   call: 'Call {{name}}',
+  dismiss: 'Dismiss the alert about {{name}}',
   showMore: 'Show {{rowCount}} more',
   showLess: 'Show less',
   empty: { title: 'All clear', message: 'No problems with shifts, check-ins or A leads.' },
