@@ -104,8 +104,11 @@ export default function createAppConfig({ config, projectRoot }) {
         monochromeImage: './assets/monochrome-icon.png',
         backgroundColor: DARK_BACKGROUND_COLOR,
       },
-      // expo-task-manager schedules persisted jobs, which Android refuses without this permission.
-      permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+      permissions: [
+        // expo-task-manager schedules persisted jobs, which Android refuses without this permission.
+        'android.permission.RECEIVE_BOOT_COMPLETED',
+        'android.permission.SCHEDULE_EXACT_ALARM',
+      ],
       blockedPermissions: UNUSED_PERMISSIONS,
     },
     plugins: createPlugins({ usageStrings, googleMapsApiKey }),

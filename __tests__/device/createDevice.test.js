@@ -21,6 +21,7 @@ jest.mock('expo-intent-launcher', () => ({
 jest.mock('expo-notifications', () => ({ AndroidImportance: {}, setNotificationHandler() {} }));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-passkeys', () => ({}));
+jest.mock('react-native-permissions', () => ({}));
 jest.mock('react-native-pdf', () => 'Pdf');
 
 function listMembers(device) {

@@ -58,7 +58,7 @@ test('reads no location for a watcher while the app is in the background', async
   expect(location.getReadCount()).toBe(1);
 });
 
-test('delivers a fix to the background task while the app is in the background', async () => {
+test('delivers fixes in batches while the app is in the background', async () => {
   const { appState, location } = createFakeDevice();
   const handleFixes = jest.fn();
   location.defineBackgroundTask(handleFixes);
@@ -66,9 +66,11 @@ test('delivers a fix to the background task while the app is in the background',
   await location.startBackgroundUpdates({});
   appState.setIsActive(false);
 
-  await location.emitFix({ lat: 31.24 });
+  for (const recordedAt of [0, 15_000, 30_000, 45_000]) await location.emitFix({ recordedAt });
 
-  expect(handleFixes).toHaveBeenCalledWith([expect.objectContaining({ lat: 31.24 })]);
+  expect(handleFixes.mock.calls).toMatchObject([
+    [[{ recordedAt: 0 }, { recordedAt: 15_000 }, { recordedAt: 30_000 }]],
+  ]);
 });
 
 test('delivers a scanned code to the mounted scanner', async () => {

@@ -140,6 +140,21 @@ test('requests background updates that continue while the user stands still', as
   expect(options).toMatchObject({ distanceInterval: 0, pausesUpdatesAutomatically: false });
 });
 
+test('asks for background fixes in batches 30 s apart', async () => {
+  await location.startBackgroundUpdates({});
+
+  const [, options] = Location.startLocationUpdatesAsync.mock.lastCall;
+  expect(options.deferredUpdatesInterval).toBe(30_000);
+});
+
+test('slows a restored task without the option that Android refuses in the background', async () => {
+  await location.slowBackgroundUpdates();
+
+  const [, options] = Location.startLocationUpdatesAsync.mock.lastCall;
+  expect(options.timeInterval).toBe(30_000);
+  expect(options).not.toHaveProperty('foregroundService');
+});
+
 test.each([
   [true, 1],
   [false, 0],
@@ -164,6 +179,7 @@ test('finishes the background task only after its fixes are handled, with no Rea
 });
 
 test('passes a native error of the background task on to the task manager', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   const task = runBackgroundTask(jest.fn(), { data: null, error: { code: 1, message: 'Denied' } });
 
   await expect(task).rejects.toThrow('code 1: Denied');

@@ -7,6 +7,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { LOW: 4, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
@@ -71,6 +72,31 @@ test('dismisses the shift notification that it showed', async () => {
   await notifications.dismissShiftNotification();
 
   expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(getLastRequest().identifier);
+});
+
+test('cancels the scheduled end notice with the shift notification', async () => {
+  const notifications = createNotifications();
+  await notifications.showShiftEndNotice({ channelName: 'Shift', triggerAt: 1_800_000_000_000 });
+
+  await notifications.dismissShiftNotification();
+
+  expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith(
+    getLastRequest().identifier,
+  );
+});
+
+test.each([
+  ['expo-notifications://foreign_notifications?id=481756', {}, ['service']],
+  ['expo-notifications://foreign_notifications?tag=ranker_group&id=2147483647', {}, []],
+  ['shift', null, ['app']],
+  ['shift', { isEndNotice: true }, []],
+  ['lead-1', { url: REMINDER.url }, []],
+])('reads notification %s with data %j as shift sources %j', async (identifier, data, sources) => {
+  Notifications.getPresentedNotificationsAsync.mockResolvedValue([
+    { request: { identifier, content: { data } } },
+  ]);
+
+  expect(await createNotifications().listShiftNotificationSources()).toEqual(sources);
 });
 
 test.each([

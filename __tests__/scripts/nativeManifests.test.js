@@ -32,6 +32,7 @@ test("the app's Android manifest asks only for the permissions that it uses", ()
     'FOREGROUND_SERVICE_LOCATION',
     'INTERNET',
     'RECEIVE_BOOT_COMPLETED',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
   ]);
 });

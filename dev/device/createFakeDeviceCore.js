@@ -1,5 +1,6 @@
 // The fake device without its components, for plain Node.js. See docs/device.md.
 
+import { createFakeExactAlarms } from './fakeExactAlarms.js';
 import { createFakeFiles } from './fakeFiles.js';
 import { createFakeLinking } from './fakeLinking.js';
 import { createFakeLocation } from './fakeLocation.js';
@@ -37,6 +38,8 @@ export function createFakeDeviceCore({
 } = {}) {
   const clock = createFakeClock();
   const appState = createFakeAppState();
+  const exactAlarms = createFakeExactAlarms();
+  const location = createFakeLocation({ backingStorage, platform, clock, appState });
   const files = createFakeFiles(backingStorage);
 
   return {
@@ -48,14 +51,15 @@ export function createFakeDeviceCore({
     clipboard: createFakeClipboard(),
     clock,
     crypto: fakeCrypto,
+    exactAlarms,
     files,
     haptics: createFakeHaptics(),
     images: createFakeImages(files),
     linking: createFakeLinking(initialUrl),
     localization: createFakeLocalization(languageCode),
-    location: createFakeLocation({ backingStorage, platform, clock, appState }),
+    location,
     network: createFakeNetwork(),
-    notifications: createFakeNotifications(backingStorage),
+    notifications: createFakeNotifications({ backingStorage, exactAlarms, location }),
     passkeys: createFakePasskeys(authenticator),
     pickers: createFakePickers(files),
     sharing: createFakeSharing(files),

@@ -1,5 +1,6 @@
 // A GPS receiver that delivers a fix only when a phone would.
 
+import { INITIAL_TASK_STATE, createFakeLocationTask } from './fakeLocationTask.js';
 import { createListenerSet } from './listenerSet.js';
 import { createPermissionStore } from './permissionStore.js';
 
@@ -15,8 +16,7 @@ const INITIAL_STATE = {
   requestAnswer: 'background',
   position: { lat: 31.2304, lng: 121.4737, accuracyM: 8, isMocked: false },
   hasSignal: true,
-  // The options of the running background service, or null.
-  backgroundUpdates: null,
+  ...INITIAL_TASK_STATE,
   readCount: 0,
 };
 
@@ -27,7 +27,7 @@ export function createFakeLocation({ backingStorage, platform, clock, appState }
     initialState: INITIAL_STATE,
   });
   const watchers = createListenerSet();
-  let handleBackgroundFixes = null;
+  const task = createFakeLocationTask({ store, platform, appState });
 
   const getIsGranted = () => GRANTED_LEVELS.includes(store.getState().permission.level);
 
@@ -46,6 +46,8 @@ export function createFakeLocation({ backingStorage, platform, clock, appState }
     const permission = { ...store.getState().permission, ...changes };
     const canAskAgain = changes.canAskAgain ?? permission.level !== 'denied';
     store.setState({ permission: { ...permission, canAskAgain } });
+    // Android ends the service with the permission.
+    if (!getIsGranted()) store.setState({ service: null });
   }
 
   async function assertPermission() {
@@ -92,17 +94,11 @@ export function createFakeLocation({ backingStorage, platform, clock, appState }
     },
     async startBackgroundUpdates(options) {
       await assertPermission();
-      if (platform === 'android' && !appState.getIsActive()) {
-        throw new Error('A foreground service cannot start while the app is in the background');
-      }
-      store.setState({ backgroundUpdates: options });
+      task.start(options);
     },
-    async stopBackgroundUpdates() {
-      store.setState({ backgroundUpdates: null });
-    },
-    defineBackgroundTask(handleFixes) {
-      handleBackgroundFixes = handleFixes;
-    },
+    slowBackgroundUpdates: async () => task.slow(),
+    stopBackgroundUpdates: async () => task.stop(),
+    defineBackgroundTask: task.define,
 
     store,
     setPermission,
@@ -115,11 +111,11 @@ export function createFakeLocation({ backingStorage, platform, clock, appState }
       store.setState({ hasSignal });
     },
     /** Ends background updates without notifying the app, as a battery saver does. */
-    killBackgroundService() {
-      store.setState({ backgroundUpdates: null });
-    },
+    killBackgroundService: task.kill,
+    /** Restores the task in a new process: with Android's service after a kill, not after a reboot. */
+    restoreBackgroundTask: task.restore,
     getReadCount: () => store.getState().readCount,
-    /** Moves the phone and resolves once the watchers and the background task have the fix. */
+    /** Moves the phone and resolves once the fix is handled, or deferred to the next batch. */
     async emitFix({ recordedAt = clock.now(), ...position } = {}) {
       setPosition(position);
       if (!getCanLocate()) {
@@ -128,8 +124,8 @@ export function createFakeLocation({ backingStorage, platform, clock, appState }
       if (appState.getIsActive() && watchers.getCount() > 0) {
         await watchers.emit(readFix(recordedAt));
       }
-      if (store.getState().backgroundUpdates !== null) {
-        await handleBackgroundFixes([readFix(recordedAt)]);
+      if (task.isFixRequested(recordedAt)) {
+        await task.receiveFix(readFix(recordedAt));
       }
     },
   };

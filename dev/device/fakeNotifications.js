@@ -8,12 +8,14 @@ function assertChannelName(channelName) {
   }
 }
 
-export function createFakeNotifications(backingStorage) {
+export function createFakeNotifications({ backingStorage, exactAlarms, location }) {
   const permission = createFakePermission({
     name: 'notifications',
     backingStorage,
     initialState: {
       shiftNotification: null,
+      shiftEndNotice: null,
+      inexactReminderIds: [],
       reminders: [],
       deliveredReminders: [],
       initialUrl: null,
@@ -36,12 +38,27 @@ export function createFakeNotifications(backingStorage) {
       assertChannelName(channelName);
       store.setState({ shiftNotification: { title, body } });
     },
+    async showShiftEndNotice({ title, body, channelName, triggerAt }) {
+      assertChannelName(channelName);
+      store.setState({ shiftEndNotice: { title, body, triggerAt } });
+      if (triggerAt === null) store.setState({ shiftNotification: null });
+    },
     async dismissShiftNotification() {
-      store.setState({ shiftNotification: null });
+      store.setState({ shiftNotification: null, shiftEndNotice: null });
+    },
+    async listShiftNotificationSources() {
+      if ((await permission.getPermission()).status !== 'granted') return [];
+      return [
+        location.store.getState().service && 'service',
+        store.getState().shiftNotification && 'app',
+      ].filter(Boolean);
     },
     async scheduleReminder({ id, title, body, triggerAt, url, channelName }) {
       assertChannelName(channelName);
+      // Android decides when the alarm is set whether it is exact.
+      const otherIds = store.getState().inexactReminderIds.filter((otherId) => otherId !== id);
       store.setState({
+        inexactReminderIds: exactAlarms.store.getState().isAllowed ? otherIds : [...otherIds, id],
         reminders: [...getOtherReminders(id), { id, title, body, triggerAt, url }],
       });
     },

@@ -132,6 +132,8 @@ export function createFakeSystem({ platform, manufacturer }) {
   return {
     platform,
     manufacturer,
+    modelName: platform === 'ios' ? 'iPhone 15' : 'Redmi Note 13',
+    osVersion: platform === 'ios' ? '18.4' : '16',
     appVersion: '2.0.0',
     openBatteryOptimizationSettings: () => openSettings('batteryOptimization'),
     openLocationServicesSettings: () => openSettings('locationServices'),

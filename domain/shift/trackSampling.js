@@ -7,6 +7,8 @@ export const MAX_ACCURACY_M = 100;
 export const GAP_THRESHOLD_MS = 2 * MINUTE_MS;
 /** A time further ahead than this is a wrong date, not clock drift. */
 export const MAX_TRACKING_CLOCK_SKEW_MS = 10 * MINUTE_MS;
+/** In the background, fixes arrive in batches this far apart. A point is live within a minute. */
+export const BACKGROUND_DELIVERY_INTERVAL_MS = 30 * SECOND_MS;
 
 const SAMPLE_INTERVAL_MS = 30 * SECOND_MS;
 const SAMPLE_DISTANCE_M = 25;

@@ -22,10 +22,12 @@ export function getManufacturerGroup(manufacturer) {
   return Object.keys(MANUFACTURER_PATTERNS).find(matchesGroup) ?? 'other';
 }
 
-/** Returns 'offShift', 'paused', 'searching', 'recent', 'inaccurate' or 'stale'. */
-export function getFixState({ shift, problem, lastFix, lastPoint, resumedAt }, now) {
-  if (shift === null) return 'offShift';
+/** Returns 'offShift', 'paused', 'storageFull', 'searching', 'recent', 'inaccurate' or 'stale'. */
+export function getFixState(tracking, now) {
+  const { shift, problem, isStorageFull, lastFix, lastPoint, resumedAt } = tracking;
+  if (shift === null || shift.status === 'ended') return 'offShift';
   if (problem !== null) return 'paused';
+  if (isStorageFull) return 'storageFull';
   const isRecent = (timestampMs) => now - timestampMs <= GAP_THRESHOLD_MS;
   if (lastPoint !== null && isRecent(lastPoint.recordedAt)) return 'recent';
   if (isRecent(shift.startedAt)) return 'searching';
@@ -34,9 +36,10 @@ export function getFixState({ shift, problem, lastFix, lastPoint, resumedAt }, n
   return isResuming ? 'searching' : 'stale';
 }
 
-/** Returns the most serious of a location problem, 'stale', 'inaccurate' and 'foreground', or null. */
+/** Returns a location problem, 'storageFull', 'stale', 'inaccurate', 'foreground' or null. */
 export function getTrackingWarning(tracking, now) {
   if (tracking.problem !== null) return tracking.problem;
+  if (tracking.isStorageFull) return 'storageFull';
   const fixState = getFixState(tracking, now);
   if (fixState === 'stale' || fixState === 'inaccurate') return fixState;
   return tracking.mode === 'foreground' ? 'foreground' : null;
@@ -49,7 +52,8 @@ export function getUploadHealth({ oldestQueuedAt, lastUploadAt }, now) {
 }
 
 /** Returns `{ id, state }` for each phone setting that applies. */
-export function listSettingChecks({ location, notifications, isBatteryOptimized, platform }) {
+export function listSettingChecks(settings) {
+  const { location, notifications, isBatteryOptimized, areAlarmsExact, platform } = settings;
   const isGranted = location.level === 'foreground' || location.level === 'background';
   return [
     { id: 'permission', state: location.areServicesEnabled ? location.level : 'servicesOff' },
@@ -59,5 +63,6 @@ export function listSettingChecks({ location, notifications, isBatteryOptimized,
       id: 'battery',
       state: isBatteryOptimized ? 'optimized' : 'unrestricted',
     },
+    platform === 'android' && { id: 'alarms', state: areAlarmsExact ? 'exact' : 'inexact' },
   ].filter(Boolean);
 }

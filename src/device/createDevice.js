@@ -8,6 +8,7 @@ import { accessibility } from './accessibility.js';
 import { appearance } from './appearance.js';
 import { camera } from './camera.js';
 import { crypto } from './crypto.js';
+import { exactAlarms } from './exactAlarms.js';
 import { haptics } from './haptics.js';
 import { images } from './images.js';
 import { linking } from './linking.js';
@@ -28,6 +29,7 @@ export function createDevice(coreDevice) {
       writeText: (text) => Clipboard.setStringAsync(text),
     },
     crypto,
+    exactAlarms,
     haptics,
     images,
     linking,

@@ -3,7 +3,9 @@ import * as TaskManager from 'expo-task-manager';
 import pTimeout from 'p-timeout';
 import { Platform } from 'react-native';
 
+import { BACKGROUND_DELIVERY_INTERVAL_MS } from '../../domain/shift/trackSampling.js';
 import { SECOND_MS } from '../../domain/time.js';
+import { createErrorLogger } from '../utils/errorLogger.js';
 import { appState } from './appState.js';
 
 const TASK_NAME = 'shift-tracking';
@@ -16,6 +18,18 @@ const FIX_OPTIONS = {
   distanceInterval: 0,
   mayShowUserSettingsDialog: false,
 };
+
+const TASK_OPTIONS = {
+  ...FIX_OPTIONS,
+  activityType: Location.ActivityType.Fitness,
+  // Both platforms batch only in the background. On Android each delivery is a job with a quota.
+  deferredUpdatesInterval: BACKGROUND_DELIVERY_INTERVAL_MS,
+  // By default iOS stops updates for a user who stands still, and does not resume them.
+  pausesUpdatesAutomatically: false,
+  showsBackgroundLocationIndicator: true,
+};
+
+const logUpdateError = createErrorLogger('Location updates');
 
 const NO_FIX_ERROR_CODES = ['ERR_CURRENT_LOCATION_IS_UNAVAILABLE', 'ERR_LOCATION_UNAVAILABLE'];
 
@@ -90,12 +104,17 @@ export const location = {
 
   startBackgroundUpdates({ notificationTitle, notificationBody }) {
     return Location.startLocationUpdatesAsync(TASK_NAME, {
-      ...FIX_OPTIONS,
-      activityType: Location.ActivityType.Fitness,
-      // By default iOS stops updates for a user who stands still, and does not resume them.
-      pausesUpdatesAutomatically: false,
-      showsBackgroundLocationIndicator: true,
+      ...TASK_OPTIONS,
       foregroundService: { notificationTitle, notificationBody },
+    });
+  },
+
+  // A task that Android restores after a process kill delivers every 2 s and cannot batch. Its
+  // options can change in the background only without `foregroundService`; a running service stays.
+  slowBackgroundUpdates() {
+    return Location.startLocationUpdatesAsync(TASK_NAME, {
+      ...TASK_OPTIONS,
+      timeInterval: BACKGROUND_DELIVERY_INTERVAL_MS,
     });
   },
 
@@ -108,6 +127,7 @@ export const location = {
   defineBackgroundTask(handleFixes) {
     TaskManager.defineTask(TASK_NAME, async ({ data, error }) => {
       if (error) {
+        logUpdateError(error);
         throw new Error(`Location updates failed with code ${error.code}: ${error.message}`);
       }
       await handleFixes(data.locations.map(toFix));

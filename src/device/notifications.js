@@ -4,6 +4,9 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 const SHIFT_NOTIFICATION_ID = 'shift';
+// The library gives this prefix to an untagged notification that it did not post, and the location
+// service's is the app's only one. Android's group summaries have a tag.
+const SERVICE_NOTIFICATION_ID_PREFIX = 'expo-notifications://foreign_notifications?id=';
 const SHIFT_CHANNEL = { id: 'shift', importance: Notifications.AndroidImportance.LOW };
 const REMINDER_CHANNEL = { id: 'reminders', importance: Notifications.AndroidImportance.HIGH };
 
@@ -35,6 +38,15 @@ function consumeResponseUrl(response) {
   return response?.notification.request.content.data?.url ?? null;
 }
 
+function getShiftNotificationSource({ request: { identifier, content } }) {
+  if (identifier.startsWith(SERVICE_NOTIFICATION_ID_PREFIX)) return 'service';
+  return identifier === SHIFT_NOTIFICATION_ID && !content.data?.isEndNotice ? 'app' : null;
+}
+
+function createDateTrigger(date) {
+  return { type: Notifications.SchedulableTriggerInputTypes.DATE, date };
+}
+
 function toReminder({ identifier, content: { title, body, data } }) {
   return { id: identifier, title, body, triggerAt: data.triggerAt, url: data.url };
 }
@@ -61,7 +73,26 @@ export function createNotifications() {
       });
     },
 
-    dismissShiftNotification: () => Notifications.dismissNotificationAsync(SHIFT_NOTIFICATION_ID),
+    /** Replaces the shift notification at `triggerAt`, or now when that is null. */
+    async showShiftEndNotice({ title, body, channelName, triggerAt }) {
+      await saveChannel(SHIFT_CHANNEL, channelName);
+      const trigger = triggerAt === null ? {} : createDateTrigger(triggerAt);
+      await Notifications.scheduleNotificationAsync({
+        identifier: SHIFT_NOTIFICATION_ID,
+        content: { title, body, sound: false, data: { isEndNotice: true } },
+        trigger: { ...trigger, channelId: SHIFT_CHANNEL.id },
+      });
+    },
+
+    async dismissShiftNotification() {
+      await Notifications.cancelScheduledNotificationAsync(SHIFT_NOTIFICATION_ID);
+      await Notifications.dismissNotificationAsync(SHIFT_NOTIFICATION_ID);
+    },
+
+    async listShiftNotificationSources() {
+      const notifications = await Notifications.getPresentedNotificationsAsync();
+      return notifications.map(getShiftNotificationSource).filter((source) => source !== null);
+    },
 
     async scheduleReminder({ id, title, body, triggerAt, url, channelName }) {
       await saveChannel(REMINDER_CHANNEL, channelName);
@@ -69,11 +100,7 @@ export function createNotifications() {
         identifier: id,
         // iOS lists a date trigger as a relative interval, so `data` keeps the absolute time.
         content: { title, body, sound: true, data: { url, triggerAt } },
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: triggerAt,
-          channelId: REMINDER_CHANNEL.id,
-        },
+        trigger: { ...createDateTrigger(triggerAt), channelId: REMINDER_CHANNEL.id },
       });
     },
 

@@ -1,5 +1,5 @@
 import { applicationId, nativeApplicationVersion } from 'expo-application';
-import { manufacturer } from 'expo-device';
+import { manufacturer, modelName, osVersion } from 'expo-device';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
@@ -16,6 +16,8 @@ async function openSettingsPage(androidAction, androidParameters) {
 export const system = {
   platform: Platform.OS,
   manufacturer,
+  modelName,
+  osVersion,
   appVersion: nativeApplicationVersion,
   openBatteryOptimizationSettings: () =>
     openSettingsPage(ActivityAction.IGNORE_BATTERY_OPTIMIZATION_SETTINGS),

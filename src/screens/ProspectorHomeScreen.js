@@ -4,6 +4,7 @@ import BrochuresSection from '../components/brochure/BrochuresSection.js';
 import HomeHeader from '../components/home/HomeHeader.js';
 import FollowUpsDueSection from '../components/reminder/FollowUpsDueSection.js';
 import UnseenStagesSection from '../components/reminder/UnseenStagesSection.js';
+import OtherPhoneNotice from '../components/shift/OtherPhoneNotice.js';
 import ShiftHero from '../components/shift/ShiftHero.js';
 import ShiftLinks from '../components/shift/ShiftLinks.js';
 import TrackingWarnings from '../components/shift/TrackingWarnings.js';
@@ -22,6 +23,7 @@ export default function ProspectorHomeScreen({ navigation }) {
     <Screen isScrollable hasBanner>
       <HomeHeader />
       <ShiftHero onOpenRoute={openOwnRoute} />
+      <OtherPhoneNotice />
       <TrackingWarnings />
       <TodayTasksSection />
       <FollowUpsDueSection />

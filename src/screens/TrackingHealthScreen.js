@@ -2,6 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 
+import DiagnosticsSection from '../components/shift/DiagnosticsSection.js';
 import HealthChecks from '../components/shift/HealthChecks.js';
 import InterruptionNotice from '../components/shift/InterruptionNotice.js';
 import ManufacturerSteps from '../components/shift/ManufacturerSteps.js';
@@ -18,6 +19,7 @@ export default function TrackingHealthScreen({ navigation }) {
       <InterruptionNotice />
       <HealthChecks />
       <ManufacturerSteps />
+      <DiagnosticsSection />
     </Screen>
   );
 }

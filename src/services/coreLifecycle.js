@@ -1,17 +1,15 @@
 // Start-up order, reactions and shutdown of the core services.
 
 import { deleteApp } from 'firebase/app';
-import pTimeout from 'p-timeout';
 
 import { resolveLanguage } from '../i18n/createI18n.js';
+import { logStateChanges } from './diagnostics/logStateChanges.js';
+import { createBackgroundTask } from './shift/backgroundTask.js';
 import { startOnce } from './startOnce.js';
-
-// Android ends a background task invocation after 15 s.
-const BACKGROUND_FLUSH_TIMEOUT_MS = 10_000;
 
 export function createCoreLifecycle(services) {
   const { device, firebaseApp, connection, i18n, minimumVersion, preferences } = services;
-  const { clock, queue, session, tracker } = services;
+  const { clock, diagnostics, queue, session, tracker } = services;
   let cleanups = [];
 
   function applyLanguage() {
@@ -49,6 +47,7 @@ export function createCoreLifecycle(services) {
     await queue.open();
     await tracker.start();
     cleanups = [
+      ...logStateChanges(services),
       preferences.subscribe(applyLanguage),
       device.appState.subscribe(handleAppStateChange),
       connection.store.subscribe(handleConnectionChange),
@@ -60,21 +59,14 @@ export function createCoreLifecycle(services) {
     /** Reads the phone's stored state; needs no network. */
     start,
 
-    async handleBackgroundFixes(fixes) {
-      await start();
-      await tracker.recordFixes(fixes);
-      // JavaScript is suspended when the task returns, so the upload is awaited here.
-      await pTimeout(queue.flushIfDue(), {
-        milliseconds: BACKGROUND_FLUSH_TIMEOUT_MS,
-        message: false,
-      });
-    },
+    handleBackgroundFixes: createBackgroundTask(services, start),
 
     async stop() {
       for (const cleanup of cleanups) cleanup();
       connection.stop();
       await tracker.stop();
       await queue.stop();
+      diagnostics.stop();
       await deleteApp(firebaseApp);
     },
   };

@@ -6,6 +6,7 @@ import { createPreferencesStore } from '../store/preferencesStore.js';
 import { createClockService } from './clock/clock.service.js';
 import { createConnectionService } from './connection.service.js';
 import { createCoreLifecycle } from './coreLifecycle.js';
+import { createDiagnosticsService } from './diagnostics/diagnostics.service.js';
 import { createFirebaseClients } from './firebase/clients.js';
 import { createDatabaseService } from './firebase/database.service.js';
 import { createQueueHandlers } from './queue/handlers/createQueueHandlers.js';
@@ -31,6 +32,7 @@ export function createCoreServices({
   const session = createSessionService({ ...clients, connection, storage });
   const clock = createClockService({ device, connection, session, fetchServerTime });
   const minimumVersion = createMinimumVersionService({ clock, device, database, connection });
+  const diagnostics = createDiagnosticsService({ clock, device });
   const i18n = createI18n();
 
   const getQueueItems = () => queue.store.getState().items;
@@ -51,13 +53,14 @@ export function createCoreServices({
     firebaseApp: clients.app,
     clock,
     database,
+    diagnostics,
     connection,
     session,
     minimumVersion,
     queue,
     preferences: createPreferencesStore(storage),
     i18n,
-    tracker: createTrackerService({ clock, device, database, queue, session, i18n }),
+    tracker: createTrackerService({ clock, device, database, diagnostics, queue, session, i18n }),
   };
   return { ...services, ...createCoreLifecycle(services) };
 }

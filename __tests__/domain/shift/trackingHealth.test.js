@@ -79,6 +79,11 @@ describe('listSettingChecks', () => {
   });
 
   test('omits precision until location is allowed', () => {
-    expect(listCheckIds({ level: 'denied' })).toEqual(['permission', 'notification', 'battery']);
+    expect(listCheckIds({ level: 'denied' })).toEqual([
+      'permission',
+      'notification',
+      'battery',
+      'alarms',
+    ]);
   });
 });

@@ -2,12 +2,16 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../../domain/time.js';
 import { createStaffedProject } from '../../support/fixtures.js';
+import { waitForEmptyQueue } from '../../support/queue/queueSteps.js';
 import { createTestDevice, renderApp } from '../../support/renderApp.js';
 import { holdPosition, rewindClock, startShift } from '../../support/shift/shiftSteps.js';
+import { startServices } from '../../support/startServices.js';
 import { pressButton } from '../../support/userSteps.js';
 
 let device;
 let services;
+
+afterEach(() => jest.restoreAllMocks());
 
 async function renderOnShift(deviceOptions) {
   const { prospector } = await createStaffedProject();
@@ -54,6 +58,29 @@ describe('on Home', () => {
     await waitFor(() => expect(screen.queryByText('No GPS signal')).not.toBeOnTheScreen());
   });
 
+  test('names full storage when points cannot be saved', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    jest.spyOn(device.storage, 'multiSet').mockRejectedValue(new Error('SQLITE_FULL'));
+
+    await holdPosition(device, 3 * MINUTE_MS);
+
+    expect(await screen.findByText('Phone storage is full')).toBeOnTheScreen();
+  });
+
+  test('says so when the shift continues on another phone', async () => {
+    await waitForEmptyQueue(services);
+    const otherPhone = await startServices({ user: services.session.store.getState().profile });
+    const { startedAt } = await startShift(otherPhone);
+    await waitForEmptyQueue(otherPhone);
+    device.clock.setNow(startedAt + MINUTE_MS);
+
+    await device.location.emitFix();
+    await waitForEmptyQueue(services);
+    await device.location.emitFix();
+
+    expect(await screen.findByText('Your shift is running on another phone')).toBeOnTheScreen();
+  });
+
   test('leads from an interruption to the steps that prevent it', async () => {
     await interruptTracking();
 
@@ -92,6 +119,16 @@ describe('Tracking health', () => {
     await pressButton('Battery optimization: Settings');
 
     expect(device.system.store.getState().openedSettings).toEqual(['batteryOptimization']);
+  });
+
+  test("opens Android's alarm setting when reminders can be late", async () => {
+    await renderOnShift({ platform: 'android' });
+    device.exactAlarms.setIsAllowed(false);
+    await pressButton(/Tracking health/);
+
+    await pressButton('Alarms & reminders: Settings');
+
+    expect(device.exactAlarms.store.getState().isSettingsPageOpen).toBe(true);
   });
 
   test('opens notification settings when notifications are denied', async () => {

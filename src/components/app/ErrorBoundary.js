@@ -5,8 +5,11 @@ import { Component, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../context/DeviceContext.js';
+import { createErrorLogger } from '../../utils/errorLogger.js';
 import ErrorState from '../ui/ErrorState.js';
 import Screen from '../ui/Screen.js';
+
+const logRenderError = createErrorLogger('Rendering');
 
 function CrashScreen({ onRetry }) {
   const { t } = useTranslation();
@@ -33,6 +36,10 @@ export default class ErrorBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  componentDidCatch(error) {
+    logRenderError(error);
   }
 
   render() {

@@ -14,6 +14,7 @@ const ICON_NAMES = {
   precision: 'locate-outline',
   notification: 'notifications-outline',
   battery: 'battery-half-outline',
+  alarms: 'alarm-outline',
   fix: 'navigate-outline',
   upload: 'cloud-upload-outline',
 };

@@ -17,6 +17,7 @@ const WARNINGS = {
   denied: { tone: 'danger', icon: 'location-outline', opensSettings: true },
   approximate: { tone: 'danger', icon: 'locate-outline', opensSettings: true },
   servicesOff: { tone: 'danger', icon: 'location-outline', opensSettings: true },
+  storageFull: { tone: 'danger', icon: 'save-outline', opensSettings: false },
   stale: { tone: 'warning', icon: 'warning-outline', opensSettings: false },
   inaccurate: { tone: 'warning', icon: 'cellular-outline', opensSettings: false },
   foreground: { tone: 'info', icon: 'phone-portrait-outline', opensSettings: true },

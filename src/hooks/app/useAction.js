@@ -1,5 +1,10 @@
 import { useRef, useState } from 'react';
 
+import { AppError } from '../../../domain/appError.js';
+import { createErrorLogger } from '../../utils/errorLogger.js';
+
+const logActionError = createErrorLogger('An action');
+
 const IDLE_STATE = { isBusy: false, error: null };
 
 /**
@@ -19,6 +24,7 @@ export function useAction(action) {
       await action(...parameters);
       setState(IDLE_STATE);
     } catch (error) {
+      if (!(error instanceof AppError)) logActionError(error);
       setState({ isBusy: false, error });
     }
     isBusyRef.current = false;

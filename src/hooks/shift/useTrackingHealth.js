@@ -12,6 +12,7 @@ import {
 } from '../../../domain/shift/trackingHealth.js';
 import { useDevice } from '../../context/DeviceContext.js';
 import { useServices } from '../../context/ServicesContext.js';
+import { shareDiagnostics } from '../../services/diagnostics/shareDiagnostics.js';
 import { useAction } from '../app/useAction.js';
 import { useNow } from '../app/useClock.js';
 import { useQueueSummary } from '../queue/useQueuedItems.js';
@@ -22,13 +23,20 @@ import { useTrackingSettings } from './useTrackingSettings.js';
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 async function readSettingChecks(device) {
-  const [location, notifications, isBatteryOptimized] = await Promise.all([
+  const [location, notifications, isBatteryOptimized, areAlarmsExact] = await Promise.all([
     device.location.getPermission(),
     device.notifications.getPermission(),
     device.battery.getIsOptimizationEnabled(),
+    device.exactAlarms.getIsAllowed(),
   ]);
   const { platform } = device.system;
-  return listSettingChecks({ location, notifications, isBatteryOptimized, platform });
+  return listSettingChecks({
+    location,
+    notifications,
+    isBatteryOptimized,
+    areAlarmsExact,
+    platform,
+  });
 }
 
 /** Returns the `checks` of the phone's settings, and `repair`, an action that takes one of them. */
@@ -48,6 +56,7 @@ export function useSettingChecks() {
   function changeSetting({ id, state }) {
     const canPrompt = state === 'undetermined';
     if (id === 'battery') return device.system.openBatteryOptimizationSettings();
+    if (id === 'alarms') return device.exactAlarms.openSettings();
     if (id === 'notification') {
       return canPrompt ? requestNotificationPermission() : device.system.openNotificationSettings();
     }
@@ -87,4 +96,12 @@ export function useActivityChecks() {
     },
     restartTracking: () => tracker.syncTrackingState(),
   };
+}
+
+/** Returns a `useAction` result that shares the diagnostics log. */
+export function useShareDiagnostics() {
+  const services = useServices();
+  return useAction(async () =>
+    shareDiagnostics(services, await readSettingChecks(services.device)),
+  );
 }

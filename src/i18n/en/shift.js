@@ -17,6 +17,9 @@ export default {
     backgroundBody: 'Footfall is recording your route until you stop the shift.',
     foregroundBody: 'Footfall records your route only while the app is open.',
     pausedBody: "Your route isn't being recorded. Open Footfall to fix it.",
+    restoredBody: 'Your route is only partly recorded. Open Footfall to fix it.',
+    endedTitle: 'Your shift has ended',
+    endedBody: 'Footfall no longer uses your location. Tap to clear.',
   },
   notNow: 'Not now',
   intro: {
@@ -84,6 +87,10 @@ export default {
     denied: { title: 'Route paused', message: 'Location access was turned off during your shift.' },
     approximate: { title: 'Route paused', message: 'Precise location is off for Footfall.' },
     servicesOff: { title: 'Route paused', message: "Your phone's location is switched off." },
+    storageFull: {
+      title: 'Phone storage is full',
+      message: 'Free up some space so that your shift and route can be saved.',
+    },
     stale: { title: 'No GPS signal', message: "Your route isn't being recorded. Move outdoors." },
     inaccurate: {
       title: 'Weak GPS signal',
@@ -93,6 +100,10 @@ export default {
       title: 'Recording only while open',
       message: 'Locking the phone leaves a gap in your route.',
     },
+  },
+  otherPhone: {
+    title: 'Your shift is running on another phone',
+    message: 'It started at {{time}}. Starting a shift here ends it there.',
   },
   interruption: {
     title: 'Route stopped for {{duration}}',
@@ -152,10 +163,16 @@ export default {
       unrestricted: 'Off for Footfall',
       optimized: 'On. Your phone may stop Footfall in the background.',
     },
+    alarms: {
+      title: 'Alarms & reminders',
+      exact: 'Call reminders arrive on time',
+      inexact: 'Off. Call reminders can be up to an hour late.',
+    },
     fix: {
       title: 'Last location',
       offShift: 'Not recorded off shift',
       paused: 'Paused until location is available again',
+      storageFull: "Can't be saved. Free up some storage on this phone.",
       searching: 'Looking for GPS…',
       recent: '{{age}} · ±{{accuracyM}} m',
       inaccurate: 'Too rough to record (±{{accuracyM}} m). Move outdoors.',
@@ -167,6 +184,11 @@ export default {
       recent: '{{age}}',
       delayed: 'Waiting since {{time}}. Everything is safe on this phone.',
     },
+  },
+  diagnostics: {
+    heading: 'Still not working?',
+    title: 'Share diagnostics',
+    caption: 'A log of errors and tracking events, with no customer details or locations',
   },
   manufacturers: {
     title: 'Keep Footfall running',

@@ -17,6 +17,9 @@ export default {
     backgroundBody: 'Footfall 正在记录你的轨迹，结束出勤后停止。',
     foregroundBody: 'Footfall 仅在应用打开时记录你的轨迹。',
     pausedBody: '轨迹已暂停记录，请打开 Footfall 处理。',
+    restoredBody: '轨迹记录不完整，请打开 Footfall 恢复。',
+    endedTitle: '出勤已结束',
+    endedBody: 'Footfall 已停止定位，点按即可清除通知。',
   },
   notNow: '暂不',
   intro: {
@@ -71,9 +74,14 @@ export default {
     denied: { title: '轨迹已暂停', message: '定位权限在出勤期间被关闭。' },
     approximate: { title: '轨迹已暂停', message: 'Footfall 的精确位置已关闭。' },
     servicesOff: { title: '轨迹已暂停', message: '手机的定位服务已关闭。' },
+    storageFull: { title: '手机存储空间已满', message: '请清理存储空间，才能保存出勤和轨迹。' },
     stale: { title: '没有定位信号', message: '轨迹暂时无法记录，请到室外。' },
     inaccurate: { title: '定位信号弱', message: '到室外后会继续记录轨迹。' },
     foreground: { title: '仅在打开时记录', message: '锁屏后轨迹会出现中断。' },
+  },
+  otherPhone: {
+    title: '你正在另一部手机上出勤',
+    message: '{{time}} 开始。在本机开始出勤会结束那边的出勤。',
   },
   interruption: {
     title: '轨迹中断了 {{duration}}',
@@ -132,10 +140,16 @@ export default {
       unrestricted: '未限制 Footfall',
       optimized: '已开启，手机可能在后台关闭 Footfall。',
     },
+    alarms: {
+      title: '闹钟和提醒',
+      exact: '跟进提醒会准时送达',
+      inexact: '未开启，跟进提醒最多可能晚 1 小时。',
+    },
     fix: {
       title: '最近定位',
       offShift: '未出勤时不定位',
       paused: '已暂停，定位恢复后继续',
+      storageFull: '无法保存，请清理手机存储空间。',
       searching: '正在搜索定位信号…',
       recent: '{{age}} · ±{{accuracyM}} 米',
       inaccurate: '误差过大（±{{accuracyM}} 米），请到室外。',
@@ -147,6 +161,11 @@ export default {
       recent: '{{age}}',
       delayed: '从 {{time}} 起等待上传，内容都已保存在手机上。',
     },
+  },
+  diagnostics: {
+    heading: '仍有问题？',
+    title: '分享诊断日志',
+    caption: '错误和定位事件的记录，不含客户信息和位置',
   },
   manufacturers: {
     title: '让 Footfall 保持运行',

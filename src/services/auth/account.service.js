@@ -10,7 +10,7 @@ import { flushQueuedItems } from '../queue/flushQueuedItems.js';
 const SIGN_OUT_FLUSH_TIMEOUT_MS = 8 * SECOND_MS;
 
 export function createAccountService(services) {
-  const { clock, connection, database, functions, queue, session, tracker } = services;
+  const { clock, connection, database, functions, listeners, queue, session, tracker } = services;
   // `returningPhone` is the number of the last sign-in by code, unless that was its user's first.
   const store = createStore(() => ({ returningPhone: null }));
   // The server accepts a used code again only with the same ID, which makes Retry possible.
@@ -45,7 +45,7 @@ export function createAccountService(services) {
     /** Subscribes to the profile again without waiting for the listener's backoff. */
     reloadProfile() {
       session.stop();
-      session.start();
+      session.start(listeners);
     },
 
     setDisplayName(displayName) {

@@ -4,6 +4,7 @@ import { Mutex } from 'async-mutex';
 import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { differenceWith } from 'es-toolkit/array/differenceWith';
 import { intersectionBy } from 'es-toolkit/array/intersectionBy';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore } from 'zustand/vanilla';
 
@@ -13,9 +14,11 @@ import { createErrorLogger } from '../../utils/errorLogger.js';
 
 const getId = ({ id }) => id;
 
-export function createRemindersService({ clock, device: { notifications }, i18n, session }) {
+export function createRemindersService({ clock, device, i18n, session }) {
+  const { exactAlarms, notifications } = device;
   const store = createStore(() => ({ permissionStatus: null }));
   const mutex = new Mutex();
+  let wereAlarmsExact = null;
 
   function buildReminder(lead) {
     return {
@@ -55,11 +58,19 @@ export function createRemindersService({ clock, device: { notifications }, i18n,
       await notifications.cancelReminder(id);
     }
     const channelName = i18n.t('shift:notification.reminderChannelName');
-    for (const reminder of differenceWith(reminders, pendingReminders, isEqual)) {
+    // Android decides when an alarm is set whether it is exact, and deletes exact alarms when the
+    // setting is revoked, which also ends the process.
+    const areAlarmsExact = await exactAlarms.getIsAllowed();
+    const outdatedReminders =
+      areAlarmsExact === wereAlarmsExact
+        ? differenceWith(reminders, pendingReminders, isEqual)
+        : unionBy(reminders, await notifications.listReminders(), getId);
+    for (const reminder of outdatedReminders) {
       if (reminder.triggerAt > clock.now()) {
         await notifications.scheduleReminder({ ...reminder, channelName });
       }
     }
+    wereAlarmsExact = areAlarmsExact;
   }
 
   return {

@@ -1,8 +1,12 @@
 // Detects that the running shift was ended elsewhere: by the server, which ends the shift of a
-// member whom it removes, or by another phone on which the user started a later shift. The second
-// case shows in a rejected point, so it needs no listener and also works in the background task.
+// member whom it removes, or by another phone on which the user started a later shift. Both show in
+// a rejected item, so they need no listener and also work in a headless start.
 
 import { memoize } from 'es-toolkit/function/memoize';
+
+import { NO_ACCESS_REJECTION } from '../../../domain/queue/uploadAccess.js';
+
+const END_REASONS = ['queue:shiftEnded', NO_ACCESS_REJECTION.reason];
 
 export function createRemoteEndDetector({ queue, session }) {
   function isRemovedFromTeam(shift) {
@@ -15,14 +19,17 @@ export function createRemoteEndDetector({ queue, session }) {
   }
 
   // Every fix asks, so the queue is searched again only after it has rejected an item.
-  const hasLatePoint = memoize(
+  const hasRefusedItem = memoize(
     ({ id }) =>
-      hasQueueItem((item) => item.parentId === id && item.rejection?.reason === 'queue:shiftEnded'),
+      hasQueueItem(
+        ({ documentId, parentId, rejection }) =>
+          (parentId ?? documentId) === id && END_REASONS.includes(rejection?.reason),
+      ),
     { getCacheKey: ({ id }) => `${id}/${queue.getRejectionCount()}` },
   );
 
   function hasEnded(shift) {
-    return isRemovedFromTeam(shift) || hasLatePoint(shift);
+    return isRemovedFromTeam(shift) || hasRefusedItem(shift);
   }
 
   /** The server cannot have ended a shift whose start it has not received. */

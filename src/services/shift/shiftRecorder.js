@@ -3,6 +3,9 @@
 //
 // A shift's start and end are stored in the recording before they are queued. If the process ends or
 // a write fails in between, the next call queues them.
+//
+// Full storage can refuse every write, but not the deletion of a file. So a running shift also has
+// a marker file, and a recording that has lost its marker was stopped.
 
 import { pick } from 'es-toolkit/object/pick';
 
@@ -14,6 +17,7 @@ import { createStoredValue, throwStorageError } from '../storedValue.js';
 
 export const NO_RECORDING = {
   shift: null,
+  hasMarker: false,
   isStartQueued: false,
   lastPoint: null,
   wasPaused: false,
@@ -24,6 +28,8 @@ const logStorageError = createErrorLogger('Storing the shift');
 
 export function createShiftRecorder({ clock, device, queue, store, localRoute }) {
   const storedRecording = createStoredValue(device.storage, 'shiftRecording');
+  const { files } = device;
+  const markerUri = files.getDocumentUri('runningShift');
 
   /** Applies `changes` only once they are stored. */
   async function commitRecording(changes) {
@@ -58,20 +64,32 @@ export function createShiftRecorder({ clock, device, queue, store, localRoute })
     return points;
   }
 
+  /** Returns the shift as ended at `time`, or at its last point if that is later. */
+  function buildEndedShift({ shift, lastPoint }, time) {
+    const endedAt = getShiftEndAt(shift, Math.max(time, lastPoint?.recordedAt ?? 0));
+    return { ...shift, status: 'ended', endedAt };
+  }
+
   return {
     async restore() {
-      store.setState((await storedRecording.read()) ?? NO_RECORDING);
+      const recording = { ...NO_RECORDING, ...(await storedRecording.read()) };
+      if (recording.hasMarker && !(await files.exists(markerUri))) {
+        recording.shift = buildEndedShift(recording, recording.shift.startedAt);
+      }
+      store.setState(recording);
       await localRoute.restore();
     },
 
     async recordStart(shift) {
-      await commitRecording({ ...NO_RECORDING, shift });
+      await files.write(markerUri, shift.id).catch(throwStorageError);
+      await commitRecording({ ...NO_RECORDING, shift, hasMarker: true });
       await ensureStartQueued().catch(logStorageError);
     },
 
+    /** Returns true when it queued a point. */
     async recordFixes(fixes) {
       const points = selectPoints(fixes);
-      if (points.length === 0) return;
+      if (points.length === 0) return false;
 
       const { shift } = store.getState();
       const { id, projectId, teamId, userId, dayKey } = shift;
@@ -90,31 +108,32 @@ export function createShiftRecorder({ clock, device, queue, store, localRoute })
       // The points are saved, so a later failure must not prevent their upload.
       await saveRecording({ lastPoint: points.at(-1), wasPaused: false }).catch(logStorageError);
       await localRoute.append(shift, points).catch(logStorageError);
+      return true;
     },
 
     recordPause: () => saveRecording({ wasPaused: true }),
 
     recordInterruption: (interruption) => saveRecording({ interruption }),
 
-    /** Returns the ended shift. */
+    /** Returns the ended shift. If storage fails, the shift has still ended in `store`. */
     async recordEnd() {
-      const { shift, lastPoint } = store.getState();
-      const endedAt = getShiftEndAt(shift, Math.max(clock.now(), lastPoint?.recordedAt ?? 0));
+      const shift = buildEndedShift(store.getState(), clock.now());
       const draft = {
         type: 'shiftEnd',
         documentId: `${shift.id}_end`,
         parentId: shift.id,
-        payload: { endedAt },
+        payload: { endedAt: shift.endedAt },
       };
-      const endedShift = { ...shift, status: 'ended', endedAt };
-      await commitRecording({ shift: endedShift });
+      await files.delete(markerUri).catch(logStorageError);
+      await saveRecording({ shift });
       await ensureStartQueued();
       await queue.enqueue([draft], shift.userId);
-      return endedShift;
+      return shift;
     },
 
     async clear() {
-      await storedRecording.remove();
+      await files.delete(markerUri);
+      await storedRecording.remove().catch(throwStorageError);
       store.setState(NO_RECORDING);
     },
   };

@@ -2,7 +2,9 @@
 //
 // State: the `shift` and its `lastPoint`; the `lastFix` of any accuracy; the `mode` ('background',
 // 'foreground' or null); `resumedAt`, when the app was last opened on shift; the `problem` that stops
-// tracking; and the latest `interruption`, a span without fixes while the app was not open.
+// tracking; the latest `interruption`, a span without fixes while the app was not open;
+// `isStorageFull`, while points or the shift's end cannot be stored; and `endedShiftId`, of the last
+// shift that this run of the app ended.
 
 import { Mutex } from 'async-mutex';
 import { sortBy } from 'es-toolkit/array/sortBy';
@@ -31,46 +33,93 @@ const NOT_TRACKING = { mode: null, problem: null, lastFix: null, resumedAt: null
 
 const logTrackingError = createErrorLogger('Tracking');
 
-export function createTrackerService({ clock, device, database, queue, session, i18n }) {
+export function createTrackerService({
+  clock,
+  device,
+  database,
+  diagnostics,
+  queue,
+  session,
+  i18n,
+}) {
   const { appState, location } = device;
-  const store = createStore(() => ({ ...NO_RECORDING, ...NOT_TRACKING }));
+  const store = createStore(() => ({
+    ...NO_RECORDING,
+    ...NOT_TRACKING,
+    isStorageFull: false,
+    endedShiftId: null,
+  }));
   const localRoute = createLocalRoute(device.storage);
   const expiredShift = createExpiredShift(device.storage);
   const recorder = createShiftRecorder({ clock, device, queue, store, localRoute });
   const remoteEnd = createRemoteEndDetector({ queue, session });
   const onFix = (fix) => recordFixes([fix]).catch(logTrackingError);
-  const updates = createLocationUpdates({ device, i18n, onFix });
+  const getShift = () => store.getState().shift;
+  const updates = createLocationUpdates({ clock, device, diagnostics, i18n, getShift, onFix });
   // Background task invocations overlap with each other and with the user's actions.
   const mutex = new Mutex();
   let cleanups = [];
   let updatesStartedAt = 0;
 
+  function handleRecordingError(error) {
+    if (error.reason !== 'common:storageFailed') throw error;
+    store.setState({ isStorageFull: true });
+    logTrackingError(error);
+  }
+
+  /** Returns why `shift` must not record now, or null. */
+  function findEndCause(shift) {
+    const { userId, profile } = session.store.getState();
+    if (shift.status === 'ended') return 'stopped';
+    if (shift.userId !== userId) return 'signedOut';
+    if (remoteEnd.hasEnded(shift)) return 'endedElsewhere';
+    if (profile !== null && profile.role !== 'prospector') return 'roleChanged';
+    return isShiftActive(shift, clock.now()) ? null : 'expired';
+  }
+
+  function isShiftRunning() {
+    return getShift() !== null && findEndCause(getShift()) === null;
+  }
+
   async function endShift() {
-    const { shift } = store.getState();
+    const shift = getShift();
     await updates.stop();
     store.setState(NOT_TRACKING);
     if (shift === null) return null;
+    if (shift.id !== store.getState().endedShiftId) {
+      diagnostics.logEvent('shiftEnded', { cause: findEndCause(shift) ?? 'stopped' });
+      store.setState({ endedShiftId: shift.id });
+    }
     const endedShift = remoteEnd.hasEndedOnServer(shift) ? null : await recorder.recordEnd();
     if (endedShift?.endedAt === shift.expiresAt) {
       await expiredShift.save(endedShift).catch(logTrackingError);
     }
     await recorder.clear();
+    store.setState({ isStorageFull: false });
     return endedShift;
   }
 
-  function isShiftRunning() {
-    const { shift } = store.getState();
-    const { userId } = session.store.getState();
-    return (
-      shift?.userId === userId && isShiftActive(shift, clock.now()) && !remoteEnd.hasEnded(shift)
-    );
+  /** Full storage does not prevent this. The periodic check stores the end once there is space. */
+  function stopShift() {
+    return endShift().catch((error) => {
+      handleRecordingError(error);
+      return getShift();
+    });
   }
 
-  async function detectInterruption(endAt) {
-    const { shift, lastFix, lastPoint, wasPaused } = store.getState();
-    const startAt = (lastFix ?? lastPoint)?.recordedAt ?? shift.startedAt;
-    if (!wasPaused && endAt - startAt >= INTERRUPTION_THRESHOLD_MS) {
-      await recorder.recordInterruption({ startAt, endAt });
+  function getLastFixAt() {
+    const { shift, lastFix, lastPoint } = store.getState();
+    return (lastFix ?? lastPoint)?.recordedAt ?? shift.startedAt;
+  }
+
+  /** `times` ascend, and follow the last fix. */
+  async function detectInterruption(times) {
+    const startTimes = [getLastFixAt(), ...times];
+    const interruption = times
+      .map((endAt, index) => ({ startAt: startTimes[index], endAt }))
+      .findLast(({ startAt, endAt }) => endAt - startAt >= INTERRUPTION_THRESHOLD_MS);
+    if (interruption && !store.getState().wasPaused) {
+      await recorder.recordInterruption(interruption).catch(logTrackingError);
     }
   }
 
@@ -87,7 +136,7 @@ export function createTrackerService({ clock, device, database, queue, session, 
 
   /** A registered task may have stopped delivering, so `shouldRestart` starts it again. */
   async function applyTrackingState({ shouldRestart }) {
-    if (!isShiftRunning()) return endShift();
+    if (!isShiftRunning()) return stopShift();
     if (!appState.getIsActive()) {
       if (store.getState().mode !== 'foreground') return;
       updates.stopForegroundUpdates();
@@ -104,7 +153,7 @@ export function createTrackerService({ clock, device, database, queue, session, 
       return pauseTracking(problem);
     }
 
-    if (shouldRestart) await detectInterruption(clock.now()).catch(logTrackingError);
+    if (shouldRestart) await detectInterruption([clock.now()]);
     else if (areUpdatesRunning(permission.level)) return;
     if (permission.level === 'background') await updates.startBackgroundUpdates();
     else await updates.startForegroundUpdates();
@@ -116,19 +165,35 @@ export function createTrackerService({ clock, device, database, queue, session, 
     return mutex.runExclusive(() => applyTrackingState({ shouldRestart })).catch(logTrackingError);
   }
 
+  async function recordShiftFixes(fixes) {
+    const { shift, mode } = store.getState();
+    const shiftFixes = sortBy(fixes, ['recordedAt']).filter((fix) =>
+      isFixWithinShift(shift, fix, clock.now()),
+    );
+    if (shiftFixes.length === 0) return false;
+    if (!appState.getIsActive()) {
+      const times = shiftFixes.map((fix) => fix.recordedAt);
+      const intervalMs = times.at(-1) - getLastFixAt();
+      if (mode === null) await updates.adoptRestoredUpdates(intervalMs).catch(logTrackingError);
+      await detectInterruption(times);
+    }
+    store.setState({ lastFix: shiftFixes.at(-1) });
+    const hasQueuedPoint = await recorder.recordFixes(shiftFixes).catch(handleRecordingError);
+    if (hasQueuedPoint) store.setState({ isStorageFull: false });
+    return hasQueuedPoint === true;
+  }
+
+  /** Resolves to true when there is something to upload: a new point, or the end of the shift. */
   function recordFixes(fixes) {
     return mutex.runExclusive(async () => {
-      if (!isShiftRunning()) return endShift();
-      const { shift } = store.getState();
-      const shiftFixes = sortBy(fixes, ['recordedAt']).filter((fix) =>
-        isFixWithinShift(shift, fix, clock.now()),
-      );
-      if (shiftFixes.length === 0) return;
-      if (!appState.getIsActive()) {
-        await detectInterruption(shiftFixes[0].recordedAt).catch(logTrackingError);
+      if (isShiftRunning()) return recordShiftFixes(fixes);
+      // The first batch after 23:59 also holds fixes from before it.
+      const shift = getShift();
+      if (shift !== null && findEndCause(shift) === 'expired') {
+        await recordShiftFixes(fixes.filter((fix) => fix.recordedAt < shift.expiresAt));
       }
-      store.setState({ lastFix: shiftFixes.at(-1) });
-      await recorder.recordFixes(shiftFixes);
+      await stopShift();
+      return true;
     });
   }
 
@@ -154,6 +219,7 @@ export function createTrackerService({ clock, device, database, queue, session, 
       );
     }
     await recorder.recordStart(shift);
+    diagnostics.logEvent('shiftStarted');
     // The shift has started. If the system refuses updates now, the periodic check retries.
     await applyTrackingState({ shouldRestart: true }).catch(logTrackingError);
   }
@@ -170,7 +236,7 @@ export function createTrackerService({ clock, device, database, queue, session, 
     /** The caller requests the permissions first. */
     startShift: () => mutex.runExclusive(beginShift),
     /** Resolves to the ended shift, or to null when none was running. */
-    stopShift: () => mutex.runExclusive(endShift),
+    stopShift: () => mutex.runExclusive(stopShift),
     dismissInterruption: () =>
       mutex.runExclusive(() => recorder.recordInterruption(null)).catch(logTrackingError),
 

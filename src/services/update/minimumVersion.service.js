@@ -17,9 +17,11 @@ const MAX_AGE_MS = 15 * MINUTE_MS;
 const logError = createErrorLogger('Updating the minimum version');
 
 export function createMinimumVersionService({ clock, device, database, connection }) {
-  const { storage, system } = device;
+  const { appState, storage, system } = device;
   const store = createStore(() => ({ minimum: null, isUpdateRequired: false }));
   const storedMinimum = createStoredValue(storage, 'minimumVersion');
+  // Each delivery of fixes can be a headless start, which must not cost a read.
+  const storedConfirmedAt = createStoredValue(storage, 'minimumVersionConfirmedAt');
   let confirmedAt = -Infinity;
   let confirmationCount = 0;
   let cleanups = [];
@@ -45,6 +47,7 @@ export function createMinimumVersionService({ clock, device, database, connectio
 
     async restore() {
       publishMinimum(await storedMinimum.read());
+      if (!appState.getIsActive()) confirmedAt = (await storedConfirmedAt.read()) ?? -Infinity;
     },
 
     /** Reads the server's value unless it was confirmed recently. Throws a network failure. */
@@ -56,6 +59,7 @@ export function createMinimumVersionService({ clock, device, database, connectio
       const minimum = await recoverFromDenial(database.fetchDocument(collection, id), null);
       // A value that the listener delivered during the request can be newer than the response.
       if (confirmationCount === initialCount) confirmMinimum(minimum);
+      if (!appState.getIsActive()) await storedConfirmedAt.write(confirmedAt).catch(logError);
     },
 
     start(listeners) {
