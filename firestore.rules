@@ -543,12 +543,15 @@ service cloud.firestore {
         return lead.status == 'new'
           && lead.fieldStatus == 'new'
           && lead.deleted == false
+          && lead.hasErpConflict == false
+          && lead.createdByTeamId == lead.teamId
           && lead.fieldStatusAt == lead.createdAt
           && lead.updatedAt == lead.createdAt
           && [
             lead.lostAt, lead.nextFollowUpAt, lead.lastFollowUpAt, lead.lastFollowUpNote,
             lead.erpCustomerId, lead.erpStatus, lead.erpStatusAt, lead.erpPushError,
-            lead.visitedAt, lead.subscribedAt, lead.signedAt
+            lead.visitedAt, lead.subscribedAt, lead.signedAt, lead.stageCredits, lead.exclusion,
+            lead.reviewedAt
           ].hasOnly([null]);
       }
 
@@ -559,6 +562,7 @@ service cloud.firestore {
             'searchTokens', 'fieldStatus', 'fieldStatusAt', 'lostAt', 'nextFollowUpAt',
             'lastFollowUpAt', 'lastFollowUpNote', 'deleted', 'teamId', 'ownerId', 'ownerName',
             'erpCustomerId', 'erpStatus', 'erpStatusAt', 'visitedAt', 'subscribedAt', 'signedAt',
+            'createdByTeamId', 'stageCredits', 'hasErpConflict', 'exclusion', 'reviewedAt',
             'erpPushError', 'status', 'updatedAt', 'uploadedAt'
           ])
           && isCaller(lead.ownerId)
@@ -670,6 +674,31 @@ service cloud.firestore {
       allow get: if isMissingForMember() || isInProject(resource.data.projectId);
       allow list: if isInProject(resource.data.projectId) && canGetLead(resource.data.leadId);
       allow create: if isValidFollowUp(request.resource.data);
+    }
+
+    match /leadReviews/{reviewId} {
+      function isValidReview(review) {
+        let lead = getData('leads', review.leadId);
+        return hasExactFields(review, [
+            'projectId', 'leadId', 'authorId', 'authorName', 'decision', 'reason', 'createdAt',
+            'uploadedAt'
+          ])
+          && isOwner(review, 'authorId')
+          && isSupervisor(lead)
+          && review.authorName == getCaller().displayName
+          && review.decision in ['excluded', 'restored']
+          && isText(review.reason, 1, 200)
+          && isTrackingTime(review.createdAt)
+          && review.uploadedAt == request.time;
+      }
+
+      function canListReviews(lead) {
+        return isInTeam(lead) || isSupervisor(lead);
+      }
+
+      allow get: if isMissingForMember() || isOwner(resource.data, 'authorId');
+      allow list: if canListReviews(getData('leads', resource.data.leadId));
+      allow create: if isValidReview(request.resource.data);
     }
 
     // Brochures

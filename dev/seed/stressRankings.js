@@ -27,6 +27,7 @@ export function buildStressRankings({ project, subjectType, subjects, nowMs }) {
           periodKey: periodKeys[periodType],
           subjectType,
           subjectId: subject.id,
+          teamId: subjectType === 'team' ? subject.id : subject.teamId,
         },
         subject,
         dailyCounts: { [periodKeys.day]: buildCounts(index) },

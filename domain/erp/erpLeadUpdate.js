@@ -1,5 +1,6 @@
 // The effect of an ERP event on a lead and its timeline.
 
+import { addStageCredit } from '../lead/leadCredit.js';
 import { ERP_STATUSES, resolveLeadStatus } from '../lead/leadStatus.js';
 
 const TIME_FIELDS_BY_STAGE = {
@@ -21,6 +22,7 @@ function applyStage(lead, stage, reportedAt) {
     erpStatus: ERP_STATUSES.findLast((status) => status === stage || status === lead.erpStatus),
     erpStatusAt: Math.max(lead.erpStatusAt ?? reportedAt, reportedAt),
     [timeField]: Math.min(lead[timeField] ?? reportedAt, reportedAt),
+    ...(lead[timeField] === null && { stageCredits: addStageCredit(lead, stage) }),
   };
 }
 

@@ -11,3 +11,8 @@ export function formatErpReason(message, status) {
 export function getErpMessage(reason) {
   return reason.replace(HTTP_STATUS_PATTERN, '') || null;
 }
+
+/** Returns true when `reason`, which can be null, is a 409: another channel has the customer. */
+export function isConflictReason(reason) {
+  return HTTP_STATUS_PATTERN.exec(reason ?? '')?.[0].includes('409') ?? false;
+}

@@ -1,5 +1,6 @@
 // A lead and its source.
 
+import { buildInitialCreditFields } from './leadCredit.js';
 import { pickEditableFields } from './leadFields.js';
 import { buildSearchTokens } from './leadSearch.js';
 
@@ -36,6 +37,7 @@ export function buildLead({ id, owner, phone, sourceTask, sourcePoint, createdAt
     visitedAt: null,
     subscribedAt: null,
     signedAt: null,
+    ...buildInitialCreditFields(owner.teamId),
     nextFollowUpAt: null,
     lastFollowUpAt: null,
     lastFollowUpNote: null,

@@ -1,14 +1,18 @@
 // Shows queued leads and queued changes on top of the server's leads.
 
-import { applyLeadChange, toFollowUpChange } from './leadChange.js';
+import { getChangedFields, toFollowUpChange } from './leadChange.js';
+import { getReviewedFields } from './leadReview.js';
 import { getUploadState } from '../queue/uploadOrder.js';
 
-export const LEAD_ITEM_TYPES = ['lead', 'leadChange', 'followUp'];
+export const LEAD_ITEM_TYPES = ['lead', 'leadChange', 'followUp', 'leadReview'];
 
-/** Returns the change that a `leadChange` or `followUp` item makes to `lead`, or null. */
-function getChange(lead, { type, payload }) {
-  if (type === 'leadChange') return payload;
-  return payload.authorId === lead.ownerId ? toFollowUpChange(payload) : null;
+/** Returns the fields that an item changes on the existing `lead`, or null. */
+function getItemFields(lead, { type, payload }) {
+  if (type === 'leadChange') return getChangedFields(lead, payload);
+  if (type === 'leadReview') return getReviewedFields(lead, payload);
+  return payload.authorId === lead.ownerId
+    ? getChangedFields(lead, toFollowUpChange(payload))
+    : null;
 }
 
 function applyItem(lead, item) {
@@ -16,9 +20,9 @@ function applyItem(lead, item) {
   if (item.type === 'lead')
     return lead ?? { ...item.payload, uploadState, rejection: item.rejection };
 
-  const change = lead && uploadState !== 'rejected' ? getChange(lead, item) : null;
-  if (change === null) return lead;
-  const changedLead = applyLeadChange(lead, change);
+  const fields = lead && uploadState !== 'rejected' ? getItemFields(lead, item) : null;
+  if (fields === null) return lead;
+  const changedLead = { ...lead, ...fields };
   return uploadState === 'pending' && !lead.rejection
     ? { ...changedLead, uploadState }
     : changedLead;

@@ -1,9 +1,16 @@
-// A lead's field and on-site history as one list.
+// A lead's field, on-site and review history as one list.
 
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { getUploadState } from '../queue/uploadOrder.js';
+
+const ENTRY_ITEM_TYPES = ['followUp', 'leadReview'];
+
+/** A follow-up is already an entry. */
+function toEntry(record) {
+  return record.decision ? { ...record, origin: 'review', note: record.reason } : record;
+}
 
 function buildCreationEntry(lead, uploadState) {
   return {
@@ -25,14 +32,14 @@ export function getCreationUploadState(lead, items) {
 }
 
 /**
- * Returns the server's `followUps` and the queued ones, newest first, then the lead's creation.
- * An entry that comes from the queue has an `uploadState`.
+ * Returns the server's `records`, which are follow-ups and reviews, and the queued ones, newest
+ * first, then the lead's creation. An entry that comes from the queue has an `uploadState`.
  */
-export function buildTimeline(lead, followUps, items) {
-  const queuedFollowUps = items
-    .filter((item) => item.type === 'followUp' && item.parentId === lead.id)
+export function buildTimeline(lead, records, items) {
+  const queuedRecords = items
+    .filter((item) => ENTRY_ITEM_TYPES.includes(item.type) && item.parentId === lead.id)
     .map((item) => ({ ...item.payload, uploadState: getUploadState(item) }));
-  const entries = uniqBy([...followUps, ...queuedFollowUps], (entry) => entry.id);
+  const entries = uniqBy([...records, ...queuedRecords], (record) => record.id).map(toEntry);
   return [
     ...orderBy(entries, ['createdAt'], ['desc']),
     buildCreationEntry(lead, getCreationUploadState(lead, items)),

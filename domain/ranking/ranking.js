@@ -1,5 +1,8 @@
 // The ranking score and order.
 
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { orderBy } from 'es-toolkit/array/orderBy';
+
 export const SCORE_WEIGHTS = {
   leadCount: 1,
   visitCount: 3,
@@ -46,11 +49,27 @@ export function assignRanks(rankings) {
   return sortRankings(rankings).map((ranking, index) => ({ ...ranking, rank: index + 1 }));
 }
 
-/** Returns whose results `profile` answers for. A null `subjectId` stands for every team. */
+/**
+ * Returns one row for each subject of `rankings`, with the totals of its documents. A member who
+ * scored in several teams has their `teamIds`, latest first, and the other fields of the latest.
+ */
+export function mergeRankingsBySubject(rankings) {
+  const latestFirst = orderBy(rankings, ['lastActivityAt'], ['desc']);
+  return Object.values(groupBy(latestFirst, (ranking) => ranking.subjectId)).map((documents) => {
+    const counts = sumCounts(documents);
+    const teamIds = documents.map((document) => document.teamId);
+    return { ...documents[0], ...counts, score: calculateScore(counts), teamIds };
+  });
+}
+
+/**
+ * Returns whose results `profile` answers for, and the `teamId` within which they are ranked, or
+ * null for the project. A null `subjectId` stands for every team.
+ */
 export function getOwnSubject({ id, role, teamId }) {
   return role === 'prospector'
-    ? { subjectType: 'member', subjectId: id }
-    : { subjectType: 'team', subjectId: teamId };
+    ? { subjectType: 'member', subjectId: id, teamId }
+    : { subjectType: 'team', subjectId: teamId, teamId: null };
 }
 
 /** Returns the `rankedRows` of `teams`, then a row with a null `rank` for each other team. */

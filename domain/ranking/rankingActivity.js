@@ -1,13 +1,14 @@
 // An activity is one counted event of a lead: its creation, visit, subscription or signing.
 
-import { getPeriodKeys } from '../period.js';
-import { COUNT_FIELDS } from './ranking.js';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
-const TIME_FIELDS = {
-  leadCount: 'createdAt',
-  visitCount: 'visitedAt',
-  subscriptionCount: 'subscribedAt',
-  signingCount: 'signedAt',
+import { getCreatorCredit, getStageCredit, isLeadCounted } from '../lead/leadCredit.js';
+import { getPeriodKeys } from '../period.js';
+
+const STAGES_BY_COUNT_FIELD = {
+  visitCount: 'visited',
+  subscriptionCount: 'subscribed',
+  signingCount: 'signed',
 };
 
 /** The lead fields on which `listActivities` depends. */
@@ -16,44 +17,47 @@ export const RANKED_LEAD_FIELDS = [
   'teamId',
   'createdBy',
   'createdByName',
+  'createdByTeamId',
+  'createdAt',
   'deleted',
-  ...Object.values(TIME_FIELDS),
+  'exclusion',
+  'hasErpConflict',
+  'stageCredits',
+  ...Object.values(STAGES_BY_COUNT_FIELD).map((stage) => `${stage}At`),
 ];
 
 export function getActivityId(leadId, countField) {
   return `${leadId}_${countField}`;
 }
 
-/** Returns the activities of `lead`; none when it is null or deleted. */
-export function listActivities(lead, utcOffsetMinutes) {
-  if (lead === null || lead.deleted) return [];
-  return COUNT_FIELDS.flatMap((countField) => {
-    const occurredAt = lead[TIME_FIELDS[countField]];
-    if (occurredAt === null) return [];
-    return {
-      id: getActivityId(lead.id, countField),
-      projectId: lead.projectId,
-      leadId: lead.id,
-      memberId: lead.createdBy,
-      memberName: lead.createdByName,
-      teamId: lead.teamId,
-      subjectIds: [lead.createdBy, lead.teamId],
-      countField,
-      dayKey: getPeriodKeys(occurredAt, utcOffsetMinutes).day,
-      occurredAt,
-    };
-  });
+function listCreditedEvents(lead) {
+  const stageEvents = Object.entries(STAGES_BY_COUNT_FIELD).map(([countField, stage]) => ({
+    countField,
+    occurredAt: lead[`${stage}At`],
+    credit: getStageCredit(lead, stage),
+  }));
+  return [
+    { countField: 'leadCount', occurredAt: lead.createdAt, credit: getCreatorCredit(lead) },
+    ...stageEvents.filter(({ credit }) => credit !== null),
+  ];
 }
 
-/** Returns the latest of `activities`, or null. The greater teamId wins a tie. */
+/** Returns the activities of `lead`; none when it is null, deleted or not counted. */
+export function listActivities(lead, utcOffsetMinutes) {
+  if (lead === null || lead.deleted || !isLeadCounted(lead)) return [];
+  return listCreditedEvents(lead).map(({ countField, occurredAt, credit }) => ({
+    id: getActivityId(lead.id, countField),
+    projectId: lead.projectId,
+    leadId: lead.id,
+    ...credit,
+    subjectIds: [credit.memberId, credit.teamId],
+    countField,
+    dayKey: getPeriodKeys(occurredAt, utcOffsetMinutes).day,
+    occurredAt,
+  }));
+}
+
+/** Returns the latest of `activities`, or null. */
 export function findLatestActivity(activities) {
-  let latest = null;
-  for (const activity of activities) {
-    const isLater =
-      latest === null ||
-      activity.occurredAt > latest.occurredAt ||
-      (activity.occurredAt === latest.occurredAt && activity.teamId > latest.teamId);
-    if (isLater) latest = activity;
-  }
-  return latest;
+  return maxBy(activities, (activity) => activity.occurredAt) ?? null;
 }

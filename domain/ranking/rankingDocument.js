@@ -1,5 +1,6 @@
-// A ranking document totals the activities of one subject (a member or a team) in one period.
-// Its key is `{ projectId, periodType, periodKey, subjectType, subjectId }`.
+// A ranking document totals the activities of one subject (a member or a team) in one team and
+// period, so a team's member documents add up to its own. Its key is
+// `{ projectId, periodType, periodKey, subjectType, subjectId, teamId }`.
 
 import { memoize } from 'es-toolkit/function/memoize';
 import { mapValues } from 'es-toolkit/object/mapValues';
@@ -7,12 +8,14 @@ import { pickBy } from 'es-toolkit/object/pickBy';
 
 import { PERIOD_TYPES, getPeriodKeys, getPeriodRange } from '../period.js';
 import { calculateScore, encodeCounts, sumCounts } from './ranking.js';
+import { findLatestActivity } from './rankingActivity.js';
 
 // A dayKey is already in the project's time zone, so no offset applies.
 const getPeriodKeysOfDay = memoize((dayKey) => getPeriodKeys(Date.parse(dayKey), 0));
 
-export function getRankingId({ projectId, periodType, periodKey, subjectType, subjectId }) {
-  return [projectId, periodType, periodKey, subjectType, subjectId].join('_');
+export function getRankingId({ projectId, periodType, periodKey, subjectType, subjectId, teamId }) {
+  const subjectParts = subjectType === 'team' ? [subjectId] : [subjectId, teamId];
+  return [projectId, periodType, periodKey, subjectType, ...subjectParts].join('_');
 }
 
 /** Returns the keys of the six rankings in which `activity` counts. */
@@ -21,8 +24,8 @@ function listRankingKeys({ projectId, memberId, teamId, dayKey }) {
   return PERIOD_TYPES.flatMap((periodType) => {
     const periodKey = periodKeys[periodType];
     return [
-      { projectId, periodType, periodKey, subjectType: 'member', subjectId: memberId },
-      { projectId, periodType, periodKey, subjectType: 'team', subjectId: teamId },
+      { projectId, periodType, periodKey, subjectType: 'member', subjectId: memberId, teamId },
+      { projectId, periodType, periodKey, subjectType: 'team', subjectId: teamId, teamId },
     ];
   });
 }
@@ -61,15 +64,9 @@ export function updateDailyCounts(dailyCounts, { added, removed }) {
   return pickBy(updatedCounts, (counts) => calculateScore(counts) > 0);
 }
 
-function describeSubject(key, subject, latestActivity) {
-  if (key.subjectType === 'team') {
-    return { subjectName: subject?.name ?? key.subjectId, teamId: key.subjectId };
-  }
-  const currentTeamId = subject?.projectId === key.projectId ? subject.teamId : null;
-  return {
-    subjectName: subject?.displayName ?? latestActivity.memberName,
-    teamId: currentTeamId ?? latestActivity.teamId,
-  };
+function getSubjectName(key, subject, latestActivity) {
+  if (key.subjectType === 'team') return subject?.name ?? key.subjectId;
+  return subject?.displayName ?? latestActivity.memberName;
 }
 
 /**
@@ -82,10 +79,20 @@ export function buildRanking({ key, subject, dailyCounts, latestActivity }) {
   return {
     id: getRankingId(key),
     ...key,
-    ...describeSubject(key, subject, latestActivity),
+    subjectName: getSubjectName(key, subject, latestActivity),
     ...counts,
     score: calculateScore(counts),
     lastActivityAt: latestActivity.occurredAt,
     dailyCounts: mapValues(dailyCounts, encodeCounts),
   };
+}
+
+/** Like `buildRanking`, from all `activities` that count in the ranking. */
+export function buildRankingFromActivities({ key, subject, activities }) {
+  return buildRanking({
+    key,
+    subject,
+    dailyCounts: updateDailyCounts({}, { added: activities, removed: [] }),
+    latestActivity: findLatestActivity(activities),
+  });
 }

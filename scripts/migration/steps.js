@@ -1,7 +1,14 @@
 // The steps of `npm run admin -- migrate`, in the order in which they run. Each is a file in
 // ./steps/; migrateDocument.js describes a step.
 
+import { addLeadCreditFields } from './steps/addLeadCreditFields.js';
 import { deleteDuplicateAccountsStep } from './steps/deleteDuplicateAccounts.js';
 import { addUploadedAtSteps } from './steps/addUploadedAt.js';
+import { splitMemberRankings } from './steps/splitMemberRankings.js';
 
-export const MIGRATION_STEPS = [deleteDuplicateAccountsStep, ...addUploadedAtSteps];
+export const MIGRATION_STEPS = [
+  deleteDuplicateAccountsStep,
+  ...addUploadedAtSteps,
+  addLeadCreditFields,
+  splitMemberRankings,
+];

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { canReviewLead, getNextDecision } from '../../domain/lead/leadReview.js';
 import FollowUpSheet from '../components/lead/FollowUpSheet.js';
 import LeadContactActions from '../components/lead/LeadContactActions.js';
 import LeadNotices from '../components/lead/LeadNotices.js';
@@ -12,6 +13,7 @@ import LeadOwnerMenu from '../components/lead/LeadOwnerMenu.js';
 import LeadSource from '../components/lead/LeadSource.js';
 import LeadTimeline from '../components/lead/LeadTimeline.js';
 import LeadUnavailable from '../components/lead/LeadUnavailable.js';
+import LeadReviewButton from '../components/lead/review/LeadReviewButton.js';
 import Button from '../components/ui/Button.js';
 import Screen from '../components/ui/Screen.js';
 import TopBar from '../components/ui/TopBar.js';
@@ -36,7 +38,14 @@ export default function LeadDetailScreen({ navigation, route }) {
       header={
         <TopBar
           onBack={navigation.goBack}
-          trailing={canChangeLead ? <LeadOwnerMenu lead={lead} /> : null}
+          trailing={
+            <>
+              {canReviewLead(lead, profile) ? (
+                <LeadReviewButton size="small" leads={[lead]} decision={getNextDecision(lead)} />
+              ) : null}
+              {canChangeLead ? <LeadOwnerMenu lead={lead} /> : null}
+            </>
+          }
         />
       }
       footer={

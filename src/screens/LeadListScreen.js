@@ -1,6 +1,7 @@
 // The searchable list of the user's own leads, the team's, or the project's.
 
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import LeadExportButton from '../components/csvExport/LeadExportButton.js';
 import LeadList from '../components/lead/LeadList.js';
@@ -8,6 +9,9 @@ import LeadScopeChips from '../components/lead/LeadScopeChips.js';
 import LeadSearchField from '../components/lead/LeadSearchField.js';
 import LeadStatusChips from '../components/lead/LeadStatusChips.js';
 import PartialListBanner from '../components/lead/PartialListBanner.js';
+import LeadSelectionActions from '../components/lead/selection/LeadSelectionActions.js';
+import LeadSelectionButton from '../components/lead/selection/LeadSelectionButton.js';
+import LeadSelectionHeader from '../components/lead/selection/LeadSelectionHeader.js';
 import IconButton from '../components/ui/IconButton.js';
 import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
@@ -16,6 +20,7 @@ import { useIsLargeText } from '../hooks/ui/useIsLargeText.js';
 import { useIsKeyboardVisible } from '../hooks/ui/useKeyboard.js';
 import { useLeadFilter } from '../hooks/lead/useLeadFilter.js';
 import { useLeadList } from '../hooks/lead/useLeadList.js';
+import { useLeadSelection } from '../hooks/lead/useLeadSelection.js';
 import { useStyles } from '../hooks/ui/useStyles.js';
 
 export default function LeadListScreen({ navigation }) {
@@ -25,34 +30,50 @@ export default function LeadListScreen({ navigation }) {
   const { filter, isFiltered, clearCount, setSearchText, changeFilter, clearFilter } =
     useLeadFilter();
   const list = useLeadList(filter);
+  const selection = useLeadSelection(list.leads);
   const isLargeText = useIsLargeText();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isSupervisor = profile.role !== 'prospector';
   const isServerSearch = filter.scope.userId !== profile.id;
   const addLead = profile.role === 'director' ? null : () => navigation.navigate('AddLead');
   const hasErrorState = list.error !== null && list.leads.length === 0;
+  const headingStyle = isLargeText && isKeyboardVisible ? styles.hiddenHeading : styles.heading;
 
   const screenHeader = (
     <>
-      <ScreenHeader
-        overline={project.name}
-        headline={t(`list.headline.${profile.role}`)}
-        trailing={
-          <>
-            {isSupervisor ? <LeadExportButton filter={filter} /> : null}
-            {addLead ? (
-              <IconButton variant="accent" icon="add" label={t('addLead')} onPress={addLead} />
-            ) : null}
-          </>
-        }
-        style={isLargeText && isKeyboardVisible ? styles.hiddenHeading : styles.heading}
-      />
-      <LeadSearchField
-        key={clearCount}
-        isDebounced={isServerSearch}
-        onSearch={setSearchText}
-        style={styles.search}
-      />
+      {selection.isActive ? (
+        <LeadSelectionHeader
+          overline={project.name}
+          selection={selection}
+          listedCount={list.leads.length}
+          style={headingStyle}
+        />
+      ) : (
+        <ScreenHeader
+          overline={project.name}
+          headline={t(`list.headline.${profile.role}`)}
+          trailing={
+            <>
+              {isSupervisor ? <LeadExportButton filter={filter} /> : null}
+              {addLead ? (
+                <IconButton variant="accent" icon="add" label={t('addLead')} onPress={addLead} />
+              ) : null}
+            </>
+          }
+          style={headingStyle}
+        />
+      )}
+      <View style={styles.searchRow}>
+        <LeadSearchField
+          key={clearCount}
+          isDebounced={isServerSearch}
+          onSearch={setSearchText}
+          style={styles.search}
+        />
+        {isSupervisor ? (
+          <LeadSelectionButton selection={selection} isListEmpty={list.leads.length === 0} />
+        ) : null}
+      </View>
     </>
   );
 
@@ -69,11 +90,17 @@ export default function LeadListScreen({ navigation }) {
   );
 
   return (
-    <Screen hasBanner hasGutter={false} header={screenHeader}>
+    <Screen
+      hasBanner
+      hasGutter={false}
+      header={screenHeader}
+      footer={selection.isActive ? <LeadSelectionActions selection={selection} /> : null}
+    >
       <LeadList
         list={list}
         filter={filter}
         header={listHeader}
+        selection={isSupervisor ? selection : null}
         isFiltered={isFiltered}
         searchToken={filter.searchToken}
         onClearFilter={clearFilter}
@@ -87,5 +114,11 @@ const createStyles = ({ spacing }) => ({
   heading: { marginBottom: 10 },
   // Between a heading in large text and the keyboard, no search result would be visible.
   hiddenHeading: { display: 'none' },
-  search: { marginBottom: spacing.sm },
+  searchRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.sm,
+  },
+  search: { flex: 1 },
 });

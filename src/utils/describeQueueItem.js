@@ -55,6 +55,16 @@ function describeFollowUp({ method, note, nextAt }, { t, formatters, lead }) {
   };
 }
 
+function describeLeadReview({ decision, reason }, { t, lead }) {
+  return {
+    icon: decision === 'excluded' ? 'ban-outline' : 'refresh-outline',
+    kind: t(`kinds.${decision}`),
+    subject: lead?.name,
+    summary: reason,
+    values: { ...getCustomerValues(lead), reason },
+  };
+}
+
 function describeCheckIn(checkIn, { t, formatters }) {
   const distance = formatters.formatDistance(checkIn.distanceM);
   return {
@@ -104,6 +114,7 @@ export const DESCRIBERS = {
   lead: describeLead,
   leadChange: describeLeadChange,
   followUp: describeFollowUp,
+  leadReview: describeLeadReview,
   checkIn: describeCheckIn,
   majorAccount: describeMajorAccount,
   route: describeRoute,

@@ -136,10 +136,14 @@ describe('permanent refusals', () => {
   const REFUSAL = { type: 'status', status: 409, message: 'Registered by an agency' };
   const PUSH_ERROR = 'Registered by an agency (HTTP 409)';
 
-  test('changes only erpPushError on the lead', async () => {
+  test('changes only erpPushError and hasErpConflict on the lead', async () => {
     await pushWithFailure(REFUSAL);
 
-    expect(await readLead(lead)).toEqual({ ...lead, erpPushError: PUSH_ERROR });
+    expect(await readLead(lead)).toEqual({
+      ...lead,
+      erpPushError: PUSH_ERROR,
+      hasErpConflict: true,
+    });
   });
 
   test('does not retry automatically', async () => {

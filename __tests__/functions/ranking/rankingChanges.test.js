@@ -143,36 +143,38 @@ test('keeps what a lost lead earned', async () => {
   expect(await readRanking(prospector)).toMatchObject({ score: 4 });
 });
 
-test('credits the creator after a lead changes owner', async () => {
-  const lead = await createCountedLead(prospector, { createdAt: TUESDAY_AT });
-
-  await updateCountedLead(lead, { ownerId: manager.id, signedAt: TUESDAY_AT + HOUR_MS });
-
-  expect(await readRanking(prospector)).toMatchObject({ score: 11 });
-  expect(await readRanking(manager)).toBeNull();
-});
-
-test('moves the team credit with a lead that changes team', async () => {
+test("keeps a team's points when a lead changes team", async () => {
   const { team: otherTeam } = await createTeam(project);
 
   await updateCountedLead(await createCountedLead(prospector), { teamId: otherTeam.id });
 
-  expect(await readRanking(otherTeam)).toMatchObject({ leadCount: 1 });
-  expect(await readRanking(team)).toBeNull();
+  expect(await readRanking(team)).toMatchObject({ leadCount: 1 });
+  expect(await readRanking(otherTeam)).toBeNull();
 });
 
-test('keeps one row, in the new team, for a member who changes team', async () => {
+test('gives a member who changes team a ranking in each team', async () => {
   const { team: otherTeam } = await createTeam(project);
-  const firstLead = await createCountedLead(prospector, { createdAt: TUESDAY_AT });
+  await createCountedLead(prospector, { createdAt: TUESDAY_AT, visitedAt: TUESDAY_AT });
   const movedMember = await updateUser(prospector, { teamId: otherTeam.id });
 
   await createCountedLead(movedMember, { createdAt: TUESDAY_AT });
-  await updateCountedLead(firstLead, { visitedAt: TUESDAY_AT + HOUR_MS });
 
-  expect(await readRanking(prospector)).toMatchObject({ teamId: otherTeam.id, score: 5 });
+  expect(await readRanking(prospector)).toMatchObject({ teamId: team.id, score: 4 });
+  expect(await readRanking(movedMember)).toMatchObject({ teamId: otherTeam.id, score: 1 });
 });
 
-test('keeps a member who left in the team of their latest activity', async () => {
+test("restores the last activity from the lead's own team", async () => {
+  const { team: otherTeam } = await createTeam(project);
+  await createCountedLead(prospector, { createdAt: TUESDAY_AT });
+  const movedMember = await updateUser(prospector, { teamId: otherTeam.id });
+  const lead = await createCountedLead(movedMember, { createdAt: TUESDAY_AT + HOUR_MS });
+
+  await updateCountedLead(lead, { deleted: true });
+
+  expect(await readRanking(movedMember)).toBeNull();
+});
+
+test('keeps a member who left in the team in which they scored', async () => {
   await createCountedLead(prospector);
 
   await updateUser(prospector, NO_MEMBERSHIP);

@@ -2,6 +2,8 @@ import { sortBy } from 'es-toolkit/array';
 import * as fc from 'fast-check';
 import { WriteBatch } from 'firebase-admin/firestore';
 
+import { applyErpEvent } from '../../../domain/erp/erpLeadUpdate.js';
+import { ERP_STATUSES } from '../../../domain/lead/leadStatus.js';
 import { HOUR_MS } from '../../../domain/time.js';
 import { getDatabase } from '../../../functions/src/database.js';
 import { updateLeadRankings } from '../../../functions/src/ranking/updateLeadRankings.js';
@@ -129,29 +131,39 @@ describe('under repeated and reordered events', () => {
   const timeArbitrary = fc
     .constantFrom(0, 1, 2, 30, 80)
     .map((hours) => MONTH_END_AT + hours * HOUR_MS);
-  const stageArbitrary = fc.option(timeArbitrary, { freq: 2 });
+  const eventArbitrary = fc.record({
+    status: fc.constantFrom(...ERP_STATUSES),
+    updatedAt: timeArbitrary,
+  });
   const writeArbitrary = fc.record({
     leadIndex: fc.nat(3),
-    teamIndex: fc.nat(1),
+    ownerIndex: fc.nat(2),
     createdAt: timeArbitrary,
+    erpEvents: fc.array(eventArbitrary, { maxLength: 2 }),
     changes: fc.record({
-      visitedAt: stageArbitrary,
-      subscribedAt: stageArbitrary,
-      signedAt: stageArbitrary,
-      deleted: fc.constantFrom(false, false, true),
+      deleted: fc.constantFrom(false, false, false, true),
+      hasErpConflict: fc.constantFrom(false, false, false, true),
+      exclusion: fc.constantFrom(null, null, null, { authorName: 'Wang Fang', reason: 'Invented' }),
     }),
     // The event is delivered once per entry, after that many further writes.
     deliveryDelays: fc.array(fc.nat(3), { minLength: 1, maxLength: 2 }),
   });
 
-  async function applyWrites(writes, members, teams) {
+  async function applyWrites(writes, owners) {
     const leads = [];
     const deliveries = [];
     for (const [step, write] of writes.entries()) {
-      const { leadIndex, teamIndex, createdAt, changes, deliveryDelays } = write;
+      const { leadIndex, ownerIndex, createdAt, erpEvents, changes, deliveryDelays } = write;
       const before = leads[leadIndex] ?? null;
-      const lead = before ?? buildTestLead(members[leadIndex % members.length], { createdAt });
-      const after = { ...lead, ...changes, teamId: teams[teamIndex].id };
+      const owner = owners[ownerIndex];
+      const after = erpEvents.reduce(applyErpEvent, {
+        ...(before ?? buildTestLead(owner, { createdAt })),
+        ...changes,
+        ownerId: owner.id,
+        ownerName: owner.displayName,
+        teamId: owner.teamId,
+        erpCustomerId: 'c-1',
+      });
       leads[leadIndex] = await saveDocument('leads', after);
       for (const delay of deliveryDelays) {
         deliveries.push({
@@ -171,10 +183,10 @@ describe('under repeated and reordered events', () => {
   test('agrees with the incremental rankings', async () => {
     const writesArbitrary = fc.array(writeArbitrary, { minLength: 6, maxLength: 10 });
     const property = fc.asyncProperty(writesArbitrary, async (writes) => {
-      const { project, team, manager, prospector } = await createBeijingProject();
+      const { project, manager, prospector } = await createBeijingProject();
       const { team: otherTeam } = await createTeam(project);
       await saveDocument('users', { ...prospector, ...NO_MEMBERSHIP });
-      await applyWrites(writes, [manager, prospector], [team, otherTeam]);
+      await applyWrites(writes, [manager, prospector, { ...prospector, teamId: otherTeam.id }]);
       const incrementalRankings = await readRankings(project);
 
       await rebuildRankings(project.id);

@@ -21,6 +21,11 @@ export const ERP_FORGERY_CASES = [
   ['denied', 'a forged visitedAt', { visitedAt: NOW }],
   ['denied', 'a forged subscribedAt', { subscribedAt: NOW }],
   ['denied', 'a forged signedAt', { signedAt: NOW }],
+  ['denied', 'a forged createdByTeamId', { createdByTeamId: 'west' }],
+  ['denied', 'forged stageCredits', { stageCredits: { signed: { memberId: 'owner' } } }],
+  ['denied', 'a forged hasErpConflict', { hasErpConflict: true }],
+  ['denied', 'a forged exclusion', { exclusion: { authorName: 'Li Na', reason: 'Test' } }],
+  ['denied', 'a forged reviewedAt', { reviewedAt: NOW }],
   ['denied', 'a forged signing with a matching status', SIGNED_FIELDS],
 ];
 

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { uniq } from 'es-toolkit/array';
+import { difference, uniq } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
 
 import { readDocuments } from '../../../functions/src/database.js';
@@ -13,6 +13,8 @@ import { upgradeProject } from '../../support/upgrade/upgradeSteps.js';
 // Fields that a step replaces or removes on purpose, as 'collection.field'. That step's own test
 // checks their new values.
 const REWRITTEN_FIELDS = [];
+// Collections whose documents a step replaces under other IDs. They have their own tests too.
+const REWRITTEN_COLLECTIONS = ['rankings'];
 
 isolateDatabasePerTest();
 
@@ -33,7 +35,7 @@ test('the migration preserves every field of every 1.1.1 document', async () => 
   const fixtures = await upgradeProject();
   const collections = uniq(Object.keys(fixtures.documentsByPath).map((key) => path.dirname(key)));
 
-  for (const collection of collections) {
+  for (const collection of difference(collections, REWRITTEN_COLLECTIONS)) {
     expect({ [collection]: indexById(await readDocuments({ collection })) }).toMatchObject({
       [collection]: indexById(listPreservedDocuments(fixtures, collection)),
     });

@@ -8,11 +8,13 @@ export function readRankings(project) {
   return readDocuments(buildProjectRankingsQuery({ projectId: project.id }));
 }
 
-/** Returns the earliest ranking of `periodType` for `subject`, a user or a team, or null. */
+/** Returns the earliest ranking of `periodType` for a user in their team, or a team, or null. */
 export async function readRanking(subject, periodType = 'day') {
   const rankings = await readRankings({ id: subject.projectId });
   const isMatch = (ranking) =>
-    ranking.subjectId === subject.id && ranking.periodType === periodType;
+    ranking.subjectId === subject.id &&
+    ranking.teamId === (subject.teamId ?? subject.id) &&
+    ranking.periodType === periodType;
   return rankings.find(isMatch) ?? null;
 }
 

@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { acquireLease, recordOutcome, selectNextPush } from '../../../domain/erp/erpJob.js';
+import { isConflictReason } from '../../../domain/erp/erpReason.js';
 import { sendPush } from './sendPush.js';
 import { updateJob } from './updateJob.js';
 import { updateLead } from './updateLead.js';
@@ -12,6 +13,16 @@ async function leaseJob(leadId, nowMs) {
   const leaseId = randomUUID();
   const state = await updateJob(leadId, nowMs, (job) => acquireLease(job, { leaseId, nowMs }));
   return state?.job.leaseId === leaseId ? state : null;
+}
+
+/**
+ * A conflict starts with the first 409 of a lead that the ERP has never accepted, and ends when it
+ * is accepted. A repeated 409 changes nothing, so a lead that was refused under 1.1.1 still counts.
+ */
+function hasErpConflict(lead, { job, outcome }) {
+  if (job.acknowledgedVersion !== null) return false;
+  const isFirstConflict = isConflictReason(outcome.reason) && !isConflictReason(lead.erpPushError);
+  return lead.hasErpConflict || isFirstConflict;
 }
 
 function releaseJob(leasedJob, { push, outcome, nowMs }) {
@@ -24,6 +35,7 @@ function releaseJob(leasedJob, { push, outcome, nowMs }) {
       updateLead(transaction, lead, {
         erpCustomerId: outcome.erpCustomerId ?? lead.erpCustomerId,
         erpPushError: releasedJob.refusals.at(-1)?.reason ?? null,
+        hasErpConflict: hasErpConflict(lead, { job: releasedJob, outcome }),
       });
     }
     return releasedJob;

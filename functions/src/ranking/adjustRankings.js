@@ -21,9 +21,9 @@ import { readRankingSnapshots, readSubjects } from './rankingStore.js';
 /** Returns the latest activity of the `stored` ranking that is not in `removed`, or null. */
 async function readLatestRemaining(transaction, stored, removed) {
   if (stored === null) return null;
-  const { lastActivityAt, teamId, subjectName } = stored;
+  const { lastActivityAt, subjectName } = stored;
   if (removed.every(({ occurredAt }) => occurredAt < lastActivityAt)) {
-    return { occurredAt: lastActivityAt, teamId, memberName: subjectName };
+    return { occurredAt: lastActivityAt, memberName: subjectName };
   }
 
   // In the transaction, the query would lock the range in which teammates add activities.

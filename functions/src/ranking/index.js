@@ -1,6 +1,11 @@
-import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
+import {
+  onDocumentCreated,
+  onDocumentUpdated,
+  onDocumentWritten,
+} from 'firebase-functions/firestore';
 
 import { decodeSnapshot } from '../../../domain/documentCodec.js';
+import { applyLeadReview } from './applyLeadReview.js';
 import { updateLeadRankings } from './updateLeadRankings.js';
 import { updateUserRankings } from './updateUserRankings.js';
 
@@ -12,4 +17,9 @@ export const updateRankings = onDocumentWritten(
 export const updateMemberRankings = onDocumentUpdated(
   { document: 'users/{userId}', retry: true },
   ({ data }) => updateUserRankings(decodeSnapshot(data.before), decodeSnapshot(data.after)),
+);
+
+export const updateReviewedLead = onDocumentCreated(
+  { document: 'leadReviews/{reviewId}', retry: true },
+  ({ data }) => applyLeadReview(decodeSnapshot(data)),
 );

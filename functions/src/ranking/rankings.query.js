@@ -2,6 +2,10 @@ export function buildProjectLeadsQuery({ projectId }) {
   return { collection: 'leads', filters: [['projectId', '==', projectId]] };
 }
 
+export function buildProjectReviewsQuery({ projectId }) {
+  return { collection: 'leadReviews', filters: [['projectId', '==', projectId]] };
+}
+
 export function buildProjectActivitiesQuery({ projectId }) {
   return { collection: 'rankingActivities', filters: [['projectId', '==', projectId]] };
 }
@@ -14,20 +18,26 @@ export function buildSubjectRankingsQuery({ subjectId }) {
   return { collection: 'rankings', filters: [['subjectId', '==', subjectId]] };
 }
 
-/** A member's or team's activities from `firstDayKey` through `lastDayKey`, latest first. */
-export function buildSubjectActivitiesQuery({ projectId, subjectId, firstDayKey, lastDayKey }) {
+/** A subject's activities in `teamId` from `firstDayKey` through `lastDayKey`, latest first. */
+export function buildSubjectActivitiesQuery({
+  projectId,
+  subjectId,
+  teamId,
+  firstDayKey,
+  lastDayKey,
+}) {
   return {
     collection: 'rankingActivities',
     filters: [
       ['projectId', '==', projectId],
       ['subjectIds', 'array-contains', subjectId],
+      ['teamId', '==', teamId],
       ['dayKey', '>=', firstDayKey],
       ['dayKey', '<=', lastDayKey],
     ],
     orderBy: [
       ['dayKey', 'desc'],
       ['occurredAt', 'desc'],
-      ['teamId', 'desc'],
     ],
   };
 }

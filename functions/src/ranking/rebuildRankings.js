@@ -1,17 +1,19 @@
-// Recomputes a project's rankings from its leads: first `rankingActivities`, then the totals.
+// Recomputes a project's rankings from its reviews and leads: `rankingActivities`, then the totals.
 // Every write is conditional on what it read, so the project can stay in use.
 
-import { chunk, groupBy, union, unionBy, xorWith } from 'es-toolkit/array';
+import { chunk, forEachAsync, groupBy, union, unionBy, xorWith } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { InputError } from '../../../domain/inputError.js';
 import { RANKED_LEAD_FIELDS, listActivities } from '../../../domain/ranking/rankingActivity.js';
 import { getRankingId, groupByRanking } from '../../../domain/ranking/rankingDocument.js';
 import { getDatabase, readDocument } from '../database.js';
+import { applyLeadReview } from './applyLeadReview.js';
 import {
   buildProjectActivitiesQuery,
   buildProjectLeadsQuery,
   buildProjectRankingsQuery,
+  buildProjectReviewsQuery,
 } from './rankings.query.js';
 import { readDocumentsById, scanDocuments, writeActivities } from './rankingStore.js';
 import { recalculateProjectRankings } from './recalculateRankings.js';
@@ -64,6 +66,8 @@ export async function rebuildRankings(projectId) {
   const project = await readDocument(`projects/${projectId}`);
   if (project === null) throw new InputError(`projectId "${projectId}" matches no project`);
 
+  const reviews = await scanDocuments(buildProjectReviewsQuery({ projectId }));
+  await forEachAsync(reviews, applyLeadReview, { concurrency: PARALLEL_TRANSACTION_COUNT });
   const { leadCount, keys } = await rebuildActivities(project);
   const storedRankings = await scanDocuments(buildProjectRankingsQuery({ projectId }));
   const allKeys = unionBy(keys, storedRankings, getRankingId);

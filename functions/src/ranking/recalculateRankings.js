@@ -5,12 +5,10 @@ import { chunk } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { decodeSnapshot } from '../../../domain/documentCodec.js';
-import { findLatestActivity } from '../../../domain/ranking/rankingActivity.js';
 import {
-  buildRanking,
+  buildRankingFromActivities,
   getDayKeyRange,
   groupByRanking,
-  updateDailyCounts,
 } from '../../../domain/ranking/rankingDocument.js';
 import { getDatabase } from '../database.js';
 import { isConflict, retryOnConflict, writeIfUnchanged } from './conditionalWrite.js';
@@ -27,13 +25,9 @@ async function commitRankings(keys, snapshots, groups) {
   const changedIds = [];
   for (const [index, key] of keys.entries()) {
     const snapshot = snapshots[index];
+    const subject = subjectsById.get(key.subjectId);
     const activities = groups.get(snapshot.id)?.activities ?? [];
-    const ranking = buildRanking({
-      key,
-      subject: subjectsById.get(key.subjectId),
-      dailyCounts: updateDailyCounts({}, { added: activities, removed: [] }),
-      latestActivity: findLatestActivity(activities),
-    });
+    const ranking = buildRankingFromActivities({ key, subject, activities });
     // An equal ranking is written too, for the precondition.
     writeIfUnchanged(batch, snapshot, ranking);
     if (!isEqual(ranking, decodeSnapshot(snapshot))) changedIds.push(snapshot.id);

@@ -32,7 +32,7 @@ async function countLead(transaction, leadId, utcOffsetMinutes) {
 
 /** Updates the rankings after a lead changed from `before` to `after`. Either can be null. */
 export async function updateLeadRankings(before, after) {
-  if (RANKED_LEAD_FIELDS.every((field) => before?.[field] === after?.[field])) return;
+  if (RANKED_LEAD_FIELDS.every((field) => isEqual(before?.[field], after?.[field]))) return;
 
   const { id: leadId, projectId } = after ?? before;
   const project = await readDocument(`projects/${projectId}`);

@@ -1,4 +1,5 @@
-// The rows of a `list` from useLeadList, under `header`. Other props go to the empty state.
+// The rows of a `list` from useLeadList, under `header`. `selection`, from useLeadSelection, is null
+// for a user who cannot select. Other props go to the empty state.
 
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { memo, useEffect, useRef } from 'react';
@@ -7,6 +8,7 @@ import { Keyboard, useWindowDimensions } from 'react-native';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import LoadError from '../app/LoadError.js';
 import AppList from '../ui/AppList.js';
+import CheckMark from '../ui/CheckMark.js';
 import SkeletonRows from '../ui/SkeletonRows.js';
 import LeadListEmptyState from './LeadListEmptyState.js';
 import LeadRow from './LeadRow.js';
@@ -14,7 +16,7 @@ import LeadRow from './LeadRow.js';
 // On a shorter screen, a full-size empty state would push its button out of view.
 const MIN_FULL_SIZE_HEIGHT = 740;
 
-const LeadListRow = memo(function LeadListRow({ lead }) {
+const LeadListRow = memo(function LeadListRow({ lead, isSelecting, isSelected, onToggle }) {
   const navigation = useNavigation();
 
   function openLead() {
@@ -22,12 +24,17 @@ const LeadListRow = memo(function LeadListRow({ lead }) {
     navigation.navigate('LeadDetail', { leadId: lead.id });
   }
 
-  return <LeadRow lead={lead} testID="lead-row" onPress={openLead} />;
+  const toggleLead = onToggle && (() => onToggle(lead));
+  const modeProps = isSelecting
+    ? {
+        role: 'checkbox',
+        'aria-checked': isSelected,
+        trailing: <CheckMark isChecked={isSelected} />,
+        onPress: toggleLead,
+      }
+    : { onPress: openLead, onLongPress: toggleLead };
+  return <LeadRow lead={lead} testID="lead-row" {...modeProps} />;
 });
-
-function renderItem({ item }) {
-  return <LeadListRow lead={item} />;
-}
 
 function getLeadId(lead) {
   return lead.id;
@@ -41,7 +48,7 @@ function ListPlaceholder({ list, ...emptyStateProps }) {
   return <LeadListEmptyState isCompact={isCompact} {...emptyStateProps} />;
 }
 
-export default function LeadList({ list, filter, header, ...emptyStateProps }) {
+export default function LeadList({ list, filter, header, selection, ...emptyStateProps }) {
   const styles = useStyles(createStyles);
   const listRef = useRef(null);
   useScrollToTop(listRef);
@@ -49,6 +56,17 @@ export default function LeadList({ list, filter, header, ...emptyStateProps }) {
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [filter]);
+
+  function renderItem({ item: lead }) {
+    return (
+      <LeadListRow
+        lead={lead}
+        isSelecting={selection?.isActive}
+        isSelected={selection?.leadIds.has(lead.id)}
+        onToggle={selection?.toggle}
+      />
+    );
+  }
 
   return (
     <AppList

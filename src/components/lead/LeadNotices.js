@@ -6,10 +6,15 @@ import { getErpMessage } from '../../../domain/erp/erpReason.js';
 import { useSession } from '../../context/SessionContext.js';
 import RejectedLeadNotice from '../queue/RejectedLeadNotice.js';
 import Banner from '../ui/Banner.js';
+import LeadCreditNotices from './LeadCreditNotices.js';
 
-function ErpRefusalNotice({ reason }) {
+function ErpRefusalNotice({ lead }) {
   const { t } = useTranslation('lead');
-  const lines = [getErpMessage(reason), t('detail.erpRefusedAdvice')];
+  const lines = [
+    getErpMessage(lead.erpPushError),
+    lead.hasErpConflict && t('leadReview:notices.conflict'),
+    t('detail.erpRefusedAdvice'),
+  ];
 
   return (
     <Banner
@@ -28,7 +33,8 @@ export default function LeadNotices({ lead }) {
   return (
     <>
       {lead.rejection ? <RejectedLeadNotice lead={lead} /> : null}
-      {lead.erpPushError === null ? null : <ErpRefusalNotice reason={lead.erpPushError} />}
+      {lead.erpPushError === null ? null : <ErpRefusalNotice lead={lead} />}
+      <LeadCreditNotices lead={lead} />
       {lead.ownerId === profile.id ? null : (
         <Banner
           tone="neutral"

@@ -1,5 +1,6 @@
 // A lead in a list. `caption` and `trailing` replace its summary and its status badge.
 
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsLargeText } from '../../hooks/ui/useIsLargeText.js';
@@ -7,6 +8,7 @@ import { INTENTION_TONES } from '../../theme/tones.js';
 import IconCircle from '../ui/IconCircle.js';
 import Row from '../ui/Row.js';
 import LeadCaption from './LeadCaption.js';
+import LeadCreditMark, { getCreditMark } from './LeadCreditMark.js';
 import LeadStatusBadge from './LeadStatusBadge.js';
 
 /** A row with an `action` has no status badge by default. */
@@ -20,7 +22,12 @@ export default function LeadRow({
   const { t } = useTranslation('lead');
   const { intention } = lead;
   // Large text needs the whole width, so the badge goes under the caption.
-  const badgeProps = useIsLargeText() ? { children: trailing } : { trailing };
+  const isLargeText = useIsLargeText();
+  const creditMark = getCreditMark(lead);
+  const details = [
+    creditMark && <LeadCreditMark key="credit" mark={creditMark} />,
+    isLargeText && trailing && <Fragment key="trailing">{trailing}</Fragment>,
+  ].filter(Boolean);
 
   return (
     <Row
@@ -34,8 +41,10 @@ export default function LeadRow({
       title={lead.name}
       caption={caption}
       action={action}
-      {...badgeProps}
+      trailing={isLargeText ? null : trailing}
       {...rowProps}
-    />
+    >
+      {details.length > 0 ? details : null}
+    </Row>
   );
 }

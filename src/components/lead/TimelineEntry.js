@@ -8,11 +8,11 @@ import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
 import Badge from '../ui/Badge.js';
-import Icon from '../ui/Icon.js';
+import IconCaption from '../ui/IconCaption.js';
 import IconCircle from '../ui/IconCircle.js';
 
 const ICON_SIZE = 36;
-const ORIGIN_TONES = { field: 'accent', onsite: 'info' };
+const ORIGIN_TONES = { field: 'accent', onsite: 'info', review: 'neutral' };
 const KIND_ICONS = {
   added: 'location-outline',
   call: 'call-outline',
@@ -21,31 +21,20 @@ const KIND_ICONS = {
   visited: 'business-outline',
   subscribed: 'bookmark-outline',
   signed: 'ribbon-outline',
+  excluded: 'ban-outline',
+  restored: 'refresh-outline',
 };
 const UPLOAD_MARKS = {
   pending: { icon: 'cloud-upload-outline', color: 'warning' },
   rejected: { icon: 'alert-circle-outline', color: 'danger' },
 };
 
-function IconCaption({ icon, color, text }) {
-  const styles = useStyles(createStyles);
-
-  return (
-    <View style={styles.iconCaption}>
-      <Icon name={icon} color={color} size={15} />
-      <AppText variant="caption" weight="medium" color={color} style={styles.text}>
-        {text}
-      </AppText>
-    </View>
-  );
-}
-
 export default function TimelineEntry({ entry }) {
   const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const { profile } = useSession();
   const { formatDayTime } = useFormatters();
-  const kind = entry.isCreation ? 'added' : (entry.status ?? entry.method);
+  const kind = entry.isCreation ? 'added' : (entry.decision ?? entry.status ?? entry.method);
   const tone = ORIGIN_TONES[entry.origin];
   const uploadMark = UPLOAD_MARKS[entry.uploadState];
   const authorName =
@@ -89,5 +78,4 @@ const createStyles = ({ colors, spacing }) => ({
   spacedContent: { paddingBottom: spacing.lg },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
-  iconCaption: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -1,5 +1,6 @@
 import { LEAD_ITEM_TYPES } from '../../../domain/lead/leadOverlay.js';
 import { buildTimeline, getCreationUploadState } from '../../../domain/lead/leadTimeline.js';
+import { buildLeadReviewsQuery } from '../../services/queries/leadReviews.query.js';
 import { buildFollowUpsQuery } from '../../services/queries/leads.query.js';
 import { useLiveQuery } from '../app/useLiveQuery.js';
 import { useQueuedItems } from '../queue/useQueuedItems.js';
@@ -11,15 +12,19 @@ export function useLeadTimeline(lead) {
   // The rules deny the query until the lead exists.
   const isOnServer = creationState === null || creationState === 'uploaded';
   const descriptor = buildFollowUpsQuery({ scope: { projectId: lead.projectId }, leadId: lead.id });
-  const { data, isLoading, error, retry } = useLiveQuery(isOnServer ? descriptor : null, {
+  const followUps = useLiveQuery(isOnServer ? descriptor : null, {
+    isPersisted: true,
+  });
+  const reviewsQuery = buildLeadReviewsQuery({ projectId: lead.projectId, leadId: lead.id });
+  const reviews = useLiveQuery(isOnServer && lead.reviewedAt ? reviewsQuery : null, {
     isPersisted: true,
   });
 
   return {
-    entries: buildTimeline(lead, data ?? [], items),
+    entries: buildTimeline(lead, [...(followUps.data ?? []), ...(reviews.data ?? [])], items),
     // A lead that has just been uploaded has no history to wait for.
-    isLoading: isLoading && creationState === null,
-    error,
-    retry,
+    isLoading: followUps.isLoading && creationState === null,
+    error: followUps.error ?? reviews.error,
+    retry: followUps.error ? followUps.retry : reviews.retry,
   };
 }

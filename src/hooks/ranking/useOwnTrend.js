@@ -19,12 +19,13 @@ export function useOwnTrend(periodType, { isPaused }) {
   const { ownRows, counts, ...status } = useOwnRanking(periodType, { isPaused });
   const days = listChartDays(periodType, today.startAt, project.utcOffsetMinutes);
   const isDay = periodType === 'day';
+  const { teamId, ...subject } = getOwnSubject(profile);
   // Two week documents hold the seven days up to today.
   const weeksQuery = buildSubjectRankingsQuery({
-    scope: { projectId: project.id },
+    scope: { projectId: project.id, teamId },
     periodType: 'week',
     periodKeys: uniq(days.map(({ week }) => week)),
-    ...getOwnSubject(profile),
+    ...subject,
   });
   const weeks = useLiveQuery(isDay ? weeksQuery : null, { isPersisted: true, isPaused });
 

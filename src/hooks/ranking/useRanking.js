@@ -8,6 +8,7 @@ import {
   assignRanks,
   calculateScore,
   getOwnSubject,
+  mergeRankingsBySubject,
   sumCounts,
 } from '../../../domain/ranking/ranking.js';
 import { useSession } from '../../context/SessionContext.js';
@@ -34,7 +35,7 @@ function useCurrentPeriodKeys() {
   return periodKeys;
 }
 
-/** Returns the ranking documents in order as `rows`, each with its `rank`. `teamId` is optional. */
+/** Returns the `rows` of `mergeRankingsBySubject` in order, each with its `rank`. `teamId` is optional. */
 export function useRanking({ periodType, subjectType, teamId, isPaused }) {
   const { projectId } = useSession().profile;
   const periodKey = useCurrentPeriodKeys()[periodType];
@@ -42,7 +43,7 @@ export function useRanking({ periodType, subjectType, teamId, isPaused }) {
     buildRankingsQuery({ scope: { projectId, teamId }, periodType, periodKey, subjectType }),
     { isPersisted: true, isPaused },
   );
-  const rows = useMemo(() => assignRanks(data ?? []), [data]);
+  const rows = useMemo(() => assignRanks(mergeRankingsBySubject(data ?? [])), [data]);
   return { rows, ...status };
 }
 
@@ -53,8 +54,7 @@ export function useRanking({ periodType, subjectType, teamId, isPaused }) {
  */
 export function useOwnRanking(periodType, { isPaused } = {}) {
   const { profile } = useSession();
-  const { subjectType, subjectId } = getOwnSubject(profile);
-  const teamId = subjectType === 'member' ? profile.teamId : null;
+  const { subjectType, subjectId, teamId } = getOwnSubject(profile);
   const { rows, ...status } = useRanking({ periodType, subjectType, teamId, isPaused });
 
   const ownRows = rows.filter((row) => subjectId === null || row.subjectId === subjectId);

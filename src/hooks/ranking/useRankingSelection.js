@@ -2,6 +2,7 @@ import { keyBy } from 'es-toolkit/array/keyBy';
 import { useState } from 'react';
 
 import { useSession } from '../../context/SessionContext.js';
+import { joinCaption } from '../../utils/joinCaption.js';
 import { useRanking } from './useRanking.js';
 
 /**
@@ -25,12 +26,13 @@ export function useRankingSelection(periodType, { isPaused }) {
   const ownSubjectId = isPeople ? profile.id : profile.teamId;
   const teamsById = keyBy(teams.rows, (row) => row.subjectId);
   const hasSeveralTeams = isPeople && selection.teamId === null;
+  const joinTeamNames = (teamIds) => joinCaption(teamIds.map((id) => teamsById[id]?.subjectName));
 
   return {
     ...ranking,
     selection,
     changeSelection: (changes) => setSelection({ ...selection, ...changes }),
     ownRow: ranking.rows.find((row) => row.subjectId === ownSubjectId) ?? null,
-    getTeamName: (row) => (hasSeveralTeams ? teamsById[row.teamId]?.subjectName : null),
+    getTeamName: (row) => (hasSeveralTeams ? joinTeamNames(row.teamIds) : null),
   };
 }

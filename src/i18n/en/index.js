@@ -6,6 +6,7 @@ import common from './common.js';
 import csvExport from './csvExport.js';
 import home from './home.js';
 import lead from './lead.js';
+import leadReview from './leadReview.js';
 import map from './map.js';
 import profile from './profile.js';
 import queue from './queue.js';
@@ -27,6 +28,7 @@ export default {
   csvExport,
   home,
   lead,
+  leadReview,
   map,
   profile,
   queue,

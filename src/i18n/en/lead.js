@@ -5,7 +5,7 @@ export default {
   intentionLevel: 'Intention {{intention}}',
   intentions: { A: 'Ready to visit', B: 'Interested', C: 'Just looking' },
   methods: { call: 'Call', visit: 'Visit', message: 'Message' },
-  origins: { field: 'Field', onsite: 'On-site' },
+  origins: { field: 'Field', onsite: 'On-site', review: 'Review' },
   row: {
     yesterday: 'yesterday',
     today: 'today',
@@ -117,6 +117,8 @@ export default {
       visited: 'Visit',
       subscribed: 'Subscription',
       signed: 'Signing',
+      excluded: 'Excluded',
+      restored: 'Restored',
     },
     planned: 'Next follow-up: {{time}}',
     salesOffice: 'Sales office',

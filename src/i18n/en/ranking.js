@@ -42,7 +42,7 @@ export default {
     points_one: '{{count}} point',
     points_other: '{{count}} points',
     credit:
-      'The sales office reports visits, subscriptions and signings. Each counts on the day it happens, for the person who added the lead.',
+      'The sales office reports visits, subscriptions and signings. Each counts on the day it happens, for whoever owns the lead when it is reported.',
     rates:
       'A rate compares a stage with the one before it. It shows 100%+ when earlier customers move on or a customer skips a stage.',
   },

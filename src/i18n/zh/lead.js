@@ -5,7 +5,7 @@ export default {
   intentionLevel: '{{intention}} 类意向',
   intentions: { A: '可约到访', B: '有意向', C: '暂时观望' },
   methods: { call: '电话', visit: '面访', message: '消息' },
-  origins: { field: '外拓', onsite: '案场' },
+  origins: { field: '外拓', onsite: '案场', review: '审核' },
   row: {
     yesterday: '昨天',
     today: '今天',
@@ -114,6 +114,8 @@ export default {
       visited: '到访',
       subscribed: '认购',
       signed: '签约',
+      excluded: '判为无效',
+      restored: '恢复有效',
     },
     planned: '下次跟进：{{time}}',
     salesOffice: '案场销售',

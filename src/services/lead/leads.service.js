@@ -1,11 +1,12 @@
-// Finds leads, and saves leads, their changes and follow-ups to the upload queue. A form passes
-// the same `id` on every attempt, so repeated taps save one record.
+// Finds leads, and saves leads, their changes, follow-ups and reviews to the upload queue. A form
+// passes the same `id` on every attempt, so repeated taps save one record.
 
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { buildLead, getLeadPhoneId } from '../../../domain/lead/lead.js';
 import { pickEditableFields } from '../../../domain/lead/leadFields.js';
+import { buildLeadReview } from '../../../domain/lead/leadReview.js';
 import { getDataKey } from '../cache/liveQueries.service.js';
 import { listenToLeadPages } from './leadPages.js';
 
@@ -67,6 +68,16 @@ export function createLeadsService({ clock, cache, database, listeners, queue, s
 
     deleteLead(lead) {
       return enqueueChange(lead, { kind: 'delete' });
+    },
+
+    /** Saves a supervisor's `decision` as one review for each of `leads`. */
+    reviewLeads(leads, { id, decision, reason }) {
+      const values = { author: getProfile(), decision, reason, nowMs: clock.now() };
+      const drafts = leads.map((lead) => {
+        const review = buildLeadReview({ ...values, id: `${id}_${lead.id}`, lead });
+        return { type: 'leadReview', documentId: review.id, parentId: lead.id, payload: review };
+      });
+      return queue.enqueue(drafts);
     },
 
     addFollowUp({ id, leadId, method, note, nextAt, createdAt = clock.now() }) {

@@ -10,6 +10,8 @@ function selectTaskLeads({ id, projectId, teamId }, filters = []) {
       ...buildScopeFilters({ projectId, teamId }),
       ['sourceTaskId', '==', id],
       ['deleted', '==', false],
+      ['exclusion', '==', null],
+      ['hasErpConflict', '==', false],
       ...filters,
     ],
   };

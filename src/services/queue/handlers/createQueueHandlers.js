@@ -2,6 +2,7 @@
 
 import { createCheckInHandler } from './checkInHandler.js';
 import { createLeadHandlers } from './leadHandlers.js';
+import { createLeadReviewHandler } from './leadReviewHandler.js';
 import { createMajorAccountHandler } from './majorAccountHandler.js';
 import { createRouteHandlers } from './routeHandlers.js';
 
@@ -10,6 +11,7 @@ export function createQueueHandlers(dependencies) {
     ...createLeadHandlers(dependencies),
     ...createRouteHandlers(dependencies),
     checkIn: createCheckInHandler(dependencies),
+    leadReview: createLeadReviewHandler(dependencies),
     majorAccount: createMajorAccountHandler(dependencies),
   };
 }

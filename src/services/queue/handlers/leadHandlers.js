@@ -4,6 +4,7 @@ import { clamp } from 'es-toolkit/math/clamp';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { getLeadPhoneId } from '../../../../domain/lead/lead.js';
+import { buildInitialCreditFields } from '../../../../domain/lead/leadCredit.js';
 import {
   applyLeadChange,
   canDeleteLead,
@@ -34,7 +35,12 @@ function createLeadHandler({ database, session }) {
       database.commitBatch((writer) => {
         const { id: leadId, projectId } = lead;
         const teamId = getUploadTeamId(session, lead);
-        writer.set('leads', { ...lead, teamId, uploadedAt: SERVER_TIMESTAMP });
+        writer.set('leads', {
+          ...lead,
+          ...buildInitialCreditFields(teamId),
+          teamId,
+          uploadedAt: SERVER_TIMESTAMP,
+        });
         writer.set('leadPhones', { id: getLeadPhoneId(lead), projectId, leadId });
       }),
 

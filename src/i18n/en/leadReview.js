@@ -1,0 +1,56 @@
+export default {
+  selection: {
+    start: 'Select leads',
+    stop: 'Stop selecting',
+    title: '{{count}} selected',
+    selectAll: 'Select all {{count}}',
+    clear: 'Clear',
+  },
+  excluded: {
+    action: 'Exclude',
+    singleTitle: 'Exclude {{name}}?',
+    multipleTitle: 'Exclude {{leadCount}} leads?',
+    message: 'Excluded leads earn no points until you restore them. The owner sees your reason.',
+    confirm_one: 'Exclude lead',
+    confirm_other: 'Exclude {{count}} leads',
+  },
+  restored: {
+    action: 'Restore',
+    singleTitle: 'Restore {{name}}?',
+    multipleTitle: 'Restore {{leadCount}} leads?',
+    message: 'The points return to the days they were earned. The owner sees your reason.',
+    confirm_one: 'Restore lead',
+    confirm_other: 'Restore {{count}} leads',
+  },
+  reason: 'Reason',
+  reasonPlaceholder: 'Type one, or pick below',
+  presetReasons: {
+    invented: 'Not a real customer',
+    wrongNumber: 'Wrong number',
+    notBuyer: 'Not a buyer',
+    verified: 'Confirmed with the customer',
+    mistake: 'Excluded by mistake',
+  },
+  marks: {
+    excluded: 'Excluded · No points',
+    conflict: 'Not accepted · No points',
+    visited: 'Visited before it was added',
+    subscribed: 'Subscribed before it was added',
+    signed: 'Signed before it was added',
+  },
+  notices: {
+    excludedBy: 'Excluded by {{authorName}}',
+    excluded: 'It counts in no result until it is restored.',
+    conflict: 'It earns no points until the sales office accepts it.',
+    early: 'No points for what happened before this lead was added',
+    earlyStages: {
+      visited: 'Visited: {{time}}',
+      subscribed: 'Subscribed: {{time}}',
+      signed: 'Signed: {{time}}',
+    },
+  },
+  validation: {
+    reasonRequired: 'Give a reason.',
+    reasonTooLong: 'Use at most 200 characters.',
+  },
+};

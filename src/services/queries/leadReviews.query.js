@@ -1,0 +1,9 @@
+export function buildLeadReviewsQuery({ projectId, leadId }) {
+  return {
+    collection: 'leadReviews',
+    filters: [
+      ['projectId', '==', projectId],
+      ['leadId', '==', leadId],
+    ],
+  };
+}
