@@ -1,19 +1,23 @@
-// A loopback TCP proxy that adds latency and failures between the app and an emulator.
+// A loopback TCP proxy that adds latency, a bandwidth limit and failures between the app and an emulator.
 
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
 import { LOOPBACK_HOST } from '../config.js';
+import { createThrottledLink } from './throttledLink.js';
 
 const BAD_GATEWAY_RESPONSE = 'HTTP/1.1 502 Bad Gateway\r\nconnection: close\r\n\r\n';
 
 /**
  * Modes: 'up' forwards; 'down' closes every connection; 'hang' accepts requests and never
  * answers; 'loseResponses' forwards a request and closes the connection in place of its response;
- * 'badGateway' answers 502, as a gateway without a route to the server does.
+ * 'badGateway' answers 502, as a gateway without a route to the server does. `setBandwidth`
+ * limits each direction, for all connections together.
  */
 export async function startNetworkProxy(targetPort, { roundTripMs = 0 } = {}) {
   const sockets = new Set();
+  const uplink = createThrottledLink();
+  const downlink = createThrottledLink();
   let mode = 'up';
 
   function closeConnections() {
@@ -25,26 +29,26 @@ export async function startNetworkProxy(targetPort, { roundTripMs = 0 } = {}) {
     else setTimeout(callback, roundTripMs / 2);
   }
 
-  function trackSocket(socket, peerSocket) {
+  function trackSocket(socket, peerSocket, link) {
     sockets.add(socket);
     socket.on('error', () => peerSocket.destroy());
     socket.on('close', () => {
       sockets.delete(socket);
-      runAfterLatency(() => peerSocket.end());
+      runAfterLatency(() => link.end(peerSocket));
     });
   }
 
   const server = createServer({ noDelay: true }, (clientSocket) => {
     const targetSocket = connect({ host: LOOPBACK_HOST, port: targetPort, noDelay: true });
-    trackSocket(clientSocket, targetSocket);
-    trackSocket(targetSocket, clientSocket);
+    trackSocket(clientSocket, targetSocket, uplink);
+    trackSocket(targetSocket, clientSocket, downlink);
     clientSocket.on('data', (chunk) => {
       if (mode === 'down') clientSocket.destroy();
       else if (mode === 'badGateway') clientSocket.end(BAD_GATEWAY_RESPONSE);
-      else if (mode !== 'hang') runAfterLatency(() => targetSocket.write(chunk));
+      else if (mode !== 'hang') runAfterLatency(() => uplink.write(targetSocket, chunk));
     });
     targetSocket.on('data', (chunk) => {
-      if (mode === 'up') runAfterLatency(() => clientSocket.write(chunk));
+      if (mode === 'up') runAfterLatency(() => downlink.write(clientSocket, chunk));
       else if (mode !== 'hang') clientSocket.destroy();
     });
   });
@@ -54,7 +58,12 @@ export async function startNetworkProxy(targetPort, { roundTripMs = 0 } = {}) {
     port: server.address().port,
     setMode(nextMode) {
       mode = nextMode;
-      closeConnections();
+      // A request on a connection that has just been closed would not be forwarded.
+      if (mode !== 'loseResponses') closeConnections();
+    },
+    setBandwidth(bitsPerSecond) {
+      uplink.setBandwidth(bitsPerSecond);
+      downlink.setBandwidth(bitsPerSecond);
     },
     async stop() {
       server.close();

@@ -16,6 +16,7 @@ import { createLeadsService } from './lead/leads.service.js';
 import { createLiveRoutesService } from './map/liveRoutes.service.js';
 import { createSeenStagesService } from './reminder/seenStages.service.js';
 import { createPasskeysService } from './auth/passkeys.service.js';
+import { createQueuePruningService } from './queue/queuePruning.service.js';
 import { createRemindersService } from './reminder/reminders.service.js';
 import { createTasksService } from './task/tasks.service.js';
 import { createTeamsService } from './team/teams.service.js';
@@ -51,6 +52,7 @@ export function createServices({ device, coreServices }) {
     liveRoutes: createLiveRoutesService(shared),
     seenStages: createSeenStagesService(shared),
     passkeys: createPasskeysService(shared),
+    queuePruning: createQueuePruningService(shared),
     reminders: createRemindersService(shared),
     tasks: createTasksService(shared),
     teams: createTeamsService(shared),

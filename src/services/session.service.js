@@ -79,11 +79,17 @@ export function createSessionService({ auth, connection, storage }) {
     );
   }
 
+  /** Auth still knows the user of a session that could not be read, and whose shift may be running. */
+  async function readAuthSession() {
+    await auth.authStateReady();
+    return { ...SIGNED_OUT_SESSION, userId: auth.currentUser?.uid ?? null };
+  }
+
   return {
     store,
 
     async restore() {
-      store.setState((await storedSession.read()) ?? SIGNED_OUT_SESSION);
+      store.setState((await storedSession.read()) ?? (await readAuthSession()));
     },
 
     /** Follows the server. A headless start does not call this, and uses the stored session. */

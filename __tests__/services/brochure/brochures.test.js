@@ -180,7 +180,7 @@ describe('download', () => {
     await expect(download).rejects.toMatchObject({ reason: 'common:storageFailed' });
   });
 
-  test('ignores the partial file of a terminated download', async () => {
+  test('ignores a partial file that ends inside a chunk', async () => {
     await files.write(files.getCacheUri(`brochures/${attachment.id}.part`), '%PDF-1.4');
 
     const uri = await downloads.fetchFile(attachment);

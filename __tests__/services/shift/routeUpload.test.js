@@ -1,34 +1,22 @@
-import { range } from 'es-toolkit/math';
-
 import { decodeRouteSegment } from '../../../domain/shift/routeSegment.js';
-import { HOUR_MS } from '../../../domain/time.js';
-import { PROJECT_CENTER, createStaffedProject } from '../../support/fixtures.js';
-import { getQueueItems, waitForEmptyQueue } from '../../support/queue/queueSteps.js';
-import { moveNorth, readShiftDocuments } from '../../support/shift/shiftSteps.js';
+import { createStaffedProject } from '../../support/fixtures.js';
+import {
+  getQueueItems,
+  getUploadStates,
+  uploadQueue,
+  waitForEmptyQueue,
+} from '../../support/queue/queueSteps.js';
+import { buildFixes, startEarlierShift } from '../../support/shift/routeBacklog.js';
+import { readShiftDocuments } from '../../support/shift/shiftSteps.js';
 import { startProxy, startServices } from '../../support/startServices.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
-const FIX_INTERVAL_MS = 2000;
 const LARGE_QUEUE_TIMEOUT_MS = 600_000;
 
 async function startEmptyShift(options) {
   const { prospector } = await createStaffedProject();
   const services = await startServices({ user: prospector, ...options });
-  services.device.location.setPermission({ level: 'background' });
-  services.device.clock.advance(-10 * HOUR_MS);
-  await services.tracker.startShift();
-  services.device.clock.advance(10 * HOUR_MS);
-  await services.queue.flush();
-  return { services, shift: services.tracker.store.getState().shift };
-}
-
-function buildFixes(shift, fixCount) {
-  return range(fixCount).map((index) => ({
-    ...moveNorth(PROJECT_CENTER, 30 * (index % 2)),
-    accuracyM: 8,
-    isMocked: false,
-    recordedAt: shift.startedAt + index * FIX_INTERVAL_MS,
-  }));
+  return { services, shift: await startEarlierShift(services) };
 }
 
 function getTimes(points) {
@@ -62,6 +50,20 @@ test('rejects only the denied point of a batch', async () => {
 
   expect(getRejectedPoints(services)).toMatchObject([{ lat: 91 }]);
   expect(await readShiftDocuments('trackPoints', shift)).toHaveLength(8);
+});
+
+test('counts the denied replay of a full batch as uploaded', async () => {
+  const { services, shift } = await startEmptyShift();
+  services.device.network.setIsOnline(false);
+  await services.tracker.recordFixes(buildFixes(shift, 450));
+  const items = getQueueItems(services).filter((item) => item.type === 'trackPoint');
+  await uploadQueue(services);
+
+  await services.queue.enqueue(items);
+  await services.queue.flush();
+
+  expect(services.queue.store.getState().failure).toBeNull();
+  expect(getUploadStates(services)).toEqual(['uploaded']);
 });
 
 test('completes a batch that grew after its response was lost', async () => {

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 
 import { createPdf } from '../../../dev/brochures/createPdf.js';
-import { buildAttachment } from '../../../domain/brochure/brochure.js';
+import { CHUNK_SIZE_BYTES, buildAttachment } from '../../../domain/brochure/brochure.js';
 import { createUniqueId, saveDocument } from '../fixtures.js';
 
 export const TWO_PAGE_PDF = createPdf([
@@ -24,7 +24,7 @@ export function saveFirstChunk(attachment, bytes) {
   return saveDocument(attachment.pdfPath, { id: '0', data: Buffer.from(bytes) });
 }
 
-/** Saves a complete attachment of `creator` whose `bytes` fit one chunk. */
+/** Saves a complete attachment of `creator` with the content `bytes`. */
 export async function createBrochure(creator, { bytes = TWO_PAGE_PDF, ...overrides } = {}) {
   const attachment = buildAttachment({
     id: createUniqueId(),
@@ -33,6 +33,11 @@ export async function createBrochure(creator, { bytes = TWO_PAGE_PDF, ...overrid
     sha256: computeSha256(bytes),
     createdAt: Date.now(),
   });
-  await saveFirstChunk(attachment, bytes);
+  for (let index = 0; index < attachment.chunkCount; index += 1) {
+    const data = Buffer.from(
+      bytes.subarray(index * CHUNK_SIZE_BYTES, (index + 1) * CHUNK_SIZE_BYTES),
+    );
+    await saveDocument(attachment.pdfPath, { id: String(index), data });
+  }
   return saveDocument('attachments', { ...attachment, isComplete: true, ...overrides });
 }

@@ -7,6 +7,8 @@ import { once } from 'node:events';
 
 const COMMIT_PATH_PATTERN = /:(commit|batchWrite)$/;
 const WEB_CHANNEL_LISTEN_PATH = '/google.firestore.v1.Firestore/Listen/channel';
+// The emulator explains each denied write of a batch in a response header.
+const MAX_HEADER_SIZE_BYTES = 16 * 2 ** 20;
 
 export function createRestProxy({ emulatorUrl, getLock }) {
   async function forwardRequest(request, response) {
@@ -16,7 +18,8 @@ export function createRestProxy({ emulatorUrl, getLock }) {
 
     function fetchResponse() {
       // The emulator closes a connection that is reused between WebChannel and REST.
-      const emulatorRequest = sendRequest(url, { method, headers, agent: false }).end(body);
+      const options = { method, headers, agent: false, maxHeaderSize: MAX_HEADER_SIZE_BYTES };
+      const emulatorRequest = sendRequest(url, options).end(body);
       emulatorRequest.on('error', () => response.destroy());
       return once(emulatorRequest, 'response');
     }

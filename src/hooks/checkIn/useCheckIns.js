@@ -14,7 +14,6 @@ import { useLiveQuery } from '../app/useLiveQuery.js';
 import { useQueuedItems } from '../queue/useQueuedItems.js';
 
 // Each check-in carries a thumbnail of up to 10 KB.
-const STORED_CHECK_IN_COUNT = 10;
 const TASK_CHECK_IN_COUNT = 100;
 
 /** Returns the `checkIns` of `scope` from `startAt` until before `endAt`, except rejected ones. */
@@ -39,9 +38,7 @@ export function useCheckIns({ scope, startAt, endAt, isPaused }) {
 export function useLatestCheckIns() {
   const { profile } = useSession();
   const query =
-    profile.role === 'prospector'
-      ? buildLatestCheckInsQuery({ scope: getScope(profile), limit: STORED_CHECK_IN_COUNT })
-      : null;
+    profile.role === 'prospector' ? buildLatestCheckInsQuery({ scope: getScope(profile) }) : null;
   const { data = [] } = useLiveQuery(query, { isPersisted: true });
   const queuedCheckIns = useQueuedItems(['checkIn']).map(toQueuedCheckIn);
   return mergeCheckIns(data, queuedCheckIns);

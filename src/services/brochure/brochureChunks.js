@@ -2,6 +2,7 @@
 
 import { chunk } from 'es-toolkit/array/chunk';
 import { range } from 'es-toolkit/math/range';
+import { round } from 'es-toolkit/math/round';
 
 import { AppError } from '../../../domain/appError.js';
 import { CHUNK_SIZE_BYTES } from '../../../domain/brochure/brochure.js';
@@ -14,9 +15,10 @@ const MAX_CONCURRENT_REQUESTS = 3;
 const UPLOAD_OPTIONS = { timeoutMs: 3 * MINUTE_MS };
 // Deleted documents count toward the 10 MiB limit of a commit.
 const MAX_DELETES_PER_BATCH = 10;
+const BYTES_PER_BASE64_CHARACTER = 3 / 4;
 
-function groupChunkIndexes({ chunkCount }, groupSize) {
-  return chunk(range(chunkCount), groupSize);
+function groupChunkIndexes({ chunkCount }, groupSize, startIndex = 0) {
+  return chunk(range(startIndex, chunkCount), groupSize);
 }
 
 /** `onProgress` receives the transferred fraction, from 0 to 1. */
@@ -29,10 +31,36 @@ export function createBrochureChunks({ database, device: { files } }) {
     await database.commitBatch((writer) => writer.set(pdfPath, document), UPLOAD_OPTIONS);
   }
 
-  async function fetchChunk({ pdfPath }, index) {
-    const document = await database.fetchDocument(pdfPath, String(index));
+  async function fetchChunk({ pdfPath }, index, options) {
+    const document = await database.fetchDocument(pdfPath, String(index), options);
     if (document === null) throw new AppError('brochure:corrupt', `${pdfPath}/${index} is missing`);
     return document.data;
+  }
+
+  /** Appends the chunks in order. After a failure, the remaining requests are aborted. */
+  async function appendChunks(attachment, uri, { indexes, onProgress }) {
+    const controller = new AbortController();
+    const options = { signal: controller.signal, onProgress };
+    const requests = indexes.map((index) => fetchChunk(attachment, index, options));
+    const settlement = Promise.allSettled(requests);
+    try {
+      for (const request of requests) {
+        await files.appendBase64(uri, await request).catch(throwStorageError);
+      }
+    } finally {
+      controller.abort();
+      await settlement;
+    }
+  }
+
+  /** Returns how many chunks the file at `uri` holds. One that ends inside a chunk is deleted. */
+  async function countStoredChunks({ sizeBytes }, uri) {
+    const storedBytes = (await files.getSize(uri)) ?? 0;
+    if (storedBytes === sizeBytes || storedBytes % CHUNK_SIZE_BYTES === 0) {
+      return Math.ceil(storedBytes / CHUNK_SIZE_BYTES);
+    }
+    await files.delete(uri);
+    return 0;
   }
 
   return {
@@ -50,11 +78,18 @@ export function createBrochureChunks({ database, device: { files } }) {
       }
     },
 
+    /** Continues after the chunks that the file at `uri` already holds. */
     async downloadChunks(attachment, uri, onProgress) {
-      for (const indexes of groupChunkIndexes(attachment, MAX_CONCURRENT_REQUESTS)) {
-        const chunks = await Promise.all(indexes.map((index) => fetchChunk(attachment, index)));
-        for (const base64 of chunks) await files.appendBase64(uri, base64).catch(throwStorageError);
-        onProgress((indexes.at(-1) + 1) / attachment.chunkCount);
+      const startIndex = await countStoredChunks(attachment, uri);
+      let receivedBytes = startIndex * CHUNK_SIZE_BYTES;
+      function reportProgress(characterCount) {
+        receivedBytes += characterCount * BYTES_PER_BASE64_CHARACTER;
+        onProgress(Math.min(1, round(receivedBytes / attachment.sizeBytes, 2)));
+      }
+
+      reportProgress(0);
+      for (const indexes of groupChunkIndexes(attachment, MAX_CONCURRENT_REQUESTS, startIndex)) {
+        await appendChunks(attachment, uri, { indexes, onProgress: reportProgress });
       }
     },
 

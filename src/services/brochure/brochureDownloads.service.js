@@ -1,5 +1,5 @@
 // The brochures that are stored on this phone. A file enters the directory only once verified, and
-// under the name that it is shared with.
+// under the name that it is shared with. An interrupted download resumes from its partial file.
 
 import { difference } from 'es-toolkit/array/difference';
 import { union } from 'es-toolkit/array/union';
@@ -9,9 +9,11 @@ import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../../domain/appError.js';
 import { getBrochureFileName } from '../../../domain/brochure/brochure.js';
 import { getAccessKey } from '../../../domain/scope.js';
+import { isUnreachable } from '../firebase/errors.js';
 import { createBrochureChunks } from './brochureChunks.js';
 
 const DIRECTORY_NAME = 'brochures';
+const PARTIAL_FILE_SUFFIX = '.part';
 
 export function createBrochureDownloadsService({ connection, database, device, session }) {
   const { crypto, files } = device;
@@ -36,27 +38,27 @@ export function createBrochureDownloadsService({ connection, database, device, s
   async function downloadFile(attachment, destinationUri) {
     const { id } = attachment;
     const accessKey = getAccessKey(session.store.getState());
+    const hasAccessChanged = () => accessKey !== getAccessKey(session.store.getState());
     if (!(await connection.refreshIsOnline())) {
       throw new AppError(
         'brochure:notDownloaded',
         `Attachment ${id} is not stored and there is no network`,
       );
     }
-    const temporaryUri = files.getCacheUri(`${DIRECTORY_NAME}/${id}.part`);
+    const temporaryUri = files.getCacheUri(`${DIRECTORY_NAME}/${id}${PARTIAL_FILE_SUFFIX}`);
     try {
-      // The app can have been terminated during an earlier download.
-      await files.delete(temporaryUri);
-      setProgress(id, 0);
       await downloadChunks(attachment, temporaryUri, (progress) => setProgress(id, progress));
       await assertChecksum(temporaryUri, attachment);
-      if (accessKey !== getAccessKey(session.store.getState())) {
+      if (hasAccessChanged()) {
         throw new Error(`Download of attachment ${id} aborted: the user's access changed`);
       }
       await files.move(temporaryUri, destinationUri);
       store.setState(({ downloadedIds }) => ({ downloadedIds: union(downloadedIds, [id]) }));
+    } catch (error) {
+      if (!isUnreachable(error) || hasAccessChanged()) await files.delete(temporaryUri);
+      throw error;
     } finally {
       store.setState(({ progressById }) => ({ progressById: omit(progressById, [id]) }));
-      await files.delete(temporaryUri);
     }
   }
 
@@ -77,7 +79,15 @@ export function createBrochureDownloadsService({ connection, database, device, s
   return {
     store,
     deleteFiles,
-    deleteFilesExcept: (ids) => deleteFiles(difference(store.getState().downloadedIds, ids)),
+
+    async deleteFilesExcept(ids) {
+      await deleteFiles(difference(store.getState().downloadedIds, ids));
+      const partialNames = await files.listDirectory(files.getCacheUri(DIRECTORY_NAME));
+      const keptNames = ids.map((id) => `${id}${PARTIAL_FILE_SUFFIX}`);
+      for (const name of difference(partialNames, keptNames)) {
+        await files.delete(files.getCacheUri(`${DIRECTORY_NAME}/${name}`));
+      }
+    },
 
     async restore() {
       const downloadedIds = await files.listDirectory(files.getDocumentUri(DIRECTORY_NAME));

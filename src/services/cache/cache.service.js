@@ -13,6 +13,7 @@ import { DAY_MS, SECOND_MS } from '../../../domain/time.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
 import { deserializeCache, serializeCache } from './cacheSerializer.js';
 
+const STORAGE_KEY = 'cache';
 const MAX_AGE_MS = 14 * DAY_MS;
 const SAVE_INTERVAL_MS = SECOND_MS;
 
@@ -31,7 +32,7 @@ export function createCacheService({ storage, session }) {
   });
   const persister = createAsyncStoragePersister({
     storage,
-    key: 'cache',
+    key: STORAGE_KEY,
     serialize: serializeCache,
     deserialize: deserializeCache,
     // The persister's own throttle cannot be cancelled, so it would write after `stop`.
@@ -40,12 +41,11 @@ export function createCacheService({ storage, session }) {
 
   // A cache that was stored under another user, role or team is discarded on restore.
   function getPersistOptions() {
-    return { queryClient, persister, buster: getAccessKey(session.store.getState()) };
+    const buster = getAccessKey(session.store.getState());
+    return { queryClient, persister, buster, dehydrateOptions: { shouldDehydrateQuery } };
   }
 
-  const saveCache = throttle(() => {
-    persistQueryClientSave({ ...getPersistOptions(), dehydrateOptions: { shouldDehydrateQuery } });
-  }, SAVE_INTERVAL_MS);
+  const saveCache = throttle(() => persistQueryClientSave(getPersistOptions()), SAVE_INTERVAL_MS);
 
   const stopSaving = queryClient.getQueryCache().subscribe(({ type, query }) => {
     if (query.meta?.isPersisted && (type === 'updated' || type === 'removed')) saveCache();
@@ -60,6 +60,18 @@ export function createCacheService({ storage, session }) {
         maxAge: MAX_AGE_MS,
         hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
       }).catch(createErrorLogger('Restoring the cache'));
+    },
+
+    /** Sets the data of a query that survives a restart, whether or not a screen observes it. */
+    setPersistedData(queryKey, data) {
+      const options = { queryKey, meta: { isPersisted: true }, gcTime: Infinity };
+      queryClient.getQueryCache().build(queryClient, options).setData(data, { manual: true });
+    },
+
+    /** Stores the cache now. Unlike the persister, it rejects when the write fails. */
+    save() {
+      const persistClient = (client) => storage.setItem(STORAGE_KEY, serializeCache(client));
+      return persistQueryClientSave({ ...getPersistOptions(), persister: { persistClient } });
     },
 
     async clear() {

@@ -1,5 +1,6 @@
 // Single reads and writes. Each reaches the server or throws; none is cached or buffered.
-// A request is aborted when no byte of its response arrives for `timeoutMs`.
+// The `options` of a request are `timeoutMs`, the longest time without a byte of the response; an
+// abort `signal`; and `onProgress(byteCount)`, which is called for each part of the response.
 
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { FirebaseError } from 'firebase/app';
@@ -18,8 +19,10 @@ const CONTENTION_CODES = ['aborted', 'already-exists', 'failed-precondition', 'p
 export function createDatabaseService({ restFirestore, requestTimeoutMs = REQUEST_TIMEOUT_MS }) {
   const { getName } = restFirestore;
 
-  function sendRequest(methodName, body, { timeoutMs = requestTimeoutMs, signal } = {}) {
-    return awaitRequest(restFirestore.post(methodName, body, { timeoutMs, signal }));
+  function sendRequest(methodName, body, options) {
+    return awaitRequest(
+      restFirestore.post(methodName, body, { timeoutMs: requestTimeoutMs, ...options }),
+    );
   }
 
   /** Returns the `document`, and the `precondition` that holds until it changes. */
@@ -39,7 +42,7 @@ export function createDatabaseService({ restFirestore, requestTimeoutMs = REQUES
 
     createId: createDocumentId,
 
-    /** Returns the document, or null when it does not exist. `options` has `timeoutMs`. */
+    /** Returns the document, or null when it does not exist. */
     async fetchDocument(collection, id, options) {
       return (await fetchVersion(getName(collection, id), options)).document;
     },
@@ -63,10 +66,7 @@ export function createDatabaseService({ restFirestore, requestTimeoutMs = REQUES
       return Number(results.find(({ result }) => result).result.aggregateFields.count.integerValue);
     },
 
-    /**
-     * Atomically commits the writes that `addWrites(writer)` adds; restWrites.js describes a writer.
-     * `options` has `timeoutMs` and an abort `signal`.
-     */
+    /** Atomically commits the writes that `addWrites(writer)` adds. See restWrites.js. */
     async commitBatch(addWrites, options) {
       await sendRequest('commit', { writes: collectWrites(getName, addWrites) }, options);
     },

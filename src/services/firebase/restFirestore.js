@@ -15,14 +15,14 @@ async function readText(response, onProgress) {
   const decoder = new TextDecoder();
   let text = '';
   for (let result = await reader.read(); !result.done; result = await reader.read()) {
-    onProgress();
+    onProgress(result.value.length);
     text += decoder.decode(result.value, { stream: true });
   }
   return text;
 }
 
 /** Aborts the request when `signal` does, or when no byte of the response arrives for `timeoutMs`. */
-async function fetchText(url, request, { timeoutMs, signal }) {
+async function fetchText(url, request, { timeoutMs, signal, onProgress }) {
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
   const restartTimeout = debounce(abortRequest, timeoutMs);
@@ -31,7 +31,11 @@ async function fetchText(url, request, { timeoutMs, signal }) {
   try {
     restartTimeout();
     const response = await fetch(url, { ...request, signal: controller.signal });
-    return { status: response.status, text: await readText(response, restartTimeout) };
+    const text = await readText(response, (byteCount) => {
+      restartTimeout();
+      onProgress?.(byteCount);
+    });
+    return { status: response.status, text };
   } catch (error) {
     const code = controller.signal.aborted ? 'deadline-exceeded' : 'unavailable';
     throw new FirebaseError(code, error.message);

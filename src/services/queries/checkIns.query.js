@@ -1,5 +1,8 @@
 import { buildScopeFilters } from './scope.js';
 
+// Each check-in carries a thumbnail of up to 10 KB.
+const LATEST_CHECK_IN_COUNT = 10;
+
 function selectCheckIns(scope, filters = []) {
   return {
     collection: 'checkIns',
@@ -16,8 +19,8 @@ export function buildCheckInsQuery({ scope, startAt, endAt }) {
   ]);
 }
 
-export function buildLatestCheckInsQuery({ scope, limit }) {
-  return { ...selectCheckIns(scope), limit };
+export function buildLatestCheckInsQuery({ scope }) {
+  return { ...selectCheckIns(scope), limit: LATEST_CHECK_IN_COUNT };
 }
 
 export function buildTaskCheckInsQuery({ scope, taskId, limit }) {

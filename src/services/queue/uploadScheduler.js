@@ -3,6 +3,7 @@
 
 import { intersectionBy } from 'es-toolkit/array/intersectionBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
+import { union } from 'es-toolkit/array/union';
 
 import { isRouteItem } from '../../../domain/queue/queueSummary.js';
 import { listUploadableItems, selectNextBatch } from '../../../domain/queue/uploadOrder.js';
@@ -26,6 +27,11 @@ export function createUploadScheduler(handlers, getItems) {
 
   function deferGroup(groupId) {
     deferredGroupIds = [...deferredGroupIds.filter((id) => id !== groupId), groupId];
+  }
+
+  function deferLargeItems() {
+    const items = listUploadableItems(getItems()).filter((item) => handlers[item.type].isLarge);
+    deferredGroupIds = union(deferredGroupIds, items.map(getGroupId));
   }
 
   return {
@@ -69,6 +75,8 @@ export function createUploadScheduler(handlers, getItems) {
       if (items.length > 1) batchSizeLimit = Math.ceil(items.length / BATCH_SIZE_DIVISOR);
       const isTooLarge = handlers[items[0].type].isLarge && isTimeout(error);
       if (isTooLarge || failureCount >= MAX_FAILURE_COUNT) deferGroup(groupId);
+      // Each photo of a backlog would otherwise delay the records by one more timeout.
+      if (isTooLarge) deferLargeItems();
     },
   };
 }

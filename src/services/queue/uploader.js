@@ -33,7 +33,7 @@ export function createUploader({ database, handlers, getItems }) {
       await uploadBatch({ ...handler, upload }, batch, outcomes);
       scheduler.recordSuccess(batch);
     } catch (error) {
-      scheduler.recordFailure(batch, error);
+      if (error.reason !== 'common:storageFailed') scheduler.recordFailure(batch, error);
       throw error;
     }
   }

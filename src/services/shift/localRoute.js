@@ -1,13 +1,17 @@
 // The phone's copy of the latest day's route, one storage key per hour. A point leaves the queue
 // when it uploads, which can happen while no listener runs, so offline screens read this copy.
 
+import { compact } from 'es-toolkit/array/compact';
 import { unionBy } from 'es-toolkit/array/unionBy';
 import { createStore } from 'zustand/vanilla';
 
 import { buildRouteSegments } from '../../../domain/shift/routeSegment.js';
+import { createErrorLogger } from '../../utils/errorLogger.js';
 import { createStoredValue } from '../storedValue.js';
 
 const KEY_PREFIX = 'routeSegment/';
+
+const logRemovalError = createErrorLogger('Deleting truncated route segments');
 
 function getKey(segment) {
   return `${KEY_PREFIX}${segment.id}`;
@@ -30,7 +34,10 @@ export function createLocalRoute(storage) {
     async restore() {
       const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
       const segments = await Promise.all(keys.map((key) => createStoredValue(storage, key).read()));
-      store.setState({ segments });
+      store.setState({ segments: compact(segments) });
+      // `clear` deletes only the segments that were read, and a truncated one still holds positions.
+      const truncatedKeys = keys.filter((key, index) => segments[index] === null);
+      if (truncatedKeys.length > 0) await storage.multiRemove(truncatedKeys).catch(logRemovalError);
     },
 
     async append(shift, points) {

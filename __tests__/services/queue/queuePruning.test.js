@@ -1,0 +1,85 @@
+import { getOwnScope, getScope } from '../../../domain/scope.js';
+import { getDataKey } from '../../../src/services/cache/liveQueries.service.js';
+import { buildLatestCheckInsQuery } from '../../../src/services/queries/checkIns.query.js';
+import { buildLeadsQuery } from '../../../src/services/queries/leads.query.js';
+import { createStaffedProject } from '../../support/fixtures.js';
+import { createLead } from '../../support/lead/leadFixtures.js';
+import { addCheckInWithPhoto } from '../../support/queue/addCheckInWithPhoto.js';
+import { addLead, getQueueItems, waitForEmptyQueue } from '../../support/queue/queueSteps.js';
+import { startShift } from '../../support/shift/shiftSteps.js';
+import { restartServices, startServices } from '../../support/startServices.js';
+import { createTask } from '../../support/task/taskFixtures.js';
+
+let manager;
+let prospector;
+let services;
+
+beforeEach(async () => {
+  ({ manager, prospector } = await createStaffedProject());
+  services = await startServices({ user: prospector });
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+/** Does what the listener of the user's leads does on a change. */
+async function cacheOwnLeads() {
+  const descriptor = buildLeadsQuery({ scope: getOwnScope(prospector) });
+  const leads = await services.database.fetchDocuments(descriptor);
+  services.cache.setPersistedData(getDataKey(descriptor), leads);
+}
+
+async function uploadAndPrune() {
+  await waitForEmptyQueue(services);
+  await services.queuePruning.pruneCachedItems();
+}
+
+test('keeps an uploaded lead that the listener has not delivered', async () => {
+  await cacheOwnLeads();
+  await addLead(services);
+
+  await uploadAndPrune();
+
+  expect(getQueueItems(services)).toHaveLength(1);
+});
+
+test('keeps an uploaded edit while the cache has the earlier lead', async () => {
+  const lead = await createLead(prospector);
+  await cacheOwnLeads();
+  await services.leads.editLead(lead, { ...lead, notes: 'Three bedrooms' });
+
+  await uploadAndPrune();
+
+  expect(getQueueItems(services)).toHaveLength(1);
+});
+
+test('removes a lead that was deleted before the listener delivered it', async () => {
+  await services.leads.deleteLead({ id: await addLead(services) });
+
+  await uploadAndPrune();
+
+  expect(getQueueItems(services)).toEqual([]);
+});
+
+test('keeps an uploaded lead when the cache cannot be stored', async () => {
+  await addLead(services);
+  await waitForEmptyQueue(services);
+  await cacheOwnLeads();
+  jest.spyOn(services.device.storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await expect(uploadAndPrune()).rejects.toThrow('SQLITE_FULL');
+
+  expect(getQueueItems(services)).toHaveLength(1);
+});
+
+test('stores a check-in that no listener delivered before removing it', async () => {
+  const task = await createTask(manager, [prospector]);
+  await startShift(services);
+  const id = await addCheckInWithPhoto(services, { task, bytes: 'photo' });
+
+  await uploadAndPrune();
+
+  const restarted = await restartServices(services);
+  const queryKey = getDataKey(buildLatestCheckInsQuery({ scope: getScope(prospector) }));
+  expect(getQueueItems(restarted)).toEqual([]);
+  expect(restarted.cache.queryClient.getQueryData(queryKey)).toMatchObject([{ id }]);
+});

@@ -1,0 +1,95 @@
+// Removes an uploaded item from the queue once the stored cache holds the server's copy, because
+// offline screens show a record from one or the other.
+
+import { memoize } from 'es-toolkit/function/memoize';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+
+import { LEAD_ITEM_TYPES } from '../../../domain/lead/leadOverlay.js';
+import { getAccessKey, getOwnScope, getScope } from '../../../domain/scope.js';
+import { getDataKey } from '../cache/liveQueries.service.js';
+import { recoverFromDenial } from '../firebase/errors.js';
+import { buildLatestCheckInsQuery } from '../queries/checkIns.query.js';
+import { buildFollowUpsQuery, buildLeadsQuery } from '../queries/leads.query.js';
+import { buildOpenMajorAccountsQuery } from '../queries/tasks.query.js';
+
+/** Returns the persisted queries that show the document of `item`, other than the user's leads. */
+function listDescriptors({ type, documentId, parentId }, profile) {
+  const scope = getScope(profile);
+  switch (type) {
+    case 'followUp':
+      return [buildFollowUpsQuery({ scope, leadId: parentId })];
+    case 'checkIn':
+      return [buildLatestCheckInsQuery({ scope })];
+    case 'majorAccount':
+      return [
+        buildOpenMajorAccountsQuery({ scope }),
+        { collection: 'majorAccounts', id: documentId },
+      ];
+    default:
+      return [];
+  }
+}
+
+export function createQueuePruningService({ cache, database, queue, session }) {
+  let currentRun = null;
+
+  const getCachedData = (descriptor) => cache.queryClient.getQueryData(getDataKey(descriptor));
+  const isCurrentUser = (accessKey) => accessKey === getAccessKey(session.store.getState());
+
+  /** Returns null when the user may not read `descriptor`, so that no screen can show it. */
+  function fetchData(descriptor) {
+    const { collection, id } = descriptor;
+    const request = id
+      ? database.fetchDocument(collection, id)
+      : database.fetchDocuments(descriptor);
+    return recoverFromDenial(request, null);
+  }
+
+  /** The listener of `descriptor` runs only while its screen is open. */
+  async function ensureCached(descriptor, { documentId }, accessKey) {
+    const hasDocument = () =>
+      [getCachedData(descriptor)].flat().some((data) => data?.id === documentId);
+    if (hasDocument()) return;
+    const data = await fetchData(descriptor);
+    // What a listener has delivered meanwhile can be newer.
+    if (data === null || hasDocument() || !isCurrentUser(accessKey)) return;
+    cache.setPersistedData(getDataKey(descriptor), data);
+  }
+
+  /** The user's leads are too many to fetch, and their listener always runs. */
+  async function isLeadCurrent(leadId, profile) {
+    const lead = await fetchData({ collection: 'leads', id: leadId });
+    const isListed = lead?.ownerId === profile.id && !lead.deleted;
+    const cachedLeads = getCachedData(buildLeadsQuery({ scope: getOwnScope(profile) })) ?? [];
+    const cachedLead = cachedLeads.find(({ id }) => id === leadId);
+    return isListed ? isEqual(cachedLead, lead) : cachedLead === undefined;
+  }
+
+  async function pruneCachedItems() {
+    const { profile } = session.store.getState();
+    const accessKey = getAccessKey(session.store.getState());
+    const checkLead = memoize((leadId) => isLeadCurrent(leadId, profile));
+    const cachedItems = [];
+    for (const item of queue.store.getState().items.filter(({ uploaded }) => uploaded)) {
+      const leadId = LEAD_ITEM_TYPES.includes(item.type) && (item.parentId ?? item.documentId);
+      if (leadId && !(await checkLead(leadId))) continue;
+      for (const descriptor of listDescriptors(item, profile)) {
+        await ensureCached(descriptor, item, accessKey);
+      }
+      cachedItems.push(item);
+    }
+    if (cachedItems.length === 0 || !isCurrentUser(accessKey)) return;
+    await cache.save();
+    await queue.prune(cachedItems);
+  }
+
+  return {
+    /** Throws a failure of the network or of storage. On a slow link, calls share one run. */
+    pruneCachedItems() {
+      currentRun ??= pruneCachedItems().finally(() => {
+        currentRun = null;
+      });
+      return currentRun;
+    },
+  };
+}
