@@ -2,6 +2,7 @@
 
 import { createErrorLogger } from '../utils/errorLogger.js';
 import { createAccessCleanup } from './accessCleanup.js';
+import { startProfileMonitor } from './auth/profileMonitor.js';
 import { startOnce } from './startOnce.js';
 
 export function createLifecycle(services, coreServices) {
@@ -20,6 +21,7 @@ export function createLifecycle(services, coreServices) {
       session.store.subscribe(accessCleanup.handleSessionChange),
       device.appState.subscribe(calls.handleAppStateChange),
       connection.store.subscribe(({ isOnline }) => listeners.setIsOnline(isOnline)),
+      startProfileMonitor(services),
     ];
     session.start(listeners);
     minimumVersion.start(listeners);

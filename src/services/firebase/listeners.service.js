@@ -7,6 +7,7 @@ import * as full from 'firebase/firestore';
 import { decodeSnapshot } from '../../../domain/documentCodec.js';
 import { createBackoffTimer } from '../backoff.js';
 import { createQuery } from './createQuery.js';
+import { isPermissionDenied } from './errors.js';
 
 /** Bytes become base64, so that listener data can be stored as JSON. */
 function decodeDocument(snapshot) {
@@ -50,9 +51,24 @@ function subscribeWithRetry(target, { onSnapshot, onError }) {
 
 /** Each `listenTo` method returns a function that stops its listener. */
 export function createListenersService({ fullFirestore }) {
+  const denialCallbacks = new Set();
   let wasOnline = true;
 
+  function listen(target, { onSnapshot, onError }) {
+    function handleError(error) {
+      onError(error);
+      if (isPermissionDenied(error)) for (const callback of denialCallbacks) callback();
+    }
+    return subscribeWithRetry(target, { onSnapshot, onError: handleError });
+  }
+
   return {
+    /** Calls `callback` whenever the rules deny a listener. Returns a function that stops this. */
+    subscribeToDenials(callback) {
+      denialCallbacks.add(callback);
+      return () => denialCallbacks.delete(callback);
+    },
+
     setIsOnline(isOnline) {
       if (isOnline === wasOnline) return;
       wasOnline = isOnline;
@@ -67,7 +83,7 @@ export function createListenersService({ fullFirestore }) {
         if (snapshot.metadata.fromCache) onDisconnect?.();
         else onData(decodeDocument(snapshot));
       }
-      return subscribeWithRetry(full.doc(fullFirestore, collection, id), { onSnapshot, onError });
+      return listen(full.doc(fullFirestore, collection, id), { onSnapshot, onError });
     },
 
     /** Calls `onData(documents)`. An unchanged document keeps its identity between calls. */
@@ -82,10 +98,7 @@ export function createListenersService({ fullFirestore }) {
         documentsById = new Map(documents.map((document) => [document.id, document]));
         onData(documents);
       }
-      return subscribeWithRetry(createQuery(fullFirestore, descriptor), {
-        onSnapshot,
-        onError,
-      });
+      return listen(createQuery(fullFirestore, descriptor), { onSnapshot, onError });
     },
 
     /** Calls `onData(documents)` with only the new documents. After an error all are sent again. */
@@ -95,10 +108,7 @@ export function createListenersService({ fullFirestore }) {
         if (snapshot.metadata.fromCache && additions.length === 0) return;
         onData(additions.map((change) => decodeDocument(change.doc)));
       }
-      return subscribeWithRetry(createQuery(fullFirestore, descriptor), {
-        onSnapshot,
-        onError,
-      });
+      return listen(createQuery(fullFirestore, descriptor), { onSnapshot, onError });
     },
   };
 }
