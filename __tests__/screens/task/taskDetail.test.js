@@ -118,6 +118,16 @@ describe("a manager's Task detail", () => {
     expect(screen.queryByText('Uploaded')).toBeNull();
   });
 
+  test("says that a deleted user's check-in has no photo", async () => {
+    const task = await createTask(manager, [prospector]);
+    await createCheckIn(prospector, task, { photoPath: null, thumbnail: null });
+    await openTaskAsManager(task);
+
+    await pressButton(/80 m from the point/);
+
+    expect(await screen.findByText(/The photo was deleted/)).toBeOnTheScreen();
+  });
+
   test("opens a check-in's full photo", async () => {
     const task = await createTask(manager, [prospector]);
     await createCheckIn(prospector, task);
