@@ -3,6 +3,8 @@
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
+import { createBestEffortStorage } from '../utils/bestEffortStorage.js';
+
 const DEFAULT_PREFERENCES = {
   appearance: 'system',
   language: 'system',
@@ -19,7 +21,7 @@ export function createPreferencesStore(storage) {
     persist(() => DEFAULT_PREFERENCES, {
       name: 'preferences',
       version: 1,
-      storage: createJSONStorage(() => storage),
+      storage: createJSONStorage(() => createBestEffortStorage(storage, 'Storing the preferences')),
       skipHydration: true,
     }),
   );
