@@ -9,7 +9,14 @@ import { ports } from './ports.js';
 /** Starts the services and signs `user` in when one is given. */
 export async function startServices({ user, device = createFakeDeviceCore(), ...options } = {}) {
   const services = buildServices(device, options);
-  const stop = addCleanup(services.stop);
+  const stop = addCleanup(() => {
+    unsubscribe();
+    return services.stop();
+  });
+  // The app stores the last server time as a lower bound, so it must learn of a rewind.
+  const unsubscribe = device.clock.store.subscribe(({ offsetMs }, previousState) => {
+    if (offsetMs < previousState.offsetMs) services.clock.renewOffset();
+  });
   await services.start();
   if (user) await signIn(services, user);
   return { ...services, stop };

@@ -8,6 +8,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time.js';
 export const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
 const MAX_JITTER_MS = SECOND_MS;
+const MAX_FIX_DELAY_MS = 2 * MINUTE_MS;
 // Uptime stops while the phone sleeps, but a sleeping phone is still awake for seconds every hour.
 const MAX_SLEEP_PER_UPTIME = 1000;
 
@@ -28,4 +29,11 @@ export function findClockStep(previousReading, reading) {
 export function calculateClockErrorMs({ requestedAt, receivedAt, serverAt }) {
   const latestAt = serverAt + MAX_JITTER_MS + Math.max(0, receivedAt - requestedAt);
   return clamp(receivedAt, serverAt, latestAt) - receivedAt;
+}
+
+/** Adds to `recordedAt` the first of `offsetsMs` that makes it recent, or else the first of all. */
+export function selectFixTime(recordedAt, offsetsMs, now) {
+  const times = offsetsMs.map((offsetMs) => recordedAt + offsetMs);
+  const isRecent = (time) => time >= now - MAX_FIX_DELAY_MS && time <= now + MAX_JITTER_MS;
+  return times.find(isRecent) ?? times[0];
 }

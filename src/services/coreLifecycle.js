@@ -24,11 +24,14 @@ export function createCoreLifecycle(services) {
     if (!isActive) return;
     applyLanguage();
     connection.refreshIsOnline();
+    clock.renewOffset();
     queue.flush();
   }
 
   function handleConnectionChange({ isOnline }) {
-    if (isOnline) queue.flush();
+    if (!isOnline) return;
+    if (!clock.getIsVerified()) clock.renewOffset();
+    queue.flush();
   }
 
   function handleMinimumVersionChange({ isUpdateRequired }, previousState) {
@@ -44,6 +47,7 @@ export function createCoreLifecycle(services) {
       connection.refreshIsOnline(),
     ]);
     applyLanguage();
+    clock.renewOffset();
     await queue.open();
     await tracker.start();
     cleanups = [

@@ -4,6 +4,7 @@
 import { createI18n } from '../i18n/createI18n.js';
 import { createPreferencesStore } from '../store/preferencesStore.js';
 import { createClockService } from './clock/clock.service.js';
+import { fetchReadTime } from './clock/serverTime.js';
 import { createConnectionService } from './connection.service.js';
 import { createCoreLifecycle } from './coreLifecycle.js';
 import { createDiagnosticsService } from './diagnostics/diagnostics.service.js';
@@ -17,7 +18,7 @@ import { createMinimumVersionService } from './update/minimumVersion.service.js'
 
 /**
  * `clientOptions` are `backendConfig`, `authPersistence`, and optionally `appName`.
- * `fetchServerTime` replaces the session's as the clock's source.
+ * `fetchServerTime` replaces Firestore as the clock's source.
  */
 export function createCoreServices({
   device,
@@ -30,13 +31,17 @@ export function createCoreServices({
   const database = createDatabaseService({ ...clients, requestTimeoutMs });
   const connection = createConnectionService({ network });
   const session = createSessionService({ ...clients, connection, storage });
-  const clock = createClockService({ device, connection, session, fetchServerTime });
+  const clock = createClockService({
+    device,
+    connection,
+    fetchServerTime: fetchServerTime ?? (() => fetchReadTime(clients.restFirestore)),
+  });
   const minimumVersion = createMinimumVersionService({ clock, device, database, connection });
   const diagnostics = createDiagnosticsService({ clock, device });
   const i18n = createI18n();
 
   const getQueueItems = () => queue.store.getState().items;
-  const handlers = createQueueHandlers({ clock, database, device, session, getQueueItems });
+  const handlers = createQueueHandlers({ database, device, session, getQueueItems });
   const queue = createQueueService({
     clock,
     database,

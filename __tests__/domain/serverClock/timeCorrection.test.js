@@ -29,9 +29,9 @@ test('moves an item of 1.1.1 by the first measured error', () => {
 });
 
 test('moves items that are dated ahead together, and leaves the earlier ones', () => {
-  const items = [-5, -0.5, 0.5, 1].map((hourCount) => buildItem(NOW + hourCount * HOUR_MS, 1));
+  const items = [-5, -0.25, 0.5, 1].map((hourCount) => buildItem(NOW + hourCount * HOUR_MS, 1));
 
-  expect(correctTimes(items, [])).toEqual([-1.5, -0.5, 0].map((hours) => NOW + hours * HOUR_MS));
+  expect(correctTimes(items, [])).toEqual([-1.25, -0.5, 0].map((hours) => NOW + hours * HOUR_MS));
 });
 
 test('moves an item that is dated ahead by an error that was measured after a restart', () => {

@@ -23,7 +23,10 @@ export function useSourceLocation() {
 
   const { data = null, isPending } = useQuery({
     queryKey: ['sourceFix', openedAt],
-    queryFn: () => location.getCurrentFix({ timeoutMs: FIX_TIMEOUT_MS }),
+    async queryFn() {
+      const fix = await location.getCurrentFix({ timeoutMs: FIX_TIMEOUT_MS });
+      return fix && clock.convertFix(fix);
+    },
     initialData: trackerFix,
     enabled: isOnShift,
     staleTime: Infinity,

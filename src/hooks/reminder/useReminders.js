@@ -50,7 +50,8 @@ function useInitialPermissionRequest({ permissionStatus, enable }, ownLeads) {
 
 /** Reschedules when the leads, the language or the permission change, and on each foregrounding. */
 export function useReminderScheduling() {
-  const { reminders } = useServices();
+  const { clock, reminders } = useServices();
+  const offsetMs = useStore(clock.store, (state) => state.offsetMs);
   const { appState } = useDevice();
   const { language } = useTranslation().i18n;
   const { leads, isTruncated, isLoading, error } = useOwnLeads();
@@ -65,5 +66,14 @@ export function useReminderScheduling() {
     syncReminders();
     // Leaving the app counts too: starting a shift can have granted the permission meanwhile.
     return appState.subscribe(syncReminders);
-  }, [reminders, appState, hasLoaded, leads, isTruncated, language, permission.permissionStatus]);
+  }, [
+    reminders,
+    appState,
+    hasLoaded,
+    leads,
+    isTruncated,
+    language,
+    offsetMs,
+    permission.permissionStatus,
+  ]);
 }

@@ -11,8 +11,8 @@ import {
   CLOCK_TOLERANCE_MS,
   calculateClockErrorMs,
   findClockStep,
+  selectFixTime,
 } from '../../../domain/clock/clockStep.js';
-import { SECOND_MS } from '../../../domain/time.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
 import { createStoredValue } from '../storedValue.js';
 
@@ -27,19 +27,14 @@ const INITIAL_STATE = {
 };
 // Another user's queue on this phone is corrected only when they sign in again.
 const MAX_CORRECTION_COUNT = 20;
-const MAX_FIX_DELAY_MS = 10 * SECOND_MS;
 
 const logStorageError = createErrorLogger('Storing the clock offset');
 
-export function createClockService({
-  device,
-  connection,
-  session,
-  fetchServerTime = session.fetchServerTime,
-}) {
+export function createClockService({ device, connection, fetchServerTime }) {
   const store = createStore(() => INITIAL_STATE);
   const storedState = createStoredValue(device.storage, 'clock');
   let lastReading = readPhoneClock();
+  let previousOffsetMs = 0;
   let isVerified = false;
   let measurement = null;
 
@@ -48,6 +43,8 @@ export function createClockService({
   }
 
   function saveState(changes) {
+    const { offsetMs } = store.getState();
+    if (Math.abs(changes.offsetMs - offsetMs) > CLOCK_TOLERANCE_MS) previousOffsetMs = offsetMs;
     store.setState(changes);
     storedState.write(store.getState()).catch(logStorageError);
   }
@@ -141,14 +138,14 @@ export function createClockService({
     /** Returns the reading that the phone's clock will have at `time`. */
     toPhoneTime: (time) => time - store.getState().offsetMs,
 
+    fromPhoneTime: (phoneTime) => phoneTime + store.getState().offsetMs,
+
     /** Returns `fix` with `recordedAt` on this clock. */
     convertFix(fix) {
       const currentAt = now();
-      const convertedAt = fix.recordedAt + store.getState().offsetMs;
-      // Some Android providers date a fix by the satellites, whose time needs no offset.
-      const maxDelayMs = Math.min(MAX_FIX_DELAY_MS, Math.abs(currentAt - convertedAt));
-      const isSatelliteTime = Math.abs(currentAt - fix.recordedAt) < maxDelayMs;
-      return isSatelliteTime ? fix : { ...fix, recordedAt: convertedAt };
+      // A batch can span a jump, and some Android providers date a fix by the satellites.
+      const offsetsMs = [store.getState().offsetMs, previousOffsetMs, 0];
+      return { ...fix, recordedAt: selectFixTime(fix.recordedAt, offsetsMs, currentAt) };
     },
   };
 }

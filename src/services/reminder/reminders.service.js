@@ -25,7 +25,8 @@ export function createRemindersService({ clock, device, i18n, session }) {
       id: lead.id,
       title: i18n.t('reminder:notification.title', { name: lead.name }),
       body: lead.lastFollowUpNote || i18n.t('reminder:notification.body'),
-      triggerAt: lead.nextFollowUpAt,
+      // The system fires it by the phone's clock.
+      triggerAt: clock.toPhoneTime(lead.nextFollowUpAt),
       url: `${URL_PREFIX}leads/${lead.id}`,
     };
   }
@@ -47,7 +48,10 @@ export function createRemindersService({ clock, device, i18n, session }) {
     const pendingReminders = await notifications.listReminders();
     const reminders = selectReminderLeads({
       leads: status === 'granted' ? leads.filter(isOwnLead) : [],
-      pendingReminders,
+      pendingReminders: pendingReminders.map(({ id, triggerAt }) => ({
+        id,
+        triggerAt: clock.fromPhoneTime(triggerAt),
+      })),
       now: clock.now(),
     }).map(buildReminder);
 
@@ -66,7 +70,7 @@ export function createRemindersService({ clock, device, i18n, session }) {
         ? differenceWith(reminders, pendingReminders, isEqual)
         : unionBy(reminders, await notifications.listReminders(), getId);
     for (const reminder of outdatedReminders) {
-      if (reminder.triggerAt > clock.now()) {
+      if (clock.fromPhoneTime(reminder.triggerAt) > clock.now()) {
         await notifications.scheduleReminder({ ...reminder, channelName });
       }
     }

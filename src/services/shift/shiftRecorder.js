@@ -9,6 +9,7 @@
 
 import { pick } from 'es-toolkit/object/pick';
 
+import { CLOCK_TOLERANCE_MS } from '../../../domain/clock/clockStep.js';
 import { getTrackPointId } from '../../../domain/shift/routeSegment.js';
 import { getShiftEndAt } from '../../../domain/shift/shift.js';
 import { isAfterGap, shouldRecordPoint } from '../../../domain/shift/trackSampling.js';
@@ -109,6 +110,27 @@ export function createShiftRecorder({ clock, device, queue, store, localRoute })
       await saveRecording({ lastPoint: points.at(-1), wasPaused: false }).catch(logStorageError);
       await localRoute.append(shift, points).catch(logStorageError);
       return true;
+    },
+
+    /** Takes the start that the queue has corrected, and keeps the last point from lying ahead. */
+    async adoptCorrectedTimes() {
+      const { shift, lastPoint } = store.getState();
+      const startItem = queue.store.getState().items.find((item) => item.documentId === shift.id);
+      const times = pick(startItem?.payload ?? shift, ['startedAt', 'dayKey', 'expiresAt']);
+      const errorMs = times.startedAt - shift.startedAt;
+      const isPointAhead = lastPoint?.recordedAt > clock.now() + CLOCK_TOLERANCE_MS;
+      if (errorMs === 0 && !isPointAhead) return;
+
+      store.setState({ lastFix: null });
+      await saveRecording({
+        shift: { ...shift, ...times },
+        lastPoint: lastPoint && {
+          ...lastPoint,
+          recordedAt: Math.min(lastPoint.recordedAt + errorMs, clock.now()),
+        },
+        interruption: null,
+      });
+      await localRoute.clear();
     },
 
     recordPause: () => saveRecording({ wasPaused: true }),

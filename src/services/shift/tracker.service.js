@@ -20,6 +20,7 @@ import {
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time.js';
 import { GAP_THRESHOLD_MS } from '../../../domain/shift/trackSampling.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
+import { createClockFollower } from './clockFollower.js';
 import { createExpiredShift } from './expiredShift.js';
 import { createLocalRoute } from './localRoute.js';
 import { createLocationUpdates } from './locationUpdates.js';
@@ -55,6 +56,7 @@ export function createTrackerService({
   const remoteEnd = createRemoteEndDetector({ queue, session });
   const onFix = (fix) => recordFixes([fix]).catch(logTrackingError);
   const getShift = () => store.getState().shift;
+  const clockFollower = createClockFollower({ clock, queue, recorder, getShift });
   const updates = createLocationUpdates({ clock, device, diagnostics, i18n, getShift, onFix });
   // Background task invocations overlap with each other and with the user's actions.
   const mutex = new Mutex();
@@ -136,6 +138,7 @@ export function createTrackerService({
 
   /** A registered task may have stopped delivering, so `shouldRestart` starts it again. */
   async function applyTrackingState({ shouldRestart }) {
+    if (getShift() && findEndCause(getShift()) === 'expired') await clockFollower.waitForRealTime();
     if (!isShiftRunning()) return stopShift();
     if (!appState.getIsActive()) {
       if (store.getState().mode !== 'foreground') return;
@@ -167,7 +170,7 @@ export function createTrackerService({
 
   async function recordShiftFixes(fixes) {
     const { shift, mode } = store.getState();
-    const shiftFixes = sortBy(fixes, ['recordedAt']).filter((fix) =>
+    const shiftFixes = sortBy(fixes.map(clock.convertFix), ['recordedAt']).filter((fix) =>
       isFixWithinShift(shift, fix, clock.now()),
     );
     if (shiftFixes.length === 0) return false;
@@ -186,6 +189,7 @@ export function createTrackerService({
   /** Resolves to true when there is something to upload: a new point, or the end of the shift. */
   function recordFixes(fixes) {
     return mutex.runExclusive(async () => {
+      await clockFollower.waitForRealTime();
       if (isShiftRunning()) return recordShiftFixes(fixes);
       // The first batch after 23:59 also holds fixes from before it.
       const shift = getShift();
@@ -246,7 +250,11 @@ export function createTrackerService({
       const checkTimer = setInterval(() => {
         if (store.getState().shift !== null) syncTrackingState({ shouldRestart: false });
       }, CHECK_INTERVAL_MS);
-      cleanups = [() => clearInterval(checkTimer), appState.subscribe(() => syncTrackingState())];
+      cleanups = [
+        () => clearInterval(checkTimer),
+        appState.subscribe(() => syncTrackingState()),
+        clock.store.subscribe(() => mutex.runExclusive(clockFollower.followCorrection)),
+      ];
       await syncTrackingState();
     },
 

@@ -1,7 +1,9 @@
 // Uploads the start and end of shifts, and their track points.
 
 import { sortBy } from 'es-toolkit/array/sortBy';
+import { clamp } from 'es-toolkit/math/clamp';
 
+import { AppError } from '../../../../domain/appError.js';
 import { buildRouteSegments, buildTrackPoint } from '../../../../domain/shift/routeSegment.js';
 import { getLatestShiftEndAt, getShiftEndAt } from '../../../../domain/shift/shift.js';
 import { NO_ACCESS_REJECTION } from '../../../../domain/queue/uploadAccess.js';
@@ -57,10 +59,13 @@ function createShiftStartHandler({ database, getQueueItems }) {
 
 function createShiftEndHandler({ database }) {
   return {
+    // A corrected `endedAt` can lie outside the shift.
     upload: ([{ parentId: shiftId, payload }]) =>
-      database.commitBatch((writer) =>
-        writer.update('shifts', { id: shiftId, status: 'ended', endedAt: payload.endedAt }),
-      ),
+      database.runTransaction('shifts', shiftId, (writer, shift) => {
+        if (shift === null) throw new AppError('queue:denied', `Shift ${shiftId} does not exist`);
+        const endedAt = clamp(payload.endedAt, shift.startedAt, shift.expiresAt);
+        writer.update('shifts', { id: shiftId, status: 'ended', endedAt });
+      }),
 
     async findStoredIds([{ documentId, parentId: shiftId }]) {
       const shift = await database.fetchDocument('shifts', shiftId);
