@@ -21,6 +21,7 @@ function buildCreationEntry(lead, uploadState) {
     authorName: lead.createdByName,
     note: lead.notes,
     createdAt: lead.createdAt,
+    uploadedAt: lead.uploadedAt,
     uploadState,
   };
 }

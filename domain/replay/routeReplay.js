@@ -70,8 +70,9 @@ export function getReplayFrame({ route: { points, gaps, spans }, stops }, timest
   return { point: interpolatePoint(from, to, fraction), activity: 'moving' };
 }
 
-function listSpanEvents({ shiftId, startAt, endAt, firstPoint, lastPoint, isEnded }) {
-  const events = [{ id: `start/${shiftId}`, type: 'start', startAt, point: firstPoint }];
+function listSpanEvents({ shiftId, startAt, endAt, firstPoint, lastPoint, isEnded }, shifts) {
+  const shift = shifts.find(({ id }) => id === shiftId);
+  const events = [{ id: `start/${shiftId}`, type: 'start', startAt, point: firstPoint, shift }];
   const endEvent = { id: `end/${shiftId}`, point: lastPoint };
   if (isEnded) events.push({ ...endEvent, type: 'end', startAt: endAt });
   else if (lastPoint) events.push({ ...endEvent, type: 'latest', startAt: lastPoint.recordedAt });
@@ -92,9 +93,9 @@ function buildCheckInEvent(checkIn) {
 }
 
 /** Returns `{ id, type, startAt, point }` in time order. An unknown `point` is null. */
-export function listReplayEvents({ route, stops, leads, checkIns }) {
+export function listReplayEvents({ route, stops, leads, checkIns, shifts = [] }) {
   const events = [
-    ...route.spans.flatMap(listSpanEvents),
+    ...route.spans.flatMap((span) => listSpanEvents(span, shifts)),
     ...stops.map((stop) => ({ ...stop, id: `stop/${stop.startAt}`, type: 'stop' })),
     ...route.gaps.map(buildGapEvent),
     ...leads.map(buildLeadEvent),

@@ -1,12 +1,7 @@
 // The signed-in user, their profile and their project. All three are stored on the phone, so a
 // cold start needs no network.
 
-import {
-  getIdTokenResult,
-  onAuthStateChanged,
-  signInWithCustomToken,
-  signOut,
-} from 'firebase/auth';
+import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
 
 import { createErrorLogger } from '../utils/errorLogger.js';
@@ -100,12 +95,6 @@ export function createSessionService({ auth, connection, storage }) {
     stop() {
       stopAuthListener?.();
       stopDocumentListeners();
-    },
-
-    /** Returns the server's time to the second, as the issue time of a new ID token. */
-    async fetchServerTime() {
-      const { issuedAtTime } = await awaitRequest(getIdTokenResult(auth.currentUser, true));
-      return Date.parse(issuedAtTime);
     },
 
     /** Returns true when requests carry the credentials of `userId`. */

@@ -7,6 +7,7 @@ import { useTheme } from '../../context/ThemeContext.js';
 import { useCheckInPhoto } from '../../hooks/checkIn/useCheckInPhoto.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
+import LateUploadNote from '../app/LateUploadNote.js';
 import AppText from '../ui/AppText.js';
 import Banner from '../ui/Banner.js';
 import Sheet from '../ui/Sheet.js';
@@ -75,6 +76,7 @@ function PhotoDetails({ checkIn }) {
         </AppText>
         <CheckInStatus checkIn={checkIn} />
       </View>
+      <LateUploadNote record={checkIn} />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSession } from '../../context/SessionContext.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
+import LateUploadNote from '../app/LateUploadNote.js';
 import AppText from '../ui/AppText.js';
 import Badge from '../ui/Badge.js';
 import IconCaption from '../ui/IconCaption.js';
@@ -55,6 +56,7 @@ export default function TimelineEntry({ entry }) {
         </View>
         {entry.note ? <AppText selectable>{entry.note}</AppText> : null}
         <AppText variant="caption">{`${authorName} · ${formatDayTime(entry.createdAt)}`}</AppText>
+        <LateUploadNote record={entry} />
         {entry.nextAt ? (
           <IconCaption
             icon="calendar-outline"

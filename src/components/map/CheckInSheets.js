@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '../../context/ThemeContext.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
+import LateUploadNote from '../app/LateUploadNote.js';
 import CheckInPhotoSheet from '../checkIn/CheckInPhotoSheet.js';
 import AppText from '../ui/AppText.js';
 import Row from '../ui/Row.js';
@@ -30,6 +31,7 @@ export default function CheckInSheets({ checkIns, onChange }) {
           leading={<CheckInThumbnail checkIn={checkIn} size={sizes.circle} />}
           title={checkIn.userName}
           caption={checkIn.taskTitle}
+          footnote={<LateUploadNote record={checkIn} />}
           trailing={<AppText variant="caption">{formatTime(checkIn.createdAt)}</AppText>}
           hasDivider={index < checkIns.length - 1}
           onPress={() => onChange([checkIn])}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { INTENTION_TONES } from '../../theme/tones.js';
+import LateUploadNote from '../app/LateUploadNote.js';
 import IconButton from '../ui/IconButton.js';
 import IconCircle from '../ui/IconCircle.js';
 import Row from '../ui/Row.js';
@@ -20,7 +21,7 @@ const CIRCLE_PROPS = {
 export default function ReplayEventRow({ event, onSeek, onOpen }) {
   const { t } = useTranslation('replay');
   const { formatDuration, formatTime } = useFormatters();
-  const { type, startAt, durationMs = 0, lead, checkIn } = event;
+  const { type, startAt, durationMs = 0, lead, checkIn, shift } = event;
   const recordName = lead?.name ?? checkIn?.taskTitle;
   const description = t(`events.${type}`, { duration: formatDuration(durationMs) });
   const startTime = formatTime(startAt);
@@ -34,6 +35,7 @@ export default function ReplayEventRow({ event, onSeek, onOpen }) {
       leading={<IconCircle {...circleProps} />}
       title={recordName ?? description}
       caption={recordName ? `${time} · ${description}` : time}
+      footnote={<LateUploadNote record={lead ?? checkIn ?? shift} />}
       onPress={() => onSeek(event)}
       testID="replay-event"
       action={

@@ -8,6 +8,7 @@ import { getLatestShiftEndAt } from '../../../domain/shift/shift.js';
 import { useClockValue } from '../../hooks/app/useClock.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useMemberRoute } from '../../hooks/map/useLiveRoutes.js';
+import LateUploadNote from '../app/LateUploadNote.js';
 import MemberStateBadge from '../map/MemberStateBadge.js';
 import Avatar from '../ui/Avatar.js';
 import Row from '../ui/Row.js';
@@ -34,6 +35,7 @@ export default function MemberRow({ member, scope, shift, isStateKnown, onPress 
       leading={<Avatar name={member.displayName} />}
       title={member.label}
       caption={getCaption()}
+      footnote={<LateUploadNote record={shift} />}
       titleTrailing={isStateKnown ? <MemberStateBadge state={state} /> : null}
       onPress={onPress}
     />

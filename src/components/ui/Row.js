@@ -9,13 +9,15 @@ import Touchable from './Touchable.js';
 
 /**
  * `trailing` (centered) and `titleTrailing` (on the title's line) are part of the pressable area.
- * A button goes in `action`, which is a sibling of that area. `children` go under the caption.
+ * A button goes in `action`, which is a sibling of that area. `footnote`, which can render
+ * nothing, and then `children` go under the caption.
  */
 export default function Row({
   leading,
   title,
   titleTrailing,
   caption,
+  footnote,
   trailing,
   action,
   onPress,
@@ -61,6 +63,7 @@ export default function Row({
               {caption}
             </AppText>
           ) : null}
+          {footnote}
           {children ? <View style={styles.details}>{children}</View> : null}
         </View>
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}

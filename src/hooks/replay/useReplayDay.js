@@ -28,8 +28,8 @@ export function useReplayDay({ userId, dayStartAt }) {
 
   const day = useMemo(() => {
     const records = { route, stops: listStops(route), leads, checkIns };
-    return { ...records, events: listReplayEvents(records) };
-  }, [route, leads, checkIns]);
+    return { ...records, events: listReplayEvents({ ...records, shifts }) };
+  }, [route, leads, checkIns, shifts]);
 
   const statuses = [routeStatus, shiftStatus, leadStatus, checkInStatus];
   const failedStatuses = statuses.filter((status) => status.error !== null);

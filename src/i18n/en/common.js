@@ -34,6 +34,7 @@ export default {
     signingCount: 'Signings',
   },
   uploadState: { pending: 'Waiting to upload', uploaded: 'Uploaded', rejected: 'Not uploaded' },
+  lateUpload: { record: 'Uploaded late · {{time}}', shift: 'Shift uploaded late · {{time}}' },
   needsConnection: 'This needs a connection.',
   time: {
     today: 'Today',

@@ -28,6 +28,7 @@ export default {
     signingCount: '签约',
   },
   uploadState: { pending: '等待上传', uploaded: '已上传', rejected: '未能上传' },
+  lateUpload: { record: '延迟上传 · {{time}}', shift: '上班记录延迟上传 · {{time}}' },
   needsConnection: '此操作需要联网。',
   time: {
     today: '今天',

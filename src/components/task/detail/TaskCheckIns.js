@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTaskCheckIns } from '../../../hooks/checkIn/useCheckIns.js';
 import { useFormatters } from '../../../hooks/app/useFormatters.js';
+import LateUploadNote from '../../app/LateUploadNote.js';
 import LoadError from '../../app/LoadError.js';
 import CheckInPhotoSheet from '../../checkIn/CheckInPhotoSheet.js';
 import CheckInStatus from '../../checkIn/CheckInStatus.js';
@@ -54,6 +55,7 @@ export default function TaskCheckIns({ task }) {
             time: formatDayTime(checkIn.createdAt),
             distance: formatDistance(checkIn.distanceM),
           })}
+          footnote={<LateUploadNote record={checkIn} />}
           onPress={() => setSelectedId(checkIn.id)}
         >
           <CheckInStatus checkIn={checkIn} />
