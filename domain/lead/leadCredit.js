@@ -44,6 +44,13 @@ export function listEarlyStages(lead) {
   return ERP_STATUSES.filter((stage) => isStageEarly(lead, stage));
 }
 
+/** Returns why `lead` lacks points: 'excluded', 'conflict', its last early stage, or null. */
+export function getUncreditedCause(lead) {
+  if (lead.exclusion) return 'excluded';
+  if (lead.hasErpConflict) return 'conflict';
+  return listEarlyStages(lead).at(-1) ?? null;
+}
+
 /** Returns the credit of `stage`, or null when it is early or not reached. */
 export function getStageCredit(lead, stage) {
   if (lead[`${stage}At`] === null || isStageEarly(lead, stage)) return null;

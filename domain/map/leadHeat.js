@@ -13,10 +13,10 @@ const CELLS_ACROSS_REGION = 11;
 const MIN_RADIUS_RATIO = 0.35;
 const MAX_RADIUS_RATIO = 0.9;
 
-/** Returns the source points of those `leads` that have one; with `isQualifiedOnly`, of A and B. */
+/** Returns the source points of the `leads` that are not excluded; with `isQualifiedOnly`, of A and B. */
 export function listSourcePoints(leads, { isQualifiedOnly }) {
   return leads
-    .filter((lead) => lead.sourceLat !== null)
+    .filter((lead) => lead.sourceLat !== null && !lead.exclusion)
     .filter((lead) => !isQualifiedOnly || QUALIFIED_INTENTIONS.includes(lead.intention))
     .map((lead) => ({ lat: lead.sourceLat, lng: lead.sourceLng }));
 }

@@ -20,6 +20,12 @@ test('omits a lead without a source point', () => {
   expect(listSourcePoints(leads, { isQualifiedOnly: false })).toEqual([MALL]);
 });
 
+test('omits an excluded lead', () => {
+  const leads = [{ ...buildLead('A', MALL), exclusion: { reason: 'Wrong number' } }];
+
+  expect(listSourcePoints(leads, { isQualifiedOnly: false })).toEqual([]);
+});
+
 test('the A/B filter omits C leads', () => {
   const leads = [buildLead('A', MALL), buildLead('B', OFFICE), buildLead('C', MALL)];
 

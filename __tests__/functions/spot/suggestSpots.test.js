@@ -49,6 +49,7 @@ test('ranks first the place with the most A and B leads nearby', async () => {
 
 test.each([
   ['a C lead', { intention: 'C' }],
+  ['an excluded lead', { exclusion: { authorName: 'Wang Fang', reason: 'Wrong number' } }],
   ['a deleted lead', { deleted: true }],
   ['a lead without a source point', { sourcePoint: null }],
   ["another project's lead", { projectId: 'other-project' }],

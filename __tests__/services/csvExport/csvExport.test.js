@@ -53,6 +53,12 @@ test('writes Chinese headers and values for a Chinese interface', async () => {
   expect(rows).toMatchObject([{ 客户姓名: '陈静', 手机号: '138 0000 0000', 状态: '新客户' }]);
 });
 
+test('marks an excluded lead', async () => {
+  await createLead(prospector, { exclusion: { authorName: 'Wang Fang', reason: 'Wrong number' } });
+
+  expect(await exportRows()).toMatchObject([{ 'Points note': 'Excluded · No points' }]);
+});
+
 test('names a renamed major account by its current name', async () => {
   const sourceTask = await createMajorAccount(prospector);
   await createLead(prospector, { sourceTask });

@@ -50,7 +50,9 @@ async function readLeadPoints(project) {
     maxLat: project.centerLat + MAX_LAT_DELTA,
   });
   const points = [];
-  for await (const snapshot of createQuery(descriptor).select('sourceLat', 'sourceLng').stream()) {
+  const query = createQuery(descriptor).select('sourceLat', 'sourceLng', 'exclusion');
+  for await (const snapshot of query.stream()) {
+    if (snapshot.get('exclusion')) continue;
     points.push({ lat: snapshot.get('sourceLat'), lng: snapshot.get('sourceLng') });
   }
   return points;

@@ -32,8 +32,9 @@ const LeadListRow = memo(function LeadListRow({ lead, isSelecting, isSelected, o
         trailing: <CheckMark isChecked={isSelected} />,
         onPress: toggleLead,
       }
-    : { onPress: openLead, onLongPress: toggleLead };
-  return <LeadRow lead={lead} testID="lead-row" {...modeProps} />;
+    : { onPress: openLead };
+  // Without `onLongPress` in both modes, releasing the press that starts the selection would undo it.
+  return <LeadRow lead={lead} testID="lead-row" onLongPress={toggleLead} {...modeProps} />;
 });
 
 function getLeadId(lead) {

@@ -3,12 +3,13 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getUncreditedCause } from '../../../domain/lead/leadCredit.js';
 import { useIsLargeText } from '../../hooks/ui/useIsLargeText.js';
 import { INTENTION_TONES } from '../../theme/tones.js';
 import IconCircle from '../ui/IconCircle.js';
 import Row from '../ui/Row.js';
 import LeadCaption from './LeadCaption.js';
-import LeadCreditMark, { getCreditMark } from './LeadCreditMark.js';
+import LeadCreditMark from './LeadCreditMark.js';
 import LeadStatusBadge from './LeadStatusBadge.js';
 
 /** A row with an `action` has no status badge by default. */
@@ -23,9 +24,9 @@ export default function LeadRow({
   const { intention } = lead;
   // Large text needs the whole width, so the badge goes under the caption.
   const isLargeText = useIsLargeText();
-  const creditMark = getCreditMark(lead);
+  const uncreditedCause = getUncreditedCause(lead);
   const details = [
-    creditMark && <LeadCreditMark key="credit" mark={creditMark} />,
+    uncreditedCause && <LeadCreditMark key="credit" cause={uncreditedCause} />,
     isLargeText && trailing && <Fragment key="trailing">{trailing}</Fragment>,
   ].filter(Boolean);
 

@@ -1,4 +1,5 @@
-// The members of a `useTeamActivity` result with their state and their results for the period.
+// The members of a `useTeamActivity` result with their state and their results for the period. Anyone
+// else who scored for the team follows, such as a former member, so the rows add up to its totals.
 
 import { keyBy } from 'es-toolkit/array/keyBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
@@ -31,6 +32,7 @@ export default function TeamMembersSection({ members, ranking, onOpenMember }) {
   const { t } = useTranslation('home');
   const rowsByUserId = keyBy(ranking.rows, (row) => row.subjectId);
   const rankedMembers = sortBy(members, [({ id }) => rowsByUserId[id]?.rank ?? Infinity]);
+  const otherRows = ranking.rows.filter((row) => !members.some(({ id }) => id === row.subjectId));
 
   function getCaption({ id }) {
     if (ranking.isLoading || ranking.error) return null;
@@ -54,6 +56,14 @@ export default function TeamMembersSection({ members, ranking, onOpenMember }) {
           member={member}
           caption={getCaption(member)}
           onPress={() => onOpenMember(member.id)}
+        />
+      ))}
+      {otherRows.map((row) => (
+        <Row
+          key={row.subjectId}
+          leading={<Avatar name={row.subjectName} />}
+          title={row.subjectName}
+          caption={formatCounts(t, row)}
         />
       ))}
     </View>

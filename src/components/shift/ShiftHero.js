@@ -39,9 +39,11 @@ function TodayFigures({ shift, onOpenRoute }) {
     shifts,
     isPaused,
   });
-  const { leads, ...leadsStatus } = useRecordedLeads(today);
+  const { leads, serverCount, ...leadsStatus } = useRecordedLeads(today);
   const { counts, rank, ...rankingStatus } = useOwnRanking('day');
-  const isLeadCountKnown = hasLoaded(leadsStatus) || leads.length > 0;
+  // The ranking also counts the leads that have since passed to someone else.
+  const leadCount = leads.length + Math.max(counts.leadCount - serverCount, 0);
+  const isLeadCountKnown = hasLoaded(leadsStatus) || leadCount > 0;
 
   return (
     <>
@@ -53,7 +55,7 @@ function TodayFigures({ shift, onOpenRoute }) {
       />
       <StatRow
         items={[
-          { label: t('stats.leadsToday'), value: isLeadCountKnown ? leads.length : UNKNOWN_VALUE },
+          { label: t('stats.leadsToday'), value: isLeadCountKnown ? leadCount : UNKNOWN_VALUE },
           {
             label: t('common:metrics.visitCount'),
             value: hasLoaded(rankingStatus) ? counts.visitCount : UNKNOWN_VALUE,

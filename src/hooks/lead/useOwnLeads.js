@@ -24,7 +24,10 @@ function selectOwnLeads(serverLeads, items, profile) {
   return leads;
 }
 
-/** Returns all of the user's own `leads`, queued ones included, newest first. Works offline. */
+/**
+ * Returns all of the user's own `leads`, queued ones included, newest first, and the `serverLeads`
+ * without the queue. Works offline.
+ */
 export function useOwnLeads() {
   const { profile } = useSession();
   const { data = NO_LEADS, ...status } = useLiveQuery(
@@ -35,5 +38,5 @@ export function useOwnLeads() {
   );
   const items = useQueuedItems(LEAD_ITEM_TYPES);
 
-  return { leads: selectOwnLeads(data, items, profile), ...status };
+  return { leads: selectOwnLeads(data, items, profile), serverLeads: data, ...status };
 }

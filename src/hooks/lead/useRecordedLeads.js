@@ -1,23 +1,30 @@
 import { useMemo } from 'react';
 
+import { isLeadCounted } from '../../../domain/lead/leadCredit.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useOwnLeads } from './useOwnLeads.js';
 
+function selectRecordedLeads(leads, { userId, startAt, endAt }) {
+  return leads
+    .filter((lead) => lead.createdBy === userId && !lead.rejection && isLeadCounted(lead))
+    .filter(({ createdAt }) => createdAt >= startAt && createdAt < endAt);
+}
+
 /**
- * Returns the `leads` that the user recorded in the half-open range: queued ones, but neither
- * rejected ones nor those passed on from a colleague. Works offline.
+ * Returns the counted `leads` that the user recorded in the half-open range and still owns, queued
+ * ones included, and the `serverCount` of such leads without the queue. Works offline.
  */
 export function useRecordedLeads({ startAt, endAt }) {
   const { userId } = useSession();
-  const { leads: ownLeads, ...status } = useOwnLeads();
+  const { leads: ownLeads, serverLeads, ...status } = useOwnLeads();
 
-  const leads = useMemo(
-    () =>
-      ownLeads
-        .filter((lead) => lead.createdBy === userId && !lead.rejection)
-        .filter(({ createdAt }) => createdAt >= startAt && createdAt < endAt),
-    [ownLeads, userId, startAt, endAt],
-  );
+  const result = useMemo(() => {
+    const filter = { userId, startAt, endAt };
+    return {
+      leads: selectRecordedLeads(ownLeads, filter),
+      serverCount: selectRecordedLeads(serverLeads, filter).length,
+    };
+  }, [ownLeads, serverLeads, userId, startAt, endAt]);
 
-  return { leads, ...status };
+  return { ...result, ...status };
 }

@@ -13,7 +13,10 @@ import { useToday } from '../app/useClock.js';
 import { useLiveQuery } from '../app/useLiveQuery.js';
 import { useQueuedItems } from '../queue/useQueuedItems.js';
 
-const NO_TASKS = [];
+/** A prospector who has changed teams remains an assignee of the former team's tasks. */
+function filterByTeam(tasks, teamId) {
+  return tasks.filter((task) => teamId === null || task.teamId === teamId);
+}
 
 function toQueuedTask(item) {
   return { ...item.payload.task, uploadState: getUploadState(item), rejection: item.rejection };
@@ -58,13 +61,17 @@ export function useCurrentTasks({ scope: requestedScope, isPaused } = {}) {
   });
   const items = useQueuedItems(['majorAccount']);
 
+  const assignedTasks = useMemo(
+    () => filterByTeam(remaining.data ?? [], profile.teamId),
+    [remaining.data, profile.teamId],
+  );
   const majorAccountTasks = useMemo(() => {
-    const queuedTasks = items.map(toQueuedTask).filter((task) => task.teamId === profile.teamId);
-    return unionBy(majorAccounts.data ?? [], queuedTasks, (task) => task.id);
+    const tasks = unionBy(majorAccounts.data ?? [], items.map(toQueuedTask), (task) => task.id);
+    return filterByTeam(tasks, profile.teamId);
   }, [majorAccounts.data, items, profile.teamId]);
 
   return {
-    assignedTasks: remaining.data ?? NO_TASKS,
+    assignedTasks,
     majorAccountTasks,
     isLoading: remaining.isLoading || majorAccounts.isLoading,
     isSynced: remaining.isSynced && majorAccounts.isSynced,

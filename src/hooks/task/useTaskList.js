@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { getTaskDayGroup, isMajorAccount, sortBySchedule } from '../../../domain/task/task.js';
 import { useServices } from '../../context/ServicesContext.js';
+import { useSession } from '../../context/SessionContext.js';
 import {
   MAX_OPEN_MAJOR_ACCOUNT_COUNT,
   TASK_PAGE_SIZE,
@@ -75,8 +76,13 @@ function useTaskPages({ group, scope, openTasks }) {
  */
 export function useTaskList({ group, scope }) {
   const today = useToday();
+  const { teamId } = useSession().profile;
   const { assignedTasks, majorAccountTasks, ...current } = useCurrentTasks({ scope });
-  const { pages, ...history } = useTaskPages({ group, scope, openTasks: majorAccountTasks });
+  const { pages, ...history } = useTaskPages({
+    group,
+    scope: { teamId, ...scope },
+    openTasks: majorAccountTasks,
+  });
 
   const tasks = useMemo(() => {
     const liveTasks =

@@ -5,6 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { useMemo } from 'react';
 
+import { isLeadCounted } from '../../../domain/lead/leadCredit.js';
 import { getTaskPhase, isMajorAccount } from '../../../domain/task/task.js';
 import { countTaskResults } from '../../../domain/task/taskResults.js';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time.js';
@@ -63,14 +64,14 @@ export function useTaskLeadCount(task, assigneeId) {
 
 /**
  * Returns `getResults(task)`: the leads that the user added to a task, or all that they own of a
- * major account, which can be inherited. Queued leads count; rejected ones do not.
+ * major account, which can be inherited. Queued leads count; rejected and excluded ones do not.
  */
 export function useOwnTaskResults() {
   const { userId } = useSession();
   const { leads } = useOwnLeads();
   return useMemo(() => {
     const leadsByTaskId = groupBy(
-      leads.filter((lead) => !lead.rejection),
+      leads.filter((lead) => !lead.rejection && isLeadCounted(lead)),
       (lead) => lead.sourceTaskId,
     );
     return (task) =>

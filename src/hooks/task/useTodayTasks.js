@@ -2,7 +2,6 @@ import { orderBy } from 'es-toolkit/array/orderBy';
 import { useMemo } from 'react';
 
 import { getTaskDayGroup, sortBySchedule } from '../../../domain/task/task.js';
-import { useSession } from '../../context/SessionContext.js';
 import { useToday } from '../app/useClock.js';
 import { useCurrentTasks } from './useCurrentTasks.js';
 
@@ -12,19 +11,17 @@ import { useCurrentTasks } from './useCurrentTasks.js';
  */
 export function useTodayTasks(options) {
   const { assignedTasks, majorAccountTasks, ...status } = useCurrentTasks(options);
-  const { teamId } = useSession().profile;
   const today = useToday();
 
   const tasks = useMemo(() => {
     const scheduledTasks = assignedTasks.filter(
       (task) => task.status !== 'cancelled' && getTaskDayGroup(task, today) === 'today',
     );
-    // A prospector who has changed teams remains an assignee of the former team's tasks.
     return [
       ...sortBySchedule(scheduledTasks),
       ...orderBy(majorAccountTasks, ['createdAt'], ['desc']),
-    ].filter((task) => teamId === null || task.teamId === teamId);
-  }, [assignedTasks, majorAccountTasks, teamId, today]);
+    ];
+  }, [assignedTasks, majorAccountTasks, today]);
 
   return { tasks, ...status };
 }

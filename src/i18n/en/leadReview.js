@@ -31,6 +31,7 @@ export default {
     verified: 'Confirmed with the customer',
     mistake: 'Excluded by mistake',
   },
+  exportHeader: 'Points note',
   marks: {
     excluded: 'Excluded · No points',
     conflict: 'Not accepted · No points',

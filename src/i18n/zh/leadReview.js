@@ -29,6 +29,7 @@ export default {
     verified: '已向客户核实',
     mistake: '此前误判',
   },
+  exportHeader: '计分说明',
   marks: {
     excluded: '无效客户 · 不计分',
     conflict: '案场未接收 · 不计分',

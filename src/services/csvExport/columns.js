@@ -3,6 +3,7 @@
 import { format } from 'date-fns/format';
 import { isNil } from 'es-toolkit/predicate/isNil';
 
+import { getUncreditedCause } from '../../../domain/lead/leadCredit.js';
 import { toProjectDate } from '../../../domain/period.js';
 import { formatPhone } from '../../../domain/phone.js';
 import { COUNT_FIELDS } from '../../../domain/ranking/ranking.js';
@@ -44,6 +45,13 @@ export function buildLeadColumns({ t, utcOffsetMinutes }) {
     buildTimeColumn('nextFollowUpAt'),
     buildColumn('notes'),
     buildTimeColumn('uploadedAt'),
+    {
+      header: t('leadReview:exportHeader'),
+      readCell(lead) {
+        const cause = getUncreditedCause(lead);
+        return cause && t(`leadReview:marks.${cause}`);
+      },
+    },
   ];
 }
 
