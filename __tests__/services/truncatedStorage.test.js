@@ -41,7 +41,7 @@ async function restartWithTruncated(keyPattern) {
   return startServices({ device });
 }
 
-test.each([/^session$/, /^accessCleanup$/, /^routeSegment\//])(
+test.each([/^session$/, /^shiftRecording$/, /^accessCleanup$/, /^routeSegment\//])(
   'the shift goes on and the queue uploads after %s is truncated',
   async (keyPattern) => {
     const services = await restartWithTruncated(keyPattern);

@@ -5,7 +5,8 @@
 // a write fails in between, the next call queues them.
 //
 // Full storage can refuse every write, but not the deletion of a file. So a running shift also has
-// a marker file, and a recording that has lost its marker was stopped.
+// a marker file, and a recording that has lost its marker was stopped. The marker holds a copy of
+// the shift, from which it resumes when the recording is truncated.
 
 import { pick } from 'es-toolkit/object/pick';
 
@@ -14,7 +15,7 @@ import { getTrackPointId } from '../../../domain/shift/routeSegment.js';
 import { getShiftEndAt } from '../../../domain/shift/shift.js';
 import { isAfterGap, shouldRecordPoint } from '../../../domain/shift/trackSampling.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
-import { createStoredValue, throwStorageError } from '../storedValue.js';
+import { createStoredValue, parseStoredJson, throwStorageError } from '../storedValue.js';
 
 export const NO_RECORDING = {
   shift: null,
@@ -25,10 +26,12 @@ export const NO_RECORDING = {
   interruption: null,
 };
 
+const STORAGE_KEY = 'shiftRecording';
+
 const logStorageError = createErrorLogger('Storing the shift');
 
 export function createShiftRecorder({ clock, device, queue, store, localRoute }) {
-  const storedRecording = createStoredValue(device.storage, 'shiftRecording');
+  const storedRecording = createStoredValue(device.storage, STORAGE_KEY);
   const { files } = device;
   const markerUri = files.getDocumentUri('runningShift');
 
@@ -71,9 +74,18 @@ export function createShiftRecorder({ clock, device, queue, store, localRoute })
     return { ...shift, status: 'ended', endedAt };
   }
 
+  /** A marker without any recording is left by a start that failed. */
+  async function recoverRecording() {
+    const isTruncated = (await device.storage.getItem(STORAGE_KEY)) !== null;
+    if (!isTruncated || !(await files.exists(markerUri))) return null;
+    const shift = parseStoredJson(new TextDecoder().decode(await files.readBytes(markerUri)));
+    return shift && { shift, hasMarker: true };
+  }
+
   return {
     async restore() {
-      const recording = { ...NO_RECORDING, ...(await storedRecording.read()) };
+      const storedFields = (await storedRecording.read()) ?? (await recoverRecording());
+      const recording = { ...NO_RECORDING, ...storedFields };
       if (recording.hasMarker && !(await files.exists(markerUri))) {
         recording.shift = buildEndedShift(recording, recording.shift.startedAt);
       }
@@ -82,7 +94,7 @@ export function createShiftRecorder({ clock, device, queue, store, localRoute })
     },
 
     async recordStart(shift) {
-      await files.write(markerUri, shift.id).catch(throwStorageError);
+      await files.write(markerUri, JSON.stringify(shift)).catch(throwStorageError);
       await commitRecording({ ...NO_RECORDING, shift, hasMarker: true });
       await ensureStartQueued().catch(logStorageError);
     },
