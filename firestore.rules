@@ -60,6 +60,15 @@ service cloud.firestore {
         && (hasRole('director') || (hasRole('manager') && getCaller().teamId == data.teamId));
     }
 
+    // Mirrors domain/lead/leadAccess.js.
+    function isTeamOrDirector(data) {
+      return isInProject(data.projectId) && (getCaller().teamId == data.teamId || hasRole('director'));
+    }
+
+    function isCallerName(name) {
+      return name == getCaller().displayName;
+    }
+
     function isOwner(data, ownerField) {
       return isCaller(data[ownerField]) && isInProject(data.projectId);
     }
@@ -239,6 +248,7 @@ service cloud.firestore {
           && hasRole('prospector')
           && task.mode == 'checkin'
           && task.assigneeIds == [request.auth.uid]
+          && isCallerName(task.assigneeNames[0])
           && isCreatedInCommit('majorAccounts', taskId);
       }
 
@@ -326,7 +336,7 @@ service cloud.firestore {
           ], ['taskRevisionId'])
           && isCaller(checkIn.userId)
           && isInTeam(checkIn)
-          && isText(checkIn.userName, 1, 40)
+          && isCallerName(checkIn.userName)
           && isText(checkIn.taskTitle, 1, 80)
           && isPosition(checkIn.lat, checkIn.lng)
           && checkIn.accuracyM is number
@@ -429,7 +439,7 @@ service cloud.firestore {
           ])
           && isCaller(shift.userId)
           && isInTeam(shift)
-          && isText(shift.userName, 1, 40)
+          && isCallerName(shift.userName)
           && shift.status == 'active'
           && shift.endedAt == null
           && isTrackingTime(shift.startedAt)
@@ -547,6 +557,7 @@ service cloud.firestore {
           && lead.createdByTeamId == lead.teamId
           && lead.fieldStatusAt == lead.createdAt
           && lead.updatedAt == lead.createdAt
+          && lead.lastContactAt == lead.createdAt
           && [
             lead.lostAt, lead.nextFollowUpAt, lead.lastFollowUpAt, lead.lastFollowUpNote,
             lead.erpCustomerId, lead.erpStatus, lead.erpStatusAt, lead.erpPushError,
@@ -563,13 +574,13 @@ service cloud.firestore {
             'lastFollowUpAt', 'lastFollowUpNote', 'deleted', 'teamId', 'ownerId', 'ownerName',
             'erpCustomerId', 'erpStatus', 'erpStatusAt', 'visitedAt', 'subscribedAt', 'signedAt',
             'createdByTeamId', 'stageCredits', 'hasErpConflict', 'exclusion', 'reviewedAt',
-            'erpPushError', 'status', 'updatedAt', 'uploadedAt'
+            'erpPushError', 'lastContactAt', 'status', 'updatedAt', 'uploadedAt'
           ])
           && isCaller(lead.ownerId)
           && isCaller(lead.createdBy)
           && isInTeam(lead)
-          && isText(lead.ownerName, 1, 40)
-          && isText(lead.createdByName, 1, 40)
+          && isCallerName(lead.ownerName)
+          && lead.createdByName == lead.ownerName
           && lead.phone.matches('1[0-9]{10}')
           && isRecordTime(lead.createdAt)
           && lead.uploadedAt == request.time
@@ -617,7 +628,7 @@ service cloud.firestore {
           && (lead.deleted == false || isValidDeletion(lead, previous));
       }
 
-      allow get: if isMissingForMember() || isInProject(resource.data.projectId);
+      allow get: if isMissingForMember() || isTeamOrDirector(resource.data);
       allow list: if isOwnerOrSupervisor('ownerId');
       allow create: if isValidNewLead(request.resource.data)
         && getDataAfter('leadPhones', getLeadPhoneId(request.resource.data)).leadId == leadId;
@@ -628,9 +639,13 @@ service cloud.firestore {
     match /leadPhones/{leadPhoneId} {
       function isValidReservation(reservation) {
         let lead = getDataAfter('leads', reservation.leadId);
-        return hasExactFields(reservation, ['projectId', 'leadId'])
+        return hasExactFields(reservation, [
+            'projectId', 'leadId', 'teamId', 'teamName', 'createdBy', 'createdByName', 'createdAt'
+          ])
           && isCreatedInCommit('leads', reservation.leadId)
-          && reservation.projectId == lead.projectId
+          && reservation.diff(lead).unchangedKeys()
+            .hasAll(['projectId', 'teamId', 'createdBy', 'createdByName', 'createdAt'])
+          && reservation.teamName == getCaller().teamName
           && leadPhoneId == getLeadPhoneId(lead);
       }
 
@@ -649,7 +664,7 @@ service cloud.firestore {
       // A path needs an exact `leadId`, so a query without that filter is denied. A lead that is
       // still in the upload queue does not exist yet.
       function canGetLead(leadId) {
-        return !exists(getPath('leads', leadId)) || isInProject(getData('leads', leadId).projectId);
+        return !exists(getPath('leads', leadId)) || isTeamOrDirector(getData('leads', leadId));
       }
 
       function isValidFollowUp(followUp) {
@@ -661,7 +676,7 @@ service cloud.firestore {
           && isOwner(followUp, 'authorId')
           && lead.projectId == followUp.projectId
           && lead.deleted == false
-          && isText(followUp.authorName, 1, 40)
+          && isCallerName(followUp.authorName)
           && followUp.origin == 'field'
           && followUp.method in ['call', 'visit', 'message']
           && followUp.status == null
@@ -671,8 +686,9 @@ service cloud.firestore {
           && followUp.uploadedAt == request.time;
       }
 
-      allow get: if isMissingForMember() || isInProject(resource.data.projectId);
-      allow list: if isInProject(resource.data.projectId) && canGetLead(resource.data.leadId);
+      // An author outside the lead's team reads their own follow-up to recognize a replay.
+      allow get: if isMissingForMember() || isOwner(resource.data, 'authorId');
+      allow read: if isInProject(resource.data.projectId) && canGetLead(resource.data.leadId);
       allow create: if isValidFollowUp(request.resource.data);
     }
 
@@ -685,19 +701,15 @@ service cloud.firestore {
           ])
           && isOwner(review, 'authorId')
           && isSupervisor(lead)
-          && review.authorName == getCaller().displayName
+          && isCallerName(review.authorName)
           && review.decision in ['excluded', 'restored']
           && isText(review.reason, 1, 200)
           && isTrackingTime(review.createdAt)
           && review.uploadedAt == request.time;
       }
 
-      function canListReviews(lead) {
-        return isInTeam(lead) || isSupervisor(lead);
-      }
-
       allow get: if isMissingForMember() || isOwner(resource.data, 'authorId');
-      allow list: if canListReviews(getData('leads', resource.data.leadId));
+      allow list: if isTeamOrDirector(getData('leads', resource.data.leadId));
       allow create: if isValidReview(request.resource.data);
     }
 

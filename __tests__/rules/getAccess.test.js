@@ -8,6 +8,7 @@ import {
   OWNER_AND_SUPERVISORS,
   PROJECT_MEMBERS,
   SUPERVISORS,
+  TEAM_AND_DIRECTOR,
 } from './support/actors.js';
 import { buildActorCases } from './support/cases.js';
 import { buildTestLead } from './support/documents.js';
@@ -26,10 +27,10 @@ describe.each([
   ['attachments', PROJECT_MEMBERS],
   ['checkInPhotos', OWNER_AND_SUPERVISORS],
   ['checkIns', OWNER_AND_SUPERVISORS],
-  ['followUps', PROJECT_MEMBERS],
+  ['followUps', TEAM_AND_DIRECTOR],
   ['formerMembers', NOBODY],
   ['leadPhones', PROJECT_MEMBERS],
-  ['leads', PROJECT_MEMBERS],
+  ['leads', TEAM_AND_DIRECTOR],
   ['majorAccounts', OWNER_AND_SUPERVISORS],
   ['passkeys', ['owner']],
   ['projects', [...PROJECT_MEMBERS, 'teamlessManager']],

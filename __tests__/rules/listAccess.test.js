@@ -1,4 +1,11 @@
-import { NOBODY, PROJECT_ID, PROJECT_MEMBERS, SUPERVISORS, TEAM_ID } from './support/actors.js';
+import {
+  NOBODY,
+  PROJECT_ID,
+  PROJECT_MEMBERS,
+  SUPERVISORS,
+  TEAM_AND_DIRECTOR,
+  TEAM_ID,
+} from './support/actors.js';
 import { buildActorCases } from './support/cases.js';
 import { attemptCount, attemptList, setUpRulesProject } from './support/requests.js';
 import {
@@ -51,7 +58,7 @@ describe.each([
   ['attachments', 'if complete', [PROJECT_FILTER, ['isComplete', '==', true]], PROJECT_MEMBERS],
   ['attachments', 'without a filter', [], NOBODY],
   ['checkInPhotos', 'of the project', [PROJECT_FILTER], NOBODY],
-  ['followUps', 'of a lead in the project', [PROJECT_FILTER, LEAD_FILTER], PROJECT_MEMBERS],
+  ['followUps', 'of a lead in the project', [PROJECT_FILTER, LEAD_FILTER], TEAM_AND_DIRECTOR],
   ['followUps', 'of the project', [PROJECT_FILTER], NOBODY],
   ['followUps', 'of a lead in any project', [LEAD_FILTER], NOBODY],
   ['formerMembers', 'of the team', [PROJECT_FILTER, TEAM_FILTER], SUPERVISORS],

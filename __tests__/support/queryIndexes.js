@@ -3,11 +3,11 @@
 import { partition, sortBy, uniq } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
-const EQUALITY_OPERATORS = ['==', 'in', 'array-contains'];
+const EQUALITY_OPERATORS = ['==', 'in', 'array-contains', 'array-contains-any'];
 const ORDERS = { asc: 'ASCENDING', desc: 'DESCENDING' };
 
 function toEqualityField([fieldPath, operator]) {
-  return operator === 'array-contains'
+  return operator.startsWith('array-contains')
     ? { fieldPath, arrayConfig: 'CONTAINS' }
     : { fieldPath, order: 'ASCENDING' };
 }

@@ -49,7 +49,10 @@ export function buildLeadHistory(newLead, { status, updatedAt, followUp, nextAt 
   });
   const erpEvents = listErpEvents(stages, { startAt: contactedAt, endAt: updatedAt });
 
-  let lead = applyLeadChange(newLead, toFollowUpChange(ownerFollowUp));
+  let lead = applyLeadChange(
+    { ...newLead, lastContactAt: contactedAt },
+    toFollowUpChange(ownerFollowUp),
+  );
   if (status === 'lost') {
     lead = applyLeadChange(lead, { kind: 'status', fieldStatus: 'lost', changedAt: contactedAt });
   }

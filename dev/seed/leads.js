@@ -3,7 +3,8 @@
 import { range } from 'es-toolkit/math';
 import { kebabCase } from 'es-toolkit/string';
 
-import { buildLead, getLeadPhoneId } from '../../domain/lead/lead.js';
+import { buildLead } from '../../domain/lead/lead.js';
+import { buildReservation } from '../../domain/lead/leadAccess.js';
 import { buildLeadHistory } from './leadHistory.js';
 import { CHINESE_NAMES, FIELD_FOLLOW_UPS, LATIN_NAMES, LEAD_NOTES } from './leadTexts.js';
 import { createRandom } from './random.js';
@@ -147,11 +148,7 @@ export function buildLeads({ calendar, tasks, routes }) {
   const leads = histories.map(({ lead }) => lead);
   return {
     leads,
-    leadPhones: leads.map((lead) => ({
-      id: getLeadPhoneId(lead),
-      projectId: lead.projectId,
-      leadId: lead.id,
-    })),
+    leadPhones: leads.map((lead) => buildReservation(lead, getUser(lead.createdBy).teamName)),
     followUps: histories.flatMap(({ followUps }) => followUps),
   };
 }

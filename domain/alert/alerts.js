@@ -24,7 +24,7 @@ function isLeadStale(lead, now) {
   return (
     lead.intention === 'A' &&
     OPEN_LEAD_STATUSES.includes(lead.status) &&
-    now - lead.updatedAt >= STALE_LEAD_AGE_MS
+    now - lead.lastContactAt >= STALE_LEAD_AGE_MS
   );
 }
 
@@ -40,7 +40,7 @@ function groupByAssignee(tasks) {
 
 /**
  * Returns the alerts on `members`, most urgent and longest-standing first, then those on `leads`,
- * most recently touched first. `today` is the `{ startAt, endAt }` of the project's day.
+ * most recently contacted first. `today` is the `{ startAt, endAt }` of the project's day.
  */
 export function listAlerts({
   members,
@@ -74,7 +74,7 @@ export function listAlerts({
   );
   const leadAlerts = leads
     .filter((lead) => isLeadStale(lead, now))
-    .map((lead) => ({ id: lead.id, kind: 'staleLead', lead, sinceAt: lead.updatedAt }));
+    .map((lead) => ({ id: lead.id, kind: 'staleLead', lead, sinceAt: lead.lastContactAt }));
 
   return [
     ...sortBy(memberAlerts, [

@@ -1,5 +1,6 @@
 // When the assignees of a task are expected to be at work.
 
+import { getLastCheckInDueAt } from '../checkIn/checkIn.js';
 import { DAY_MS, HOUR_MS } from '../time.js';
 
 // Nobody works a longer window, so such a task, as from Saturday 18:00 to Sunday 17:00, names days.
@@ -34,7 +35,8 @@ export function getAttendanceWindow(task, { today, now }) {
   return endAt > Math.max(startAt, today.startAt) ? attendanceWindow : null;
 }
 
-/** Returns the time from which a check-in to `task` satisfies its present window. */
+/** Returns the time from which a check-in satisfies `task` today: yesterday's can, overnight. */
 export function getCheckInStartAt(task, { today, now }) {
+  if (getLastCheckInDueAt(task) < today.startAt) return today.startAt - DAY_MS;
   return Math.min(today.startAt, getAttendanceWindow(task, { today, now })?.startAt ?? Infinity);
 }

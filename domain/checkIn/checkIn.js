@@ -49,13 +49,13 @@ export function evaluateCapture(task, capture) {
   return { problem: problem === 'outsideRadius' ? 'photoOutsideRadius' : problem, distanceM };
 }
 
-/**
- * Returns the start of the last day on which `task` asks for a check-in. A task of several days
- * asks at its starting time on each day.
- */
-export function getLastCheckInDayAt({ startAt, endAt }, utcOffsetMinutes) {
-  const lastStartAt = startAt + Math.floor((endAt - 1 - startAt) / DAY_MS) * DAY_MS;
-  return getPeriodRange('day', lastStartAt, utcOffsetMinutes).startAt;
+/** Returns when a task last asks for a check-in. One of several days asks daily at its start time. */
+export function getLastCheckInDueAt({ startAt, endAt }) {
+  return startAt + Math.floor((endAt - 1 - startAt) / DAY_MS) * DAY_MS;
+}
+
+export function getLastCheckInDayAt(task, utcOffsetMinutes) {
+  return getPeriodRange('day', getLastCheckInDueAt(task), utcOffsetMinutes).startAt;
 }
 
 /** `thumbnail` is base64. The upload converts it to bytes and adds `uploadedAt`. */

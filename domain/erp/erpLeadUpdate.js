@@ -1,7 +1,9 @@
 // The effect of an ERP event on a lead and its timeline.
 
+import { getLastContactAt } from '../lead/leadContact.js';
 import { addStageCredit } from '../lead/leadCredit.js';
 import { ERP_STATUSES, resolveLeadStatus } from '../lead/leadStatus.js';
+import { getLinkFields } from './erpLink.js';
 
 const TIME_FIELDS_BY_STAGE = {
   visited: 'visitedAt',
@@ -35,7 +37,8 @@ export function applyErpEvent(lead, event) {
   return {
     ...stagedLead,
     status: resolveLeadStatus(stagedLead),
-    erpCustomerId: lead.erpCustomerId ?? event.erpCustomerId,
+    ...getLinkFields(lead, event.erpCustomerId, event.updatedAt),
+    lastContactAt: getLastContactAt(lead, [event.updatedAt]),
     updatedAt: Math.max(lead.updatedAt, event.updatedAt),
   };
 }

@@ -41,6 +41,7 @@ export function buildLead({ id, owner, phone, sourceTask, sourcePoint, createdAt
     nextFollowUpAt: null,
     lastFollowUpAt: null,
     lastFollowUpNote: null,
+    lastContactAt: createdAt,
     deleted: false,
     createdAt,
     updatedAt: createdAt,

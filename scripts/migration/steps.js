@@ -1,6 +1,8 @@
 // The steps of `npm run admin -- migrate`, in the order in which they run. Each is a file in
 // ./steps/; migrateDocument.js describes a step.
 
+import { addLastContactAtStep } from './steps/addLastContactAt.js';
+import { addReservationDetailsStep } from './steps/addReservationDetails.js';
 import { addLeadCreditFields } from './steps/addLeadCreditFields.js';
 import { deleteDuplicateAccountsStep } from './steps/deleteDuplicateAccounts.js';
 import { addUploadedAtSteps } from './steps/addUploadedAt.js';
@@ -11,4 +13,6 @@ export const MIGRATION_STEPS = [
   ...addUploadedAtSteps,
   addLeadCreditFields,
   splitMemberRankings,
+  addLastContactAtStep,
+  addReservationDetailsStep,
 ];

@@ -14,6 +14,7 @@ import Button from '../components/ui/Button.js';
 import ErrorText from '../components/ui/ErrorText.js';
 import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
+import SuccessSheet from '../components/ui/SuccessSheet.js';
 import TopBar from '../components/ui/TopBar.js';
 import { useAddLeadForm } from '../hooks/lead/useAddLeadForm.js';
 import { useSourceLocation } from '../hooks/lead/useSourceLocation.js';
@@ -26,21 +27,15 @@ export default function AddLeadScreen({ navigation, route }) {
   const styles = useStyles(createStyles);
   const location = useSourceLocation();
   const { tasks, task, selectTask } = useSourceTask(route.params?.sourceTaskId, location.fix);
-  const {
-    control,
-    setFocus,
-    duplicateCheck,
-    save,
-    merge,
-    savedLeadId,
-    hasNotes,
-    hasUnsavedChanges,
-  } = useAddLeadForm({ sourceTask: task, sourcePoint: location.fix });
+  const { control, setFocus, duplicateCheck, save, merge, savedLead, hasNotes, hasUnsavedChanges } =
+    useAddLeadForm({ sourceTask: task, sourcePoint: location.fix });
   const { existingLead } = duplicateCheck;
 
   useEffect(() => {
-    if (savedLeadId !== null) navigation.replace('LeadDetail', { leadId: savedLeadId });
-  }, [savedLeadId, navigation]);
+    if (savedLead === null) return;
+    if (savedLead.isRestricted) Keyboard.dismiss();
+    else navigation.replace('LeadDetail', { leadId: savedLead.id });
+  }, [savedLead, navigation]);
 
   // A form with a typed name or notes stays beneath the existing lead.
   function openExistingLead() {
@@ -51,14 +46,14 @@ export default function AddLeadScreen({ navigation, route }) {
 
   const submit = existingLead ? merge : save;
   const footer =
-    existingLead && !hasNotes ? (
+    existingLead && !existingLead.isRestricted && !hasNotes ? (
       <Button label={t('duplicate.open')} onPress={openExistingLead} />
     ) : (
       <>
         <ErrorText message={getErrorMessage(t, submit.error)} />
         <Button
           label={existingLead ? t('queue:duplicate.merge') : t('form.saveLead')}
-          isBusy={submit.isBusy || savedLeadId !== null}
+          isBusy={submit.isBusy || savedLead !== null}
           onPress={() => submit.run()}
         />
       </>
@@ -92,6 +87,14 @@ export default function AddLeadScreen({ navigation, route }) {
           ) : null}
         </LeadFields>
       </View>
+      {savedLead?.isRestricted ? (
+        <SuccessSheet
+          isOpen
+          title={t('duplicate.mergedTitle')}
+          message={t('duplicate.mergedMessage', { teamName: savedLead.teamName })}
+          onClose={navigation.goBack}
+        />
+      ) : null}
       <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
     </Screen>
   );

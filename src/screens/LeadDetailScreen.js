@@ -1,4 +1,4 @@
-// One lead, live. Any project member can read it and add a follow-up; only its owner can change it.
+// One lead, live. Its team and directors read it and add follow-ups; only its owner can change it.
 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

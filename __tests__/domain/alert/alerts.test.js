@@ -73,6 +73,11 @@ test.each([
     },
   ],
   ['lowBattery', 'a battery at 20%', { walk: { batteryLevel: 0.2 } }],
+  [
+    'staleLead',
+    'an A lead that was only edited or transferred',
+    { leads: [buildStaleLead({ updatedAt: NOW })] },
+  ],
   ['staleLead', 'an A lead untouched for 3 days', { leads: [buildStaleLead()] }],
 ])('raises %s for %s', (expectedKind, description, records) => {
   expect(listKinds(records)).toEqual([expectedKind]);
@@ -117,7 +122,10 @@ test.each([
   ],
   ['an unknown battery level', { walk: { batteryLevel: null } }],
   ['a low battery off shift', { shift: ENDED_SHIFT, tasks: [], walk: { batteryLevel: 0.1 } }],
-  ['an A lead touched 2 days ago', { leads: [buildStaleLead({ updatedAt: NOW - 2 * DAY_MS })] }],
+  [
+    'an A lead contacted 2 days ago',
+    { leads: [buildStaleLead({ lastContactAt: NOW - 2 * DAY_MS })] },
+  ],
   ['an untouched B lead', { leads: [buildStaleLead({ intention: 'B' })] }],
   ['a signed A lead', { leads: [buildStaleLead({ status: 'signed' })] }],
   ['a lost A lead', { leads: [buildStaleLead({ status: 'lost' })] }],
@@ -220,6 +228,7 @@ describe('tasks that span days', () => {
   test.each([
     ['a night task without a check-in', NIGHT, '10T09:00', [], ['missedCheckIn']],
     ['a night task with one before midnight', NIGHT, '10T09:00', ['09T22:05'], []],
+    ['a weekend task with one on its first day', WEEKEND, '10T18:00', ['09T18:05'], []],
     ["a day with only yesterday's check-in", WEEK, '13T18:00', ['12T09:05'], ['missedCheckIn']],
   ])('judges the check-in of %s', (description, schedule, dayAndTime, times, expectedKinds) => {
     const checkIns = times.map((time) => ({

@@ -58,7 +58,7 @@ describe('creating a check-in', () => {
   test.each([
     ...buildForgeryCases('userId'),
     ...buildFieldSetCases(buildTestCheckIn(task)),
-    ...buildTextCases('userName', 40),
+    ['denied', "a colleague's userName", { userName: 'Wu Lei' }],
     ...buildTextCases('taskTitle', 80),
     ...buildValueCases('accuracyM', { allowed: [0], denied: [-1, null] }),
     ...buildValueCases('status', { denied: ['pending', 'rejected'] }),

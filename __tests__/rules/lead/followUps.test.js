@@ -38,7 +38,7 @@ describe('creating a follow-up', () => {
 
   test.each([
     ...buildFieldSetCases(buildTestFollowUp(lead)),
-    ...buildTextCases('authorName', 40),
+    ['denied', "a colleague's authorName", { authorName: 'Wu Lei' }],
     ...buildTextCases('note', 2000),
     ...buildValueCases('authorId', { denied: ['teammate', null] }),
     ...buildValueCases('method', { allowed: ['visit', 'message'], denied: ['email', null] }),

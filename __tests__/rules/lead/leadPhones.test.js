@@ -28,6 +28,11 @@ describe('creating a phone reservation with its lead', () => {
     ['allowed', 'valid fields', {}],
     ...buildFieldSetCases(buildTestLeadPhone(buildTestLead())),
     ['denied', 'a forged projectId', { projectId: OTHER_PROJECT_ID }],
+    ['denied', 'a forged teamId', { teamId: 'west' }],
+    ['denied', 'a forged teamName', { teamName: 'West Team' }],
+    ['denied', 'a forged createdBy', { createdBy: 'teammate' }],
+    ['denied', 'a forged createdByName', { createdByName: 'Wu Lei' }],
+    ['denied', 'an earlier createdAt', { createdAt: 1000 }],
     ['denied', 'a forged leadId', { leadId: 'other' }],
     ['denied', 'the ID of another phone', { id: getLeadPhoneId(buildTestLead()) }],
   ])('%s: create with %s', async (expected, description, overrides) => {

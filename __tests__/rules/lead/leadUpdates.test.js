@@ -57,6 +57,7 @@ describe('updating a lead', () => {
     ['denied', 'another phone', { phone: '12900000000' }],
     ['denied', 'another createdBy', { createdBy: 'teammate' }],
     ['denied', 'another createdAt', { createdAt: NOW }],
+    ['denied', 'another lastContactAt', { lastContactAt: Date.now() }],
     ['denied', 'another ownerName', { ownerName: 'Wu Lei' }],
     ['denied', 'another sourceTaskId', { sourceTaskId: 'other-task' }],
     ['denied', 'another sourceLat', { sourceLat: 30 }],

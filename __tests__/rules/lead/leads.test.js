@@ -45,8 +45,8 @@ describe('creating a lead', () => {
     ...buildFieldSetCases(buildTestLead()),
     ...buildTextCases('name', 40),
     ...buildTextCases('notes', 2000),
-    ...buildTextCases('ownerName', 40),
-    ...buildTextCases('createdByName', 40),
+    ['denied', "a colleague's ownerName", { ownerName: 'Wu Lei' }],
+    ['denied', "a colleague's createdByName", { createdByName: 'Wu Lei' }],
     ...buildTextCases('sourceTaskId', 128),
     ...buildTextCases('sourceTaskTitle', 80),
     ...buildPositionCases('sourceLat', 'sourceLng'),
@@ -61,6 +61,7 @@ describe('creating a lead', () => {
     ['denied', 'an empty name', { name: '' }],
     ['denied', 'a forged createdBy', { createdBy: 'teammate' }],
     ['denied', 'the contacted status', CONTACTED_FIELDS],
+    ['denied', 'a later lastContactAt', { lastContactAt: NOW + HOUR_MS }],
     ['denied', 'deleted true', { deleted: true }],
     ['denied', 'updatedAt after createdAt', { updatedAt: NOW + HOUR_MS }],
   ])('%s: create with %s', async (expected, description, overrides) => {

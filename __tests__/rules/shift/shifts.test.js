@@ -5,7 +5,6 @@ import {
   buildActorCases,
   buildFieldSetCases,
   buildForgeryCases,
-  buildTextCases,
   buildValueCases,
 } from '../support/cases.js';
 import { PROJECT, buildTestShift } from '../support/documents.js';
@@ -39,7 +38,7 @@ describe('starting a shift', () => {
   test.each([
     ...buildForgeryCases('userId'),
     ...buildFieldSetCases(buildTestShift()),
-    ...buildTextCases('userName', 40),
+    ['denied', "a colleague's userName", { userName: 'Wu Lei' }],
     ['denied', 'status ended', { status: 'ended' }],
     ['denied', 'an endedAt', { endedAt: Date.now() }],
     ['denied', 'the dayKey of another day', { dayKey: '2020-01-01' }],

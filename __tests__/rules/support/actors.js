@@ -3,6 +3,7 @@
 export const PROJECT_ID = 'lakeview';
 export const OTHER_PROJECT_ID = 'riverside';
 export const TEAM_ID = 'east';
+export const TEAM_NAME = 'East Team';
 export const OTHER_TEAM_ID = 'west';
 export const TEAM_SCOPE = { projectId: PROJECT_ID, teamId: TEAM_ID };
 
@@ -14,7 +15,7 @@ function buildUser(id, overrides) {
     role: 'prospector',
     projectId: null,
     teamId: null,
-    teamName: null,
+    teamName: overrides?.teamId === TEAM_ID ? TEAM_NAME : null,
     grantedProjectIds: [],
     createdAt: Date.now(),
     ...overrides,
@@ -42,5 +43,6 @@ export const NOBODY = [];
 export const SUPERVISORS = ['manager', 'director'];
 export const OWNER_AND_SUPERVISORS = ['owner', ...SUPERVISORS];
 export const TEAM_MEMBERS = ['owner', 'teammate', 'manager'];
+export const TEAM_AND_DIRECTOR = [...TEAM_MEMBERS, 'director'];
 export const PROJECT_MEMBERS = [...TEAM_MEMBERS, 'otherManager', 'director'];
 export const MEMBERS_OF_ANY_PROJECT = [...PROJECT_MEMBERS, 'otherDirector'];

@@ -5,11 +5,12 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { Bytes, serverTimestamp } from 'firebase/firestore';
 
 import { getAfternoonUtcOffsetMinutes } from '../../../dev/seed/timeZone.js';
-import { buildLead, getLeadPhoneId } from '../../../domain/lead/lead.js';
+import { buildLead } from '../../../domain/lead/lead.js';
+import { buildReservation } from '../../../domain/lead/leadAccess.js';
 import { buildRouteSegments, buildTrackPoint } from '../../../domain/shift/routeSegment.js';
 import { buildShift } from '../../../domain/shift/shift.js';
 import { HOUR_MS } from '../../../domain/time.js';
-import { PROJECT_ID, TEAM_SCOPE } from './actors.js';
+import { PROJECT_ID, TEAM_NAME, TEAM_SCOPE } from './actors.js';
 
 export const POSITION = { lat: 31.2304, lng: 121.4737 };
 const OWNER = { id: 'owner', displayName: 'Li Na', ...TEAM_SCOPE };
@@ -148,7 +149,7 @@ export function buildTestLead({ createdAt = Date.now(), ...overrides } = {}) {
 }
 
 export function buildTestLeadPhone(lead, overrides) {
-  return { id: getLeadPhoneId(lead), projectId: lead.projectId, leadId: lead.id, ...overrides };
+  return { ...buildReservation(lead, TEAM_NAME), ...overrides };
 }
 
 export function buildTestFollowUp(lead, overrides) {

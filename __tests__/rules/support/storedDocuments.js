@@ -26,6 +26,7 @@ export const SERVER_COLLECTIONS = [
   'grants',
   'inviteCutoffs',
   'passkeyChallenges',
+  'pendingErpEvents',
   'phoneCodes',
   'rankingActivities',
   'rateLimits',

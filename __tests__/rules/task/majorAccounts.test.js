@@ -103,6 +103,7 @@ describe('creating a major account with its task', () => {
       'has a second assignee',
       { assigneeIds: ['owner', 'teammate'], assigneeNames: ['Li Na', 'Wu Lei'] },
     ],
+    ['denied', "has a colleague's name", { assigneeNames: ['Wu Lei'] }],
     ['denied', 'is in route mode', { mode: 'route' }],
     ['denied', 'has type assigned', { type: 'assigned' }],
     ['denied', 'belongs to another team', { teamId: OTHER_TEAM_ID }],

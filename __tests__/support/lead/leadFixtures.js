@@ -1,5 +1,6 @@
 import { encodeDocument } from '../../../domain/documentCodec.js';
-import { buildLead, getLeadPhoneId } from '../../../domain/lead/lead.js';
+import { buildLead } from '../../../domain/lead/lead.js';
+import { buildReservation } from '../../../domain/lead/leadAccess.js';
 import { getDatabase, readDocuments } from '../../../functions/src/database.js';
 import { PROJECT_CENTER, createUniqueId, createUniquePhone, saveDocument } from '../fixtures.js';
 
@@ -23,11 +24,7 @@ export function buildTestLead(owner, overrides = {}) {
 /** Saves a lead of `owner` with its phone reservation. */
 export async function createLead(owner, overrides) {
   const lead = buildTestLead(owner, overrides);
-  await saveDocument('leadPhones', {
-    id: getLeadPhoneId(lead),
-    projectId: lead.projectId,
-    leadId: lead.id,
-  });
+  await saveDocument('leadPhones', buildReservation(lead, owner.teamName ?? 'East Team'));
   return saveDocument('leads', lead);
 }
 

@@ -8,6 +8,7 @@ import { applyErpEvent, buildOnSiteFollowUp } from '../../../domain/erp/erpLeadU
 import { getDatabase } from '../database.js';
 import { hashJson } from './hashJson.js';
 import { matchEvents } from './matchEvents.js';
+import { readPendingEvents, savePendingEvents } from './pendingEvents.js';
 import { updateLead } from './updateLead.js';
 
 // Two writes per event and one per lead stay below 500 writes per transaction.
@@ -71,16 +72,43 @@ function commitEventsByLead(events, nowMs) {
   );
 }
 
-function describeResult({ index, erpProjectCode, projectId, leadId }, commitResult) {
-  if (projectId === null) {
-    const reason = `erpProjectCode "${erpProjectCode}" matches no project`;
-    return { index, result: 'invalid', reason };
+/** Applies the parsed `events` that match a lead. Returns `{ event, result }` for each. */
+async function matchAndCommit(events, nowMs) {
+  const matchedEvents = await matchEvents(events);
+  const distinctEvents = uniqBy(
+    matchedEvents.filter(({ leadId }) => leadId !== null),
+    getReceiptPath,
+  );
+  const commitResults = new Map(await commitEventsByLead(distinctEvents, nowMs));
+
+  function getResult(event) {
+    if (event.projectId === null) return 'invalid';
+    if (event.leadId === null) return 'unknown_customer';
+    return commitResults.get(event) ?? 'duplicate';
   }
-  if (leadId === null || commitResult === 'unknown_customer') {
-    const reason = 'no lead in the project has this erpCustomerId or phone';
-    return { index, result: 'unknown_customer', reason };
-  }
-  return { index, result: commitResult ?? 'duplicate', reason: null };
+  return matchedEvents.map((event) => ({ event, result: getResult(event) }));
+}
+
+/** Like `matchAndCommit`, and keeps the events that match no lead. */
+async function commitOrDefer(events, nowMs) {
+  const [unknownEntries, otherEntries] = partition(
+    await matchAndCommit(events, nowMs),
+    ({ result }) => result === 'unknown_customer',
+  );
+  if (unknownEntries.length === 0) return otherEntries;
+
+  const unknownEvents = unknownEntries.map(({ event }) => event);
+  await savePendingEvents(unknownEvents, nowMs);
+  // The trigger of a lead that arrived since the first match may have found no pending event.
+  return [...otherEntries, ...(await matchAndCommit(unknownEvents, nowMs))];
+}
+
+function describeResult({ event: { index, erpProjectCode }, result }) {
+  const reasonsByResult = {
+    invalid: `erpProjectCode "${erpProjectCode}" matches no project`,
+    unknown_customer: 'no lead in the project has this erpCustomerId or phone',
+  };
+  return { index, result, reason: reasonsByResult[result] ?? null };
 }
 
 /** Applies the unvalidated events `inputs`. Returns `{ eventId, result, reason }` for each, in order. */
@@ -89,18 +117,20 @@ export async function applyEvents(inputs, nowMs) {
     inputs.map((input, index) => ({ index, ...parseErpEvent(input, nowMs) })),
     ({ event }) => event !== null,
   );
-  const events = await matchEvents(validEntries.map(({ index, event }) => ({ index, ...event })));
-  const matchedEvents = events.filter(({ leadId }) => leadId !== null);
-  const distinctEvents = uniqBy(matchedEvents, getReceiptPath);
-  const commitResults = new Map(await commitEventsByLead(distinctEvents, nowMs));
+  const events = validEntries.map(({ index, event }) => ({ index, ...event }));
 
   const results = [
     ...invalidEntries.map(({ index, reason }) => ({ index, result: 'invalid', reason })),
-    ...events.map((event) => describeResult(event, commitResults.get(event))),
+    ...(await commitOrDefer(events, nowMs)).map(describeResult),
   ];
   return sortBy(results, ['index']).map(({ index, result, reason }) => ({
     eventId: inputs[index]?.eventId ?? null,
     result,
     reason,
   }));
+}
+
+/** Applies the events that arrived before `lead`, or before its link. */
+export async function applyPendingEvents(lead, nowMs) {
+  await matchAndCommit(await readPendingEvents(lead, nowMs), nowMs);
 }

@@ -13,6 +13,17 @@ export function buildLinkedLeadsQuery({ projectId, erpCustomerIds }) {
   };
 }
 
+export function buildLeadsByOtherIdsQuery({ projectId, erpCustomerIds }) {
+  return {
+    collection: 'leads',
+    filters: [
+      ['projectId', '==', projectId],
+      ['deleted', '==', false],
+      ['otherErpCustomerIds', 'array-contains-any', erpCustomerIds],
+    ],
+  };
+}
+
 export function buildLeadsByPhonesQuery({ projectId, phones }) {
   return {
     collection: 'leads',
@@ -30,5 +41,25 @@ export function buildDueErpJobsQuery({ nowMs, limit }) {
     filters: [['nextAttemptAt', '<=', nowMs]],
     orderBy: [['nextAttemptAt', 'asc']],
     limit,
+  };
+}
+
+export function buildPendingEventsByPhoneQuery({ projectId, phone }) {
+  return {
+    collection: 'pendingErpEvents',
+    filters: [
+      ['projectId', '==', projectId],
+      ['phone', '==', phone],
+    ],
+  };
+}
+
+export function buildPendingEventsByCustomerQuery({ projectId, erpCustomerIds }) {
+  return {
+    collection: 'pendingErpEvents',
+    filters: [
+      ['projectId', '==', projectId],
+      ['erpCustomerId', 'in', erpCustomerIds],
+    ],
   };
 }

@@ -4,6 +4,7 @@ import { chunk, compact, flatMapAsync, sortBy, uniq } from 'es-toolkit/array';
 
 import { readDocuments } from '../database.js';
 import {
+  buildLeadsByOtherIdsQuery,
   buildLeadsByPhonesQuery,
   buildLinkedLeadsQuery,
   buildProjectByErpCodeQuery,
@@ -12,23 +13,33 @@ import {
 const MAX_IN_FILTER_SIZE = 30;
 const PROJECT_CONCURRENCY = 10;
 
-/** Returns leads by their `fieldName`, for the values in `events`. The oldest lead wins a shared value. */
-async function readLeadsByField(events, fieldName, buildQuery) {
-  const values = uniq(compact(events.map((event) => event[fieldName])));
-  const leads = await flatMapAsync(chunk(values, MAX_IN_FILTER_SIZE), (valueChunk) =>
+/** Returns the leads that `buildQuery` finds for `values`, by each value of their `fieldName`. */
+async function readLeadsByField(values, fieldName, buildQuery) {
+  const leads = await flatMapAsync(chunk(uniq(compact(values)), MAX_IN_FILTER_SIZE), (valueChunk) =>
     readDocuments(buildQuery(valueChunk)),
   );
+  // The oldest lead wins a shared value.
   const newestFirst = sortBy(leads, ['createdAt']).reverse();
-  return new Map(newestFirst.map((lead) => [lead[fieldName], lead]));
+  return new Map(
+    newestFirst.flatMap((lead) => [lead[fieldName]].flat().map((value) => [value, lead])),
+  );
 }
 
 /** Returns a function from an event to its lead, or to undefined. */
 async function createLeadFinder(projectId, events) {
-  const [leadsByCustomerId, leadsByPhone] = await Promise.all([
-    readLeadsByField(events, 'erpCustomerId', (erpCustomerIds) =>
+  const customerIds = events.map((event) => event.erpCustomerId);
+  const [leadsByCustomerId, leadsByOtherId, leadsByPhone] = await Promise.all([
+    readLeadsByField(customerIds, 'erpCustomerId', (erpCustomerIds) =>
       buildLinkedLeadsQuery({ projectId, erpCustomerIds }),
     ),
-    readLeadsByField(events, 'phone', (phones) => buildLeadsByPhonesQuery({ projectId, phones })),
+    readLeadsByField(customerIds, 'otherErpCustomerIds', (erpCustomerIds) =>
+      buildLeadsByOtherIdsQuery({ projectId, erpCustomerIds }),
+    ),
+    readLeadsByField(
+      events.map((event) => event.phone),
+      'phone',
+      (phones) => buildLeadsByPhonesQuery({ projectId, phones }),
+    ),
   ]);
 
   // A link that one event makes also serves the other events of the request, in any order.
@@ -39,7 +50,9 @@ async function createLeadFinder(projectId, events) {
     }
   }
   return ({ erpCustomerId, phone }) =>
-    leadsByCustomerId.get(erpCustomerId) ?? leadsByPhone.get(phone);
+    leadsByCustomerId.get(erpCustomerId) ??
+    leadsByPhone.get(phone) ??
+    leadsByOtherId.get(erpCustomerId);
 }
 
 async function matchProjectEvents(erpProjectCode, events) {

@@ -6,20 +6,22 @@ import { isEqual } from 'es-toolkit/predicate';
 
 import { enqueueFollowUp } from '../../../domain/erp/erpJob.js';
 import { getPushedContent } from '../../../domain/erp/erpMessage.js';
+import { getLastContactAt } from '../../../domain/lead/leadContact.js';
 import { MINUTE_MS } from '../../../domain/time.js';
 import { readDocuments } from '../database.js';
+import { applyPendingEvents } from './applyEvents.js';
 import { buildDueErpJobsQuery } from './erp.query.js';
+import { hasNewIdentifier } from './pendingEvents.js';
 import { runJob } from './runJob.js';
 import { updateJob } from './updateJob.js';
+import { updateLead } from './updateLead.js';
 
 const PAGE_SIZE = 100;
 const JOB_CONCURRENCY = 10;
 // Leaves time for a last page of slow replies before the function's timeout.
 const MAX_RUN_DURATION_MS = 5 * MINUTE_MS;
 
-/** Handles a write to a lead. `before` and `after` are decoded documents, or null. */
-export async function handleLeadWrite({ before, after }, settings) {
-  if (after === null) return;
+async function pushLeadChange({ before, after }, settings) {
   if (before !== null && isEqual(getPushedContent(before), getPushedContent(after))) return;
 
   // updateJob itself enqueues the stored lead, which can be newer than `after`.
@@ -27,12 +29,22 @@ export async function handleLeadWrite({ before, after }, settings) {
   if (settings.url !== '') await runJob(after.id, settings);
 }
 
+/** Handles a write to a lead. `before` and `after` are decoded documents, or null. */
+export async function handleLeadWrite(change, settings) {
+  if (change.after === null) return;
+  // The ERP judges a new lead as unlinked, so the push precedes events that would link it.
+  await pushLeadChange(change, settings);
+  if (hasNewIdentifier(change)) await applyPendingEvents(change.after, settings.getNowMs());
+}
+
 export async function handleFollowUpCreate(followUp, settings) {
   if (followUp.origin !== 'field') return;
 
-  await updateJob(followUp.leadId, settings.getNowMs(), (job, { lead }) =>
-    lead.deleted ? job : enqueueFollowUp(job, followUp.id),
-  );
+  await updateJob(followUp.leadId, settings.getNowMs(), (job, { lead, transaction }) => {
+    if (lead.deleted) return job;
+    updateLead(transaction, lead, { lastContactAt: getLastContactAt(lead, [followUp.createdAt]) });
+    return enqueueFollowUp(job, followUp.id);
+  });
   if (settings.url !== '') await runJob(followUp.leadId, settings);
 }
 

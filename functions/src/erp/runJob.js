@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { acquireLease, recordOutcome, selectNextPush } from '../../../domain/erp/erpJob.js';
+import { getLinkFields } from '../../../domain/erp/erpLink.js';
 import { isConflictReason } from '../../../domain/erp/erpReason.js';
 import { sendPush } from './sendPush.js';
 import { updateJob } from './updateJob.js';
@@ -33,7 +34,8 @@ function releaseJob(leasedJob, { push, outcome, nowMs }) {
     const releasedJob = recordOutcome(job, { push, outcome, nowMs });
     if (outcome.type !== 'failed') {
       updateLead(transaction, lead, {
-        erpCustomerId: outcome.erpCustomerId ?? lead.erpCustomerId,
+        ...(outcome.erpCustomerId !== lead.erpCustomerId &&
+          getLinkFields(lead, outcome.erpCustomerId, nowMs)),
         erpPushError: releasedJob.refusals.at(-1)?.reason ?? null,
         hasErpConflict: hasErpConflict(lead, { job: releasedJob, outcome }),
       });

@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useLead } from '../../hooks/lead/useLead.js';
+import { useReservedLead } from '../../hooks/lead/useReservedLead.js';
 import { useDuplicateMerge } from '../../hooks/queue/useUploadQueue.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
@@ -18,8 +18,7 @@ export default function DuplicateLeadOffer({ entry, onMerged }) {
   const { t } = useTranslation('queue');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const { leadId } = entry.rejection.details;
-  const { lead, isLoading, error, retry } = useLead(leadId);
+  const { lead, isLoading, error, retry } = useReservedLead(entry.payload);
   const merge = useDuplicateMerge(entry, onMerged);
 
   if (isLoading) return <SkeletonRows count={1} />;
@@ -33,7 +32,7 @@ export default function DuplicateLeadOffer({ entry, onMerged }) {
         lead={lead}
         leading={null}
         style={styles.lead}
-        onPress={() => navigation.navigate('LeadDetail', { leadId })}
+        onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })}
       />
       <ErrorText message={getErrorMessage(t, merge.error)} />
       <Button

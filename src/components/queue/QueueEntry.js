@@ -53,6 +53,10 @@ export default function QueueEntry({ entry, describeItem, onOpen, onDiscard }) {
   );
   if (!isRejected) return row;
 
+  function openMergedLead(lead) {
+    if (!lead.isRestricted) navigation.navigate('LeadDetail', { leadId: lead.id });
+  }
+
   return (
     <Card style={styles.card}>
       {row}
@@ -62,7 +66,7 @@ export default function QueueEntry({ entry, describeItem, onOpen, onDiscard }) {
         key={entry.documentId}
         entry={entry}
         onDiscard={onDiscard}
-        onMerged={(leadId) => navigation.navigate('LeadDetail', { leadId })}
+        onMerged={openMergedLead}
       />
     </Card>
   );

@@ -17,12 +17,17 @@ export default function RejectedLeadNotice({ lead }) {
   const entry = entries.find(({ documentId }) => documentId === lead.id);
   if (!entry?.rejection) return null;
 
+  function handleMerged(existingLead) {
+    if (existingLead.isRestricted) navigation.goBack();
+    else navigation.replace('LeadDetail', { leadId: existingLead.id });
+  }
+
   return (
     <Card>
       <RejectionPanel
         entry={entry}
         onDiscard={() => setIsConfirmingDiscard(true)}
-        onMerged={(leadId) => navigation.replace('LeadDetail', { leadId })}
+        onMerged={handleMerged}
       />
       {isConfirmingDiscard ? (
         <DiscardEntrySheet

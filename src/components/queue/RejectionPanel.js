@@ -13,7 +13,7 @@ import ButtonRow from '../ui/ButtonRow.js';
 import ErrorText from '../ui/ErrorText.js';
 import DuplicateLeadOffer from './DuplicateLeadOffer.js';
 
-/** `onMerged(leadId)` follows the merge of a duplicate into the existing lead. */
+/** `onMerged(existingLead)` follows the merge of a duplicate. That lead can be restricted. */
 export default function RejectionPanel({ entry, onDiscard, onMerged }) {
   const { t } = useTranslation('queue');
   const styles = useStyles(createStyles);

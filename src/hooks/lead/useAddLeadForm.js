@@ -12,14 +12,15 @@ import { useDuplicateCheck } from './useDuplicateCheck.js';
 
 /**
  * `save` stores `sourceTask` and `sourcePoint` as they are at the moment of the tap. `merge` adds
- * the values to `duplicateCheck.existingLead` instead. Either one sets `savedLeadId`.
+ * the values to `duplicateCheck.existingLead` instead. Either one sets `savedLead`, which has an
+ * `id` and can be restricted.
  */
 export function useAddLeadForm({ sourceTask, sourcePoint }) {
   const { clock, database, leadMerge, leads } = useServices();
   const { haptics } = useDevice();
   const { userId } = useSession();
   const [leadId] = useState(database.createId);
-  const [savedLeadId, setSavedLeadId] = useState(null);
+  const [savedLead, setSavedLead] = useState(null);
   const { control, formState, getValues, handleSubmit, setFocus, setValue } = useForm({
     resolver: zodResolver(addLeadSchema),
     defaultValues: INITIAL_LEAD_VALUES,
@@ -31,7 +32,7 @@ export function useAddLeadForm({ sourceTask, sourcePoint }) {
     handleSubmit(async (values) => {
       await leads.addLead({ ...values, id: leadId, sourceTask, sourcePoint });
       haptics.playSuccess();
-      setSavedLeadId(leadId);
+      setSavedLead({ id: leadId });
     }),
   );
 
@@ -39,24 +40,26 @@ export function useAddLeadForm({ sourceTask, sourcePoint }) {
   const submitMerge = handleSubmit(async (values) => {
     const duplicateLead = { ...values, id: leadId, ownerId: userId, createdAt: clock.now() };
     await leadMerge.addMergedFollowUps({ duplicateLead, followUps: [], existingLead });
-    haptics.playSuccess();
-    setSavedLeadId(existingLead.id);
+    // The sheet that confirms notes on a restricted lead plays its own haptic.
+    if (!existingLead.isRestricted) haptics.playSuccess();
+    setSavedLead(existingLead);
   });
   const merge = useAction(() => {
-    if (getValues('name').trim() === '') setValue('name', existingLead.name);
+    if (getValues('name').trim() === '' && !existingLead.isRestricted)
+      setValue('name', existingLead.name);
     return submitMerge();
   });
 
   const { name: hasName, notes: hasNotes } = formState.dirtyFields;
   const hasNewPhone = phoneText !== '' && duplicateCheck.status !== 'duplicate';
-  const hasUnsavedChanges = savedLeadId === null && Boolean(hasName || hasNotes || hasNewPhone);
+  const hasUnsavedChanges = savedLead === null && Boolean(hasName || hasNotes || hasNewPhone);
   return {
     control,
     setFocus,
     duplicateCheck,
     save,
     merge,
-    savedLeadId,
+    savedLead,
     hasNotes,
     hasUnsavedChanges,
   };

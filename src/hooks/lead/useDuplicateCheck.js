@@ -9,7 +9,7 @@ import { useQueuedItems } from '../queue/useQueuedItems.js';
 /**
  * Looks for a lead other than `leadId` with `phone`, on the phone and then on the server. `status`
  * is 'idle' (`phone` is null), 'checking', 'available', 'unchecked', or 'duplicate' with
- * `existingLead`.
+ * `existingLead`, which can be restricted (see `toRestrictedLead`).
  */
 export function useDuplicateCheck({ phone, leadId }) {
   const { fetchLeadByPhone } = useServices().leads;
@@ -24,7 +24,7 @@ export function useDuplicateCheck({ phone, leadId }) {
     gcTime: 0,
   });
   // A queued deletion releases the phone before the new lead uploads.
-  const [serverLead] = data ? overlayLeads([data], items) : [];
+  const [serverLead] = data && !data.isRestricted ? overlayLeads([data], items) : [data];
   const existingLead = ownLead ?? serverLead;
 
   if (phone === null) return { status: 'idle' };

@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
 
+import { canReadLead } from '../../../domain/lead/leadAccess.js';
 import { LEAD_ITEM_TYPES, overlayLeads } from '../../../domain/lead/leadOverlay.js';
 import { useServices } from '../../context/ServicesContext.js';
+import { useSession } from '../../context/SessionContext.js';
 import { useLiveQuery } from '../app/useLiveQuery.js';
 import { useQueuedItems } from '../queue/useQueuedItems.js';
 
@@ -11,6 +13,7 @@ import { useQueuedItems } from '../queue/useQueuedItems.js';
  */
 export function useLead(leadId) {
   const { listCachedLeads } = useServices().leads;
+  const { profile } = useSession();
   const descriptor = leadId ? { collection: 'leads', id: leadId } : null;
   const { data, isSynced, isLoading, error, retry } = useLiveQuery(descriptor, {
     isPersisted: true,
@@ -18,9 +21,12 @@ export function useLead(leadId) {
   const items = useQueuedItems(LEAD_ITEM_TYPES);
 
   const lead = useMemo(() => {
-    const serverLeads = isSynced && data ? [data] : listCachedLeads();
+    // The cache of 1.1.1 can hold leads of other teams.
+    const serverLeads = (isSynced && data ? [data] : listCachedLeads()).filter((serverLead) =>
+      canReadLead(serverLead, profile),
+    );
     return overlayLeads(serverLeads, items).find(({ id }) => id === leadId) ?? null;
-  }, [data, isSynced, items, leadId, listCachedLeads]);
+  }, [data, isSynced, items, leadId, listCachedLeads, profile]);
 
   return {
     lead,

@@ -62,6 +62,6 @@ export function useDuplicateMerge(entry, onMerged) {
   return useAction(async (existingLead) => {
     await leadMerge.mergeDuplicate(entry.items[0], existingLead);
     haptics.playSuccess();
-    onMerged(existingLead.id);
+    onMerged(existingLead);
   });
 }

@@ -86,6 +86,11 @@ export default {
     title: 'Already a lead on this project',
     caption: '{{ownerName}} · Added {{date}}',
     open: 'Open existing lead',
+    registeredBy: 'Registered by {{name}}',
+    registration: '{{teamName}} · Added {{date}}',
+    restricted: 'Only that team sees the details.',
+    mergedTitle: 'Notes saved',
+    mergedMessage: '{{teamName}} will see them on this lead.',
   },
   detail: {
     more: 'More actions',

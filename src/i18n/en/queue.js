@@ -94,6 +94,7 @@ export default {
     duplicateLead: 'This phone number is already a lead on this project.',
     leadDeleted:
       'The lead was deleted before this could be uploaded. Copy anything you still need, then discard this.',
+    leadInFormerTeam: 'This lead stayed with your former team, so ask them to make this change.',
     leadReassigned: 'This lead now belongs to {{ownerName}}, so ask them to make this change.',
     superseded:
       'You edited this lead again later. Copy anything you still need, then discard this.',

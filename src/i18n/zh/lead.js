@@ -83,6 +83,11 @@ export default {
     title: '本项目已有这位客户',
     caption: '{{ownerName}} · {{date}}录入',
     open: '查看已有客户',
+    registeredBy: '已由{{name}}报备',
+    registration: '{{teamName}} · {{date}}录入',
+    restricted: '客户详情仅该团队可见。',
+    mergedTitle: '记录已保存',
+    mergedMessage: '{{teamName}}会在该客户的跟进记录中看到。',
   },
   detail: {
     more: '更多操作',

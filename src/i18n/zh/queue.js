@@ -80,6 +80,7 @@ export default {
     shiftEnded: '这次出勤当时已经结束，例如你在另一部手机上开始了新的出勤。',
     duplicateLead: '该手机号已在本项目录入过。',
     leadDeleted: '上传前该客户已被删除。请复制仍需要的内容，再丢弃这条记录。',
+    leadInFormerTeam: '该客户已留在你的原团队，请联系对方修改。',
     leadReassigned: '该客户已转给{{ownerName}}，请联系对方修改。',
     superseded: '你之后又修改过该客户。请复制仍需要的内容，再丢弃这条记录。',
     leadNotDeletable: '该客户已不是新客户，无法删除。',

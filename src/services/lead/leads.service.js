@@ -5,6 +5,7 @@ import { orderBy } from 'es-toolkit/array/orderBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { buildLead, getLeadPhoneId } from '../../../domain/lead/lead.js';
+import { canReadLead, toRestrictedLead } from '../../../domain/lead/leadAccess.js';
 import { pickEditableFields } from '../../../domain/lead/leadFields.js';
 import { buildLeadReview } from '../../../domain/lead/leadReview.js';
 import { getDataKey } from '../cache/liveQueries.service.js';
@@ -27,11 +28,12 @@ export function createLeadsService({ clock, cache, database, listeners, queue, s
   return {
     listenToPages: (filter, callbacks) => listenToLeadPages(listeners, filter, callbacks),
 
-    /** Returns the server's lead with `phone` in the user's project, or null, and caches it. */
+    /** Returns and caches the project's lead with `phone`, or null. Another team's is restricted. */
     async fetchLeadByPhone(phone) {
       const phoneId = getLeadPhoneId({ projectId: getProfile().projectId, phone });
       const reservation = await database.fetchDocument('leadPhones', phoneId, PHONE_LOOKUP_OPTIONS);
       if (reservation === null) return null;
+      if (!canReadLead(reservation, getProfile())) return toRestrictedLead(reservation);
       const lead = await database.fetchDocument('leads', reservation.leadId, PHONE_LOOKUP_OPTIONS);
       cache.queryClient.setQueryData(
         getDataKey({ collection: 'leads', id: reservation.leadId }),

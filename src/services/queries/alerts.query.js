@@ -3,7 +3,7 @@ import { buildScopeFilters } from './scope.js';
 
 export const MAX_STALE_LEAD_COUNT = 100;
 
-/** The open A leads of a team or project that last changed before `endAt`, latest first. */
+/** The open A leads of a team or project that were last contacted before `endAt`, latest first. */
 export function buildStaleLeadsQuery({ scope: { projectId, teamId }, endAt }) {
   return {
     collection: 'leads',
@@ -12,9 +12,9 @@ export function buildStaleLeadsQuery({ scope: { projectId, teamId }, endAt }) {
       ['deleted', '==', false],
       ['intention', '==', 'A'],
       ['status', 'in', OPEN_LEAD_STATUSES],
-      ['updatedAt', '<', endAt],
+      ['lastContactAt', '<', endAt],
     ],
-    orderBy: [['updatedAt', 'desc']],
+    orderBy: [['lastContactAt', 'desc']],
     limit: MAX_STALE_LEAD_COUNT,
   };
 }

@@ -5,6 +5,7 @@ import { evaluateFix, getTaskProblem } from '../../../../domain/checkIn/checkIn.
 import { recoverFromDenial } from '../../firebase/errors.js';
 import { SERVER_TIMESTAMP, createBytes } from '../../firebase/restValues.js';
 import { buildTaskRevisionQuery } from '../../queries/tasks.query.js';
+import { commitAsCurrentUser } from './currentUser.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
 
 /**
@@ -46,16 +47,19 @@ export function createCheckInHandler({ database, device: { files }, session }) {
       const { id, projectId, teamId, userId } = checkIn;
       const data = createBytes(await readPhotoBase64(photoFileName));
       const revision = await fetchTaskRevision(checkIn);
-      await database.commitBatch((writer) => {
-        writer.set('checkInPhotos', { id, projectId, teamId, userId, data });
-        writer.set('checkIns', {
-          ...checkIn,
-          ...(revision && { taskRevisionId: revision.id }),
-          thumbnail: createBytes(checkIn.thumbnail),
-          status: 'uploaded',
-          uploadedAt: SERVER_TIMESTAMP,
-        });
-      }, requestOptions);
+      await commitAsCurrentUser({ database, session }, ({ displayName }) =>
+        database.commitBatch((writer) => {
+          writer.set('checkInPhotos', { id, projectId, teamId, userId, data });
+          writer.set('checkIns', {
+            ...checkIn,
+            userName: displayName,
+            ...(revision && { taskRevisionId: revision.id }),
+            thumbnail: createBytes(checkIn.thumbnail),
+            status: 'uploaded',
+            uploadedAt: SERVER_TIMESTAMP,
+          });
+        }, requestOptions),
+      );
     },
 
     findStoredIds: createStoredIdFinder(database, 'checkIns'),

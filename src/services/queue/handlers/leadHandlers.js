@@ -4,6 +4,7 @@ import { clamp } from 'es-toolkit/math/clamp';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { getLeadPhoneId } from '../../../../domain/lead/lead.js';
+import { buildReservation } from '../../../../domain/lead/leadAccess.js';
 import { buildInitialCreditFields } from '../../../../domain/lead/leadCredit.js';
 import {
   applyLeadChange,
@@ -12,7 +13,10 @@ import {
   toFollowUpChange,
 } from '../../../../domain/lead/leadChange.js';
 import { AppError } from '../../../../domain/appError.js';
+import { NO_ACCESS_REJECTION } from '../../../../domain/queue/uploadAccess.js';
+import { isPermissionDenied, recoverFromDenial } from '../../firebase/errors.js';
 import { SERVER_TIMESTAMP } from '../../firebase/restValues.js';
+import { commitAsCurrentUser } from './currentUser.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
 import { getUploadTeamId } from './uploadTeam.js';
 
@@ -29,32 +33,63 @@ function getOrderedFields(lead, change, correctionMs = 0) {
   return getChangedFields(lead, { ...change, changedAt });
 }
 
-function createLeadHandler({ database, session }) {
-  return {
-    upload: ([{ payload: lead }]) =>
-      database.commitBatch((writer) => {
-        const { id: leadId, projectId } = lead;
-        const teamId = getUploadTeamId(session, lead);
-        writer.set('leads', {
-          ...lead,
-          ...buildInitialCreditFields(teamId),
-          teamId,
-          uploadedAt: SERVER_TIMESTAMP,
-        });
-        writer.set('leadPhones', { id: getLeadPhoneId(lead), projectId, leadId });
-      }),
+/** Returns true when the lead exists in a team whose leads the user cannot read. */
+function isLeadRestricted(database, leadId) {
+  return recoverFromDenial(
+    database.fetchDocument('leads', leadId).then(() => false),
+    true,
+  );
+}
 
-    findStoredIds: createStoredIdFinder(database, 'leads'),
+/** Returns the denial `reason` when the lead is restricted. Is itself denied outside `projectId`. */
+async function explainRestrictedLead(database, { leadId, projectId, reason }) {
+  if (!(await isLeadRestricted(database, leadId))) return null;
+  await database.fetchDocument('projects', projectId);
+  return { reason };
+}
+
+function createLeadHandler({ database, session }) {
+  const findReadableIds = createStoredIdFinder(database, 'leads');
+
+  function commitLead(payload, { displayName, teamName }) {
+    const teamId = getUploadTeamId(session, payload);
+    const lead = {
+      ...payload,
+      ...buildInitialCreditFields(teamId),
+      teamId,
+      ownerName: displayName,
+      createdByName: displayName,
+      lastContactAt: payload.createdAt,
+    };
+    return database.commitBatch((writer) => {
+      writer.set('leads', { ...lead, uploadedAt: SERVER_TIMESTAMP });
+      writer.set('leadPhones', buildReservation(lead, teamName));
+    });
+  }
+
+  function fetchReservation(lead) {
+    return database.fetchDocument('leadPhones', getLeadPhoneId(lead));
+  }
+
+  return {
+    upload: ([{ payload }]) =>
+      commitAsCurrentUser({ database, session }, (user) => commitLead(payload, user)),
+
+    // A user who has changed teams since the lost response can read only the reservation.
+    async findStoredIds([item]) {
+      const reservation = await fetchReservation(item.payload);
+      return reservation?.leadId === item.documentId ? [item.documentId] : findReadableIds([item]);
+    },
 
     async explainDenial([{ payload: lead }]) {
-      const reservation = await database.fetchDocument('leadPhones', getLeadPhoneId(lead));
+      const reservation = await fetchReservation(lead);
       if (reservation === null) return null;
       return { reason: 'queue:duplicateLead', details: { leadId: reservation.leadId } };
     },
   };
 }
 
-function createLeadChangeHandler({ database }) {
+function createLeadChangeHandler({ database, session }) {
   function commitChange({ parentId: leadId, payload: change, isSuperseded, correctionMs }) {
     return database.runTransaction('leads', leadId, (writer, lead) => {
       assertLeadExists(lead, leadId);
@@ -78,11 +113,22 @@ function createLeadChangeHandler({ database }) {
     upload: ([item]) => commitChange(item),
 
     async findStoredIds([{ documentId, parentId: leadId, payload: change }]) {
-      const lead = await database.fetchDocument('leads', leadId);
+      const lead = await recoverFromDenial(database.fetchDocument('leads', leadId), null);
       if (lead === null) return [];
       const isApplied =
         change.kind === 'delete' ? lead.deleted : isEqual(lead, applyLeadChange(lead, change));
       return isApplied ? [documentId] : [];
+    },
+
+    async explainDenial([{ parentId: leadId }]) {
+      // A change names no project.
+      const projectId = session.store.getState().profile?.projectId;
+      if (!projectId) return NO_ACCESS_REJECTION;
+      return explainRestrictedLead(database, {
+        leadId,
+        projectId,
+        reason: 'queue:leadInFormerTeam',
+      });
     },
 
     supersedes: (item, olderItem) =>
@@ -92,11 +138,11 @@ function createLeadChangeHandler({ database }) {
   };
 }
 
-function createFollowUpHandler({ database }) {
-  function commitFollowUp({ payload: followUp, correctionMs }) {
+function createFollowUpHandler({ database, session }) {
+  function commitWithLead(followUp, correctionMs) {
     return database.runTransaction('leads', followUp.leadId, (writer, lead) => {
       assertLeadExists(lead, followUp.leadId);
-      writer.set('followUps', { ...followUp, uploadedAt: SERVER_TIMESTAMP });
+      writer.set('followUps', followUp);
       if (lead.ownerId === followUp.authorId) {
         writer.update('leads', {
           id: lead.id,
@@ -106,10 +152,29 @@ function createFollowUpHandler({ database }) {
     });
   }
 
+  async function commitFollowUp({ payload, correctionMs }, { displayName }) {
+    const followUp = { ...payload, authorName: displayName, uploadedAt: SERVER_TIMESTAMP };
+    try {
+      await commitWithLead(followUp, correctionMs);
+    } catch (error) {
+      if (!isPermissionDenied(error) || !(await isLeadRestricted(database, payload.leadId)))
+        throw error;
+      await database.commitBatch((writer) => writer.set('followUps', followUp));
+    }
+  }
+
   return {
-    upload: ([item]) => commitFollowUp(item),
+    upload: ([item]) =>
+      commitAsCurrentUser({ database, session }, (user) => commitFollowUp(item, user)),
 
     findStoredIds: createStoredIdFinder(database, 'followUps'),
+
+    // Only its deletion makes a lead of the project refuse a valid follow-up.
+    explainDenial: ([
+      {
+        payload: { leadId, projectId },
+      },
+    ]) => explainRestrictedLead(database, { leadId, projectId, reason: 'queue:leadDeleted' }),
   };
 }
 

@@ -10,12 +10,13 @@ import { NO_ACCESS_REJECTION } from '../../../../domain/queue/uploadAccess.js';
 import { SERVER_TIMESTAMP, createArrayUnion } from '../../firebase/restValues.js';
 import { buildDayShiftsQuery } from '../../queries/shifts.query.js';
 import { buildShiftPointsQuery } from '../../queries/trackPoints.query.js';
+import { commitAsCurrentUser } from './currentUser.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
 
 // A batch holds 500 writes, and the points of one shift fall into at most 25 segments.
 const MAX_POINTS_PER_BATCH = 450;
 
-function createShiftStartHandler({ database, getQueueItems }) {
+function createShiftStartHandler({ database, getQueueItems, session }) {
   // A rejected end can still be retried, and it holds the real `endedAt`.
   function hasQueuedEnd(shift) {
     return getQueueItems().some((item) => item.type === 'shiftEnd' && item.parentId === shift.id);
@@ -46,8 +47,10 @@ function createShiftStartHandler({ database, getQueueItems }) {
     async upload([{ payload: shift }]) {
       const isStored = (await fetchDayShifts(shift)).some(({ id }) => id === shift.id);
       if (!isStored) {
-        await database.commitBatch((writer) =>
-          writer.set('shifts', { ...shift, uploadedAt: SERVER_TIMESTAMP }),
+        await commitAsCurrentUser({ database, session }, ({ displayName: userName }) =>
+          database.commitBatch((writer) =>
+            writer.set('shifts', { ...shift, userName, uploadedAt: SERVER_TIMESTAMP }),
+          ),
         );
       }
       await endSupersededShifts(await fetchDayShifts(shift));

@@ -1,0 +1,3 @@
+export function buildLeadFollowUpsQuery({ leadId }) {
+  return { collection: 'followUps', filters: [['leadId', '==', leadId]] };
+}
