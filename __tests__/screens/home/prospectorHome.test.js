@@ -116,6 +116,8 @@ describe('Home', () => {
     await findButton('Stop shift');
 
     device.clock.setNow(shift.expiresAt);
+    await app.services.tracker.syncTrackingState();
+    await pressButton('Done');
 
     expect(await findButton('Start shift')).toBeOnTheScreen();
   });

@@ -1,5 +1,13 @@
 // The Live map for a manager and a director.
 
+import { createMember, createStaffedProject } from '../../../__tests__/support/fixtures.js';
+import {
+  buildWalk,
+  createShift,
+  savePoints,
+} from '../../../__tests__/support/shift/routeFixtures.js';
+import { createCheckIn, createTask } from '../../../__tests__/support/task/taskFixtures.js';
+import { MINUTE_MS } from '../../../domain/time.js';
 import { clickButton, clickTab, waitForText } from '../pageSteps.js';
 import { createEmptyTeamManager } from '../supervisorSteps.js';
 import { openTask } from '../taskSteps.js';
@@ -10,10 +18,43 @@ function openMapTab({ page, t }) {
 
 async function openLoadedMap(scenario) {
   await openMapTab(scenario);
-  await scenario.page.getByTestId('member-marker-zhang-wei').waitFor();
+  await scenario.page
+    .getByTestId(/^member-marker/)
+    .first()
+    .waitFor();
+}
+
+/** Returns the manager of two members who checked in at one booth and stayed there. */
+async function createBoothTeamManager() {
+  const { project, team, manager, prospector } = await createStaffedProject();
+  const members = [prospector, await createMember(team, { displayName: 'Zhang Wei' })];
+  const task = await createTask(manager, members);
+  for (const [index, member] of members.entries()) {
+    const startedAt = Date.now() - (10 + index * 25) * MINUTE_MS;
+    const { lat, lng } = await createCheckIn(member, task);
+    const points = buildWalk({ count: 21, stepM: 0, start: { lat, lng } });
+    await savePoints(await createShift(member, project, { startedAt }), points);
+  }
+  return manager;
 }
 
 export default [
+  {
+    name: 'booth',
+    login: createBoothTeamManager,
+    async run(scenario) {
+      const { page, capture, t } = scenario;
+      await openLoadedMap(scenario);
+      await capture();
+      await page.getByTestId(/^member-marker/).click();
+      await capture('members');
+      await page.getByRole('button', { name: 'Zhang Wei' }).last().click();
+      await scenario.captureLoaded('member');
+      await clickButton(page, t('map:member.replay'));
+      await page.getByTestId('replay-status').waitFor();
+      await scenario.captureLoaded('replay');
+    },
+  },
   {
     name: 'manager',
     login: 'manager',
@@ -26,7 +67,8 @@ export default [
       await page.getByTestId('member-row-liu-jia').click();
       await captureLoaded('mocked location');
       await clickButton(page, t('map:fitToTeam'));
-      await page.getByTestId('member-marker-zhang-wei').click();
+      await clickButton(page, t('ui:close'));
+      await page.getByTestId('member-row-zhang-wei').dispatchEvent('click');
       await captureLoaded('member');
       await clickButton(page, t('ui:close'));
       await clickButton(page, t('map:fitToTeam'));
@@ -71,6 +113,9 @@ export default [
       await capture('spot');
       await clickButton(page, t('map:heat.toggle'));
       await captureLoaded('heat with spots');
+      await clickButton(page, t('map:heat.toggle'));
+      await scenario.goOffline();
+      await capture('outdated spots');
     },
   },
   {
@@ -109,7 +154,7 @@ export default [
       await waitForText(page, t('map:members.emptyMessage'));
       await capture();
       await clickButton(page, t('map:spots.toggle'));
-      await waitForText(page, t('map:errors.placesUnavailable'));
+      await waitForText(page, t('map:errors.placesMissing'));
       await capture('no place data');
     },
   },

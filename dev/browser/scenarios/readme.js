@@ -36,7 +36,7 @@ export default [
     login: 'manager',
     async run({ page, capture, captureLoaded, t }) {
       await clickTab(page, t('tabs.Map'));
-      await page.getByTestId('member-marker-zhang-wei').click();
+      await page.getByTestId('member-row-zhang-wei').dispatchEvent('click');
       await waitForText(page, t('map:member.replay'));
       await capture('live map');
 

@@ -77,6 +77,21 @@ export default [
     },
   },
   {
+    name: 'expired',
+    login: 'prospector',
+    async run(scenario) {
+      const { page, capture, t } = scenario;
+      await startUnsentShift(scenario);
+      await page.evaluate(() => {
+        const { device, services } = window.footfall;
+        device.clock.setNow(services.tracker.store.getState().shift.expiresAt);
+        return services.tracker.syncTrackingState();
+      });
+      await waitForText(page, t('shift:summary.expired'));
+      await capture('summary');
+    },
+  },
+  {
     name: 'warnings',
     login: 'prospector',
     async run(scenario) {

@@ -78,7 +78,7 @@ export default function MemberDetails({ member, activity, onClose }) {
   return (
     <DetailPanel
       leading={<MemberCircle name={member.displayName} color={color} />}
-      title={member.displayName}
+      title={member.label}
       caption={taskTitle ?? t('member.noTask')}
       badge={<SignalBadge state={state} lastPoint={lastPoint} />}
       onClose={onClose}

@@ -40,7 +40,7 @@ function MemberListRow({ member, hasTeamName, onSelect }) {
   return (
     <Row
       leading={<MemberCircle name={member.displayName} color={color} />}
-      title={member.displayName}
+      title={member.label}
       titleTrailing={<MemberStateBadge state={state} />}
       caption={joinCaption(captionParts)}
       onPress={() => onSelect(member.id)}

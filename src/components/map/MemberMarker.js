@@ -25,9 +25,10 @@ function MemberMarker({ members, isSelected, onPress }) {
   const name = member.displayName;
   const count = members.length;
   const haloStyle = [styles.halo, { backgroundColor: applyOpacity(color, HALO_OPACITY) }];
+  const targetStyle = count > 1 ? styles.groupTarget : styles.target;
   const label =
     count === 1
-      ? t('member.marker', { name, state: t(`states.${state}`) })
+      ? t('member.marker', { name: member.label, state: t(`states.${state}`) })
       : t('members.here', { count });
 
   return (
@@ -39,7 +40,7 @@ function MemberMarker({ members, isSelected, onPress }) {
       onPress={() => onPress(members)}
       testID={`member-marker-${member.id}`}
     >
-      <View style={isSelected ? haloStyle : styles.target}>
+      <View style={isSelected ? haloStyle : targetStyle}>
         <MemberCircle name={name} color={color} isSmall={!isSelected} style={styles.circle} />
       </View>
       <MarkerCount count={count} />
@@ -56,6 +57,8 @@ export default memo(MemberMarker, arePropsEqual);
 
 const createStyles = ({ colors, radii, spacing }) => ({
   target: { padding: spacing.xs },
+  // Leaves the count clear of the initials.
+  groupTarget: { paddingHorizontal: 10, paddingVertical: spacing.sm },
   halo: { padding: 9, borderRadius: radii.full },
   circle: { borderWidth: 3, borderColor: colors.background },
 });

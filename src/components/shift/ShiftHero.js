@@ -1,12 +1,13 @@
 // The prospector's hero card: the shift, today's figures, and the two main actions.
 
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext.js';
 import { useToday } from '../../hooks/app/useClock.js';
 import { useDayRoute } from '../../hooks/replay/useDayRoute.js';
+import { useDayShifts } from '../../hooks/replay/useDayShifts.js';
 import { useIsScreenVisible } from '../../hooks/app/useIsScreenVisible.js';
 import { useOwnRanking } from '../../hooks/ranking/useRanking.js';
 import { useRecordedLeads } from '../../hooks/lead/useRecordedLeads.js';
@@ -32,7 +33,7 @@ function TodayFigures({ shift, onOpenRoute }) {
   const today = useToday();
   // A listener would download the current hour's segment again after each uploaded point.
   const isPaused = !useIsScreenVisible();
-  const shifts = useMemo(() => (shift ? [shift] : []), [shift]);
+  const { shifts } = useDayShifts({ userId, dayStartAt: today.startAt, isPaused });
   const { route, isComplete } = useDayRoute({
     userId,
     dayStartAt: today.startAt,

@@ -24,7 +24,7 @@ function toQueuedPoint({ payload }) {
 
 /** Returns true when this phone's own `route` has the points of `shift` from its start. */
 function isRecordedLocally(shift, route, queuedStarts) {
-  if (queuedStarts.some(({ documentId }) => documentId === shift.id)) return true;
+  if (queuedStarts.some((item) => item.documentId === shift.id && !item.uploaded)) return true;
   const span = route.spans.find(({ shiftId }) => shiftId === shift.id);
   return span !== undefined && span.startAt - shift.startedAt <= GAP_THRESHOLD_MS;
 }

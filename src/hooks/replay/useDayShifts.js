@@ -5,6 +5,7 @@ import { getPeriodKeys } from '../../../domain/period.js';
 import { getScope } from '../../../domain/scope.js';
 import { useSession } from '../../context/SessionContext.js';
 import { buildDayShiftsQuery } from '../../services/queries/shifts.query.js';
+import { useToday } from '../app/useClock.js';
 import { useLiveQuery } from '../app/useLiveQuery.js';
 import { useQueuedItems } from '../queue/useQueuedItems.js';
 import { useActiveShift } from '../shift/useTracking.js';
@@ -15,11 +16,14 @@ function applyQueuedEnd(shift, items) {
 }
 
 /** Returns the `shifts` of `userId` on one day, with those that this phone has not uploaded. */
-export function useDayShifts({ userId, dayStartAt }) {
+export function useDayShifts({ userId, dayStartAt, isPaused }) {
   const { profile, project } = useSession();
   const dayKey = getPeriodKeys(dayStartAt, project.utcOffsetMinutes).day;
+  const isOwnToday = useToday().dayKey === dayKey && userId === profile.id;
   const { data, ...status } = useLiveQuery(
     buildDayShiftsQuery({ scope: { ...getScope(profile), userId }, dayKey }),
+    // After an offline start, this tells whether the phone's copy of the route lacks a shift.
+    { isPersisted: isOwnToday, isPaused },
   );
   const activeShift = useActiveShift();
   const items = useQueuedItems(['shiftStart', 'shiftEnd']);
