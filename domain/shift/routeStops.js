@@ -25,21 +25,15 @@ function createMeanPoint(firstPoint) {
   return { point, add };
 }
 
-function isNear(center, point) {
-  return calculateDistanceM(center, point) <= STOP_RADIUS_M + point.accuracyM;
-}
-
-function isWithinError(center, point) {
-  return (
-    isNear(center, point) || calculateDistanceM(center, point) <= MAX_ERROR_FACTOR * point.accuracyM
-  );
+function getNearRadiusM(point) {
+  return STOP_RADIUS_M + point.accuracyM;
 }
 
 /** Returns true when `point` is a step between `center` and the `outerPoint` beyond the stop. */
 function isOnApproach(center, point, outerPoint) {
   const distanceM = calculateDistanceM(center, point);
   return (
-    !isNear(center, point) ||
+    distanceM > getNearRadiusM(point) ||
     (distanceM >= STOP_RADIUS_M && distanceM < calculateDistanceM(center, outerPoint))
   );
 }
@@ -53,9 +47,11 @@ function findStopEdge(points, mean, fromIndex, limitIndex) {
   let edgeIndex = fromIndex;
   for (let index = fromIndex; index !== limitIndex && Math.abs(index - edgeIndex) < 2;) {
     index += step;
-    if (!isWithinError(mean.point, points[index])) continue;
-    edgeIndex = index;
-    if (isNear(mean.point, points[index])) mean.add(points[index]);
+    const point = points[index];
+    const distanceM = calculateDistanceM(mean.point, point);
+    const isNear = distanceM <= getNearRadiusM(point);
+    if (isNear) mean.add(point);
+    if (isNear || distanceM <= MAX_ERROR_FACTOR * point.accuracyM) edgeIndex = index;
   }
   if (edgeIndex === limitIndex) return edgeIndex;
 
@@ -74,7 +70,10 @@ export function findStops(points) {
   let startIndex = 0;
   let mean = null;
   for (let index = 0; index < points.length; index += 1) {
-    if (mean !== null && isNear(mean.point, points[index])) {
+    if (
+      mean !== null &&
+      calculateDistanceM(mean.point, points[index]) <= getNearRadiusM(points[index])
+    ) {
       mean.add(points[index]);
     } else {
       mean = createMeanPoint(points[index]);

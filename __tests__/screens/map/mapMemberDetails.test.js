@@ -44,7 +44,7 @@ describe('member details', () => {
     for (const label of ['Leads: 2', 'km: 1.2', 'Check-ins: 1', 'Battery: 64%']) {
       expect(await details.findByLabelText(label)).toBeOnTheScreen();
     }
-    expect(details.getByText('Riverside office towers')).toBeOnTheScreen();
+    expect(details.getByText(/Riverside office towers$/)).toBeOnTheScreen();
     expect(details.getByText(/^[34] min ago$/)).toBeOnTheScreen();
   });
 

@@ -10,7 +10,9 @@ import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useMemberDay } from '../../hooks/map/useMemberDay.js';
 import { useMemberGaps } from '../../hooks/map/useMemberGaps.js';
 import { useMemberPresence } from '../../hooks/map/useMemberPresence.js';
+import { useRouteWarnings } from '../../hooks/map/useRouteWarnings.js';
 import { UNKNOWN_VALUE } from '../ranking/metrics.js';
+import AppText from '../ui/AppText.js';
 import Banner from '../ui/Banner.js';
 import Button from '../ui/Button.js';
 import ButtonRow from '../ui/ButtonRow.js';
@@ -18,7 +20,6 @@ import StatRow from '../ui/StatRow.js';
 import DetailPanel from './DetailPanel.js';
 import MemberCircle from './MemberCircle.js';
 import MemberStateBadge from './MemberStateBadge.js';
-import RouteWarnings from './RouteWarnings.js';
 
 function SignalBadge({ state, lastPoint }) {
   const { t } = useTranslation('map');
@@ -74,18 +75,23 @@ export default function MemberDetails({ member, activity, onClose }) {
   const { taskTitle, leadCount, checkInCount } = useMemberDay(member, activity, lastPoint);
   const batteryLevel = lastPoint?.batteryLevel ?? null;
   const gaps = useMemberGaps(member);
+  const warnings = useRouteWarnings({ gaps, hasMockedPoints: route?.hasMockedPoints });
+  // A row of badges would make the panel cover the route on a small phone.
+  const captionParts = warnings.flatMap(({ tone, label }) => [
+    <AppText key={tone} variant="caption" weight="semibold" color={tone}>
+      {label}
+    </AppText>,
+    ' · ',
+  ]);
 
   return (
     <DetailPanel
       leading={<MemberCircle name={member.displayName} color={color} />}
       title={member.label}
-      caption={taskTitle ?? t('member.noTask')}
+      caption={[...captionParts, taskTitle ?? t('member.noTask')]}
       badge={<SignalBadge state={state} lastPoint={lastPoint} />}
       onClose={onClose}
     >
-      {route?.hasMockedPoints || gaps.length > 0 ? (
-        <RouteWarnings gaps={gaps} hasMockedPoints={route?.hasMockedPoints} />
-      ) : null}
       <StatRow
         items={[
           { label: t('common:metrics.leadCount'), value: leadCount ?? UNKNOWN_VALUE },

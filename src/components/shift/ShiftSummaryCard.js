@@ -8,6 +8,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSession } from '../../context/SessionContext.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
+import { containsChinese } from '../../utils/textWidth.js';
 import LogoLockup from '../brand/LogoLockup.js';
 import RouteWarnings from '../map/RouteWarnings.js';
 import { UNKNOWN_VALUE } from '../ranking/metrics.js';
@@ -79,6 +80,7 @@ export default function ShiftSummaryCard({ ref, shift, summary }) {
   const { formatDuration, formatKilometers, formatTime, formatWeekdayDate } = useFormatters();
   const { startedAt, endedAt } = shift;
   const { route, isRouteComplete, leadCount, checkInCount, rank } = summary;
+  const duration = formatDuration(endedAt - startedAt);
 
   return (
     <View ref={ref} collapsable={false} testID="shift-summary-card" style={styles.capture}>
@@ -88,7 +90,9 @@ export default function ShiftSummaryCard({ ref, shift, summary }) {
             {`${formatWeekdayDate(startedAt)} · ${formatTime(startedAt)}–${formatTime(endedAt)}`}
           </AppText>
           <View style={[styles.row, styles.duration]}>
-            <AppText variant="display">{formatDuration(endedAt - startedAt)}</AppText>
+            <AppText variant={containsChinese(duration) ? 'largeTitle' : 'display'}>
+              {duration}
+            </AppText>
             {rank === null ? null : <Badge tone="accent" label={t('summary.rank', { rank })} />}
           </View>
         </View>
