@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getUncreditedCause } from '../../../domain/lead/leadCredit.js';
 import { useIsLargeText } from '../../hooks/ui/useIsLargeText.js';
 import { INTENTION_TONES } from '../../theme/tones.js';
+import LateUploadNote from '../app/LateUploadNote.js';
 import IconCircle from '../ui/IconCircle.js';
 import Row from '../ui/Row.js';
 import LeadCaption from './LeadCaption.js';
@@ -41,6 +42,7 @@ export default function LeadRow({
       }
       title={lead.name}
       caption={caption}
+      footnote={<LateUploadNote record={lead} />}
       action={action}
       trailing={isLargeText ? null : trailing}
       {...rowProps}

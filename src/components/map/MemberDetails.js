@@ -12,6 +12,7 @@ import { useMemberGaps } from '../../hooks/map/useMemberGaps.js';
 import { useMemberPresence } from '../../hooks/map/useMemberPresence.js';
 import { useRouteWarnings } from '../../hooks/map/useRouteWarnings.js';
 import { UNKNOWN_VALUE } from '../ranking/metrics.js';
+import LateUploadNote from '../app/LateUploadNote.js';
 import AppText from '../ui/AppText.js';
 import Banner from '../ui/Banner.js';
 import Button from '../ui/Button.js';
@@ -92,6 +93,7 @@ export default function MemberDetails({ member, activity, onClose }) {
       badge={<SignalBadge state={state} lastPoint={lastPoint} />}
       onClose={onClose}
     >
+      <LateUploadNote record={member.shift} />
       <StatRow
         items={[
           { label: t('common:metrics.leadCount'), value: leadCount ?? UNKNOWN_VALUE },

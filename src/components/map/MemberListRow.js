@@ -8,6 +8,7 @@ import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useMemberGaps } from '../../hooks/map/useMemberGaps.js';
 import { useMemberPresence } from '../../hooks/map/useMemberPresence.js';
 import { joinCaption } from '../../utils/joinCaption.js';
+import LateUploadNote from '../app/LateUploadNote.js';
 import Row from '../ui/Row.js';
 import MemberCircle from './MemberCircle.js';
 import MemberStateBadge from './MemberStateBadge.js';
@@ -43,6 +44,7 @@ function MemberListRow({ member, hasTeamName, onSelect }) {
       title={member.label}
       titleTrailing={<MemberStateBadge state={state} />}
       caption={joinCaption(captionParts)}
+      footnote={<LateUploadNote record={shift} />}
       onPress={() => onSelect(member.id)}
       testID={`member-row-${member.id}`}
     >
