@@ -1,8 +1,9 @@
-// What needs a supervisor's attention: `{ id, kind, sinceAt?, member?, task?, lead? }` each.
+// What needs a supervisor's attention: `{ id, kind, sinceAt?, member?, task?, lead?, leads? }` each.
 
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 
+import { listLeadBurstAlerts } from './leadBursts.js';
 import { listMemberAlerts } from './memberAlerts.js';
 import { getAssignedAt } from '../task/task.js';
 import { DAY_MS } from '../time.js';
@@ -13,6 +14,7 @@ export const OPEN_LEAD_STATUSES = ['new', 'contacted', 'visited'];
 
 const MEMBER_KINDS_BY_URGENCY = [
   'mockedLocation',
+  'leadBurst',
   'noSignal',
   'notOnShift',
   'missedCheckIn',
@@ -23,6 +25,7 @@ const MEMBER_KINDS_BY_URGENCY = [
 function isLeadStale(lead, now) {
   return (
     lead.intention === 'A' &&
+    !lead.exclusion &&
     OPEN_LEAD_STATUSES.includes(lead.status) &&
     now - lead.lastContactAt >= STALE_LEAD_AGE_MS
   );
@@ -30,7 +33,7 @@ function isLeadStale(lead, now) {
 
 /** Any other alert ends when its cause does. */
 export function canDismissAlert({ kind }) {
-  return kind === 'mockedLocation';
+  return kind === 'mockedLocation' || kind === 'leadBurst';
 }
 
 function groupByAssignee(tasks) {
@@ -49,6 +52,7 @@ export function listAlerts({
   tasks,
   checkIns,
   leads,
+  unlocatedLeads = [],
   today,
   now,
 }) {
@@ -72,15 +76,16 @@ export function listAlerts({
       id: [alert.kind, member.id, alert.task?.id, alert.revision].join('_'),
     })),
   );
+  const burstAlerts = listLeadBurstAlerts({ members, leads: unlocatedLeads });
   const leadAlerts = leads
     .filter((lead) => isLeadStale(lead, now))
     .map((lead) => ({ id: lead.id, kind: 'staleLead', lead, sinceAt: lead.lastContactAt }));
 
   return [
-    ...sortBy(memberAlerts, [
-      ({ kind }) => MEMBER_KINDS_BY_URGENCY.indexOf(kind),
-      ({ sinceAt = 0 }) => sinceAt,
-    ]),
+    ...sortBy(
+      [...memberAlerts, ...burstAlerts],
+      [({ kind }) => MEMBER_KINDS_BY_URGENCY.indexOf(kind), ({ sinceAt = 0 }) => sinceAt],
+    ),
     ...sortBy(leadAlerts, [({ sinceAt }) => -sinceAt]),
   ];
 }

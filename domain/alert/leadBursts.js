@@ -32,7 +32,8 @@ export function listLeadBurstAlerts({ members, leads }) {
     const unreviewedLeads = (leadsByCreatorId[member.id] ?? []).filter((lead) => !lead.reviewedAt);
     const burstLeads = selectBurstLeads(unreviewedLeads);
     if (burstLeads.length === 0) return [];
-    const sinceAt = burstLeads[0].createdAt;
-    return { id: `leadBurst_${member.id}`, kind: 'leadBurst', member, leads: burstLeads, sinceAt };
+    // A further lead changes the ID, so a dismissed alert returns.
+    const id = `leadBurst_${burstLeads.at(-1).id}`;
+    return { id, kind: 'leadBurst', member, leads: burstLeads, sinceAt: burstLeads[0].createdAt };
   });
 }

@@ -1,9 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { range } from 'es-toolkit/math';
 
 import { applyErpEvent } from '../../../domain/erp/erpLeadUpdate.js';
 import { DAY_MS } from '../../../domain/time.js';
 import { createStaffedProject, saveDocument } from '../../support/fixtures.js';
-import { createLead } from '../../support/lead/leadFixtures.js';
+import { buildTestLead, createLead, saveLeadBatch } from '../../support/lead/leadFixtures.js';
 import { createReview, deliverReview, readReviews } from '../../support/lead/leadReviewFixtures.js';
 import { openLeadLink, openLeadList } from '../../support/lead/leadSteps.js';
 import { waitForEmptyQueue } from '../../support/queue/queueSteps.js';
@@ -46,6 +47,16 @@ describe('a manager', () => {
     const expected = [{ decision: 'excluded', reason: 'Not a real customer' }];
     const reviews = await Promise.all([lead, secondLead, unselectedLead].map(readReviews));
     expect(reviews).toMatchObject([expected, expected, []]);
+  });
+
+  test('excludes a burst of leads from Needs attention', async () => {
+    await saveLeadBatch(range(12).map(() => buildTestLead(prospector, { sourcePoint: null })));
+    await renderApp({ user: manager });
+
+    await pressText(/^12 leads in a rush/);
+    await pressButton('Exclude');
+
+    expect(await screen.findByText('Exclude 12 leads?')).toBeOnTheScreen();
   });
 
   test('restores only the excluded leads of a selection', async () => {

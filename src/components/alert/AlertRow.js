@@ -19,6 +19,7 @@ import Row from '../ui/Row.js';
 
 const APPEARANCES = {
   mockedLocation: { icon: 'warning-outline', tone: 'danger' },
+  leadBurst: { icon: 'albums-outline', tone: 'danger' },
   noSignal: { icon: 'cellular-outline', tone: 'danger' },
   notOnShift: { icon: 'time-outline', tone: 'warning' },
   missedCheckIn: { icon: 'camera-outline', tone: 'warning' },
@@ -27,7 +28,8 @@ const APPEARANCES = {
   staleLead: { icon: 'hourglass-outline', tone: 'accent' },
 };
 
-function getDestination({ kind, member, task, lead }) {
+function getDestination({ kind, member, task, lead, leads }) {
+  if (kind === 'leadBurst') return ['Leads', { ownerId: member.id, selectedLeads: leads }];
   if (kind === 'staleLead') return ['LeadDetail', { leadId: lead.id }];
   if (kind === 'missedCheckIn' || kind === 'notOnShift') return ['TaskDetail', { taskId: task.id }];
   return ['Map', { userId: member.id }];
@@ -47,6 +49,7 @@ export default function AlertRow({ alert, now, onDismiss }) {
     context: task && now <= task.endAt ? 'active' : undefined,
     duration: formatDuration(now - sinceAt),
     time: formatTime(sinceAt),
+    leadCount: alert.leads?.length,
     days: Math.floor((now - sinceAt) / DAY_MS),
     percent: Math.round(batteryLevel * 100),
   });

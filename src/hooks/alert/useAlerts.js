@@ -2,11 +2,13 @@ import { useMemo, useState } from 'react';
 
 import { STALE_LEAD_AGE_MS, listAlerts } from '../../../domain/alert/alerts.js';
 import { getCheckInStartAt } from '../../../domain/alert/attendanceWindow.js';
+import { BURST_LOOKBACK_MS } from '../../../domain/alert/leadBursts.js';
 import { getScope } from '../../../domain/scope.js';
 import { isMajorAccount } from '../../../domain/task/task.js';
 import { HOUR_MS, SECOND_MS } from '../../../domain/time.js';
 import { useSession } from '../../context/SessionContext.js';
 import { MAX_STALE_LEAD_COUNT, buildStaleLeadsQuery } from '../../services/queries/alerts.query.js';
+import { buildUnlocatedLeadsQuery } from '../../services/queries/leadBursts.query.js';
 import { useCheckIns } from '../checkIn/useCheckIns.js';
 import { useNow, useToday } from '../app/useClock.js';
 import { useIsConnected } from '../app/useConnection.js';
@@ -55,19 +57,42 @@ export function useAlerts() {
     buildStaleLeadsQuery({ scope, endAt: staleEndAt }),
     { isPaused },
   );
+  const { data: unlocatedLeads, ...burstStatus } = useLiveQuery(
+    buildUnlocatedLeadsQuery({ scope, startAt: today.startAt - BURST_LOOKBACK_MS }),
+    { isPaused },
+  );
 
-  const statuses = [memberStatus, taskStatus, shiftStatus, checkInStatus, routeStatus, leadStatus];
+  const statuses = [
+    memberStatus,
+    taskStatus,
+    shiftStatus,
+    checkInStatus,
+    routeStatus,
+    leadStatus,
+    burstStatus,
+  ];
   const canEvaluate = !isPaused && statuses.every((status) => status.isSynced);
 
   const result = useMemo(() => {
     if (!canEvaluate) return null;
-    const records = { members, shiftsByUserId, tasks, checkIns, leads };
+    const records = { members, shiftsByUserId, tasks, checkIns, leads, unlocatedLeads };
     return {
       alerts: listAlerts({ ...records, routesByUserId: getRoutesByUserId(), today, now }),
       evaluatedAt: now,
       isTruncated: leads.length === MAX_STALE_LEAD_COUNT,
     };
-  }, [canEvaluate, getRoutesByUserId, members, shiftsByUserId, tasks, checkIns, leads, today, now]);
+  }, [
+    canEvaluate,
+    getRoutesByUserId,
+    members,
+    shiftsByUserId,
+    tasks,
+    checkIns,
+    leads,
+    unlocatedLeads,
+    today,
+    now,
+  ]);
 
   const [lastResult, setLastResult] = useState({ alerts: null });
   if (result !== null && result.evaluatedAt !== lastResult.evaluatedAt) setLastResult(result);

@@ -2,6 +2,7 @@ export default {
   title: 'Needs attention',
   kinds: {
     mockedLocation: 'Simulated location at {{time}}',
+    leadBurst: '{{leadCount}} leads in a rush, no location',
     noSignal: 'No signal for {{duration}}',
     notOnShift: 'Not on shift',
     missedCheckIn: 'Missed check-in',
