@@ -6,11 +6,13 @@ import { getLastSignalAt, isSignalStale } from '../../../domain/map/memberState.
 import { useClockValue } from '../../hooks/app/useClock.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useMemberRoute } from '../../hooks/map/useLiveRoutes.js';
+import { useStyles } from '../../hooks/ui/useStyles.js';
 import Banner from '../ui/Banner.js';
 
 /** `shift` is the member's latest of the day, if they have one. */
 export default function SilentPhoneWarning({ member, scope, shift }) {
   const { t } = useTranslation('team');
+  const styles = useStyles(createStyles);
   const { formatTime } = useFormatters();
   const route = useMemberRoute({ scope, userId: member.id });
   const signalAt = shift ? getLastSignalAt({ shift, lastPoint: route?.lastPoint }) : null;
@@ -27,6 +29,11 @@ export default function SilentPhoneWarning({ member, scope, shift }) {
           : t('removal.silentSince', { time: formatTime(signalAt) })
       }
       message={t('removal.silentMessage')}
+      style={styles.banner}
     />
   );
 }
+
+const createStyles = ({ spacing }) => ({
+  banner: { marginBottom: spacing.lg },
+});
