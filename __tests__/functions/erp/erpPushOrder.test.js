@@ -43,10 +43,14 @@ describe('leads', () => {
     ]);
   });
 
-  test('changes only erpCustomerId when it links a lead', async () => {
+  test('changes only the link fields when it links a lead', async () => {
     await pushNewLead(lead, settings);
 
-    expect(await readLead(lead)).toEqual({ ...lead, erpCustomerId: `c-${lead.phone}` });
+    expect(await readLead(lead)).toEqual({
+      ...lead,
+      erpCustomerId: `c-${lead.phone}`,
+      erpLinkedAt: settings.getNowMs(),
+    });
   });
 
   test('sends content that returns to an earlier value as a new version', async () => {
