@@ -6,6 +6,7 @@ import { getTaskDayGroup, isMajorAccount } from '../../domain/task/task.js';
 import TaskPlaceholder from '../components/task/TaskPlaceholder.js';
 import MajorAccountDetails from '../components/task/detail/MajorAccountDetails.js';
 import AssigneeActions from '../components/task/detail/AssigneeActions.js';
+import MissedCheckInNotice from '../components/task/detail/MissedCheckInNotice.js';
 import TaskAssignees from '../components/task/detail/TaskAssignees.js';
 import TaskCheckIns from '../components/task/detail/TaskCheckIns.js';
 import TaskMenu from '../components/task/detail/TaskMenu.js';
@@ -45,6 +46,7 @@ export default function TaskDetailScreen({ navigation, route }) {
       header={<TopBar onBack={navigation.goBack} trailing={<TaskMenu task={task} />} />}
       footer={renderFooter()}
     >
+      {isProspector ? <MissedCheckInNotice task={task} /> : null}
       <TaskOverview task={task} />
       {isMajorAccount(task) ? <MajorAccountDetails task={task} /> : null}
       {isProspector ? <OwnTaskResults task={task} /> : <TeamTaskResults task={task} />}

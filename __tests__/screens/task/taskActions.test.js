@@ -58,6 +58,16 @@ test('an edit keeps what another phone changed while the form was open', async (
   expect(await readProjectDocuments('tasks', project)).toMatchObject([{ leadTarget: 20 }]);
 });
 
+test('an edit cannot move a running task into the past', async () => {
+  await pressButton('Edit task');
+  for (const stepName of ['Area', 'Schedule']) await goToNextStep(stepName);
+  device.pickers.setNextDate(task.startAt - DAY_MS);
+
+  await pressButton('Starts');
+
+  expect(await screen.findByText('That time has passed. Choose a later one.')).toBeOnTheScreen();
+});
+
 test('a duplicate opens on its schedule', async () => {
   await pressButton('Duplicate for another day');
 

@@ -1,16 +1,13 @@
 import { addTestCheckIn } from '../task/taskFixtures.js';
-import { createUniqueId } from '../fixtures.js';
 
 const PHOTO_DIMENSION = 1280;
 
 /** Saves a check-in to `task` whose compressed photo is `bytes`, and returns its ID. */
-export async function addCheckInWithPhoto(services, { task, bytes }) {
-  const id = createUniqueId();
+export function addCheckInWithPhoto(services, { task, bytes }) {
   const { files, images } = services.device;
   images.resizeJpeg = async (photo, { maxDimension }) => {
     const content = maxDimension === PHOTO_DIMENSION ? bytes : 'thumbnail';
     return { uri: await files.writeTemporaryFile('jpg', content) };
   };
-  await addTestCheckIn(services, task, id);
-  return id;
+  return addTestCheckIn(services, task);
 }

@@ -27,6 +27,10 @@ function changeLocationSettings(page, permission) {
   }, permission);
 }
 
+function advanceClock(page, durationMs) {
+  return page.evaluate((ms) => window.footfall.device.clock.advance(ms), durationMs);
+}
+
 export default [
   {
     name: 'valid',
@@ -47,6 +51,28 @@ export default [
       await capture('pending');
       await clickButton(page, t('actions.done'));
       await capture('home');
+    },
+  },
+  {
+    name: 'missed',
+    login: 'prospector',
+    async run(scenario) {
+      const { page, capture, t, moveTo } = scenario;
+      await openCheckIn(scenario, 'nearCheckIn');
+      await startShift(scenario);
+      await clickButton(page, t('checkIn:camera.open'));
+      await moveTo('farFromCheckIn');
+      await clickButton(page, t('checkIn:camera.takePhoto'));
+      await page.getByRole('alert').waitFor();
+      await capture('photoOutsideRadius');
+      await clickButton(page, t('checkIn:review.retake'));
+      await advanceClock(page, 8 * HOUR_MS);
+      await clickButton(page, t('checkIn:position.goBack'));
+      await page.getByText(t('checkIn:missed'), { exact: true }).scrollIntoViewIfNeeded();
+      await capture('home');
+      await page.getByText('Metro exit 3 booth').first().click();
+      await waitForText(page, t('task:results.ownTitle'));
+      await capture('detail');
     },
   },
   {
@@ -87,10 +113,7 @@ export default [
       await page.evaluate(() => window.footfall.device.camera.setRequestAnswer('denied'));
       await clickButton(page, t('checkIn:camera.open'));
       await capture('cameraDenied');
-      await page.evaluate(
-        (durationMs) => window.footfall.device.clock.advance(durationMs),
-        8 * HOUR_MS,
-      );
+      await advanceClock(page, 8 * HOUR_MS);
       await waitForText(page, t('checkIn:problemTitles.windowEnded'));
       await capture('windowEnded');
     },

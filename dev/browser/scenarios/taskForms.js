@@ -108,6 +108,45 @@ export default [
     },
   },
   {
+    name: 'manyAccounts',
+    login: 'prospector',
+    async run({ page, capture, t, goOffline }) {
+      const companyField = page.getByLabel(t('task:majorAccount.company'), { exact: true });
+      await clickButton(page, t('task:today.addMajorAccount'));
+      await companyField.fill('仁和医院');
+      await waitForText(page, /已在拓展|already has/);
+      await capture('teamDuplicate');
+      await goOffline();
+      await page.evaluate(() => {
+        const { database, tasks } = window.footfall.services;
+        const details = { contact: '', headcount: 200, address: '', notes: '' };
+        const point = { lat: 31.23, lng: 121.47 };
+        return Promise.all(
+          ['Donghai Logistics', 'Huaxin Design', 'Jinqiao Bank'].map((companyName) =>
+            tasks.addMajorAccount(database.createId(), { ...details, companyName, point }),
+          ),
+        );
+      });
+      await companyField.fill('Haitong Software Co., Ltd.');
+      await capture('ownDuplicate');
+      await companyField.fill('');
+      await clickButton(page, t('actions.close'));
+      await page.getByText(t('task:today.moreAccounts', { count: 1 })).scrollIntoViewIfNeeded();
+      await capture('home');
+    },
+  },
+  {
+    name: 'removeAccount',
+    login: 'prospector',
+    async run({ page, capture, t }) {
+      await openTask({ page, t }, 'Haitong Software', 'majorAccounts');
+      await clickButton(page, t('task:menu.open'));
+      await clickButton(page, t('task:menu.removeMajorAccount.action'));
+      await waitForText(page, t('task:menu.removeMajorAccount.title'));
+      await capture();
+    },
+  },
+  {
     name: 'editMajorAccount',
     login: 'prospector',
     async run({ page, capture, t, goOffline }) {

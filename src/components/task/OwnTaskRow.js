@@ -1,4 +1,4 @@
-// A prospector's task: their own progress, and the check-in that is due or was made today.
+// A prospector's task: their own progress, and the check-in that is due, made or missed.
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { useTrackingState } from '../../hooks/shift/useTracking.js';
 import { joinCaption } from '../../utils/joinCaption.js';
 import { CHECK_IN_TONES } from '../checkIn/CheckInStatus.js';
 import AppText from '../ui/AppText.js';
+import Badge from '../ui/Badge.js';
 import Button from '../ui/Button.js';
 import TaskRow from './TaskRow.js';
 import { formatTaskWindow, getTaskKind } from './taskPresentation.js';
@@ -19,7 +20,7 @@ export default function OwnTaskRow({ task, leadCount }) {
   const { t } = useTranslation('task');
   const navigation = useNavigation();
   const formatters = useFormatters();
-  const { isDue, todayCheckIn } = useCheckInState(task);
+  const { isDue, isMissed, todayCheckIn } = useCheckInState(task);
   // The tracker has a fix only on shift.
   const distance = useTrackingState(({ lastFix }) =>
     isDue && lastFix
@@ -52,6 +53,7 @@ export default function OwnTaskRow({ task, leadCount }) {
       target={task.leadTarget}
       action={isDue ? checkInButton : null}
     >
+      {isMissed ? <Badge label={t('checkIn:missed')} tone="danger" /> : null}
       {todayCheckIn ? (
         <AppText variant="caption" color={CHECK_IN_TONES[todayCheckIn.status]}>
           {t(`checkIn:summaries.${todayCheckIn.status}`, {

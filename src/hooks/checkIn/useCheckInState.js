@@ -1,21 +1,82 @@
-import { getTaskProblem } from '../../../domain/checkIn/checkIn.js';
-import { isMajorAccount } from '../../../domain/task/task.js';
+import { useQuery } from '@tanstack/react-query';
+
+import {
+  getLastCheckInDayAt,
+  getTaskProblem,
+  mergeCheckIns,
+} from '../../../domain/checkIn/checkIn.js';
+import { getScope } from '../../../domain/scope.js';
+import { getCheckInStartAt } from '../../../domain/alert/attendanceWindow.js';
+import { getAssignedAt, isMajorAccount } from '../../../domain/task/task.js';
+import { MINUTE_MS } from '../../../domain/time.js';
+import { useServices } from '../../context/ServicesContext.js';
 import { useSession } from '../../context/SessionContext.js';
-import { useOwnCheckIns } from './useCheckIns.js';
+import { buildCheckInsQuery } from '../../services/queries/checkIns.query.js';
+import { buildTaskCheckInsSinceQuery } from '../../services/queries/taskResults.query.js';
+import { useLatestCheckIns } from './useCheckIns.js';
 import { useClockValue, useToday } from '../app/useClock.js';
+import { useIsOnline } from '../app/useConnection.js';
+import { useLiveQuery } from '../app/useLiveQuery.js';
+
+function isAccepted({ status }) {
+  return status !== 'rejected';
+}
 
 /**
- * Returns the user's latest `todayCheckIn` to `task`, and whether one `isDue` now. An assigned task
- * needs one each day; a major account never requires one.
+ * Returns the user's latest check-ins and all of today's. Storing each day's list would fill the
+ * cache with thumbnails, so it is read only when the latest ones do not reach back to yesterday.
+ */
+function useRecentCheckIns() {
+  const scope = getScope(useSession().profile);
+  const { startAt, endAt } = useToday();
+  const latestCheckIns = useLatestCheckIns();
+  const oldestCheckIn = latestCheckIns.findLast(({ status }) => status === 'uploaded');
+  const { data: todayCheckIns = [] } = useLiveQuery(
+    oldestCheckIn?.createdAt >= startAt ? buildCheckInsQuery({ scope, startAt, endAt }) : null,
+    { isPersisted: true },
+  );
+  return mergeCheckIns(todayCheckIns, latestCheckIns);
+}
+
+/** The phone keeps all of today's check-ins but only the latest of earlier days. */
+function useIsMissed(task, { hasEnded, checkIns }) {
+  const { database } = useServices();
+  const { profile, project } = useSession();
+  const today = useToday();
+  const isOnline = useIsOnline();
+  const sinceAt = getLastCheckInDayAt(task, project.utcOffsetMinutes);
+  const isMissingOnPhone =
+    hasEnded &&
+    getAssignedAt(task, profile.id) < task.endAt &&
+    !checkIns.some((checkIn) => isAccepted(checkIn) && checkIn.createdAt >= sinceAt);
+  const query = buildTaskCheckInsSinceQuery({ scope: getScope(profile), taskId: task.id, sinceAt });
+  const { data: storedCount } = useQuery({
+    queryKey: ['checkInCount', query],
+    queryFn: () => database.fetchCount(query),
+    enabled: isMissingOnPhone && isOnline,
+    staleTime: MINUTE_MS,
+  });
+  return isMissingOnPhone && (isOnline ? storedCount === 0 : sinceAt >= today.startAt);
+}
+
+/**
+ * Returns the user's latest `todayCheckIn` to `task`, whether one `isDue` now, whether the window
+ * `hasEnded`, and whether the last check-in that it asked for `isMissed`. An assigned task needs one
+ * each day; a major account never requires one.
  */
 export function useCheckInState(task) {
   const { profile } = useSession();
   const today = useToday();
-  const canCheckIn = useClockValue((now) => getTaskProblem(task, profile, now) === null);
-  const checkIns = useOwnCheckIns(task.id).filter(({ createdAt }) => createdAt >= today.startAt);
-  const hasCheckedIn = checkIns.some(({ status }) => status !== 'rejected');
+  const problem = useClockValue((now) => getTaskProblem(task, profile, now));
+  const checkIns = useRecentCheckIns().filter(({ taskId }) => taskId === task.id);
+  const startAt = useClockValue((now) => getCheckInStartAt(task, { today, now }));
+  const todayCheckIns = checkIns.filter(({ createdAt }) => createdAt >= startAt);
+  const acceptedCheckIn = todayCheckIns.find(isAccepted);
+  const hasEnded = problem === 'windowEnded';
   return {
-    isDue: canCheckIn && !hasCheckedIn && !isMajorAccount(task),
-    todayCheckIn: checkIns[0] ?? null,
+    isDue: problem === null && !acceptedCheckIn && !isMajorAccount(task),
+    hasEnded,
+    isMissed: useIsMissed(task, { hasEnded, checkIns }),
+    todayCheckIn: acceptedCheckIn ?? todayCheckIns[0] ?? null,
   };
 }

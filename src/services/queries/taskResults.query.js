@@ -33,3 +33,11 @@ export function buildVisitedTaskLeadsQuery({ task }) {
 export function buildSignedTaskLeadsQuery({ task }) {
   return selectTaskLeads(task, [['signedAt', '>', 0]]);
 }
+
+export function buildTaskCheckInsSinceQuery({ scope, taskId, sinceAt }) {
+  return {
+    collection: 'checkIns',
+    filters: [...buildScopeFilters(scope), ['taskId', '==', taskId], ['createdAt', '>=', sinceAt]],
+    orderBy: [['createdAt', 'desc']],
+  };
+}

@@ -10,7 +10,7 @@ import ButtonRow from '../../ui/ButtonRow.js';
 export default function AssigneeActions({ task }) {
   const { t } = useTranslation('task');
   const navigation = useNavigation();
-  const { isDue } = useCheckInState(task);
+  const { isDue, hasEnded } = useCheckInState(task);
 
   return (
     <ButtonRow>
@@ -20,7 +20,7 @@ export default function AssigneeActions({ task }) {
         label={t('detail.addLead')}
         onPress={() => navigation.navigate('AddLead', { sourceTaskId: task.id })}
       />
-      {task.mode === 'checkin' ? (
+      {task.mode === 'checkin' && !hasEnded ? (
         <Button
           variant={isDue ? 'accent' : 'outline'}
           icon="camera-outline"

@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit/math';
+
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time.js';
+import { createStaffedProject } from '../../support/fixtures.js';
+import { renderApp } from '../../support/renderApp.js';
+import { createCheckIn, createTask } from '../../support/task/taskFixtures.js';
+import { openTask } from '../../support/task/taskSteps.js';
+import { pressButton } from '../../support/userSteps.js';
+
+let manager;
+let prospector;
+
+beforeEach(async () => {
+  ({ manager, prospector } = await createStaffedProject());
+});
+
+function createEndedTask(title, endAt = Date.now() - HOUR_MS) {
+  const startAt = endAt - HOUR_MS;
+  return createTask(manager, [prospector], { title, createdAt: startAt, startAt, endAt });
+}
+
+async function createTenCheckInsElsewhere() {
+  const task = await createTask(manager, [prospector], { title: 'Elsewhere', status: 'cancelled' });
+  await Promise.all(range(10).map(() => createCheckIn(prospector, task)));
+}
+
+test('"Checked in" stays after 10 check-ins elsewhere', async () => {
+  const task = await createTask(manager, [prospector]);
+  await createCheckIn(prospector, task, { createdAt: Date.now() - MINUTE_MS });
+  await createTenCheckInsElsewhere();
+
+  await renderApp({ user: prospector });
+
+  expect(await screen.findByText(/^Checked in \d\d:\d\d$/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Check in' })).toBeNull();
+});
+
+test('a row reads "Missed" once its window has passed', async () => {
+  const task = await createTask(manager, [prospector]);
+  const { device } = await renderApp({ user: prospector });
+  await screen.findByRole('button', { name: 'Check in' });
+  device.network.setIsOnline(false);
+
+  device.clock.setNow(task.endAt + MINUTE_MS);
+
+  expect(await screen.findByText('Missed')).toBeOnTheScreen();
+});
+
+test('Task detail explains a missed check-in and offers none', async () => {
+  const task = await createEndedTask('Morning booth');
+  await renderApp({ user: prospector });
+
+  await openTask(task.title);
+
+  expect(await screen.findByText(/Ask your manager to extend it/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Check in' })).toBeNull();
+});
+
+test('a past task reads "Missed" only when it has no check-in, however old', async () => {
+  const endAt = Date.now() - 2 * DAY_MS;
+  const attendedTask = await createEndedTask('Attended booth', endAt);
+  await createEndedTask('Skipped booth', endAt - DAY_MS);
+  await createCheckIn(prospector, attendedTask, { createdAt: endAt });
+  await createTenCheckInsElsewhere();
+  await renderApp({ user: prospector });
+  await pressButton('Past and upcoming');
+
+  await pressButton('Past');
+
+  await screen.findByText('Missed');
+  expect(screen.getByRole('button', { name: /Skipped booth/ })).toHaveTextContent(/Missed/);
+  expect(screen.getByRole('button', { name: /Attended booth/ })).not.toHaveTextContent(/Missed/);
+});
