@@ -6,6 +6,7 @@ import { addReservationDetailsStep } from './steps/addReservationDetails.js';
 import { addLeadCreditFields } from './steps/addLeadCreditFields.js';
 import { deleteDuplicateAccountsStep } from './steps/deleteDuplicateAccounts.js';
 import { addUploadedAtSteps } from './steps/addUploadedAt.js';
+import { rebuildSearchTokens } from './steps/rebuildSearchTokens.js';
 import { splitMemberRankings } from './steps/splitMemberRankings.js';
 
 export const MIGRATION_STEPS = [
@@ -15,4 +16,5 @@ export const MIGRATION_STEPS = [
   splitMemberRankings,
   addLastContactAtStep,
   addReservationDetailsStep,
+  rebuildSearchTokens,
 ];
