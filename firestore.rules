@@ -562,7 +562,7 @@ service cloud.firestore {
             lead.lostAt, lead.nextFollowUpAt, lead.lastFollowUpAt, lead.lastFollowUpNote,
             lead.erpCustomerId, lead.erpStatus, lead.erpStatusAt, lead.erpPushError,
             lead.visitedAt, lead.subscribedAt, lead.signedAt, lead.stageCredits, lead.exclusion,
-            lead.reviewedAt
+            lead.reviewedAt, lead.importedAt
           ].hasOnly([null]);
       }
 
@@ -574,6 +574,7 @@ service cloud.firestore {
             'lastFollowUpAt', 'lastFollowUpNote', 'deleted', 'teamId', 'ownerId', 'ownerName',
             'erpCustomerId', 'erpStatus', 'erpStatusAt', 'visitedAt', 'subscribedAt', 'signedAt',
             'createdByTeamId', 'stageCredits', 'hasErpConflict', 'exclusion', 'reviewedAt',
+            'importedAt',
             'erpPushError', 'lastContactAt', 'status', 'updatedAt', 'uploadedAt'
           ])
           && isCaller(lead.ownerId)
@@ -610,6 +611,7 @@ service cloud.firestore {
 
       function isValidDeletion(lead, previous) {
         return lead.deleted == true
+          && previous.importedAt == null
           && previous.status == 'new'
           && lead.status == 'new'
           && !existsAfter(getPath('leadPhones', getLeadPhoneId(lead)));

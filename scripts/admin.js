@@ -6,6 +6,7 @@ import { InputError } from '../domain/inputError.js';
 import { checkPlacesCommand } from './commands/checkPlaces.js';
 import { deleteUserCommand } from './commands/deleteUser.js';
 import { erpPushesCommand } from './commands/erpPushes.js';
+import { importLeadsCommand } from './commands/importLeads.js';
 import { importProjectCommand } from './commands/importProject.js';
 import { createMigrateCommand } from './commands/migrate.js';
 import { minimumVersionCommand } from './commands/minimumVersion.js';
@@ -20,6 +21,7 @@ const program = new Command('npm run admin --').description(
   'Operator commands for the Firebase project named by GCLOUD_PROJECT.',
 );
 program.addCommand(importProjectCommand);
+program.addCommand(importLeadsCommand);
 program.addCommand(transferTeamCommand);
 program.addCommand(transferBrochuresCommand);
 program.addCommand(revokeSessionsCommand);

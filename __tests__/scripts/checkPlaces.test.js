@@ -23,6 +23,12 @@ test('prints the places of a valid file', async () => {
   });
 });
 
+test('reads an .xlsx file with Chinese headers', async () => {
+  const { stdout } = await runAdminCommand(['check-places', 'dev/samples/places.xlsx']);
+
+  expect(stdout).toContain('31.230400  121.473700  residential  湖景花园');
+});
+
 test('fails with the row and cause of an invalid file', async () => {
   await writeFile(filePath, `${HEADER}\nLake Court,residential,121.4737,31.2304,wgs84`);
 
@@ -35,6 +41,6 @@ test('fails with the row and cause of an invalid file', async () => {
 test('fails with the path of a missing file', async () => {
   expect(await runAdminCommand(['check-places', filePath])).toMatchObject({
     exitCode: 1,
-    stderr: expect.stringContaining(`Cannot read the place file "${filePath}"`),
+    stderr: expect.stringContaining(`Cannot read "${filePath}"`),
   });
 });

@@ -26,7 +26,7 @@ function selectBurstLeads(leads) {
 
 /** Returns one alert for each of `members` with a burst. Its `leads` are those not yet reviewed. */
 export function listLeadBurstAlerts({ members, leads }) {
-  const unlocatedLeads = leads.filter((lead) => lead.sourceLat === null);
+  const unlocatedLeads = leads.filter((lead) => lead.sourceLat === null && !lead.importedAt);
   const leadsByCreatorId = groupBy(unlocatedLeads, (lead) => lead.createdBy);
   return members.flatMap((member) => {
     const unreviewedLeads = (leadsByCreatorId[member.id] ?? []).filter((lead) => !lead.reviewedAt);

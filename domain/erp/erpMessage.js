@@ -52,7 +52,12 @@ function getUploadFields({ createdAt, uploadedAt = null }) {
 
 export function buildLeadMessage({ project, lead, version }) {
   if (lead.deleted) return buildMessage('lead.deleted', { project, lead }, { version });
-  const fields = { version, ...getPushedContent(lead), ...getUploadFields(lead) };
+  const fields = {
+    version,
+    ...getPushedContent(lead),
+    ...getUploadFields(lead),
+    isImported: Boolean(lead.importedAt),
+  };
   return buildMessage('lead.upserted', { project, lead }, fields);
 }
 

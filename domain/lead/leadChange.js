@@ -8,8 +8,9 @@ import { resolveLeadStatus } from './leadStatus.js';
 // 100 code points are at most 200 UTF-16 code units, the limit of `lastFollowUpNote`.
 const NOTE_PREVIEW_LENGTH = 100;
 
+/** Deleting an imported lead would free its number, to be added again for points. */
 export function canDeleteLead(lead) {
-  return lead.status === 'new';
+  return lead.status === 'new' && !lead.importedAt;
 }
 
 function getStatusFields(lead, { fieldStatus, changedAt }) {

@@ -11,6 +11,7 @@ const EARLY_STAGE_TOLERANCE_MS = 10 * MINUTE_MS;
 export function buildInitialCreditFields(teamId) {
   return {
     createdByTeamId: teamId,
+    importedAt: null,
     stageCredits: null,
     hasErpConflict: false,
     exclusion: null,
@@ -23,25 +24,32 @@ export function isLeadCounted(lead) {
   return !lead.exclusion && !lead.hasErpConflict;
 }
 
+/** Returns true when `lead` counts as found by its creator, which an imported one does not. */
+export function isLeadCreationCounted(lead) {
+  return isLeadCounted(lead) && !lead.importedAt;
+}
+
 export function getCreatorCredit({ createdBy, createdByName, createdByTeamId, teamId }) {
   // The functions also run between their deployment and the migration that adds the field.
   return { memberId: createdBy, memberName: createdByName, teamId: createdByTeamId ?? teamId };
 }
 
-/** Returns the `stageCredits` of `lead` with `stage` credited to its present owner. */
+/** Returns the `stageCredits` of `lead` with `stage` credited to its present owner, if it is new. */
 export function addStageCredit({ stageCredits, ownerId, ownerName, teamId }, stage) {
-  return { ...stageCredits, [stage]: { memberId: ownerId, memberName: ownerName, teamId } };
+  return { [stage]: { memberId: ownerId, memberName: ownerName, teamId }, ...stageCredits };
 }
 
-/** A stage that 1.1.1 stored has no entry in `stageCredits`, and is never early. */
+/** In `stageCredits`, a stage that 1.1.1 stored has no entry, and an imported one has null. */
 function isStageEarly(lead, stage) {
-  const earliestCreditedAt = lead.createdAt - EARLY_STAGE_TOLERANCE_MS;
-  return lead.stageCredits?.[stage] !== undefined && lead[`${stage}At`] < earliestCreditedAt;
+  const credit = lead.stageCredits?.[stage];
+  if (credit === undefined) return false;
+  const earliestCreditedAt = lead.importedAt ?? lead.createdAt - EARLY_STAGE_TOLERANCE_MS;
+  return credit === null || lead[`${stage}At`] < earliestCreditedAt;
 }
 
-/** Returns the stages that earn nothing because they precede `lead`, in pipeline order. */
+/** Returns the stages that earn nothing because they precede a `lead` added in the field. */
 export function listEarlyStages(lead) {
-  return ERP_STATUSES.filter((stage) => isStageEarly(lead, stage));
+  return lead.importedAt ? [] : ERP_STATUSES.filter((stage) => isStageEarly(lead, stage));
 }
 
 /** Returns why `lead` lacks points: 'excluded', 'conflict', its last early stage, or null. */

@@ -9,11 +9,12 @@ import { ERP_STATUSES } from './leadStatus.js';
 export function summarizeLead(lead) {
   const { status, nextFollowUpAt, lastFollowUpAt } = lead;
   const note = lead.lastFollowUpNote || null;
-  const stageAt = ERP_STATUSES.includes(status) ? (lead[`${status}At`] ?? lead.updatedAt) : null;
+  // An imported stage has no time.
+  const stageAt = ERP_STATUSES.includes(status) ? lead[`${status}At`] : null;
   const stageSummary = { kind: status, timestampMs: stageAt, note: null };
 
   if (status === 'lost') return { kind: 'lost', timestampMs: lead.fieldStatusAt, note };
-  if (status === 'signed') return stageSummary;
+  if (status === 'signed' && stageAt !== null) return stageSummary;
   if (nextFollowUpAt !== null) {
     return { kind: 'nextFollowUp', timestampMs: nextFollowUpAt, note: null };
   }

@@ -19,6 +19,12 @@ function buildCreationEntry(lead, uploadState) {
     origin: 'field',
     authorId: lead.createdBy,
     authorName: lead.createdByName,
+    ...(lead.importedAt && {
+      origin: 'onsite',
+      status: 'imported',
+      authorId: null,
+      authorName: null,
+    }),
     note: lead.notes,
     createdAt: lead.createdAt,
     uploadedAt: lead.uploadedAt,

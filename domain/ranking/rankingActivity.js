@@ -2,7 +2,12 @@
 
 import { maxBy } from 'es-toolkit/array/maxBy';
 
-import { getCreatorCredit, getStageCredit, isLeadCounted } from '../lead/leadCredit.js';
+import {
+  getCreatorCredit,
+  getStageCredit,
+  isLeadCounted,
+  isLeadCreationCounted,
+} from '../lead/leadCredit.js';
 import { getPeriodKeys } from '../period.js';
 
 const STAGES_BY_COUNT_FIELD = {
@@ -19,6 +24,7 @@ export const RANKED_LEAD_FIELDS = [
   'createdByName',
   'createdByTeamId',
   'createdAt',
+  'importedAt',
   'deleted',
   'exclusion',
   'hasErpConflict',
@@ -36,10 +42,12 @@ function listCreditedEvents(lead) {
     occurredAt: lead[`${stage}At`],
     credit: getStageCredit(lead, stage),
   }));
-  return [
-    { countField: 'leadCount', occurredAt: lead.createdAt, credit: getCreatorCredit(lead) },
-    ...stageEvents.filter(({ credit }) => credit !== null),
-  ];
+  const creationEvent = {
+    countField: 'leadCount',
+    occurredAt: lead.createdAt,
+    credit: isLeadCreationCounted(lead) ? getCreatorCredit(lead) : null,
+  };
+  return [creationEvent, ...stageEvents].filter(({ credit }) => credit !== null);
 }
 
 /** Returns the activities of `lead`; none when it is null, deleted or not counted. */

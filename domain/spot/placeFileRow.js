@@ -1,31 +1,31 @@
 // Validates the cells of one row of a place file.
 
 import { InputError } from '../inputError.js';
-import { MAP_DATUMS, convertFromDatum } from '../mapDatum.js';
+import { convertFromDatum } from '../mapDatum.js';
+import { parseKeyword } from '../spreadsheet/cells.js';
 
-const PLACE_CATEGORIES = ['office', 'mall', 'residential'];
+export const PLACE_COLUMNS = {
+  name: { aliases: ['名称', '地点', '地点名称'] },
+  category: { aliases: ['类别', '类型', '分类'] },
+  lat: { aliases: ['latitude', '纬度'] },
+  lng: { aliases: ['lon', 'longitude', '经度'] },
+  datum: { aliases: ['坐标系'] },
+};
+
+const CATEGORY_ALIASES = {
+  office: ['写字楼', '办公楼', '办公'],
+  mall: ['商场', '购物中心', '商业'],
+  residential: ['住宅', '小区', '住宅小区', '社区'],
+};
+const DATUM_ALIASES = { gcj02: ['高德', '腾讯'], wgs84: ['GPS'] };
 const DECIMAL_PATTERN = /^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i;
 // No city lies nearer to a pole, and every longitude in China is greater.
 const MAX_CITY_LATITUDE = 72;
-
-/** Returns the lowercase letters and digits of `text`, so that " GCJ-02" equals "gcj02". */
-export function normalizeKeyword(text) {
-  return text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
-}
 
 function parseName(text) {
   const name = text.normalize('NFC').replaceAll('\u200B', '').replace(/\s+/g, ' ').trim();
   if (name === '') throw new InputError('name is empty');
   return name;
-}
-
-function parseKeyword(column, text, keywords) {
-  const keyword = normalizeKeyword(text);
-  if (keywords.includes(keyword)) return keyword;
-  throw new InputError(`${column} ${JSON.stringify(text)} must be one of ${keywords.join(', ')}`);
 }
 
 function parseDegrees(column, text) {
@@ -51,7 +51,7 @@ function parsePoint(cells) {
 export function parsePlace(cells) {
   return {
     name: parseName(cells.name),
-    category: parseKeyword('category', cells.category, PLACE_CATEGORIES),
-    ...convertFromDatum(parsePoint(cells), parseKeyword('datum', cells.datum, MAP_DATUMS)),
+    category: parseKeyword('category', cells.category, CATEGORY_ALIASES),
+    ...convertFromDatum(parsePoint(cells), parseKeyword('datum', cells.datum, DATUM_ALIASES)),
   };
 }

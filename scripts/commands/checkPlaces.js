@@ -8,7 +8,7 @@ function formatPlace({ name, category, lat, lng }) {
 
 export const checkPlacesCommand = new Command('check-places')
   .description('validate a place file and print its places in WGS-84')
-  .argument('<file>', 'CSV file with name, category, lat, lng and datum columns')
+  .argument('<file>', '.xlsx or UTF-8 CSV file with name, category, lat, lng and datum columns')
   .action(async (filePath) => {
     const { places, duplicateCount } = await readPlaceFile(filePath);
     console.log(places.map(formatPlace).join('\n'));

@@ -1,7 +1,9 @@
 import { Buffer } from 'node:buffer';
 
 import { calculateDistanceM } from '../../../domain/geo.js';
-import { parsePlaceFile } from '../../../domain/spot/placeFile.js';
+import { parsePlaces } from '../../../domain/spot/placeFile.js';
+import { PLACE_COLUMNS } from '../../../domain/spot/placeFileRow.js';
+import { parseCsvSheets } from '../../../domain/spreadsheet/sheets.js';
 
 const HEADER = 'name,category,lat,lng,datum';
 const ROW = '湖景 Tower,office,31.2304,121.4737,wgs84';
@@ -9,7 +11,7 @@ const CLEAN_FILE = `${HEADER}\n${ROW}\n`;
 const PLACE = { name: '湖景 Tower', category: 'office', lat: 31.2304, lng: 121.4737 };
 
 function parseText(text, encoding) {
-  return parsePlaceFile(Buffer.from(text, encoding));
+  return parsePlaces(parseCsvSheets(Buffer.from(text, encoding), PLACE_COLUMNS));
 }
 
 test.each([
@@ -18,6 +20,10 @@ test.each([
   ['CRLF line endings', CLEAN_FILE.replaceAll('\n', '\r\n')],
   ['mixed line endings', `Places\r\n${HEADER}\r${ROW}\n`],
   ['semicolons and decimal commas', CLEAN_FILE.replaceAll(',', ';').replaceAll('.', ',')],
+  [
+    'Chinese headers and categories',
+    '名称,类别,纬度,经度,坐标系\n湖景 Tower,写字楼,31.2304,121.4737,GPS',
+  ],
   ['tabs', CLEAN_FILE.replaceAll(',', '\t')],
   ['a sep= line', `sep=;\n${CLEAN_FILE.replaceAll(',', ';')}`],
   ['capitals and spaces in the header', ` Name ,CATEGORY, Latitude,Longitude ,Datum\n${ROW}`],
@@ -95,9 +101,9 @@ test('rejects UTF-16', () => {
 });
 
 test('rejects an empty file', () => {
-  expect(() => parseText('\n')).toThrow('The place file is empty');
+  expect(() => parseText('\n')).toThrow('The file is empty');
 });
 
 test('rejects a header without places', () => {
-  expect(() => parseText(HEADER)).toThrow('no place follows the header');
+  expect(() => parseText(HEADER)).toThrow('No row follows the header');
 });

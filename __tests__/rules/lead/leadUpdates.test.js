@@ -117,6 +117,7 @@ describe('soft-deleting a lead', () => {
     ['denied', 'contacted', CONTACTED_FIELDS],
     ['denied', 'lost', LOST_FIELDS],
     ['denied', 'signed', SIGNED_FIELDS],
+    ['denied', 'new but imported', { importedAt: NOW }],
   ])('%s: soft delete of a %s lead', async (expected, description, storedFields) => {
     expect(await attemptSoftDelete('owner', await seedLead(storedFields))).toBe(expected);
   });

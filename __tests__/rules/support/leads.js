@@ -25,6 +25,7 @@ export const ERP_FORGERY_CASES = [
   ['denied', 'forged stageCredits', { stageCredits: { signed: { memberId: 'owner' } } }],
   ['denied', 'a forged hasErpConflict', { hasErpConflict: true }],
   ['denied', 'a forged exclusion', { exclusion: { authorName: 'Li Na', reason: 'Test' } }],
+  ['denied', 'a forged importedAt', { importedAt: NOW }],
   ['denied', 'a forged reviewedAt', { reviewedAt: NOW }],
   ['denied', 'a forged signing with a matching status', SIGNED_FIELDS],
 ];

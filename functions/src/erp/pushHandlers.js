@@ -22,6 +22,8 @@ const JOB_CONCURRENCY = 10;
 const MAX_RUN_DURATION_MS = 5 * MINUTE_MS;
 
 async function pushLeadChange({ before, after }, settings) {
+  // The company already has an imported customer, so only later work on it is sent.
+  if (before === null && after.importedAt) return;
   if (before !== null && isEqual(getPushedContent(before), getPushedContent(after))) return;
 
   // updateJob itself enqueues the stored lead, which can be newer than `after`.

@@ -1,5 +1,6 @@
 // Suggests places to prospect from the project's place file and its leads' source points.
 
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { HttpsError } from 'firebase-functions/https';
@@ -22,18 +23,20 @@ const MAX_LAT_DELTA = (SEARCH_RADIUS_M + NEARBY_RADIUS_M) / (EARTH_RADIUS_M * to
 
 const placesDirectory = defineString('PLACES_DIRECTORY', {
   default: 'data/places',
-  description: 'Directory of the <erpProjectCode>.csv place files, relative to functions/.',
+  description:
+    'Directory of the <erpProjectCode>.xlsx or .csv place files, relative to functions/.',
 });
 
 async function readPlaces(project) {
-  const filePath = path.join(placesDirectory.value(), `${project.erpProjectCode}.csv`);
+  const basePath = path.join(placesDirectory.value(), project.erpProjectCode);
+  const filePath = [`${basePath}.xlsx`, `${basePath}.csv`].find(existsSync);
+  if (filePath === undefined) {
+    throw new AppError('map:placesMissing', `Project ${project.id} has no place file ${basePath}`);
+  }
   try {
     const { places } = await readPlaceFile(filePath);
     return places;
   } catch (error) {
-    if (error.cause?.code === 'ENOENT') {
-      throw new AppError('map:placesMissing', `Project ${project.id} has no file ${filePath}`);
-    }
     logError('Place data failed to load', {
       projectId: project.id,
       filePath,

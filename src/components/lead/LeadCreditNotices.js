@@ -1,4 +1,4 @@
-// Explains an exclusion, and the stages that earn nothing because they precede the lead.
+// Explains an exclusion, an import, and the stages that earn nothing because they precede the lead.
 
 import { useTranslation } from 'react-i18next';
 
@@ -22,6 +22,14 @@ export default function LeadCreditNotices({ lead }) {
           icon="ban-outline"
           title={t('notices.excludedBy', { authorName: exclusion.authorName })}
           message={`${exclusion.reason}\n${t('notices.excluded')}`}
+        />
+      ) : null}
+      {lead.importedAt ? (
+        <Banner
+          tone="neutral"
+          icon="download-outline"
+          title={t('notices.imported', { time: formatDayTime(lead.importedAt) })}
+          message={t('notices.importedCredit')}
         />
       ) : null}
       {earlyStageLines.length > 0 ? (

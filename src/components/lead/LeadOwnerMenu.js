@@ -66,7 +66,9 @@ export default function LeadOwnerMenu({ lead }) {
     }),
     {
       label: t('menu.delete'),
-      caption: isDeletable ? null : t('menu.notDeletable'),
+      caption: isDeletable
+        ? null
+        : t(lead.importedAt ? 'menu.importedNotDeletable' : 'menu.notDeletable'),
       icon: 'trash-outline',
       isDanger: true,
       isDisabled: !isDeletable,

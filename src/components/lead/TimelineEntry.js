@@ -16,6 +16,7 @@ const ICON_SIZE = 36;
 const ORIGIN_TONES = { field: 'accent', onsite: 'info', review: 'neutral' };
 const KIND_ICONS = {
   added: 'location-outline',
+  imported: 'download-outline',
   call: 'call-outline',
   visit: 'walk-outline',
   message: 'chatbubble-outline',
@@ -35,7 +36,7 @@ export default function TimelineEntry({ entry }) {
   const styles = useStyles(createStyles);
   const { profile } = useSession();
   const { formatDayTime } = useFormatters();
-  const kind = entry.isCreation ? 'added' : (entry.decision ?? entry.status ?? entry.method);
+  const kind = entry.decision ?? entry.status ?? entry.method ?? 'added';
   const tone = ORIGIN_TONES[entry.origin];
   const uploadMark = UPLOAD_MARKS[entry.uploadState];
   const authorName =

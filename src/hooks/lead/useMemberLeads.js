@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { isLeadCounted } from '../../../domain/lead/leadCredit.js';
+import { isLeadCreationCounted } from '../../../domain/lead/leadCredit.js';
 import { getScope } from '../../../domain/scope.js';
 import { useSession } from '../../context/SessionContext.js';
 import { buildCreatedLeadsQuery } from '../../services/queries/memberLeads.query.js';
@@ -11,6 +11,6 @@ export function useMemberLeads({ userId, startAt, endAt, isPaused }) {
   const scope = { ...getScope(useSession().profile), userId };
   const query = buildCreatedLeadsQuery({ scope, startAt, endAt });
   const { data, ...status } = useLiveQuery(query, { isPaused });
-  const leads = useMemo(() => data?.filter(isLeadCounted) ?? [], [data]);
+  const leads = useMemo(() => data?.filter(isLeadCreationCounted) ?? [], [data]);
   return { leads, ...status };
 }

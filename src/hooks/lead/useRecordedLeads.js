@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 
-import { isLeadCounted } from '../../../domain/lead/leadCredit.js';
+import { isLeadCreationCounted } from '../../../domain/lead/leadCredit.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useOwnLeads } from './useOwnLeads.js';
 
 function selectRecordedLeads(leads, { userId, startAt, endAt }) {
   return leads
-    .filter((lead) => lead.createdBy === userId && !lead.rejection && isLeadCounted(lead))
+    .filter((lead) => lead.createdBy === userId && !lead.rejection && isLeadCreationCounted(lead))
     .filter(({ createdAt }) => createdAt >= startAt && createdAt < endAt);
 }
 

@@ -116,6 +116,7 @@ export default {
     overdue: 'Overdue · {{day}}',
     kinds: {
       added: 'Lead added',
+      imported: 'Existing customer',
       call: 'Call',
       visit: 'Visit',
       message: 'Message',
@@ -141,6 +142,7 @@ export default {
     reopenCaption: 'It goes back to Contacted.',
     statusNotChanged: 'Status not changed',
     delete: 'Delete lead',
+    importedNotDeletable: 'An imported customer cannot be deleted.',
     notDeletable: 'Only a new lead can be deleted.',
     deleteTitle: 'Delete {{name}}?',
     deleteMessage: "The lead leaves your list and your results. This can't be undone.",

@@ -113,6 +113,7 @@ export default {
     overdue: '已逾期 · {{day}}',
     kinds: {
       added: '录入客户',
+      imported: '存量客户',
       call: '电话跟进',
       visit: '面访',
       message: '消息跟进',
@@ -137,6 +138,7 @@ export default {
     reopenCaption: '状态将回到已联系。',
     statusNotChanged: '状态未更改',
     delete: '删除客户',
+    importedNotDeletable: '导入的客户不能删除。',
     notDeletable: '只有新客户可以删除。',
     deleteTitle: '删除{{name}}？',
     deleteMessage: '将从列表和业绩中移除，无法恢复。',

@@ -1,0 +1,143 @@
+// import-leads: loads existing customers. A number that is already a lead is left as it is, so the
+// command can be repeated, and an interrupted run is completed by running it again.
+
+import { Command } from 'commander';
+import { chunk, keyBy, partition } from 'es-toolkit/array';
+
+import { encodeDocument } from '../../domain/documentCodec.js';
+import { InputError } from '../../domain/inputError.js';
+import { buildImportedLead } from '../../domain/lead/importedLead.js';
+import { IMPORT_COLUMNS, parseImportRow } from '../../domain/lead/importRow.js';
+import { getLeadPhoneId } from '../../domain/lead/lead.js';
+import { buildReservation } from '../../domain/lead/leadAccess.js';
+import { formatProblem, parseRecords } from '../../domain/spreadsheet/records.js';
+import { readAccounts } from '../../functions/src/auth/accounts.js';
+import { getDatabase, readDocument, readDocuments } from '../../functions/src/database.js';
+import { readSheets } from '../../functions/src/readSheets.js';
+import { parsePhoneArgument } from '../phoneArgument.js';
+import { buildProjectUsersQuery } from './importLeads.query.js';
+
+// Each row writes a lead and its reservation, and a commit holds 500 writes.
+const ROWS_PER_COMMIT = 250;
+
+async function readManager(phone) {
+  const [manager] = await readAccounts(phone);
+  if (manager?.role === 'manager' && manager.teamId !== null) return manager;
+  throw new InputError(`--manager ${phone} does not manage a team.`);
+}
+
+/** Returns the file as `parseRecords` does. A valid row's `value` is `{ customer, owner }`. */
+async function readRows(filePath, { manager, now }) {
+  const { projectId } = manager;
+  const sheets = await readSheets(filePath, IMPORT_COLUMNS);
+  const { utcOffsetMinutes } = await readDocument(`projects/${projectId}`);
+  const users = await readDocuments(buildProjectUsersQuery({ projectId }));
+  const usersByPhone = keyBy(users, (user) => user.phone);
+
+  function parseRecord(cells) {
+    const customer = parseImportRow(cells, { utcOffsetMinutes, now });
+    const owner = customer.ownerPhone === null ? manager : usersByPhone[customer.ownerPhone];
+    if (owner?.teamId) return { customer, owner };
+    throw new InputError(
+      `ownerPhone ${customer.ownerPhone} is in no team of project "${projectId}"`,
+    );
+  }
+  return parseRecords(sheets, { columns: IMPORT_COLUMNS, parseRecord });
+}
+
+/** Returns the first row of each phone number, and the later ones with a `problem`. */
+function separateRepeatedRows(rows) {
+  const firstRowsByPhone = new Map();
+  const repeatedRows = [];
+  for (const row of rows) {
+    const { phone } = row.value.customer;
+    const firstRow = firstRowsByPhone.get(phone);
+    if (firstRow) repeatedRows.push({ ...row, problem: `${phone} repeats ${firstRow.label}` });
+    else firstRowsByPhone.set(phone, row);
+  }
+  return { distinctRows: [...firstRowsByPhone.values()], repeatedRows };
+}
+
+function createLead(transaction, { customer, owner }, importedAt) {
+  const leadReference = getDatabase().collection('leads').doc();
+  const lead = buildImportedLead({ id: leadReference.id, customer, owner, importedAt });
+  const reservation = buildReservation(lead, owner.teamName);
+  transaction.create(leadReference, encodeDocument(lead));
+  transaction.create(
+    getDatabase().doc(`leadPhones/${reservation.id}`),
+    encodeDocument(reservation),
+  );
+}
+
+/** Returns the number of `rows` whose phone was not a lead. Imports those when `isConfirmed`. */
+function importRows(rows, { projectId, isConfirmed, importedAt }) {
+  const references = rows.map(({ value: { customer } }) =>
+    getDatabase().doc(`leadPhones/${getLeadPhoneId({ projectId, phone: customer.phone })}`),
+  );
+  return getDatabase().runTransaction(
+    async (transaction) => {
+      const reservations = await transaction.getAll(...references, { fieldMask: [] });
+      const newRows = rows.filter((row, index) => !reservations[index].exists);
+      if (isConfirmed) for (const { value } of newRows) createLead(transaction, value, importedAt);
+      return newRows.length;
+    },
+    { readOnly: !isConfirmed },
+  );
+}
+
+/**
+ * Returns the `newCount` and `existingCount` of the file's distinct numbers, its `repeatedRows` and
+ * `invalidRows`, and what `parseRecords` ignored. Calls `onProgress(doneCount, totalCount)` after each commit.
+ */
+export async function importLeads({ filePath, managerPhone, isConfirmed, onProgress }) {
+  const manager = await readManager(managerPhone);
+  const now = Date.now();
+  const { rows, ...ignoredParts } = await readRows(filePath, { manager, now });
+  const [invalidRows, validRows] = partition(rows, (row) => row.problem !== undefined);
+  const { distinctRows, repeatedRows } = separateRepeatedRows(validRows);
+
+  const options = { projectId: manager.projectId, isConfirmed, importedAt: now };
+  let newCount = 0;
+  let doneCount = 0;
+  for (const commitRows of chunk(distinctRows, ROWS_PER_COMMIT)) {
+    newCount += await importRows(commitRows, options);
+    doneCount += commitRows.length;
+    onProgress?.(doneCount, distinctRows.length);
+  }
+  return {
+    newCount,
+    existingCount: doneCount - newCount,
+    repeatedRows,
+    invalidRows,
+    ...ignoredParts,
+  };
+}
+
+function printReport(report, isConfirmed) {
+  const { newCount, existingCount, repeatedRows, invalidRows, ignoredColumns, ignoredSheets } =
+    report;
+  for (const row of [...repeatedRows, ...invalidRows]) console.log(formatProblem(row));
+  if (ignoredSheets.length > 0) console.log(`Sheets without a header: ${ignoredSheets.join(', ')}`);
+  if (ignoredColumns.length > 0) console.log(`Columns ignored: ${ignoredColumns.join(', ')}`);
+  console.log(`${isConfirmed ? 'Imported' : 'To import'}: ${newCount}`);
+  console.log(`Already leads, left unchanged: ${existingCount}`);
+  console.log(`Repeated rows: ${repeatedRows.length}`);
+  console.log(`Invalid rows: ${invalidRows.length}`);
+  if (!isConfirmed) console.log('Nothing was written. Add --yes to import.');
+}
+
+export const importLeadsCommand = new Command('import-leads')
+  .description("load a project's existing customers")
+  .argument('<file>', '.xlsx or UTF-8 CSV file with phone and name columns')
+  .requiredOption(
+    '--manager <phone>',
+    'a manager of the project, who receives the rows without an owner',
+    parsePhoneArgument,
+  )
+  .option('--yes', 'write the leads; without it the command only reports', false)
+  .action(async (filePath, { manager: managerPhone, yes: isConfirmed }) => {
+    const onProgress = (doneCount, totalCount) => console.error(`${doneCount} of ${totalCount}`);
+    const report = await importLeads({ filePath, managerPhone, isConfirmed, onProgress });
+    printReport(report, isConfirmed);
+    if (report.invalidRows.length > 0) process.exitCode = 1;
+  });

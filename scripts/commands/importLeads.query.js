@@ -1,0 +1,3 @@
+export function buildProjectUsersQuery({ projectId }) {
+  return { collection: 'users', filters: [['projectId', '==', projectId]] };
+}
