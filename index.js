@@ -4,7 +4,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { getReactNativePersistence } from 'firebase/auth';
-import { lazy } from 'react';
+import { Suspense, lazy } from 'react';
 
 import { backendConfig } from './src/config/backendConfig.js';
 import { createCoreDevice } from './src/device/createCoreDevice.js';
@@ -41,4 +41,10 @@ async function loadPhoneRoot() {
   return { default: PhoneRoot };
 }
 
-registerRootComponent(lazy(loadPhoneRoot));
+const LazyPhoneRoot = lazy(loadPhoneRoot);
+
+registerRootComponent(() => (
+  <Suspense>
+    <LazyPhoneRoot />
+  </Suspense>
+));

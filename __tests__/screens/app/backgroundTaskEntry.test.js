@@ -2,6 +2,7 @@
 
 import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
+import { View } from 'react-native';
 
 import { createCoreDevice } from '../../../src/device/createCoreDevice.js';
 import { createDevice } from '../../../src/device/createDevice.js';
@@ -33,10 +34,10 @@ test('a root that is rendered in the background shows the app once it is opened'
   device.appState.setIsActive(false);
   createCoreDevice.mockReturnValue(device);
   createDevice.mockReturnValue(device);
-  await import('../../../index.js');
+  jest.requireActual('../../../index.js');
   const [Root] = registerRootComponent.mock.lastCall;
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  render(<Root />);
+  render(<Root />, { wrapper: View });
   await new Promise((resolve) => setTimeout(resolve));
   expect(createServices).not.toHaveBeenCalled();
   addCleanup(() => createServices.mock.results[0].value.stop());

@@ -1,5 +1,7 @@
 // Tracking without the interface: batches, a headless start, and the shift notification.
 
+import pTimeout from 'p-timeout';
+
 import { createFakeDeviceCore } from '../../../dev/device/createFakeDeviceCore.js';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time.js';
 import { readDocument } from '../../../functions/src/database.js';
@@ -95,7 +97,7 @@ describe('a headless start', () => {
     expect(await readShiftDocuments('trackPoints', shift)).toHaveLength(2);
   });
 
-  test('reads no document when the previous one read the minimum version', async () => {
+  test('does not read the minimum version again', async () => {
     await deliverPointHeadless();
     const fetchSpy = jest.spyOn(globalThis, 'fetch');
 
@@ -105,6 +107,20 @@ describe('a headless start', () => {
     expect(urls.filter((url) => url.includes('/documents'))).toEqual([
       expect.stringMatching(/:commit$/),
     ]);
+  });
+
+  test('records its point without waiting for a server that hangs', async () => {
+    jest.spyOn(device.clock, 'getRealTime').mockReturnValue(new Promise(() => {}));
+    services = await restartHeadless(services);
+    await services.start();
+    services.clock.renewOffset();
+    device.clock.advance(MINUTE_MS);
+    const fix = { ...getLocationState().position, recordedAt: device.clock.now() };
+    device.network.setIsOnline(false);
+
+    const recording = services.tracker.recordFixes([fix]);
+
+    expect(await pTimeout(recording, { milliseconds: 2 * SECOND_MS })).toBe(true);
   });
 
   test("slows Android's restored task to one delivery in 30 s", async () => {

@@ -15,12 +15,13 @@ export function rewindClock(device) {
   device.clock.setNow(Date.now() - 2 * HOUR_MS);
 }
 
-/** Grants location permission at `level`, starts a shift and delivers its first fix. */
+/** Grants location permission at `level`, starts a shift, and attempts its first point's upload. */
 export async function startShift(services, { level = 'background' } = {}) {
   services.device.location.setPermission({ level });
   services.device.notifications.setPermission('granted');
   await services.tracker.startShift();
   await services.device.location.emitFix(PROJECT_CENTER);
+  await services.queue.flushIfDue();
   return services.tracker.store.getState().shift;
 }
 

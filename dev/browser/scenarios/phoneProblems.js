@@ -7,7 +7,7 @@ import {
 } from '../../../__tests__/support/fixtures.js';
 import { buildShift } from '../../../domain/shift/shift.js';
 import { MINUTE_MS } from '../../../domain/time.js';
-import { scrollToText } from '../pageSteps.js';
+import { scrollToText, waitForText } from '../pageSteps.js';
 
 function startShiftWithFullStorage(page) {
   return page.evaluate(async (durationMs) => {
@@ -35,13 +35,13 @@ export default [
       });
       await saveDocument('shifts', shift);
       await signIn(prospector);
-      await scrollToText(page, t('shift:otherPhone.title'));
+      await waitForText(page, t('shift:otherPhone.title'));
       await capture('other phone');
       await startShiftWithFullStorage(page);
-      await scrollToText(page, t('shift:warnings.storageFull.title'));
+      await waitForText(page, t('shift:warnings.storageFull.title'));
       await capture('storage full');
       await page.getByText(t('shift:warnings.storageFull.title')).click();
-      await scrollToText(page, t('shift:health.upload.title'));
+      await scrollToText(page, t('shift:health.battery.title'));
       await capture('health');
       await scrollToText(page, t('shift:diagnostics.caption'));
       await capture('diagnostics');

@@ -1,4 +1,4 @@
-// One line of Tracking health. A failing check has the button that fixes it.
+// One line of Tracking health. A failing check has the button that fixes it, if any.
 
 import { useTranslation } from 'react-i18next';
 
@@ -40,7 +40,7 @@ export default function HealthCheckRow({ check, values, actionLabel, onAction })
       leading={<IconCircle icon={ICON_NAMES[check.id]} tone={tone} />}
       title={title}
       trailing={tone === 'success' ? <Icon name="checkmark-circle" color="success" /> : null}
-      action={isCheckFailing(check) ? button : null}
+      action={isCheckFailing(check) && onAction ? button : null}
     >
       <AppText variant="caption">{t(`health.${check.id}.${check.state}`, values)}</AppText>
     </Row>

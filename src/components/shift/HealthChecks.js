@@ -55,7 +55,7 @@ export default function HealthChecks() {
         check={fixCheck}
         values={{ ...formatTimes(fixCheck), accuracyM: Math.round(fixCheck.accuracyM) }}
         actionLabel={t('health.restart')}
-        onAction={restartTracking}
+        onAction={fixCheck.state === 'storageFull' ? null : restartTracking}
       />
       <HealthCheckRow
         check={uploadCheck}

@@ -1,4 +1,4 @@
-import { createErrorLogger } from '../../utils/errorLogger.js';
+import { createBestEffortStorage } from '../../utils/bestEffortStorage.js';
 import { parseStoredJson } from '../storedValue.js';
 
 /**
@@ -8,12 +8,10 @@ import { parseStoredJson } from '../storedValue.js';
  */
 export function createAuthStorage(storage) {
   return {
-    ...storage,
+    ...createBestEffortStorage(storage, 'Storing the credentials'),
     async getItem(key) {
       const json = await storage.getItem(key);
       return parseStoredJson(json) === null ? null : json;
     },
-    setItem: (key, value) =>
-      storage.setItem(key, value).catch(createErrorLogger('Storing the credentials')),
   };
 }

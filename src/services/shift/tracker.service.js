@@ -34,6 +34,10 @@ const NOT_TRACKING = { mode: null, problem: null, lastFix: null, resumedAt: null
 
 const logTrackingError = createErrorLogger('Tracking');
 
+function isStorageError(error) {
+  return error.reason === 'common:storageFailed';
+}
+
 export function createTrackerService({
   clock,
   device,
@@ -63,10 +67,9 @@ export function createTrackerService({
   let cleanups = [];
   let updatesStartedAt = 0;
 
-  function handleRecordingError(error) {
-    if (error.reason !== 'common:storageFailed') throw error;
-    store.setState({ isStorageFull: true });
-    logTrackingError(error);
+  function rethrowRecordingError(error) {
+    if (isStorageError(error)) store.setState({ isStorageFull: true });
+    throw error;
   }
 
   /** Returns why `shift` must not record now, or null. */
@@ -104,7 +107,9 @@ export function createTrackerService({
   /** Full storage does not prevent this. The periodic check stores the end once there is space. */
   function stopShift() {
     return endShift().catch((error) => {
-      handleRecordingError(error);
+      if (!isStorageError(error)) throw error;
+      store.setState({ isStorageFull: true });
+      logTrackingError(error);
       return getShift();
     });
   }
@@ -170,7 +175,7 @@ export function createTrackerService({
 
   async function recordShiftFixes(fixes) {
     const { shift, mode } = store.getState();
-    const shiftFixes = sortBy(fixes.map(clock.convertFix), ['recordedAt']).filter((fix) =>
+    const shiftFixes = sortBy(fixes, ['recordedAt']).filter((fix) =>
       isFixWithinShift(shift, fix, clock.now()),
     );
     if (shiftFixes.length === 0) return false;
@@ -181,20 +186,25 @@ export function createTrackerService({
       await detectInterruption(times);
     }
     store.setState({ lastFix: shiftFixes.at(-1) });
-    const hasQueuedPoint = await recorder.recordFixes(shiftFixes).catch(handleRecordingError);
+    const hasQueuedPoint = await recorder.recordFixes(shiftFixes).catch(rethrowRecordingError);
     if (hasQueuedPoint) store.setState({ isStorageFull: false });
-    return hasQueuedPoint === true;
+    return hasQueuedPoint;
   }
 
   /** Resolves to true when there is something to upload: a new point, or the end of the shift. */
-  function recordFixes(fixes) {
+  function recordFixes(phoneFixes) {
     return mutex.runExclusive(async () => {
-      await clockFollower.waitForRealTime();
+      // Waiting for the server costs task time, so only a time that may have jumped does.
+      const isTimeInDoubt =
+        !isShiftRunning() || Math.abs(clock.now() - getLastFixAt()) > GAP_THRESHOLD_MS;
+      await (isTimeInDoubt ? clockFollower.waitForRealTime() : clockFollower.followCorrection());
+      const fixes = phoneFixes.map(clock.convertFix);
       if (isShiftRunning()) return recordShiftFixes(fixes);
       // The first batch after 23:59 also holds fixes from before it.
       const shift = getShift();
       if (shift !== null && findEndCause(shift) === 'expired') {
-        await recordShiftFixes(fixes.filter((fix) => fix.recordedAt < shift.expiresAt));
+        const earlierFixes = fixes.filter((fix) => fix.recordedAt < shift.expiresAt);
+        await recordShiftFixes(earlierFixes).catch(logTrackingError);
       }
       await stopShift();
       return true;
