@@ -85,6 +85,7 @@ test('the background task learns the minimum without a listener', async () => {
   await waitForEmptyQueue(services);
   services.minimumVersion.stop();
   await saveMinimumVersion(NEXT_VERSION);
+  services.device.appState.setIsActive(false);
 
   services.device.clock.setNow(Date.now() - 60_000);
   await walkDistance(services.device, 30);

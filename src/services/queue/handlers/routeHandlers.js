@@ -7,6 +7,7 @@ import { AppError } from '../../../../domain/appError.js';
 import { buildRouteSegments, buildTrackPoint } from '../../../../domain/shift/routeSegment.js';
 import { getLatestShiftEndAt, getShiftEndAt } from '../../../../domain/shift/shift.js';
 import { NO_ACCESS_REJECTION } from '../../../../domain/queue/uploadAccess.js';
+import { recoverFromDenial } from '../../firebase/errors.js';
 import { SERVER_TIMESTAMP, createArrayUnion } from '../../firebase/restValues.js';
 import { buildDayShiftsQuery } from '../../queries/shifts.query.js';
 import { buildShiftPointsQuery } from '../../queries/trackPoints.query.js';
@@ -17,17 +18,18 @@ import { createStoredIdFinder } from './storedIdFinder.js';
 const MAX_POINTS_PER_BATCH = 450;
 
 function createShiftStartHandler({ database, getQueueItems, session }) {
+  const findStoredShiftIds = createStoredIdFinder(database, 'shifts');
+
   // A rejected end can still be retried, and it holds the real `endedAt`.
   function hasQueuedEnd(shift) {
     return getQueueItems().some((item) => item.type === 'shiftEnd' && item.parentId === shift.id);
   }
 
-  function fetchDayShifts({ projectId, userId, dayKey }) {
-    return database.fetchDocuments(buildDayShiftsQuery({ scope: { projectId, userId }, dayKey }));
-  }
-
   /** Ends each active shift at the start of the next, whichever phone uploaded first. */
-  async function endSupersededShifts(dayShifts) {
+  async function endSupersededShifts({ projectId, userId, dayKey }) {
+    const dayShifts = await database.fetchDocuments(
+      buildDayShiftsQuery({ scope: { projectId, userId }, dayKey }),
+    );
     const activeShifts = sortBy(
       dayShifts.filter((shift) => shift.status === 'active'),
       ['startedAt', 'id'],
@@ -45,18 +47,21 @@ function createShiftStartHandler({ database, getQueueItems, session }) {
   return {
     // Of two phones that upload at once, at least one reads the other's shift after its own write.
     async upload([{ payload: shift }]) {
-      const isStored = (await fetchDayShifts(shift)).some(({ id }) => id === shift.id);
-      if (!isStored) {
-        await commitAsCurrentUser({ database, session }, ({ displayName: userName }) =>
-          database.commitBatch((writer) =>
-            writer.set('shifts', { ...shift, userName, uploadedAt: SERVER_TIMESTAMP }),
-          ),
-        );
-      }
-      await endSupersededShifts(await fetchDayShifts(shift));
+      await commitAsCurrentUser({ database, session }, ({ displayName: userName }) =>
+        database.commitBatch((writer) =>
+          writer.set('shifts', { ...shift, userName, uploadedAt: SERVER_TIMESTAMP }),
+        ),
+      );
+      await endSupersededShifts(shift);
     },
 
-    findStoredIds: createStoredIdFinder(database, 'shifts'),
+    // A start whose reply was lost is stored, but has not ended the other shift yet.
+    async findStoredIds(items) {
+      const storedIds = await findStoredShiftIds(items);
+      if (storedIds.length > 0)
+        await recoverFromDenial(endSupersededShifts(items[0].payload), null);
+      return storedIds;
+    },
   };
 }
 
