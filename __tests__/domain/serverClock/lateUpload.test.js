@@ -50,8 +50,10 @@ test('the migration of uploadedAt starts no new version of a lead', () => {
   );
 });
 
-test('an exported lead ends with its upload time', () => {
+test('an exported lead has its upload time', () => {
   const columns = buildLeadColumns({ t: (key) => key, utcOffsetMinutes: 480 });
 
-  expect(columns.at(-1).readCell(LATE_TIMES)).toBe('2027-01-09 11:00');
+  const column = columns.find(({ header }) => header === 'csvExport:columns.uploadedAt');
+
+  expect(column.readCell(LATE_TIMES)).toBe('2027-01-09 11:00');
 });

@@ -6,7 +6,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time.js';
 import { readDocument } from '../../../functions/src/database.js';
 import { matchTime, restartWithSkew, startOfflineSince } from '../../support/clock/clockSteps.js';
 import { createStaffedProject, createUniqueId } from '../../support/fixtures.js';
-import { createLead } from '../../support/lead/leadFixtures.js';
+import { buildTestLead, createLead } from '../../support/lead/leadFixtures.js';
 import {
   addFollowUp,
   addLead,
@@ -20,6 +20,7 @@ import {
   addTestCheckIn,
   createTask,
 } from '../../support/task/taskFixtures.js';
+import { listFixtureQueueItems, readFixtures } from '../../support/upgrade/readFixtures.js';
 
 let manager;
 let prospector;
@@ -140,6 +141,27 @@ test('a lead queued on a fast clock uploads with the real time after a restart',
   await uploadQueue(services);
 
   expect((await readDocument(documentPath)).createdAt).toEqual(matchTime());
+});
+
+test.each([
+  ['3 hours fast', 3 * HOUR_MS],
+  ['40 days behind', -40 * DAY_MS],
+])('a lead that 1.1.1 queued on a clock %s uploads with the real time', async (name, skewMs) => {
+  const { device, stop } = await startOfflineWithWrongOffset(0);
+  await stop();
+  device.clock.setSkew(skewMs);
+  const queuedAt = device.clock.now();
+  const lead = buildTestLead(prospector, { createdAt: queuedAt });
+  const storedItem = listFixtureQueueItems(readFixtures()).find(
+    ({ documentId }) => documentId === 'leadPending',
+  );
+  const item = { ...storedItem, sequence: 1, documentId: lead.id, payload: lead, queuedAt };
+  await device.storage.removeItem('clock');
+  await device.storage.setItem(`queue/${prospector.id}/000000000001`, JSON.stringify(item));
+
+  await uploadQueue(await startServices({ device, isTimeSimulated: false }));
+
+  expect((await readDocument(`leads/${lead.id}`)).createdAt).toEqual(matchTime());
 });
 
 test('a lead that was queued before the clock was set keeps its time', async () => {

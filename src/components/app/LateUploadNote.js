@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { isUploadedLate } from '../../../domain/clock/lateUpload.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { preventLineBreaks } from '../../utils/preventLineBreaks.js';
 import IconCaption from '../ui/IconCaption.js';
 
 function UploadTime({ record }) {
@@ -16,7 +17,7 @@ function UploadTime({ record }) {
     <IconCaption
       icon="time-outline"
       color="warning"
-      text={t(key, { time: formatDayTime(record.uploadedAt) })}
+      text={t(key, { time: preventLineBreaks(formatDayTime(record.uploadedAt)) })}
     />
   );
 }
