@@ -80,7 +80,7 @@ test.each([
   await createTask(west.manager, [movedMember], { ...times, title: 'West booth' });
   await renderApp({ user: movedMember });
 
-  await pressButton('All tasks');
+  await pressButton('Past and upcoming');
   await pressButton(groupName);
 
   expect(await screen.findByText('West booth')).toBeOnTheScreen();
