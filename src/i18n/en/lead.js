@@ -30,7 +30,7 @@ export default {
       director: 'Project <accent>leads</accent>',
     },
     search: 'Search leads',
-    searchPlaceholder: 'Name, pinyin or last 4 digits',
+    searchPlaceholder: 'Name, pinyin, phone',
     allStatuses: 'All',
     owner: 'Owner',
     allOwners: 'All owners',
