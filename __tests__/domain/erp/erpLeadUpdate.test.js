@@ -48,10 +48,10 @@ describe('applyErpEvent', () => {
     expect(applyErpEvent(LEAD, { ...EVENT, status: 'visited', updatedAt: 5 }).updatedAt).toBe(10);
   });
 
-  test('keeps an existing erpCustomerId', () => {
+  test('replaces an existing erpCustomerId', () => {
     const event = { ...EVENT, status: 'visited', erpCustomerId: 'c-2' };
 
-    expect(applyErpEvent({ ...LEAD, erpCustomerId: 'c-1' }, event).erpCustomerId).toBe('c-1');
+    expect(applyErpEvent({ ...LEAD, erpCustomerId: 'c-1' }, event).erpCustomerId).toBe('c-2');
   });
 
   test('gives the same lead for any order of events', () => {

@@ -51,8 +51,9 @@ async function explainRestrictedLead(database, { leadId, projectId, reason }) {
 function createLeadHandler({ database, session }) {
   const findReadableIds = createStoredIdFinder(database, 'leads');
 
-  function commitLead(payload, { displayName, teamName }) {
-    const teamId = getUploadTeamId(session, payload);
+  function commitLead(payload, user) {
+    const { displayName, teamName } = user;
+    const teamId = getUploadTeamId(user, payload);
     const lead = {
       ...payload,
       ...buildInitialCreditFields(teamId),

@@ -5,16 +5,17 @@ import { createStoredIdFinder } from './storedIdFinder.js';
 import { getUploadTeamId } from './uploadTeam.js';
 
 export function createMajorAccountHandler({ database, session }) {
+  function commitMajorAccount({ task, majorAccount }, user) {
+    const teamId = getUploadTeamId(user, task);
+    return database.commitBatch((writer) => {
+      writer.set('tasks', { ...task, teamId, assigneeNames: [user.displayName] });
+      writer.set('majorAccounts', { ...majorAccount, teamId });
+    });
+  }
+
   return {
-    upload([{ payload }]) {
-      const teamId = getUploadTeamId(session, payload.task);
-      return commitAsCurrentUser({ database, session }, ({ displayName }) =>
-        database.commitBatch((writer) => {
-          writer.set('tasks', { ...payload.task, teamId, assigneeNames: [displayName] });
-          writer.set('majorAccounts', { ...payload.majorAccount, teamId });
-        }),
-      );
-    },
+    upload: ([{ payload }]) =>
+      commitAsCurrentUser({ database, session }, (user) => commitMajorAccount(payload, user)),
 
     findStoredIds: createStoredIdFinder(database, 'tasks'),
   };
