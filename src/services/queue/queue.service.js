@@ -90,7 +90,10 @@ export function createQueueService({
   // A request that was sent with another user's credentials says nothing about the item.
   async function assertAuthenticatedAs(userId) {
     if (isStopped || !(await session.isAuthenticatedAs(userId))) {
-      throw new AppError('common:unreachable', `Flush aborted: userId ${userId} is not signed in`);
+      throw new AppError(
+        NO_ACCESS_REJECTION.reason,
+        `Flush aborted: userId ${userId} is not signed in`,
+      );
     }
   }
 
@@ -143,7 +146,7 @@ export function createQueueService({
         // The denial can result from the previous credentials or team. A new profile flushes again.
         if (profile === null || openCount !== initialOpenCount) {
           throw new AppError(
-            'common:unreachable',
+            NO_ACCESS_REJECTION.reason,
             `Access of userId ${userId} changed or is unknown`,
           );
         }

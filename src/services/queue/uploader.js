@@ -1,6 +1,9 @@
 // Sends one user's requests in the order of uploadScheduler.js. A failed request can still have
 // reached the server, so the next one asks which of its items are stored.
 
+import { FirebaseError } from 'firebase/app';
+
+import { isUnreachable } from '../firebase/errors.js';
 import { findStoredItems, uploadBatch } from './uploadBatch.js';
 import { createUploadScheduler } from './uploadScheduler.js';
 
@@ -33,7 +36,9 @@ export function createUploader({ database, handlers, getItems }) {
       await uploadBatch({ ...handler, upload }, batch, outcomes);
       scheduler.recordSuccess(batch);
     } catch (error) {
-      if (error.reason !== 'common:storageFailed') scheduler.recordFailure(batch, error);
+      // Full storage or a change of user says nothing about the request.
+      const isRequestFailure = isUnreachable(error) || error instanceof FirebaseError;
+      if (isRequestFailure) scheduler.recordFailure(batch, error);
       throw error;
     }
   }
