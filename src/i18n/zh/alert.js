@@ -1,7 +1,7 @@
 export default {
   title: '需要关注',
   kinds: {
-    mockedLocation: '{{time}} 使用过虚拟定位',
+    mockedLocation: '{{time}} 曾虚拟定位',
     leadBurst: '集中录入 {{leadCount}} 位客户且无定位',
     noSignal: '已 {{duration}}无信号',
     notOnShift: '有任务未出勤',

@@ -87,7 +87,7 @@ export default {
     registration: '{{teamName}} · {{date}}录入',
     restricted: '客户详情仅该团队可见。',
     mergedTitle: '记录已保存',
-    mergedMessage: '{{teamName}}会在该客户的跟进记录中看到。',
+    mergedMessage: '{{teamName}}将看到你的记录。',
   },
   detail: {
     more: '更多操作',
