@@ -11,6 +11,8 @@ import { MINUTE_MS } from '../time.js';
 
 const MAX_ID_LENGTH = 200;
 const MAX_AUTHOR_NAME_LENGTH = 80;
+const MAX_CONSULTANT_PHONE_LENGTH = 30;
+const CONSULTANT_PHONE_PATTERN = /^\+?\d[\d -]{3,}\d$/;
 const MAX_CLOCK_SKEW_MINUTES = 10;
 
 // The range excludes placeholders such as 0001-01-01, 1970-01-01 and 9999-12-31.
@@ -73,6 +75,22 @@ const phoneSchema = z
   .union([z.string(), z.number()], 'must be a string or a number')
   .transform((phone) => normalizePhone(String(phone)));
 
+// A consultant can have a landline.
+const consultantPhoneSchema = z
+  .union([z.string(), z.number()])
+  .transform((phone) => normalizePhone(String(phone)) ?? String(phone).trim())
+  .pipe(z.string().max(MAX_CONSULTANT_PHONE_LENGTH).regex(CONSULTANT_PHONE_PATTERN));
+
+const consultantSchema = z.object({
+  name: createTextSchema(MAX_AUTHOR_NAME_LENGTH).min(1),
+  phone: createOptionalSchema(consultantPhoneSchema).catch(null),
+});
+
+/** Returns true when the parsed `event` reports a stage or a follow-up, and not only contacts. */
+export function hasTimelineEntry({ status, followUp }) {
+  return status !== null || Boolean(followUp?.method);
+}
+
 const eventSchema = z
   .object(
     {
@@ -83,6 +101,9 @@ const eventSchema = z
       updatedAt: timeSchema,
       status: createOptionalSchema(createEnumSchema(ERP_STATUSES)),
       followUp: createOptionalSchema(followUpSchema),
+      // An ERP can already send these names with other values, which must not fail its event.
+      consultant: createOptionalSchema(consultantSchema).catch(null),
+      newPhone: createOptionalSchema(phoneSchema).catch(null),
     },
     'event must be an object',
   )
@@ -91,8 +112,8 @@ const eventSchema = z
     'phone must be an 11-digit mobile number when erpCustomerId is absent',
   )
   .refine(
-    ({ status, followUp }) => status !== null || Boolean(followUp?.method),
-    'status or followUp.method is required',
+    (event) => hasTimelineEntry(event) || event.consultant !== null || event.newPhone !== null,
+    'status or followUp.method is required, unless consultant.name or a mobile newPhone is given',
   );
 
 function describeIssue({ path, message }) {

@@ -2,6 +2,7 @@
 // A push is `{ version, followUpId }` with exactly one of the two set.
 
 import { without } from 'es-toolkit/array/without';
+import { pick } from 'es-toolkit/object/pick';
 
 import { MINUTE_MS, SECOND_MS } from '../time.js';
 
@@ -110,6 +111,11 @@ export function recordOutcome(job, { push, outcome, nowMs }) {
   if (outcome.type === 'acknowledged') {
     return { ...releasedJob, acknowledgedVersion: version ?? job.acknowledgedVersion };
   }
-  const refusal = { followUpId, reason: outcome.reason };
+  const refusal = { followUpId, ...pick(outcome, ['reason', 'isBooking']) };
   return { ...releasedJob, refusals: [...releasedJob.refusals, refusal] };
+}
+
+/** Returns the refusal that the lead shows, or null. An ERP need not support bookings. */
+export function getShownRefusalReason(job) {
+  return job.refusals.findLast(({ isBooking }) => !isBooking)?.reason ?? null;
 }

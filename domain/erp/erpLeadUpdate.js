@@ -3,6 +3,8 @@
 import { getLastContactAt } from '../lead/leadContact.js';
 import { addStageCredit } from '../lead/leadCredit.js';
 import { ERP_STATUSES, resolveLeadStatus } from '../lead/leadStatus.js';
+import { getOwnerNoteFields } from '../lead/ownerNote.js';
+import { hasTimelineEntry } from './erpEvent.js';
 import { getLinkFields } from './erpLink.js';
 
 const TIME_FIELDS_BY_STAGE = {
@@ -28,6 +30,27 @@ function applyStage(lead, stage, reportedAt) {
   };
 }
 
+/** A `status` beside a call or a message can be the customer's current stage, and not a new visit. */
+function getLastVisitFields(lead, { status, followUp, updatedAt }) {
+  const isVisit = followUp?.method ? followUp.method === 'visit' : status === 'visited';
+  return isVisit ? { lastVisitedAt: Math.max(lead.lastVisitedAt ?? 0, updatedAt) } : {};
+}
+
+/** `returnedAt` is the first stage that the ERP reported after the lead was marked lost. */
+function getReturnFields({ fieldStatus, lostAt, returnedAt }, event) {
+  const isReturn =
+    fieldStatus === 'lost' && event.updatedAt > lostAt && getReportedStages(event).length > 0;
+  if (!isReturn) return {};
+  return { returnedAt: Math.min(returnedAt > lostAt ? returnedAt : Infinity, event.updatedAt) };
+}
+
+/** Returns `value` as the field `fieldName`, with its time, unless `lead` has a newer one. */
+function getNewestFields(lead, fieldName, value, reportedAt) {
+  const timeField = `${fieldName}At`;
+  const isNewest = Boolean(value) && reportedAt >= (lead[timeField] ?? 0);
+  return isNewest ? { [fieldName]: value, [timeField]: reportedAt } : {};
+}
+
 /** Returns `lead` after the parsed `event`. Stages and times do not depend on the order of events. */
 export function applyErpEvent(lead, event) {
   const stagedLead = getReportedStages(event).reduce(
@@ -38,7 +61,14 @@ export function applyErpEvent(lead, event) {
     ...stagedLead,
     status: resolveLeadStatus(stagedLead),
     ...getLinkFields(lead, event.erpCustomerId, event.updatedAt),
-    lastContactAt: getLastContactAt(lead, [event.updatedAt]),
+    ...getLastVisitFields(lead, event),
+    ...getReturnFields(lead, event),
+    ...getNewestFields(lead, 'consultant', event.consultant, event.updatedAt),
+    ...getNewestFields(lead, 'erpPhone', event.newPhone, event.updatedAt),
+    ...(hasTimelineEntry(event) && {
+      ...getOwnerNoteFields(lead, { ...buildOnSiteFollowUp(lead, event), id: event.eventId }),
+      lastContactAt: getLastContactAt(lead, [event.updatedAt]),
+    }),
     updatedAt: Math.max(lead.updatedAt, event.updatedAt),
   };
 }

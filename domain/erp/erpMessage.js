@@ -6,6 +6,7 @@ import { pick } from 'es-toolkit/object/pick';
 import { isUploadedLate } from '../clock/lateUpload.js';
 import { encodeField } from '../documentCodec.js';
 import { EDITABLE_LEAD_FIELDS } from '../lead/leadFields.js';
+import { getBookingMessageFields } from './erpBooking.js';
 
 // No field that the sync itself writes is listed, so its writes are never sent back. The stored
 // `contentHash` of a job depends on the order, in which `name` precedes `phone`.
@@ -66,6 +67,7 @@ export function buildFollowUpMessage({ project, lead, followUp }) {
     followUpId: followUp.id,
     ...pick(followUp, FOLLOW_UP_FIELDS),
     ...getUploadFields(followUp),
+    ...(followUp.booking && getBookingMessageFields(followUp, project)),
   };
   return buildMessage('followUp.created', { project, lead }, fields);
 }

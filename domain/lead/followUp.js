@@ -8,6 +8,8 @@ import { DAY_MS, HOUR_MS } from '../time.js';
 export const FOLLOW_UP_METHODS = ['call', 'visit', 'message'];
 export const MAX_NOTE_LENGTH = 2000;
 const DEFAULT_FOLLOW_UP_HOUR = 10;
+// 100 code points are at most 200 UTF-16 code units, the limit of `lastFollowUpNote`.
+const NOTE_PREVIEW_LENGTH = 100;
 
 export const noteSchema = z
   .string()
@@ -19,6 +21,11 @@ export const followUpFormSchema = z.object({
   note: noteSchema.min(1, 'lead:validation.noteRequired'),
   nextAt: z.number().nullable(),
 });
+
+/** Returns the beginning of `note`, which a lead stores for its row. */
+export function getNotePreview(note) {
+  return [...note].slice(0, NOTE_PREVIEW_LENGTH).join('');
+}
 
 /** Returns 10:00 on the day that is `dayCount` days after the one starting at `todayStartAt`. */
 export function getDefaultNextAt(todayStartAt, dayCount) {

@@ -19,7 +19,14 @@ describe('parseErpEvent', () => {
   test('reads absent fields as null', () => {
     const { event } = parseEvent({});
 
-    expect(event).toEqual({ ...INPUT, updatedAt: NOW_MS, phone: null, followUp: null });
+    expect(event).toEqual({
+      ...INPUT,
+      updatedAt: NOW_MS,
+      phone: null,
+      followUp: null,
+      consultant: null,
+      newPhone: null,
+    });
   });
 
   test('ignores unknown fields', () => {

@@ -3,7 +3,7 @@
 import { chunk, flatMapAsync, groupBy, partition, sortBy, uniqBy } from 'es-toolkit/array';
 
 import { decodeSnapshot, encodeDocument } from '../../../domain/documentCodec.js';
-import { parseErpEvent } from '../../../domain/erp/erpEvent.js';
+import { hasTimelineEntry, parseErpEvent } from '../../../domain/erp/erpEvent.js';
 import { applyErpEvent, buildOnSiteFollowUp } from '../../../domain/erp/erpLeadUpdate.js';
 import { getDatabase } from '../database.js';
 import { hashJson } from './hashJson.js';
@@ -25,8 +25,10 @@ function writeLeadEvents(transaction, { lead, events, nowMs }) {
   for (const event of events) {
     const { projectId, eventId, leadId } = event;
     const followUpReference = database.collection('followUps').doc();
-    const followUpId = followUpReference.id;
-    transaction.create(followUpReference, encodeDocument(buildOnSiteFollowUp(lead, event)));
+    const followUpId = hasTimelineEntry(event) ? followUpReference.id : null;
+    if (followUpId !== null) {
+      transaction.create(followUpReference, encodeDocument(buildOnSiteFollowUp(lead, event)));
+    }
     transaction.create(
       database.doc(getReceiptPath(event)),
       encodeDocument({ projectId, eventId, leadId, followUpId, receivedAt: nowMs }),

@@ -7,7 +7,9 @@ import { isEqual } from 'es-toolkit/predicate';
 import { enqueueFollowUp } from '../../../domain/erp/erpJob.js';
 import { getPushedContent } from '../../../domain/erp/erpMessage.js';
 import { getLastContactAt } from '../../../domain/lead/leadContact.js';
+import { getOwnerNoteFields } from '../../../domain/lead/ownerNote.js';
 import { MINUTE_MS } from '../../../domain/time.js';
+import { getBookingFields } from '../../../domain/visit/booking.js';
 import { readDocuments } from '../database.js';
 import { applyPendingEvents } from './applyEvents.js';
 import { buildDueErpJobsQuery } from './erp.query.js';
@@ -44,7 +46,13 @@ export async function handleFollowUpCreate(followUp, settings) {
 
   await updateJob(followUp.leadId, settings.getNowMs(), (job, { lead, transaction }) => {
     if (lead.deleted) return job;
-    updateLead(transaction, lead, { lastContactAt: getLastContactAt(lead, [followUp.createdAt]) });
+    updateLead(transaction, lead, {
+      lastContactAt: getLastContactAt(lead, [followUp.createdAt]),
+      ...getOwnerNoteFields(lead, followUp),
+      // An author who does not own the lead cannot write it.
+      ...(followUp.booking &&
+        getBookingFields(lead, { ...followUp, changedAt: followUp.createdAt })),
+    });
     return enqueueFollowUp(job, followUp.id);
   });
   if (settings.url !== '') await runJob(followUp.leadId, settings);

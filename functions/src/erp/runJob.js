@@ -2,7 +2,12 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { acquireLease, recordOutcome, selectNextPush } from '../../../domain/erp/erpJob.js';
+import {
+  acquireLease,
+  getShownRefusalReason,
+  recordOutcome,
+  selectNextPush,
+} from '../../../domain/erp/erpJob.js';
 import { getLinkFields } from '../../../domain/erp/erpLink.js';
 import { isConflictReason } from '../../../domain/erp/erpReason.js';
 import { sendPush } from './sendPush.js';
@@ -36,7 +41,7 @@ function releaseJob(leasedJob, { push, outcome, nowMs }) {
       updateLead(transaction, lead, {
         ...(outcome.erpCustomerId !== lead.erpCustomerId &&
           getLinkFields(lead, outcome.erpCustomerId, nowMs)),
-        erpPushError: releasedJob.refusals.at(-1)?.reason ?? null,
+        erpPushError: getShownRefusalReason(releasedJob),
         hasErpConflict: hasErpConflict(lead, { job: releasedJob, outcome }),
       });
     }
