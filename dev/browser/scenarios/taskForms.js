@@ -130,7 +130,7 @@ export default [
       await companyField.fill('Haitong Software Co., Ltd.');
       await capture('ownDuplicate');
       await companyField.fill('');
-      await clickButton(page, t('actions.close'));
+      await clickButton(page, t('close'));
       await page.getByText(t('task:today.moreAccounts', { count: 1 })).scrollIntoViewIfNeeded();
       await capture('home');
     },
