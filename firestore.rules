@@ -145,7 +145,7 @@ service cloud.firestore {
 
       // A deleted user reads that their document is missing.
       allow get: if isCaller(userId) && (resource == null || isSignedIn());
-      allow read: if isSupervisor(resource.data);
+      allow read: if isTeamOrDirector(resource.data);
       allow update: if isCaller(userId)
         && isSignedIn()
         && changesOnly(['displayName'])
@@ -527,6 +527,10 @@ service cloud.firestore {
       return lead.projectId + '_' + lead.phone;
     }
 
+    function isLostReason(value) {
+      return value in [null, 'notInterested', 'overBudget', 'boughtElsewhere', 'unreachable', 'other'];
+    }
+
     match /leads/{leadId} {
       // Mirrors domain/lead/leadStatus.js.
       function resolveLeadStatus(lead) {
@@ -617,13 +621,63 @@ service cloud.firestore {
           && !existsAfter(getPath('leadPhones', getLeadPhoneId(lead)));
       }
 
+      function hasValidEditTimes(lead) {
+        let times = lead.get('editTimes', {});
+        let latestMs = lead.updatedAt.toMillis();
+        return times.keys().hasOnly(['name', 'intention', 'notes', 'sourceTaskId', 'phone', 'ownerId'])
+          && times.get('name', 0) <= latestMs
+          && times.get('intention', 0) <= latestMs
+          && times.get('notes', 0) <= latestMs
+          && times.get('sourceTaskId', 0) <= latestMs
+          && times.get('phone', 0) <= latestMs
+          && times.get('ownerId', 0) <= latestMs;
+      }
+
+      function addsEvent(lead, kind) {
+        let event = getDataAfter('followUps', lead.eventId);
+        return !exists(getPath('followUps', lead.eventId))
+          && event.leadId == leadId
+          && event.status == kind;
+      }
+
+      function isValidHandover(lead) {
+        let recipient = getData('users', lead.ownerId);
+        return recipient.teamId == lead.teamId
+          && recipient.displayName == lead.ownerName
+          && addsEvent(lead, 'handedOver');
+      }
+
+      // Mirrors `canCorrectPhone` in domain/lead/leadChange.js.
+      function isValidPhoneCorrection(lead, previous) {
+        return previous.erpStatus == null
+          && previous.importedAt == null
+          && lead.phone.matches('1[0-9]{10}')
+          && getDataAfter('leadPhones', getLeadPhoneId(lead)).leadId == leadId
+          && !existsAfter(getPath('leadPhones', getLeadPhoneId(previous)))
+          && addsEvent(lead, 'phoneCorrected');
+      }
+
+      // A request can evaluate 1,000 expressions, so a check runs only when its fields change.
+      function hasValidCorrections(lead, previous) {
+        let keys = lead.diff(previous).affectedKeys();
+        return (!keys.hasAny(['ownerId', 'ownerName']) || isValidHandover(lead))
+          && (!('phone' in keys) || isValidPhoneCorrection(lead, previous))
+          && (!keys.hasAny(['sourceTaskId', 'sourceTaskTitle']) || hasValidSource(lead))
+          && (!('editTimes' in keys) || hasValidEditTimes(lead))
+          && (!('lostReason' in keys) || isLostReason(lead.lostReason))
+          && (!('eventId' in keys) || isText(lead.eventId, 1, 128));
+      }
+
       function isValidLeadUpdate(lead, previous) {
         return previous.deleted == false
           && changesOnly([
+            'ownerId', 'ownerName', 'phone', 'sourceTaskId', 'sourceTaskTitle', 'editTimes',
+            'lostReason', 'eventId',
             'name', 'intention', 'notes', 'searchTokens', 'fieldStatus', 'fieldStatusAt', 'lostAt',
             'nextFollowUpAt', 'lastFollowUpAt', 'lastFollowUpNote', 'deleted', 'status', 'updatedAt'
           ])
           && hasValidDetails(lead)
+          && hasValidCorrections(lead, previous)
           && hasValidFollowUpSummary(lead)
           && isValidStatusChange(lead, previous)
           && isMonotonicTime(lead.updatedAt, previous.updatedAt)
@@ -644,22 +698,23 @@ service cloud.firestore {
         return hasExactFields(reservation, [
             'projectId', 'leadId', 'teamId', 'teamName', 'createdBy', 'createdByName', 'createdAt'
           ])
-          && isCreatedInCommit('leads', reservation.leadId)
+          && (!exists(getPath('leads', reservation.leadId))
+            || getData('leads', reservation.leadId).phone != lead.phone)
           && reservation.diff(lead).unchangedKeys()
             .hasAll(['projectId', 'teamId', 'createdBy', 'createdByName', 'createdAt'])
           && reservation.teamName == getCaller().teamName
           && leadPhoneId == getLeadPhoneId(lead);
       }
 
-      function isDeletedByOwner(lead) {
-        return isOwner(lead, 'ownerId') && lead.deleted;
+      function isReleasedByOwner(lead) {
+        return isOwner(lead, 'ownerId') && (lead.deleted || getLeadPhoneId(lead) != leadPhoneId);
       }
 
       // The project comes from the ID: otherwise "missing" versus "denied" would disclose which
       // phones are customers of another project.
       allow get: if isInProject(leadPhoneId.replace('_[0-9]+$', ''));
       allow create: if isValidReservation(request.resource.data);
-      allow delete: if isDeletedByOwner(getDataAfter('leads', resource.data.leadId));
+      allow delete: if isReleasedByOwner(getDataAfter('leads', resource.data.leadId));
     }
 
     match /followUps/{followUpId} {
@@ -688,10 +743,40 @@ service cloud.firestore {
           && followUp.uploadedAt == request.time;
       }
 
+      function hasValidEventDetails(kind, details, lead, previous) {
+        return (kind == 'handedOver' && lead.ownerId != previous.ownerId
+            && details == { 'ownerId': lead.ownerId, 'ownerName': lead.ownerName })
+          || (kind == 'phoneCorrected' && lead.phone != previous.phone
+            && details == { 'previousPhone': previous.phone, 'phone': lead.phone })
+          || (kind == 'lost' && details.size() == 1 && isLostReason(details.lostReason))
+          || (kind == 'reopened' && details.size() == 0);
+      }
+
+      // Only the owner's write to the lead, in the same commit, can give it this `eventId`.
+      function isValidEvent(event) {
+        let previous = getData('leads', event.leadId);
+        let lead = getDataAfter('leads', event.leadId);
+        return hasExactFields(event, [
+            'projectId', 'leadId', 'authorId', 'authorName', 'origin', 'method', 'status', 'details',
+            'note', 'nextAt', 'createdAt', 'uploadedAt'
+          ])
+          && isCaller(event.authorId)
+          && isCallerName(event.authorName)
+          && event.projectId == lead.projectId
+          && lead.eventId == followUpId
+          && previous.get('eventId', null) != followUpId
+          && [event.method, event.note, event.nextAt] == [null, '', null]
+          && hasValidEventDetails(event.status, event.details, lead, previous)
+          && isRecordTime(event.createdAt)
+          && event.uploadedAt == request.time;
+      }
+
       // An author outside the lead's team reads their own follow-up to recognize a replay.
       allow get: if isMissingForMember() || isOwner(resource.data, 'authorId');
       allow read: if isInProject(resource.data.projectId) && canGetLead(resource.data.leadId);
-      allow create: if isValidFollowUp(request.resource.data);
+      allow create: if request.resource.data.origin == 'event'
+        ? isValidEvent(request.resource.data)
+        : isValidFollowUp(request.resource.data);
     }
 
     match /leadReviews/{reviewId} {

@@ -40,7 +40,7 @@ describe.each([
   ['tasks', OWNER_AND_SUPERVISORS],
   ['teams', SUPERVISORS],
   ['trackPoints', OWNER_AND_SUPERVISORS],
-  ['users', OWNER_AND_SUPERVISORS],
+  ['users', TEAM_AND_DIRECTOR],
   ...SERVER_COLLECTIONS.map((path) => [path, NOBODY]),
 ])('a stored document in %s', (path, allowedActorIds) => {
   test.each(buildActorCases(allowedActorIds))('%s: get by %s', async (expected, actorId) => {

@@ -80,7 +80,7 @@ describe.each([
     [PROJECT_FILTER, TEAM_FILTER, ['uploadedAt', '>=', 0]],
     SUPERVISORS,
   ],
-  ['users', 'of the team', [PROJECT_FILTER, TEAM_FILTER], SUPERVISORS],
+  ['users', 'of the team', [PROJECT_FILTER, TEAM_FILTER], TEAM_AND_DIRECTOR],
   ['users', 'of the project', [PROJECT_FILTER], ['director']],
   ['users', 'without a project', NO_MEMBERSHIP_FILTERS, NOBODY],
   ['users', 'without a filter', [], NOBODY],

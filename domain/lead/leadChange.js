@@ -1,27 +1,78 @@
 // The owner's changes to a lead. The same functions produce the write to the server and the
 // preview of a change that is still queued. Applying a change twice equals applying it once.
 
-import { pickEditableFields } from './leadFields.js';
+import { pick } from 'es-toolkit/object/pick';
+
+import { EDITABLE_LEAD_FIELDS } from './leadFields.js';
 import { buildSearchTokens } from './leadSearch.js';
 import { resolveLeadStatus } from './leadStatus.js';
 
 // 100 code points are at most 200 UTF-16 code units, the limit of `lastFollowUpNote`.
 const NOTE_PREVIEW_LENGTH = 100;
 
+// The fields that each kind of change sets. Their time is stored in `editTimes`, under the name of
+// the first field of a group.
+const FIELD_GROUPS = {
+  edit: [
+    ...EDITABLE_LEAD_FIELDS.map((fieldName) => [fieldName]),
+    ['sourceTaskId', 'sourceTaskTitle'],
+  ],
+  phone: [['phone']],
+  handover: [['ownerId', 'ownerName']],
+};
+
+function listFieldGroups(change) {
+  return (FIELD_GROUPS[change.kind] ?? []).filter(([fieldName]) => fieldName in change);
+}
+
+function getEditTime(lead, [fieldName]) {
+  return lead.editTimes?.[fieldName] ?? 0;
+}
+
+/** Returns when any of the fields that `change` sets was last edited, or 0. */
+export function getLastEditAt(lead, change) {
+  return Math.max(0, ...listFieldGroups(change).map((group) => getEditTime(lead, group)));
+}
+
+/** Returns the edit that gives `lead` those of `values` that differ, or null when none does. */
+export function buildEdit(lead, values) {
+  const fieldNames = listFieldGroups({ ...values, kind: 'edit' })
+    .filter(([fieldName]) => values[fieldName] !== lead[fieldName])
+    .flat();
+  return fieldNames.length === 0 ? null : { kind: 'edit', ...pick(values, fieldNames) };
+}
+
+/** The sales office knows the number of a customer who has visited, or who was imported. */
+export function canCorrectPhone(lead) {
+  return lead.erpStatus === null && !lead.importedAt;
+}
+
 /** Deleting an imported lead would free its number, to be added again for points. */
 export function canDeleteLead(lead) {
   return lead.status === 'new' && !lead.importedAt;
 }
 
-function getStatusFields(lead, { fieldStatus, changedAt }) {
+function getStatusFields(lead, { fieldStatus, lostReason = null, changedAt }) {
   const lostAt = fieldStatus === 'lost' ? Math.max(lead.lostAt ?? 0, changedAt) : lead.lostAt;
   const isSuperseded = changedAt < lead.fieldStatusAt;
-  return isSuperseded ? { lostAt } : { lostAt, fieldStatus, fieldStatusAt: changedAt };
+  if (isSuperseded) return { lostAt };
+  const hasNewReason = lostReason !== (lead.lostReason ?? null);
+  return { lostAt, fieldStatus, fieldStatusAt: changedAt, ...(hasNewReason && { lostReason }) };
 }
 
+/** Each field keeps the value of its latest edit, in whichever order the edits arrive. */
 function getEditFields(lead, change) {
-  const fields = pickEditableFields(change);
-  return { ...fields, searchTokens: buildSearchTokens({ ...lead, ...fields }) };
+  const { changedAt } = change;
+  const groups = listFieldGroups(change).filter((group) => changedAt >= getEditTime(lead, group));
+  if (groups.length === 0) return {};
+  const fields = pick(change, groups.flat());
+  const editTimes = Object.fromEntries(groups.map(([fieldName]) => [fieldName, changedAt]));
+  const isSearched = 'name' in fields || 'phone' in fields;
+  return {
+    ...fields,
+    ...(isSearched && { searchTokens: buildSearchTokens({ ...lead, ...fields }) }),
+    editTimes: { ...lead.editTimes, ...editTimes },
+  };
 }
 
 function getDeleteFields(lead) {
@@ -46,6 +97,8 @@ function getFollowUpFields(lead, { note, nextAt, changedAt }) {
 const FIELD_GETTERS = {
   status: getStatusFields,
   edit: getEditFields,
+  phone: getEditFields,
+  handover: getEditFields,
   delete: getDeleteFields,
   followUp: getFollowUpFields,
 };

@@ -3,6 +3,13 @@
 export const ERP_STATUSES = ['visited', 'subscribed', 'signed'];
 export const PIPELINE_STATUSES = ['new', 'contacted', ...ERP_STATUSES];
 export const LEAD_STATUSES = [...PIPELINE_STATUSES, 'lost'];
+export const LOST_REASONS = [
+  'notInterested',
+  'overBudget',
+  'boughtElsewhere',
+  'unreachable',
+  'other',
+];
 
 /**
  * Returns `erpStatus` unless the field team marked the lead lost at or after the ERP's latest

@@ -4,8 +4,16 @@ import { orderBy } from 'es-toolkit/array/orderBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { getUploadState } from '../queue/uploadOrder.js';
+import { buildChangeEvent } from './leadEvent.js';
 
 const ENTRY_ITEM_TYPES = ['followUp', 'leadReview'];
+
+/** Returns the record that a queue item adds to the timeline of `lead`, or null. */
+function getQueuedRecord(lead, { type, documentId, payload }) {
+  if (type !== 'leadChange') return ENTRY_ITEM_TYPES.includes(type) ? payload : null;
+  const author = { id: payload.userId };
+  return buildChangeEvent(payload, { id: documentId, lead, author });
+}
 
 /** A follow-up is already an entry. */
 function toEntry(record) {
@@ -39,13 +47,16 @@ export function getCreationUploadState(lead, items) {
 }
 
 /**
- * Returns the server's `records`, which are follow-ups and reviews, and the queued ones, newest
+ * Returns the server's `records`, which are follow-ups, events and reviews, and the queued ones, newest
  * first, then the lead's creation. An entry that comes from the queue has an `uploadState`.
  */
 export function buildTimeline(lead, records, items) {
   const queuedRecords = items
-    .filter((item) => ENTRY_ITEM_TYPES.includes(item.type) && item.parentId === lead.id)
-    .map((item) => ({ ...item.payload, uploadState: getUploadState(item) }));
+    .filter((item) => item.parentId === lead.id)
+    .flatMap((item) => {
+      const record = getQueuedRecord(lead, item);
+      return record === null ? [] : [{ ...record, uploadState: getUploadState(item) }];
+    });
   const entries = uniqBy([...records, ...queuedRecords], (record) => record.id).map(toEntry);
   return [
     ...orderBy(entries, ['createdAt'], ['desc']),

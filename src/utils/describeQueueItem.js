@@ -29,14 +29,23 @@ function describeLead(lead, { t }) {
 }
 
 function describeLeadChange(change, { t, lead }) {
-  const { name = lead?.name, notes, fieldStatus } = change;
+  const { name = lead?.name, notes, fieldStatus, lostReason, ownerName } = change;
   const status = fieldStatus && t(`common:leadStatus.${fieldStatus}`);
+  const phone = change.phone && formatPhone(change.phone);
   return {
     icon: change.kind === 'delete' ? 'trash-outline' : 'create-outline',
     kind: t(`kinds.${change.kind}`),
     subject: name,
-    summary: status ?? notes,
-    values: { ...getCustomerValues(lead), ...pickEditableFields(change), status },
+    summary: status ?? ownerName ?? phone ?? notes,
+    values: {
+      ...getCustomerValues(lead),
+      ...pickEditableFields(change),
+      ...(phone && { phone }),
+      task: change.sourceTaskTitle,
+      owner: ownerName,
+      status,
+      reason: lostReason && t(`leadChange:lostReasons.${lostReason}`),
+    },
   };
 }
 

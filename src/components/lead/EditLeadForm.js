@@ -3,13 +3,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { canDeleteLead } from '../../../domain/lead/leadChange.js';
 import { formatPhone } from '../../../domain/phone.js';
 import { useEditLeadForm } from '../../hooks/lead/useEditLeadForm.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import UnsavedChangesGuard from '../app/UnsavedChangesGuard.js';
-import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import ErrorText from '../ui/ErrorText.js';
 import Screen from '../ui/Screen.js';
@@ -42,11 +40,6 @@ export default function EditLeadForm({ lead }) {
     <Screen isScrollable header={<TopBar onClose={navigation.goBack} />} footer={footer}>
       <ScreenHeader headline={t('form.editHeadline')} subtitle={formatPhone(lead.phone)} />
       <View style={styles.fields}>
-        <AppText variant="caption">
-          {canDeleteLead(lead)
-            ? t('form.lockedFields.deletable')
-            : t('form.lockedFields.notDeletable')}
-        </AppText>
         <LeadFields control={control} />
       </View>
       <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />

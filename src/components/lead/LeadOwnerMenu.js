@@ -92,7 +92,7 @@ export default function LeadOwnerMenu({ lead }) {
       <ConfirmSheet
         isDanger
         isOpen={openSheet === 'lost'}
-        title={t('menu.markLostTitle', { name: lead.name })}
+        title={t('leadChange:lost.title', { name: lead.name })}
         message={t('menu.markLostMessage', { status: t(`common:leadStatus.${lead.status}`) })}
         confirmLabel={t('menu.markLost')}
         onConfirm={markLost}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSession } from '../../context/SessionContext.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
+import { getEntryText } from '../../utils/timelineEntryText.js';
 import LateUploadNote from '../app/LateUploadNote.js';
 import AppText from '../ui/AppText.js';
 import Badge from '../ui/Badge.js';
@@ -13,7 +14,7 @@ import IconCaption from '../ui/IconCaption.js';
 import IconCircle from '../ui/IconCircle.js';
 
 const ICON_SIZE = 36;
-const ORIGIN_TONES = { field: 'accent', onsite: 'info', review: 'neutral' };
+const ORIGIN_TONES = { field: 'accent', onsite: 'info', review: 'neutral', event: 'neutral' };
 const KIND_ICONS = {
   added: 'location-outline',
   imported: 'download-outline',
@@ -25,6 +26,10 @@ const KIND_ICONS = {
   signed: 'ribbon-outline',
   excluded: 'ban-outline',
   restored: 'refresh-outline',
+  handedOver: 'swap-horizontal-outline',
+  phoneCorrected: 'keypad-outline',
+  lost: 'close-circle-outline',
+  reopened: 'refresh-outline',
 };
 const UPLOAD_MARKS = {
   pending: { icon: 'cloud-upload-outline', color: 'warning' },
@@ -39,8 +44,11 @@ export default function TimelineEntry({ entry }) {
   const kind = entry.decision ?? entry.status ?? entry.method ?? 'added';
   const tone = ORIGIN_TONES[entry.origin];
   const uploadMark = UPLOAD_MARKS[entry.uploadState];
+  const text = getEntryText(t, entry);
+  const anonymousKey =
+    entry.origin === 'event' ? 'leadChange:timeline.administrator' : 'timeline.salesOffice';
   const authorName =
-    entry.authorId === profile.id ? t('you') : (entry.authorName ?? t('timeline.salesOffice'));
+    entry.authorId === profile.id ? t('you') : (entry.authorName ?? t(anonymousKey));
 
   return (
     <View accessible role="listitem" style={styles.entry}>
@@ -55,7 +63,7 @@ export default function TimelineEntry({ entry }) {
           </AppText>
           <Badge label={t(`origins.${entry.origin}`)} tone={tone} />
         </View>
-        {entry.note ? <AppText selectable>{entry.note}</AppText> : null}
+        {text ? <AppText selectable>{text}</AppText> : null}
         <AppText variant="caption">{`${authorName} · ${formatDayTime(entry.createdAt)}`}</AppText>
         <LateUploadNote record={entry} />
         {entry.nextAt ? (

@@ -5,7 +5,7 @@ export default {
   intentionLevel: 'Intention {{intention}}',
   intentions: { A: 'Ready to visit', B: 'Interested', C: 'Just looking' },
   methods: { call: 'Call', visit: 'Visit', message: 'Message' },
-  origins: { field: 'Field', onsite: 'On-site', review: 'Review' },
+  origins: { field: 'Field', onsite: 'On-site', review: 'Review', event: 'Change' },
   row: {
     yesterday: 'yesterday',
     today: 'today',
@@ -64,12 +64,6 @@ export default {
     noTask: 'No task',
     notes: 'Notes',
     notesPlaceholder: 'Budget, layout, when to call',
-    lockedFields: {
-      deletable:
-        "The phone and source task can't be edited. To correct either, delete this lead and add it again.",
-      notDeletable:
-        "The phone and source task can't be edited. If the number is wrong, mark this lead as lost and add the right number.",
-    },
     saveLead: 'Save lead',
     saveChanges: 'Save changes',
   },
@@ -125,6 +119,10 @@ export default {
       signed: 'Signing',
       excluded: 'Excluded',
       restored: 'Restored',
+      handedOver: 'Handed over',
+      phoneCorrected: 'Number corrected',
+      lost: 'Marked lost',
+      reopened: 'Reopened',
     },
     planned: 'Next follow-up: {{time}}',
     salesOffice: 'Sales office',
@@ -135,7 +133,6 @@ export default {
     markContacted: 'Mark as contacted',
     markLost: 'Mark as lost',
     markLostCaption: 'You can reopen it later as Contacted.',
-    markLostTitle: 'Mark {{name}} as lost?',
     markLostMessage:
       'Reopening returns this lead to Contacted, not {{status}}. Only the sales office can restore that status.',
     reopen: 'Reopen lead',

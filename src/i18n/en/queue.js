@@ -21,6 +21,8 @@ export default {
     lead: 'New lead',
     edit: 'Lead edit',
     status: 'Status change',
+    phone: 'Number correction',
+    handover: 'Hand-over',
     delete: 'Lead deletion',
     followUp: 'Follow-up',
     excluded: 'Lead exclusion',
@@ -41,6 +43,7 @@ export default {
     intention: 'Intention',
     notes: 'Notes',
     reason: 'Reason',
+    owner: 'New owner',
     task: 'Task',
     status: 'Status',
     method: 'Method',
@@ -97,7 +100,10 @@ export default {
     leadInFormerTeam: 'This lead stayed with your former team, so ask them to make this change.',
     leadReassigned: 'This lead now belongs to {{ownerName}}, so ask them to make this change.',
     superseded:
-      'You edited this lead again later. Copy anything you still need, then discard this.',
+      'This lead was changed again later. Copy anything you still need, then discard this.',
+    recipientLeft: '{{ownerName}} is no longer in your team, so the lead stays with you.',
+    phoneTaken: '{{name}} has already registered this number, so the lead keeps its old one.',
+    phoneNotCorrectable: "This customer has visited, so the number can't be corrected.",
     leadNotDeletable: "This lead is no longer new, so it can't be deleted.",
   },
 };

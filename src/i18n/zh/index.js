@@ -6,6 +6,7 @@ import common from './common.js';
 import csvExport from './csvExport.js';
 import home from './home.js';
 import lead from './lead.js';
+import leadChange from './leadChange.js';
 import leadReview from './leadReview.js';
 import map from './map.js';
 import profile from './profile.js';
@@ -28,6 +29,7 @@ export default {
   csvExport,
   home,
   lead,
+  leadChange,
   leadReview,
   map,
   profile,

@@ -6,7 +6,8 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { buildLead, getLeadPhoneId } from '../../../domain/lead/lead.js';
 import { canReadLead, toRestrictedLead } from '../../../domain/lead/leadAccess.js';
-import { pickEditableFields } from '../../../domain/lead/leadFields.js';
+import { buildEdit, getLastEditAt } from '../../../domain/lead/leadChange.js';
+import { getStatusEvent } from '../../../domain/lead/leadEvent.js';
 import { buildLeadReview } from '../../../domain/lead/leadReview.js';
 import { getDataKey } from '../cache/liveQueries.service.js';
 import { listenToLeadPages } from './leadPages.js';
@@ -18,11 +19,15 @@ export function createLeadsService({ clock, cache, database, listeners, queue, s
     return session.store.getState().profile;
   }
 
+  /** The change supersedes the values that the user sees, even when the phone's clock is behind. */
+  function buildChangeDraft(lead, change) {
+    const changedAt = Math.max(clock.now(), getLastEditAt(lead, change) + 1);
+    const payload = { userId: getProfile().id, changedAt, ...change };
+    return { type: 'leadChange', documentId: database.createId(), parentId: lead.id, payload };
+  }
+
   function enqueueChange(lead, change) {
-    const payload = { userId: getProfile().id, changedAt: clock.now(), ...change };
-    return queue.enqueue([
-      { type: 'leadChange', documentId: database.createId(), parentId: lead.id, payload },
-    ]);
+    return queue.enqueue([buildChangeDraft(lead, change)]);
   }
 
   return {
@@ -58,14 +63,29 @@ export function createLeadsService({ clock, cache, database, listeners, queue, s
       return queue.enqueue([{ type: 'lead', documentId: lead.id, payload: lead }]);
     },
 
-    editLead(lead, values) {
-      return enqueueChange(lead, { kind: 'edit', ...pickEditableFields(values) });
+    /** Saves those of `values` that differ from `lead`. */
+    async editLead(lead, values) {
+      const edit = buildEdit(lead, values);
+      if (edit !== null) await enqueueChange(lead, edit);
     },
 
-    setFieldStatus(lead, fieldStatus) {
+    correctPhone(lead, phone) {
+      const event = { kind: 'phoneCorrected', details: { previousPhone: lead.phone, phone } };
+      return enqueueChange(lead, { kind: 'phone', phone, event });
+    },
+
+    /** Passes each of the user's `leads` to `recipient`, a member of their team. */
+    handOverLeads(leads, recipient) {
+      const owner = { ownerId: recipient.id, ownerName: recipient.displayName };
+      const change = { kind: 'handover', ...owner, event: { kind: 'handedOver', details: owner } };
+      return queue.enqueue(leads.map((lead) => buildChangeDraft(lead, change)));
+    },
+
+    setFieldStatus(lead, fieldStatus, lostReason = null) {
       // The change supersedes the status that the user sees, even when the phone's clock is behind.
       const changedAt = Math.max(clock.now(), lead.fieldStatusAt + 1, (lead.erpStatusAt ?? 0) + 1);
-      return enqueueChange(lead, { kind: 'status', fieldStatus, changedAt });
+      const event = getStatusEvent(lead, { fieldStatus, lostReason });
+      return enqueueChange(lead, { kind: 'status', fieldStatus, lostReason, changedAt, event });
     },
 
     deleteLead(lead) {

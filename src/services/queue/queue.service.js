@@ -97,15 +97,6 @@ export function createQueueService({
     }
   }
 
-  async function markSupersededItems(userItems, uploadedItem) {
-    const { supersedes } = handlers[uploadedItem.type];
-    const olderItems = userItems
-      .getAll()
-      .filter((item) => !item.uploaded && item.sequence < uploadedItem.sequence);
-    const supersededItems = olderItems.filter((item) => supersedes?.(uploadedItem, item));
-    if (supersededItems.length > 0) await userItems.update(supersededItems, { isSuperseded: true });
-  }
-
   async function keepUploadedItems(userItems, items) {
     try {
       await userItems.update(items, { uploaded: true });
@@ -134,7 +125,6 @@ export function createQueueService({
     await correctTimes(userItems);
     await getUploader(userItems).uploadNext({
       async markUploaded(items) {
-        await markSupersededItems(userItems, items[0]);
         if (handlers[items[0].type].isRemovedOnUpload) await removeItems(userItems, items);
         else await keepUploadedItems(userItems, items);
         backoff.reset();

@@ -1,0 +1,36 @@
+export default {
+  lostReasons: {
+    notInterested: 'Not interested',
+    overBudget: 'Over budget',
+    boughtElsewhere: 'Bought elsewhere',
+    unreachable: "Can't be reached",
+    other: 'Another reason',
+  },
+  lost: { title: 'Why is {{name}} lost?' },
+  timeline: { handedOver: 'To {{ownerName}}', administrator: 'Administrator' },
+  handover: {
+    action: 'Hand over',
+    actionCount: 'Hand over {{leadCount}}',
+    title: 'Hand over {{name}}',
+    titleMany: 'Hand over {{leadCount}} leads',
+    message: 'You keep the points earned so far. Later visits count for the new owner.',
+    manager: 'Manager',
+    search: 'Search teammates',
+    emptyTitle: 'No teammates yet',
+    emptyMessage: 'Leads can be handed over once someone else joins your team.',
+  },
+  phone: {
+    action: 'Correct number',
+    visited: 'Not possible after a visit.',
+    imported: 'Not possible for an imported customer.',
+    headline: 'Correct <accent>number</accent>',
+    save: 'Save number',
+    unchanged: "This is the lead's present number.",
+  },
+  deletion: {
+    othersNotes_one: '{{count}} follow-up by {{names}} is deleted with it.',
+    othersNotes_other: '{{count}} follow-ups by {{names}} are deleted with it.',
+    unknownNotes: "Any colleague's follow-ups are deleted with it.",
+    nameSeparator: ', ',
+  },
+};
