@@ -89,6 +89,12 @@ const QUERY_SYNTAX = [
   message: 'Filters and sort orders belong in a *.query.js file.',
 }));
 
+const UNSTAMPED_WRITE_SYNTAX = {
+  selector:
+    'CallExpression[callee.property.name=/^(create|set|update)$/]:has(TemplateElement[value.raw=/^leads\\W/]):not(:has([callee.name="encodeWrite"]))',
+  message: 'Write a lead with updateDocument or encodeWrite, or phones will not receive it.',
+};
+
 const VIEW_SYNTAX = [
   {
     selector: ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > [operator="&&"]',
@@ -140,7 +146,14 @@ export default defineConfig([
   {
     files: ['{src,functions,scripts}/**'],
     ignores: ['**/*.query.js', ...QUERY_CONVERTERS],
-    rules: { 'no-restricted-syntax': ['error', ITERATOR_HELPER_SYNTAX, ...QUERY_SYNTAX] },
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ITERATOR_HELPER_SYNTAX,
+        UNSTAMPED_WRITE_SYNTAX,
+        ...QUERY_SYNTAX,
+      ],
+    },
   },
   {
     files: ['src/{screens,components,navigation}/**'],

@@ -5,9 +5,8 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { getAuth } from 'firebase-admin/auth';
 
 import { getAfternoonUtcOffsetMinutes } from '../../dev/seed/timeZone.js';
-import { encodeDocument } from '../../domain/documentCodec.js';
 import { DAY_MS } from '../../domain/time.js';
-import { getAdminApp, getDatabase } from '../../functions/src/database.js';
+import { encodeWrite, getAdminApp, getDatabase } from '../../functions/src/database.js';
 
 export const PROJECT_CENTER = { lat: 31.2304, lng: 121.4737 };
 export const NO_MEMBERSHIP = { projectId: null, teamId: null, teamName: null };
@@ -26,7 +25,8 @@ function createInviteCode() {
 
 /** Writes `document` to `collection` under its `id` and returns it. */
 export async function saveDocument(collection, document) {
-  await getDatabase().collection(collection).doc(document.id).set(encodeDocument(document));
+  const path = `${collection}/${document.id}`;
+  await getDatabase().doc(path).set(encodeWrite(path, document));
   return document;
 }
 

@@ -1,7 +1,6 @@
 import { chunk } from 'es-toolkit/array';
 
-import { encodeDocument } from '../../domain/documentCodec.js';
-import { getDatabase } from '../../functions/src/database.js';
+import { encodeWrite, getDatabase } from '../../functions/src/database.js';
 
 const MAX_BATCH_SIZE = 500;
 
@@ -12,7 +11,8 @@ export async function writeCollections(documentsByCollection) {
     for (const batchDocuments of chunk(documents, MAX_BATCH_SIZE)) {
       const batch = database.batch();
       for (const document of batchDocuments) {
-        batch.set(database.collection(collection).doc(document.id), encodeDocument(document));
+        const path = `${collection}/${document.id}`;
+        batch.set(database.doc(path), encodeWrite(path, document));
       }
       await batch.commit();
     }

@@ -1,10 +1,11 @@
 // Admin SDK access shared by the functions and the operator commands.
 
 import { getApps, initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
+import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 
 import { decodeSnapshot, encodeDocument, encodeField } from '../../domain/documentCodec.js';
 import { InputError } from '../../domain/inputError.js';
+import { addWriteStamp } from '../../domain/lead/writeStamp.js';
 
 const DEFAULT_APP_NAME = '[DEFAULT]';
 
@@ -49,7 +50,13 @@ export async function readDocuments(descriptor, transaction) {
   return snapshot.docs.map(decodeSnapshot);
 }
 
+/** Returns `fields` as written to the document at `path`. Every write to a lead must use it. */
+export function encodeWrite(path, fields) {
+  const [collection] = path.split('/');
+  return encodeDocument(addWriteStamp(collection, fields, FieldValue.serverTimestamp()));
+}
+
 /** Adds an update of the document at `path` to `transaction`, encoding `fields`. */
 export function updateDocument(path, fields, transaction) {
-  transaction.update(getDatabase().doc(path), encodeDocument(fields));
+  transaction.update(getDatabase().doc(path), encodeWrite(path, fields));
 }

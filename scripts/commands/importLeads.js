@@ -12,7 +12,12 @@ import { getLeadPhoneId } from '../../domain/lead/lead.js';
 import { buildReservation } from '../../domain/lead/leadAccess.js';
 import { formatProblem, parseRecords } from '../../domain/spreadsheet/records.js';
 import { readAccounts } from '../../functions/src/auth/accounts.js';
-import { getDatabase, readDocument, readDocuments } from '../../functions/src/database.js';
+import {
+  encodeWrite,
+  getDatabase,
+  readDocument,
+  readDocuments,
+} from '../../functions/src/database.js';
 import { readSheets } from '../../functions/src/readSheets.js';
 import { parsePhoneArgument } from '../phoneArgument.js';
 import { buildProjectUsersQuery } from './importLeads.query.js';
@@ -62,7 +67,7 @@ function createLead(transaction, { customer, owner }, importedAt) {
   const leadReference = getDatabase().collection('leads').doc();
   const lead = buildImportedLead({ id: leadReference.id, customer, owner, importedAt });
   const reservation = buildReservation(lead, owner.teamName);
-  transaction.create(leadReference, encodeDocument(lead));
+  transaction.create(leadReference, encodeWrite(leadReference.path, lead));
   transaction.create(
     getDatabase().doc(`leadPhones/${reservation.id}`),
     encodeDocument(reservation),

@@ -10,8 +10,12 @@
 //
 // Documents and `fields` hold times as epoch milliseconds; see domain/documentCodec.js.
 
-import { encodeDocument } from '../../domain/documentCodec.js';
-import { getDatabase, readDocument, readDocuments } from '../../functions/src/database.js';
+import {
+  encodeWrite,
+  getDatabase,
+  readDocument,
+  readDocuments,
+} from '../../functions/src/database.js';
 
 function createReader(transaction) {
   return {
@@ -22,8 +26,8 @@ function createReader(transaction) {
 
 function addWrite(transaction, { type, path, fields }) {
   const reference = getDatabase().doc(path);
-  if (type === 'set') transaction.set(reference, encodeDocument(fields));
-  else if (type === 'update') transaction.update(reference, encodeDocument(fields));
+  if (type === 'set') transaction.set(reference, encodeWrite(path, fields));
+  else if (type === 'update') transaction.update(reference, encodeWrite(path, fields));
   else if (type === 'delete') transaction.delete(reference);
   else throw new RangeError(`type must be set, update or delete, received ${type}`);
 }

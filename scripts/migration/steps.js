@@ -6,6 +6,7 @@ import { addReservationDetailsStep } from './steps/addReservationDetails.js';
 import { addLeadCreditFields } from './steps/addLeadCreditFields.js';
 import { deleteDuplicateAccountsStep } from './steps/deleteDuplicateAccounts.js';
 import { addUploadedAtSteps } from './steps/addUploadedAt.js';
+import { addWriteStampStep } from './steps/addWriteStamp.js';
 import { rebuildSearchTokens } from './steps/rebuildSearchTokens.js';
 import { splitMemberRankings } from './steps/splitMemberRankings.js';
 
@@ -17,4 +18,5 @@ export const MIGRATION_STEPS = [
   addLastContactAtStep,
   addReservationDetailsStep,
   rebuildSearchTokens,
+  addWriteStampStep,
 ];

@@ -1,7 +1,6 @@
 import { getLoopbackUrl } from '../../../dev/config.js';
-import { encodeDocument } from '../../../domain/documentCodec.js';
 import { getGrantId } from '../../../domain/project/grant.js';
-import { getDatabase } from '../../../functions/src/database.js';
+import { encodeWrite, getDatabase } from '../../../functions/src/database.js';
 import { getRateLimitCounter } from '../../../functions/src/rateLimit.js';
 import { callFunction } from '../callFunction.js';
 import { PROJECT_CENTER, createUniqueId, saveDocument } from '../fixtures.js';
@@ -27,7 +26,7 @@ export function buildCallableError(reason, details = {}) {
 }
 
 export function updateFields(path, fields) {
-  return getDatabase().doc(path).update(encodeDocument(fields));
+  return getDatabase().doc(path).update(encodeWrite(path, fields));
 }
 
 export function saveGrant(grant) {

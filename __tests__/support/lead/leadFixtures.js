@@ -1,7 +1,6 @@
-import { encodeDocument } from '../../../domain/documentCodec.js';
 import { buildLead } from '../../../domain/lead/lead.js';
 import { buildReservation } from '../../../domain/lead/leadAccess.js';
-import { getDatabase, readDocuments } from '../../../functions/src/database.js';
+import { encodeWrite, getDatabase, readDocuments } from '../../../functions/src/database.js';
 import { PROJECT_CENTER, createUniqueId, createUniquePhone, saveDocument } from '../fixtures.js';
 
 /** Returns a valid lead of `owner` without saving it. `overrides` replace stored fields. */
@@ -31,7 +30,10 @@ export async function createLead(owner, overrides) {
 /** Saves `leads` in one commit, without their phone reservations. */
 export async function saveLeadBatch(leads) {
   const batch = getDatabase().batch();
-  for (const lead of leads) batch.set(getDatabase().doc(`leads/${lead.id}`), encodeDocument(lead));
+  for (const lead of leads) {
+    const path = `leads/${lead.id}`;
+    batch.set(getDatabase().doc(path), encodeWrite(path, lead));
+  }
   await batch.commit();
 }
 

@@ -1,11 +1,10 @@
 import { pickBy } from 'es-toolkit/object';
 
-import { encodeDocument } from '../../../domain/documentCodec.js';
-import { getDatabase } from '../database.js';
+import { updateDocument } from '../database.js';
 
 /** Writes those of `fields` that differ from `lead`. Writes nothing when none does. */
 export function updateLead(transaction, lead, fields) {
   const changes = pickBy(fields, (value, fieldName) => value !== lead[fieldName]);
   if (Object.keys(changes).length === 0) return;
-  transaction.update(getDatabase().doc(`leads/${lead.id}`), encodeDocument(changes));
+  updateDocument(`leads/${lead.id}`, changes, transaction);
 }

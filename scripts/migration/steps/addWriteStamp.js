@@ -1,0 +1,7 @@
+/** Every write stamps a lead, so the update needs no fields of its own. */
+export const addWriteStampStep = {
+  name: 'addWriteStamp',
+  collection: 'leads',
+  listWrites: (lead) =>
+    lead.writtenAt === undefined ? [{ type: 'update', path: `leads/${lead.id}`, fields: {} }] : [],
+};
