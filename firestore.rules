@@ -613,6 +613,12 @@ service cloud.firestore {
           && (lead.lastFollowUpNote == null || isText(lead.lastFollowUpNote, 0, 200));
       }
 
+      function hasValidBooking(lead) {
+        return isRecordTime(lead.bookingChangedAt)
+          && ((lead.bookedVisitAt == null && lead.bookedPartySize == null)
+            || (lead.bookedVisitAt is timestamp && isInteger(lead.bookedPartySize, 1, 5)));
+      }
+
       function isValidDeletion(lead, previous) {
         return lead.deleted == true
           && previous.importedAt == null
@@ -663,6 +669,8 @@ service cloud.firestore {
         return (!keys.hasAny(['ownerId', 'ownerName']) || isValidHandover(lead))
           && (!('phone' in keys) || isValidPhoneCorrection(lead, previous))
           && (!keys.hasAny(['sourceTaskId', 'sourceTaskTitle']) || hasValidSource(lead))
+          && (!keys.hasAny(['bookedVisitAt', 'bookedPartySize', 'bookingChangedAt'])
+            || hasValidBooking(lead))
           && (!('editTimes' in keys) || hasValidEditTimes(lead))
           && (!('lostReason' in keys) || isLostReason(lead.lostReason))
           && (!('eventId' in keys) || isText(lead.eventId, 1, 128));
@@ -674,6 +682,7 @@ service cloud.firestore {
             'ownerId', 'ownerName', 'phone', 'sourceTaskId', 'sourceTaskTitle', 'editTimes',
             'lostReason', 'eventId',
             'name', 'intention', 'notes', 'searchTokens', 'fieldStatus', 'fieldStatusAt', 'lostAt',
+            'bookedVisitAt', 'bookedPartySize', 'bookingChangedAt',
             'nextFollowUpAt', 'lastFollowUpAt', 'lastFollowUpNote', 'deleted', 'status', 'updatedAt'
           ])
           && hasValidDetails(lead)
@@ -724,18 +733,30 @@ service cloud.firestore {
         return !exists(getPath('leads', leadId)) || isTeamOrDirector(getData('leads', leadId));
       }
 
+      // The server copies a booking to the lead, so only those who can read the lead may book.
+      function isValidBooking(followUp, lead) {
+        return followUp.booking in ['booked', 'moved', 'cancelled']
+          && followUp.method == null
+          && followUp.visitAt is timestamp
+          && isInteger(followUp.partySize, 1, 5)
+          && isTeamOrDirector(lead);
+      }
+
       function isValidFollowUp(followUp) {
         let lead = getDataAfter('leads', followUp.leadId);
+        let isBooking = 'booking' in followUp;
         return hasExactFields(followUp, [
             'projectId', 'leadId', 'authorId', 'authorName', 'origin', 'method', 'status', 'note',
             'nextAt', 'createdAt', 'uploadedAt'
-          ])
+          ].concat(isBooking ? ['booking', 'visitAt', 'partySize'] : []))
           && isOwner(followUp, 'authorId')
           && lead.projectId == followUp.projectId
           && lead.deleted == false
           && isCallerName(followUp.authorName)
           && followUp.origin == 'field'
-          && followUp.method in ['call', 'visit', 'message']
+          && (isBooking
+            ? isValidBooking(followUp, lead)
+            : followUp.method in ['call', 'visit', 'message'])
           && followUp.status == null
           && isText(followUp.note, 0, 2000)
           && (followUp.nextAt == null || followUp.nextAt is timestamp)

@@ -19,7 +19,8 @@ export function createPhoneSchema(message) {
   return z.string().transform(normalizePhone).pipe(z.string(message));
 }
 
-/** Groups a normalized `phone` as "138 0000 0000". */
+/** Groups a normalized `phone` as "138 0000 0000". A landline stays as it is. */
 export function formatPhone(phone) {
+  if (!phone.startsWith('1')) return phone;
   return `${phone.slice(0, 3)} ${phone.slice(3, 7)} ${phone.slice(7)}`;
 }

@@ -3,12 +3,11 @@
 
 import { pick } from 'es-toolkit/object/pick';
 
+import { getBookingFields } from '../visit/booking.js';
+import { getNotePreview } from './followUp.js';
 import { EDITABLE_LEAD_FIELDS } from './leadFields.js';
 import { buildSearchTokens } from './leadSearch.js';
 import { resolveLeadStatus } from './leadStatus.js';
-
-// 100 code points are at most 200 UTF-16 code units, the limit of `lastFollowUpNote`.
-const NOTE_PREVIEW_LENGTH = 100;
 
 // The fields that each kind of change sets. Their time is stored in `editTimes`, under the name of
 // the first field of a group.
@@ -79,18 +78,28 @@ function getDeleteFields(lead) {
   return { deleted: lead.deleted || canDeleteLead(lead) };
 }
 
+function getContactedFields(lead, changedAt) {
+  if (lead.fieldStatus !== 'new') return {};
+  return { fieldStatus: 'contacted', fieldStatusAt: Math.max(lead.fieldStatusAt, changedAt) };
+}
+
 function getFollowUpFields(lead, { note, nextAt, changedAt }) {
   if (changedAt < (lead.lastFollowUpAt ?? 0)) return {};
-  const fields = {
-    lastFollowUpAt: changedAt,
-    lastFollowUpNote: [...note].slice(0, NOTE_PREVIEW_LENGTH).join(''),
-    nextFollowUpAt: nextAt,
-  };
-  if (lead.fieldStatus !== 'new') return fields;
   return {
-    ...fields,
-    fieldStatus: 'contacted',
-    fieldStatusAt: Math.max(lead.fieldStatusAt, changedAt),
+    lastFollowUpAt: changedAt,
+    lastFollowUpNote: getNotePreview(note),
+    nextFollowUpAt: nextAt,
+    ...getContactedFields(lead, changedAt),
+  };
+}
+
+/** A booking fulfils a follow-up that is already due, and keeps one that is still ahead. */
+function getOwnBookingFields(lead, change) {
+  const isFollowUpDue = (lead.nextFollowUpAt ?? Infinity) <= change.changedAt;
+  return {
+    ...getBookingFields(lead, change),
+    ...getContactedFields(lead, change.changedAt),
+    ...(isFollowUpDue && { nextFollowUpAt: null }),
   };
 }
 
@@ -101,11 +110,14 @@ const FIELD_GETTERS = {
   handover: getEditFields,
   delete: getDeleteFields,
   followUp: getFollowUpFields,
+  booking: getOwnBookingFields,
 };
 
 /** Returns the change that the owner's `followUp` makes to its lead. */
-export function toFollowUpChange({ note, nextAt, createdAt }) {
-  return { kind: 'followUp', note, nextAt, changedAt: createdAt };
+export function toFollowUpChange({ note, nextAt, booking, visitAt, partySize, createdAt }) {
+  return booking
+    ? { kind: 'booking', booking, visitAt, partySize, changedAt: createdAt }
+    : { kind: 'followUp', note, nextAt, changedAt: createdAt };
 }
 
 /** Returns the fields to write for `change`, which is `{ kind, changedAt, ...values }`. */

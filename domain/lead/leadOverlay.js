@@ -3,6 +3,7 @@
 import { getChangedFields, toFollowUpChange } from './leadChange.js';
 import { getReviewedFields } from './leadReview.js';
 import { getUploadState } from '../queue/uploadOrder.js';
+import { getBookingFields } from '../visit/booking.js';
 
 export const LEAD_ITEM_TYPES = ['lead', 'leadChange', 'followUp', 'leadReview'];
 
@@ -10,9 +11,9 @@ export const LEAD_ITEM_TYPES = ['lead', 'leadChange', 'followUp', 'leadReview'];
 function getItemFields(lead, { type, payload }) {
   if (type === 'leadChange') return getChangedFields(lead, payload);
   if (type === 'leadReview') return getReviewedFields(lead, payload);
-  return payload.authorId === lead.ownerId
-    ? getChangedFields(lead, toFollowUpChange(payload))
-    : null;
+  const change = toFollowUpChange(payload);
+  if (payload.authorId === lead.ownerId) return getChangedFields(lead, change);
+  return payload.booking ? getBookingFields(lead, change) : null;
 }
 
 function applyItem(lead, item) {

@@ -2,12 +2,13 @@
 
 import AccountLoadingScreen from '../screens/AccountLoadingScreen.js';
 import AddLeadScreen from '../screens/AddLeadScreen.js';
+import AgendaScreen from '../screens/AgendaScreen.js';
 import BrochuresScreen from '../screens/BrochuresScreen.js';
 import CheckInScreen from '../screens/CheckInScreen.js';
 import CreateTeamScreen from '../screens/CreateTeamScreen.js';
 import DisplayNameScreen from '../screens/DisplayNameScreen.js';
 import EditLeadScreen from '../screens/EditLeadScreen.js';
-import FollowUpsDueScreen from '../screens/FollowUpsDueScreen.js';
+import ExpectedVisitsScreen from '../screens/ExpectedVisitsScreen.js';
 import InviteScreen from '../screens/InviteScreen.js';
 import JoinTeamScreen from '../screens/JoinTeamScreen.js';
 import LeadDetailScreen from '../screens/LeadDetailScreen.js';
@@ -50,7 +51,8 @@ const PROJECT_SCREENS = {
   AddLead: AddLeadScreen,
   LeadDetail: LeadDetailScreen,
   EditLead: EditLeadScreen,
-  FollowUpsDue: FollowUpsDueScreen,
+  Agenda: AgendaScreen,
+  ExpectedVisits: ExpectedVisitsScreen,
   Brochures: BrochuresScreen,
   PdfViewer: PdfViewerScreen,
   Invite: InviteScreen,

@@ -1,14 +1,14 @@
 // A manager's day: attendance and results, what needs attention, tasks and the team.
 
+import AgendaSection from '../components/agenda/AgendaSection.js';
 import AttentionSection from '../components/alert/AttentionSection.js';
 import BrochuresSection from '../components/brochure/BrochuresSection.js';
 import HomeHeader from '../components/home/HomeHeader.js';
 import ManagerHero from '../components/overview/ManagerHero.js';
-import FollowUpsDueSection from '../components/reminder/FollowUpsDueSection.js';
-import UnseenStagesSection from '../components/reminder/UnseenStagesSection.js';
 import TodayTasksSection from '../components/task/TodayTasksSection.js';
 import TeamSection from '../components/team/TeamSection.js';
 import Screen from '../components/ui/Screen.js';
+import ExpectedVisitsSection from '../components/visit/ExpectedVisitsSection.js';
 
 export default function ManagerHomeScreen() {
   return (
@@ -16,9 +16,9 @@ export default function ManagerHomeScreen() {
       <HomeHeader />
       <ManagerHero />
       <AttentionSection />
+      <ExpectedVisitsSection />
+      <AgendaSection />
       <TodayTasksSection />
-      <FollowUpsDueSection />
-      <UnseenStagesSection />
       <TeamSection />
       <BrochuresSection />
     </Screen>

@@ -1,9 +1,8 @@
-// The prospector's day: the shift, tasks, customers to call, unseen stages and brochures.
+// The prospector's day: the shift, the customers who need action, tasks and brochures.
 
+import AgendaSection from '../components/agenda/AgendaSection.js';
 import BrochuresSection from '../components/brochure/BrochuresSection.js';
 import HomeHeader from '../components/home/HomeHeader.js';
-import FollowUpsDueSection from '../components/reminder/FollowUpsDueSection.js';
-import UnseenStagesSection from '../components/reminder/UnseenStagesSection.js';
 import OtherPhoneNotice from '../components/shift/OtherPhoneNotice.js';
 import ShiftHero from '../components/shift/ShiftHero.js';
 import ShiftLinks from '../components/shift/ShiftLinks.js';
@@ -25,9 +24,8 @@ export default function ProspectorHomeScreen({ navigation }) {
       <ShiftHero onOpenRoute={openOwnRoute} />
       <OtherPhoneNotice />
       <TrackingWarnings />
+      <AgendaSection />
       <TodayTasksSection />
-      <FollowUpsDueSection />
-      <UnseenStagesSection />
       <BrochuresSection />
       <ShiftLinks onOpenRoute={openOwnRoute} />
     </Screen>

@@ -1,5 +1,6 @@
 // Builds the services that the interface needs, on top of the core services.
 
+import { createSeenNewsService } from './agenda/seenNews.service.js';
 import { createAccountService } from './auth/account.service.js';
 import { createBrochureDownloadsService } from './brochure/brochureDownloads.service.js';
 import { createBrochureUploadsService } from './brochure/brochureUploads.service.js';
@@ -14,7 +15,6 @@ import { createListenersService } from './firebase/listeners.service.js';
 import { createLeadMergeService } from './lead/leadMerge.service.js';
 import { createLeadsService } from './lead/leads.service.js';
 import { createLiveRoutesService } from './map/liveRoutes.service.js';
-import { createSeenStagesService } from './reminder/seenStages.service.js';
 import { createPasskeysService } from './auth/passkeys.service.js';
 import { createQueuePruningService } from './queue/queuePruning.service.js';
 import { createRemindersService } from './reminder/reminders.service.js';
@@ -50,7 +50,7 @@ export function createServices({ device, coreServices }) {
     csvExport: createCsvExportService(shared),
     leadMerge: createLeadMergeService({ ...shared, leads }),
     liveRoutes: createLiveRoutesService(shared),
-    seenStages: createSeenStagesService(shared),
+    seenNews: createSeenNewsService(shared),
     passkeys: createPasskeysService(shared),
     queuePruning: createQueuePruningService(shared),
     reminders: createRemindersService(shared),

@@ -2,6 +2,7 @@
 
 import { pickEditableFields } from '../../domain/lead/leadFields.js';
 import { formatPhone } from '../../domain/phone.js';
+import { describeVisit } from './describeVisit.js';
 import { joinCaption } from './joinCaption.js';
 
 function formatPosition({ lat, lng }) {
@@ -46,6 +47,17 @@ function describeLeadChange(change, { t, lead }) {
       status,
       reason: lostReason && t(`leadChange:lostReasons.${lostReason}`),
     },
+  };
+}
+
+function describeBooking(followUp, { t, formatters, lead }) {
+  const visit = describeVisit(followUp, { t, formatters });
+  return {
+    icon: 'calendar-outline',
+    kind: t(`visit:actions.${followUp.booking}`),
+    subject: lead?.name,
+    summary: visit,
+    values: { ...getCustomerValues(lead), visit },
   };
 }
 
@@ -122,7 +134,8 @@ function describeRoute(route, { t, formatters }) {
 export const DESCRIBERS = {
   lead: describeLead,
   leadChange: describeLeadChange,
-  followUp: describeFollowUp,
+  followUp: (followUp, context) =>
+    (followUp.booking ? describeBooking : describeFollowUp)(followUp, context),
   leadReview: describeLeadReview,
   checkIn: describeCheckIn,
   majorAccount: describeMajorAccount,

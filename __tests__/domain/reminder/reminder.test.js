@@ -1,10 +1,7 @@
 import { range } from 'es-toolkit/math';
 
-import {
-  getDueGroup,
-  listPlannedLeads,
-  selectReminderLeads,
-} from '../../../domain/reminder/reminder.js';
+import { getDueGroup, listPlannedLeads } from '../../../domain/reminder/reminder.js';
+import { selectReminders } from '../../../domain/reminder/reminderSchedule.js';
 
 const NOW = 1000;
 
@@ -13,9 +10,7 @@ function buildPlannedLead(nextFollowUpAt, status = 'contacted') {
 }
 
 function selectTriggerTimes(leads, pendingReminders = []) {
-  return selectReminderLeads({ leads, pendingReminders, now: NOW }).map(
-    (lead) => lead.nextFollowUpAt,
-  );
+  return selectReminders({ leads, pendingReminders, now: NOW }).map(({ remindAt }) => remindAt);
 }
 
 test.each(['signed', 'lost'])('plans no follow-up for a %s lead', (status) => {

@@ -202,7 +202,7 @@ describe('a scheduled reminder', () => {
     device.network.setIsOnline(false);
 
     await renderApp({ device });
-    await screen.findByText('Follow-ups due');
+    await screen.findByText('To do');
 
     expect(listReminders()).toHaveLength(1);
   });

@@ -11,10 +11,10 @@ test('a pending reminder becomes exact when the user allows exact alarms', async
   device.notifications.setPermission('granted');
   device.exactAlarms.setIsAllowed(false);
   const { reminders } = await startServices({ user: prospector, device });
-  await reminders.syncReminders([lead], { isTruncated: false });
+  await reminders.syncReminders([lead]);
 
   device.exactAlarms.setIsAllowed(true);
-  await reminders.syncReminders([lead], { isTruncated: false });
+  await reminders.syncReminders([lead]);
 
   expect(device.notifications.store.getState()).toMatchObject({
     reminders: [{ id: lead.id }],

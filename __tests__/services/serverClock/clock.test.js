@@ -88,9 +88,7 @@ test("a reminder is scheduled for the phone's reading at its real time", async (
   const nextFollowUpAt = Date.now() + HOUR_MS;
   device.notifications.setPermission('granted');
 
-  await services.reminders.syncReminders([buildTestLead(prospector, { nextFollowUpAt })], {
-    isTruncated: false,
-  });
+  await services.reminders.syncReminders([buildTestLead(prospector, { nextFollowUpAt })]);
 
   const [{ triggerAt }] = await device.notifications.listReminders();
   expect(triggerAt).toEqual(matchTime(nextFollowUpAt + SKEW_MS));

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { summarizeLead } from '../../../domain/lead/leadSummary.js';
+import { useMarkNewsSeen } from '../../hooks/agenda/useLeadNews.js';
 import { useIsConnected } from '../../hooks/app/useConnection.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useLeadTimeline } from '../../hooks/lead/useLeadTimeline.js';
@@ -32,6 +33,7 @@ export default function LeadTimeline({ lead }) {
   const styles = useStyles(createStyles);
   const isConnected = useIsConnected();
   const { entries, isLoading, error, retry } = useLeadTimeline(lead);
+  useMarkNewsSeen(lead, entries);
 
   return (
     <View style={styles.section}>

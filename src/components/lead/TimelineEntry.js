@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSession } from '../../context/SessionContext.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
+import { describeVisit } from '../../utils/describeVisit.js';
 import { getEntryText } from '../../utils/timelineEntryText.js';
 import LateUploadNote from '../app/LateUploadNote.js';
 import AppText from '../ui/AppText.js';
@@ -30,6 +31,9 @@ const KIND_ICONS = {
   phoneCorrected: 'keypad-outline',
   lost: 'close-circle-outline',
   reopened: 'refresh-outline',
+  booked: 'calendar-outline',
+  moved: 'calendar-outline',
+  cancelled: 'calendar-clear-outline',
 };
 const UPLOAD_MARKS = {
   pending: { icon: 'cloud-upload-outline', color: 'warning' },
@@ -40,11 +44,12 @@ export default function TimelineEntry({ entry }) {
   const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const { profile } = useSession();
-  const { formatDayTime } = useFormatters();
-  const kind = entry.decision ?? entry.status ?? entry.method ?? 'added';
+  const formatters = useFormatters();
+  const { formatDayTime } = formatters;
+  const kind = entry.decision ?? entry.booking ?? entry.status ?? entry.method ?? 'added';
   const tone = ORIGIN_TONES[entry.origin];
   const uploadMark = UPLOAD_MARKS[entry.uploadState];
-  const text = getEntryText(t, entry);
+  const text = entry.booking ? describeVisit(entry, { t, formatters }) : getEntryText(t, entry);
   const anonymousKey =
     entry.origin === 'event' ? 'leadChange:timeline.administrator' : 'timeline.salesOffice';
   const authorName =
@@ -59,7 +64,7 @@ export default function TimelineEntry({ entry }) {
       <View style={[styles.content, !entry.isCreation && styles.spacedContent]}>
         <View style={styles.titleLine}>
           <AppText variant="rowTitle" style={styles.text}>
-            {t(`timeline.kinds.${kind}`)}
+            {t(entry.booking ? `visit:actions.${kind}` : `timeline.kinds.${kind}`)}
           </AppText>
           <Badge label={t(`origins.${entry.origin}`)} tone={tone} />
         </View>

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { listPlannedLeads } from '../../../domain/reminder/reminder.js';
+import { listPlannedReminders } from '../../../domain/reminder/reminderSchedule.js';
 import { useDevice } from '../../context/DeviceContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAction } from '../app/useAction.js';
@@ -30,14 +30,14 @@ export function useReminderPermission() {
   return { permissionStatus, enable };
 }
 
-/** Asks for the permission once, when the user first saves a next date on one of `ownLeads`. */
+/** Asks for the permission once, when the user first saves a next date or a visit on one of `ownLeads`. */
 function useInitialPermissionRequest({ permissionStatus, enable }, ownLeads) {
   const [hasAsked, setHasAsked] = usePreference('hasAskedReminderPermission');
   const followedUpLeadIds = new Set(useQueuedItems(['followUp']).map((item) => item.parentId));
   const shouldAsk =
     permissionStatus === 'undetermined' &&
     !hasAsked &&
-    listPlannedLeads(ownLeads).some((lead) => followedUpLeadIds.has(lead.id));
+    listPlannedReminders(ownLeads).some(({ lead }) => followedUpLeadIds.has(lead.id));
 
   const requestPermission = useEffectEvent(() => {
     setHasAsked(true);
@@ -54,7 +54,7 @@ export function useReminderScheduling() {
   const offsetMs = useStore(clock.store, (state) => state.offsetMs);
   const { appState } = useDevice();
   const { language } = useTranslation().i18n;
-  const { leads, isTruncated, isLoading, error } = useOwnLeads();
+  const { leads, isLoading, error } = useOwnLeads();
   const permission = useReminderPermission();
   const hasLoaded = !isLoading && error === null;
   useInitialPermissionRequest(permission, leads);
@@ -62,7 +62,7 @@ export function useReminderScheduling() {
   useEffect(() => {
     // A list that is still loading must not cancel the reminders of the previous run.
     if (!hasLoaded) return undefined;
-    const syncReminders = () => reminders.syncReminders(leads, { isTruncated });
+    const syncReminders = () => reminders.syncReminders(leads);
     syncReminders();
     // Leaving the app counts too: starting a shift can have granted the permission meanwhile.
     return appState.subscribe(syncReminders);
@@ -71,7 +71,6 @@ export function useReminderScheduling() {
     appState,
     hasLoaded,
     leads,
-    isTruncated,
     language,
     offsetMs,
     permission.permissionStatus,

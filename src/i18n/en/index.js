@@ -19,6 +19,7 @@ import task from './task.js';
 import team from './team.js';
 import ui from './ui.js';
 import update from './update.js';
+import visit from './visit.js';
 
 export default {
   alert,
@@ -42,4 +43,5 @@ export default {
   team,
   ui,
   update,
+  visit,
 };

@@ -47,6 +47,7 @@ export default {
     task: 'Task',
     status: 'Status',
     method: 'Method',
+    visit: 'Visit',
     nextFollowUp: 'Next follow-up',
     distance: 'Distance',
     position: 'Location',

@@ -2,18 +2,17 @@ export default {
   seeAll_one: 'See all',
   seeAll_other: 'See all {{count}}',
   due: {
-    title: 'Follow-ups due',
     overdue_one: '{{count}} day overdue',
     overdue_other: '{{count}} days overdue',
     call: 'Call {{name}}',
-    emptyTitle: 'Nothing due today',
-    emptyMessage: 'Pick a next date when you add a follow-up, and Footfall reminds you.',
-    next: 'Next: {{name}} · {{time}}',
   },
-  list: {
-    headline: 'Your <accent>follow-ups</accent>',
-    groups: { overdue: 'Overdue', today: 'Today', upcoming: 'Coming up' },
-    emptyTitle: 'No follow-ups planned',
+  agenda: {
+    title: 'To do',
+    headline: 'Your <accent>to-do list</accent>',
+    nothingDue: 'Nothing due today',
+    groups: { visitsToday: 'Visits today', noShows: 'No-shows', news: 'Unread', overdue: 'Overdue', today: 'Due today', laterVisits: 'Later visits', upcoming: 'Coming up' },
+    emptyTitle: 'Nothing planned',
+    emptyMessage: 'Book a visit or pick a next date for a lead, and Footfall reminds you.',
   },
   permission: {
     title: 'Reminders are off',
@@ -25,14 +24,9 @@ export default {
     title: "The call wasn't placed",
     message: 'You can reach {{name}} on this number.',
   },
-  unseenStages: {
-    title: 'Sales office news',
-    clear: 'Clear',
-    more: '{{total}} more',
-    stages: {
-      visited: 'Came to visit · {{time}}',
-      subscribed: 'Subscribed · {{time}}',
-      signed: 'Signed · {{time}}',
-    },
+  news: {
+    markAllSeen: 'Mark all read',
+    note: '{{author}}: {{text}}',
+    kinds: { visited: 'Came to visit', revisited: 'Visited again', returned: 'Lost lead came back', subscribed: 'Subscribed', signed: 'Signed' },
   },
 };

@@ -43,6 +43,7 @@ export default {
     task: '任务',
     status: '状态',
     method: '方式',
+    visit: '到访',
     nextFollowUp: '下次跟进',
     distance: '距离',
     position: '坐标',

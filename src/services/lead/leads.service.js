@@ -3,6 +3,7 @@
 
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { pick } from 'es-toolkit/object/pick';
 
 import { buildLead, getLeadPhoneId } from '../../../domain/lead/lead.js';
 import { canReadLead, toRestrictedLead } from '../../../domain/lead/leadAccess.js';
@@ -102,7 +103,8 @@ export function createLeadsService({ clock, cache, database, listeners, queue, s
       return queue.enqueue(drafts);
     },
 
-    addFollowUp({ id, leadId, method, note, nextAt, createdAt = clock.now() }) {
+    /** `values` can also come from `buildBooking` or `buildCancellation`. */
+    addFollowUp({ id, leadId, method, note, nextAt, createdAt = clock.now(), ...values }) {
       const { id: authorId, displayName: authorName, projectId } = getProfile();
       const payload = {
         id,
@@ -115,6 +117,7 @@ export function createLeadsService({ clock, cache, database, listeners, queue, s
         status: null,
         note,
         nextAt,
+        ...pick(values, ['booking', 'visitAt', 'partySize']),
         createdAt,
       };
       return queue.enqueue([{ type: 'followUp', documentId: id, parentId: leadId, payload }]);

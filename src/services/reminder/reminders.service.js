@@ -1,15 +1,17 @@
-// Keeps the phone's pending notifications equal to the planned follow-ups of the user's leads.
+// Keeps the phone's pending notifications equal to the follow-ups and visits of the user's leads.
 
 import { Mutex } from 'async-mutex';
+import { format } from 'date-fns/format';
 import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { differenceWith } from 'es-toolkit/array/differenceWith';
-import { intersectionBy } from 'es-toolkit/array/intersectionBy';
 import { unionBy } from 'es-toolkit/array/unionBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore } from 'zustand/vanilla';
 
 import { URL_PREFIX } from '../../../domain/appIdentity.js';
-import { selectReminderLeads } from '../../../domain/reminder/reminder.js';
+import { toProjectDate } from '../../../domain/period.js';
+import { selectReminders } from '../../../domain/reminder/reminderSchedule.js';
+import { formatPartySize } from '../../utils/describeVisit.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
 
 const getId = ({ id }) => id;
@@ -20,13 +22,28 @@ export function createRemindersService({ clock, device, i18n, session }) {
   const mutex = new Mutex();
   let wereAlarmsExact = null;
 
-  function buildReminder(lead) {
+  function describeFollowUp({ name, lastFollowUpNote }) {
     return {
-      id: lead.id,
-      title: i18n.t('reminder:notification.title', { name: lead.name }),
-      body: lead.lastFollowUpNote || i18n.t('reminder:notification.body'),
+      title: i18n.t('reminder:notification.title', { name }),
+      body: lastFollowUpNote || i18n.t('reminder:notification.body'),
+    };
+  }
+
+  function describeVisit({ name, bookedVisitAt, bookedPartySize }) {
+    const { utcOffsetMinutes } = session.store.getState().project;
+    const time = format(toProjectDate(bookedVisitAt, utcOffsetMinutes), 'HH:mm');
+    return {
+      title: i18n.t('visit:notification.title', { name, time }),
+      body: i18n.t('visit:notification.body', { party: formatPartySize(i18n.t, bookedPartySize) }),
+    };
+  }
+
+  function buildReminder({ id, kind, lead, remindAt }) {
+    return {
+      id,
+      ...(kind === 'visit' ? describeVisit(lead) : describeFollowUp(lead)),
       // The system fires it by the phone's clock.
-      triggerAt: clock.toPhoneTime(lead.nextFollowUpAt),
+      triggerAt: clock.toPhoneTime(remindAt),
       url: `${URL_PREFIX}leads/${lead.id}`,
     };
   }
@@ -43,10 +60,10 @@ export function createRemindersService({ clock, device, i18n, session }) {
     return status;
   }
 
-  async function replaceReminders(leads, isTruncated) {
+  async function replaceReminders(leads) {
     const status = await refreshPermissionStatus();
     const pendingReminders = await notifications.listReminders();
-    const reminders = selectReminderLeads({
+    const reminders = selectReminders({
       leads: status === 'granted' ? leads.filter(isOwnLead) : [],
       pendingReminders: pendingReminders.map(({ id, triggerAt }) => ({
         id,
@@ -55,10 +72,7 @@ export function createRemindersService({ clock, device, i18n, session }) {
       now: clock.now(),
     }).map(buildReminder);
 
-    const knownReminders = isTruncated
-      ? intersectionBy(pendingReminders, leads, getId)
-      : pendingReminders;
-    for (const { id } of differenceBy(knownReminders, reminders, getId)) {
+    for (const { id } of differenceBy(pendingReminders, reminders, getId)) {
       await notifications.cancelReminder(id);
     }
     const channelName = i18n.t('shift:notification.reminderChannelName');
@@ -84,17 +98,14 @@ export function createRemindersService({ clock, device, i18n, session }) {
     /** Cancels the pending reminders, and dismisses the delivered ones, which name customers. */
     clearReminders: () =>
       mutex.runExclusive(async () => {
-        await replaceReminders([], false);
+        await replaceReminders([]);
         await notifications.dismissReminders();
       }),
 
-    /**
-     * Schedules the reminders of `leads` and cancels all others. With `isTruncated`, the reminder
-     * of a lead that is absent from `leads` stays. Never rejects.
-     */
-    syncReminders: (leads, { isTruncated }) =>
+    /** Schedules the reminders of `leads` and cancels all others. Never rejects. */
+    syncReminders: (leads) =>
       mutex
-        .runExclusive(() => replaceReminders(leads, isTruncated))
+        .runExclusive(() => replaceReminders(leads))
         .catch(createErrorLogger('Scheduling reminders')),
   };
 }

@@ -90,12 +90,12 @@ function createFollowUpHandler({ database, session }) {
 
     findStoredIds: createStoredIdFinder(database, 'followUps'),
 
-    // Only its deletion makes a lead of the project refuse a valid follow-up.
-    explainDenial: ([
-      {
-        payload: { leadId, projectId },
-      },
-    ]) => explainRestrictedLead(database, { leadId, projectId, reason: 'queue:leadDeleted' }),
+    // Another team's lead refuses a booking, and any other follow-up only after its deletion.
+    explainDenial([{ payload }]) {
+      const { leadId, projectId, booking } = payload;
+      const reason = booking ? 'visit:otherTeam' : 'queue:leadDeleted';
+      return explainRestrictedLead(database, { leadId, projectId, reason });
+    },
   };
 }
 

@@ -16,6 +16,7 @@ export function getOrderedFields(lead, change, correctionMs = 0) {
   const lastChangedAt = Math.max(
     lead.fieldStatusAt,
     lead.lastFollowUpAt ?? 0,
+    lead.bookingChangedAt ?? 0,
     getLastEditAt(lead, change),
   );
   const latestAt = change.changedAt - Math.min(0, correctionMs);

@@ -1,8 +1,8 @@
 import {
-  getInitialSeenStages,
-  getStagesByLeadId,
-  listUnseenStages,
-} from '../../../domain/reminder/unseenStages.js';
+  getInitialSeenNews,
+  getNewsIdsByLeadId,
+  listUnseenNews,
+} from '../../../domain/agenda/leadNews.js';
 import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
 
 const NOW = 100 * DAY_MS;
@@ -11,8 +11,8 @@ function buildStagedLead(id, stageTimes = {}) {
   return { id, visitedAt: null, subscribedAt: null, signedAt: null, ...stageTimes };
 }
 
-function listStages(leads, seenStages) {
-  return listUnseenStages(leads, seenStages).map(({ lead, stage }) => [lead.id, stage]);
+function listKinds(leads, seenNews) {
+  return listUnseenNews(leads, seenNews).map(({ lead, kind }) => [lead.id, kind]);
 }
 
 test('a first sign-in shows only the last two days', () => {
@@ -21,28 +21,28 @@ test('a first sign-in shows only the last two days', () => {
     buildStagedLead('recent', { visitedAt: NOW - HOUR_MS }),
   ];
 
-  expect(listStages(leads, getInitialSeenStages(leads, {}, NOW))).toEqual([['recent', 'visited']]);
+  expect(listKinds(leads, getInitialSeenNews(leads, {}, NOW))).toEqual([['recent', 'visited']]);
 });
 
 test('shows an event that is reported a week late', () => {
-  const seenStages = getStagesByLeadId([buildStagedLead('a')]);
+  const seenNews = getNewsIdsByLeadId([buildStagedLead('a')]);
   const leads = [buildStagedLead('a', { visitedAt: NOW - 7 * DAY_MS })];
 
-  const nextSeenStages = { ...seenStages, ...getInitialSeenStages(leads, seenStages, NOW) };
+  const nextSeenNews = { ...seenNews, ...getInitialSeenNews(leads, seenNews, NOW) };
 
-  expect(listStages(leads, nextSeenStages)).toEqual([['a', 'visited']]);
+  expect(listKinds(leads, nextSeenNews)).toEqual([['a', 'visited']]);
 });
 
 test('shows only the furthest unseen stage of a lead', () => {
   const lead = buildStagedLead('a', { visitedAt: 1, subscribedAt: 2, signedAt: 3 });
 
-  expect(listStages([lead], { a: ['visited'] })).toEqual([['a', 'signed']]);
+  expect(listKinds([lead], { a: ['visited'] })).toEqual([['a', 'signed']]);
 });
 
 test('lists the newest event first', () => {
   const leads = [buildStagedLead('a', { signedAt: 1 }), buildStagedLead('b', { visitedAt: 2 })];
 
-  expect(listStages(leads, { a: [], b: [] })).toEqual([
+  expect(listKinds(leads, { a: [], b: [] })).toEqual([
     ['b', 'visited'],
     ['a', 'signed'],
   ]);
