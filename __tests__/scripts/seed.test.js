@@ -3,6 +3,7 @@ import { buildLeads } from '../../dev/seed/leads.js';
 import { buildRoutes } from '../../dev/seed/routes.js';
 import { buildTasks } from '../../dev/seed/tasks.js';
 import { getAfternoonUtcOffsetMinutes } from '../../dev/seed/timeZone.js';
+import { addVisits } from '../../dev/seed/visits.js';
 import { LEAD_STATUSES } from '../../domain/lead/leadStatus.js';
 import { getTaskPhase } from '../../domain/task/task.js';
 
@@ -10,7 +11,10 @@ describe.each(['2027-01-04T00:00:00Z', '2027-03-31T23:59:59Z'])('a seed built at
   const nowMs = Date.parse(time);
   const calendar = createCalendar(nowMs, getAfternoonUtcOffsetMinutes(nowMs));
   const { tasks } = buildTasks(calendar);
-  const { leads } = buildLeads({ calendar, tasks, routes: buildRoutes(calendar) });
+  const { leads } = addVisits(
+    buildLeads({ calendar, tasks, routes: buildRoutes(calendar) }),
+    calendar,
+  );
 
   test('gives Li Na leads in every status', () => {
     const statuses = leads.filter((lead) => lead.ownerId === 'li-na').map((lead) => lead.status);

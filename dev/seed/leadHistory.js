@@ -27,6 +27,7 @@ function listErpEvents(stages, { startAt, endAt }) {
   const dayCount = Math.floor((endAt - startAt) / DAY_MS / ERP_STATUSES.length);
   const intervalMs = Math.max(dayCount * DAY_MS, MIN_EVENT_INTERVAL_MS);
   return stages.map((stage, index) => ({
+    eventId: stage,
     status: stage,
     followUp: ON_SITE_FOLLOW_UPS[stage],
     updatedAt: endAt - (stages.length - 1 - index) * intervalMs,

@@ -16,6 +16,7 @@ import { buildRoutes } from './routes.js';
 import { USERS, buildStaff } from './staff.js';
 import { buildTasks } from './tasks.js';
 import { getAfternoonUtcOffsetMinutes } from './timeZone.js';
+import { addVisits } from './visits.js';
 import { writeCollections } from './writeCollections.js';
 
 async function sendHubCommand(ports, commandName) {
@@ -45,7 +46,7 @@ export async function seedProject(ports) {
     majorAccounts,
     ...buildRouteDocuments(routes),
     ...(await buildCheckIns({ tasks, routes })),
-    ...buildLeads({ calendar, tasks, routes }),
+    ...addVisits(buildLeads({ calendar, tasks, routes }), calendar),
     ...buildAttachments(calendar),
   });
   await rebuildRankings(project.id);

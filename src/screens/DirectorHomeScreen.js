@@ -10,6 +10,7 @@ import StatusSection from '../components/overview/StatusSection.js';
 import TeamsSection from '../components/overview/TeamsSection.js';
 import ArchivedTeamMembersSection from '../components/team/ArchivedTeamMembersSection.js';
 import Screen from '../components/ui/Screen.js';
+import ExpectedVisitsSection from '../components/visit/ExpectedVisitsSection.js';
 import { useIsScreenVisible } from '../hooks/app/useIsScreenVisible.js';
 import { useRanking } from '../hooks/ranking/useRanking.js';
 
@@ -27,6 +28,7 @@ export default function DirectorHomeScreen({ navigation }) {
         onOpenTeam={(teamId) => navigation.navigate('TeamOverview', { teamId, periodType })}
         onOpenTasks={() => navigation.navigate('TaskList')}
       />
+      <ExpectedVisitsSection />
       <StatusSection onOpenStatus={(status) => navigation.navigate('Leads', { status })} />
       <AttentionSection />
       <BrochuresSection />

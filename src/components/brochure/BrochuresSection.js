@@ -1,4 +1,4 @@
-// Home's section of the project's newest brochures.
+// Home's section of the project's newest brochures. Without any, only those who add them see it.
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +20,7 @@ export default function BrochuresSection() {
   const { brochures, ...status } = useBrochures();
   const seeAllLabel =
     brochures.length > MAX_ROW_COUNT ? t('seeAll', { total: brochures.length }) : null;
+  if (brochures.length === 0 && status.error === null && !canAddBrochure(profile)) return null;
 
   return (
     <View>

@@ -10,6 +10,7 @@ import { useSession } from '../../context/SessionContext.js';
 import { useOwnTaskResults } from '../../hooks/task/useTaskResults.js';
 import { useTodayTasks } from '../../hooks/task/useTodayTasks.js';
 import LoadError from '../app/LoadError.js';
+import AppText from '../ui/AppText.js';
 import Icon from '../ui/Icon.js';
 import IconCircle from '../ui/IconCircle.js';
 import Row from '../ui/Row.js';
@@ -42,7 +43,12 @@ function TodayTasks({ isProspector }) {
 
   if (tasks.length === 0) {
     if (error) return <LoadError isCompact error={error} onRetry={retry} />;
-    return isLoading ? <SkeletonRows count={2} /> : <NoTasks isCompact group="today" />;
+    if (isLoading) return <SkeletonRows count={2} />;
+    return isProspector ? (
+      <AppText variant="caption">{t('empty.today.title')}</AppText>
+    ) : (
+      <NoTasks isCompact group="today" />
+    );
   }
   return (
     <>
