@@ -14,6 +14,7 @@ import { printPasskeyFilesCommand } from './commands/printPasskeyFiles.js';
 import { rebuildRankingsCommand } from './commands/rebuildRankings.js';
 import { revokeSessionsCommand } from './commands/revokeSessions.js';
 import { transferBrochuresCommand } from './commands/transferBrochures.js';
+import { transferLeadsCommand } from './commands/transferLeads.js';
 import { transferTeamCommand } from './commands/transferTeam.js';
 import { MIGRATION_STEPS } from './migration/steps.js';
 
@@ -22,6 +23,7 @@ const program = new Command('npm run admin --').description(
 );
 program.addCommand(importProjectCommand);
 program.addCommand(importLeadsCommand);
+program.addCommand(transferLeadsCommand);
 program.addCommand(transferTeamCommand);
 program.addCommand(transferBrochuresCommand);
 program.addCommand(revokeSessionsCommand);

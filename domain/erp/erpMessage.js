@@ -57,6 +57,8 @@ export function buildLeadMessage({ project, lead, version }) {
     version,
     ...getPushedContent(lead),
     ...getUploadFields(lead),
+    // It changes only with `fieldStatusAt`, which starts a version.
+    lostReason: lead.lostReason ?? null,
     isImported: Boolean(lead.importedAt),
   };
   return buildMessage('lead.upserted', { project, lead }, fields);

@@ -2,6 +2,7 @@
 
 import { getChangedFields, toFollowUpChange } from './leadChange.js';
 import { getReviewedFields } from './leadReview.js';
+import { isDuplicateRejection } from '../queue/duplicateRevision.js';
 import { getUploadState } from '../queue/uploadOrder.js';
 import { getBookingFields } from '../visit/booking.js';
 
@@ -9,6 +10,8 @@ export const LEAD_ITEM_TYPES = ['lead', 'leadChange', 'followUp', 'leadReview'];
 
 /** Returns the fields that an item changes on the existing `lead`, or null. */
 function getItemFields(lead, { type, payload }) {
+  // The customer is someone else's, so a duplicate gets no reminder and keeps its owner.
+  if (isDuplicateRejection(lead.rejection) && payload.kind !== 'edit') return null;
   if (type === 'leadChange') return getChangedFields(lead, payload);
   if (type === 'leadReview') return getReviewedFields(lead, payload);
   const change = toFollowUpChange(payload);

@@ -5,6 +5,7 @@ import AddLeadScreen from '../screens/AddLeadScreen.js';
 import AgendaScreen from '../screens/AgendaScreen.js';
 import BrochuresScreen from '../screens/BrochuresScreen.js';
 import CheckInScreen from '../screens/CheckInScreen.js';
+import CorrectPhoneScreen from '../screens/CorrectPhoneScreen.js';
 import CreateTeamScreen from '../screens/CreateTeamScreen.js';
 import DisplayNameScreen from '../screens/DisplayNameScreen.js';
 import EditLeadScreen from '../screens/EditLeadScreen.js';
@@ -51,6 +52,7 @@ const PROJECT_SCREENS = {
   AddLead: AddLeadScreen,
   LeadDetail: LeadDetailScreen,
   EditLead: EditLeadScreen,
+  CorrectPhone: CorrectPhoneScreen,
   Agenda: AgendaScreen,
   ExpectedVisits: ExpectedVisitsScreen,
   Brochures: BrochuresScreen,

@@ -70,9 +70,7 @@ export default function LeadListScreen({ navigation }) {
           onSearch={setSearchText}
           style={styles.search}
         />
-        {isSupervisor ? (
-          <LeadSelectionButton selection={selection} isListEmpty={list.leads.length === 0} />
-        ) : null}
+        <LeadSelectionButton selection={selection} isListEmpty={list.leads.length === 0} />
       </View>
     </>
   );
@@ -100,7 +98,7 @@ export default function LeadListScreen({ navigation }) {
         list={list}
         filter={filter}
         header={listHeader}
-        selection={isSupervisor ? selection : null}
+        selection={selection}
         isFiltered={isFiltered}
         searchToken={filter.searchToken}
         onClearFilter={clearFilter}

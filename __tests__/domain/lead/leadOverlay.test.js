@@ -56,3 +56,9 @@ test.each([
   expect(leads).toHaveLength(1);
   expect(leads[0]).toBe(LEAD);
 });
+
+test('a rejected duplicate has no reminder', () => {
+  const items = [{ ...LEAD_ITEM, rejection: REJECTION }, buildFollowUpItem({ nextAt: 9000 })];
+
+  expect(overlayLeads([], items)).toMatchObject([{ nextFollowUpAt: null }]);
+});

@@ -67,6 +67,14 @@ test('names a renamed major account by its current name', async () => {
   expect(await exportRows()).toMatchObject([{ 'Source task': 'Haitong Cloud' }]);
 });
 
+test('gives a renamed member one name', async () => {
+  await createLead(prospector);
+  await createLead(await saveDocument('users', { ...prospector, displayName: 'Lina Li' }));
+
+  const expected = { Owner: 'Lina Li', 'Added by': 'Lina Li' };
+  expect(await exportRows()).toMatchObject([expected, expected]);
+});
+
 test('starts the file with the UTF-8 byte order mark', async () => {
   await createLead(prospector);
   const { csvExport, device } = await startExporter();

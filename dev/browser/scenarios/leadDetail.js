@@ -36,8 +36,8 @@ export default [
       await clickButton(page, t('lead:detail.more'));
       await capture('menu');
       await page.getByText(t('lead:menu.markLost'), { exact: true }).click();
-      await capture('confirm lost');
-      await clickButton(page, t('actions.cancel'));
+      await capture('lost reason');
+      await clickButton(page, t('leadChange:lostReasons.overBudget'));
       await clickButton(page, t('lead:detail.more'));
       await clickButton(page, t('lead:menu.edit'));
       await capture('edit');

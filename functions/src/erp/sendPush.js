@@ -2,6 +2,7 @@
 
 import { buildFollowUpMessage, buildLeadMessage } from '../../../domain/erp/erpMessage.js';
 import { buildFailedOutcome, classifyErpReply } from '../../../domain/erp/erpReply.js';
+import { isMajorAccount } from '../../../domain/task/task.js';
 import { readDocument } from '../database.js';
 import { postSignedJson } from '../postSignedJson.js';
 import { hashJson } from './hashJson.js';
@@ -12,9 +13,20 @@ async function readRequiredDocument(path) {
   return document;
 }
 
+/** A major account can be renamed after its leads have copied its title. */
+async function readSourceTaskTitle({ projectId, sourceTaskId, sourceTaskTitle }) {
+  if (sourceTaskId === null) return null;
+  // The client chooses the ID, and a path with a slash would fail the push forever.
+  const task = sourceTaskId.includes('/') ? null : await readDocument(`tasks/${sourceTaskId}`);
+  return task?.projectId === projectId && isMajorAccount(task) ? task.title : sourceTaskTitle;
+}
+
 async function readMessage(lead, { version, followUpId }) {
   const project = await readRequiredDocument(`projects/${lead.projectId}`);
-  if (followUpId === null) return buildLeadMessage({ project, lead, version });
+  if (followUpId === null) {
+    const sourceTaskTitle = await readSourceTaskTitle(lead);
+    return buildLeadMessage({ project, lead: { ...lead, sourceTaskTitle }, version });
+  }
   const followUp = await readRequiredDocument(`followUps/${followUpId}`);
   return buildFollowUpMessage({ project, lead, followUp });
 }

@@ -2,6 +2,7 @@
 
 import { useBrochureCleanup } from '../../hooks/brochure/useBrochures.js';
 import { useNewTeamInvite } from '../../hooks/team/useCreateTeam.js';
+import { useMemberNames } from '../../hooks/team/useMemberNames.js';
 import { useQueuePruning } from '../../hooks/queue/useQueuePruning.js';
 import { useReminderScheduling } from '../../hooks/reminder/useReminders.js';
 import CallSheets from '../reminder/CallSheets.js';
@@ -11,5 +12,7 @@ export default function ProjectEffects() {
   useNewTeamInvite();
   useBrochureCleanup();
   useReminderScheduling();
+  // Keeps the team on the phone, for a hand-over without signal.
+  useMemberNames();
   return <CallSheets />;
 }

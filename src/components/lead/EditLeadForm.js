@@ -14,12 +14,13 @@ import Screen from '../ui/Screen.js';
 import ScreenHeader from '../ui/ScreenHeader.js';
 import TopBar from '../ui/TopBar.js';
 import LeadFields from './LeadFields.js';
+import SourceTaskField from './SourceTaskField.js';
 
 export default function EditLeadForm({ lead }) {
   const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const { control, save, isSaved, hasUnsavedChanges } = useEditLeadForm(lead);
+  const { control, sourceTask, save, isSaved, hasUnsavedChanges } = useEditLeadForm(lead);
 
   useEffect(() => {
     if (isSaved) navigation.goBack();
@@ -40,7 +41,11 @@ export default function EditLeadForm({ lead }) {
     <Screen isScrollable header={<TopBar onClose={navigation.goBack} />} footer={footer}>
       <ScreenHeader headline={t('form.editHeadline')} subtitle={formatPhone(lead.phone)} />
       <View style={styles.fields}>
-        <LeadFields control={control} />
+        <LeadFields control={control}>
+          {sourceTask.tasks.length > 0 && !lead.importedAt ? (
+            <SourceTaskField {...sourceTask} />
+          ) : null}
+        </LeadFields>
       </View>
       <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
     </Screen>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useMemberNames } from '../../hooks/team/useMemberNames.js';
 import AppText from '../ui/AppText.js';
 import IconCircle from '../ui/IconCircle.js';
 import Row from '../ui/Row.js';
@@ -13,6 +14,7 @@ import LeadRow from './LeadRow.js';
 export default function ExistingLeadRow({ lead, onPress, ...rowProps }) {
   const { t } = useTranslation('lead');
   const { userId } = useSession();
+  const getName = useMemberNames();
   const date = useFormatters().formatDate(lead.createdAt);
 
   if (lead.isRestricted) {
@@ -29,7 +31,7 @@ export default function ExistingLeadRow({ lead, onPress, ...rowProps }) {
     );
   }
 
-  const ownerName = lead.ownerId === userId ? t('you') : lead.ownerName;
+  const ownerName = lead.ownerId === userId ? t('you') : getName(lead.ownerId, lead.ownerName);
   const caption = t('duplicate.caption', { ownerName, date });
   return (
     <LeadRow lead={lead} caption={caption} hasDivider={false} onPress={onPress} {...rowProps} />

@@ -6,6 +6,7 @@ import { summarizeLead } from '../../../domain/lead/leadSummary.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useNow } from '../../hooks/app/useClock.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useMemberNames } from '../../hooks/team/useMemberNames.js';
 import { preventLineBreaks } from '../../utils/preventLineBreaks.js';
 import AppText from '../ui/AppText.js';
 
@@ -31,6 +32,11 @@ function describeLead(lead, { t, formatters, now }) {
   return { text: t(`row.summary.${kind}`, { age, day }) };
 }
 
+function OwnerName({ lead }) {
+  const getName = useMemberNames();
+  return <AppText variant="caption">{`${getName(lead.ownerId, lead.ownerName)} · `}</AppText>;
+}
+
 export default function LeadCaption({ lead }) {
   const { t } = useTranslation('lead');
   const { profile } = useSession();
@@ -40,9 +46,7 @@ export default function LeadCaption({ lead }) {
 
   return (
     <>
-      {lead.ownerId === profile.id ? null : (
-        <AppText variant="caption">{`${lead.ownerName} · `}</AppText>
-      )}
+      {lead.ownerId === profile.id ? null : <OwnerName lead={lead} />}
       <AppText variant="caption" color={isUrgent ? 'danger' : 'textSecondary'}>
         {text}
       </AppText>

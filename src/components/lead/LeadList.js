@@ -1,5 +1,5 @@
-// The rows of a `list` from useLeadList, under `header`. `selection`, from useLeadSelection, is null
-// for a user who cannot select. Other props go to the empty state.
+// The rows of a `list` from useLeadList, under `header`. `selection` is from useLeadSelection.
+// Other props go to the empty state.
 
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { memo, useEffect, useRef } from 'react';
@@ -24,7 +24,7 @@ const LeadListRow = memo(function LeadListRow({ lead, isSelecting, isSelected, o
     navigation.navigate('LeadDetail', { leadId: lead.id });
   }
 
-  const toggleLead = onToggle && (() => onToggle(lead));
+  const toggleLead = () => onToggle(lead);
   const modeProps = isSelecting
     ? {
         role: 'checkbox',
@@ -62,9 +62,9 @@ export default function LeadList({ list, filter, header, selection, ...emptyStat
     return (
       <LeadListRow
         lead={lead}
-        isSelecting={selection?.isActive}
-        isSelected={selection?.leadIds.has(lead.id)}
-        onToggle={selection?.toggle}
+        isSelecting={selection.isActive}
+        isSelected={selection.leadIds.has(lead.id)}
+        onToggle={selection.toggle}
       />
     );
   }

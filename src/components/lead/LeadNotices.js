@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErpMessage } from '../../../domain/erp/erpReason.js';
 import { useSession } from '../../context/SessionContext.js';
+import { useMemberNames } from '../../hooks/team/useMemberNames.js';
 import RejectedLeadNotice from '../queue/RejectedLeadNotice.js';
 import Banner from '../ui/Banner.js';
 import LeadCreditNotices from './LeadCreditNotices.js';
@@ -29,6 +30,7 @@ function ErpRefusalNotice({ lead }) {
 export default function LeadNotices({ lead }) {
   const { t } = useTranslation('lead');
   const { profile } = useSession();
+  const getName = useMemberNames();
 
   return (
     <>
@@ -39,7 +41,7 @@ export default function LeadNotices({ lead }) {
         <Banner
           tone="neutral"
           icon="person-outline"
-          title={t('detail.ownedBy', { ownerName: lead.ownerName })}
+          title={t('detail.ownedBy', { ownerName: getName(lead.ownerId, lead.ownerName) })}
           message={t('detail.followUpsAllowed')}
         />
       )}

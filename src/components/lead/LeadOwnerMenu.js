@@ -4,17 +4,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canDeleteLead } from '../../../domain/lead/leadChange.js';
-import { ERP_STATUSES } from '../../../domain/lead/leadStatus.js';
+import { canCorrectPhone, canDeleteLead } from '../../../domain/lead/leadChange.js';
 import { useLeadActions } from '../../hooks/lead/useLeadActions.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import Button from '../ui/Button.js';
-import ConfirmSheet from '../ui/ConfirmSheet.js';
 import IconButton from '../ui/IconButton.js';
 import MenuSheet from '../ui/MenuSheet.js';
 import Sheet from '../ui/Sheet.js';
+import DeleteLeadSheet from './DeleteLeadSheet.js';
+import HandoverSheet from './handover/HandoverSheet.js';
+import LostReasonSheet from './LostReasonSheet.js';
 
-function listStatusItems(t, status, { setFieldStatus, confirmLost }) {
+function listStatusItems(t, status, { setFieldStatus, askLostReason }) {
   const contactedItem = {
     label: t('menu.markContacted'),
     icon: 'checkmark-outline',
@@ -24,8 +25,7 @@ function listStatusItems(t, status, { setFieldStatus, confirmLost }) {
     label: t('menu.markLost'),
     caption: t('menu.markLostCaption'),
     icon: 'close-circle-outline',
-    // Reopening does not restore a status that the ERP reported.
-    onPress: ERP_STATUSES.includes(status) ? confirmLost : () => setFieldStatus('lost'),
+    onPress: askLostReason,
   };
   const reopenItem = {
     label: t('menu.reopen'),
@@ -43,15 +43,11 @@ export default function LeadOwnerMenu({ lead }) {
   const [openSheet, setOpenSheet] = useState(null);
   const { statusChange, deletion } = useLeadActions(lead, { onDeleted: navigation.goBack });
   const isDeletable = canDeleteLead(lead);
+  const isCorrectable = canCorrectPhone(lead);
 
   function closeSheet() {
     setOpenSheet(null);
     deletion.clearError();
-  }
-
-  function markLost() {
-    closeSheet();
-    statusChange.run('lost');
   }
 
   const items = [
@@ -60,9 +56,23 @@ export default function LeadOwnerMenu({ lead }) {
       icon: 'create-outline',
       onPress: () => navigation.navigate('EditLead', { leadId: lead.id }),
     },
+    {
+      label: t('leadChange:phone.action'),
+      caption: isCorrectable
+        ? null
+        : t(lead.importedAt ? 'leadChange:phone.imported' : 'leadChange:phone.visited'),
+      icon: 'keypad-outline',
+      isDisabled: !isCorrectable,
+      onPress: () => navigation.navigate('CorrectPhone', { leadId: lead.id }),
+    },
+    {
+      label: t('leadChange:handover.action'),
+      icon: 'swap-horizontal-outline',
+      onPress: () => setOpenSheet('handover'),
+    },
     ...listStatusItems(t, lead.status, {
       setFieldStatus: statusChange.run,
-      confirmLost: () => setOpenSheet('lost'),
+      askLostReason: () => setOpenSheet('lost'),
     }),
     {
       label: t('menu.delete'),
@@ -89,26 +99,18 @@ export default function LeadOwnerMenu({ lead }) {
         items={items}
         onClose={closeSheet}
       />
-      <ConfirmSheet
-        isDanger
+      <LostReasonSheet
         isOpen={openSheet === 'lost'}
-        title={t('leadChange:lost.title', { name: lead.name })}
-        message={t('menu.markLostMessage', { status: t(`common:leadStatus.${lead.status}`) })}
-        confirmLabel={t('menu.markLost')}
-        onConfirm={markLost}
+        lead={lead}
+        onSelect={(lostReason) => statusChange.run('lost', lostReason)}
         onClose={closeSheet}
       />
-      <ConfirmSheet
-        isDanger
-        isOpen={openSheet === 'delete' && isDeletable}
-        title={t('menu.deleteTitle', { name: lead.name })}
-        message={t('menu.deleteMessage')}
-        confirmLabel={t('menu.confirmDelete')}
-        isBusy={deletion.isBusy}
-        error={getErrorMessage(t, deletion.error)}
-        onConfirm={deletion.run}
-        onClose={closeSheet}
-      />
+      {openSheet === 'handover' ? (
+        <HandoverSheet leads={[lead]} onSaved={closeSheet} onClose={closeSheet} />
+      ) : null}
+      {openSheet === 'delete' && isDeletable ? (
+        <DeleteLeadSheet lead={lead} deletion={deletion} onClose={closeSheet} />
+      ) : null}
       <Sheet
         isOpen={statusChange.error !== null}
         title={t('menu.statusNotChanged')}

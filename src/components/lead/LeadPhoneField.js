@@ -1,4 +1,4 @@
-// The phone of a new lead, with the result of the duplicate check beneath it.
+// The phone of a lead, with the result of the duplicate check beneath it.
 
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -36,7 +36,7 @@ export default function LeadPhoneField({ control, checkStatus, onComplete }) {
     const nextValue = formatPhoneInput(text, value);
     const phone = normalizePhone(nextValue);
     onChange(nextValue);
-    if (phone !== null && phone !== normalizePhone(value)) onComplete();
+    if (phone !== null && phone !== normalizePhone(value)) onComplete?.();
   }
 
   return (

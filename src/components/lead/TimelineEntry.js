@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useSession } from '../../context/SessionContext.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useMemberNames } from '../../hooks/team/useMemberNames.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import { describeVisit } from '../../utils/describeVisit.js';
 import { getEntryText } from '../../utils/timelineEntryText.js';
@@ -49,11 +50,16 @@ export default function TimelineEntry({ entry }) {
   const kind = entry.decision ?? entry.booking ?? entry.status ?? entry.method ?? 'added';
   const tone = ORIGIN_TONES[entry.origin];
   const uploadMark = UPLOAD_MARKS[entry.uploadState];
-  const text = entry.booking ? describeVisit(entry, { t, formatters }) : getEntryText(t, entry);
+  const getName = useMemberNames();
+  const text = entry.booking
+    ? describeVisit(entry, { t, formatters })
+    : getEntryText(entry, { t, getName });
   const anonymousKey =
     entry.origin === 'event' ? 'leadChange:timeline.administrator' : 'timeline.salesOffice';
   const authorName =
-    entry.authorId === profile.id ? t('you') : (entry.authorName ?? t(anonymousKey));
+    entry.authorId === profile.id
+      ? t('you')
+      : (getName(entry.authorId, entry.authorName) ?? t(anonymousKey));
 
   return (
     <View accessible role="listitem" style={styles.entry}>

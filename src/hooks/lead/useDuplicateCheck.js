@@ -1,10 +1,10 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
-import { LEAD_ITEM_TYPES, overlayLeads } from '../../../domain/lead/leadOverlay.js';
+import { isDuplicateRejection } from '../../../domain/queue/duplicateRevision.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useIsOnline } from '../app/useConnection.js';
+import { useLead } from './useLead.js';
 import { useOwnLeads } from './useOwnLeads.js';
-import { useQueuedItems } from '../queue/useQueuedItems.js';
 
 /**
  * Looks for a lead other than `leadId` with `phone`, on the phone and then on the server. `status`
@@ -14,8 +14,12 @@ import { useQueuedItems } from '../queue/useQueuedItems.js';
 export function useDuplicateCheck({ phone, leadId }) {
   const { fetchLeadByPhone } = useServices().leads;
   const isOnline = useIsOnline();
-  const items = useQueuedItems(LEAD_ITEM_TYPES);
-  const ownLead = useOwnLeads().leads.find((lead) => lead.phone === phone && lead.id !== leadId);
+  const isMatch = (lead) =>
+    lead.phone === phone &&
+    lead.id !== leadId &&
+    !lead.deleted &&
+    !isDuplicateRejection(lead.rejection);
+  const ownLead = useOwnLeads().leads.find(isMatch);
 
   const shouldFetch = phone !== null && isOnline && !ownLead;
   const { data, isSuccess, isError } = useQuery({
@@ -23,12 +27,13 @@ export function useDuplicateCheck({ phone, leadId }) {
     queryFn: shouldFetch ? () => fetchLeadByPhone(phone) : skipToken,
     gcTime: 0,
   });
-  // A queued deletion releases the phone before the new lead uploads.
-  const [serverLead] = data && !data.isRestricted ? overlayLeads([data], items) : [data];
-  const existingLead = ownLead ?? serverLead;
+  // The lead is followed live: a deletion or a correction, even a queued one, releases its phone.
+  const { lead: liveLead } = useLead(data && !data.isRestricted ? data.id : null);
+  const restrictedLead = data?.isRestricted ? data : null;
+  const existingLead = ownLead ?? (liveLead && isMatch(liveLead) ? liveLead : restrictedLead);
 
   if (phone === null) return { status: 'idle' };
-  if (existingLead && !existingLead.deleted) return { status: 'duplicate', existingLead };
+  if (existingLead) return { status: 'duplicate', existingLead };
   if (isSuccess) return { status: 'available' };
   return { status: isOnline && !isError ? 'checking' : 'unchecked' };
 }

@@ -18,7 +18,7 @@ function selectOwnLeads(serverLeads, items, profile) {
   if (lastResult?.serverLeads === serverLeads && shallow(lastResult.items, items)) {
     return lastResult.leads;
   }
-  const scope = { projectId: profile.projectId };
+  const scope = { projectId: profile.projectId, userId: profile.id };
   const leads = selectListedLeads(overlayLeads(serverLeads, items), { scope });
   lastResultByProfile.set(profile, { serverLeads, items, leads });
   return leads;

@@ -8,11 +8,11 @@ import { useLiveQuery } from '../app/useLiveQuery.js';
 
 /**
  * Returns the `members` of the teams in `scope` by name, managers included, each with a distinct
- * `label`. The list is empty for a prospector, who may not read it.
+ * `label`. A prospector can read only a team, so their list is otherwise empty.
  */
 export function useMembers({ scope, isPaused }) {
   const { role } = useSession().profile;
-  const query = role === 'prospector' ? null : buildMembersQuery({ scope });
+  const query = role === 'prospector' && !scope.teamId ? null : buildMembersQuery({ scope });
   const { data, ...status } = useLiveQuery(query, { isPersisted: true, isPaused });
 
   const members = useMemo(

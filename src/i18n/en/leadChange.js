@@ -15,7 +15,6 @@ export default {
     titleMany: 'Hand over {{leadCount}} leads',
     message: 'You keep the points earned so far. Later visits count for the new owner.',
     manager: 'Manager',
-    search: 'Search teammates',
     emptyTitle: 'No teammates yet',
     emptyMessage: 'Leads can be handed over once someone else joins your team.',
   },
@@ -25,7 +24,6 @@ export default {
     imported: 'Not possible for an imported customer.',
     headline: 'Correct <accent>number</accent>',
     save: 'Save number',
-    unchanged: "This is the lead's present number.",
   },
   deletion: {
     othersNotes_one: '{{count}} follow-up by {{names}} is deleted with it.',

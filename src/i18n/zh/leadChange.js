@@ -15,7 +15,6 @@ export default {
     titleMany: '转交 {{leadCount}} 位客户',
     message: '已得的积分仍归你，之后的到访计入新的归属人。',
     manager: '经理',
-    search: '搜索同事',
     emptyTitle: '还没有同事',
     emptyMessage: '有其他人加入团队后即可转交客户。',
   },
@@ -25,7 +24,6 @@ export default {
     imported: '导入的客户不能更正。',
     headline: '更正<accent>手机号</accent>',
     save: '保存手机号',
-    unchanged: '这是该客户现在的手机号。',
   },
   deletion: {
     othersNotes_other: '{{names}}的 {{count}} 条跟进也会一并删除。',

@@ -11,6 +11,7 @@ import { buildLeadPageQuery, buildLeadsQuery, getLeadCursor } from '../queries/l
 import { throwStorageError } from '../storedValue.js';
 import { fetchMajorAccountNames } from '../task/majorAccountNames.js';
 import { buildLeadColumns, buildRankingColumns } from './columns.js';
+import { fetchNameResolver } from './memberNames.js';
 
 const PAGE_SIZE = 500;
 const DIRECTORY_NAME = 'exports';
@@ -79,6 +80,7 @@ export function createCsvExportService({
       let rowCount = 0;
       let totalCount = null;
       let accountNames = null;
+      let getName = null;
 
       async function countLeads() {
         // The list shows queued changes, so they are uploaded before the server is read.
@@ -91,12 +93,15 @@ export function createCsvExportService({
       async function fetchPage(lastLead) {
         totalCount ??= await countLeads();
         accountNames ??= await fetchMajorAccountNames(database, session.store.getState().profile);
+        getName ??= await fetchNameResolver(database, session.store.getState().profile);
         const startAfter = lastLead ? getLeadCursor(lastLead) : null;
         const leads = await database.fetchDocuments(
           buildLeadPageQuery({ ...filter, startAfter, limit: pageSize }),
         );
         const records = leads.map((lead) => ({
           ...lead,
+          ownerName: getName(lead.ownerId, lead.ownerName),
+          createdByName: getName(lead.createdBy, lead.createdByName),
           sourceTaskTitle: accountNames.get(lead.sourceTaskId) ?? lead.sourceTaskTitle,
         }));
         rowCount += records.length;

@@ -106,6 +106,16 @@ export function createQueueService({
     }
   }
 
+  /** Returns true when the handler has changed or removed `item`, in place of its `rejection`. */
+  async function reviseItem(userItems, item, rejection) {
+    const dependentItems = listDependentItems(userItems.getAll(), [item]);
+    const revision = handlers[item.type].revise?.(item, rejection, dependentItems);
+    if (!revision) return false;
+    if (revision.payload) await userItems.update([item], { payload: revision.payload });
+    await removeItems(userItems, revision.removedItems);
+    return true;
+  }
+
   async function clearObsoleteRejections(userItems, profile) {
     const deletions = listSupersededDeletions(userItems.getAll(), appVersion);
     if (deletions.length > 0) await userItems.update(deletions, { isSuperseded: true });
@@ -142,6 +152,7 @@ export function createQueueService({
         }
         const hasAccess = hasUploadAccess(items[0], profile);
         const cause = hasAccess ? rejection : NO_ACCESS_REJECTION;
+        if (await reviseItem(userItems, items[0], cause)) return;
         await userItems.setRejection(items, { ...cause, appVersion });
         rejectionCount += 1;
       },

@@ -3,6 +3,8 @@
 //   findStoredIds(items)   returns the document IDs of those that are already on the server
 //   explainDenial(items)   optional; returns `{ reason, details, deniedItems }`, or null when the
 //                          cause is unknown. By default `details` is empty and all items are denied
+//   revise(item, rejection, dependentItems)
+//                          optional; returns `{ payload, removedItems }` to avoid the rejection
 //   deleteFiles(item)      optional; runs when the item leaves the queue
 //   maxBatchSize           optional; 1 by default
 //   isLarge                optional; the request can outlast its timeout on a slow link, and no

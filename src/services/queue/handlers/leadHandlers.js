@@ -4,6 +4,7 @@ import { getLeadPhoneId } from '../../../../domain/lead/lead.js';
 import { buildReservation } from '../../../../domain/lead/leadAccess.js';
 import { buildInitialCreditFields } from '../../../../domain/lead/leadCredit.js';
 import { toFollowUpChange } from '../../../../domain/lead/leadChange.js';
+import { reviseDuplicate } from '../../../../domain/queue/duplicateRevision.js';
 import { isPermissionDenied } from '../../firebase/errors.js';
 import { SERVER_TIMESTAMP } from '../../firebase/restValues.js';
 import { commitAsCurrentUser } from './currentUser.js';
@@ -56,6 +57,8 @@ function createLeadHandler({ database, session }) {
       if (reservation === null) return null;
       return { reason: 'queue:duplicateLead', details: { leadId: reservation.leadId } };
     },
+
+    revise: reviseDuplicate,
   };
 }
 

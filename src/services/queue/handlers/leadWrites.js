@@ -3,7 +3,7 @@
 import { clamp } from 'es-toolkit/math/clamp';
 
 import { AppError } from '../../../../domain/appError.js';
-import { getChangedFields, getLastEditAt } from '../../../../domain/lead/leadChange.js';
+import { getChangedFields } from '../../../../domain/lead/leadChange.js';
 import { recoverFromDenial } from '../../firebase/errors.js';
 
 export function assertLeadExists(lead, leadId) {
@@ -11,13 +11,13 @@ export function assertLeadExists(lead, leadId) {
     throw new AppError('queue:leadDeleted', `Lead ${leadId} is deleted`);
 }
 
-/** The lead can hold times from the fast clock on which `change` superseded them. */
+/** A status or a follow-up can have superseded times that 1.1.1 stored from the same fast clock. */
 export function getOrderedFields(lead, change, correctionMs = 0) {
+  if (!['status', 'followUp'].includes(change.kind)) return getChangedFields(lead, change);
   const lastChangedAt = Math.max(
     lead.fieldStatusAt,
     lead.lastFollowUpAt ?? 0,
     lead.bookingChangedAt ?? 0,
-    getLastEditAt(lead, change),
   );
   const latestAt = change.changedAt - Math.min(0, correctionMs);
   const changedAt = clamp(lastChangedAt, change.changedAt, latestAt);
