@@ -33,15 +33,16 @@ export function getDefaultNextAt(todayStartAt, dayCount) {
 }
 
 /**
- * Returns the next date that the form starts with. The owner's follow-up replaces the lead's date,
- * so a date after `today` is repeated; a date that is due is fulfilled by this follow-up.
+ * Returns the next date that the form starts with. The owner's follow-up replaces the date of
+ * `subject`, so a pending date is repeated; one that has passed is fulfilled by this follow-up.
  */
-export function getInitialNextAt({ lead, authorId, today }) {
-  const isUpcoming = lead.nextFollowUpAt !== null && lead.nextFollowUpAt >= today.endAt;
-  return authorId === lead.ownerId && isUpcoming ? lead.nextFollowUpAt : null;
+export function getInitialNextAt({ subject, authorId, nowMs }) {
+  const { ownerId, nextFollowUpAt } = subject;
+  return authorId === ownerId && nextFollowUpAt > nowMs ? nextFollowUpAt : null;
 }
 
 /** The owner's follow-up must supersede their last one, even when that is dated after `nowMs`. */
-export function getFollowUpCreatedAt({ lead, authorId, nowMs }) {
-  return authorId === lead.ownerId ? Math.max(nowMs, (lead.lastFollowUpAt ?? 0) + 1) : nowMs;
+export function getFollowUpCreatedAt({ subject, authorId, nowMs }) {
+  const { ownerId, lastFollowUpAt } = subject;
+  return authorId === ownerId ? Math.max(nowMs, (lastFollowUpAt ?? 0) + 1) : nowMs;
 }

@@ -72,7 +72,11 @@ export default function LeadDetailScreen({ navigation, route }) {
       </View>
       <LeadTimeline lead={lead} />
       <LeadSource lead={lead} />
-      <FollowUpSheet lead={lead} isOpen={isFollowUpOpen} onClose={() => setIsFollowUpOpen(false)} />
+      <FollowUpSheet
+        subject={lead}
+        isOpen={isFollowUpOpen}
+        onClose={() => setIsFollowUpOpen(false)}
+      />
     </Screen>
   );
 }

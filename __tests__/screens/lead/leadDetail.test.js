@@ -148,7 +148,7 @@ describe('follow-up', () => {
 
     await pressButton('Add follow-up');
 
-    expect(await screen.findByText(/Only the lead's owner can set a reminder/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Only the owner can set a reminder/)).toBeOnTheScreen();
   });
 
   test('tells the owner of a signed lead that a next date sets no reminder', async () => {

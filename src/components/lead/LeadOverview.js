@@ -5,20 +5,17 @@ import { View } from 'react-native';
 
 import { PIPELINE_STATUSES } from '../../../domain/lead/leadStatus.js';
 import { isLongName } from '../../utils/longName.js';
-import { formatPhone } from '../../../domain/phone.js';
-import { useSourceTaskTitle } from '../../hooks/lead/useSourceTaskTitle.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import { INTENTION_TONES } from '../../theme/tones.js';
-import { joinCaption } from '../../utils/joinCaption.js';
 import AppText from '../ui/AppText.js';
 import Badge from '../ui/Badge.js';
 import StepProgress from '../ui/StepProgress.js';
+import LeadPhoneLine from './LeadPhoneLine.js';
 import LeadStatusBadge from './LeadStatusBadge.js';
 
 export default function LeadOverview({ lead }) {
   const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
-  const sourceTaskTitle = useSourceTaskTitle(lead);
   const { intention, status } = lead;
 
   return (
@@ -30,9 +27,7 @@ export default function LeadOverview({ lead }) {
       <AppText role="heading" variant={isLongName(lead.name) ? 'title' : 'largeTitle'}>
         {lead.name}
       </AppText>
-      <AppText selectable color="textSecondary">
-        {joinCaption([formatPhone(lead.phone), sourceTaskTitle])}
-      </AppText>
+      <LeadPhoneLine lead={lead} />
       <StepProgress
         steps={PIPELINE_STATUSES.map((step) => t(`common:leadStatus.${step}`))}
         currentIndex={PIPELINE_STATUSES.indexOf(status)}
@@ -44,5 +39,5 @@ export default function LeadOverview({ lead }) {
 
 const createStyles = ({ spacing }) => ({
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.sm },
-  progress: { marginTop: spacing.lg },
+  progress: { marginTop: spacing.xs },
 });

@@ -21,21 +21,22 @@ const QUICK_CHOICES = [
   { labelKey: 'followUp.inOneWeek', dayCount: 7 },
 ];
 
-/** Returns why a date on `lead` would set no reminder, or null when it would set one. */
-function useNoReminderHint(lead) {
+/** Returns why a date would set no reminder, that `value` is the pending one, or else null. */
+function useReminderHint(subject, value) {
   const { t } = useTranslation('lead');
   const { userId } = useSession();
-  if (isLeadClosed(lead)) return t('followUp.noReminder.closed');
-  return lead.ownerId === userId ? null : t('followUp.noReminder.notOwner');
+  if (isLeadClosed(subject)) return t('followUp.noReminder.closed');
+  if (subject.ownerId !== userId) return t('followUp.noReminder.notOwner');
+  return value !== null && value === subject.nextFollowUpAt ? t('followUp.pendingReminder') : null;
 }
 
-export default function NextFollowUpField({ lead, value, onChange }) {
+export default function NextFollowUpField({ subject, value, onChange }) {
   const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const { formatTime, formatWeekdayDate } = useFormatters();
   const today = useToday();
   const now = useNow();
-  const hint = useNoReminderHint(lead);
+  const hint = useReminderHint(subject, value);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function openPicker() {

@@ -38,12 +38,5 @@ function DialFailureSheet({ lead, onClose }) {
 export default function CallSheets() {
   const { status, lead, clearCall } = useLatestCall();
   if (status === 'failed') return <DialFailureSheet lead={lead} onClose={clearCall} />;
-  return (
-    <FollowUpSheet
-      lead={lead}
-      isOpen={status === 'returned'}
-      initialMethod="call"
-      onClose={clearCall}
-    />
-  );
+  return <FollowUpSheet subject={lead} isOpen={status === 'returned'} onClose={clearCall} />;
 }

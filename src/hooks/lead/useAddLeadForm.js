@@ -13,7 +13,7 @@ import { useDuplicateCheck } from './useDuplicateCheck.js';
 /**
  * `save` stores `sourceTask` and `sourcePoint` as they are at the moment of the tap. `merge` adds
  * the values to `duplicateCheck.existingLead` instead. Either one sets `savedLead`, which has an
- * `id` and can be restricted.
+ * `id` and can be restricted. `save.run(onSaved)` passes the lead to `onSaved` instead.
  */
 export function useAddLeadForm({ sourceTask, sourcePoint }) {
   const { clock, database, leadMerge, leads } = useServices();
@@ -28,12 +28,12 @@ export function useAddLeadForm({ sourceTask, sourcePoint }) {
   const phoneText = useWatch({ control, name: 'phone' });
   const duplicateCheck = useDuplicateCheck({ phone: normalizePhone(phoneText), leadId });
 
-  const save = useAction(
+  const save = useAction((onSaved = setSavedLead) =>
     handleSubmit(async (values) => {
       await leads.addLead({ ...values, id: leadId, sourceTask, sourcePoint });
       haptics.playSuccess();
-      setSavedLead({ id: leadId });
-    }),
+      onSaved({ id: leadId, name: values.name });
+    })(),
   );
 
   const { existingLead } = duplicateCheck;

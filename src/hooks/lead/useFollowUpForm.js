@@ -1,42 +1,61 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import {
   followUpFormSchema,
   getFollowUpCreatedAt,
   getInitialNextAt,
 } from '../../../domain/lead/followUp.js';
+import { applyLeadChange, toFollowUpChange } from '../../../domain/lead/leadChange.js';
 import { useDevice } from '../../context/DeviceContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useSession } from '../../context/SessionContext.js';
+import { joinCaption } from '../../utils/joinCaption.js';
 import { useAction } from '../app/useAction.js';
-import { useToday } from '../app/useClock.js';
 
-/** Returns the form's `control` and `isDirty`, and the `save` action, which ends with `onSaved()`. */
-export function useFollowUpForm({ lead, initialMethod, onSaved }) {
-  const { clock, database, leads } = useServices();
+/**
+ * Returns the form's `control` and `isDirty`, and the `save` action, which ends with `onSaved()`.
+ * `save.run(outcome)` takes an entry of `listCallOutcomes`, which needs no typed note.
+ */
+export function useFollowUpForm({ subject, onSaved }) {
+  const { t } = useTranslation('lead');
+  const { clock, database, leads, tasks } = useServices();
   const { haptics } = useDevice();
-  const { userId } = useSession();
-  const today = useToday();
+  const { userId: authorId } = useSession();
   const [id] = useState(database.createId);
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, getValues, handleSubmit, setError } = useForm({
     resolver: zodResolver(followUpFormSchema),
     defaultValues: {
-      method: initialMethod,
+      method: 'call',
       note: '',
-      nextAt: getInitialNextAt({ lead, authorId: userId, today }),
+      nextAt: getInitialNextAt({ subject, authorId, nowMs: clock.now() }),
     },
   });
 
-  const save = useAction(
-    handleSubmit(async (values) => {
-      const createdAt = getFollowUpCreatedAt({ lead, authorId: userId, nowMs: clock.now() });
-      await leads.addFollowUp({ ...values, id, leadId: lead.id, createdAt });
-      haptics.playSuccess();
-      onSaved();
-    }),
-  );
+  async function saveFollowUp(values, marksLost) {
+    const createdAt = getFollowUpCreatedAt({ subject, authorId, nowMs: clock.now() });
+    const followUp = { ...values, id, createdAt };
+    if (subject.isMajorAccount) await tasks.addAccountFollowUp(subject, followUp);
+    else await leads.addFollowUp({ ...followUp, leadId: subject.id });
+    if (marksLost) {
+      const contactedLead = applyLeadChange(subject, toFollowUpChange(followUp));
+      await leads.setFieldStatus(contactedLead, 'lost', 'notInterested');
+    }
+    haptics.playSuccess();
+    onSaved();
+  }
+
+  async function saveOutcome({ name, nextAt, marksLost }) {
+    const note = joinCaption([t(`followUp.outcomes.${name}`), getValues('note').trim()]);
+    const { data, error } = followUpFormSchema.safeParse({ method: 'call', note, nextAt });
+    if (error) setError('note', { message: error.issues[0].message });
+    else await saveFollowUp(data, marksLost);
+  }
+
+  const submitForm = handleSubmit((values) => saveFollowUp(values, false));
+  const save = useAction((outcome) => (outcome ? saveOutcome(outcome) : submitForm()));
 
   return { control, isDirty: formState.isDirty, save };
 }
