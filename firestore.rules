@@ -435,13 +435,14 @@ service cloud.firestore {
       function isValidShiftStart(shift) {
         return hasExactFields(shift, [
             'projectId', 'teamId', 'userId', 'userName', 'dayKey', 'startedAt', 'endedAt',
-            'expiresAt', 'status', 'uploadedAt'
+            'workedUntilAt', 'expiresAt', 'status', 'uploadedAt'
           ])
           && isCaller(shift.userId)
           && isInTeam(shift)
           && isCallerName(shift.userName)
           && shift.status == 'active'
           && shift.endedAt == null
+          && shift.workedUntilAt == null
           && isTrackingTime(shift.startedAt)
           && shift.uploadedAt == request.time
           && matchesProjectDay(shift)
@@ -449,11 +450,13 @@ service cloud.firestore {
       }
 
       function isValidShiftEnd(shift) {
-        return changesOnly(['status', 'endedAt'])
+        return changesOnly(['status', 'endedAt', 'workedUntilAt'])
           && shift.status == 'ended'
           && isTrackingTime(shift.endedAt)
           && shift.endedAt >= shift.startedAt
-          && shift.endedAt <= shift.expiresAt;
+          && shift.endedAt <= shift.expiresAt
+          && (shift.workedUntilAt == null
+            || (shift.workedUntilAt >= shift.startedAt && shift.workedUntilAt <= shift.endedAt));
       }
 
       allow get: if isMissingForMember();

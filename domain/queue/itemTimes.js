@@ -36,7 +36,10 @@ const PAYLOAD_MOVERS = {
   },
 
   // The stored `endedAt` can be the 23:59 that only the wrong clock had reached.
-  shiftEnd: (payload, { queuedAt, errorMs }) => ({ ...payload, endedAt: queuedAt + errorMs }),
+  shiftEnd: ({ lastPointAt = null }, { queuedAt, errorMs }) => ({
+    endedAt: queuedAt + errorMs,
+    lastPointAt: lastPointAt === null ? null : lastPointAt + errorMs,
+  }),
 
   trackPoint({ shift, point }, { errorMs, utcOffsetMinutes }) {
     const recordedAt = point.recordedAt + errorMs;

@@ -22,6 +22,7 @@ export function buildShift({ id, user, startedAt, utcOffsetMinutes }) {
     ...getShiftDay(startedAt, utcOffsetMinutes),
     startedAt,
     endedAt: null,
+    workedUntilAt: null,
     status: 'active',
     uploadedAt: null,
   };
@@ -39,6 +40,11 @@ export function getShiftEndAt(shift, now) {
 /** Returns when `shift` ended, or when it expires if it has not been stopped. */
 export function getLatestShiftEndAt(shift) {
   return shift.endedAt ?? shift.expiresAt;
+}
+
+/** Returns true when nobody had stopped `shift` by 23:59. */
+export function isShiftLeftRunning(shift, now) {
+  return getShiftEndAt(shift, now) === shift.expiresAt;
 }
 
 export function isFixWithinShift(shift, { recordedAt }, now) {

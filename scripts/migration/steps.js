@@ -7,12 +7,14 @@ import { addLeadCreditFields } from './steps/addLeadCreditFields.js';
 import { deleteDuplicateAccountsStep } from './steps/deleteDuplicateAccounts.js';
 import { addUploadedAtSteps } from './steps/addUploadedAt.js';
 import { addWriteStampStep } from './steps/addWriteStamp.js';
+import { addWorkedUntilAtStep } from './steps/addWorkedUntilAt.js';
 import { rebuildSearchTokens } from './steps/rebuildSearchTokens.js';
 import { splitMemberRankings } from './steps/splitMemberRankings.js';
 
 export const MIGRATION_STEPS = [
   deleteDuplicateAccountsStep,
   ...addUploadedAtSteps,
+  addWorkedUntilAtStep,
   addLeadCreditFields,
   splitMemberRankings,
   addLastContactAtStep,

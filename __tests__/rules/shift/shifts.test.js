@@ -41,6 +41,7 @@ describe('starting a shift', () => {
     ['denied', "a colleague's userName", { userName: 'Wu Lei' }],
     ['denied', 'status ended', { status: 'ended' }],
     ['denied', 'an endedAt', { endedAt: Date.now() }],
+    ['denied', 'a workedUntilAt', { workedUntilAt: Date.now() }],
     ['denied', 'the dayKey of another day', { dayKey: '2020-01-01' }],
     ['denied', 'expiresAt 1 ms after 23:59', { expiresAt: expiresAt + 1 }],
     ['denied', 'expiresAt 1 ms before 23:59', { expiresAt: expiresAt - 1 }],
@@ -114,6 +115,18 @@ describe('ending a shift', () => {
     const shift = await seedDocument('shifts', buildTestShift({ startedAt }));
 
     expect(await attemptEnd('owner', shift, { endedAt })).toBe(expected);
+  });
+
+  test.each([
+    ['allowed', 'at startedAt', startedAt],
+    ['denied', 'before startedAt', startedAt - 1],
+    ['allowed', 'at endedAt', expiresAt],
+    ['denied', 'after endedAt', expiresAt + 1],
+    ['denied', 'as text', 'evening'],
+  ])('%s: update with workedUntilAt %s', async (expected, description, workedUntilAt) => {
+    const shift = await seedDocument('shifts', buildTestShift({ startedAt }));
+
+    expect(await attemptEnd('owner', shift, { endedAt: expiresAt, workedUntilAt })).toBe(expected);
   });
 
   test('denied: update of an ended shift', async () => {

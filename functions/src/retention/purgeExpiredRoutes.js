@@ -2,6 +2,7 @@ import { ROUTE_RETENTION_DAYS } from '../../../domain/shift/retention.js';
 import { DAY_MS } from '../../../domain/time.js';
 import { createQuery, getDatabase } from '../database.js';
 import { buildExpiredRouteSegmentsQuery, buildExpiredTrackPointsQuery } from './retention.query.js';
+import { settleShifts } from './settleShifts.js';
 
 const PAGE_SIZE = 500;
 
@@ -22,6 +23,7 @@ async function deleteAllPages(descriptor) {
 
 /** Deletes route data that is past retention at `now`, oldest first. A later run resumes an interrupted one. */
 export async function purgeExpiredRoutes(now) {
+  await settleShifts(now);
   const parameters = { cutoffAt: now - ROUTE_RETENTION_DAYS * DAY_MS, limit: PAGE_SIZE };
   return {
     segmentCount: await deleteAllPages(buildExpiredRouteSegmentsQuery(parameters)),

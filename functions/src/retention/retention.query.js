@@ -18,3 +18,18 @@ export function buildExpiredRouteSegmentsQuery({ cutoffAt, limit }) {
     limit,
   };
 }
+
+export function buildUnsettledShiftsQuery({ nowMs, limit }) {
+  return {
+    collection: 'shifts',
+    filters: [
+      ['workedUntilAt', '==', null],
+      ['expiresAt', '<=', nowMs],
+    ],
+    limit,
+  };
+}
+
+export function buildShiftSegmentsQuery({ shift }) {
+  return { collection: 'routeSegments', filters: [['shiftId', '==', shift.id]] };
+}

@@ -51,8 +51,8 @@ export function createDatabaseService({ restFirestore, requestTimeoutMs = REQUES
 
     /** Transfers no field of the matching documents. */
     async fetchIds(descriptor) {
-      const select = { fields: [{ fieldPath: DOCUMENT_ID_FIELD }] };
-      const documents = await runQuery({ ...buildStructuredQuery(getName, descriptor), select });
+      const select = [DOCUMENT_ID_FIELD];
+      const documents = await runQuery(buildStructuredQuery(getName, { ...descriptor, select }));
       return documents.map(({ id }) => id);
     },
 

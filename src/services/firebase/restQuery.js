@@ -16,7 +16,7 @@ const DIRECTIONS = { asc: 'ASCENDING', desc: 'DESCENDING' };
 
 /** Converts a query descriptor to the REST API's StructuredQuery. See also createQuery.js. */
 export function buildStructuredQuery(getName, descriptor) {
-  const { collection, filters = [], orderBy = [], startAfter, endAt, limit } = descriptor;
+  const { collection, filters = [], orderBy = [], startAfter, endAt, limit, select } = descriptor;
 
   function encodeOperand(fieldPath, value) {
     if (fieldPath === DOCUMENT_ID_FIELD) return { referenceValue: getName(collection, value) };
@@ -52,5 +52,6 @@ export function buildStructuredQuery(getName, descriptor) {
   if (startAfter) query.startAt = buildCursor(startAfter);
   if (endAt) query.endAt = buildCursor(endAt);
   if (limit) query.limit = limit;
+  if (select) query.select = { fields: select.map((fieldPath) => ({ fieldPath })) };
   return query;
 }

@@ -156,7 +156,10 @@ export function createShiftRecorder({ clock, device, queue, store, localRoute })
         type: 'shiftEnd',
         documentId: `${shift.id}_end`,
         parentId: shift.id,
-        payload: { endedAt: shift.endedAt },
+        payload: {
+          endedAt: shift.endedAt,
+          lastPointAt: store.getState().lastPoint?.recordedAt ?? null,
+        },
       };
       await files.delete(markerUri).catch(logStorageError);
       await saveRecording({ shift });

@@ -49,7 +49,12 @@ function createShiftStartHandler({ database, getQueueItems, session }) {
     async upload([{ payload: shift }]) {
       await commitAsCurrentUser({ database, session }, ({ displayName: userName }) =>
         database.commitBatch((writer) =>
-          writer.set('shifts', { ...shift, userName, uploadedAt: SERVER_TIMESTAMP }),
+          writer.set('shifts', {
+            ...shift,
+            userName,
+            workedUntilAt: null,
+            uploadedAt: SERVER_TIMESTAMP,
+          }),
         ),
       );
       await endSupersededShifts(shift);
@@ -65,6 +70,12 @@ function createShiftStartHandler({ database, getQueueItems, session }) {
   };
 }
 
+/** Returns null when the phone does not know the last point. The server then finds it. */
+function getWorkedUntilAt({ startedAt, expiresAt }, { endedAt, lastPointAt = null }) {
+  if (endedAt < expiresAt) return endedAt;
+  return lastPointAt === null ? null : clamp(lastPointAt, startedAt, endedAt);
+}
+
 function createShiftEndHandler({ database }) {
   return {
     // A corrected `endedAt` can lie outside the shift.
@@ -72,7 +83,8 @@ function createShiftEndHandler({ database }) {
       database.runTransaction('shifts', shiftId, (writer, shift) => {
         if (shift === null) throw new AppError('queue:denied', `Shift ${shiftId} does not exist`);
         const endedAt = clamp(payload.endedAt, shift.startedAt, shift.expiresAt);
-        writer.update('shifts', { id: shiftId, status: 'ended', endedAt });
+        const workedUntilAt = getWorkedUntilAt(shift, { ...payload, endedAt });
+        writer.update('shifts', { id: shiftId, status: 'ended', endedAt, workedUntilAt });
       }),
 
     async findStoredIds([{ documentId, parentId: shiftId }]) {
