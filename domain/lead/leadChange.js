@@ -20,6 +20,10 @@ const FIELD_GROUPS = {
   handover: [['ownerId', 'ownerName']],
 };
 
+export function isOrderedPerField(change) {
+  return change.kind in FIELD_GROUPS;
+}
+
 function listFieldGroups(change) {
   return (FIELD_GROUPS[change.kind] ?? []).filter(([fieldName]) => fieldName in change);
 }

@@ -3,7 +3,7 @@
 import { clamp } from 'es-toolkit/math/clamp';
 
 import { AppError } from '../../../../domain/appError.js';
-import { getChangedFields } from '../../../../domain/lead/leadChange.js';
+import { getChangedFields, isOrderedPerField } from '../../../../domain/lead/leadChange.js';
 import { recoverFromDenial } from '../../firebase/errors.js';
 
 export function assertLeadExists(lead, leadId) {
@@ -11,9 +11,9 @@ export function assertLeadExists(lead, leadId) {
     throw new AppError('queue:leadDeleted', `Lead ${leadId} is deleted`);
 }
 
-/** A status or a follow-up can have superseded times that 1.1.1 stored from the same fast clock. */
+/** The lead can hold times from the fast clock on which `change` superseded them. */
 export function getOrderedFields(lead, change, correctionMs = 0) {
-  if (!['status', 'followUp'].includes(change.kind)) return getChangedFields(lead, change);
+  if (isOrderedPerField(change)) return getChangedFields(lead, change);
   const lastChangedAt = Math.max(
     lead.fieldStatusAt,
     lead.lastFollowUpAt ?? 0,
