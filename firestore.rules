@@ -556,6 +556,12 @@ service cloud.firestore {
             || isPosition(lead.sourceLat, lead.sourceLng));
       }
 
+      // See domain/lead/writeStamp.js.
+      function hasWriteStamp(lead) {
+        return lead.writtenAt == request.time
+          && lead.writeNonce is int && lead.writeNonce >= 0 && lead.writeNonce < 4294967296;
+      }
+
       function hasInitialState(lead) {
         return lead.status == 'new'
           && lead.fieldStatus == 'new'
@@ -581,7 +587,7 @@ service cloud.firestore {
             'lastFollowUpAt', 'lastFollowUpNote', 'deleted', 'teamId', 'ownerId', 'ownerName',
             'erpCustomerId', 'erpStatus', 'erpStatusAt', 'visitedAt', 'subscribedAt', 'signedAt',
             'createdByTeamId', 'stageCredits', 'hasErpConflict', 'exclusion', 'reviewedAt',
-            'importedAt',
+            'importedAt', 'writtenAt', 'writeNonce',
             'erpPushError', 'lastContactAt', 'status', 'updatedAt', 'uploadedAt'
           ])
           && isCaller(lead.ownerId)
@@ -594,6 +600,7 @@ service cloud.firestore {
           && lead.uploadedAt == request.time
           && hasValidDetails(lead)
           && hasValidSource(lead)
+          && hasWriteStamp(lead)
           && hasInitialState(lead);
       }
 
@@ -682,6 +689,7 @@ service cloud.firestore {
       function isValidLeadUpdate(lead, previous) {
         return previous.deleted == false
           && changesOnly([
+            'writtenAt', 'writeNonce',
             'ownerId', 'ownerName', 'phone', 'sourceTaskId', 'sourceTaskTitle', 'editTimes',
             'lostReason', 'eventId',
             'name', 'intention', 'notes', 'searchTokens', 'fieldStatus', 'fieldStatusAt', 'lostAt',
@@ -693,6 +701,8 @@ service cloud.firestore {
           && hasValidFollowUpSummary(lead)
           && isValidStatusChange(lead, previous)
           && isMonotonicTime(lead.updatedAt, previous.updatedAt)
+          && hasWriteStamp(lead)
+          && lead.writeNonce != previous.get('writeNonce', null)
           && (lead.deleted == false || isValidDeletion(lead, previous));
       }
 

@@ -15,6 +15,7 @@ import {
   getDocsFromServer,
   getFirestore,
   query,
+  serverTimestamp,
   setLogLevel,
   where,
   writeBatch,
@@ -22,6 +23,7 @@ import {
 
 import { LOOPBACK_HOST } from '../../../dev/config.js';
 import { encodeDocument, encodeField } from '../../../domain/documentCodec.js';
+import { addWriteStamp } from '../../../domain/lead/writeStamp.js';
 import { ports } from '../../support/ports.js';
 import { USERS } from './actors.js';
 
@@ -66,13 +68,18 @@ export function setUpRulesProject(name) {
   afterAll(() => Promise.all([environment.cleanup(), deleteApp(adminClient.app)]));
 }
 
+/** A case can override the write stamp through `fields`. */
+function encodeWrite(path, fields) {
+  return encodeDocument({ ...addWriteStamp(path, {}, serverTimestamp()), ...fields });
+}
+
 export function buildSet(path, document, options = {}) {
   return (batch, client) =>
-    batch.set(doc(client, path, document.id), encodeDocument(document), options);
+    batch.set(doc(client, path, document.id), encodeWrite(path, document), options);
 }
 
 export function buildUpdate(path, id, changes) {
-  return (batch, client) => batch.update(doc(client, path, id), encodeDocument(changes));
+  return (batch, client) => batch.update(doc(client, path, id), encodeWrite(path, changes));
 }
 
 export function buildDelete(path, id) {

@@ -4,10 +4,12 @@ import { mapValues } from 'es-toolkit/object/mapValues';
 import { omitBy } from 'es-toolkit/object/omitBy';
 
 import { encodeDocument } from '../../../domain/documentCodec.js';
-import { encodeValue, getTransform } from './restValues.js';
+import { addWriteStamp } from '../../../domain/lead/writeStamp.js';
+import { SERVER_TIMESTAMP, encodeValue, getTransform } from './restValues.js';
 
-function buildWrite(name, document, { merge }) {
-  const values = encodeDocument(document);
+function buildWrite(getName, collection, document, { merge }) {
+  const name = getName(collection, document.id);
+  const values = encodeDocument(addWriteStamp(collection, document, SERVER_TIMESTAMP));
   const fields = mapValues(omitBy(values, getTransform), encodeValue);
   const updateTransforms = Object.entries(values)
     .filter(([, value]) => getTransform(value))
@@ -22,10 +24,10 @@ export function collectWrites(getName, addWrites) {
   addWrites({
     /** With `merge`, top-level fields that `document` lacks keep their stored values. */
     set(collection, document, { merge = false } = {}) {
-      writes.push(buildWrite(getName(collection, document.id), document, { merge }));
+      writes.push(buildWrite(getName, collection, document, { merge }));
     },
     update(collection, document) {
-      const write = buildWrite(getName(collection, document.id), document, { merge: true });
+      const write = buildWrite(getName, collection, document, { merge: true });
       writes.push({ ...write, currentDocument: { exists: true } });
     },
     delete(collection, id) {
