@@ -25,12 +25,14 @@ const TEXT_PARAMETERS = [
 const NUMBER_PARAMETERS = [
   'cutoffAt',
   'endAt',
+  'endNonce',
   'limit',
   'maxLat',
   'minLat',
   'nowMs',
   'sinceAt',
   'startAt',
+  'startNonce',
 ];
 const LIST_PARAMETERS = ['erpCustomerIds', 'periodKeys', 'phones', 'startAfter'];
 const OPTIONAL_PARAMETERS = ['assigneeId', 'searchToken', 'status', 'subjectId'];
@@ -41,6 +43,13 @@ const SAMPLES_BY_PARAMETER = new Map([
   ...LIST_PARAMETERS.map((name) => [name, [['text']]]),
   ...OPTIONAL_PARAMETERS.map((name) => [name, ['text', null]]),
   ['shift', [DOCUMENT]],
+  [
+    'ownScope',
+    [
+      { projectId: 'project', userId: 'user' },
+      { projectId: 'project', teamId: 'team', userId: 'user' },
+    ],
+  ],
   ['task', [DOCUMENT]],
   ['lastTask', [DOCUMENT, null]],
   [
