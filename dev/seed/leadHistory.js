@@ -1,6 +1,7 @@
 // Advances a new lead to a status, with the follow-ups that would have led there.
 
 import { applyErpEvent, buildOnSiteFollowUp } from '../../domain/erp/erpLeadUpdate.js';
+import { getLatestFollowUpFields } from '../../domain/lead/latestFollowUp.js';
 import { applyLeadChange, toFollowUpChange } from '../../domain/lead/leadChange.js';
 import { ERP_STATUSES } from '../../domain/lead/leadStatus.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time.js';
@@ -51,7 +52,11 @@ export function buildLeadHistory(newLead, { status, updatedAt, followUp, nextAt 
   const erpEvents = listErpEvents(stages, { startAt: contactedAt, endAt: updatedAt });
 
   let lead = applyLeadChange(
-    { ...newLead, lastContactAt: contactedAt },
+    {
+      ...newLead,
+      lastContactAt: contactedAt,
+      ...getLatestFollowUpFields(newLead, [ownerFollowUp]),
+    },
     toFollowUpChange(ownerFollowUp),
   );
   if (status === 'lost') {

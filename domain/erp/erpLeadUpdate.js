@@ -1,5 +1,6 @@
 // The effect of an ERP event on a lead and its timeline.
 
+import { getLatestFollowUpFields } from '../lead/latestFollowUp.js';
 import { getLastContactAt } from '../lead/leadContact.js';
 import { addStageCredit } from '../lead/leadCredit.js';
 import { ERP_STATUSES, resolveLeadStatus } from '../lead/leadStatus.js';
@@ -67,6 +68,7 @@ export function applyErpEvent(lead, event) {
     ...getNewestFields(lead, 'erpPhone', event.newPhone, event.updatedAt),
     ...(hasTimelineEntry(event) && {
       ...getOwnerNoteFields(lead, { ...buildOnSiteFollowUp(lead, event), id: event.eventId }),
+      ...getLatestFollowUpFields(lead, [buildOnSiteFollowUp(lead, event)]),
       lastContactAt: getLastContactAt(lead, [event.updatedAt]),
     }),
     updatedAt: Math.max(lead.updatedAt, event.updatedAt),

@@ -41,6 +41,18 @@ test('a call from the sales office counts as contact', async () => {
   expect((await readLead(lead)).lastContactAt).toBe(NOW);
 });
 
+test('a note from the sales office becomes the latest follow-up', async () => {
+  const followUp = { method: 'call', authorName: 'Xu Lei', note: 'Wants a south view' };
+  const updatedAt = new Date(NOW).toISOString();
+
+  await applyEvents([buildErpEvent(project, lead, { status: null, followUp, updatedAt })], NOW);
+
+  expect(await readLead(lead)).toMatchObject({
+    latestFollowUp: { authorName: 'Xu Lei', note: 'Wants a south view' },
+    latestFollowUpAt: NOW,
+  });
+});
+
 test('an older follow-up that uploads late keeps the latest contact', async () => {
   await uploadFollowUp({ createdAt: NOW });
 

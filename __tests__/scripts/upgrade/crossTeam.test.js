@@ -33,3 +33,14 @@ test("a lead's transfer does not become its last contact", async () => {
 
   expect(lastContactAt).toBe(createdAt);
 });
+
+test('a lead receives its latest follow-up for the export', async () => {
+  const { latestFollowUp, latestFollowUpAt, lastContactAt } =
+    await readDocument('leads/leadContacted');
+
+  expect(latestFollowUpAt).toBe(lastContactAt);
+  expect(latestFollowUp).toMatchObject({
+    authorName: expect.any(String),
+    note: expect.any(String),
+  });
+});

@@ -3,10 +3,11 @@ import { range } from 'es-toolkit/math';
 
 import { createFakeDeviceCore } from '../../../dev/device/createFakeDeviceCore.js';
 import { getScope } from '../../../domain/scope.js';
+import { handleFollowUpCreate } from '../../../functions/src/erp/pushHandlers.js';
 import { createCsvExportService } from '../../../src/services/csvExport/csvExport.service.js';
-import { createStaffedProject, saveDocument } from '../../support/fixtures.js';
-import { createLead } from '../../support/lead/leadFixtures.js';
-import { addLead } from '../../support/queue/queueSteps.js';
+import { createDirector, createStaffedProject, saveDocument } from '../../support/fixtures.js';
+import { createFollowUp, createLead } from '../../support/lead/leadFixtures.js';
+import { addFollowUp, addLead } from '../../support/queue/queueSteps.js';
 import { readSharedCsv } from '../../support/csvExport/readSharedCsv.js';
 import { startProxy, startServices } from '../../support/startServices.js';
 import { createMajorAccount } from '../../support/task/taskFixtures.js';
@@ -14,12 +15,13 @@ import { waitUntil } from '../../support/waitUntil.js';
 
 const PAGE_SIZE = 2;
 
+let project;
 let manager;
 let prospector;
 let filter;
 
 beforeEach(async () => {
-  ({ manager, prospector } = await createStaffedProject({ utcOffsetMinutes: 480 }));
+  ({ project, manager, prospector } = await createStaffedProject({ utcOffsetMinutes: 480 }));
   filter = { scope: getScope(manager) };
 });
 
@@ -104,6 +106,82 @@ test('exports only the leads that match the filter', async () => {
   const rows = await exportRows({ status: 'visited', searchToken: 'chen' });
 
   expect(rows).toMatchObject([{ Name: 'Chen Jing' }]);
+});
+
+test.each(['manager', 'director'])("a %s's export names the team", async (role) => {
+  await createLead(prospector);
+  const user = role === 'director' ? await createDirector(project) : manager;
+
+  const rows = await exportRows({}, { user });
+
+  expect(rows).toMatchObject([{ Team: prospector.teamName }]);
+});
+
+test('writes the source position', async () => {
+  await createLead(prospector, { sourceLat: 31.23041678, sourceLng: 121.4737 });
+
+  expect(await exportRows()).toMatchObject([
+    { 'Source latitude': '31.230417', 'Source longitude': '121.4737' },
+  ]);
+});
+
+describe('the latest follow-up', () => {
+  const LONG_NOTE = '想要三房。'.repeat(400);
+
+  async function uploadFollowUp(lead, overrides) {
+    await handleFollowUpCreate(await createFollowUp(lead, overrides), {
+      url: '',
+      getNowMs: Date.now,
+    });
+  }
+
+  test('is whole', async () => {
+    await uploadFollowUp(await createLead(prospector), { note: LONG_NOTE });
+
+    expect(await exportRows()).toMatchObject([{ 'Last follow-up note': LONG_NOTE }]);
+  });
+
+  test("is someone else's, with its author, although the owner's earlier one uploads later", async () => {
+    const lead = await createLead(prospector);
+    await uploadFollowUp(lead, {
+      authorId: manager.id,
+      authorName: 'An earlier name',
+      note: 'Sent prices',
+    });
+    await uploadFollowUp(lead, { note: 'First call', createdAt: Date.now() - 60_000 });
+
+    expect(await exportRows()).toMatchObject([
+      { 'Last follow-up by': manager.displayName, 'Last follow-up note': 'Sent prices' },
+    ]);
+  });
+
+  test('is not replaced by an entry without a conversation', async () => {
+    const lead = await createLead(prospector);
+    await uploadFollowUp(lead, { note: 'First call', createdAt: Date.now() - 60_000 });
+    await uploadFollowUp(lead, { method: null, note: '' });
+
+    expect(await exportRows()).toMatchObject([{ 'Last follow-up note': 'First call' }]);
+  });
+
+  test("is the owner's before the server has copied it to the lead", async () => {
+    const createdAt = Date.now();
+    const lead = await createLead(prospector, { lastFollowUpAt: createdAt });
+    await createFollowUp(lead, { note: LONG_NOTE, createdAt });
+
+    expect(await exportRows()).toMatchObject([{ 'Last follow-up note': LONG_NOTE }]);
+  });
+
+  test('is the one that the user has just saved', async () => {
+    const lead = await createLead(prospector);
+    const services = await startExporter();
+    await addFollowUp(services, { leadId: lead.id, note: 'Sent prices' });
+
+    await services.csvExport.exportLeads(filter);
+
+    expect(await readSharedCsv(services.device)).toMatchObject([
+      { 'Last follow-up note': 'Sent prices' },
+    ]);
+  });
 });
 
 test.each([4, 5])('exports each of %i leads with one creation time once', async (leadCount) => {

@@ -6,6 +6,7 @@ import { isEqual } from 'es-toolkit/predicate';
 
 import { enqueueFollowUp } from '../../../domain/erp/erpJob.js';
 import { getPushedContent } from '../../../domain/erp/erpMessage.js';
+import { getLatestFollowUpFields } from '../../../domain/lead/latestFollowUp.js';
 import { getLastContactAt } from '../../../domain/lead/leadContact.js';
 import { getOwnerNoteFields } from '../../../domain/lead/ownerNote.js';
 import { MINUTE_MS } from '../../../domain/time.js';
@@ -48,6 +49,7 @@ export async function handleFollowUpCreate(followUp, settings) {
     if (lead.deleted) return job;
     updateLead(transaction, lead, {
       lastContactAt: getLastContactAt(lead, [followUp.createdAt]),
+      ...getLatestFollowUpFields(lead, [followUp]),
       ...getOwnerNoteFields(lead, followUp),
       // An author who does not own the lead cannot write it.
       ...(followUp.booking &&

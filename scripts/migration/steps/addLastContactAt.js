@@ -1,5 +1,7 @@
-// 1.1.1 judged contact by `updatedAt`, which edits and transfers also move.
+// 1.1.1 judged contact by `updatedAt`, which edits and transfers also move, and kept only the
+// start of the owner's latest follow-up.
 
+import { getLatestFollowUpFields } from '../../../domain/lead/latestFollowUp.js';
 import { getLastContactAt } from '../../../domain/lead/leadContact.js';
 import { buildLeadFollowUpsQuery } from './addLastContactAt.query.js';
 
@@ -13,7 +15,11 @@ export const addLastContactAtStep = {
       lead,
       followUps.map(({ createdAt }) => createdAt),
     );
-    if (lastContactAt === lead.lastContactAt) return [];
-    return [{ type: 'update', path: `leads/${lead.id}`, fields: { lastContactAt } }];
+    const fields = {
+      ...(lastContactAt !== lead.lastContactAt && { lastContactAt }),
+      ...getLatestFollowUpFields(lead, followUps),
+    };
+    if (Object.keys(fields).length === 0) return [];
+    return [{ type: 'update', path: `leads/${lead.id}`, fields }];
   },
 };

@@ -1,12 +1,16 @@
 // The columns of each export, in order: a header and the function that reads its cell.
 
 import { format } from 'date-fns/format';
+import { round } from 'es-toolkit/math/round';
 import { isNil } from 'es-toolkit/predicate/isNil';
 
 import { getUncreditedCause } from '../../../domain/lead/leadCredit.js';
 import { toProjectDate } from '../../../domain/period.js';
 import { formatPhone } from '../../../domain/phone.js';
 import { COUNT_FIELDS } from '../../../domain/ranking/ranking.js';
+
+// Six decimals are about 0.1 m.
+const roundDegrees = (degrees) => round(degrees, 6);
 
 function createColumnBuilders({ t, utcOffsetMinutes }) {
   function buildColumn(field, formatValue = (value) => value) {
@@ -34,14 +38,22 @@ export function buildLeadColumns({ t, utcOffsetMinutes }) {
     buildColumn('intention'),
     buildColumn('status', (status) => t(`common:leadStatus.${status}`)),
     buildColumn('ownerName'),
+    buildColumn('teamName'),
     buildColumn('createdByName'),
     buildColumn('sourceTaskTitle'),
+    buildColumn('sourceLat', roundDegrees),
+    buildColumn('sourceLng', roundDegrees),
     buildTimeColumn('createdAt'),
     buildTimeColumn('visitedAt'),
     buildTimeColumn('subscribedAt'),
     buildTimeColumn('signedAt'),
-    buildTimeColumn('lastFollowUpAt'),
-    buildColumn('lastFollowUpNote'),
+    buildTimeColumn('latestFollowUpAt'),
+    {
+      header: t('csvExport:columns.latestFollowUpAuthor'),
+      readCell: ({ latestFollowUp }) =>
+        latestFollowUp && (latestFollowUp.authorName ?? t('lead:timeline.salesOffice')),
+    },
+    buildColumn('latestFollowUp', ({ note }) => note),
     buildTimeColumn('nextFollowUpAt'),
     buildColumn('notes'),
     buildTimeColumn('uploadedAt'),

@@ -9,9 +9,8 @@ import { getPeriodKeys } from '../../../domain/period.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
 import { buildLeadPageQuery, buildLeadsQuery, getLeadCursor } from '../queries/leads.query.js';
 import { throwStorageError } from '../storedValue.js';
-import { fetchMajorAccountNames } from '../task/majorAccountNames.js';
 import { buildLeadColumns, buildRankingColumns } from './columns.js';
-import { fetchNameResolver } from './memberNames.js';
+import { createLeadRecordBuilder } from './leadRecords.js';
 
 const PAGE_SIZE = 500;
 const DIRECTORY_NAME = 'exports';
@@ -79,8 +78,14 @@ export function createCsvExportService({
       const locale = getLocale();
       let rowCount = 0;
       let totalCount = null;
-      let accountNames = null;
-      let getName = null;
+      let buildRecords = null;
+      const { profile } = session.store.getState();
+      const queuedLeadIds = new Set(
+        queue.store
+          .getState()
+          .items.filter(({ type }) => type === 'followUp')
+          .map(({ parentId }) => parentId),
+      );
 
       async function countLeads() {
         // The list shows queued changes, so they are uploaded before the server is read.
@@ -92,18 +97,12 @@ export function createCsvExportService({
 
       async function fetchPage(lastLead) {
         totalCount ??= await countLeads();
-        accountNames ??= await fetchMajorAccountNames(database, session.store.getState().profile);
-        getName ??= await fetchNameResolver(database, session.store.getState().profile);
+        buildRecords ??= await createLeadRecordBuilder({ database, profile, queuedLeadIds });
         const startAfter = lastLead ? getLeadCursor(lastLead) : null;
         const leads = await database.fetchDocuments(
           buildLeadPageQuery({ ...filter, startAfter, limit: pageSize }),
         );
-        const records = leads.map((lead) => ({
-          ...lead,
-          ownerName: getName(lead.ownerId, lead.ownerName),
-          createdByName: getName(lead.createdBy, lead.createdByName),
-          sourceTaskTitle: accountNames.get(lead.sourceTaskId) ?? lead.sourceTaskTitle,
-        }));
+        const records = await buildRecords(leads);
         rowCount += records.length;
         onProgress?.({ rowCount, totalCount: Math.max(totalCount, rowCount) });
         return { records, hasMore: records.length === pageSize };

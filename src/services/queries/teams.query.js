@@ -7,3 +7,8 @@ export function buildMembersQuery({ scope: { projectId, teamId } }) {
 export function buildFormerMembersQuery({ scope: { projectId, teamId } }) {
   return { collection: 'formerMembers', filters: buildScopeFilters({ projectId, teamId }) };
 }
+
+/** Archived teams included. */
+export function buildProjectTeamsQuery({ projectId }) {
+  return { collection: 'teams', filters: [['projectId', '==', projectId]] };
+}

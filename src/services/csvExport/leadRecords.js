@@ -1,0 +1,54 @@
+// Adds what the lead export shows and a stored lead lacks.
+
+import { mapAsync } from 'es-toolkit/array/mapAsync';
+
+import { getLatestFollowUpFields } from '../../../domain/lead/latestFollowUp.js';
+import { buildFollowUpsQuery } from '../queries/leads.query.js';
+import { buildProjectTeamsQuery } from '../queries/teams.query.js';
+import { fetchMajorAccountNames } from '../task/majorAccountNames.js';
+import { fetchNameResolver } from './memberNames.js';
+
+const FETCH_CONCURRENCY = 10;
+
+async function fetchTeamNames(database, { projectId, role, teamId, teamName }) {
+  if (role !== 'director') return new Map([[teamId, teamName]]);
+  const teams = await database.fetchDocuments(buildProjectTeamsQuery({ projectId }));
+  return new Map(teams.map(({ id, name }) => [id, name]));
+}
+
+/**
+ * Returns `buildRecords(leads)`. A lead receives its latest follow-up moments after the upload, so
+ * the follow-ups are read for `queuedLeadIds` and for a lead whose owner has made a later one.
+ */
+export async function createLeadRecordBuilder({ database, profile, queuedLeadIds }) {
+  const [accountNames, teamNames, getName] = await Promise.all([
+    fetchMajorAccountNames(database, profile),
+    fetchTeamNames(database, profile),
+    fetchNameResolver(database, profile),
+  ]);
+
+  async function fetchLatestFields(lead) {
+    const isOutdated = lead.lastFollowUpAt > (lead.latestFollowUpAt ?? 0);
+    if (!isOutdated && !queuedLeadIds.has(lead.id)) return {};
+    const query = buildFollowUpsQuery({ scope: profile, leadId: lead.id });
+    return getLatestFollowUpFields(lead, await database.fetchDocuments(query));
+  }
+
+  async function buildRecord(lead) {
+    const { latestFollowUp, latestFollowUpAt } = { ...lead, ...(await fetchLatestFields(lead)) };
+    return {
+      ...lead,
+      latestFollowUpAt,
+      latestFollowUp: latestFollowUp && {
+        ...latestFollowUp,
+        authorName: getName(latestFollowUp.authorId, latestFollowUp.authorName),
+      },
+      ownerName: getName(lead.ownerId, lead.ownerName),
+      createdByName: getName(lead.createdBy, lead.createdByName),
+      teamName: teamNames.get(lead.teamId),
+      sourceTaskTitle: accountNames.get(lead.sourceTaskId) ?? lead.sourceTaskTitle,
+    };
+  }
+
+  return (leads) => mapAsync(leads, buildRecord, { concurrency: FETCH_CONCURRENCY });
+}
