@@ -180,7 +180,13 @@ service cloud.firestore {
 
     match /rankings/{rankingId} {
       allow get: if isMissingForMember();
-      allow read: if isInProject(resource.data.projectId);
+      // Results of tasks and sources name a team's places and major accounts.
+      allow read: if isInProject(resource.data.projectId) && resource.data.subjectType in ['member', 'team'];
+      allow read: if isSupervisor(resource.data);
+    }
+
+    match /teamSchedules/{scheduleId} {
+      allow read: if isSupervisor(resource.data);
     }
 
     // Tasks

@@ -48,3 +48,16 @@ export function getPeriodRange(periodType, timestampMs, utcOffsetMinutes) {
     endAt: toTimestampMs(addPeriods(startDate, 1), utcOffsetMinutes),
   };
 }
+
+/** Returns `{ periodType, periodKey, startAt, endAt }` of the period that contains `timestampMs`. */
+export function getPeriod(periodType, timestampMs, utcOffsetMinutes) {
+  return {
+    periodType,
+    periodKey: getPeriodKeys(timestampMs, utcOffsetMinutes)[periodType],
+    ...getPeriodRange(periodType, timestampMs, utcOffsetMinutes),
+  };
+}
+
+export function getPreviousPeriod({ periodType, startAt }, utcOffsetMinutes) {
+  return getPeriod(periodType, startAt - 1, utcOffsetMinutes);
+}

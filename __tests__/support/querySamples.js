@@ -3,6 +3,8 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
+import { ERP_STATUSES } from '../../domain/lead/leadStatus.js';
+
 const SOURCE_DIRECTORIES = ['domain', 'src', 'functions/src', 'scripts'];
 
 const DOCUMENT = { id: 'id', projectId: 'project', teamId: 'team', userId: 'user', endAt: 1 };
@@ -35,13 +37,16 @@ const NUMBER_PARAMETERS = [
   'startNonce',
 ];
 const LIST_PARAMETERS = ['erpCustomerIds', 'periodKeys', 'phones', 'startAfter'];
-const OPTIONAL_PARAMETERS = ['assigneeId', 'searchToken', 'status', 'subjectId'];
+const OPTIONAL_PARAMETERS = ['searchToken', 'status', 'subjectId'];
 
 const SAMPLES_BY_PARAMETER = new Map([
   ...TEXT_PARAMETERS.map((name) => [name, ['text']]),
   ...NUMBER_PARAMETERS.map((name) => [name, [1]]),
   ...LIST_PARAMETERS.map((name) => [name, [['text']]]),
   ...OPTIONAL_PARAMETERS.map((name) => [name, ['text', null]]),
+  ['stage', ERP_STATUSES],
+  ['minStage', ['visited', null]],
+  ['taskIds', [['text'], null]],
   ['shift', [DOCUMENT]],
   [
     'ownScope',

@@ -1,6 +1,7 @@
 // Rankings with six-digit counts. No leads are stored for them.
 
 import { PERIOD_TYPES, getPeriodKeys } from '../../domain/period.js';
+import { encodeCohort } from '../../domain/ranking/cohort.js';
 import { buildRanking } from '../../domain/ranking/rankingDocument.js';
 
 const MAX_LEAD_COUNT = 480_000;
@@ -31,6 +32,7 @@ export function buildStressRankings({ project, subjectType, subjects, nowMs }) {
         },
         subject,
         dailyCounts: { [periodKeys.day]: buildCounts(index) },
+        cohorts: { all: encodeCohort({ ...buildCounts(index), qualifiedCount: 0 }) },
         latestActivity: { occurredAt: nowMs },
       }),
     ),

@@ -4,7 +4,7 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import { meanBy } from 'es-toolkit/math/meanBy';
 
 import { EARTH_RADIUS_M, toRadians } from '../geo.js';
-import { QUALIFIED_INTENTIONS } from '../task/taskResults.js';
+import { QUALIFIED_INTENTIONS } from '../ranking/cohort.js';
 
 export const MAX_BIN_COUNT = 80;
 

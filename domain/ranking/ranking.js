@@ -12,27 +12,37 @@ export const SCORE_WEIGHTS = {
 
 export const COUNT_FIELDS = Object.keys(SCORE_WEIGHTS);
 
+export const STAGES_BY_COUNT_FIELD = {
+  visitCount: 'visited',
+  subscriptionCount: 'subscribed',
+  signingCount: 'signed',
+};
+
 /** Returns the weighted sum of `{ leadCount, visitCount, subscriptionCount, signingCount }`. */
 export function calculateScore(counts) {
   return COUNT_FIELDS.reduce((score, field) => score + counts[field] * SCORE_WEIGHTS[field], 0);
 }
 
-/** Returns the total of each of the four counts over `rows`. */
-export function sumCounts(rows) {
-  return Object.fromEntries(
-    COUNT_FIELDS.map((field) => [field, rows.reduce((total, row) => total + row[field], 0)]),
-  );
+/** Returns the functions that total, encode and decode records of the numeric `fields`. */
+export function createCounter(fields) {
+  const buildCounts = (getCount) =>
+    Object.fromEntries(fields.map((field, index) => [field, getCount(field, index)]));
+  return {
+    sum: (rows) => buildCounts((field) => rows.reduce((total, row) => total + row[field], 0)),
+    // Counts are stored as one string, because the SDK decodes nested maps slowly.
+    encode: (counts) => fields.map((field) => counts[field]).join(','),
+    decode(encodedCounts) {
+      const values = encodedCounts.split(',');
+      return buildCounts((field, index) => Number(values[index]));
+    },
+  };
 }
 
-/** A day's counts are stored as one string, because the SDK decodes nested maps slowly. */
-export function encodeCounts(counts) {
-  return COUNT_FIELDS.map((field) => counts[field]).join(',');
-}
-
-export function decodeCounts(encodedCounts) {
-  const values = encodedCounts.split(',');
-  return Object.fromEntries(COUNT_FIELDS.map((field, index) => [field, Number(values[index])]));
-}
+export const {
+  sum: sumCounts,
+  encode: encodeCounts,
+  decode: decodeCounts,
+} = createCounter(COUNT_FIELDS);
 
 /** Returns a copy of `rankings` ordered by higher score, then earlier last activity, then ID. */
 export function sortRankings(rankings) {

@@ -9,12 +9,9 @@ import {
   isLeadCreationCounted,
 } from '../lead/leadCredit.js';
 import { getPeriodKeys } from '../period.js';
-
-const STAGES_BY_COUNT_FIELD = {
-  visitCount: 'visited',
-  subscriptionCount: 'subscribed',
-  signingCount: 'signed',
-};
+import { encodeCohort, getLeadCohort } from './cohort.js';
+import { getLeadSource } from './leadSource.js';
+import { STAGES_BY_COUNT_FIELD } from './ranking.js';
 
 /** The lead fields on which `listActivities` depends. */
 export const RANKED_LEAD_FIELDS = [
@@ -29,6 +26,8 @@ export const RANKED_LEAD_FIELDS = [
   'exclusion',
   'hasErpConflict',
   'stageCredits',
+  'intention',
+  'sourceTaskId',
   ...Object.values(STAGES_BY_COUNT_FIELD).map((stage) => `${stage}At`),
 ];
 
@@ -50,19 +49,39 @@ function listCreditedEvents(lead) {
   return [creationEvent, ...stageEvents].filter(({ credit }) => credit !== null);
 }
 
+/** Returns the ID of the subject that stands for all sources of a team's leads. */
+export function getSourceSubjectId(teamId) {
+  return `${teamId}-sources`;
+}
+
+/** Returns the `activity` of the creation of `lead`, with where it was found and how far it came. */
+export function addLeadDetails(activity, lead, sourceTask) {
+  const source = getLeadSource(lead, sourceTask);
+  const sourceSubjectIds = [getSourceSubjectId(activity.teamId), source.taskId].filter(Boolean);
+  return {
+    ...activity,
+    subjectIds: [...activity.subjectIds, ...sourceSubjectIds],
+    source,
+    cohort: encodeCohort(getLeadCohort(lead)),
+  };
+}
+
 /** Returns the activities of `lead`; none when it is null, deleted or not counted. */
-export function listActivities(lead, utcOffsetMinutes) {
+export function listActivities(lead, utcOffsetMinutes, sourceTask = null) {
   if (lead === null || lead.deleted || !isLeadCounted(lead)) return [];
-  return listCreditedEvents(lead).map(({ countField, occurredAt, credit }) => ({
-    id: getActivityId(lead.id, countField),
-    projectId: lead.projectId,
-    leadId: lead.id,
-    ...credit,
-    subjectIds: [credit.memberId, credit.teamId],
-    countField,
-    dayKey: getPeriodKeys(occurredAt, utcOffsetMinutes).day,
-    occurredAt,
-  }));
+  return listCreditedEvents(lead).map(({ countField, occurredAt, credit }) => {
+    const activity = {
+      id: getActivityId(lead.id, countField),
+      projectId: lead.projectId,
+      leadId: lead.id,
+      ...credit,
+      subjectIds: [credit.memberId, credit.teamId],
+      countField,
+      dayKey: getPeriodKeys(occurredAt, utcOffsetMinutes).day,
+      occurredAt,
+    };
+    return countField === 'leadCount' ? addLeadDetails(activity, lead, sourceTask) : activity;
+  });
 }
 
 /** Returns the latest of `activities`, or null. */

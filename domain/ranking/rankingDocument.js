@@ -1,14 +1,29 @@
-// A ranking document totals the activities of one subject (a member or a team) in one team and
-// period, so a team's member documents add up to its own. Its key is
+// A ranking document totals the activities of one subject in one team and period, so a team's
+// member documents add up to its own. Its key is
 // `{ projectId, periodType, periodKey, subjectType, subjectId, teamId }`.
+//
+// Its `cohorts` follow the leads that were added in the period. The subjects 'task' and 'source'
+// exist for these, and count no stage as an activity.
 
 import { memoize } from 'es-toolkit/function/memoize';
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { pickBy } from 'es-toolkit/object/pickBy';
 
 import { PERIOD_TYPES, getPeriodKeys, getPeriodRange } from '../period.js';
+import { updateCohorts } from './cohort.js';
+import { encodeSource } from './leadSource.js';
 import { calculateScore, encodeCounts, sumCounts } from './ranking.js';
-import { findLatestActivity } from './rankingActivity.js';
+import { findLatestActivity, getSourceSubjectId } from './rankingActivity.js';
+
+/** The period of a task's ranking. */
+export const ALL_TIME = { periodType: 'all', periodKey: 'all' };
+
+const COHORT_GROUP_KEY_GETTERS = {
+  member: () => 'all',
+  team: () => 'all',
+  task: (activity) => activity.memberId,
+  source: (activity) => encodeSource(activity.source),
+};
 
 // A dayKey is already in the project's time zone, so no offset applies.
 const getPeriodKeysOfDay = memoize((dayKey) => getPeriodKeys(Date.parse(dayKey), 0));
@@ -18,16 +33,28 @@ export function getRankingId({ projectId, periodType, periodKey, subjectType, su
   return [projectId, periodType, periodKey, subjectType, ...subjectParts].join('_');
 }
 
-/** Returns the keys of the six rankings in which `activity` counts. */
-function listRankingKeys({ projectId, memberId, teamId, dayKey }) {
+export function getSourceRankingKey({ projectId, periodType, periodKey, teamId }) {
+  const subjectId = getSourceSubjectId(teamId);
+  return { projectId, periodType, periodKey, subjectType: 'source', subjectId, teamId };
+}
+
+export function getTaskRankingKey({ projectId, teamId, taskId }) {
+  return { projectId, ...ALL_TIME, subjectType: 'task', subjectId: taskId, teamId };
+}
+
+/** Returns the keys of the rankings in which `activity` counts. */
+function listRankingKeys({ projectId, memberId, teamId, dayKey, source }) {
   const periodKeys = getPeriodKeysOfDay(dayKey);
-  return PERIOD_TYPES.flatMap((periodType) => {
-    const periodKey = periodKeys[periodType];
+  const keys = PERIOD_TYPES.flatMap((periodType) => {
+    const teamPeriod = { projectId, periodType, periodKey: periodKeys[periodType], teamId };
     return [
-      { projectId, periodType, periodKey, subjectType: 'member', subjectId: memberId, teamId },
-      { projectId, periodType, periodKey, subjectType: 'team', subjectId: teamId, teamId },
+      { ...teamPeriod, subjectType: 'member', subjectId: memberId },
+      { ...teamPeriod, subjectType: 'team', subjectId: teamId },
+      ...(source ? [getSourceRankingKey(teamPeriod)] : []),
     ];
   });
+  if (!source?.taskId) return keys;
+  return [...keys, getTaskRankingKey({ projectId, teamId, taskId: source.taskId })];
 }
 
 /** Returns a Map from ranking ID to `{ key, activities }`. */
@@ -45,6 +72,7 @@ export function groupByRanking(activities) {
 
 /** Returns the first and the last dayKey of a period. */
 export function getDayKeyRange({ periodType, periodKey }) {
+  if (periodType === ALL_TIME.periodType) return { firstDayKey: '0000', lastDayKey: '9999' };
   const { startAt, endAt } = getPeriodRange(periodType, Date.parse(periodKey), 0);
   return {
     firstDayKey: getPeriodKeys(startAt, 0).day,
@@ -64,16 +92,27 @@ export function updateDailyCounts(dailyCounts, { added, removed }) {
   return pickBy(updatedCounts, (counts) => calculateScore(counts) > 0);
 }
 
+/** Returns the `cohorts` of the ranking of `key` with the `added` and `removed` activities applied. */
+export function updateRankingCohorts(key, cohorts, change) {
+  const getGroupKey = COHORT_GROUP_KEY_GETTERS[key.subjectType];
+  const listEntries = (activities) =>
+    activities
+      .filter((activity) => activity.cohort)
+      .map((activity) => ({ groupKey: getGroupKey(activity), cohort: activity.cohort }));
+  return updateCohorts(cohorts, mapValues(change, listEntries));
+}
+
 function getSubjectName(key, subject, latestActivity) {
   if (key.subjectType === 'team') return subject?.name ?? key.subjectId;
-  return subject?.displayName ?? latestActivity.memberName;
+  if (key.subjectType === 'member') return subject?.displayName ?? latestActivity.memberName;
+  return null;
 }
 
 /**
  * Returns the ranking document of `key`, or null when the period has no activity. `subject` is the
  * current user or team document, or null.
  */
-export function buildRanking({ key, subject, dailyCounts, latestActivity }) {
+export function buildRanking({ key, subject, dailyCounts, cohorts, latestActivity }) {
   if (latestActivity === null) return null;
   const counts = sumCounts(Object.values(dailyCounts));
   return {
@@ -84,15 +123,18 @@ export function buildRanking({ key, subject, dailyCounts, latestActivity }) {
     score: calculateScore(counts),
     lastActivityAt: latestActivity.occurredAt,
     dailyCounts: mapValues(dailyCounts, encodeCounts),
+    cohorts,
   };
 }
 
 /** Like `buildRanking`, from all `activities` that count in the ranking. */
 export function buildRankingFromActivities({ key, subject, activities }) {
+  const change = { added: activities, removed: [] };
   return buildRanking({
     key,
     subject,
-    dailyCounts: updateDailyCounts({}, { added: activities, removed: [] }),
+    dailyCounts: updateDailyCounts({}, change),
+    cohorts: updateRankingCohorts(key, {}, change),
     latestActivity: findLatestActivity(activities),
   });
 }

@@ -1,15 +1,9 @@
 // What a task has produced: its leads, and how far they have come.
 
-export const QUALIFIED_INTENTIONS = ['A', 'B'];
+import { getLeadCohort, sumCohorts } from '../ranking/cohort.js';
 
 export function countTaskResults(leads) {
-  const countLeads = (predicate) => leads.filter(predicate).length;
-  return {
-    leadCount: leads.length,
-    qualifiedCount: countLeads((lead) => QUALIFIED_INTENTIONS.includes(lead.intention)),
-    visitCount: countLeads((lead) => lead.visitedAt !== null),
-    signingCount: countLeads((lead) => lead.signedAt !== null),
-  };
+  return sumCohorts(leads.map(getLeadCohort));
 }
 
 /** Returns the share of A and B leads in whole percent. */

@@ -5,6 +5,7 @@ import { addLastContactAtStep } from './steps/addLastContactAt.js';
 import { addReservationDetailsStep } from './steps/addReservationDetails.js';
 import { addLeadCreditFields } from './steps/addLeadCreditFields.js';
 import { deleteDuplicateAccountsStep } from './steps/deleteDuplicateAccounts.js';
+import { addSourceResultsSteps } from './steps/addSourceResults.js';
 import { addUploadedAtSteps } from './steps/addUploadedAt.js';
 import { addWriteStampStep } from './steps/addWriteStamp.js';
 import { addWorkedUntilAtStep } from './steps/addWorkedUntilAt.js';
@@ -21,4 +22,5 @@ export const MIGRATION_STEPS = [
   addReservationDetailsStep,
   rebuildSearchTokens,
   addWriteStampStep,
+  ...addSourceResultsSteps,
 ];

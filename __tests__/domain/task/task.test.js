@@ -140,15 +140,16 @@ describe('selectCurrentTask', () => {
 describe('results', () => {
   test('counts a signing without inferring a visit', () => {
     const leads = [
-      { intention: 'A', visitedAt: 1, signedAt: null },
-      { intention: 'B', visitedAt: null, signedAt: 2 },
-      { intention: 'C', visitedAt: null, signedAt: null },
+      { intention: 'A', subscribedAt: null, visitedAt: 1, signedAt: null },
+      { intention: 'B', subscribedAt: null, visitedAt: null, signedAt: 2 },
+      { intention: 'C', subscribedAt: null, visitedAt: null, signedAt: null },
     ];
 
     expect(countTaskResults(leads)).toEqual({
       leadCount: 3,
       qualifiedCount: 2,
       visitCount: 1,
+      subscriptionCount: 0,
       signingCount: 1,
     });
   });

@@ -63,6 +63,7 @@ test('counts a stage on the day of its own timestamp', async () => {
     score: 4,
     lastActivityAt: TUESDAY_AT + DAY_MS,
     dailyCounts: { '2027-01-05': '1,0,0,0', '2027-01-06': '0,1,0,0' },
+    cohorts: { all: '1,1,0,0,1' },
   });
 });
 

@@ -18,9 +18,11 @@ import { isolateDatabasePerTest } from '../../support/isolateDatabasePerTest.js'
 import { buildTestLead } from '../../support/lead/leadFixtures.js';
 import {
   createCountedLead,
+  createCountedTask,
   readRanking,
   readRankings,
   updateCountedLead,
+  updateCountedTask,
 } from '../../support/ranking/rankingFixtures.js';
 
 const MONTH_END_AT = Date.parse('2026-12-31T23:00:00+08:00');
@@ -140,7 +142,9 @@ describe('under repeated and reordered events', () => {
     ownerIndex: fc.nat(2),
     createdAt: timeArbitrary,
     erpEvents: fc.array(eventArbitrary, { maxLength: 2 }),
+    taskIndex: fc.nat(2),
     changes: fc.record({
+      intention: fc.constantFrom('A', 'C'),
       deleted: fc.constantFrom(false, false, false, true),
       hasErpConflict: fc.constantFrom(false, false, false, true),
       exclusion: fc.constantFrom(null, null, null, { authorName: 'Wang Fang', reason: 'Invented' }),
@@ -149,7 +153,7 @@ describe('under repeated and reordered events', () => {
     deliveryDelays: fc.array(fc.nat(3), { minLength: 1, maxLength: 2 }),
   });
 
-  async function applyWrites(writes, owners) {
+  async function applyWrites(writes, owners, tasks) {
     const leads = [];
     const deliveries = [];
     for (const [step, write] of writes.entries()) {
@@ -159,6 +163,7 @@ describe('under repeated and reordered events', () => {
       const after = erpEvents.reduce(applyErpEvent, {
         ...(before ?? buildTestLead(owner, { createdAt })),
         ...changes,
+        sourceTaskId: tasks[write.taskIndex]?.id ?? null,
         ownerId: owner.id,
         ownerName: owner.displayName,
         teamId: owner.teamId,
@@ -186,7 +191,10 @@ describe('under repeated and reordered events', () => {
       const { project, manager, prospector } = await createBeijingProject();
       const { team: otherTeam } = await createTeam(project);
       await saveDocument('users', { ...prospector, ...NO_MEMBERSHIP });
-      await applyWrites(writes, [manager, prospector, { ...prospector, teamId: otherTeam.id }]);
+      const tasks = await Promise.all([1, 2].map(() => createCountedTask(manager, [prospector])));
+      const owners = [manager, prospector, { ...prospector, teamId: otherTeam.id }];
+      await applyWrites(writes, owners, tasks);
+      await updateCountedTask(tasks[0], { title: 'Lakeside Mall', scenario: 'mall' });
       const incrementalRankings = await readRankings(project);
 
       await rebuildRankings(project.id);

@@ -50,10 +50,11 @@ export const STORED_DOCUMENTS = {
   majorAccounts: buildTestMajorAccount(buildTestMajorAccountTask('owner')),
   passkeys: { id: 'credential', userId: 'owner', counter: 3 },
   projects: PROJECT,
-  rankings: { id: 'ranking', ...TEAM_SCOPE, subjectId: 'owner', score: 14 },
+  rankings: { id: 'ranking', ...TEAM_SCOPE, subjectType: 'member', subjectId: 'owner', score: 14 },
   routeSegments: buildTestSegment(shift),
   shifts: shift,
   tasks: task,
+  teamSchedules: { id: 'schedule', ...TEAM_SCOPE, monthKey: '2027-01', tasks: {} },
   teams: {
     id: TEAM_ID,
     projectId: PROJECT_ID,

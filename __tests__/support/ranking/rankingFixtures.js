@@ -1,8 +1,10 @@
 import { readDocuments } from '../../../functions/src/database.js';
 import { updateLeadRankings } from '../../../functions/src/ranking/updateLeadRankings.js';
 import { buildProjectRankingsQuery } from '../../../functions/src/ranking/rankings.query.js';
+import { updateTaskRankings } from '../../../functions/src/ranking/updateTaskRankings.js';
 import { saveDocument } from '../fixtures.js';
 import { buildTestLead } from '../lead/leadFixtures.js';
+import { createTask } from '../task/taskFixtures.js';
 
 export function readRankings(project) {
   return readDocuments(buildProjectRankingsQuery({ projectId: project.id }));
@@ -28,4 +30,16 @@ export async function createCountedLead(owner, overrides) {
 /** Saves `changes` to a lead and delivers the event. */
 export async function updateCountedLead(lead, changes) {
   await updateLeadRankings(lead, await saveDocument('leads', { ...lead, ...changes }));
+}
+
+/** Saves a task and delivers its event. */
+export async function createCountedTask(creator, assignees, overrides) {
+  const task = await createTask(creator, assignees, overrides);
+  await updateTaskRankings(null, task);
+  return task;
+}
+
+/** Saves `changes` to a task and delivers the event. */
+export async function updateCountedTask(task, changes) {
+  await updateTaskRankings(task, await saveDocument('tasks', { ...task, ...changes }));
 }

@@ -12,6 +12,7 @@ import {
   getDayKeyRange,
   groupByRanking,
   updateDailyCounts,
+  updateRankingCohorts,
 } from '../../../domain/ranking/rankingDocument.js';
 import { readDocument, readDocuments } from '../database.js';
 import { StaleReadError, writeIfUnchanged } from './conditionalWrite.js';
@@ -54,6 +55,7 @@ export async function adjustRankings(transaction, change) {
       key,
       subject: subjectsById.get(key.subjectId),
       dailyCounts: updateDailyCounts(storedCounts, { added, removed }),
+      cohorts: updateRankingCohorts(key, stored?.cohorts ?? {}, { added, removed }),
       latestActivity: findLatestActivity(remaining === null ? added : [remaining, ...added]),
     });
     writes.push({ snapshot, ranking });

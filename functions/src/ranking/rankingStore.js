@@ -1,12 +1,15 @@
 // Firestore access shared by the ranking triggers and the rebuild.
 
-import { differenceBy, uniqBy } from 'es-toolkit/array';
+import { compact, differenceBy, uniq, uniqBy } from 'es-toolkit/array';
 
 import { decodeSnapshot, encodeDocument } from '../../../domain/documentCodec.js';
+import { listActivities } from '../../../domain/ranking/rankingActivity.js';
 import { getRankingId } from '../../../domain/ranking/rankingDocument.js';
 import { createQuery, getDatabase } from '../database.js';
 
 const PAGE_SIZE = 20_000;
+// A client writes `sourceTaskId`, and other text would not be a valid document path.
+const TASK_ID_PATTERN = /^[A-Za-z0-9][\w-]*$/;
 const SUBJECT_COLLECTIONS = { member: 'users', team: 'teams' };
 
 /** Returns the document, or null, for each of `ids`. `fieldMask` limits the fields that are read. */
@@ -16,6 +19,11 @@ export async function readDocumentsById(transaction, collection, ids, fieldMask)
   return snapshots.map(decodeSnapshot);
 }
 
+async function readDocumentMap(reader, references) {
+  const snapshots = references.length === 0 ? [] : await reader.getAll(...references);
+  return new Map(snapshots.map((snapshot) => [snapshot.id, decodeSnapshot(snapshot)]));
+}
+
 /** Returns the snapshot of each ranking of `keys`, without locking it. */
 export function readRankingSnapshots(keys) {
   const rankings = getDatabase().collection('rankings');
@@ -23,15 +31,31 @@ export function readRankingSnapshots(keys) {
 }
 
 /**
- * Returns a Map from each subjectId of `keys` to its user or team document, or null. `reader` is a
+ * Returns a Map from each member and team of `keys` to its document, or null. `reader` is a
  * transaction or the database.
  */
 export async function readSubjects(reader, keys) {
-  const references = uniqBy(keys, (key) => key.subjectId).map((key) =>
+  const namedKeys = keys.filter((key) => key.subjectType in SUBJECT_COLLECTIONS);
+  const references = uniqBy(namedKeys, (key) => key.subjectId).map((key) =>
     getDatabase().collection(SUBJECT_COLLECTIONS[key.subjectType]).doc(key.subjectId),
   );
-  const snapshots = await reader.getAll(...references);
-  return new Map(snapshots.map((snapshot) => [snapshot.id, decodeSnapshot(snapshot)]));
+  return readDocumentMap(reader, references);
+}
+
+function readSourceTasks(reader, leads) {
+  const taskIds = uniq(compact(leads.map((lead) => lead?.sourceTaskId))).filter((id) =>
+    TASK_ID_PATTERN.test(id),
+  );
+  const references = taskIds.map((id) => getDatabase().collection('tasks').doc(id));
+  return readDocumentMap(reader, references);
+}
+
+/** Returns the activities of `leads`, which can be null, with the sources that their tasks give. */
+export async function readExpectedActivities(reader, leads, utcOffsetMinutes) {
+  const tasksById = await readSourceTasks(reader, leads);
+  return leads.flatMap((lead) =>
+    listActivities(lead, utcOffsetMinutes, tasksById.get(lead?.sourceTaskId)),
+  );
 }
 
 /** Writes the `added` activities, and deletes each `removed` activity that none of them replaces. */

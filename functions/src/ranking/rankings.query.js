@@ -14,6 +14,24 @@ export function buildProjectRankingsQuery({ projectId }) {
   return { collection: 'rankings', filters: [['projectId', '==', projectId]] };
 }
 
+export function buildProjectTasksQuery({ projectId }) {
+  return { collection: 'tasks', filters: [['projectId', '==', projectId]] };
+}
+
+export function buildProjectSchedulesQuery({ projectId }) {
+  return { collection: 'teamSchedules', filters: [['projectId', '==', projectId]] };
+}
+
+export function buildTaskLeadsQuery({ projectId, taskId }) {
+  return {
+    collection: 'leads',
+    filters: [
+      ['projectId', '==', projectId],
+      ['sourceTaskId', '==', taskId],
+    ],
+  };
+}
+
 export function buildSubjectRankingsQuery({ subjectId }) {
   return { collection: 'rankings', filters: [['subjectId', '==', subjectId]] };
 }

@@ -5,7 +5,7 @@ import { chunk, forEachAsync, groupBy, union, unionBy, xorWith } from 'es-toolki
 import { isEqual } from 'es-toolkit/predicate';
 
 import { InputError } from '../../../domain/inputError.js';
-import { RANKED_LEAD_FIELDS, listActivities } from '../../../domain/ranking/rankingActivity.js';
+import { RANKED_LEAD_FIELDS } from '../../../domain/ranking/rankingActivity.js';
 import { getRankingId, groupByRanking } from '../../../domain/ranking/rankingDocument.js';
 import { getDatabase, readDocument } from '../database.js';
 import { applyLeadReview } from './applyLeadReview.js';
@@ -15,7 +15,13 @@ import {
   buildProjectRankingsQuery,
   buildProjectReviewsQuery,
 } from './rankings.query.js';
-import { readDocumentsById, scanDocuments, writeActivities } from './rankingStore.js';
+import {
+  readDocumentsById,
+  readExpectedActivities,
+  scanDocuments,
+  writeActivities,
+} from './rankingStore.js';
+import { rebuildSchedules } from './rebuildSchedules.js';
 import { recalculateProjectRankings } from './recalculateRankings.js';
 
 // At four activities per lead, a transaction has at most 500 writes.
@@ -38,7 +44,7 @@ function repairActivities(mismatches, utcOffsetMinutes) {
   return getDatabase().runTransaction(async (transaction) => {
     const leadIds = mismatches.map((mismatch) => mismatch.leadId);
     const leads = await readDocumentsById(transaction, 'leads', leadIds, RANKED_LEAD_FIELDS);
-    const added = leads.flatMap((lead) => listActivities(lead, utcOffsetMinutes));
+    const added = await readExpectedActivities(transaction, leads, utcOffsetMinutes);
     const removed = mismatches.flatMap((mismatch) => mismatch.counted);
     writeActivities(transaction, { added, removed });
     return added;
@@ -49,7 +55,7 @@ function repairActivities(mismatches, utcOffsetMinutes) {
 async function rebuildActivities({ id: projectId, utcOffsetMinutes }) {
   const counted = await scanDocuments(buildProjectActivitiesQuery({ projectId }));
   const leads = await scanDocuments(buildProjectLeadsQuery({ projectId }), RANKED_LEAD_FIELDS);
-  const expected = leads.flatMap((lead) => listActivities(lead, utcOffsetMinutes));
+  const expected = await readExpectedActivities(getDatabase(), leads, utcOffsetMinutes);
 
   const batches = chunk(findMismatches(counted, expected), LEADS_PER_TRANSACTION);
   const repaired = [];
@@ -72,5 +78,6 @@ export async function rebuildRankings(projectId) {
   const storedRankings = await scanDocuments(buildProjectRankingsQuery({ projectId }));
   const allKeys = unionBy(keys, storedRankings, getRankingId);
   const changedIds = await recalculateProjectRankings(projectId, allKeys);
+  await rebuildSchedules(project);
   return { leadCount, correctedCount: changedIds.length };
 }

@@ -1,9 +1,14 @@
-// Live rankings of the project's current day, week or month. They are stored for offline use.
+// Live rankings of a day, week or month. Recent ones are stored for offline use.
 
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { getPeriodKeys } from '../../../domain/period.js';
+import {
+  PERIOD_TYPES,
+  getPeriod,
+  getPeriodKeys,
+  getPreviousPeriod,
+} from '../../../domain/period.js';
 import {
   assignRanks,
   calculateScore,
@@ -16,35 +21,50 @@ import { buildRankingsQuery, isPastRankingsQuery } from '../../services/queries/
 import { useToday } from '../app/useClock.js';
 import { useLiveQuery } from '../app/useLiveQuery.js';
 
-function useCurrentPeriodKeys() {
+const NO_DOCUMENTS = [];
+
+/** Returns the keys of the current periods, and of those with which they are compared. */
+function listRecentPeriodKeys(now, utcOffsetMinutes) {
+  return PERIOD_TYPES.map((periodType) => getPeriod(periodType, now, utcOffsetMinutes))
+    .flatMap((period) => [period, getPreviousPeriod(period, utcOffsetMinutes)])
+    .map((period) => period.periodKey);
+}
+
+export function useRecentPeriodKeys() {
   const queryClient = useQueryClient();
   const { utcOffsetMinutes } = useSession().project;
   const { startAt } = useToday();
   const periodKeys = useMemo(
-    () => getPeriodKeys(startAt, utcOffsetMinutes),
+    () => listRecentPeriodKeys(startAt, utcOffsetMinutes),
     [startAt, utcOffsetMinutes],
   );
 
-  // The stored cache has a size limit, and past rankings would displace the user's leads.
+  // The stored cache has a size limit, and older rankings would displace other data.
   useEffect(() => {
     queryClient.removeQueries({
-      predicate: ({ queryKey }) => isPastRankingsQuery(queryKey[1], Object.values(periodKeys)),
+      predicate: ({ meta, queryKey }) =>
+        Boolean(meta?.isPersisted) && isPastRankingsQuery(queryKey[1], periodKeys),
     });
   }, [queryClient, periodKeys]);
 
   return periodKeys;
 }
 
-/** Returns the `rows` of `mergeRankingsBySubject` in order, each with its `rank`. `teamId` is optional. */
-export function useRanking({ periodType, subjectType, teamId, isPaused }) {
-  const { projectId } = useSession().profile;
-  const periodKey = useCurrentPeriodKeys()[periodType];
-  const { data, ...status } = useLiveQuery(
-    buildRankingsQuery({ scope: { projectId, teamId }, periodType, periodKey, subjectType }),
-    { isPersisted: true, isPaused },
+/**
+ * Returns the ranking `documents`, and the `rows` of `mergeRankingsBySubject` in order, each with
+ * its `rank`. `teamId` is optional, and `periodKey` defaults to the current period.
+ */
+export function useRanking({ periodType, periodKey, subjectType, teamId, isPaused }) {
+  const { id: projectId, utcOffsetMinutes } = useSession().project;
+  const currentKey = getPeriodKeys(useToday().startAt, utcOffsetMinutes)[periodType];
+  const selection = { periodType, periodKey: periodKey ?? currentKey, subjectType };
+  const isPersisted = useRecentPeriodKeys().includes(selection.periodKey);
+  const { data: documents = NO_DOCUMENTS, ...status } = useLiveQuery(
+    buildRankingsQuery({ scope: { projectId, teamId }, ...selection }),
+    { isPersisted, isPaused },
   );
-  const rows = useMemo(() => assignRanks(mergeRankingsBySubject(data ?? [])), [data]);
-  return { rows, ...status };
+  const rows = useMemo(() => assignRanks(mergeRankingsBySubject(documents)), [documents]);
+  return { documents, rows, ...status };
 }
 
 /**
@@ -52,10 +72,10 @@ export function useRanking({ periodType, subjectType, teamId, isPaused }) {
  * within the project, or of a director's project. `rank` is null for a director and before any
  * activity. The counts total `ownRows`, and are zero while `isLoading` or `error` is set.
  */
-export function useOwnRanking(periodType, { isPaused } = {}) {
+export function useOwnRanking(periodType, { periodKey, isPaused } = {}) {
   const { profile } = useSession();
   const { subjectType, subjectId, teamId } = getOwnSubject(profile);
-  const { rows, ...status } = useRanking({ periodType, subjectType, teamId, isPaused });
+  const { rows, ...status } = useRanking({ periodType, periodKey, subjectType, teamId, isPaused });
 
   const ownRows = rows.filter((row) => subjectId === null || row.subjectId === subjectId);
   const counts = sumCounts(ownRows);

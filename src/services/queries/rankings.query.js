@@ -1,3 +1,4 @@
+import { ALL_TIME } from '../../../domain/ranking/rankingDocument.js';
 import { buildScopeFilters } from './scope.js';
 
 function selectRankings({ scope, periodType, subjectType }, filters) {
@@ -12,7 +13,7 @@ function selectRankings({ scope, periodType, subjectType }, filters) {
   };
 }
 
-/** One document for each member or team of `scope` with activity in the period. */
+/** One document for each subject of `scope` with activity in the period. */
 export function buildRankingsQuery({ scope, periodType, periodKey, subjectType }) {
   return selectRankings({ scope, periodType, subjectType }, [['periodKey', '==', periodKey]]);
 }
@@ -29,6 +30,21 @@ export function buildSubjectRankingsQuery({
     ...(subjectId ? [['subjectId', '==', subjectId]] : []),
     ['periodKey', 'in', periodKeys],
   ]);
+}
+
+/** One document for each team of `scope` that added leads to the task. */
+export function buildTaskRankingsQuery({ scope, taskId }) {
+  return selectRankings({ scope, periodType: ALL_TIME.periodType, subjectType: 'task' }, [
+    ['periodKey', '==', ALL_TIME.periodKey],
+    ['subjectId', '==', taskId],
+  ]);
+}
+
+export function buildSchedulesQuery({ scope: { projectId, teamId }, periodKeys }) {
+  return {
+    collection: 'teamSchedules',
+    filters: [...buildScopeFilters({ projectId, teamId }), ['monthKey', 'in', periodKeys]],
+  };
 }
 
 /** Returns true when `descriptor` selects the rankings of none of `currentPeriodKeys`. */

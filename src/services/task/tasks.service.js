@@ -10,12 +10,6 @@ import {
   pickEditedFields,
 } from '../../../domain/task/taskEdit.js';
 import { buildTaskRevision } from '../../../domain/task/taskRevision.js';
-import {
-  buildQualifiedTaskLeadsQuery,
-  buildSignedTaskLeadsQuery,
-  buildTaskLeadsQuery,
-  buildVisitedTaskLeadsQuery,
-} from '../queries/taskResults.query.js';
 
 function assertTaskOpen({ id, status }) {
   if (status !== 'open') throw new AppError('task:closed', `Task ${id} has status ${status}`);
@@ -85,17 +79,6 @@ export function createTasksService({ clock, database, queue, session }) {
         writeTaskEdit(writer, task, taskFields);
         writer.update('majorAccounts', { ...majorAccountFields, id });
       });
-    },
-
-    /** Returns the whole team's counts. Only a manager or a director may read them. */
-    async fetchResults(task) {
-      const [leadCount, qualifiedCount, visitCount, signingCount] = await Promise.all([
-        database.fetchCount(buildTaskLeadsQuery({ task })),
-        database.fetchCount(buildQualifiedTaskLeadsQuery({ task })),
-        database.fetchCount(buildVisitedTaskLeadsQuery({ task })),
-        database.fetchCount(buildSignedTaskLeadsQuery({ task })),
-      ]);
-      return { leadCount, qualifiedCount, visitCount, signingCount };
     },
   };
 }

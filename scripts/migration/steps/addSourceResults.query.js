@@ -1,0 +1,3 @@
+export function buildTeamTasksQuery({ teamId }) {
+  return { collection: 'tasks', filters: [['teamId', '==', teamId]] };
+}
