@@ -226,13 +226,17 @@ service cloud.firestore {
         return hasFields(task, [
             'projectId', 'teamId', 'createdBy', 'type', 'mode', 'title', 'area', 'pointLat',
             'pointLng', 'radiusM', 'startAt', 'endAt', 'leadTarget', 'assigneeIds',
-            'assigneeNames', 'status', 'createdAt', 'updatedAt'
+            'assigneeNames', 'scenario', 'instructions', 'seriesId', 'status', 'createdAt',
+            'updatedAt'
           ], ['assignedAtByUserId', 'deleted'])
           && isCaller(task.createdBy)
           && isInTeam(task)
           && task.mode in ['route', 'checkin']
           && task.status in ['open', 'done', 'cancelled']
+          && task.scenario in ['street', 'mall', 'community', 'company', 'competitor', 'other']
           && isText(task.title, 1, 80)
+          && isText(task.instructions, 0, 500)
+          && (task.seriesId == null || isText(task.seriesId, 1, 128))
           && hasValidLocation(task)
           && hasValidAssignees(task)
           && (!('deleted' in task) || isRemovedMajorAccount(task))
@@ -262,8 +266,8 @@ service cloud.firestore {
         return isManagerAssignment(task)
           ? [
               'mode', 'title', 'area', 'pointLat', 'pointLng', 'radiusM', 'startAt', 'endAt',
-              'leadTarget', 'assigneeIds', 'assigneeNames', 'assignedAtByUserId', 'status',
-              'updatedAt'
+              'leadTarget', 'assigneeIds', 'assigneeNames', 'assignedAtByUserId', 'scenario',
+              'instructions', 'status', 'updatedAt'
             ]
           : ['status', 'deleted', 'updatedAt'];
       }

@@ -99,6 +99,7 @@ export function buildMajorAccount({ id, creator, createdAt, ...values }) {
     createdAt,
     type: 'major_account',
     mode: 'checkin',
+    scenario: 'company',
     area: null,
     radiusM: DEFAULT_RADIUS_M,
     startAt: createdAt,

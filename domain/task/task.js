@@ -9,6 +9,9 @@ import { isInsideArea, parseArea } from './taskArea.js';
 export const MIN_RADIUS_M = 50;
 export const MAX_RADIUS_M = 2000;
 export const DEFAULT_RADIUS_M = 200;
+export const SCENARIOS = ['street', 'mall', 'community', 'company', 'competitor', 'other'];
+/** Tasks that were assigned together, and their weekly copies, share a `seriesId`. */
+export const DEFAULT_PLAN_FIELDS = { scenario: 'other', instructions: '', seriesId: null };
 
 const METERS_PER_DEGREE = toRadians(1) * EARTH_RADIUS_M;
 
@@ -81,6 +84,7 @@ export function sortBySchedule(tasks) {
 /** Returns a new open task of the team of `creator`. `fields` are the remaining stored fields. */
 export function buildTask({ creator, createdAt, ...fields }) {
   return {
+    ...DEFAULT_PLAN_FIELDS,
     ...fields,
     projectId: creator.projectId,
     teamId: creator.teamId,

@@ -4,6 +4,7 @@
 import { addLastContactAtStep } from './steps/addLastContactAt.js';
 import { addReservationDetailsStep } from './steps/addReservationDetails.js';
 import { addLeadCreditFields } from './steps/addLeadCreditFields.js';
+import { addTaskPlanFields } from './steps/addTaskPlanFields.js';
 import { deleteDuplicateAccountsStep } from './steps/deleteDuplicateAccounts.js';
 import { addSourceResultsSteps } from './steps/addSourceResults.js';
 import { addUploadedAtSteps } from './steps/addUploadedAt.js';
@@ -16,6 +17,7 @@ export const MIGRATION_STEPS = [
   deleteDuplicateAccountsStep,
   ...addUploadedAtSteps,
   addWorkedUntilAtStep,
+  addTaskPlanFields,
   addLeadCreditFields,
   splitMemberRankings,
   addLastContactAtStep,

@@ -1,4 +1,4 @@
-// Assigns a new task, edits `taskId`, or duplicates `sourceTaskId` for another day.
+// Assigns a new task, edits `taskId`, or duplicates `templateTaskId` for another day.
 
 import {
   getDuplicateTaskValues,
@@ -11,8 +11,8 @@ import { useSession } from '../context/SessionContext.js';
 import { useNow } from '../hooks/app/useClock.js';
 import { useTask } from '../hooks/task/useTask.js';
 
-function StoredTaskForm({ taskId, sourceTaskId, now }) {
-  const { task, ...status } = useTask(taskId ?? sourceTaskId);
+function StoredTaskForm({ taskId, templateTaskId, now }) {
+  const { task, ...status } = useTask(taskId ?? templateTaskId);
 
   if (task === null) return <TaskPlaceholder {...status} />;
   if (taskId) return <TaskForm task={task} defaultValues={getTaskValues(task)} />;
@@ -20,11 +20,11 @@ function StoredTaskForm({ taskId, sourceTaskId, now }) {
 }
 
 export default function TaskAssignScreen({ route }) {
-  const { taskId, sourceTaskId, title, point } = route.params ?? {};
+  const { taskId, templateTaskId, title, point } = route.params ?? {};
   const { utcOffsetMinutes } = useSession().project;
   const now = useNow();
 
-  if (taskId || sourceTaskId)
-    return <StoredTaskForm taskId={taskId} sourceTaskId={sourceTaskId} now={now} />;
+  if (taskId || templateTaskId)
+    return <StoredTaskForm taskId={taskId} templateTaskId={templateTaskId} now={now} />;
   return <TaskForm defaultValues={getNewTaskValues({ title, point, now, utcOffsetMinutes })} />;
 }

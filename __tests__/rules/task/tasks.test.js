@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit/math';
 import { deleteField } from 'firebase/firestore';
 
+import { SCENARIOS } from '../../../domain/task/task.js';
 import { DAY_MS } from '../../../domain/time.js';
 import { PROJECT_ID, TEAM_ID, TEAM_MEMBERS } from '../support/actors.js';
 import {
@@ -48,6 +49,9 @@ describe('creating an assigned task', () => {
     ...buildTextCases('title', 80),
     ...buildPositionCases('pointLat', 'pointLng'),
     ...buildValueCases('title', { denied: [''] }),
+    ...buildValueCases('scenario', { allowed: SCENARIOS, denied: ['unknown', null] }),
+    ...buildTextCases('instructions', 500),
+    ...buildTextCases('seriesId', 128),
     ...buildValueCases('type', { denied: ['major_account', 'unknown'] }),
     ...buildValueCases('mode', { allowed: ['route'], denied: ['unknown'] }),
     ...buildValueCases('status', { denied: ['done', 'cancelled'] }),
@@ -95,6 +99,9 @@ describe('updating an assigned task', () => {
   test.each([
     ...buildTextCases('title', 80),
     ...buildValueCases('status', { allowed: ['cancelled'], denied: ['unknown'] }),
+    ...buildValueCases('scenario', { allowed: ['mall'], denied: ['unknown'] }),
+    ...buildTextCases('instructions', 500),
+    ['denied', 'another seriesId', { seriesId: 'other-series' }],
     ['allowed', 'an area replacing the point', AREA_FIELDS],
     ['allowed', 'other assignees', buildAssignees(2)],
     ['allowed', 'an assignment time', { assignedAtByUserId: { owner: Date.now() } }],

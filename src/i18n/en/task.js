@@ -1,5 +1,13 @@
 export default {
   kinds: { route: 'Route', checkin: 'Check-in', majorAccount: 'Major account' },
+  scenarios: {
+    street: 'Street',
+    mall: 'Mall booth',
+    community: 'Community',
+    company: 'Company',
+    competitor: 'Competitor site',
+    other: 'Other',
+  },
   phases: {
     upcoming: 'Upcoming',
     active: 'In progress',

@@ -1,5 +1,13 @@
 export default {
   kinds: { route: '轨迹拓客', checkin: '定点打卡', majorAccount: '大客户' },
+  scenarios: {
+    street: '街头派单',
+    mall: '商场展点',
+    community: '社区拓客',
+    company: '企业拜访',
+    competitor: '竞品截客',
+    other: '其他',
+  },
   phases: {
     upcoming: '未开始',
     active: '进行中',

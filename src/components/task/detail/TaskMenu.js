@@ -72,7 +72,7 @@ export default function TaskMenu({ task }) {
     items.push({ label: t('menu.editMajorAccount'), icon: 'create-outline', onPress });
   }
   if (canAssign) {
-    const onPress = () => navigation.navigate('TaskAssign', { sourceTaskId: task.id });
+    const onPress = () => navigation.navigate('TaskAssign', { templateTaskId: task.id });
     items.push({ label: t('menu.duplicate'), icon: 'copy-outline', onPress });
   }
   for (const name of canChange ? closeActionNames : []) {
