@@ -3,6 +3,8 @@ import {
   getNewsIdsByLeadId,
   listUnseenNews,
 } from '../../../domain/agenda/leadNews.js';
+import { applyErpEvent } from '../../../domain/erp/erpLeadUpdate.js';
+import { getOwnerNoteFields } from '../../../domain/lead/ownerNote.js';
 import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
 
 const NOW = 100 * DAY_MS;
@@ -46,4 +48,51 @@ test('lists the newest event first', () => {
     ['b', 'visited'],
     ['a', 'signed'],
   ]);
+});
+
+describe('after the owner has seen a visited lead', () => {
+  const lead = buildStagedLead('a', {
+    ownerId: 'owner',
+    fieldStatus: 'contacted',
+    lostAt: null,
+    erpStatus: 'visited',
+    visitedAt: NOW - DAY_MS,
+  });
+  const seenNews = getNewsIdsByLeadId([lead]);
+  const visit = { eventId: 'e-1', status: 'visited', followUp: null, updatedAt: NOW };
+
+  function addNote(notedLead, id, authorId = 'manager') {
+    const note = { id, authorId, authorName: 'Wang Fang', note: 'Call her', createdAt: NOW };
+    return { ...notedLead, ...getOwnerNoteFields(notedLead, note) };
+  }
+
+  test('shows a repeat visit', () => {
+    expect(listKinds([applyErpEvent(lead, visit)], seenNews)).toEqual([['a', 'revisited']]);
+  });
+
+  test.each(['visited', 'subscribed'])('shows a lost lead that is reported as %s', (status) => {
+    const lostLead = { ...lead, subscribedAt: 1, fieldStatus: 'lost', lostAt: NOW - HOUR_MS };
+
+    const returnedLead = applyErpEvent(lostLead, { ...visit, status });
+
+    expect(listKinds([returnedLead], getNewsIdsByLeadId([lostLead]))).toEqual([['a', 'returned']]);
+  });
+
+  test('shows a second note after the first was read', () => {
+    const notedLead = addNote(lead, 'first');
+
+    const kinds = listKinds([addNote(notedLead, 'second')], getNewsIdsByLeadId([notedLead]));
+
+    expect(kinds).toEqual([['a', 'note']]);
+  });
+
+  test('keeps an unread note beside a repeat visit', () => {
+    const [news] = listUnseenNews([applyErpEvent(addNote(lead, 'first'), visit)], seenNews);
+
+    expect(news).toMatchObject({ kind: 'revisited', hasNote: true });
+  });
+
+  test('hides a note from its author once the lead is theirs', () => {
+    expect(listKinds([{ ...addNote(lead, 'first'), ownerId: 'manager' }], seenNews)).toEqual([]);
+  });
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../../domain/time.js';
 import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
@@ -7,8 +7,10 @@ import { createStaffedProject } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
 import { createTestDevice, renderApp } from '../../support/renderApp.js';
 import { pressButton, pressText } from '../../support/userSteps.js';
+import { deliverFollowUp } from '../../support/visit/visitFixtures.js';
 
 let project;
+let manager;
 let prospector;
 
 function createVisitedLead(name, visitedAt = Date.now()) {
@@ -24,7 +26,7 @@ function createVisitedLead(name, visitedAt = Date.now()) {
 enableCloudFunctions();
 
 beforeEach(async () => {
-  ({ project, prospector } = await createStaffedProject());
+  ({ project, manager, prospector } = await createStaffedProject());
   await createVisitedLead('Chen Jing');
 });
 
@@ -43,7 +45,7 @@ test('shows a signing that the ERP reports a week late', async () => {
     createdAt: Date.now() - 20 * DAY_MS,
   });
   await renderApp({ user: prospector });
-  await pressButton('Clear');
+  await screen.findByText('Chen Jing');
   const updatedAt = new Date(Date.now() - 7 * DAY_MS).toISOString();
 
   await postErpEvents([buildErpEvent(project, lead, { status: 'signed', updatedAt })]);
@@ -68,4 +70,44 @@ test('shows unseen stages in Chinese', async () => {
   await renderApp({ user: prospector, device: createTestDevice({ languageCode: 'zh' }) });
 
   expect(await screen.findByText(/^到访案场 · 今天/)).toBeOnTheScreen();
+});
+
+test('Mark all read empties the list', async () => {
+  await renderApp({ user: prospector });
+  await pressButton('See all');
+
+  await pressButton('Mark all read');
+
+  expect(await screen.findByText('Nothing planned')).toBeOnTheScreen();
+});
+
+describe("a manager's note", () => {
+  const NOTE_PATTERN = /: Call him today$/;
+  let device;
+
+  beforeEach(async () => {
+    const lead = await createLead(prospector, { name: 'Wu Lei' });
+    await deliverFollowUp(lead, manager, { note: 'Call him today' });
+    ({ device } = await renderApp({ user: prospector }));
+    await screen.findByText(NOTE_PATTERN);
+  });
+
+  test('leaves Home once it is read', async () => {
+    await pressText('Wu Lei');
+    await screen.findByText('Call him today');
+    await pressButton('Back');
+
+    await screen.findByText('Chen Jing');
+    await waitFor(() => expect(screen.queryByText(NOTE_PATTERN)).toBeNull());
+  });
+
+  test('stays on Home when the timeline could not show it', async () => {
+    device.network.setIsOnline(false);
+
+    await pressText('Wu Lei');
+    await screen.findByText('Timeline');
+    await pressButton('Back');
+
+    expect(await screen.findByText(NOTE_PATTERN)).toBeOnTheScreen();
+  });
 });

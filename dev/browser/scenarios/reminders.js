@@ -1,9 +1,9 @@
-// Follow-ups due, unseen stages, and the sheets that follow a call.
+// The to-do list, and the sheets that follow a call.
 
 import { createStaffedProject, createUniqueId } from '../../../__tests__/support/fixtures.js';
 import { buildTestLead } from '../../../__tests__/support/lead/leadFixtures.js';
 import { DAY_MS } from '../../../domain/time.js';
-import { clickButton, scrollToText } from '../pageSteps.js';
+import { clickButton } from '../pageSteps.js';
 
 /** Home links to the list only while a follow-up is planned, so one is queued and then cleared. */
 async function captureWithoutServerLeads({ page, capture, t, signIn, stallBackend }) {
@@ -18,7 +18,6 @@ async function captureWithoutServerLeads({ page, capture, t, signIn, stallBacken
   };
   await stallBackend('documents:commit');
   await signIn(prospector);
-  await scrollToText(page, t('reminder:due.title'));
   await capture('home');
   await page.evaluate((values) => window.footfall.services.leads.addLead(values), lead);
   await page.evaluate((values) => window.footfall.services.leads.addFollowUp(values), followUp);
@@ -39,9 +38,8 @@ export default [
       const callButton = page.getByRole('button', {
         name: t('reminder:due.call', { name: 'Zhao Min' }),
       });
-      await callButton.waitFor();
-      const heading = page.getByRole('heading', { name: t('reminder:due.title') });
-      await heading.evaluate((element) => element.scrollIntoView());
+      const heading = page.getByRole('heading', { name: t('reminder:agenda.title') });
+      await heading.waitFor();
       await capture('home');
       await heading.locator('..').getByRole('button').click();
       await capture('list');

@@ -1,0 +1,45 @@
+// Booking a visit, expected visits, no-shows and the sales office's contacts.
+
+import { clickButton, scrollToText, waitForText } from '../pageSteps.js';
+
+export default [
+  {
+    name: 'booking',
+    login: 'prospector',
+    async run({ page, capture, t, openLink, goOffline }) {
+      await openLink('footfall://leads/chen-jing');
+      await waitForText(page, t('visit:contacts.newPhone'));
+      await capture('contacts');
+      await goOffline();
+      await clickButton(page, t('visit:book'));
+      await clickButton(page, '15:00');
+      await capture('sheet');
+      await clickButton(page, t('visit:sheet.bookFor', { party: t('visit:party', { count: 3 }) }));
+      await waitForText(page, t('visit:card.expected'));
+      await capture('booked');
+      await clickButton(page, t('visit:card.move'));
+      await capture('move');
+      await clickButton(page, t('visit:sheet.bookFor', { party: t('visit:party', { count: 2 }) }));
+      await clickButton(page, t('visit:card.cancel'));
+      await capture('cancel');
+      await clickButton(page, t('visit:cancellation.confirm'));
+      await waitForText(page, t('visit:actions.cancelled'));
+      await scrollToText(page, t('lead:timeline.title'));
+      await capture('timeline');
+    },
+  },
+  {
+    name: 'expected',
+    login: 'manager',
+    async run({ page, capture, t }) {
+      const heading = page.getByRole('heading', { name: t('visit:expected.title') });
+      await heading.evaluate((element) => element.scrollIntoView());
+      await capture('home');
+      await heading.locator('..').getByRole('button').click();
+      await capture('list');
+      await page.getByText(t('visit:noShow'), { exact: true }).last().click();
+      await waitForText(page, t('lead:timeline.title'));
+      await capture('no-show');
+    },
+  },
+];
