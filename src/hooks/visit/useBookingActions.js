@@ -15,7 +15,7 @@ export function useBookVisit(lead, onSaved) {
   return useAction(async (visit) => {
     const nowMs = clock.now();
     if (visit.visitAt <= nowMs) {
-      throw new AppError('visit:sheet.timePassed', `visitAt ${visit.visitAt} is not after ${nowMs}`);
+      throw new AppError('visit:timePassed', `visitAt ${visit.visitAt} is not after ${nowMs}`);
     }
     await leads.addFollowUp({ id, ...buildBooking(lead, visit, nowMs) });
     haptics.playSuccess();

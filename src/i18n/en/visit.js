@@ -4,7 +4,6 @@ export default {
   rebook: 'Rebook',
   rebookLead: 'Rebook {{name}}',
   noShow: 'No-show',
-  otherTeam: 'This lead belongs to another team, so ask them to book the visit.',
   party_one: '{{count}} person',
   party_other: '{{count}} people',
   largeParty_one: '{{count}}+ person',
@@ -18,7 +17,6 @@ export default {
     otherTime: 'Other time',
     partyPrompt: 'To book, tap how many people are coming.',
     bookFor: 'Book for {{party}}',
-    timePassed: 'That time has passed. Choose a later one.',
   },
   card: { expected: 'Expected visit', move: 'Move', cancel: 'Cancel visit' },
   cancellation: { title: 'Cancel this visit?', confirm: 'Yes, cancel', keep: 'Keep it' },
@@ -34,4 +32,8 @@ export default {
     callNewPhone: 'Call the newer number',
   },
   notification: { title: '{{name}} visits at {{time}}', body: 'Booked for {{party}}.' },
+  errors: {
+    otherTeam: 'This lead belongs to another team, so ask them to book the visit.',
+    timePassed: 'That time has passed. Choose a later one.',
+  },
 };

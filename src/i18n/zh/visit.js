@@ -4,7 +4,6 @@ export default {
   rebook: '重约',
   rebookLead: '重新预约{{name}}',
   noShow: '未到访',
-  otherTeam: '该客户属于其他团队，请联系对方预约。',
   party_other: '{{count}} 人',
   largeParty_other: '{{count}} 人及以上',
   actions: { booked: '已预约到访', moved: '已改约', cancelled: '已取消预约' },
@@ -16,7 +15,6 @@ export default {
     otherTime: '其他时间',
     partyPrompt: '点选到访人数，即完成预约。',
     bookFor: '预约 {{party}}',
-    timePassed: '该时间已过，请选择更晚的时间。',
   },
   card: { expected: '预计到访', move: '改约', cancel: '取消预约' },
   cancellation: { title: '取消这次预约？', confirm: '确认取消', keep: '保留' },
@@ -28,4 +26,8 @@ export default {
   },
   contacts: { consultant: '置业顾问', newPhone: '案场登记的新号码', callNewPhone: '拨打新号码' },
   notification: { title: '{{name}}将于 {{time}} 到访', body: '预约 {{party}}。' },
+  errors: {
+    otherTeam: '该客户属于其他团队，请联系对方预约。',
+    timePassed: '该时间已过，请选择更晚的时间。',
+  },
 };
