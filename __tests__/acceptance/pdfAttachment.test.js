@@ -7,9 +7,9 @@ import {
   saveFirstChunk,
 } from '../support/brochure/brochureFixtures.js';
 import { createStaffedProject, saveDocument } from '../support/fixtures.js';
-import { isCached } from '../support/lead/leadSteps.js';
 import { renderApp } from '../support/renderApp.js';
 import { startProxy } from '../support/startServices.js';
+import { isCached } from '../support/storedCache.js';
 import { pressButton, pressText } from '../support/userSteps.js';
 import { waitUntil } from '../support/waitUntil.js';
 

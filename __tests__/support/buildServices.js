@@ -12,6 +12,11 @@ import { waitUntil } from './waitUntil.js';
 // Auth stores its session under the Firebase app's name, so a device keeps one across restarts.
 const appNamesByDevice = new WeakMap();
 
+export function getAppName(device) {
+  if (!appNamesByDevice.has(device)) appNamesByDevice.set(device, createUniqueId());
+  return appNamesByDevice.get(device);
+}
+
 /**
  * `portOverrides`, such as `{ firestore: proxy.port }`, route an emulator through a proxy. The
  * emulators cannot follow the fake clock, so it reports the server's time when `isTimeSimulated`.
@@ -20,7 +25,6 @@ export function buildCoreServices(
   device,
   { isTimeSimulated = true, portOverrides = {}, requestTimeoutMs } = {},
 ) {
-  if (!appNamesByDevice.has(device)) appNamesByDevice.set(device, createUniqueId());
   const coreServices = createCoreServices({
     device,
     backendConfig: {
@@ -28,7 +32,7 @@ export function buildCoreServices(
       projectId: process.env.GCLOUD_PROJECT,
     },
     authPersistence: createFakeAuthPersistence(createAuthStorage(device.storage)),
-    appName: appNamesByDevice.get(device),
+    appName: getAppName(device),
     fetchServerTime: isTimeSimulated ? async () => device.clock.getRealTime() : undefined,
     requestTimeoutMs,
   });

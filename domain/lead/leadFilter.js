@@ -1,5 +1,7 @@
 // The lead list's filter, evaluated on the phone for cached and queued leads.
 
+import { hasSearchToken } from './ownLead.js';
+
 function isInScope(lead, { projectId, teamId, userId }) {
   return (
     lead.projectId === projectId &&
@@ -14,6 +16,6 @@ export function matchesLeadFilter(lead, { scope, status = null, searchToken = nu
     !lead.deleted &&
     isInScope(lead, scope) &&
     (status === null || lead.status === status) &&
-    (searchToken === null || lead.searchTokens.includes(searchToken))
+    (searchToken === null || hasSearchToken(lead, searchToken))
   );
 }

@@ -9,7 +9,7 @@ const logCleanupError = createErrorLogger("Deleting the previous user's data");
 
 export function createAccessCleanup(services) {
   const { brochureDownloads, brochureUploads, cache, calls, csvExport, device } = services;
-  const { liveQueries, liveRoutes, queue, reminders, session, teams, tracker } = services;
+  const { liveQueries, liveRoutes, ownLeads, queue, reminders, session, teams, tracker } = services;
   // The `{ userId, accessKey }` for which `deleteStoredData` last ran to its end.
   const storedCheckpoint = createStoredValue(device.storage, 'accessCleanup');
 
@@ -20,8 +20,9 @@ export function createAccessCleanup(services) {
     brochureUploads.clearUpload();
     calls.clearCall();
     tracker.syncTrackingState();
-    // If this is interrupted, `cache.restore` discards the stored cache.
+    // If these are interrupted, `restore` discards the stored data.
     cache.clear().catch(logCleanupError);
+    ownLeads.clear().catch(logCleanupError);
     queue.open().catch(createErrorLogger('Opening the queue'));
   }
 

@@ -15,6 +15,7 @@ import { createListenersService } from './firebase/listeners.service.js';
 import { createLeadMergeService } from './lead/leadMerge.service.js';
 import { createLeadsService } from './lead/leads.service.js';
 import { createLiveRoutesService } from './map/liveRoutes.service.js';
+import { createOwnLeadsService } from './ownLeads/ownLeads.service.js';
 import { createPasskeysService } from './auth/passkeys.service.js';
 import { createQueuePruningService } from './queue/queuePruning.service.js';
 import { createRemindersService } from './reminder/reminders.service.js';
@@ -32,6 +33,7 @@ function createSharedServices({ device, coreServices }) {
     listeners,
     cache,
     functions: createFunctionsService(clients),
+    ownLeads: createOwnLeadsService({ ...coreServices, device, listeners }),
     liveQueries: createLiveQueriesService({ listeners, queryClient: cache.queryClient }),
   };
 }

@@ -3,17 +3,19 @@
 import { createErrorLogger } from '../utils/errorLogger.js';
 import { createAccessCleanup } from './accessCleanup.js';
 import { startProfileMonitor } from './auth/profileMonitor.js';
+import { upgradeCache } from './cache/upgradeCache.js';
 import { startOnce } from './startOnce.js';
 
 export function createLifecycle(services, coreServices) {
   const { device, cache, connection, listeners, minimumVersion, session } = services;
-  const { brochureDownloads, calls, csvExport, liveQueries, liveRoutes } = services;
+  const { brochureDownloads, calls, csvExport, liveQueries, liveRoutes, ownLeads } = services;
   const accessCleanup = createAccessCleanup(services);
   let cleanups = [];
 
   const start = startOnce(async () => {
     await coreServices.start();
-    await Promise.all([cache.restore(), brochureDownloads.restore()]);
+    await Promise.all([cache.restore(), ownLeads.restore(), brochureDownloads.restore()]);
+    await upgradeCache(services).catch(createErrorLogger('Upgrading the cache'));
     await accessCleanup.resumeCleanup();
     await csvExport.deleteExports().catch(createErrorLogger('Deleting exports'));
     listeners.setIsOnline(connection.store.getState().isOnline);
@@ -35,6 +37,7 @@ export function createLifecycle(services, coreServices) {
       for (const cleanup of cleanups) cleanup();
       liveQueries.dropListeners();
       liveRoutes.stop();
+      ownLeads.stop();
       session.stop();
       minimumVersion.stop();
       await coreServices.stop();

@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '../../../domain/time.js';
 import { PROJECT_CENTER, createStaffedProject, saveDocument } from '../../support/fixtures.js';
-import { isCached } from '../../support/lead/leadSteps.js';
 import { renderApp } from '../../support/renderApp.js';
 import { moveNorth } from '../../support/shift/shiftSteps.js';
 import { startProxy } from '../../support/startServices.js';
+import { isCached } from '../../support/storedCache.js';
 import { createTask, readProjectDocuments } from '../../support/task/taskFixtures.js';
 import { openTask, renderNearTask, takeCheckInPhoto } from '../../support/task/taskSteps.js';
 import { pressButton } from '../../support/userSteps.js';

@@ -10,6 +10,7 @@ import { createTestDevice, renderApp } from '../../support/renderApp.js';
 import { rewindClock, startShift, walkDistance } from '../../support/shift/shiftSteps.js';
 import { startProxy } from '../../support/startServices.js';
 import { startShiftFromHome } from '../../support/shift/startShiftFromHome.js';
+import { deleteStoredCache } from '../../support/storedCache.js';
 import { createCheckIn, createTask } from '../../support/task/taskFixtures.js';
 import { pressButton } from '../../support/userSteps.js';
 
@@ -85,7 +86,7 @@ describe('Home', () => {
 
   test('shows a dash, not zero, for figures that could not be loaded', async () => {
     await app.close();
-    await device.storage.removeItem('cache');
+    await deleteStoredCache(device);
 
     await restartOffline();
 

@@ -4,9 +4,10 @@ import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
 import { changeLead, readLead } from '../../support/erp/erpFixtures.js';
 import { createStaffedProject, createUniqueId } from '../../support/fixtures.js';
 import { createFollowUp, createLead } from '../../support/lead/leadFixtures.js';
-import { isCached, openLeadLink, submitFollowUp } from '../../support/lead/leadSteps.js';
+import { openLeadLink, submitFollowUp } from '../../support/lead/leadSteps.js';
 import { addLead, waitForEmptyQueue } from '../../support/queue/queueSteps.js';
 import { renderApp } from '../../support/renderApp.js';
+import { isCached } from '../../support/storedCache.js';
 import { fillField, pressButton, pressControl } from '../../support/userSteps.js';
 import { waitUntil } from '../../support/waitUntil.js';
 

@@ -14,8 +14,9 @@ import {
 } from '../../support/fixtures.js';
 import { isolateDatabasePerTest } from '../../support/isolateDatabasePerTest.js';
 import { buildTestLead, createLead, saveLeadBatch } from '../../support/lead/leadFixtures.js';
-import { getListedNames, isCached, openLeadList } from '../../support/lead/leadSteps.js';
+import { getListedNames, openLeadList } from '../../support/lead/leadSteps.js';
 import { renderApp } from '../../support/renderApp.js';
+import { isCached } from '../../support/storedCache.js';
 import { fillField, pressButton, pressControl } from '../../support/userSteps.js';
 import { waitUntil } from '../../support/waitUntil.js';
 

@@ -8,10 +8,10 @@ import {
   createStaffedProject,
   createTeam,
 } from '../../support/fixtures.js';
-import { isCached } from '../../support/lead/leadSteps.js';
 import { createCountedLead } from '../../support/ranking/rankingFixtures.js';
 import { createTestDevice, renderApp } from '../../support/renderApp.js';
 import { setWindowMetrics } from '../../support/setWindowMetrics.js';
+import { isCached } from '../../support/storedCache.js';
 import { pressButton, pressControl } from '../../support/userSteps.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
@@ -152,7 +152,7 @@ test("yesterday's ranking is removed from the phone's stored cache", async () =>
 
   device.clock.advance(DAY_MS);
 
-  await waitFor(async () => expect(await device.storage.getItem('cache')).not.toContain('_day_'));
+  await waitFor(async () => expect(await isCached(device, '_day_')).toBe(false));
 });
 
 describe('after a restart offline', () => {

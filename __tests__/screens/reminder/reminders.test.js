@@ -5,6 +5,7 @@ import { createStaffedProject, saveDocument } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
 import { openLeadLink } from '../../support/lead/leadSteps.js';
 import { createTestDevice, renderApp } from '../../support/renderApp.js';
+import { deleteStoredCache } from '../../support/storedCache.js';
 import { fillField, pressButton } from '../../support/userSteps.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
@@ -198,7 +199,7 @@ describe('a scheduled reminder', () => {
 
   test('survives an offline start without cached leads', async () => {
     await app.close();
-    await device.storage.removeItem('cache');
+    await deleteStoredCache(device);
     device.network.setIsOnline(false);
 
     await renderApp({ device });

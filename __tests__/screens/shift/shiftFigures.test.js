@@ -11,6 +11,7 @@ import {
   walkDistance,
 } from '../../support/shift/shiftSteps.js';
 import { startProxy } from '../../support/startServices.js';
+import { isCached } from '../../support/storedCache.js';
 import { pressButton } from '../../support/userSteps.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
@@ -60,7 +61,7 @@ describe('restarted offline, when an earlier shift is only on the server', () =>
     });
     await savePoints(earlierShift, buildWalk({ count: 51, endAt: endedAt }));
     await screen.findByText(/^Traveled today: 2\.0\skm$/);
-    await waitUntil(async () => (await device.storage.getItem('cache'))?.includes(earlierShift.id));
+    await waitUntil(() => isCached(device, earlierShift.id));
     await app.close();
     const { portOverrides, setMode } = await startProxy('firestore');
     setMode('down');

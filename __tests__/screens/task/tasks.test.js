@@ -9,11 +9,11 @@ import {
   createTeam,
 } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
-import { isCached } from '../../support/lead/leadSteps.js';
 import { addLead } from '../../support/queue/queueSteps.js';
 import { createCountedLead } from '../../support/ranking/rankingFixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { startProxy } from '../../support/startServices.js';
+import { isCached } from '../../support/storedCache.js';
 import { createTask } from '../../support/task/taskFixtures.js';
 import { pressButton, pressControl } from '../../support/userSteps.js';
 import { waitUntil } from '../../support/waitUntil.js';

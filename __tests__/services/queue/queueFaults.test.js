@@ -1,5 +1,6 @@
 import { QUEUE_OPERATIONS } from '../../../bench/soak/operationMix.js';
 import { createFixtures, runFaultSequence } from '../../../bench/soak/runFaultSequence.js';
+import { runSyncSequence } from '../../../bench/soak/runSyncSequence.js';
 import { MINUTE_MS } from '../../../domain/time.js';
 import { isolateDatabasePerTest } from '../../support/isolateDatabasePerTest.js';
 
@@ -19,6 +20,12 @@ test('under random faults, every saved item uploads once and in order or stays r
     operations: QUEUE_OPERATIONS,
     operationCount: 1000,
   });
+
+  expect(violations).toEqual([]);
+});
+
+test("under random faults, each phone's own leads equal the server's", async () => {
+  const { violations } = await runSyncSequence({ seed: 1, roundCount: 3 });
 
   expect(violations).toEqual([]);
 });

@@ -1,9 +1,9 @@
-import { getOwnScope, getScope } from '../../../domain/scope.js';
+import { getScope } from '../../../domain/scope.js';
 import { getDataKey } from '../../../src/services/cache/liveQueries.service.js';
 import { buildLatestCheckInsQuery } from '../../../src/services/queries/checkIns.query.js';
-import { buildLeadsQuery } from '../../../src/services/queries/leads.query.js';
 import { createStaffedProject } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
+import { syncOwnLeads } from '../../support/lead/ownLeadSteps.js';
 import { addCheckInWithPhoto } from '../../support/queue/addCheckInWithPhoto.js';
 import { addLead, getQueueItems, waitForEmptyQueue } from '../../support/queue/queueSteps.js';
 import { startShift } from '../../support/shift/shiftSteps.js';
@@ -21,11 +21,10 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-/** Does what the listener of the user's leads does on a change. */
+/** Later changes do not reach the phone. */
 async function cacheOwnLeads() {
-  const descriptor = buildLeadsQuery({ scope: getOwnScope(prospector) });
-  const leads = await services.database.fetchDocuments(descriptor);
-  services.cache.setPersistedData(getDataKey(descriptor), leads);
+  await syncOwnLeads(services);
+  services.ownLeads.stop();
 }
 
 async function uploadAndPrune() {
@@ -63,8 +62,9 @@ test('removes a lead that was deleted before the listener delivered it', async (
 test('keeps an uploaded lead when the cache cannot be stored', async () => {
   await addLead(services);
   await waitForEmptyQueue(services);
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(services.device.storage, 'multiSet').mockRejectedValue(new Error('SQLITE_FULL'));
   await cacheOwnLeads();
-  jest.spyOn(services.device.storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
 
   await expect(uploadAndPrune()).rejects.toThrow('SQLITE_FULL');
 

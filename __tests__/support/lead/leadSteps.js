@@ -42,8 +42,3 @@ export function getListedNames() {
     .queryAllByTestId('lead-row')
     .map((row) => within(row).getAllByText(/\S{2}/)[0].props.children);
 }
-
-/** Returns true once the stored cache contains `text`, so that a restart will restore it. */
-export async function isCached(device, text) {
-  return (await device.storage.getItem('cache'))?.includes(text);
-}

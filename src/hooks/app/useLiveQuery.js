@@ -20,11 +20,11 @@ export const OFFLINE_ERROR = new AppError('common:offline', 'No connection and n
  * `data` is undefined until the server or the stored cache has answered; until then either
  * `isLoading` or `error` is set. Once there is data it stays, and `isReconnecting` tells when it
  * has stopped updating. `isPersisted` keeps the data for an offline start, and `isPaused` stops
- * the listener. `isTruncated` means that `data` is a stored list that did not fit in the cache.
+ * the listener.
  * `isDenied` means that the rules refused the listener, possibly after it had delivered `data`.
  */
 export function useLiveQuery(inlineDescriptor, { isPersisted = false, isPaused = false } = {}) {
-  const { cache, liveQueries } = useServices();
+  const { liveQueries } = useServices();
   const isConnected = useIsConnected();
   // Callers build a new descriptor on each render; only a change of value restarts the listener.
   const descriptorJson = JSON.stringify(inlineDescriptor);
@@ -57,7 +57,6 @@ export function useLiveQuery(inlineDescriptor, { isPersisted = false, isPaused =
     isSynced: status.isSynced && isConnected,
     isReconnecting: failure !== null,
     isDenied: status.error !== null && isPermissionDenied(status.error),
-    isTruncated: cache.queryClient.getQueryState(getDataKey(descriptor))?.isInvalidated ?? false,
     retry,
   };
 }

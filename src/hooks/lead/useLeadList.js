@@ -13,9 +13,9 @@ import { useOwnLeads } from './useOwnLeads.js';
 import { useQueuedItems } from '../queue/useQueuedItems.js';
 
 /** The user's own leads are not paged, so they are filtered on the phone. */
-function useOwnLeadList(filter, { leads: ownLeads, isTruncated, isLoading, error, retry }) {
+function useOwnLeadList(filter, { leads: ownLeads, isLoading, error, retry }) {
   const leads = useMemo(() => selectListedLeads(ownLeads, filter), [ownLeads, filter]);
-  const isPartial = isTruncated || error !== null;
+  const isPartial = error !== null;
   const totalCount = isLoading || isPartial ? null : leads.length;
   return { leads, totalCount, isPartial, isLoading, error, retry };
 }

@@ -1,11 +1,13 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { selectListedLeads } from '../../../domain/lead/leadList.js';
 import { LEAD_ITEM_TYPES, overlayLeads } from '../../../domain/lead/leadOverlay.js';
-import { getOwnScope } from '../../../domain/scope.js';
+import { useServices } from '../../context/ServicesContext.js';
 import { useSession } from '../../context/SessionContext.js';
-import { buildLeadsQuery } from '../../services/queries/leads.query.js';
-import { useLiveQuery } from '../app/useLiveQuery.js';
+import { useIsConnected } from '../app/useConnection.js';
+import { OFFLINE_ERROR } from '../app/useLiveQuery.js';
 import { useQueuedItems } from '../queue/useQueuedItems.js';
 
 const NO_LEADS = [];
@@ -26,17 +28,28 @@ function selectOwnLeads(serverLeads, items, profile) {
 
 /**
  * Returns all of the user's own `leads`, queued ones included, newest first, and the `serverLeads`
- * without the queue. Works offline.
+ * without the queue. Works offline. Until the first download ends, `isLoading` or `error` is set.
  */
 export function useOwnLeads() {
+  const { ownLeads } = useServices();
   const { profile } = useSession();
-  const { data = NO_LEADS, ...status } = useLiveQuery(
-    buildLeadsQuery({ scope: getOwnScope(profile) }),
-    {
-      isPersisted: true,
-    },
-  );
+  const isConnected = useIsConnected();
+  const storedLeads = useStore(ownLeads.store, ({ leads }) => leads);
+  const isSynced = useStore(ownLeads.store, (state) => state.isSynced);
+  const failure = useStore(ownLeads.store, ({ error }) => (isConnected ? error : OFFLINE_ERROR));
   const items = useQueuedItems(LEAD_ITEM_TYPES);
 
-  return { leads: selectOwnLeads(data, items, profile), serverLeads: data, ...status };
+  // A change of role or team stops the sync.
+  useEffect(() => ownLeads.startSync(), [ownLeads, profile]);
+
+  const isWaiting = storedLeads === undefined;
+  const serverLeads = storedLeads ?? NO_LEADS;
+  return {
+    leads: selectOwnLeads(serverLeads, items, profile),
+    serverLeads,
+    isLoading: isWaiting && failure === null,
+    error: isWaiting ? failure : null,
+    isSynced: isSynced && isConnected,
+    retry: ownLeads.refresh,
+  };
 }

@@ -1,25 +1,24 @@
 // Server data for screens. Queries marked `meta.isPersisted` survive a restart.
 
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
-import {
-  persistQueryClientRestore,
-  persistQueryClientSave,
-} from '@tanstack/react-query-persist-client';
+import { QueryClient, dehydrate, hydrate } from '@tanstack/react-query';
 import { throttle } from 'es-toolkit/function/throttle';
 
 import { getAccessKey } from '../../../domain/scope.js';
 import { DAY_MS, SECOND_MS } from '../../../domain/time.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
-import { deserializeCache, serializeCache } from './cacheSerializer.js';
+import { readQueries, writeQueries } from './queryRecords.js';
+import { createRecordStore } from './recordStore.js';
 
-const STORAGE_KEY = 'cache';
 const MAX_AGE_MS = 14 * DAY_MS;
 const SAVE_INTERVAL_MS = SECOND_MS;
+// One document can be in several queries, and a change rewrites two shards for each.
+const MAX_SHARD_LENGTH = 6000;
 
-function shouldDehydrateQuery(query) {
-  const isRecent = Date.now() - query.state.dataUpdatedAt < MAX_AGE_MS;
-  return query.meta?.isPersisted === true && query.state.data !== undefined && isRecent;
+const logSaveError = createErrorLogger('Saving the cache');
+
+function shouldPersistQuery({ meta, state }) {
+  const isRecent = Date.now() - state.dataUpdatedAt < MAX_AGE_MS;
+  return meta?.isPersisted === true && state.data !== undefined && isRecent;
 }
 
 export function createCacheService({ storage, session }) {
@@ -28,38 +27,42 @@ export function createCacheService({ storage, session }) {
       // Services report a missing network as an error, which screens show with a retry action.
       queries: { networkMode: 'always', retry: false, structuralSharing: false },
       mutations: { networkMode: 'always', gcTime: 0 },
+      hydrate: { queries: { gcTime: Infinity } },
     },
   });
-  const persister = createAsyncStoragePersister({
-    storage,
-    key: STORAGE_KEY,
-    serialize: serializeCache,
-    deserialize: deserializeCache,
-    // The persister's own throttle cannot be cancelled, so it would write after `stop`.
-    throttleTime: 0,
+  const recordStore = createRecordStore(storage, {
+    namespace: 'cache',
+    maxShardLength: MAX_SHARD_LENGTH,
   });
 
-  // A cache that was stored under another user, role or team is discarded on restore.
-  function getPersistOptions() {
-    const buster = getAccessKey(session.store.getState());
-    return { queryClient, persister, buster, dehydrateOptions: { shouldDehydrateQuery } };
+  function hydrateQueries(queries) {
+    hydrate(queryClient, { queries: queries.filter(shouldPersistQuery) });
   }
 
-  const saveCache = throttle(() => persistQueryClientSave(getPersistOptions()), SAVE_INTERVAL_MS);
+  function saveCache() {
+    const { queries } = dehydrate(queryClient, { shouldDehydrateQuery: shouldPersistQuery });
+    writeQueries(recordStore, queries);
+    return recordStore.save();
+  }
+
+  const scheduleSave = throttle(() => saveCache().catch(logSaveError), SAVE_INTERVAL_MS, {
+    edges: ['trailing'],
+  });
 
   const stopSaving = queryClient.getQueryCache().subscribe(({ type, query }) => {
-    if (query.meta?.isPersisted && (type === 'updated' || type === 'removed')) saveCache();
+    if (query.meta?.isPersisted && (type === 'updated' || type === 'removed')) scheduleSave();
   });
 
   return {
     queryClient,
+    hydrateQueries,
 
+    /** Discards a cache that was stored under another user, role or team. */
     async restore() {
-      await persistQueryClientRestore({
-        ...getPersistOptions(),
-        maxAge: MAX_AGE_MS,
-        hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
-      }).catch(createErrorLogger('Restoring the cache'));
+      await recordStore
+        .load(getAccessKey(session.store.getState()))
+        .catch(createErrorLogger('Restoring the cache'));
+      hydrateQueries(readQueries(recordStore));
     },
 
     /** Sets the data of a query that survives a restart, whether or not a screen observes it. */
@@ -68,20 +71,17 @@ export function createCacheService({ storage, session }) {
       queryClient.getQueryCache().build(queryClient, options).setData(data, { manual: true });
     },
 
-    /** Stores the cache now. Unlike the persister, it rejects when the write fails. */
-    save() {
-      const persistClient = (client) => storage.setItem(STORAGE_KEY, serializeCache(client));
-      return persistQueryClientSave({ ...getPersistOptions(), persister: { persistClient } });
-    },
+    /** Stores the cache now, and rejects when the write fails. */
+    save: saveCache,
 
-    async clear() {
+    clear() {
       queryClient.clear();
-      await persister.removeClient();
+      return recordStore.clear(getAccessKey(session.store.getState()));
     },
 
     stop() {
       stopSaving();
-      saveCache.cancel();
+      scheduleSave.cancel();
       queryClient.clear();
     },
   };

@@ -2,16 +2,18 @@
 // The `options` of a request are `timeoutMs`, the longest time without a byte of the response; an
 // abort `signal`; and `onProgress(byteCount)`, which is called for each part of the response.
 
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { FirebaseError } from 'firebase/app';
 
 import { createDocumentId } from './documentId.js';
 import { awaitRequest } from './errors.js';
 import { DOCUMENT_ID_FIELD, buildStructuredQuery } from './restQuery.js';
-import { decodeRestDocument } from './restValues.js';
+import { decodeRestDocument, decodeValue } from './restValues.js';
 import { addPrecondition, collectWrites } from './restWrites.js';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const COUNT_AGGREGATION = { alias: 'count', count: {} };
 const MAX_TRANSACTION_ATTEMPTS = 3;
 // Rules see the current document, so a commit that is based on a stale read can also be denied.
 const CONTENTION_CODES = ['aborted', 'already-exists', 'failed-precondition', 'permission-denied'];
@@ -37,6 +39,15 @@ export function createDatabaseService({ restFirestore, requestTimeoutMs = REQUES
     return results.flatMap(({ document }) => (document ? [decodeRestDocument(document)] : []));
   }
 
+  /** Returns the value of each of `aggregations` under its alias. */
+  async function runAggregation(descriptor, aggregations) {
+    const structuredQuery = buildStructuredQuery(getName, descriptor);
+    const results = await sendRequest('runAggregationQuery', {
+      structuredAggregationQuery: { structuredQuery, aggregations },
+    });
+    return mapValues(results.find(({ result }) => result).result.aggregateFields, decodeValue);
+  }
+
   return {
     requestTimeoutMs,
 
@@ -56,15 +67,14 @@ export function createDatabaseService({ restFirestore, requestTimeoutMs = REQUES
       return documents.map(({ id }) => id);
     },
 
-    async fetchCount(descriptor) {
-      const results = await sendRequest('runAggregationQuery', {
-        structuredAggregationQuery: {
-          structuredQuery: buildStructuredQuery(getName, descriptor),
-          aggregations: [{ alias: 'count', count: {} }],
-        },
-      });
-      return Number(results.find(({ result }) => result).result.aggregateFields.count.integerValue);
-    },
+    fetchCount: async (descriptor) => (await runAggregation(descriptor, [COUNT_AGGREGATION])).count,
+
+    /** Returns the `count` of the matching documents and the `sum` of their `fieldPath`. */
+    fetchCountAndSum: (descriptor, fieldPath) =>
+      runAggregation(descriptor, [
+        COUNT_AGGREGATION,
+        { alias: 'sum', sum: { field: { fieldPath } } },
+      ]),
 
     /** Atomically commits the writes that `addWrites(writer)` adds. See restWrites.js. */
     async commitBatch(addWrites, options) {

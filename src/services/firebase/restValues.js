@@ -46,7 +46,7 @@ export function decodeTimestamp(timestamp) {
   return Date.parse(`${dateTime}Z`) + nanoseconds / NANOSECONDS_PER_MS;
 }
 
-function decodeValue(typedValue) {
+export function decodeValue(typedValue) {
   const [[type, value]] = Object.entries(typedValue);
   switch (type) {
     case 'nullValue':

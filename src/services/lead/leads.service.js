@@ -1,8 +1,6 @@
 // Finds leads, and saves leads, their changes, follow-ups and reviews to the upload queue. A form
 // passes the same `id` on every attempt, so repeated taps save one record.
 
-import { orderBy } from 'es-toolkit/array/orderBy';
-import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { pick } from 'es-toolkit/object/pick';
 
 import { buildLead, getLeadPhoneId } from '../../../domain/lead/lead.js';
@@ -15,7 +13,15 @@ import { listenToLeadPages } from './leadPages.js';
 
 const PHONE_LOOKUP_OPTIONS = { timeoutMs: 8000 };
 
-export function createLeadsService({ clock, cache, database, listeners, queue, session }) {
+export function createLeadsService({
+  clock,
+  cache,
+  database,
+  listeners,
+  ownLeads,
+  queue,
+  session,
+}) {
   function getProfile() {
     return session.store.getState().profile;
   }
@@ -48,14 +54,18 @@ export function createLeadsService({ clock, cache, database, listeners, queue, s
       return lead;
     },
 
-    /** Returns the most recently received copy of each lead that any list or screen has cached. */
+    /** Returns the latest version of each own lead, and of each that a list or screen has cached. */
     listCachedLeads() {
       const queryKey = getDataKey({ collection: 'leads' });
       const queries = cache.queryClient.getQueryCache().findAll({ queryKey });
-      const leads = orderBy(queries, [({ state }) => state.dataUpdatedAt], ['desc']).flatMap(
-        ({ state }) => state.data ?? [],
-      );
-      return uniqBy(leads, (lead) => lead.id);
+      const cachedLeads = queries.flatMap(({ state }) => state.data ?? []);
+      const leadsById = new Map();
+      for (const lead of [...(ownLeads.store.getState().leads ?? []), ...cachedLeads]) {
+        // A copy that 1.1.1 cached has no `writtenAt`.
+        const latestAt = leadsById.get(lead.id)?.writtenAt ?? 0;
+        if (!leadsById.has(lead.id) || lead.writtenAt > latestAt) leadsById.set(lead.id, lead);
+      }
+      return [...leadsById.values()];
     },
 
     /** `values` are the parameters of `buildLead`, without `owner` and `createdAt`. */

@@ -2,14 +2,13 @@
 // offline screens show a record from one or the other.
 
 import { memoize } from 'es-toolkit/function/memoize';
-import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { LEAD_ITEM_TYPES } from '../../../domain/lead/leadOverlay.js';
-import { getAccessKey, getOwnScope, getScope } from '../../../domain/scope.js';
+import { getAccessKey, getScope } from '../../../domain/scope.js';
 import { getDataKey } from '../cache/liveQueries.service.js';
 import { recoverFromDenial } from '../firebase/errors.js';
 import { buildLatestCheckInsQuery } from '../queries/checkIns.query.js';
-import { buildFollowUpsQuery, buildLeadsQuery } from '../queries/leads.query.js';
+import { buildFollowUpsQuery } from '../queries/leads.query.js';
 import { buildOpenMajorAccountsQuery } from '../queries/tasks.query.js';
 
 /** Returns the persisted queries that show the document of `item`, other than the user's leads. */
@@ -30,7 +29,7 @@ function listDescriptors({ type, documentId, parentId }, profile) {
   }
 }
 
-export function createQueuePruningService({ cache, database, queue, session }) {
+export function createQueuePruningService({ cache, database, ownLeads, queue, session }) {
   let currentRun = null;
 
   const getCachedData = (descriptor) => cache.queryClient.getQueryData(getDataKey(descriptor));
@@ -56,13 +55,14 @@ export function createQueuePruningService({ cache, database, queue, session }) {
     cache.setPersistedData(getDataKey(descriptor), data);
   }
 
-  /** The user's leads are too many to fetch, and their listener always runs. */
   async function isLeadCurrent(leadId, profile) {
     const lead = await fetchData({ collection: 'leads', id: leadId });
     const isListed = lead?.ownerId === profile.id && !lead.deleted;
-    const cachedLeads = getCachedData(buildLeadsQuery({ scope: getOwnScope(profile) })) ?? [];
-    const cachedLead = cachedLeads.find(({ id }) => id === leadId);
-    return isListed ? isEqual(cachedLead, lead) : cachedLead === undefined;
+    const ownLead = ownLeads.getLead(leadId);
+    if (isListed) return ownLead?.writeNonce === lead.writeNonce;
+    // No listener reports a hand-over.
+    if (ownLead) ownLeads.refresh();
+    return ownLead === undefined;
   }
 
   async function pruneCachedItems() {
@@ -79,7 +79,7 @@ export function createQueuePruningService({ cache, database, queue, session }) {
       cachedItems.push(item);
     }
     if (cachedItems.length === 0 || !isCurrentUser(accessKey)) return;
-    await cache.save();
+    await Promise.all([cache.save(), ownLeads.save()]);
     await queue.prune(cachedItems);
   }
 
