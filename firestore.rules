@@ -228,7 +228,7 @@ service cloud.firestore {
             'pointLng', 'radiusM', 'startAt', 'endAt', 'leadTarget', 'assigneeIds',
             'assigneeNames', 'scenario', 'instructions', 'seriesId', 'status', 'createdAt',
             'updatedAt'
-          ], ['assignedAtByUserId', 'deleted'])
+          ], ['assignedAtByUserId', 'deleted', 'lastFollowUpAt', 'nextFollowUpAt'])
           && isCaller(task.createdBy)
           && isInTeam(task)
           && task.mode in ['route', 'checkin']
@@ -278,16 +278,26 @@ service cloud.firestore {
           && matchesOpenTask(getDataAfter('majorAccounts', taskId), task);
       }
 
+      // Mirrors domain/task/accountFollowUp.js.
+      function isMajorAccountFollowUp(task) {
+        return task.type == 'major_account'
+          && changesOnly(['lastFollowUpAt', 'nextFollowUpAt'])
+          && isRecordTime(task.lastFollowUpAt)
+          && (task.nextFollowUpAt == null || task.nextFollowUpAt is timestamp);
+      }
+
       allow get: if isMissingForMember();
       allow read: if isSupervisor(resource.data)
         || (isInProject(resource.data.projectId) && request.auth.uid in resource.data.assigneeIds)
         || (isInTeam(resource.data) && resource.data.type == 'major_account');
       allow create: if isValidTask(request.resource.data)
         && request.resource.data.status == 'open'
+        && !request.resource.data.keys().hasAny(['lastFollowUpAt', 'nextFollowUpAt'])
         && (isManagerAssignment(request.resource.data) || isOwnMajorAccount(request.resource.data));
       allow update: if isValidTask(request.resource.data)
         && (changesOnly(getEditableFields(resource.data))
-          || isMajorAccountEdit(request.resource.data));
+          || isMajorAccountEdit(request.resource.data)
+          || isMajorAccountFollowUp(request.resource.data));
     }
 
     // The check-in conditions of a task as they were until `replacedAt`.
@@ -336,6 +346,33 @@ service cloud.firestore {
       allow update: if isValidMajorAccount(request.resource.data)
         && changesOnly(['companyName', 'contact', 'headcount', 'address', 'lat', 'lng', 'notes'])
         && matchesOpenTask(request.resource.data, getDataAfter('tasks', taskId));
+    }
+
+    match /accountFollowUps/{followUpId} {
+      function isValidAccountFollowUp(followUp) {
+        let task = getData('tasks', followUp.taskId);
+        return hasExactFields(followUp, [
+            'projectId', 'taskId', 'authorId', 'authorName', 'method', 'note', 'nextAt',
+            'createdAt', 'uploadedAt'
+          ])
+          && isOwner(followUp, 'authorId')
+          && task.type == 'major_account'
+          && canReadAccount(task)
+          && isCallerName(followUp.authorName)
+          && followUp.method in ['call', 'visit', 'message']
+          && isText(followUp.note, 1, 2000)
+          && (followUp.nextAt == null || followUp.nextAt is timestamp)
+          && isRecordTime(followUp.createdAt)
+          && followUp.uploadedAt == request.time;
+      }
+
+      function canReadAccount(task) {
+        return isOwner(task, 'createdBy') || isSupervisor(task);
+      }
+
+      allow get: if isMissingForMember() || isOwner(resource.data, 'authorId');
+      allow list: if canReadAccount(getData('tasks', resource.data.taskId));
+      allow create: if isValidAccountFollowUp(request.resource.data);
     }
 
     match /checkIns/{checkInId} {

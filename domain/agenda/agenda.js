@@ -25,9 +25,11 @@ export function groupVisits(leads, { today, nowMs }) {
   return { visitsToday, noShows, laterVisits };
 }
 
-/** Returns the items of the planned follow-ups of `leads`, by group, earliest first. */
-export function groupFollowUps(leads, today) {
-  const items = listPlannedLeads(leads).map((lead) => buildItem('followUp', lead));
+/** Returns the items of the planned follow-ups of leads and major accounts, by group, earliest first. */
+export function groupFollowUps(subjects, today) {
+  const items = listPlannedLeads(subjects).map((subject) =>
+    buildItem(subject.isMajorAccount ? 'account' : 'followUp', subject),
+  );
   const groups = groupBy(items, ({ lead }) => getDueGroup(lead, today));
   return { overdue: [], today: [], upcoming: [], ...groups };
 }

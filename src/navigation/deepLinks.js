@@ -3,7 +3,13 @@ import { attempt } from 'es-toolkit/util/attempt';
 
 import { URL_PREFIX } from '../../domain/appIdentity.js';
 
-const PATH_CONFIG = { screens: { JoinTeam: 'join/:code', LeadDetail: 'leads/:leadId([\\w-]+)' } };
+const PATH_CONFIG = {
+  screens: {
+    JoinTeam: 'join/:code',
+    LeadDetail: 'leads/:leadId([\\w-]+)',
+    TaskDetail: 'tasks/:taskId([\\w-]+)',
+  },
+};
 
 /** Returns the `{ name, params }` of the screen that `url` opens, or null. */
 export function parseDeepLink(url) {

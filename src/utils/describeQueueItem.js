@@ -76,6 +76,12 @@ function describeFollowUp({ method, note, nextAt }, { t, formatters, lead }) {
   };
 }
 
+function describeAccountFollowUp(followUp, context) {
+  const description = describeFollowUp(followUp, { ...context, lead: undefined });
+  const { companyName } = followUp;
+  return { ...description, subject: companyName, values: { companyName, ...description.values } };
+}
+
 function describeLeadReview({ decision, reason }, { t, lead }) {
   return {
     icon: decision === 'excluded' ? 'ban-outline' : 'refresh-outline',
@@ -139,6 +145,7 @@ export const DESCRIBERS = {
   leadReview: describeLeadReview,
   checkIn: describeCheckIn,
   majorAccount: describeMajorAccount,
+  accountFollowUp: describeAccountFollowUp,
   route: describeRoute,
 };
 

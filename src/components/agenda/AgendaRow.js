@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { useSession } from '../../context/SessionContext.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useAccountPhone } from '../../hooks/task/useAccountPhone.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import { describeVisit } from '../../utils/describeVisit.js';
 import { joinCaption } from '../../utils/joinCaption.js';
@@ -138,7 +139,29 @@ function FollowUpRow({ item: { lead }, ...rowProps }) {
   );
 }
 
-const ROWS_BY_TYPE = { visit: VisitRow, noShow: NoShowRow, news: NewsRow, followUp: FollowUpRow };
+function AccountRow({ item, ...rowProps }) {
+  const navigation = useNavigation();
+  const account = item.lead;
+  const phone = useAccountPhone(account.id);
+
+  return (
+    <FollowUpRow
+      {...rowProps}
+      item={item}
+      leading={<IconCircle icon="business-outline" tone="warning" />}
+      action={phone ? <CallLeadButton lead={{ ...account, phone }} /> : null}
+      onPress={() => navigation.navigate('TaskDetail', { taskId: account.id })}
+    />
+  );
+}
+
+const ROWS_BY_TYPE = {
+  visit: VisitRow,
+  noShow: NoShowRow,
+  news: NewsRow,
+  followUp: FollowUpRow,
+  account: AccountRow,
+};
 
 export default function AgendaRow({ item }) {
   const navigation = useNavigation();

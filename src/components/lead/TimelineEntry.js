@@ -41,7 +41,7 @@ const UPLOAD_MARKS = {
   rejected: { icon: 'alert-circle-outline', color: 'danger' },
 };
 
-export default function TimelineEntry({ entry }) {
+export default function TimelineEntry({ entry, isLast }) {
   const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const { profile } = useSession();
@@ -65,9 +65,9 @@ export default function TimelineEntry({ entry }) {
     <View accessible role="listitem" style={styles.entry}>
       <View style={styles.rail}>
         <IconCircle icon={KIND_ICONS[kind]} tone={tone} size={ICON_SIZE} />
-        {entry.isCreation ? null : <View style={styles.line} />}
+        {isLast ? null : <View style={styles.line} />}
       </View>
-      <View style={[styles.content, !entry.isCreation && styles.spacedContent]}>
+      <View style={[styles.content, !isLast && styles.spacedContent]}>
         <View style={styles.titleLine}>
           <AppText variant="rowTitle" style={styles.text}>
             {t(entry.booking ? `visit:actions.${kind}` : `timeline.kinds.${kind}`)}

@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { formatPhone } from '../../../domain/phone.js';
+import { formatPhone, normalizePhone } from '../../../domain/phone.js';
 import { useLatestCall } from '../../hooks/reminder/useCallLead.js';
 import FollowUpSheet from '../lead/FollowUpSheet.js';
 import CopyButton from '../queue/CopyButton.js';
@@ -29,7 +29,7 @@ function DialFailureSheet({ lead, onClose }) {
       onClose={onClose}
     >
       <AppText selectable variant="stat">
-        {formatPhone(lead.phone)}
+        {normalizePhone(lead.phone) ? formatPhone(lead.phone) : lead.phone}
       </AppText>
     </Sheet>
   );

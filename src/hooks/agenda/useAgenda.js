@@ -4,12 +4,14 @@ import { groupFollowUps, groupVisits, toNewsItem } from '../../../domain/agenda/
 import { useSession } from '../../context/SessionContext.js';
 import { useNow, useToday } from '../app/useClock.js';
 import { useOwnLeads } from '../lead/useOwnLeads.js';
+import { useFollowUpSubjects } from '../reminder/useFollowUpSubjects.js';
 import { useLeadNews } from './useLeadNews.js';
 
 /** Returns the agenda items of the user's own leads as `groups`, and `markAllSeen()` for the news. */
 export function useAgenda() {
   const { leads, isLoading, error, retry } = useOwnLeads();
   const { unseenNews, markAllSeen } = useLeadNews(leads);
+  const { subjects } = useFollowUpSubjects();
   const today = useToday();
   const nowMs = useNow();
   // A manager's own visits are among the team's expected visits.
@@ -17,9 +19,15 @@ export function useAgenda() {
 
   const groups = useMemo(() => {
     const { laterVisits, ...dueVisits } = groupVisits(hasVisits ? leads : [], { today, nowMs });
-    const { upcoming, ...dueFollowUps } = groupFollowUps(leads, today);
-    return { ...dueVisits, news: unseenNews.map(toNewsItem), ...dueFollowUps, laterVisits, upcoming };
-  }, [leads, unseenNews, hasVisits, today, nowMs]);
+    const { upcoming, ...dueFollowUps } = groupFollowUps(subjects, today);
+    return {
+      ...dueVisits,
+      news: unseenNews.map(toNewsItem),
+      ...dueFollowUps,
+      laterVisits,
+      upcoming,
+    };
+  }, [leads, subjects, unseenNews, hasVisits, today, nowMs]);
 
   return { groups, markAllSeen, isLoading, error, retry };
 }

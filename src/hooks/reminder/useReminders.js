@@ -6,10 +6,10 @@ import { listPlannedReminders } from '../../../domain/reminder/reminderSchedule.
 import { useDevice } from '../../context/DeviceContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAction } from '../app/useAction.js';
-import { useOwnLeads } from '../lead/useOwnLeads.js';
 import { usePreference } from '../app/usePreference.js';
 import { useQueuedItems } from '../queue/useQueuedItems.js';
 import { useTrackingSettings } from '../shift/useTrackingSettings.js';
+import { useFollowUpSubjects } from './useFollowUpSubjects.js';
 
 /**
  * Returns the notification `permissionStatus`, null until known, and the `enable` action, which
@@ -30,14 +30,16 @@ export function useReminderPermission() {
   return { permissionStatus, enable };
 }
 
-/** Asks for the permission once, when the user first saves a next date or a visit on one of `ownLeads`. */
-function useInitialPermissionRequest({ permissionStatus, enable }, ownLeads) {
+/** Asks for the permission once, when the user first saves a next date or a visit on one of `subjects`. */
+function useInitialPermissionRequest({ permissionStatus, enable }, subjects) {
   const [hasAsked, setHasAsked] = usePreference('hasAskedReminderPermission');
-  const followedUpLeadIds = new Set(useQueuedItems(['followUp']).map((item) => item.parentId));
+  const followedUpIds = new Set(
+    useQueuedItems(['followUp', 'accountFollowUp']).map((item) => item.parentId),
+  );
   const shouldAsk =
     permissionStatus === 'undetermined' &&
     !hasAsked &&
-    listPlannedReminders(ownLeads).some(({ lead }) => followedUpLeadIds.has(lead.id));
+    listPlannedReminders(subjects).some(({ lead }) => followedUpIds.has(lead.id));
 
   const requestPermission = useEffectEvent(() => {
     setHasAsked(true);
@@ -54,25 +56,16 @@ export function useReminderScheduling() {
   const offsetMs = useStore(clock.store, (state) => state.offsetMs);
   const { appState } = useDevice();
   const { language } = useTranslation().i18n;
-  const { leads, isLoading, error } = useOwnLeads();
+  const { subjects, hasLoaded } = useFollowUpSubjects();
   const permission = useReminderPermission();
-  const hasLoaded = !isLoading && error === null;
-  useInitialPermissionRequest(permission, leads);
+  useInitialPermissionRequest(permission, subjects);
 
   useEffect(() => {
     // A list that is still loading must not cancel the reminders of the previous run.
     if (!hasLoaded) return undefined;
-    const syncReminders = () => reminders.syncReminders(leads);
+    const syncReminders = () => reminders.syncReminders(subjects);
     syncReminders();
     // Leaving the app counts too: starting a shift can have granted the permission meanwhile.
     return appState.subscribe(syncReminders);
-  }, [
-    reminders,
-    appState,
-    hasLoaded,
-    leads,
-    language,
-    offsetMs,
-    permission.permissionStatus,
-  ]);
+  }, [reminders, appState, hasLoaded, subjects, language, offsetMs, permission.permissionStatus]);
 }

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { getScope } from '../../../domain/scope.js';
 import { getUploadState } from '../../../domain/queue/uploadOrder.js';
+import { overlayFollowUpDates } from '../../../domain/task/accountFollowUp.js';
 import { useSession } from '../../context/SessionContext.js';
 import {
   buildOpenMajorAccountsQuery,
@@ -47,6 +48,26 @@ function useRemainingTasks({ scope, isPaused }) {
   return data === undefined ? live : { ...live, data, isLoading: false, error: null };
 }
 
+/** Returns the `tasks` of the open major accounts of `scope`, with the queue applied. Works offline. */
+export function useOpenMajorAccounts({ scope, isPaused }) {
+  const { profile } = useSession();
+  const majorAccounts = useLiveQuery(buildOpenMajorAccountsQuery({ scope }), {
+    isPersisted: true,
+    isPaused,
+  });
+  const items = useQueuedItems(['majorAccount']);
+  const followUpItems = useQueuedItems(['accountFollowUp']);
+
+  const majorAccountTasks = useMemo(() => {
+    const tasks = unionBy(majorAccounts.data ?? [], items.map(toQueuedTask), (task) => task.id);
+    return filterByTeam(tasks, profile.teamId).map((task) =>
+      overlayFollowUpDates(task, followUpItems),
+    );
+  }, [majorAccounts.data, items, followUpItems, profile.teamId]);
+
+  return { ...majorAccounts, tasks: majorAccountTasks };
+}
+
 /**
  * Returns today's and the upcoming `assignedTasks`, and the open `majorAccountTasks`, queued ones
  * included. Works offline. `scope` defaults to the user's.
@@ -55,24 +76,16 @@ export function useCurrentTasks({ scope: requestedScope, isPaused } = {}) {
   const { profile } = useSession();
   const scope = requestedScope ?? getScope(profile);
   const remaining = useRemainingTasks({ scope, isPaused });
-  const majorAccounts = useLiveQuery(buildOpenMajorAccountsQuery({ scope }), {
-    isPersisted: true,
-    isPaused,
-  });
-  const items = useQueuedItems(['majorAccount']);
+  const majorAccounts = useOpenMajorAccounts({ scope, isPaused });
 
   const assignedTasks = useMemo(
     () => filterByTeam(remaining.data ?? [], profile.teamId),
     [remaining.data, profile.teamId],
   );
-  const majorAccountTasks = useMemo(() => {
-    const tasks = unionBy(majorAccounts.data ?? [], items.map(toQueuedTask), (task) => task.id);
-    return filterByTeam(tasks, profile.teamId);
-  }, [majorAccounts.data, items, profile.teamId]);
 
   return {
     assignedTasks,
-    majorAccountTasks,
+    majorAccountTasks: majorAccounts.tasks,
     isLoading: remaining.isLoading || majorAccounts.isLoading,
     isSynced: remaining.isSynced && majorAccounts.isSynced,
     isReconnecting: remaining.isReconnecting || majorAccounts.isReconnecting,

@@ -69,6 +69,7 @@ export default {
       lead: 'Discard this lead?',
       leadChange: 'Discard this change?',
       followUp: 'Discard this follow-up?',
+      accountFollowUp: 'Discard this follow-up?',
       leadReview: 'Discard this review?',
       checkIn: 'Discard this check-in?',
       majorAccount: 'Discard this major account?',

@@ -65,6 +65,7 @@ export default {
       lead: '丢弃这条客户记录？',
       leadChange: '丢弃这次修改？',
       followUp: '丢弃这条跟进？',
+      accountFollowUp: '丢弃这条跟进？',
       leadReview: '丢弃这条审核？',
       checkIn: '丢弃这次打卡？',
       majorAccount: '丢弃这条大客户记录？',

@@ -44,7 +44,7 @@ export function createRemindersService({ clock, device, i18n, session }) {
       ...(kind === 'visit' ? describeVisit(lead) : describeFollowUp(lead)),
       // The system fires it by the phone's clock.
       triggerAt: clock.toPhoneTime(remindAt),
-      url: `${URL_PREFIX}leads/${lead.id}`,
+      url: `${URL_PREFIX}${lead.isMajorAccount ? 'tasks' : 'leads'}/${lead.id}`,
     };
   }
 

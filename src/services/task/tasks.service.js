@@ -1,5 +1,5 @@
-// A new major account goes through the upload queue. Every other task write needs the server, and
-// reads the task first, so that repeating it after a lost response changes nothing twice.
+// A new major account and its follow-ups go through the upload queue. Any other task write needs
+// the server, and reads the task first, so that repeating it after a lost response is harmless.
 
 import { AppError } from '../../../domain/appError.js';
 import { buildMajorAccount, toMajorAccountFields } from '../../../domain/task/majorAccount.js';
@@ -68,6 +68,15 @@ export function createTasksService({ clock, database, queue, session }) {
     addMajorAccount(id, values) {
       const payload = buildMajorAccount({ ...values, ...getCreationFields(id) });
       return queue.enqueue([{ type: 'majorAccount', documentId: id, payload }]);
+    },
+
+    /** `account` comes from `toAccountSubject`, and `followUp` is `{ id, method, note, nextAt, createdAt }`. */
+    addAccountFollowUp({ id: taskId, projectId, name: companyName }, followUp) {
+      const { id: authorId, displayName: authorName } = session.store.getState().profile;
+      const payload = { ...followUp, projectId, taskId, companyName, authorId, authorName };
+      return queue.enqueue([
+        { type: 'accountFollowUp', documentId: payload.id, parentId: taskId, payload },
+      ]);
     },
 
     /** Atomically writes those of `values` that differ from `baselines` to the account and its task. */

@@ -1,5 +1,6 @@
 // The handler of each queue item type. uploadBatch.js describes a handler.
 
+import { createAccountFollowUpHandler } from './accountFollowUpHandler.js';
 import { createCheckInHandler } from './checkInHandler.js';
 import { createLeadHandlers } from './leadHandlers.js';
 import { createLeadReviewHandler } from './leadReviewHandler.js';
@@ -10,6 +11,7 @@ export function createQueueHandlers(dependencies) {
   return {
     ...createLeadHandlers(dependencies),
     ...createRouteHandlers(dependencies),
+    accountFollowUp: createAccountFollowUpHandler(dependencies),
     checkIn: createCheckInHandler(dependencies),
     leadReview: createLeadReviewHandler(dependencies),
     majorAccount: createMajorAccountHandler(dependencies),

@@ -1,0 +1,3 @@
+export function buildAccountFollowUpsQuery({ taskId }) {
+  return { collection: 'accountFollowUps', filters: [['taskId', '==', taskId]] };
+}

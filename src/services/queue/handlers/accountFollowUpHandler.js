@@ -1,0 +1,24 @@
+// Uploads a follow-up of a major account, and its dates when the author still owns the account.
+
+import { getFollowUpDates } from '../../../../domain/task/accountFollowUp.js';
+import { SERVER_TIMESTAMP } from '../../firebase/restValues.js';
+import { commitAsCurrentUser } from './currentUser.js';
+import { createStoredIdFinder } from './storedIdFinder.js';
+
+export function createAccountFollowUpHandler({ database, session }) {
+  // `companyName` only names the item in the upload queue.
+  function commitFollowUp({ companyName, ...followUp }, { displayName: authorName }) {
+    return database.runTransaction('tasks', followUp.taskId, (writer, task) => {
+      writer.set('accountFollowUps', { ...followUp, authorName, uploadedAt: SERVER_TIMESTAMP });
+      const dates = task && getFollowUpDates(task, followUp);
+      if (dates) writer.update('tasks', { ...dates, id: task.id });
+    });
+  }
+
+  return {
+    upload: ([{ payload }]) =>
+      commitAsCurrentUser({ database, session }, (user) => commitFollowUp(payload, user)),
+
+    findStoredIds: createStoredIdFinder(database, 'accountFollowUps'),
+  };
+}
