@@ -20,7 +20,7 @@ const BOOKINGS = [
 const NOTE = { leadId: 'tian-yuan', note: 'Call her today. The 89 m² discount ends on Sunday.' };
 const CONTACTS = {
   leadId: 'chen-jing',
-  fields: { consultant: { name: 'Sun Mei', phone: '13800000090' }, erpPhone: '13700002417' },
+  fields: { consultant: { name: 'Gao Yu', phone: '13800000090' }, erpPhone: '13700002417' },
 };
 
 function buildFollowUp(lead, author, values) {

@@ -32,6 +32,7 @@ export function buildOnSiteEvent({ erpProjectCode, phone, status }) {
     updatedAt: new Date().toISOString(),
     status,
     followUp: FOLLOW_UPS_BY_STATUS[status],
+    consultant: { name: 'Sun Mei', phone: '13800000090' },
   };
 }
 

@@ -18,7 +18,11 @@ function listNews(lead) {
     { id: 'subscribed', kind: 'subscribed', occurredAt: lead.subscribedAt },
     { id: `returned/${returnedAt}`, kind: 'returned', occurredAt: returnedAt },
     { id: 'visited', kind: 'visited', occurredAt: visitedAt },
-    hasRevisited && { id: `revisited/${lastVisitedAt}`, kind: 'revisited', occurredAt: lastVisitedAt },
+    hasRevisited && {
+      id: `revisited/${lastVisitedAt}`,
+      kind: 'revisited',
+      occurredAt: lastVisitedAt,
+    },
     hasNote && { id: `note/${noteForOwner.id}`, kind: 'note', occurredAt: lead.noteForOwnerAt },
   ].filter((news) => news && news.occurredAt);
 }
@@ -43,7 +47,7 @@ export function getInitialSeenNews(leads, seenNews, now) {
 
 /**
  * Returns `{ lead, kind, occurredAt, hasNote }` for the most important unseen news of each lead,
- * newest first. `hasNote` means that the lead's `noteForOwner` is unseen.
+ * signings first and then by recency. `hasNote` means that the lead's `noteForOwner` is unseen.
  */
 export function listUnseenNews(leads, seenNews) {
   const items = leads.flatMap((lead) => {
@@ -53,5 +57,5 @@ export function listUnseenNews(leads, seenNews) {
     const [{ kind, occurredAt }] = unseenNews;
     return [{ lead, kind, occurredAt, hasNote: unseenNews.at(-1).kind === 'note' }];
   });
-  return orderBy(items, ['occurredAt'], ['desc']);
+  return orderBy(items, [({ kind }) => kind === 'signed', 'occurredAt'], ['desc', 'desc']);
 }

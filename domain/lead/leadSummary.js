@@ -1,10 +1,11 @@
 // The one fact about a lead that its row shows.
 
+import { hasOpenBooking } from '../visit/booking.js';
 import { ERP_STATUSES } from './leadStatus.js';
 
 /**
  * Returns `{ kind, timestampMs, note }`. `kind` is an ERP status, 'lost', 'nextFollowUp',
- * 'lastFollowUp' or 'added'. An outcome comes first, then a planned follow-up, then the latest event.
+ * 'booking', 'lastFollowUp' or 'added'. An outcome comes first, then a plan, then the latest event.
  */
 export function summarizeLead(lead) {
   const { status, nextFollowUpAt, lastFollowUpAt } = lead;
@@ -18,6 +19,7 @@ export function summarizeLead(lead) {
   if (nextFollowUpAt !== null) {
     return { kind: 'nextFollowUp', timestampMs: nextFollowUpAt, note: null };
   }
+  if (hasOpenBooking(lead)) return { kind: 'booking', timestampMs: lead.bookedVisitAt, note: null };
   if (lastFollowUpAt !== null && lastFollowUpAt > (stageAt ?? 0)) {
     return { kind: 'lastFollowUp', timestampMs: lastFollowUpAt, note };
   }

@@ -41,12 +41,17 @@ test('shows only the furthest unseen stage of a lead', () => {
   expect(listKinds([lead], { a: ['visited'] })).toEqual([['a', 'signed']]);
 });
 
-test('lists the newest event first', () => {
-  const leads = [buildStagedLead('a', { signedAt: 1 }), buildStagedLead('b', { visitedAt: 2 })];
+test('lists a signing first, and then the newest event', () => {
+  const leads = [
+    buildStagedLead('a', { subscribedAt: 2 }),
+    buildStagedLead('b', { visitedAt: 3 }),
+    buildStagedLead('c', { signedAt: 1 }),
+  ];
 
-  expect(listKinds(leads, { a: [], b: [] })).toEqual([
+  expect(listKinds(leads, { a: [], b: [], c: [] })).toEqual([
+    ['c', 'signed'],
     ['b', 'visited'],
-    ['a', 'signed'],
+    ['a', 'subscribed'],
   ]);
 });
 

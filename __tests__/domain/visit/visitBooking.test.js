@@ -2,6 +2,7 @@ import { groupVisits } from '../../../domain/agenda/agenda.js';
 import { applyErpEvent } from '../../../domain/erp/erpLeadUpdate.js';
 import { buildLead } from '../../../domain/lead/lead.js';
 import { applyLeadChange, toFollowUpChange } from '../../../domain/lead/leadChange.js';
+import { summarizeLead } from '../../../domain/lead/leadSummary.js';
 import { selectReminders } from '../../../domain/reminder/reminderSchedule.js';
 import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
 import { buildBooking, buildCancellation, hasOpenBooking } from '../../../domain/visit/booking.js';
@@ -72,6 +73,10 @@ describe('an open booking', () => {
     ['a call that repeats the stage', { followUp: { method: 'call' }, updatedAt: NOW + HOUR_MS }],
   ])('is not closed by %s', (description, event) => {
     expect(hasOpenBooking(applyEvent(lead, event))).toBe(true);
+  });
+
+  test("is the summary of the lead's row", () => {
+    expect(summarizeLead(lead)).toMatchObject({ kind: 'booking', timestampMs: NOW + DAY_MS });
   });
 
   test('ends when the lead is lost', () => {

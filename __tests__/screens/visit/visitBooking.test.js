@@ -103,7 +103,7 @@ describe('a booked visit', () => {
 
     await renderApp({ user: prospector, device });
 
-    expect(await screen.findByText('到访 · 明天 10:00 · 2 人')).toBeOnTheScreen();
+    expect(await screen.findByText('预约 · 明天 10:00 · 2 人')).toBeOnTheScreen();
   });
 
   test("leaves the manager's Home when the ERP reports the visit", async () => {

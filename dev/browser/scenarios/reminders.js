@@ -16,9 +16,9 @@ async function captureWithoutServerLeads({ page, capture, t, signIn, stallBacken
     note: 'Send floor plans',
     nextAt: Date.now() + DAY_MS,
   };
-  await stallBackend('documents:commit');
   await signIn(prospector);
   await capture('home');
+  await stallBackend('documents:commit');
   await page.evaluate((values) => window.footfall.services.leads.addLead(values), lead);
   await page.evaluate((values) => window.footfall.services.leads.addFollowUp(values), followUp);
   await clickButton(page, t('reminder:seeAll', { count: 1 }));

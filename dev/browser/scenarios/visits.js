@@ -12,8 +12,8 @@ export default [
       await capture('contacts');
       await goOffline();
       await clickButton(page, t('visit:book'));
-      await clickButton(page, '15:00');
       await capture('sheet');
+      await clickButton(page, '15:00');
       await clickButton(page, t('visit:sheet.bookFor', { party: t('visit:party', { count: 3 }) }));
       await waitForText(page, t('visit:card.expected'));
       await capture('booked');

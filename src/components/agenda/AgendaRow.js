@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useSession } from '../../context/SessionContext.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useAccountPhone } from '../../hooks/task/useAccountPhone.js';
+import { useMemberNames } from '../../hooks/team/useMemberNames.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import { describeVisit } from '../../utils/describeVisit.js';
 import { joinCaption } from '../../utils/joinCaption.js';
@@ -33,7 +34,9 @@ function toOneLine(text) {
 
 /** Returns the owner's name, or null for the user's own lead. */
 function useOtherOwnerName(lead) {
-  return lead.ownerId === useSession().userId ? null : preventLineBreaks(lead.ownerName);
+  const { userId } = useSession();
+  const getName = useMemberNames();
+  return lead.ownerId === userId ? null : preventLineBreaks(getName(lead.ownerId, lead.ownerName));
 }
 
 function VisitRow({ item: { lead }, ...rowProps }) {
@@ -92,10 +95,11 @@ function NoShowRow({ item: { lead }, ...rowProps }) {
 function NewsRow({ item: { lead, kind, occurredAt, hasNote }, ...rowProps }) {
   const { t } = useTranslation('reminder');
   const { formatDayTime } = useFormatters();
+  const getName = useMemberNames();
 
-  function describeNote({ authorName, text, booking }) {
+  function describeNote({ authorId, authorName, text, booking }) {
     return t('news.note', {
-      author: authorName ?? t('lead:timeline.salesOffice'),
+      author: getName(authorId, authorName) ?? t('lead:timeline.salesOffice'),
       text: booking ? t(`visit:actions.${booking}`) : toOneLine(text),
     });
   }

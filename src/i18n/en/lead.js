@@ -17,6 +17,7 @@ export default {
       added: 'Added {{day}}',
       lastFollowUp: 'Followed up {{day}}',
       nextFollowUp: 'Follow up {{day}}',
+      booking: 'Visit booked for {{day}}',
       visited: 'On-site visit · {{age}}',
       subscribed: 'Subscribed {{day}}',
       signed: 'Signed {{day}}',

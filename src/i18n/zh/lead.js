@@ -16,6 +16,7 @@ export default {
       added: '{{day}}录入',
       lastFollowUp: '{{day}}已跟进',
       nextFollowUp: '{{day}}待跟进',
+      booking: '预约{{day}}到访',
       visited: '案场到访 · {{age}}',
       subscribed: '{{day}}认购',
       signed: '{{day}}签约',

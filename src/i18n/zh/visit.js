@@ -1,5 +1,5 @@
 export default {
-  visit: '到访',
+  visit: '预约',
   book: '预约到访',
   rebook: '重约',
   rebookLead: '重新预约{{name}}',
@@ -10,7 +10,7 @@ export default {
   sheet: {
     title: '预约{{name}}到访',
     day: '日期',
-    dayPattern: 'EEE d日',
+    dayPattern: 'EEE',
     time: '时间',
     otherTime: '其他时间',
     partyPrompt: '点选到访人数，即完成预约。',
