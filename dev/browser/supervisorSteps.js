@@ -6,6 +6,6 @@ export async function createEmptyTeamManager() {
   return (await createTeam(await createProject())).manager;
 }
 
-export function selectPeriod({ page, t }, periodType) {
-  return page.getByRole('radio', { name: t(`periods.${periodType}`) }).click();
+export function selectPeriod({ page, t }, periodType, labelKey = 'ranking:periodTypes') {
+  return page.getByRole('radio', { name: t(`${labelKey}.${periodType}`), exact: true }).click();
 }

@@ -57,3 +57,10 @@ export function sumRankingCohorts(rankings, groupKey = null) {
 export function calculateShare(cohort, countField) {
   return cohort.leadCount === 0 ? null : cohort[countField] / cohort.leadCount;
 }
+
+/** Returns the difference of the rounded shares in percentage points; null when one has no leads. */
+export function calculateShareChange(cohort, previousCohort, countField) {
+  const shares = [cohort, previousCohort].map((counts) => calculateShare(counts, countField));
+  if (shares.includes(null)) return null;
+  return Math.round(100 * shares[0]) - Math.round(100 * shares[1]);
+}

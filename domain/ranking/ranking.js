@@ -82,15 +82,28 @@ export function getOwnSubject({ id, role, teamId }) {
     : { subjectType: 'team', subjectId: teamId, teamId: null };
 }
 
+/** Returns `rankedRows`, then a row with a null `rank` for each other one of `subjects`. */
+export function addUnrankedRows(rankedRows, subjects) {
+  const rankedIds = new Set(rankedRows.map((row) => row.subjectId));
+  const emptyResults = { ...sumCounts([]), score: 0, rank: null, teamIds: [] };
+  const otherSubjects = subjects.filter(({ subjectId }) => !rankedIds.has(subjectId));
+  return [...rankedRows, ...otherSubjects.map((subject) => ({ ...emptyResults, ...subject }))];
+}
+
 /** Returns the `rankedRows` of `teams`, then a row with a null `rank` for each other team. */
 export function listTeamStandings(teams, rankedRows) {
   const teamIds = new Set(teams.map((team) => team.id));
-  const rankedIds = new Set(rankedRows.map((row) => row.subjectId));
-  const emptyResults = { ...sumCounts([]), score: 0, rank: null };
-  return [
-    ...rankedRows.filter((row) => teamIds.has(row.subjectId)),
-    ...teams
-      .filter((team) => !rankedIds.has(team.id))
-      .map((team) => ({ ...emptyResults, subjectId: team.id, subjectName: team.name })),
-  ];
+  return addUnrankedRows(
+    rankedRows.filter((row) => teamIds.has(row.subjectId)),
+    teams.map((team) => ({ subjectId: team.id, subjectName: team.name })),
+  );
+}
+
+/** Returns `rows`, each with the `change` of `field` since `previousRows`; null when those are. */
+export function addChanges(rows, previousRows, field) {
+  const previousValues = new Map(previousRows?.map((row) => [row.subjectId, row[field]]));
+  return rows.map((row) => ({
+    ...row,
+    change: previousRows && row[field] - (previousValues.get(row.subjectId) ?? 0),
+  }));
 }

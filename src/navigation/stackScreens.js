@@ -19,6 +19,7 @@ import PdfViewerScreen from '../screens/PdfViewerScreen.js';
 import PhoneCodeScreen from '../screens/PhoneCodeScreen.js';
 import PrivacyScreen from '../screens/PrivacyScreen.js';
 import ProfileScreen from '../screens/ProfileScreen.js';
+import ResultLeadsScreen from '../screens/ResultLeadsScreen.js';
 import RouteReplayScreen from '../screens/RouteReplayScreen.js';
 import ShiftSummaryScreen from '../screens/ShiftSummaryScreen.js';
 import SignInScreen from '../screens/SignInScreen.js';
@@ -60,6 +61,7 @@ const PROJECT_SCREENS = {
   Invite: InviteScreen,
   Team: TeamScreen,
   TeamOverview: TeamOverviewScreen,
+  ResultLeads: ResultLeadsScreen,
   RouteReplay: RouteReplayScreen,
   ShiftSummary: ShiftSummaryScreen,
   TrackingHealth: TrackingHealthScreen,

@@ -1,11 +1,9 @@
-// The whole project: its funnel and teams for a period, customer statuses and alerts.
-
-import { useState } from 'react';
+// The whole project today: results, what needs attention, teams and customer statuses.
 
 import AttentionSection from '../components/alert/AttentionSection.js';
 import BrochuresSection from '../components/brochure/BrochuresSection.js';
 import HomeHeader from '../components/home/HomeHeader.js';
-import FunnelHero from '../components/overview/FunnelHero.js';
+import DirectorHero from '../components/overview/DirectorHero.js';
 import StatusSection from '../components/overview/StatusSection.js';
 import TeamsSection from '../components/overview/TeamsSection.js';
 import ArchivedTeamMembersSection from '../components/team/ArchivedTeamMembersSection.js';
@@ -15,22 +13,21 @@ import { useIsScreenVisible } from '../hooks/app/useIsScreenVisible.js';
 import { useRanking } from '../hooks/ranking/useRanking.js';
 
 export default function DirectorHomeScreen({ navigation }) {
-  const [periodType, setPeriodType] = useState('day');
   const isPaused = !useIsScreenVisible();
-  const ranking = useRanking({ periodType, subjectType: 'team', isPaused });
+  const ranking = useRanking({ periodType: 'day', subjectType: 'team', isPaused });
 
   return (
     <Screen hasBanner isScrollable>
       <HomeHeader />
-      <FunnelHero ranking={ranking} periodType={periodType} onPeriodChange={setPeriodType} />
+      <DirectorHero ranking={ranking} />
+      <AttentionSection />
+      <ExpectedVisitsSection />
       <TeamsSection
         ranking={ranking}
-        onOpenTeam={(teamId) => navigation.navigate('TeamOverview', { teamId, periodType })}
+        onOpenTeam={(teamId) => navigation.navigate('TeamOverview', { teamId })}
         onOpenTasks={() => navigation.navigate('TaskList')}
       />
-      <ExpectedVisitsSection />
       <StatusSection onOpenStatus={(status) => navigation.navigate('Leads', { status })} />
-      <AttentionSection />
       <BrochuresSection />
       <ArchivedTeamMembersSection />
     </Screen>

@@ -1,22 +1,22 @@
 // The user's, the team's or the project's results for a period, and the rankings.
 
-import { useState } from 'react';
-
 import LoadError from '../components/app/LoadError.js';
 import PerformanceHeader from '../components/ranking/PerformanceHeader.js';
-import PeriodControl from '../components/ranking/PeriodControl.js';
+import PeriodStepper from '../components/ranking/PeriodStepper.js';
 import RankingList from '../components/ranking/RankingList.js';
 import TrendSection from '../components/ranking/TrendSection.js';
 import Screen from '../components/ui/Screen.js';
 import { useIsScreenVisible } from '../hooks/app/useIsScreenVisible.js';
 import { useOwnTrend } from '../hooks/ranking/useOwnTrend.js';
+import { usePeriodSelection } from '../hooks/ranking/usePeriodSelection.js';
 import { useRankingSelection } from '../hooks/ranking/useRankingSelection.js';
 
 export default function PerformanceScreen() {
-  const [periodType, setPeriodType] = useState('day');
+  const periodSelection = usePeriodSelection('day');
+  const { period } = periodSelection;
   const isPaused = !useIsScreenVisible();
-  const trend = useOwnTrend(periodType, { isPaused });
-  const ranking = useRankingSelection(periodType, { isPaused });
+  const trend = useOwnTrend(periodSelection, { isPaused });
+  const ranking = useRankingSelection(periodSelection, { isPaused });
 
   function retryQueries() {
     trend.retry();
@@ -25,8 +25,8 @@ export default function PerformanceScreen() {
 
   const header = (
     <>
-      <PerformanceHeader periodType={periodType} rankingRows={ranking.rows} />
-      <PeriodControl value={periodType} onChange={setPeriodType} />
+      <PerformanceHeader period={period} ranking={ranking} />
+      <PeriodStepper periodSelection={periodSelection} />
       {trend.error ? (
         <LoadError error={trend.error} onRetry={retryQueries} />
       ) : (
@@ -44,7 +44,7 @@ export default function PerformanceScreen() {
   }
   return (
     <Screen hasBanner hasGutter={false}>
-      <RankingList ranking={ranking} header={header} />
+      <RankingList ranking={ranking} period={period} header={header} />
     </Screen>
   );
 }

@@ -68,7 +68,6 @@ export default [
     name: 'director',
     login: 'director',
     async run({ page, capture, captureLoaded, t, goOffline }) {
-      await selectPeriod({ page, t }, 'week');
       await captureLoaded();
       await scrollToSection(page, t('home:statuses.title'));
       await capture('statuses');
@@ -78,7 +77,7 @@ export default [
       await scrollToSection(page, t('task:today.title'));
       await capture('team tasks');
       await goOffline();
-      await selectPeriod({ page, t }, 'month');
+      await selectPeriod({ page, t }, 'month', 'periods');
       await capture('team offline');
     },
   },

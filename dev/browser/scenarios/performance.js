@@ -30,6 +30,22 @@ export default [
     },
   },
   {
+    name: 'places',
+    login: 'manager',
+    async run({ page, captureLoaded, t }) {
+      await openPerformance(page, t);
+      await selectPeriod({ page, t }, 'week');
+      await clickButton(page, t('ranking:previous.week'));
+      await captureLoaded('previous week');
+      await clickButton(page, t('ranking:subjects.scenario'));
+      await captureLoaded('scenarios');
+      await clickButton(page, t('ranking:subjects.place'));
+      await captureLoaded('places');
+      await page.getByTestId('source-row').first().click();
+      await captureLoaded('leads');
+    },
+  },
+  {
     name: 'prospector',
     login: { id: 'luo-xin' },
     async run({ page, capture, captureLoaded, t }) {

@@ -4,16 +4,18 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { HEAT_DAY_COUNTS } from '../../../domain/map/heatScope.js';
 import { useTheme } from '../../context/ThemeContext.js';
+import { usePeriodLabel } from '../../hooks/ranking/usePeriodLabel.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import { applyOpacity } from '../../theme/colorMath.js';
+import { joinCaption } from '../../utils/joinCaption.js';
+import PeriodStepper from '../ranking/PeriodStepper.js';
 import AppText from '../ui/AppText.js';
 import Chip from '../ui/Chip.js';
 import IconCircle from '../ui/IconCircle.js';
-import SegmentedControl from '../ui/SegmentedControl.js';
 import DetailPanel from './DetailPanel.js';
 
+const FILTERS = ['qualified', 'visited', 'signed'];
 const HORIZONTAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
 const SCALE_START_OPACITY = 0.15;
 
@@ -29,30 +31,27 @@ export default function HeatPanel({ heat, onClose }) {
   const { t } = useTranslation('map');
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const periodOptions = HEAT_DAY_COUNTS.map((value) => ({
-    value,
-    label: value === 1 ? t('common:periods.day') : t('heat.days', { count: value }),
-  }));
+  const periodLabel = usePeriodLabel(heat.periodSelection.period);
 
   return (
     <DetailPanel
       leading={<IconCircle icon="flame" tone="accent" />}
       title={t('heat.toggle')}
-      caption={describeLeads(t, heat)}
+      caption={joinCaption([periodLabel, describeLeads(t, heat)])}
       onClose={onClose}
     >
-      <SegmentedControl
-        label={t('ranking:period')}
-        options={periodOptions}
-        value={heat.dayCount}
-        onChange={heat.setDayCount}
-      />
+      <PeriodStepper periodSelection={heat.periodSelection} />
       <View style={styles.legend}>
-        <Chip
-          label={t('heat.qualifiedOnly')}
-          isSelected={heat.isQualifiedOnly}
-          onPress={() => heat.setIsQualifiedOnly(!heat.isQualifiedOnly)}
-        />
+        <View style={styles.filters}>
+          {FILTERS.map((filter) => (
+            <Chip
+              key={filter}
+              label={t(`heat.filters.${filter}`)}
+              isSelected={filter === heat.filter}
+              onPress={() => heat.setFilter(filter === heat.filter ? null : filter)}
+            />
+          ))}
+        </View>
         <View aria-hidden style={styles.scale}>
           <AppText variant="footnote">{t('heat.fewer')}</AppText>
           <LinearGradient
@@ -75,6 +74,7 @@ const createStyles = ({ spacing }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  filters: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   scale: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   gradient: { width: 72, height: 8, borderRadius: 4 },
 });

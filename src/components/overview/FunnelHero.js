@@ -1,10 +1,10 @@
-// The funnel of the project, or of `teamId`, for a period that the user picks.
+// The funnel of `teamId` for a period that the user picks, with the share of that period's leads
+// that went on to each stage.
 
-import { keyBy } from 'es-toolkit/array/keyBy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { listConversions } from '../../../domain/ranking/funnel.js';
+import { calculateShare, sumRankingCohorts } from '../../../domain/ranking/cohort.js';
 import { COUNT_FIELDS, sumCounts } from '../../../domain/ranking/ranking.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useAttendance } from '../../hooks/overview/useAttendance.js';
@@ -12,28 +12,33 @@ import { useStyles } from '../../hooks/ui/useStyles.js';
 import { formatNumber } from '../../utils/formatNumber.js';
 import LoadError from '../app/LoadError.js';
 import PeriodControl from '../ranking/PeriodControl.js';
-import { METRIC_TONES, UNKNOWN_VALUE, formatRate } from '../ranking/metrics.js';
+import { METRIC_TONES, UNKNOWN_VALUE, formatShare } from '../ranking/metrics.js';
 import AppText from '../ui/AppText.js';
 import HeroCard from '../ui/HeroCard.js';
 import ProgressBar from '../ui/ProgressBar.js';
 import LiveOverline from './LiveOverline.js';
 
-function FunnelStage({ field, value, rate, progress }) {
+function FunnelStage({ field, value, share, progress }) {
   const { t } = useTranslation();
   const { color } = useTheme().tones[METRIC_TONES[field]];
   const styles = useStyles(createStyles);
   const metric = t(`metrics.${field}`);
-  const rateLabel = rate === null ? '' : `, ${t(`ranking:rates.${field}`)} ${formatRate(rate)}`;
+  const shareText =
+    share === null ? null : t('ranking:shares.ofLeads', { share: formatShare(share) });
 
   return (
-    <View accessible role="group" aria-label={`${metric}: ${value}${rateLabel}`}>
+    <View
+      accessible
+      role="group"
+      aria-label={[`${metric}: ${value}`, shareText].filter(Boolean).join(', ')}
+    >
       <View style={styles.stageLine}>
         <AppText variant="label" style={styles.metric}>
           {metric}
         </AppText>
-        {rate === null ? null : (
-          <AppText variant="badge" color={color}>
-            {formatRate(rate)}
+        {share === null ? null : (
+          <AppText variant="footnote" color={color} style={styles.metric}>
+            {shareText}
           </AppText>
         )}
         <AppText variant="section" style={styles.value}>
@@ -45,8 +50,7 @@ function FunnelStage({ field, value, rate, progress }) {
   );
 }
 
-function Funnel({ counts, isLoading }) {
-  const conversionsByField = keyBy(listConversions(counts), ({ field }) => field);
+function Funnel({ counts, cohort, isLoading }) {
   const maxCount = Math.max(1, ...Object.values(counts));
 
   return COUNT_FIELDS.map((field) => (
@@ -54,7 +58,7 @@ function Funnel({ counts, isLoading }) {
       key={field}
       field={field}
       value={isLoading ? UNKNOWN_VALUE : counts[field]}
-      rate={conversionsByField[field]?.rate ?? null}
+      share={field === 'leadCount' ? null : calculateShare(cohort, field)}
       progress={counts[field] / maxCount}
     />
   ));
@@ -65,7 +69,7 @@ export default function FunnelHero({ teamId, ranking, periodType, onPeriodChange
   const { t } = useTranslation('home');
   const { isLive, ...attendance } = useAttendance(teamId);
   const hasAttendance = attendance.onShiftCount !== null && attendance.memberCount > 0;
-  const counts = sumCounts(ranking.rows.filter((row) => !teamId || row.subjectId === teamId));
+  const documents = ranking.documents.filter((document) => document.subjectId === teamId);
 
   return (
     <HeroCard>
@@ -77,7 +81,11 @@ export default function FunnelHero({ teamId, ranking, periodType, onPeriodChange
       {ranking.error ? (
         <LoadError isCompact error={ranking.error} onRetry={ranking.retry} />
       ) : (
-        <Funnel counts={counts} isLoading={ranking.isLoading} />
+        <Funnel
+          counts={sumCounts(documents)}
+          cohort={sumRankingCohorts(documents)}
+          isLoading={ranking.isLoading}
+        />
       )}
     </HeroCard>
   );

@@ -1,27 +1,27 @@
-// One bar per day. Today's is solid, and the days after it are empty slots.
+// One bar per day. That at `lastIndex` is solid, and the days after it are empty slots.
 
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
 
-const MAX_BAR_HEIGHT = 30;
+const MAX_BAR_HEIGHT = 20;
 const MIN_BAR_HEIGHT = 2;
 
-export default function DailyBars({ values, todayIndex, tone, label, style }) {
+export default function DailyBars({ values, lastIndex, tone, label }) {
   const { colors, tones } = useTheme();
   const unitHeight = (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) / Math.max(1, ...values);
 
   return (
-    <View accessible role="img" aria-label={label} style={[styles.chart, style]}>
+    <View accessible role="img" aria-label={label} style={styles.chart}>
       {values.map((value, index) => (
         <View key={index} style={styles.slot}>
           <View
             style={[
               styles.bar,
-              index < todayIndex && styles.pastBar,
+              index < lastIndex && styles.pastBar,
               {
                 height: MIN_BAR_HEIGHT + value * unitHeight,
-                backgroundColor: index > todayIndex ? colors.divider : tones[tone].color,
+                backgroundColor: index > lastIndex ? colors.divider : tones[tone].color,
               },
             ]}
           />

@@ -4,71 +4,76 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SOURCE_GROUPINGS } from '../../../domain/ranking/sourceResults.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
+import { joinCaption } from '../../utils/joinCaption.js';
 import AppText from '../ui/AppText.js';
 import Banner from '../ui/Banner.js';
 import Chip from '../ui/Chip.js';
+import ChipRow from '../ui/ChipRow.js';
 import IconButton from '../ui/IconButton.js';
-import SectionHeader from '../ui/SectionHeader.js';
 import TextLink from '../ui/TextLink.js';
 import ScoreSheet from './ScoreSheet.js';
 
 const SUBJECT_TYPES = ['member', 'team'];
-const MAX_RANK_WITHOUT_SHORTCUT = 3;
+const MAX_RANK_WITHOUT_SHORTCUT = 5;
 
-function ScopeSwitch({ teamId, onChange }) {
-  const { t } = useTranslation('ranking');
-  const { profile, project } = useSession();
-  const styles = useStyles(createStyles);
-
-  return (
-    <View style={styles.scope}>
-      <AppText variant="caption" numberOfLines={1} style={styles.scopeName}>
-        {teamId ? profile.teamName : project.name}
-      </AppText>
-      <TextLink
-        label={t(teamId ? 'scope.showProject' : 'scope.showTeam')}
-        onPress={() => onChange({ teamId: teamId ? null : profile.teamId })}
-      />
-    </View>
-  );
-}
-
-export default function RankingHeader({ ranking, onShowOwnRow }) {
+/** Says what the rows' figures are, and switches a member ranking between team and project. */
+function Legend({ ranking, periodType }) {
   const { t } = useTranslation('ranking');
   const { profile } = useSession();
   const styles = useStyles(createStyles);
   const [isScoreOpen, setIsScoreOpen] = useState(false);
-  const { rows, ownRow, selection, changeSelection } = ranking;
+  const { isBySource, selection, setMemberTeamId } = ranking;
+  const figure = t(isBySource ? 'common:metrics.leadCount' : 'score.label');
 
   return (
-    <View>
-      <SectionHeader
-        title={t('ranking')}
-        trailing={
-          <View style={styles.controls}>
-            <IconButton
-              variant="plain"
-              icon="information-circle-outline"
-              label={t('score.title')}
-              onPress={() => setIsScoreOpen(true)}
-              style={styles.info}
-            />
-            {SUBJECT_TYPES.map((subjectType) => (
-              <Chip
-                key={subjectType}
-                label={t(`subjects.${subjectType}`)}
-                isSelected={subjectType === selection.subjectType}
-                onPress={() => changeSelection({ subjectType })}
-              />
-            ))}
-          </View>
-        }
-      />
+    <View style={styles.legend}>
+      <AppText variant="footnote" style={styles.legendText}>
+        {joinCaption([figure, t(`comparison.${periodType}`)])}
+      </AppText>
+      {isBySource ? null : (
+        <IconButton
+          variant="plain"
+          icon="information-circle-outline"
+          label={t('score.title')}
+          onPress={() => setIsScoreOpen(true)}
+          style={styles.info}
+        />
+      )}
       {selection.subjectType === 'member' && profile.teamId !== null ? (
-        <ScopeSwitch teamId={selection.teamId} onChange={changeSelection} />
+        <TextLink
+          label={t(selection.teamId ? 'scope.showProject' : 'scope.showTeam')}
+          onPress={() => setMemberTeamId(selection.teamId ? null : profile.teamId)}
+        />
       ) : null}
+      <ScoreSheet isOpen={isScoreOpen} onClose={() => setIsScoreOpen(false)} />
+    </View>
+  );
+}
+
+export default function RankingHeader({ ranking, periodType, onShowOwnRow }) {
+  const { t } = useTranslation('ranking');
+  const { role } = useSession().profile;
+  const styles = useStyles(createStyles);
+  const { rows, ownRow, selection, setSubjectType } = ranking;
+  const subjectTypes =
+    role === 'prospector' ? SUBJECT_TYPES : [...SUBJECT_TYPES, ...SOURCE_GROUPINGS];
+
+  return (
+    <View style={styles.header}>
+      <ChipRow>
+        {subjectTypes.map((subjectType) => (
+          <Chip
+            key={subjectType}
+            label={t(`subjects.${subjectType}`)}
+            isSelected={subjectType === selection.subjectType}
+            onPress={() => setSubjectType(subjectType)}
+          />
+        ))}
+      </ChipRow>
+      <Legend ranking={ranking} periodType={periodType} />
       {ownRow?.rank > MAX_RANK_WITHOUT_SHORTCUT ? (
         <Banner
           tone="accent"
@@ -78,14 +83,18 @@ export default function RankingHeader({ ranking, onShowOwnRow }) {
           onPress={onShowOwnRow}
         />
       ) : null}
-      <ScoreSheet isOpen={isScoreOpen} onClose={() => setIsScoreOpen(false)} />
     </View>
   );
 }
 
-const createStyles = ({ spacing }) => ({
-  controls: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  info: { marginLeft: -spacing.lg, marginRight: 'auto' },
-  scope: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
-  scopeName: { flexGrow: 1, flexShrink: 1 },
+const createStyles = ({ sizes, spacing }) => ({
+  header: { marginTop: spacing.sm },
+  legend: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: -spacing.xs,
+  },
+  legendText: { flexShrink: 1 },
+  info: { marginLeft: -spacing.xs, marginRight: 'auto' },
 });

@@ -13,6 +13,7 @@ import EmptyState from '../ui/EmptyState.js';
 import SkeletonRows from '../ui/SkeletonRows.js';
 import RankingHeader from './RankingHeader.js';
 import RankingRow from './RankingRow.js';
+import SourceRow from './SourceRow.js';
 
 function RankingPlaceholder({ ranking: { isLoading, error, retry } }) {
   const { t } = useTranslation('ranking');
@@ -29,37 +30,38 @@ function RankingPlaceholder({ ranking: { isLoading, error, retry } }) {
   );
 }
 
-export default function RankingList({ ranking, header }) {
+export default function RankingList({ ranking, period, header }) {
   const navigation = useNavigation();
   const { profile } = useSession();
   const styles = useStyles(createStyles);
   const listRef = useRef(null);
-  const { rows, ownRow, getTeamName } = ranking;
+  const { rows, ownRow, isBySource } = ranking;
 
   function scrollToOwnRow() {
     listRef.current.scrollToIndex({ index: ownRow.rank - 1, viewPosition: 0.5, animated: true });
   }
 
-  function openSubject({ subjectType, subjectId, periodType }) {
-    if (subjectType === 'member') navigation.navigate('Leads', { ownerId: subjectId });
-    else if (profile.role === 'manager') navigation.navigate('Team');
-    else navigation.navigate('TeamOverview', { teamId: subjectId, periodType });
+  function canOpenLeads(row) {
+    if (row.rank === null) return false;
+    if (profile.role === 'prospector') return row.subjectId === profile.id;
+    return profile.role === 'director' || row.teamIds.includes(profile.teamId);
   }
 
   function renderRow({ item: row }) {
-    const isOwn = row === ownRow;
-    const isSupervised =
-      profile.role === 'director' || (profile.role === 'manager' && row.teamId === profile.teamId);
+    const openLeads = () => navigation.navigate('ResultLeads', { row, period });
     return (
       <View style={styles.gutter}>
-        <RankingRow
-          row={row}
-          topScore={rows[0].score}
-          rowCount={rows.length}
-          teamName={getTeamName(row)}
-          isOwn={isOwn}
-          onPress={isSupervised ? () => openSubject(row) : undefined}
-        />
+        {isBySource ? (
+          <SourceRow row={row} topLeadCount={rows[0].leadCount} onPress={openLeads} />
+        ) : (
+          <RankingRow
+            row={row}
+            topScore={rows[0].score}
+            rowCount={rows.length}
+            isOwn={row === ownRow}
+            onPress={canOpenLeads(row) ? openLeads : undefined}
+          />
+        )}
       </View>
     );
   }
@@ -74,7 +76,11 @@ export default function RankingList({ ranking, header }) {
       ListHeaderComponent={
         <View style={styles.gutter}>
           {header}
-          <RankingHeader ranking={ranking} onShowOwnRow={scrollToOwnRow} />
+          <RankingHeader
+            ranking={ranking}
+            periodType={period.periodType}
+            onShowOwnRow={scrollToOwnRow}
+          />
           {rows.length === 0 ? <RankingPlaceholder ranking={ranking} /> : null}
         </View>
       }

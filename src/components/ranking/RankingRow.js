@@ -7,22 +7,16 @@ import { formatNumber } from '../../utils/formatNumber.js';
 import AppText from '../ui/AppText.js';
 import ProgressBar from '../ui/ProgressBar.js';
 import Row from '../ui/Row.js';
-import { UNKNOWN_VALUE, formatCounts } from './metrics.js';
+import Change from './Change.js';
+import { UNKNOWN_VALUE, describeChange, formatCounts } from './metrics.js';
 
 const RANK_DIGIT_WIDTH = 17;
 
-/** `rowCount` sizes the rank column. `teamName` is optional. */
-export default function RankingRow({
-  row,
-  topScore,
-  rowCount,
-  teamName,
-  isOwn = false,
-  ...rowProps
-}) {
+/** `rowCount` sizes the rank column. The `teamName` and `change` of `row` are optional. */
+export default function RankingRow({ row, topScore, rowCount, isOwn = false, ...rowProps }) {
   const { t } = useTranslation('ranking');
   const styles = useStyles(createStyles);
-  const { rank, score, subjectName } = row;
+  const { rank, score, subjectName, teamName, change = null } = row;
   const ownTag = isOwn ? t(`ownTag.${row.subjectType}`) : null;
   const countsText = rank === null ? t('noResults') : formatCounts(t, row);
   const summary = rank === null ? subjectName : t('rowLabel', { rank, name: subjectName, score });
@@ -30,7 +24,10 @@ export default function RankingRow({
   return (
     <Row
       accessible
-      aria-label={[summary, ownTag, teamName, countsText].filter(Boolean).join(', ')}
+      isCompact
+      aria-label={[summary, ownTag, teamName, countsText, describeChange(t, change)]
+        .filter(Boolean)
+        .join(', ')}
       leading={
         <AppText
           variant="stat"
@@ -48,27 +45,27 @@ export default function RankingRow({
               {ownTag}
             </AppText>
           ) : null}
+          {teamName ? (
+            <AppText variant="footnote" numberOfLines={1} style={styles.tag}>
+              {teamName}
+            </AppText>
+          ) : null}
+          {change === null ? null : <Change change={change} />}
           <AppText variant="section">{formatNumber(score)}</AppText>
         </>
       }
-      caption={teamName || countsText}
+      caption={countsText}
       hasDivider={!isOwn}
       style={isOwn && styles.own}
       {...rowProps}
     >
-      {teamName ? (
-        <AppText variant="caption" style={styles.counts}>
-          {countsText}
-        </AppText>
-      ) : null}
       <ProgressBar progress={score / topScore} isMuted={rank !== 1 && !isOwn} />
     </Row>
   );
 }
 
 const createStyles = ({ radii, spacing, tones }) => ({
-  tag: { maxWidth: '30%' },
-  counts: { marginTop: -spacing.xs, marginBottom: 5 },
+  tag: { flexShrink: 1, maxWidth: '28%' },
   own: {
     marginHorizontal: -spacing.md,
     paddingHorizontal: spacing.md,

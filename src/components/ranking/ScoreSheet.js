@@ -1,7 +1,6 @@
-// Explains the score, the tie-break and the conversion rates.
+// Explains the score and the tie-break.
 
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { COUNT_FIELDS, SCORE_WEIGHTS } from '../../../domain/ranking/ranking.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
@@ -44,14 +43,13 @@ export default function ScoreSheet({ isOpen, onClose }) {
           }
         />
       ))}
-      <View style={styles.notes}>
-        <AppText variant="caption">{t('score.credit')}</AppText>
-        <AppText variant="caption">{t('score.rates')}</AppText>
-      </View>
+      <AppText variant="caption" style={styles.note}>
+        {t('score.credit')}
+      </AppText>
     </Sheet>
   );
 }
 
 const createStyles = ({ spacing }) => ({
-  notes: { gap: spacing.sm, marginTop: spacing.lg },
+  note: { marginTop: spacing.lg },
 });

@@ -1,10 +1,12 @@
-// The counts and conversion rates of a `useOwnTrend` result.
+// The counts and cohort shares of a `useOwnTrend` result.
 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Banner from '../ui/Banner.js';
-import ConversionCard from './ConversionCard.js';
+import Card from '../ui/Card.js';
+import Skeleton from '../ui/Skeleton.js';
+import CohortShares from './CohortShares.js';
 import MetricTiles from './MetricTiles.js';
 
 export default function TrendSection({ trend }) {
@@ -15,12 +17,31 @@ export default function TrendSection({ trend }) {
       {trend.isReconnecting ? (
         <Banner tone="neutral" icon="time-outline" message={t('lastFigures')} />
       ) : null}
-      <MetricTiles trend={trend} />
-      <ConversionCard counts={trend.counts} />
+      <Card style={styles.card}>
+        {trend.isLoading ? (
+          <View
+            accessible
+            role="progressbar"
+            aria-busy
+            aria-label={t('ui:loading')}
+            style={styles.skeletons}
+          >
+            <Skeleton height={84} />
+            <Skeleton height={36} />
+          </View>
+        ) : (
+          <>
+            <MetricTiles trend={trend} />
+            <CohortShares cohort={trend.cohort} previousCohort={trend.previous?.cohort} />
+          </>
+        )}
+      </Card>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: 10, marginTop: 14 },
+  section: { gap: 10, marginTop: 10 },
+  card: { gap: 8, paddingTop: 10, paddingBottom: 8 },
+  skeletons: { gap: 12 },
 });

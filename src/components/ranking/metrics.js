@@ -1,7 +1,8 @@
-// How the four counts and their conversion rates are presented.
+// How the four counts and their shares and changes are presented.
 
 import { COUNT_FIELDS } from '../../../domain/ranking/ranking.js';
 import { LEAD_STATUS_TONES } from '../../theme/tones.js';
+import { formatNumber } from '../../utils/formatNumber.js';
 import { joinCaption } from '../../utils/joinCaption.js';
 import { preventLineBreaks } from '../../utils/preventLineBreaks.js';
 
@@ -14,12 +15,28 @@ export const METRIC_TONES = {
   signingCount: LEAD_STATUS_TONES.signed,
 };
 
-/** Formats a `listConversions` rate. */
-export function formatRate(rate) {
-  if (rate === null) return UNKNOWN_VALUE;
-  if (rate > 1) return '100%+';
-  if (rate > 0 && rate < 0.01) return '<1%';
-  return `${Math.round(rate * 100)}%`;
+/** Formats a `calculateShare` result. */
+export function formatShare(share) {
+  if (share === null) return UNKNOWN_VALUE;
+  if (share > 0 && share < 0.01) return '<1%';
+  return `${Math.round(share * 100)}%`;
+}
+
+/** "+12", "−3" or "±0". */
+export function formatChange(change) {
+  const signs = { 1: '+', 0: '±', '-1': '−' };
+  return signs[Math.sign(change)] + formatNumber(Math.abs(change));
+}
+
+/** Returns `change` in words for a screen reader, or null when it is unknown. */
+export function describeChange(t, change) {
+  return change === null ? null : t('ranking:change', { change: formatChange(change) });
+}
+
+export function formatRowName(t, row) {
+  if (row.subjectType === 'scenario') return t(`task:scenarios.${row.scenario}`);
+  if (row.subjectType === 'place') return row.place ?? t('ranking:noPlace');
+  return row.subjectName;
 }
 
 /** "31 leads · 8 visits · 3 subscribed · 2 signed" */

@@ -22,6 +22,7 @@ export default function Row({
   action,
   onPress,
   hasDivider = true,
+  isCompact = false,
   style,
   children,
   ...contentProps
@@ -43,7 +44,11 @@ export default function Row({
     >
       <Content
         onPress={onPress}
-        style={[styles.content, isActionWrapping && styles.wideContent]}
+        style={[
+          styles.content,
+          isCompact && styles.compactContent,
+          isActionWrapping && styles.wideContent,
+        ]}
         {...contentProps}
       >
         {leading}
@@ -90,6 +95,7 @@ const createStyles = ({ colors, sizes, spacing }) => ({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  compactContent: { paddingVertical: spacing.sm },
   // Leaves room for an icon button, and moves a text button to the next line.
   wideContent: { flexBasis: '75%' },
   text: { flex: 1, gap: 1 },

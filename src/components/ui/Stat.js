@@ -12,21 +12,19 @@ import AppText from './AppText.js';
 const DIGIT_WIDTH_EM = 0.66;
 const MIN_FONT_SIZE = 12;
 
-/** `size="large"` puts the label above a larger figure. `characterCount` is the length to fit. */
+/** `characterCount` is the length to fit. */
 export default function Stat({
   value,
   label,
-  size = 'regular',
+  isLabelFirst = false,
   color,
   characterCount = formatNumber(value).length,
   style,
 }) {
   const { typography } = useTheme();
   const [width, setWidth] = useState(0);
-  const isLarge = size === 'large';
-  const variant = isLarge ? 'largeTitle' : 'stat';
-  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale(variant));
-  const maxFontSize = typography[variant].fontSize * fontScale;
+  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('stat'));
+  const maxFontSize = typography.stat.fontSize * fontScale;
   const fittingFontSize = width > 0 ? width / (characterCount * DIGIT_WIDTH_EM) : maxFontSize;
 
   return (
@@ -35,10 +33,10 @@ export default function Stat({
       role="group"
       aria-label={`${label}: ${value}`}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={[styles.stat, isLarge && styles.labelFirst, style]}
+      style={[styles.stat, isLabelFirst && styles.labelFirst, style]}
     >
       <AppText
-        variant={variant}
+        variant="stat"
         color={color}
         numberOfLines={1}
         style={{ fontSize: clamp(fittingFontSize, MIN_FONT_SIZE, maxFontSize) / fontScale }}

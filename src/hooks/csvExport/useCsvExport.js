@@ -17,7 +17,6 @@ export function useLeadExport({ filter, onShared }) {
   return { ...action, progress };
 }
 
-/** `run(rows)` exports the rows of `useRanking`. */
 export function useRankingExport() {
   return useAction(useServices().csvExport.exportRanking);
 }

@@ -1,31 +1,34 @@
 import { useMemo, useState } from 'react';
 
-import { DEFAULT_HEAT_DAY_COUNT, getHeatRange } from '../../../domain/map/heatScope.js';
+import { ERP_STATUSES } from '../../../domain/lead/leadStatus.js';
 import { listSourcePoints } from '../../../domain/map/leadHeat.js';
 import { MAX_HEAT_LEAD_COUNT, buildHeatLeadsQuery } from '../../services/queries/leadHeat.query.js';
-import { useToday } from '../app/useClock.js';
 import { useLiveQuery } from '../app/useLiveQuery.js';
+import { usePeriodSelection } from '../ranking/usePeriodSelection.js';
 
-/** Returns the source `points` of the leads in `scope`, and the filters that select them. */
+/**
+ * Returns the source `points` of the leads in `scope`, and the period and the `filter` that select
+ * them: null, 'qualified' or a stage.
+ */
 export function useLeadHeat({ scope, isPaused }) {
-  const [dayCount, setDayCount] = useState(DEFAULT_HEAT_DAY_COUNT);
-  const [isQualifiedOnly, setIsQualifiedOnly] = useState(false);
-  const range = getHeatRange(useToday(), dayCount);
-  const { data, isLoading, error, retry } = useLiveQuery(buildHeatLeadsQuery({ scope, ...range }), {
-    isPaused,
-  });
+  const periodSelection = usePeriodSelection('month');
+  const [filter, setFilter] = useState(null);
+  const minStage = ERP_STATUSES.includes(filter) ? filter : null;
+  const { data, isLoading, error, retry } = useLiveQuery(
+    buildHeatLeadsQuery({ scope, ...periodSelection.period, minStage }),
+    { isPaused },
+  );
   const points = useMemo(
-    () => listSourcePoints(data ?? [], { isQualifiedOnly }),
-    [data, isQualifiedOnly],
+    () => listSourcePoints(data ?? [], { isQualifiedOnly: filter === 'qualified' }),
+    [data, filter],
   );
 
   return {
     points,
     isTruncated: data?.length === MAX_HEAT_LEAD_COUNT,
-    dayCount,
-    setDayCount,
-    isQualifiedOnly,
-    setIsQualifiedOnly,
+    periodSelection,
+    filter,
+    setFilter,
     isLoading,
     error,
     retry,

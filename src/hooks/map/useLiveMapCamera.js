@@ -61,10 +61,11 @@ export function useLiveMapCamera({ activity, heat, suggestions, teamId, selected
   }, [isReady, areRoutesSynced, areSpotsShown, isHeatShown, hasSelection]);
 
   const showHeat = useEffectEvent(fitToHeat);
+  const { periodType, periodKey } = heat.periodSelection.period;
   const isHeatInFocus = heat.hasPanel && heat.points.length > 0;
   useEffect(() => {
     if (isHeatInFocus) showHeat();
-  }, [isHeatInFocus, heat.dayCount, teamId]);
+  }, [isHeatInFocus, periodType, periodKey, teamId]);
 
   useEffect(() => {
     if (isHeatInFocus) return;

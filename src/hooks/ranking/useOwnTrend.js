@@ -9,38 +9,41 @@ import { useLiveQuery } from '../app/useLiveQuery.js';
 import { useOwnRanking } from './useRanking.js';
 
 /**
- * Returns the period's `counts` for a prospector, a manager's team or a director's project, the
- * counts of each chart day in `dailyCounts`, and the index of today among them. `dailyCounts` is
- * empty while the days before today are unknown.
+ * Returns the `counts` and `cohort` of a prospector, a manager's team or a director's project in
+ * `period`, and as `previous` those of `previousPeriod`, or null while they are unknown.
+ * `dailyCounts` has each chart day, or none while the earlier days are unknown, and `lastIndex` is
+ * the last of them that has begun.
  */
-export function useOwnTrend(periodType, { isPaused }) {
+export function useOwnTrend({ period, previousPeriod, isCurrent }, { isPaused }) {
   const { profile, project } = useSession();
+  const { periodType, periodKey } = period;
   const today = useToday();
-  const { ownRows, counts, ...status } = useOwnRanking(periodType, { isPaused });
-  const days = listChartDays(periodType, today.startAt, project.utcOffsetMinutes);
+  const { ownRows, counts, cohort, ...status } = useOwnRanking(periodType, { periodKey, isPaused });
+  const previous = useOwnRanking(periodType, { periodKey: previousPeriod.periodKey, isPaused });
+  const days = listChartDays(periodType, period.startAt, project.utcOffsetMinutes);
   const isDay = periodType === 'day';
   const { teamId, ...subject } = getOwnSubject(profile);
-  // Two week documents hold the seven days up to today.
+  // Two week documents hold the seven days up to the selected one.
   const weeksQuery = buildSubjectRankingsQuery({
     scope: { projectId: project.id, teamId },
     periodType: 'week',
     periodKeys: uniq(days.map(({ week }) => week)),
     ...subject,
   });
-  const weeks = useLiveQuery(isDay ? weeksQuery : null, { isPersisted: true, isPaused });
+  const weeks = useLiveQuery(isDay ? weeksQuery : null, { isPersisted: isCurrent, isPaused });
 
   const chartRankings = isDay ? weeks.data : ownRows;
-  const getDayCounts = ({ day }) =>
-    sumDayCounts(day === today.dayKey ? ownRows : chartRankings, day);
+  const getDayCounts = ({ day }) => sumDayCounts(day === periodKey ? ownRows : chartRankings, day);
 
   return {
     ...status,
     counts,
+    cohort,
+    previous: previous.isLoading || previous.error ? null : previous,
     dailyCounts: chartRankings === undefined ? [] : days.map(getDayCounts),
-    todayIndex: days.findIndex(({ day }) => day === today.dayKey),
+    lastIndex: days.findLastIndex(({ day }) => day <= today.dayKey),
     retry() {
-      status.retry();
-      weeks.retry();
+      for (const query of [status, previous, weeks]) query.retry();
     },
   };
 }

@@ -9,6 +9,7 @@ import {
   getPeriodKeys,
   getPreviousPeriod,
 } from '../../../domain/period.js';
+import { sumRankingCohorts } from '../../../domain/ranking/cohort.js';
 import {
   assignRanks,
   calculateScore,
@@ -30,7 +31,7 @@ function listRecentPeriodKeys(now, utcOffsetMinutes) {
     .map((period) => period.periodKey);
 }
 
-export function useRecentPeriodKeys() {
+function useRecentPeriodKeys() {
   const queryClient = useQueryClient();
   const { utcOffsetMinutes } = useSession().project;
   const { startAt } = useToday();
@@ -68,17 +69,25 @@ export function useRanking({ periodType, periodKey, subjectType, teamId, isPause
 }
 
 /**
- * Returns the `counts`, `score` and `rank` of a prospector within the team, of a manager's team
+ * Returns the `counts`, `cohort`, `score` and `rank` of a prospector within the team, of a manager's team
  * within the project, or of a director's project. `rank` is null for a director and before any
  * activity. The counts total `ownRows`, and are zero while `isLoading` or `error` is set.
  */
 export function useOwnRanking(periodType, { periodKey, isPaused } = {}) {
   const { profile } = useSession();
   const { subjectType, subjectId, teamId } = getOwnSubject(profile);
-  const { rows, ...status } = useRanking({ periodType, periodKey, subjectType, teamId, isPaused });
+  const { documents, rows, ...status } = useRanking({
+    periodType,
+    periodKey,
+    subjectType,
+    teamId,
+    isPaused,
+  });
 
-  const ownRows = rows.filter((row) => subjectId === null || row.subjectId === subjectId);
+  const isOwn = (row) => subjectId === null || row.subjectId === subjectId;
+  const ownRows = rows.filter(isOwn);
+  const cohort = sumRankingCohorts(documents.filter(isOwn));
   const counts = sumCounts(ownRows);
   const rank = rows.find((row) => row.subjectId === subjectId)?.rank ?? null;
-  return { ownRows, counts, score: calculateScore(counts), rank, ...status };
+  return { ownRows, counts, cohort, score: calculateScore(counts), rank, ...status };
 }

@@ -1,38 +1,40 @@
-import { keyBy } from 'es-toolkit/array/keyBy';
 import { useState } from 'react';
 
+import { SOURCE_GROUPINGS } from '../../../domain/ranking/sourceResults.js';
 import { useSession } from '../../context/SessionContext.js';
-import { joinCaption } from '../../utils/joinCaption.js';
-import { useRanking } from './useRanking.js';
+import { useSourceResults } from './useSourceResults.js';
+import { useStandings } from './useStandings.js';
 
 /**
- * Returns the ranking that Performance shows, with its `selection`, `{ subjectType, teamId }`, and
- * the user's or their team's `ownRow`. `getTeamName(row)` is null unless people of several teams
- * are ranked.
+ * Returns the rows that Performance shows for `periodSelection`, their `selection`,
+ * `{ subjectType, teamId }`, and the user's or their team's `ownRow`. A null `teamId` stands for
+ * the project.
  */
-export function useRankingSelection(periodType, { isPaused }) {
+export function useRankingSelection(periodSelection, { isPaused }) {
   const { profile } = useSession();
-  const [selection, setSelection] = useState({ subjectType: 'member', teamId: profile.teamId });
-  const isPeople = selection.subjectType === 'member';
-  const teams = useRanking({ periodType, subjectType: 'team', isPaused });
-  const people = useRanking({
-    periodType,
-    subjectType: 'member',
-    teamId: selection.teamId,
-    isPaused: isPaused || !isPeople,
+  const [subjectType, setSubjectType] = useState('member');
+  const [memberTeamId, setMemberTeamId] = useState(profile.teamId);
+  const isBySource = SOURCE_GROUPINGS.includes(subjectType);
+  const isByMember = subjectType === 'member';
+  const standingsTeamId = isByMember ? memberTeamId : null;
+  const standings = useStandings(periodSelection, {
+    subjectType: isByMember ? 'member' : 'team',
+    teamId: standingsTeamId,
+    isPaused,
+  });
+  const sources = useSourceResults(periodSelection, {
+    grouping: isBySource ? subjectType : 'place',
+    isPaused: isPaused || !isBySource,
   });
 
-  const ranking = isPeople ? people : teams;
-  const ownSubjectId = isPeople ? profile.id : profile.teamId;
-  const teamsById = keyBy(teams.rows, (row) => row.subjectId);
-  const hasSeveralTeams = isPeople && selection.teamId === null;
-  const joinTeamNames = (teamIds) => joinCaption(teamIds.map((id) => teamsById[id]?.subjectName));
-
+  const ranking = isBySource ? sources : standings;
+  const ownSubjectId = isByMember ? profile.id : profile.teamId;
   return {
     ...ranking,
-    selection,
-    changeSelection: (changes) => setSelection({ ...selection, ...changes }),
+    isBySource,
+    selection: { subjectType, teamId: isBySource ? profile.teamId : standingsTeamId },
+    setSubjectType,
+    setMemberTeamId,
     ownRow: ranking.rows.find((row) => row.subjectId === ownSubjectId) ?? null,
-    getTeamName: (row) => (hasSeveralTeams ? joinTeamNames(row.teamIds) : null),
   };
 }

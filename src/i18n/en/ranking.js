@@ -2,14 +2,26 @@ export default {
   period: 'Period',
   patterns: { month: 'MMMM y', rangeStart: 'd', rangeEnd: 'd MMM' },
   lastFigures: 'Showing the last figures received',
-  dailyBars: '{{metric}} by day, up to today: {{values}}',
-  rates: {
-    visitCount: 'Visit rate',
-    subscriptionCount: 'Subscription rate',
-    signingCount: 'Signing rate',
+  periodTypes: { day: 'Day', week: 'Week', month: 'Month' },
+  previous: { day: 'Previous day', week: 'Previous week', month: 'Previous month' },
+  next: { day: 'Next day', week: 'Next week', month: 'Next month' },
+  comparison: { day: 'vs day before', week: 'vs week before', month: 'vs month before' },
+  change: '{{change}} from the previous period',
+  dailyBars: '{{metric}} by day: {{values}}',
+  shares: {
+    title: 'Of these leads',
+    ofLeads: '{{share}} of these leads',
+    visitCount: 'visited',
+    subscriptionCount: 'subscribed',
+    signingCount: 'signed',
   },
-  ranking: 'Ranking',
-  subjects: { member: 'People', team: 'Teams' },
+  subjects: { member: 'People', team: 'Teams', scenario: 'Scenarios', place: 'Places' },
+  noPlace: 'No task',
+  leadsPerPersonDay: '{{rate}} per person-day',
+  personDays_one: '{{count}} person-day',
+  personDays_other: '{{count}} person-days',
+  assignAgain: 'Assign again',
+  leads: { emptyTitle: 'No leads here', emptyMessage: 'Choose another figure above.' },
   scope: { showProject: 'See whole project', showTeam: 'See my team' },
   ownTag: { member: 'You', team: 'Your team' },
   ownRank: {
@@ -17,7 +29,7 @@ export default {
     team: 'Your team is #{{rank}} of {{total}}',
   },
   rowLabel: 'Rank {{rank}}, {{name}}, score {{score}}',
-  noResults: 'No results in this period yet',
+  noResults: 'No results in this period',
   counts: {
     leadCount_one: '{{count}} lead',
     leadCount_other: '{{count}} leads',
@@ -27,10 +39,11 @@ export default {
     signingCount: '{{count}} signed',
   },
   empty: {
-    title: 'Nobody has scored yet',
-    message: 'The first lead of this period takes first place.',
+    title: 'No results in this period',
+    message: 'Use the arrows above to see another one.',
   },
   score: {
+    label: 'Score',
     title: 'How the score works',
     tieBreak: 'On equal scores, whoever got there first ranks higher.',
     activities: {
@@ -43,7 +56,5 @@ export default {
     points_other: '{{count}} points',
     credit:
       'The sales office reports visits, subscriptions and signings. Each counts on the day it happens, for whoever owns the lead when it is reported.',
-    rates:
-      'A rate compares a stage with the one before it. It shows 100%+ when earlier customers move on or a customer skips a stage.',
   },
 };

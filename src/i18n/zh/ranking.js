@@ -2,10 +2,25 @@ export default {
   period: '统计周期',
   patterns: { month: 'y年M月', rangeStart: 'M月d日', rangeEnd: 'd日' },
   lastFigures: '当前显示最近一次同步的数据',
-  dailyBars: '截至今天的每日{{metric}}：{{values}}',
-  rates: { visitCount: '到访率', subscriptionCount: '认购率', signingCount: '签约率' },
-  ranking: '排行榜',
-  subjects: { member: '个人', team: '团队' },
+  periodTypes: { day: '日', week: '周', month: '月' },
+  previous: { day: '前一天', week: '上一周', month: '上个月' },
+  next: { day: '后一天', week: '下一周', month: '下个月' },
+  comparison: { day: '较前一天', week: '较上一周', month: '较上个月' },
+  change: '较上期 {{change}}',
+  dailyBars: '每日{{metric}}：{{values}}',
+  shares: {
+    title: '本期获客中',
+    ofLeads: '本期获客的 {{share}}',
+    visitCount: '已到访',
+    subscriptionCount: '已认购',
+    signingCount: '已签约',
+  },
+  subjects: { member: '个人', team: '团队', scenario: '场景', place: '地点' },
+  noPlace: '未关联任务',
+  leadsPerPersonDay: '人日均 {{rate}}',
+  personDays_other: '共投入 {{count}} 人日',
+  assignAgain: '再次派单',
+  leads: { emptyTitle: '没有客户', emptyMessage: '可在上方切换其他指标。' },
   scope: { showProject: '查看全项目', showTeam: '只看本团队' },
   ownTag: { member: '我', team: '本团队' },
   ownRank: {
@@ -20,8 +35,9 @@ export default {
     subscriptionCount: '认购 {{count}}',
     signingCount: '签约 {{count}}',
   },
-  empty: { title: '还没有人上榜', message: '录入本期第一位客户，即可登上榜首。' },
+  empty: { title: '本期暂无业绩', message: '点上方箭头可查看其他时段。' },
   score: {
+    label: '积分',
     title: '积分规则',
     tieBreak: '积分相同时，先达到该积分的排名靠前。',
     activities: {
@@ -32,7 +48,5 @@ export default {
     },
     points_other: '{{count}} 分',
     credit: '到访、认购和签约以案场记录为准，计入发生当天，积分归案场同步时的客户归属人。',
-    rates:
-      '转化率为本阶段与上一阶段的数量之比。往期客户在本期转化，或客户跳过某一阶段时，可能显示为 100%+。',
   },
 };

@@ -8,6 +8,7 @@ import { getUncreditedCause } from '../../../domain/lead/leadCredit.js';
 import { toProjectDate } from '../../../domain/period.js';
 import { formatPhone } from '../../../domain/phone.js';
 import { COUNT_FIELDS } from '../../../domain/ranking/ranking.js';
+import { SOURCE_GROUPINGS } from '../../../domain/ranking/sourceResults.js';
 
 // Six decimals are about 0.1 m.
 const roundDegrees = (degrees) => round(degrees, 6);
@@ -67,16 +68,36 @@ export function buildLeadColumns({ t, utcOffsetMinutes }) {
   ];
 }
 
-export function buildRankingColumns({ t, utcOffsetMinutes, subjectType }) {
+export function buildRankingColumns({ t, utcOffsetMinutes, subjectType, teamId }) {
   const { buildColumn, buildTimeColumn } = createColumnBuilders({ t, utcOffsetMinutes });
+  const buildNameColumn = (name, readCell) => ({
+    header: t(`csvExport:subjects.${name}`),
+    readCell,
+  });
+  const countColumns = COUNT_FIELDS.map((field) => ({
+    header: t(`common:metrics.${field}`),
+    readCell: (row) => row[field],
+  }));
+
+  if (SOURCE_GROUPINGS.includes(subjectType)) {
+    const placeColumn = buildNameColumn('place', (row) => row.place ?? t('ranking:noPlace'));
+    return [
+      ...(subjectType === 'place' ? [placeColumn] : []),
+      buildNameColumn('scenario', (row) => t(`task:scenarios.${row.scenario}`)),
+      ...countColumns,
+      buildColumn('personDayCount'),
+      buildColumn('leadsPerPersonDay', (rate) => Number(rate.toFixed(2))),
+      { header: t('csvExport:columns.leadChange'), readCell: (row) => row.change },
+    ];
+  }
+  const hasSeveralTeams = subjectType === 'member' && !teamId;
   return [
     buildColumn('rank'),
-    { header: t(`csvExport:subjects.${subjectType}`), readCell: (row) => row.subjectName },
-    ...COUNT_FIELDS.map((field) => ({
-      header: t(`common:metrics.${field}`),
-      readCell: (row) => row[field],
-    })),
+    buildNameColumn(subjectType, (row) => row.subjectName),
+    ...(hasSeveralTeams ? [buildNameColumn('team', (row) => row.teamName)] : []),
+    ...countColumns,
     buildColumn('score'),
+    { header: t('csvExport:columns.scoreChange'), readCell: (row) => row.change },
     buildTimeColumn('lastActivityAt'),
   ];
 }

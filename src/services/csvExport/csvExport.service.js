@@ -116,12 +116,12 @@ export function createCsvExportService({
       });
     },
 
-    /** Exports `rows`, a non-empty result of `assignRanks`. */
-    async exportRanking(rows) {
-      const [{ subjectType, periodType, periodKey }] = rows;
+    /** Exports the `rows` of Performance in `period`. A null `teamId` stands for the project. */
+    async exportRanking({ rows, period: { periodType, periodKey }, subjectType, teamId }) {
+      const prefix = teamId ? 'Footfall' : 'Footfall-project';
       return exportPages({
-        fileName: `Footfall-${subjectType}-ranking-${periodType}-${periodKey}.csv`,
-        columns: buildRankingColumns({ ...getLocale(), subjectType }),
+        fileName: `${prefix}-${subjectType}-ranking-${periodType}-${periodKey}.csv`,
+        columns: buildRankingColumns({ ...getLocale(), subjectType, teamId }),
         fetchPage: async () => ({ records: rows, hasMore: false }),
       });
     },
