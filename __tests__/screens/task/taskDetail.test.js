@@ -82,7 +82,7 @@ describe("a manager's Task detail", () => {
 
   test('says that a finished task reached its target', async () => {
     const sourceTask = await createTask(manager, [prospector], { status: 'done', leadTarget: 1 });
-    await createLead(prospector, { sourceTask });
+    await createCountedLead(prospector, { sourceTask });
 
     await openTaskAsManager(sourceTask);
 

@@ -180,8 +180,8 @@ describe('task list', () => {
 
   test("shows a manager each task's results", async () => {
     const sourceTask = await createTaskOnDay(0, 'Riverside');
-    await createLead(prospector, { sourceTask, intention: 'A', visitedAt: Date.now() });
-    await createLead(prospector, { sourceTask, intention: 'C' });
+    await createCountedLead(prospector, { sourceTask, intention: 'A', visitedAt: Date.now() });
+    await createCountedLead(prospector, { sourceTask, intention: 'C' });
     await renderApp({ user: manager });
 
     await pressButton('All tasks');
