@@ -1,9 +1,11 @@
 import { createCalendar } from '../../dev/seed/calendar.js';
+import { buildHistory } from '../../dev/seed/history.js';
 import { buildLeads } from '../../dev/seed/leads.js';
 import { buildRoutes } from '../../dev/seed/routes.js';
 import { buildTasks } from '../../dev/seed/tasks.js';
 import { getAfternoonUtcOffsetMinutes } from '../../dev/seed/timeZone.js';
 import { addVisits } from '../../dev/seed/visits.js';
+import { getPeriodKeys } from '../../domain/period.js';
 import { LEAD_STATUSES } from '../../domain/lead/leadStatus.js';
 import { getTaskPhase } from '../../domain/task/task.js';
 
@@ -11,10 +13,24 @@ describe.each(['2027-01-04T00:00:00Z', '2027-03-31T23:59:59Z'])('a seed built at
   const nowMs = Date.parse(time);
   const calendar = createCalendar(nowMs, getAfternoonUtcOffsetMinutes(nowMs));
   const { tasks } = buildTasks(calendar);
+  const { workdays, ...history } = buildHistory(calendar);
   const { leads } = addVisits(
-    buildLeads({ calendar, tasks, routes: buildRoutes(calendar) }),
+    buildLeads({
+      calendar,
+      tasks: [...tasks, ...history.tasks],
+      routes: buildRoutes(calendar),
+      workdays,
+    }),
     calendar,
   );
+
+  test('has shifts and leads in this month and the two before it', () => {
+    const countMonths = (times) =>
+      new Set(times.map((at) => getPeriodKeys(at, calendar.utcOffsetMinutes).month)).size;
+
+    expect(countMonths([nowMs, ...history.shifts.map(({ startedAt }) => startedAt)])).toBe(3);
+    expect(countMonths(leads.map(({ createdAt }) => createdAt))).toBe(3);
+  });
 
   test('gives Li Na leads in every status', () => {
     const statuses = leads.filter((lead) => lead.ownerId === 'li-na').map((lead) => lead.status);

@@ -3,8 +3,10 @@
 import { range } from 'es-toolkit/math';
 import { kebabCase } from 'es-toolkit/string';
 
+import { OPEN_LEAD_STATUSES } from '../../domain/alert/alerts.js';
 import { buildLead } from '../../domain/lead/lead.js';
 import { buildReservation } from '../../domain/lead/leadAccess.js';
+import { MINUTE_MS } from '../../domain/time.js';
 import { buildLeadHistory } from './leadHistory.js';
 import { CHINESE_NAMES, FIELD_FOLLOW_UPS, LATIN_NAMES, LEAD_NOTES } from './leadTexts.js';
 import { createRandom } from './random.js';
@@ -96,6 +98,27 @@ function describeRandomLead(route, random) {
   };
 }
 
+/** An old A lead is closed and none has a next follow-up, so they raise no alert or reminder. */
+function describePastLead({ shift, task, dayOffset, fix }, random) {
+  const status = random.pickItem(OLDER_STATUSES);
+  const points = [{ ...fix, recordedAt: fix.recordedAt + random.nextInteger(0, 360) * MINUTE_MS }];
+  return {
+    route: { shift, points, taskId: task.id },
+    name: createName(random),
+    intention: OPEN_LEAD_STATUSES.includes(status) ? random.pickItem(['B', 'C']) : 'A',
+    status,
+    updateTime: [dayOffset + 2, random.nextFloat(10, 17)],
+    followUp: random.pickItem(FIELD_FOLLOW_UPS),
+  };
+}
+
+function describePastLeads(workdays) {
+  const random = createRandom(9_000_011);
+  return workdays
+    .filter(({ leadRate }) => random.nextBoolean(leadRate))
+    .map((workday) => describePastLead(workday, random));
+}
+
 function describeLeads(routes, random) {
   const featuredLeads = FEATURED_LEADS.map((description) => ({
     ...description,
@@ -113,11 +136,12 @@ function describeLeads(routes, random) {
 }
 
 /** Returns the `leads`, `leadPhones` and `followUps` documents. */
-export function buildLeads({ calendar, tasks, routes }) {
+export function buildLeads({ calendar, tasks, routes, workdays }) {
   const random = createRandom(20_000_003);
   const lastEventAt = calendar.getTime(0, LAST_EVENT_HOUR);
 
-  const histories = describeLeads(routes, random).map((description, index) => {
+  const descriptions = [...describeLeads(routes, random), ...describePastLeads(workdays)];
+  const histories = descriptions.map((description, index) => {
     const { route, name, intention, status, updateTime, nextFollowUpTime, followUp } = description;
     const point = random.pickItem(
       route.points.filter(({ recordedAt }) => recordedAt < lastEventAt),

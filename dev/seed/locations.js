@@ -11,6 +11,7 @@ export const MALL_ENTRANCE = { column: 0, row: 4 };
 export const DISTRICTS = [
   {
     id: 'riverside',
+    scenario: 'street',
     teamId: 'east',
     titles: ['Riverside office towers', 'Finance Street lunch hour', 'Riverside promenade'],
     leadTarget: 8,
@@ -23,6 +24,7 @@ export const DISTRICTS = [
   },
   {
     id: 'garden',
+    scenario: 'community',
     teamId: 'east',
     titles: ['Garden Road compounds', 'School pick-up on Garden Road', 'Sunrise Mall forecourt'],
     leadTarget: 5,
@@ -36,6 +38,7 @@ export const DISTRICTS = [
   },
   {
     id: 'tech-park',
+    scenario: 'company',
     teamId: 'west',
     titles: ['Westgate Tech Park', 'Westgate bus interchange'],
     leadTarget: 6,
@@ -48,6 +51,7 @@ export const DISTRICTS = [
   },
   {
     id: 'university',
+    scenario: 'community',
     teamId: 'north',
     titles: ['University quarter', 'North Station square'],
     leadTarget: 6,
@@ -58,3 +62,24 @@ export const DISTRICTS = [
     },
   },
 ];
+
+/** Where the districts took turns in earlier months. `leadRate` is leads per person and day. */
+export const HISTORY_PLACES = [
+  ['riverside', 'Riverside promenade', 'street', 'route', [2, -1], 0.3],
+  ['riverside', 'Metro exit 3 booth', 'street', 'checkin', [3, 1], 0.5],
+  ['riverside', 'Finance Street lunch hour', 'company', 'route', [1, -2], 0.25],
+  ['garden', 'Sunrise Mall stand', 'mall', 'checkin', [0, 4], 0.7],
+  ['garden', 'Garden Road compounds', 'community', 'route', [-2, 6], 0.35],
+  ['garden', 'Outside Parkside Manor', 'competitor', 'route', [2, 7], 0.2],
+  ['tech-park', 'Westgate Tech Park', 'company', 'route', [-9, -3], 0.4],
+  ['tech-park', 'Westgate bus interchange', 'street', 'route', [-10, 1], 0.2],
+  ['university', 'University quarter', 'community', 'route', [-3, -12], 0.3],
+  ['university', 'North Station square', 'other', 'route', [1, -10], 0.25],
+].map(([districtId, title, scenario, mode, [column, row], leadRate]) => ({
+  districtId,
+  title,
+  scenario,
+  mode,
+  gridPoint: { column, row },
+  leadRate,
+}));

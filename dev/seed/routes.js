@@ -50,6 +50,7 @@ function buildRoute({ user, district, dayOffset, calendar, random }) {
       utcOffsetMinutes: calendar.utcOffsetMinutes,
     }),
     endedAt: endHour === null ? null : getTime(endHour),
+    workedUntilAt: endHour === null ? null : getTime(endHour),
     status: endHour === null ? 'active' : 'ended',
   };
 

@@ -10,6 +10,7 @@ import { getLoopbackUrl } from '../config.js';
 import { buildAttachments } from './attachments.js';
 import { createCalendar } from './calendar.js';
 import { buildCheckIns } from './checkIns.js';
+import { buildHistory } from './history.js';
 import { buildLeads } from './leads.js';
 import { buildRouteDocuments } from './routeDocuments.js';
 import { buildRoutes } from './routes.js';
@@ -32,6 +33,9 @@ export async function seedProject(ports) {
   const calendar = createCalendar(nowMs, utcOffsetMinutes);
   const { tasks, majorAccounts } = buildTasks(calendar);
   const routes = buildRoutes(calendar);
+  const routeDocuments = buildRouteDocuments(routes);
+  const { workdays, ...history } = buildHistory(calendar);
+  const allTasks = [...tasks, ...history.tasks];
 
   // With triggers enabled, every lead and follow-up would invoke functions one by one.
   await sendHubCommand(ports, 'disableBackgroundTriggers');
@@ -42,11 +46,12 @@ export async function seedProject(ports) {
   );
   await writeCollections({
     ...buildStaff(calendar),
-    tasks,
+    tasks: allTasks,
     majorAccounts,
-    ...buildRouteDocuments(routes),
-    ...(await buildCheckIns({ tasks, routes })),
-    ...addVisits(buildLeads({ calendar, tasks, routes }), calendar),
+    ...routeDocuments,
+    shifts: [...routeDocuments.shifts, ...history.shifts],
+    ...(await buildCheckIns({ tasks, routes, workdays })),
+    ...addVisits(buildLeads({ calendar, tasks: allTasks, routes, workdays }), calendar),
     ...buildAttachments(calendar),
   });
   await rebuildRankings(project.id);

@@ -55,7 +55,7 @@ export function getManager(teamId) {
 
 /** Returns the `teams` and `users` documents. */
 export function buildStaff({ nowMs }) {
-  const createdAt = nowMs - 30 * DAY_MS;
+  const createdAt = nowMs - 100 * DAY_MS;
   return {
     teams: TEAMS.map((team) => ({
       ...team,

@@ -15,6 +15,7 @@ const SINGLE_TASKS = [
   {
     id: 'metro-booth',
     title: 'Metro exit 3 booth',
+    scenario: 'street',
     mode: 'checkin',
     gridPoint: METRO_EXIT,
     dayOffset: 0,
@@ -25,6 +26,7 @@ const SINGLE_TASKS = [
   {
     id: 'mall-stand',
     title: 'Sunrise Mall stand',
+    scenario: 'mall',
     mode: 'checkin',
     gridPoint: MALL_ENTRANCE,
     dayOffset: 0,
@@ -35,6 +37,7 @@ const SINGLE_TASKS = [
   {
     id: 'metro-leaflets',
     title: 'Morning leaflets at the metro',
+    scenario: 'street',
     mode: 'checkin',
     gridPoint: METRO_EXIT,
     dayOffset: -1,
@@ -45,6 +48,7 @@ const SINGLE_TASKS = [
   {
     id: 'home-fair',
     title: 'Home fair at Sunrise Mall',
+    scenario: 'mall',
     mode: 'checkin',
     gridPoint: MALL_ENTRANCE,
     dayOffset: 1,
@@ -55,6 +59,7 @@ const SINGLE_TASKS = [
   {
     id: 'old-town',
     title: 'Old town lanes',
+    scenario: 'community',
     mode: 'route',
     bounds: { west: -5, east: -1, north: -4, south: 1 },
     dayOffset: 2,
@@ -86,7 +91,7 @@ function listVertices({ west, east, north, south }) {
   ].map(convertFromGrid);
 }
 
-function buildAssignedTask(description, calendar) {
+export function buildAssignedTask(description, calendar) {
   const { teamId = 'east', bounds, gridPoint, dayOffset, hours, status, ...values } = description;
   const [startAt, endAt] = hours.map((hour) => calendar.getTime(dayOffset, hour));
   const location = bounds
@@ -98,14 +103,24 @@ function buildAssignedTask(description, calendar) {
     creator: getManager(teamId),
     createdAt: Math.min(startAt, calendar.nowMs) - DAY_MS,
   });
-  return { ...task, status: status ?? (dayOffset < 0 ? 'done' : 'open') };
+  if (status) return { ...task, status };
+  return dayOffset < 0 ? { ...task, status: 'done', updatedAt: endAt } : task;
 }
 
-function describeDistrictTasks({ id, teamId, titles, leadTarget, bounds, boundsByUserId }) {
+function describeDistrictTasks({
+  id,
+  teamId,
+  scenario,
+  titles,
+  leadTarget,
+  bounds,
+  boundsByUserId,
+}) {
   return WORKDAY_OFFSETS.map((dayOffset, dayIndex) => ({
     id: getDailyId(id, dayOffset),
     teamId,
     title: titles[dayIndex % titles.length],
+    scenario,
     mode: 'route',
     bounds,
     dayOffset,

@@ -1,12 +1,14 @@
 // When the assignees of a task are expected to be at work.
 
 import { getLastCheckInDueAt } from '../checkIn/checkIn.js';
-import { DAY_MS, HOUR_MS } from '../time.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time.js';
+
+export const ARRIVAL_GRACE_MS = 15 * MINUTE_MS;
 
 // Nobody works a longer window, so such a task, as from Saturday 18:00 to Sunday 17:00, names days.
 const MAX_DAILY_DURATION_MS = 16 * HOUR_MS;
 const DEFAULT_START_OFFSET_MS = 9 * HOUR_MS;
-const DEFAULT_DURATION_MS = 8 * HOUR_MS;
+export const DEFAULT_DURATION_MS = 8 * HOUR_MS;
 
 function getDefaultWindow(task, today) {
   const startAt = Math.max(task.startAt, today.startAt + DEFAULT_START_OFFSET_MS);
@@ -39,4 +41,17 @@ export function getAttendanceWindow(task, { today, now }) {
 export function getCheckInStartAt(task, { today, now }) {
   if (getLastCheckInDueAt(task) < today.startAt) return today.startAt - DAY_MS;
   return Math.min(today.startAt, getAttendanceWindow(task, { today, now })?.startAt ?? Infinity);
+}
+
+/** Returns the task's attendance window, or null. Nobody is expected before they were assigned. */
+export function getOwnWindow(task, { today, now }) {
+  const taskWindow = getAttendanceWindow(task, { today, now });
+  if (taskWindow === null || task.assignedAt >= taskWindow.endAt) return null;
+  return { ...taskWindow, startAt: Math.max(taskWindow.startAt, task.assignedAt) };
+}
+
+/** Returns those of one member's `checkIns` that satisfy `task` today. */
+export function listWindowCheckIns(task, { checkIns, today, now }) {
+  const startAt = getCheckInStartAt(task, { today, now });
+  return checkIns.filter(({ taskId, createdAt }) => taskId === task.id && createdAt >= startAt);
 }

@@ -1,4 +1,5 @@
 import alert from './alert.js';
+import attendance from './attendance.js';
 import auth from './auth.js';
 import brochure from './brochure.js';
 import checkIn from './checkIn.js';
@@ -23,6 +24,7 @@ import visit from './visit.js';
 
 export default {
   alert,
+  attendance,
   auth,
   brochure,
   checkIn,

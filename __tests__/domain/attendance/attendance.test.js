@@ -1,0 +1,195 @@
+import { listAlerts } from '../../../domain/alert/alerts.js';
+import { buildAttendance } from '../../../domain/attendance/attendance.js';
+import { listMonthWeeks } from '../../../domain/attendance/monthWeeks.js';
+import { getPeriodRange } from '../../../domain/period.js';
+import { buildShift } from '../../../domain/shift/shift.js';
+
+const UTC_OFFSET_MINUTES = 480;
+const MEMBER = { id: 'li-na', displayName: 'Li Na', role: 'prospector', teamId: 'east' };
+
+/** `time` is a day of March 2025 and a wall-clock time, such as '04 09:00'. */
+function parseTime(time) {
+  return Date.parse(`2025-03-${time.replace(' ', 'T')}:00+08:00`);
+}
+
+const MONTH = getPeriodRange('month', parseTime('01 12:00'), UTC_OFFSET_MINUTES);
+
+function createShift(start, end, fields) {
+  const startedAt = parseTime(start);
+  const shift = buildShift({
+    id: start,
+    user: MEMBER,
+    startedAt,
+    utcOffsetMinutes: UTC_OFFSET_MINUTES,
+  });
+  return { ...shift, ...(end && { status: 'ended', endedAt: parseTime(end) }), ...fields };
+}
+
+function createTask(start, end, fields) {
+  return {
+    id: start,
+    teamId: MEMBER.teamId,
+    type: 'assigned',
+    mode: 'route',
+    status: 'open',
+    startAt: parseTime(start),
+    endAt: parseTime(end),
+    createdAt: MONTH.startAt,
+    assigneeIds: [MEMBER.id],
+    ...fields,
+  };
+}
+
+function createCheckIn(task, time) {
+  return { userId: MEMBER.id, taskId: task.id, createdAt: parseTime(time) };
+}
+
+function getFigures(records) {
+  const defaults = { shifts: [], checkIns: [], tasks: [], now: MONTH.endAt };
+  return buildAttendance({ month: MONTH, members: [MEMBER], ...defaults, ...records }).figures;
+}
+
+describe('hours', () => {
+  test('a shift inside another counts once', () => {
+    const shifts = [createShift('04 09:00', '04 17:00'), createShift('04 10:00', '04 11:00')];
+
+    expect(getFigures({ shifts }).workedMinutes).toBe(480);
+  });
+
+  test('a running shift counts until now and is not marked', () => {
+    const figures = getFigures({ shifts: [createShift('04 09:00')], now: parseTime('04 11:00') });
+
+    expect(figures).toMatchObject({ workedMinutes: 120, leftRunningCount: 0 });
+  });
+
+  test.each([
+    ['its last point', '04 19:30', [['04 09:00', '04 17:00']], 630],
+    [
+      'its last task if the phone recorded all evening',
+      '04 23:58',
+      [['04 09:00', '04 18:00']],
+      540,
+    ],
+    ['8 hours if the phone recorded all evening without a task', '04 23:58', [], 480],
+    ['its last point during a night task', '04 23:58', [['04 20:00', '05 02:00']], 898],
+  ])('a shift left running counts to %s', (description, lastPoint, hours, workedMinutes) => {
+    const shifts = [createShift('04 09:00', '04 23:59', { workedUntilAt: parseTime(lastPoint) })];
+    const tasks = hours.map(([start, end]) => createTask(start, end));
+
+    expect(getFigures({ shifts, tasks })).toMatchObject({ workedMinutes, leftRunningCount: 1 });
+  });
+
+  test('a shift whose last point is not known yet counts no evening and no absence', () => {
+    const tasks = [createTask('04 14:00', '04 17:00')];
+
+    const figures = getFigures({ shifts: [createShift('04 09:00')], tasks });
+
+    expect(figures).toMatchObject({ workedMinutes: 0, leftRunningCount: 1, absenceCount: 0 });
+  });
+});
+
+describe('late starts', () => {
+  test.each([
+    ['04 09:14', 0],
+    ['04 09:16', 1],
+  ])('a start at %s is late exactly when Needs attention had flagged it', (start, count) => {
+    const tasks = [createTask('04 09:00', '04 17:00')];
+    const now = parseTime(start) - 1;
+    const today = getPeriodRange('day', now, UTC_OFFSET_MINUTES);
+    const noRecords = { shiftsByUserId: {}, routesByUserId: {}, checkIns: [], leads: [] };
+
+    const figures = getFigures({ shifts: [createShift(start, '04 17:00')], tasks });
+
+    expect(figures.lateStartCount).toBe(count);
+    expect(listAlerts({ ...noRecords, members: [MEMBER], tasks, today, now })).toHaveLength(count);
+  });
+
+  test('the grace runs from the assignment for someone who is added to a running task', () => {
+    const assignedAtByUserId = { [MEMBER.id]: parseTime('04 13:00') };
+    const tasks = [createTask('04 09:00', '04 17:00', { assignedAtByUserId })];
+
+    const figures = getFigures({ shifts: [createShift('04 13:10', '04 17:00')], tasks });
+
+    expect(figures.lateStartCount).toBe(0);
+  });
+
+  test('one start that is late for two tasks counts once', () => {
+    const tasks = [createTask('04 09:00', '04 17:00'), createTask('04 10:00', '04 18:00')];
+
+    const figures = getFigures({ shifts: [createShift('04 11:00', '04 18:00')], tasks });
+
+    expect(figures.lateStartCount).toBe(1);
+  });
+});
+
+describe('absences', () => {
+  const closeAt = (status, time) => ({ status, updatedAt: parseTime(time) });
+
+  test.each([
+    ['open', {}, 3],
+    ['finished on its second day', closeAt('done', '05 12:00'), 2],
+    ['finished within the grace of its second day', closeAt('done', '05 09:10'), 1],
+    ['cancelled on its second day', closeAt('cancelled', '05 12:00'), 1],
+    ['cancelled after its end', closeAt('cancelled', '07 12:00'), 0],
+    ['created on its third day', { createdAt: parseTime('06 08:00') }, 1],
+  ])('a task of three days that is %s', (description, fields, absenceCount) => {
+    const tasks = [createTask('04 09:00', '06 17:00', fields)];
+
+    expect(getFigures({ tasks }).absenceCount).toBe(absenceCount);
+  });
+
+  test("nothing is missed before a task's hours have ended", () => {
+    const tasks = [createTask('04 09:00', '04 17:00', { mode: 'checkin' })];
+
+    const figures = getFigures({ tasks, now: parseTime('04 16:59') });
+
+    expect(figures).toMatchObject({ absenceCount: 0, missedCheckInCount: 0 });
+  });
+
+  test("a shift outside a task's hours does not attend it", () => {
+    const tasks = [createTask('04 14:00', '04 17:00')];
+
+    const figures = getFigures({ shifts: [createShift('04 09:00', '04 12:00')], tasks });
+
+    expect(figures.absenceCount).toBe(1);
+  });
+
+  test('a night task is one absence, not one for each date', () => {
+    expect(getFigures({ tasks: [createTask('04 22:00', '05 02:00')] }).absenceCount).toBe(1);
+  });
+
+  test('a check-in without a shift is no absence', () => {
+    const task = createTask('04 09:00', '04 17:00', { mode: 'checkin' });
+
+    const figures = getFigures({ tasks: [task], checkIns: [createCheckIn(task, '04 09:05')] });
+
+    expect(figures).toMatchObject({ absenceCount: 0, workedMinutes: 0 });
+  });
+});
+
+describe('missed check-ins', () => {
+  test('a task of three days needs one on each', () => {
+    const task = createTask('04 09:00', '06 17:00', { mode: 'checkin' });
+
+    const figures = getFigures({ tasks: [task], checkIns: [createCheckIn(task, '05 09:05')] });
+
+    expect(figures.missedCheckInCount).toBe(2);
+  });
+
+  test('one after midnight satisfies a night task', () => {
+    const task = createTask('04 22:00', '05 02:00', { mode: 'checkin' });
+
+    const figures = getFigures({ tasks: [task], checkIns: [createCheckIn(task, '05 00:30')] });
+
+    expect(figures.missedCheckInCount).toBe(0);
+  });
+});
+
+test("a month's weeks start on Monday and are padded", () => {
+  const weeks = listMonthWeeks(MONTH, UTC_OFFSET_MINUTES);
+
+  expect([weeks[0], weeks.at(-1)]).toEqual([
+    [null, null, null, null, null, 0, 1],
+    [30, null, null, null, null, null, null],
+  ]);
+});
