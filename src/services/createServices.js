@@ -1,6 +1,7 @@
 // Builds the services that the interface needs, on top of the core services.
 
 import { createSeenNewsService } from './agenda/seenNews.service.js';
+import { createAttendanceService } from './attendance/attendance.service.js';
 import { createAccountService } from './auth/account.service.js';
 import { createBrochureDownloadsService } from './brochure/brochureDownloads.service.js';
 import { createBrochureUploadsService } from './brochure/brochureUploads.service.js';
@@ -45,6 +46,7 @@ export function createServices({ device, coreServices }) {
     ...shared,
     leads,
     account: createAccountService(shared),
+    attendance: createAttendanceService(shared),
     brochureDownloads: createBrochureDownloadsService(shared),
     brochureUploads: createBrochureUploadsService(shared),
     calls: createCallsService(shared),

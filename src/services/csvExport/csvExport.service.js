@@ -4,11 +4,13 @@
 // until the next export, the next start of the app, or a change of user or team.
 
 import { AppError } from '../../../domain/appError.js';
+import { listAttendanceLines } from '../../../domain/attendance/attendanceExport.js';
 import { BYTE_ORDER_MARK, formatCsvRows } from '../../../domain/csvExport/csv.js';
 import { getPeriodKeys } from '../../../domain/period.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
 import { buildLeadPageQuery, buildLeadsQuery, getLeadCursor } from '../queries/leads.query.js';
 import { throwStorageError } from '../storedValue.js';
+import { buildAttendanceColumns } from './attendanceColumns.js';
 import { buildLeadColumns, buildRankingColumns } from './columns.js';
 import { createLeadRecordBuilder } from './leadRecords.js';
 
@@ -72,6 +74,17 @@ export function createCsvExportService({
     /** Stops the running export, which then resolves to false and shares no file. */
     cancel,
     deleteExports,
+
+    /** Exports the results of the attendance service's `fetchMonth` and `fetchTeams`. */
+    async exportAttendance(attendance, teams) {
+      const locale = getLocale();
+      const { month } = getPeriodKeys(attendance.month.startAt, locale.utcOffsetMinutes);
+      return exportPages({
+        fileName: `Footfall-attendance-${month}.csv`,
+        columns: buildAttendanceColumns({ ...locale, teams }),
+        fetchPage: async () => ({ records: listAttendanceLines(attendance), hasMore: false }),
+      });
+    },
 
     /** Exports every lead of `filter`. Calls `onProgress({ rowCount, totalCount })` for each page. */
     async exportLeads(filter, { onProgress } = {}) {
