@@ -5,6 +5,9 @@ import { isEqual } from 'es-toolkit/predicate';
 
 const EQUALITY_OPERATORS = ['==', 'in', 'array-contains', 'array-contains-any'];
 const ORDERS = { asc: 'ASCENDING', desc: 'DESCENDING' };
+// The lead list's optional filters. Each has one index with `createdAt`, which Firestore merges
+// with the scope's: https://firebase.google.com/docs/firestore/query-data/index-overview
+const MERGED_LEAD_FIELDS = ['intention', 'searchTokens', 'sourceTaskId', 'status'];
 
 function toEqualityField([fieldPath, operator]) {
   return operator.startsWith('array-contains')
@@ -35,9 +38,15 @@ export function listRequiredIndexes({ collection, filters = [], orderBy = [] }) 
   const equalityFields = sortBy(equalityFilters.map(toEqualityField), ['fieldPath']);
   const sortFields = listSortFields(orderBy, rangeFilters);
   const isMergeable = sortFields.length === 0 && equalityFields.every((field) => field.order);
-  const fieldLists = isMergeable
-    ? equalityFields.map((field) => [field])
-    : [[...equalityFields, ...sortFields]];
+  const isLeadList =
+    collection === 'leads' && orderBy[0]?.[0] === 'createdAt' && rangeFilters.length === 0;
+  const [separateFields, combinedFields] = partition(
+    equalityFields,
+    ({ fieldPath }) => isMergeable || (isLeadList && MERGED_LEAD_FIELDS.includes(fieldPath)),
+  );
+  const fieldLists = [combinedFields, ...separateFields.map((field) => [field])]
+    .map((fields) => [...fields, ...sortFields])
+    .filter((fields) => fields.length > 0);
   return fieldLists.map((fields) => ({
     collectionGroup: collection,
     queryScope: 'COLLECTION',

@@ -37,7 +37,7 @@ const NUMBER_PARAMETERS = [
   'startNonce',
 ];
 const LIST_PARAMETERS = ['erpCustomerIds', 'periodKeys', 'phones', 'startAfter'];
-const OPTIONAL_PARAMETERS = ['searchToken', 'status', 'subjectId'];
+const OPTIONAL_PARAMETERS = ['intention', 'searchToken', 'status', 'subjectId'];
 
 const SAMPLES_BY_PARAMETER = new Map([
   ...TEXT_PARAMETERS.map((name) => [name, ['text']]),
@@ -47,6 +47,8 @@ const SAMPLES_BY_PARAMETER = new Map([
   ['stage', ERP_STATUSES],
   ['minStage', ['visited', null]],
   ['taskIds', [['text'], null]],
+  ['period', [{ startAt: 1, endAt: 2 }, null]],
+  ['source', [DOCUMENT, null]],
   ['shift', [DOCUMENT]],
   [
     'ownScope',

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 
 import LeadExportButton from '../components/csvExport/LeadExportButton.js';
 import LeadList from '../components/lead/LeadList.js';
-import LeadScopeChips from '../components/lead/LeadScopeChips.js';
 import LeadSearchField from '../components/lead/LeadSearchField.js';
 import LeadStatusChips from '../components/lead/LeadStatusChips.js';
 import PartialListBanner from '../components/lead/PartialListBanner.js';
+import LeadFilterChips from '../components/lead/filter/LeadFilterChips.js';
 import LeadSelectionActions from '../components/lead/selection/LeadSelectionActions.js';
 import LeadSelectionButton from '../components/lead/selection/LeadSelectionButton.js';
 import LeadSelectionHeader from '../components/lead/selection/LeadSelectionHeader.js';
@@ -27,7 +27,7 @@ export default function LeadListScreen({ navigation }) {
   const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
   const { profile, project } = useSession();
-  const { filter, isFiltered, clearCount, setSearchText, changeFilter, clearFilter } =
+  const { filter, periodName, isFiltered, clearCount, setSearchText, changeFilter, clearFilter } =
     useLeadFilter();
   const list = useLeadList(filter);
   const selection = useLeadSelection(list.leads);
@@ -82,7 +82,7 @@ export default function LeadListScreen({ navigation }) {
         totalCount={list.totalCount}
         onChange={(status) => changeFilter({ status })}
       />
-      {isSupervisor ? <LeadScopeChips scope={filter.scope} onChange={changeFilter} /> : null}
+      <LeadFilterChips filter={filter} periodName={periodName} onChange={changeFilter} />
       {list.isPartial && !hasErrorState ? <PartialListBanner /> : null}
     </>
   );

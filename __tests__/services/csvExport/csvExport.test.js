@@ -108,6 +108,30 @@ test('exports only the leads that match the filter', async () => {
   expect(rows).toMatchObject([{ Name: 'Chen Jing' }]);
 });
 
+test('exports only the leads of an intention and a source', async () => {
+  const sourceTask = await createMajorAccount(prospector);
+  await createLead(prospector, { name: 'Chen Jing', intention: 'A', sourceTask });
+  await createLead(prospector, { intention: 'B', sourceTask });
+  await createLead(prospector, { intention: 'A' });
+
+  const rows = await exportRows({ intention: 'A', source: { id: sourceTask.id } });
+
+  expect(rows).toMatchObject([{ Name: 'Chen Jing' }]);
+});
+
+test('a period includes its start and excludes its end, on every page', async () => {
+  const period = { startAt: Date.now() - 2000, endAt: Date.now() - 1000 };
+  const { startAt, endAt } = period;
+  const times = [startAt - 1, startAt, startAt + 1, endAt - 1, endAt];
+  for (const [index, createdAt] of times.entries()) {
+    await createLead(prospector, { name: `Lead ${index}`, createdAt });
+  }
+
+  const rows = await exportRows({ period });
+
+  expect(rows.map((row) => row.Name)).toEqual(['Lead 3', 'Lead 2', 'Lead 1']);
+});
+
 test.each(['manager', 'director'])("a %s's export names the team", async (role) => {
   await createLead(prospector);
   const user = role === 'director' ? await createDirector(project) : manager;

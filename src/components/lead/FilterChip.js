@@ -1,40 +1,31 @@
-// A chip that opens a sheet of `options`, each `{ value, label, caption }`. A long list has a search.
+// A chip that opens `SheetComponent`, which is mounted only while open and gets the other props.
+// `label` defaults to that of the selected option.
 
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '../../utils/errorMessage.js';
 import Chip from '../ui/Chip.js';
-import Sheet from '../ui/Sheet.js';
-import SearchableOptions from './SearchableOptions.js';
+import FilterSheet from './filter/FilterSheet.js';
 
-export default function FilterChip({ icon, title, options, value, error, onChange }) {
-  const { t } = useTranslation();
+export default function FilterChip({ icon, label, SheetComponent = FilterSheet, ...sheetProps }) {
+  const { title, options, value } = sheetProps;
   const [isOpen, setIsOpen] = useState(false);
-
-  function closeSheet() {
-    Keyboard.dismiss();
-    setIsOpen(false);
-  }
-
-  function selectValue(nextValue) {
-    closeSheet();
-    onChange(nextValue);
-  }
 
   return (
     <>
       <Chip
         icon={icon}
-        label={options.find((option) => option.value === value)?.label ?? title}
+        label={label ?? options.find((option) => option.value === value)?.label ?? title}
         trailingIcon="chevron-down"
         isSelected={value !== null}
+        style={styles.chip}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} title={title} message={getErrorMessage(t, error)} onClose={closeSheet}>
-        <SearchableOptions options={options} value={value} onSelect={selectValue} />
-      </Sheet>
+      {isOpen ? <SheetComponent {...sheetProps} onClose={() => setIsOpen(false)} /> : null}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: '100%' },
+});

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../context/SessionContext.js';
 import { useMembers } from '../../hooks/team/useMembers.js';
 import { useTeams } from '../../hooks/team/useTeams.js';
-import ChipRow from '../ui/ChipRow.js';
 import FilterChip from './FilterChip.js';
 
 /** `onChange` receives the changed `teamId` and `ownerId`. */
@@ -23,7 +22,7 @@ export default function LeadScopeChips({ scope: { projectId, teamId, userId }, o
   }));
 
   return (
-    <ChipRow>
+    <>
       {isDirector ? (
         <FilterChip
           icon="people-outline"
@@ -42,6 +41,6 @@ export default function LeadScopeChips({ scope: { projectId, teamId, userId }, o
         error={membersError}
         onChange={(value) => onChange({ ownerId: value })}
       />
-    </ChipRow>
+    </>
   );
 }

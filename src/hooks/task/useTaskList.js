@@ -65,6 +65,7 @@ function useTaskPages({ group, scope, openTasks }) {
     pages: query.data?.pages,
     isLoading: query.isLoading || query.isFetchingNextPage,
     error: isPaged && !isOnline && query.data === undefined ? OFFLINE_ERROR : query.error,
+    hasMore: query.hasNextPage,
     loadMore,
     retry: query.isFetchNextPageError ? loadMore : query.refetch,
   };
@@ -101,6 +102,7 @@ export function useTaskList({ group, scope }) {
     tasks,
     isLoading: current.isLoading || history.isLoading,
     error: current.error ?? history.error,
+    hasMore: history.hasMore,
     loadMore: history.loadMore,
     retry: current.error ? current.retry : history.retry,
   };

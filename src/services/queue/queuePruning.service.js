@@ -4,9 +4,11 @@
 import { memoize } from 'es-toolkit/function/memoize';
 
 import { LEAD_ITEM_TYPES } from '../../../domain/lead/leadOverlay.js';
-import { getAccessKey, getScope } from '../../../domain/scope.js';
+import { getAccessKey, getOwnScope, getScope } from '../../../domain/scope.js';
+import { getFollowUpDates } from '../../../domain/task/accountFollowUp.js';
 import { getDataKey } from '../cache/liveQueries.service.js';
 import { recoverFromDenial } from '../firebase/errors.js';
+import { buildAccountFollowUpsQuery } from '../queries/accountFollowUps.query.js';
 import { buildLatestCheckInsQuery } from '../queries/checkIns.query.js';
 import { buildFollowUpsQuery } from '../queries/leads.query.js';
 import { buildOpenMajorAccountsQuery } from '../queries/tasks.query.js';
@@ -17,6 +19,8 @@ function listDescriptors({ type, documentId, parentId }, profile) {
   switch (type) {
     case 'followUp':
       return [buildFollowUpsQuery({ scope, leadId: parentId })];
+    case 'accountFollowUp':
+      return [buildAccountFollowUpsQuery({ taskId: parentId })];
     case 'checkIn':
       return [buildLatestCheckInsQuery({ scope })];
     case 'majorAccount':
@@ -65,6 +69,13 @@ export function createQueuePruningService({ cache, database, ownLeads, queue, se
     return ownLead === undefined;
   }
 
+  /** The listener of the user's own accounts always runs. */
+  function isAccountCurrent(followUp, profile) {
+    const tasks = getCachedData(buildOpenMajorAccountsQuery({ scope: getOwnScope(profile) })) ?? [];
+    const task = tasks.find(({ id }) => id === followUp.taskId);
+    return task === undefined || getFollowUpDates(task, followUp) === null;
+  }
+
   async function pruneCachedItems() {
     const { profile } = session.store.getState();
     const accessKey = getAccessKey(session.store.getState());
@@ -73,6 +84,7 @@ export function createQueuePruningService({ cache, database, ownLeads, queue, se
     for (const item of queue.store.getState().items.filter(({ uploaded }) => uploaded)) {
       const leadId = LEAD_ITEM_TYPES.includes(item.type) && (item.parentId ?? item.documentId);
       if (leadId && !(await checkLead(leadId))) continue;
+      if (item.type === 'accountFollowUp' && !isAccountCurrent(item.payload, profile)) continue;
       for (const descriptor of listDescriptors(item, profile)) {
         await ensureCached(descriptor, item, accessKey);
       }

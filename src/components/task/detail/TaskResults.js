@@ -1,5 +1,6 @@
 // A task's leads, A/B share, visits and signings, and its progress toward the target.
 
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,7 +23,19 @@ import Skeleton from '../../ui/Skeleton.js';
 import StatRow from '../../ui/StatRow.js';
 import { LeadProgressBar } from '../TaskRow.js';
 
+function useOpenLeads({ id, title }) {
+  const navigation = useNavigation();
+  return () => navigation.popTo('Tabs', { screen: 'Leads', params: { source: { id, title } } });
+}
+
+function ResultsHeader({ task, title }) {
+  const { t } = useTranslation('lead');
+  const openLeads = useOpenLeads(task);
+  return <SectionHeader title={title} actionLabel={t('list.openLeads')} onAction={openLeads} />;
+}
+
 function ResultsCard({ task, results, target }) {
+  const openLeads = useOpenLeads(task);
   const { t } = useTranslation('task');
   const styles = useStyles(createStyles);
   const today = useToday();
@@ -33,7 +46,7 @@ function ResultsCard({ task, results, target }) {
   const qualifiedShare = leadCount === 0 ? UNKNOWN_VALUE : `${calculateQualifiedPercent(results)}%`;
 
   return (
-    <Card style={styles.card}>
+    <Card onPress={openLeads} style={styles.card}>
       <StatRow
         items={[
           { label: t('common:metrics.leadCount'), value: leadCount },
@@ -70,7 +83,7 @@ export function OwnTaskResults({ task }) {
 
   return (
     <>
-      <SectionHeader title={t('results.ownTitle')} />
+      <ResultsHeader task={task} title={t('results.ownTitle')} />
       <ResultsCard task={task} results={getResults(task)} target={task.leadTarget} />
     </>
   );
@@ -90,7 +103,7 @@ export function TeamTaskResults({ task }) {
 
   return (
     <>
-      <SectionHeader title={t('results.title')} />
+      <ResultsHeader task={task} title={t('results.title')} />
       {renderResults()}
     </>
   );
