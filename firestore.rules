@@ -571,6 +571,35 @@ service cloud.firestore {
         && request.resource.data.points[0:resource.data.points.size()] == resource.data.points;
     }
 
+    // A status shares a commit with track points, so it must be allowed whenever they are.
+    match /shiftStatuses/{shiftId} {
+      // During a backlog, the status arrives before its shift.
+      function isCallerShift() {
+        return !exists(getPath('shifts', shiftId)) || isCaller(getData('shifts', shiftId).userId);
+      }
+
+      function isValidStatus(status) {
+        return hasFields(status, [
+            'projectId', 'teamId', 'userId', 'dayKey', 'lastPoint', 'hasBacklog', 'uploadedAt'
+          ], ['lastMockedAt', 'shiftStartedAt'])
+          && isCaller(status.userId)
+          && isInTeam(status)
+          && isText(status.dayKey, 10, 10)
+          && isText(status.lastPoint, 1, 80)
+          && status.hasBacklog is bool
+          && status.get('lastMockedAt', request.time) is timestamp
+          && status.get('shiftStartedAt', request.time) is timestamp
+          && status.uploadedAt == request.time;
+      }
+
+      allow read: if isOwnerOrSupervisor('userId');
+      allow create: if isValidStatus(request.resource.data) && isCallerShift();
+      allow update: if isValidStatus(request.resource.data)
+        && isCaller(resource.data.userId)
+        && request.resource.data.teamId == resource.data.teamId
+        && request.resource.data.keys().hasAll(resource.data.keys());
+    }
+
     // Leads
 
     function getLeadPhoneId(lead) {

@@ -4,7 +4,7 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { listLeadBurstAlerts } from './leadBursts.js';
-import { listMemberAlerts } from './memberAlerts.js';
+import { MIN_OUTSIDE_DURATION_MS, listMemberAlerts } from './memberAlerts.js';
 import { getAssignedAt } from '../task/task.js';
 import { DAY_MS } from '../time.js';
 
@@ -21,6 +21,9 @@ const MEMBER_KINDS_BY_URGENCY = [
   'outsideArea',
   'lowBattery',
 ];
+
+// A status is minutes old and a single fix, so only the member's points can confirm these.
+const POINT_DEPENDENT_KINDS = ['noSignal', 'outsideArea'];
 
 function isLeadStale(lead, now) {
   return (
@@ -88,4 +91,20 @@ export function listAlerts({
     ),
     ...sortBy(leadAlerts, [({ sinceAt }) => -sinceAt]),
   ];
+}
+
+/**
+ * Returns `{ scope, sinceAt }` for each member whose points `listAlerts` needs from `sinceAt` on.
+ * `records` are its parameters, with routes that were built from the shift statuses alone.
+ */
+export function listMemberWatches(records) {
+  return listAlerts(records)
+    .filter(({ kind }) => POINT_DEPENDENT_KINDS.includes(kind))
+    .map(({ member: { id, projectId, teamId } }) => {
+      const statusAt = records.routesByUserId[id]?.lastPoint?.recordedAt ?? records.today.startAt;
+      return {
+        scope: { projectId, teamId, userId: id },
+        sinceAt: statusAt - MIN_OUTSIDE_DURATION_MS,
+      };
+    });
 }

@@ -1,17 +1,18 @@
 // The rules that flag one member for a supervisor.
 
 import { takeRightWhile } from 'es-toolkit/array/takeRightWhile';
+import { sum } from 'es-toolkit/math/sum';
 
 import { getMemberState } from '../map/memberState.js';
 import { isShiftActive } from '../shift/shift.js';
+import { isBatteryLow } from '../shift/shiftStatus.js';
 import { getTaskPhase, isInsideTask, isMajorAccount } from '../task/task.js';
 import { MINUTE_MS } from '../time.js';
 import { getAttendanceWindow, getCheckInStartAt } from './attendanceWindow.js';
 
 const ARRIVAL_GRACE_MS = 15 * MINUTE_MS;
 const CHECK_IN_GRACE_MS = 30 * MINUTE_MS;
-const MIN_OUTSIDE_DURATION_MS = 5 * MINUTE_MS;
-const LOW_BATTERY_LEVEL = 0.2;
+export const MIN_OUTSIDE_DURATION_MS = 5 * MINUTE_MS;
 
 /** Returns the task's attendance window, or null. Nobody is expected before they were assigned. */
 function getOwnWindow(task, { today, now }) {
@@ -46,11 +47,12 @@ function getLivePoint({ shift, route, now }) {
   return lastPoint && lastPoint.recordedAt >= shift.startedAt ? lastPoint : null;
 }
 
-/** A further mocked point, even one that uploads late, is a new `revision` that is not dismissed. */
+/** A further mocked point, also a late one of another shift, is a `revision` that is not dismissed. */
 function checkMockedLocation({ route }) {
   if (!route?.hasMockedPoints) return [];
   const { mockedTimes } = route;
-  return [{ kind: 'mockedLocation', sinceAt: mockedTimes.at(-1), revision: mockedTimes.length }];
+  const sinceAt = mockedTimes.at(-1);
+  return [{ kind: 'mockedLocation', sinceAt, revision: sum(mockedTimes) }];
 }
 
 function checkSignal({ shift, route, now }) {
@@ -99,9 +101,9 @@ function checkCheckIns(memberDay) {
 }
 
 function checkBattery(memberDay) {
-  const batteryLevel = getLivePoint(memberDay)?.batteryLevel ?? null;
-  const isLow = batteryLevel !== null && batteryLevel <= LOW_BATTERY_LEVEL;
-  return isLow ? [{ kind: 'lowBattery', batteryLevel }] : [];
+  const livePoint = getLivePoint(memberDay);
+  if (livePoint === null || !isBatteryLow(livePoint)) return [];
+  return [{ kind: 'lowBattery', batteryLevel: livePoint.batteryLevel }];
 }
 
 const RULES = [

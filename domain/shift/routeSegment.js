@@ -15,7 +15,7 @@ export function getTrackPointId({ shiftId, recordedAt }) {
   return `${shiftId}_${recordedAt}`;
 }
 
-function encodePoint(point, hourStartAt) {
+export function encodePoint(point, hourStartAt) {
   return [
     point.recordedAt - hourStartAt,
     point.lat * COORDINATE_SCALE,
@@ -30,7 +30,7 @@ function encodePoint(point, hourStartAt) {
 }
 
 /** Returns null for a malformed `encodedPoint`: rules cannot validate the elements of a list. */
-function decodePoint(encodedPoint, { shiftId, hourStartAt }) {
+export function decodePoint(encodedPoint, { shiftId, hourStartAt }) {
   const values = String(encodedPoint)
     .split(',')
     .map((value) => parseInt(value, RADIX));
@@ -39,7 +39,7 @@ function decodePoint(encodedPoint, { shiftId, hourStartAt }) {
   const [offsetMs, scaledLat, scaledLng, accuracyM, batteryPercent, isMocked, followsGap] = values;
   const lat = scaledLat / COORDINATE_SCALE;
   const lng = scaledLng / COORDINATE_SCALE;
-  if (offsetMs < 0 || offsetMs >= HOUR_MS || Math.abs(lat) > 90 || Math.abs(lng) > 180) return null;
+  if (offsetMs < 0 || Math.abs(lat) > 90 || Math.abs(lng) > 180) return null;
   return {
     shiftId,
     lat,
@@ -71,7 +71,9 @@ export function buildRouteSegments(shift, points) {
 }
 
 export function decodeRouteSegment(segment) {
-  return segment.points.map((encodedPoint) => decodePoint(encodedPoint, segment)).filter(Boolean);
+  return segment.points
+    .map((encodedPoint) => decodePoint(encodedPoint, segment))
+    .filter((point) => point !== null && point.recordedAt < segment.hourStartAt + HOUR_MS);
 }
 
 /** Returns the `trackPoints` document of `point`, without `uploadedAt`. */

@@ -3,6 +3,7 @@
 
 import { getAccessKey } from '../../domain/scope.js';
 import { createErrorLogger } from '../utils/errorLogger.js';
+import { WRITTEN_STATUSES_KEY } from './queue/handlers/statusWriter.js';
 import { createStoredValue } from './storedValue.js';
 
 const logCleanupError = createErrorLogger("Deleting the previous user's data");
@@ -16,6 +17,7 @@ export function createAccessCleanup(services) {
   function resetServices() {
     liveQueries.dropListeners();
     liveRoutes.dropFeeds();
+    services.alertFeeds.dropFeeds();
     csvExport.cancel();
     brochureUploads.clearUpload();
     calls.clearCall();
@@ -34,6 +36,7 @@ export function createAccessCleanup(services) {
       csvExport.deleteExports(),
       reminders.clearReminders(),
       tracker.clearLocalRoute(),
+      device.storage.removeItem(WRITTEN_STATUSES_KEY),
       previousUserId === null || isStillInTeam ? null : queue.pruneAll(previousUserId),
     ]);
     await storedCheckpoint.write({ userId, accessKey: getAccessKey({ userId, profile }) });

@@ -2,6 +2,7 @@
 
 import { createSeenNewsService } from './agenda/seenNews.service.js';
 import { createAttendanceService } from './attendance/attendance.service.js';
+import { createAlertFeed } from './alert/alertFeed.js';
 import { createAccountService } from './auth/account.service.js';
 import { createBrochureDownloadsService } from './brochure/brochureDownloads.service.js';
 import { createBrochureUploadsService } from './brochure/brochureUploads.service.js';
@@ -10,12 +11,13 @@ import { createLiveQueriesService } from './cache/liveQueries.service.js';
 import { createCallsService } from './reminder/calls.service.js';
 import { createCheckInsService } from './checkIn/checkIns.service.js';
 import { createCsvExportService } from './csvExport/csvExport.service.js';
+import { createFeedsService } from './feeds.service.js';
 import { createFunctionsService } from './firebase/functions.service.js';
 import { createInterfaceClients } from './firebase/interfaceClients.js';
 import { createListenersService } from './firebase/listeners.service.js';
 import { createLeadMergeService } from './lead/leadMerge.service.js';
 import { createLeadsService } from './lead/leads.service.js';
-import { createLiveRoutesService } from './map/liveRoutes.service.js';
+import { createRouteFeed } from './map/routeFeed.js';
 import { createOwnLeadsService } from './ownLeads/ownLeads.service.js';
 import { createPasskeysService } from './auth/passkeys.service.js';
 import { createQueuePruningService } from './queue/queuePruning.service.js';
@@ -47,13 +49,14 @@ export function createServices({ device, coreServices }) {
     leads,
     account: createAccountService(shared),
     attendance: createAttendanceService(shared),
+    alertFeeds: createFeedsService(shared, createAlertFeed),
     brochureDownloads: createBrochureDownloadsService(shared),
     brochureUploads: createBrochureUploadsService(shared),
     calls: createCallsService(shared),
     checkIns: createCheckInsService(shared),
     csvExport: createCsvExportService(shared),
     leadMerge: createLeadMergeService({ ...shared, leads }),
-    liveRoutes: createLiveRoutesService(shared),
+    liveRoutes: createFeedsService(shared, createRouteFeed),
     seenNews: createSeenNewsService(shared),
     passkeys: createPasskeysService(shared),
     queuePruning: createQueuePruningService(shared),

@@ -8,7 +8,8 @@ import { startOnce } from './startOnce.js';
 
 export function createLifecycle(services, coreServices) {
   const { device, cache, connection, listeners, minimumVersion, session } = services;
-  const { brochureDownloads, calls, csvExport, liveQueries, liveRoutes, ownLeads } = services;
+  const { alertFeeds, brochureDownloads, calls, csvExport, liveQueries, liveRoutes, ownLeads } =
+    services;
   const accessCleanup = createAccessCleanup(services);
   let cleanups = [];
 
@@ -37,6 +38,7 @@ export function createLifecycle(services, coreServices) {
       for (const cleanup of cleanups) cleanup();
       liveQueries.dropListeners();
       liveRoutes.stop();
+      alertFeeds.stop();
       ownLeads.stop();
       session.stop();
       minimumVersion.stop();

@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { encodeDocument } from '../../../domain/documentCodec.js';
 import { buildRouteSegments, buildTrackPoint } from '../../../domain/shift/routeSegment.js';
 import { buildShift } from '../../../domain/shift/shift.js';
+import { buildShiftStatus } from '../../../domain/shift/shiftStatus.js';
 import { HOUR_MS, SECOND_MS } from '../../../domain/time.js';
 import { getDatabase } from '../../../functions/src/database.js';
 import { PROJECT_CENTER, createUniqueId, saveDocument } from '../fixtures.js';
@@ -40,7 +41,7 @@ export function buildWalk({
   }));
 }
 
-/** Stores up to 450 `points` of `shift` as an upload does: as track points and in segments. */
+/** Stores up to 450 `points` of `shift` as an upload does: as track points, in segments and as its status. */
 export async function savePoints(shift, points, uploadedAt = FieldValue.serverTimestamp()) {
   const database = getDatabase();
   const batch = database.batch();
@@ -52,6 +53,7 @@ export async function savePoints(shift, points, uploadedAt = FieldValue.serverTi
   for (const segment of buildRouteSegments(shift, points)) {
     addWrite('routeSegments', { ...segment, points: FieldValue.arrayUnion(...segment.points) });
   }
+  addWrite('shiftStatuses', buildShiftStatus(shift, points));
   await batch.commit();
 }
 

@@ -1,7 +1,11 @@
 import { ROUTE_RETENTION_DAYS } from '../../../domain/shift/retention.js';
 import { DAY_MS } from '../../../domain/time.js';
 import { createQuery, getDatabase } from '../database.js';
-import { buildExpiredRouteSegmentsQuery, buildExpiredTrackPointsQuery } from './retention.query.js';
+import {
+  buildExpiredRouteSegmentsQuery,
+  buildExpiredShiftStatusesQuery,
+  buildExpiredTrackPointsQuery,
+} from './retention.query.js';
 import { settleShifts } from './settleShifts.js';
 
 const PAGE_SIZE = 500;
@@ -25,6 +29,7 @@ async function deleteAllPages(descriptor) {
 export async function purgeExpiredRoutes(now) {
   await settleShifts(now);
   const parameters = { cutoffAt: now - ROUTE_RETENTION_DAYS * DAY_MS, limit: PAGE_SIZE };
+  await deleteAllPages(buildExpiredShiftStatusesQuery(parameters));
   return {
     segmentCount: await deleteAllPages(buildExpiredRouteSegmentsQuery(parameters)),
     pointCount: await deleteAllPages(buildExpiredTrackPointsQuery(parameters)),

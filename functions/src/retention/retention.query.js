@@ -1,3 +1,4 @@
+import { getPeriodKeys } from '../../../domain/period.js';
 import { HOUR_MS } from '../../../domain/time.js';
 
 export function buildExpiredTrackPointsQuery({ cutoffAt, limit }) {
@@ -32,4 +33,14 @@ export function buildUnsettledShiftsQuery({ nowMs, limit }) {
 
 export function buildShiftSegmentsQuery({ shift }) {
   return { collection: 'routeSegments', filters: [['shiftId', '==', shift.id]] };
+}
+
+/** Nothing reads the status of a past day, so the day need not be the project's. */
+export function buildExpiredShiftStatusesQuery({ cutoffAt, limit }) {
+  return {
+    collection: 'shiftStatuses',
+    filters: [['dayKey', '<=', getPeriodKeys(cutoffAt, 0).day]],
+    orderBy: [['dayKey', 'asc']],
+    limit,
+  };
 }

@@ -1,26 +1,23 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
-import { STALE_LEAD_AGE_MS, listAlerts } from '../../../domain/alert/alerts.js';
-import { getCheckInStartAt } from '../../../domain/alert/attendanceWindow.js';
+import { STALE_LEAD_AGE_MS, listAlerts, listMemberWatches } from '../../../domain/alert/alerts.js';
 import { BURST_LOOKBACK_MS } from '../../../domain/alert/leadBursts.js';
 import { getScope } from '../../../domain/scope.js';
-import { isMajorAccount } from '../../../domain/task/task.js';
 import { HOUR_MS, SECOND_MS } from '../../../domain/time.js';
 import { useSession } from '../../context/SessionContext.js';
 import { MAX_STALE_LEAD_COUNT, buildStaleLeadsQuery } from '../../services/queries/alerts.query.js';
 import { buildUnlocatedLeadsQuery } from '../../services/queries/leadBursts.query.js';
-import { useCheckIns } from '../checkIn/useCheckIns.js';
 import { useNow, useToday } from '../app/useClock.js';
 import { useIsConnected } from '../app/useConnection.js';
 import { useIsScreenVisible } from '../app/useIsScreenVisible.js';
 import { useLiveQuery } from '../app/useLiveQuery.js';
-import { useRouteFeed } from '../map/useLiveRoutes.js';
 import { useMembers } from '../team/useMembers.js';
 import { useShifts } from '../shift/useShifts.js';
 import { useTodayTasks } from '../task/useTodayTasks.js';
+import { useAlertFeed } from './useAlertFeed.js';
 import { useDismissedAlerts } from './useDismissedAlerts.js';
 
-// Routes are sampled at this interval; a large project delivers several points a second.
+// Statuses and points are sampled at this interval; a large project delivers one a second.
 const EVALUATION_INTERVAL_MS = 5 * SECOND_MS;
 
 /**
@@ -40,19 +37,11 @@ export function useAlerts() {
   const { members, ...memberStatus } = useMembers({ scope, isPaused });
   const { tasks, ...taskStatus } = useTodayTasks({ isPaused });
   const { shiftsByUserId, ...shiftStatus } = useShifts({ scope, dayKey: today.dayKey, isPaused });
-  const checkInStartAt = Math.min(
-    today.startAt,
-    ...tasks
-      .filter((task) => task.mode === 'checkin' && !isMajorAccount(task))
-      .map((task) => getCheckInStartAt(task, { today, now })),
-  );
-  const { checkIns, ...checkInStatus } = useCheckIns({
+  const { feed, checkIns, watchedUserIds, ...feedStatus } = useAlertFeed({
     scope,
-    startAt: checkInStartAt,
-    endAt: today.endAt,
+    dayStartAt: today.startAt,
     isPaused,
   });
-  const { getRoutesByUserId, ...routeStatus } = useRouteFeed({ scope, isPaused });
   const { data: leads, ...leadStatus } = useLiveQuery(
     buildStaleLeadsQuery({ scope, endAt: staleEndAt }),
     { isPaused },
@@ -62,28 +51,23 @@ export function useAlerts() {
     { isPaused },
   );
 
-  const statuses = [
-    memberStatus,
-    taskStatus,
-    shiftStatus,
-    checkInStatus,
-    routeStatus,
-    leadStatus,
-    burstStatus,
-  ];
+  const statuses = [memberStatus, taskStatus, shiftStatus, feedStatus, leadStatus, burstStatus];
   const canEvaluate = !isPaused && statuses.every((status) => status.isSynced);
 
-  const result = useMemo(() => {
-    if (!canEvaluate) return null;
-    const records = { members, shiftsByUserId, tasks, checkIns, leads, unlocatedLeads };
-    return {
-      alerts: listAlerts({ ...records, routesByUserId: getRoutesByUserId(), today, now }),
-      evaluatedAt: now,
-      isTruncated: leads.length === MAX_STALE_LEAD_COUNT,
-    };
+  const { watches, result } = useMemo(() => {
+    if (!canEvaluate) return { watches: null, result: null };
+    const records = { members, shiftsByUserId, tasks, checkIns, leads, unlocatedLeads, today, now };
+    const watches = listMemberWatches({ ...records, routesByUserId: feed.getStatusRoutes() });
+    const hasPoints = watches.every((watch) => watchedUserIds.includes(watch.scope.userId));
+    if (!hasPoints) return { watches, result: null };
+
+    const alerts = listAlerts({ ...records, routesByUserId: feed.getWatchedRoutes() });
+    const isTruncated = leads.length === MAX_STALE_LEAD_COUNT;
+    return { watches, result: { alerts, evaluatedAt: now, isTruncated } };
   }, [
     canEvaluate,
-    getRoutesByUserId,
+    feed,
+    watchedUserIds,
     members,
     shiftsByUserId,
     tasks,
@@ -93,6 +77,10 @@ export function useAlerts() {
     today,
     now,
   ]);
+
+  useEffect(() => {
+    if (watches !== null) feed.watchMembers(watches);
+  }, [feed, watches]);
 
   const [lastResult, setLastResult] = useState({ alerts: null });
   if (result !== null && result.evaluatedAt !== lastResult.evaluatedAt) setLastResult(result);

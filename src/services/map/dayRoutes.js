@@ -1,18 +1,22 @@
 // The track points received for one project day, and the upload time up to which they are complete.
 
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { delay } from 'es-toolkit/promise/delay';
+
 import { getPeriodKeys, getPeriodRange } from '../../../domain/period.js';
 import { buildRoute } from '../../../domain/shift/route.js';
 import { decodeRouteSegment } from '../../../domain/shift/routeSegment.js';
-import { SECOND_MS } from '../../../domain/time.js';
-import { MAX_TRACKING_CLOCK_SKEW_MS } from '../../../domain/shift/trackSampling.js';
+import { listStatusPoints } from '../../../domain/shift/shiftStatus.js';
+import { createUploadCursor } from './uploadCursor.js';
 
-// `uploadedAt` is the time of the request, so concurrent batches can commit in the other order.
-const CURSOR_OVERLAP_MS = 5 * SECOND_MS;
+// A longer step on the interface thread would delay touches.
+const MAX_STEP_MS = 30;
 
 export function createDayRoutes({ clock, utcOffsetMinutes }) {
   const { startAt, endAt } = getPeriodRange('day', clock.now(), utcOffsetMinutes);
   const pointMapsByUserId = new Map();
-  let newestUploadedAt = startAt - MAX_TRACKING_CLOCK_SKEW_MS;
+  let routesByUserId = {};
+  const cursor = createUploadCursor(startAt);
 
   function containsTime(timestampMs) {
     return timestampMs >= startAt && timestampMs < endAt;
@@ -22,12 +26,11 @@ export function createDayRoutes({ clock, utcOffsetMinutes }) {
     return buildRoute([...pointMapsByUserId.get(userId).values()], clock.now());
   }
 
-  /** Returns the routes of the users for whom `documents` held a new point, by user ID. */
+  /** Rebuilds the routes of the users for whom `documents` hold a new point. */
   function addDocuments(documents, listPoints) {
     const changedUserIds = new Set();
     for (const document of documents) {
-      const { userId, uploadedAt } = document;
-      newestUploadedAt = Math.max(newestUploadedAt, uploadedAt);
+      const { userId } = document;
       if (!pointMapsByUserId.has(userId)) pointMapsByUserId.set(userId, new Map());
       const pointsByTime = pointMapsByUserId.get(userId);
       const previousCount = pointsByTime.size;
@@ -36,17 +39,36 @@ export function createDayRoutes({ clock, utcOffsetMinutes }) {
       }
       if (pointsByTime.size > previousCount) changedUserIds.add(userId);
     }
-    return Object.fromEntries(
-      [...changedUserIds].map((userId) => [userId, buildUserRoute(userId)]),
-    );
+    if (changedUserIds.size === 0) return;
+    const entries = [...changedUserIds].map((userId) => [userId, buildUserRoute(userId)]);
+    routesByUserId = { ...routesByUserId, ...Object.fromEntries(entries) };
+  }
+
+  /** Adds one member at a time, and lets other work run in between. */
+  async function addSegments(segments) {
+    let stepStartMs = performance.now();
+    for (const userSegments of Object.values(groupBy(segments, ({ userId }) => userId))) {
+      if (performance.now() - stepStartMs > MAX_STEP_MS) {
+        await delay(0);
+        stepStartMs = performance.now();
+      }
+      addDocuments(userSegments, decodeRouteSegment);
+    }
+    cursor.advance(segments);
   }
 
   return {
     dayKey: getPeriodKeys(startAt, utcOffsetMinutes).day,
+    startAt,
     containsTime,
-    /** Returns the `uploadedAt` from which the next read must start to miss no point. */
-    getCursor: () => newestUploadedAt - CURSOR_OVERLAP_MS,
-    addSegments: (segments) => addDocuments(segments, decodeRouteSegment),
-    addPoints: (points) => addDocuments(points, (point) => [point]),
+    getCursor: cursor.get,
+    getRoutesByUserId: () => routesByUserId,
+    addSegments,
+    addPoints(points) {
+      addDocuments(points, (point) => [point]);
+      cursor.advance(points);
+    },
+    /** A status is ahead of its points, so it does not advance the cursor. */
+    addStatuses: (statuses) => addDocuments(statuses, listStatusPoints),
   };
 }

@@ -1,5 +1,8 @@
 // Today's routes of one scope. Each connection reads the segments that changed since the last one,
-// then listens to single points from there on.
+// then listens to single points from there on. A member whose points wait behind a backlog is
+// placed by their shift status.
+//
+// The state is `{ routesByUserId, isLoaded, isSynced, error }`. An unchanged route keeps its identity.
 
 import { createStore } from 'zustand/vanilla';
 
@@ -9,6 +12,7 @@ import {
   buildChangedSegmentsQuery,
   buildUploadedPointsQuery,
 } from '../queries/liveRoutes.query.js';
+import { buildBacklogStatusesQuery } from '../queries/shiftStatuses.query.js';
 import { createDayRoutes } from './dayRoutes.js';
 
 const INITIAL_STATE = { routesByUserId: {}, isLoaded: false, isSynced: false, error: null };
@@ -22,28 +26,37 @@ export function createRouteFeed({ database, listeners, clock, scope, utcOffsetMi
   let day = createDayRoutes({ clock, utcOffsetMinutes });
   let connection = null;
 
-  function publishRoutes(changedRoutes) {
-    const { routesByUserId } = store.getState();
-    const hasChanges = Object.keys(changedRoutes).length > 0;
-    store.setState({
-      routesByUserId: hasChanges ? { ...routesByUserId, ...changedRoutes } : routesByUserId,
-      isLoaded: true,
-      isSynced: true,
-      error: null,
+  function publishRoutes() {
+    const routesByUserId = day.getRoutesByUserId();
+    store.setState({ routesByUserId, isLoaded: true, isSynced: true, error: null });
+  }
+
+  function handleListenerError(error) {
+    store.setState({ isSynced: false, error });
+  }
+
+  function listenToBacklogs() {
+    const descriptor = buildBacklogStatusesQuery({ scope, dayKey: day.dayKey });
+    connection.stopBacklogListener = listeners.listenToQuery(descriptor, {
+      onData(statuses) {
+        day.addStatuses(statuses);
+        store.setState({ routesByUserId: day.getRoutesByUserId() });
+      },
+      onError: handleListenerError,
     });
   }
 
   function listenToPoints() {
     const sinceAt = day.getCursor();
-    const descriptor = buildUploadedPointsQuery({ scope, sinceAt });
+    const descriptor = buildUploadedPointsQuery({ scope, startAt: day.startAt, sinceAt });
     connection.stopListener?.();
     connection.stopListener = listeners.listenToAdditions(descriptor, {
       onData(points) {
-        const changedRoutes = day.addPoints(points);
+        day.addPoints(points);
         if (day.getCursor() - sinceAt > MAX_LISTENER_SPAN_MS) listenToPoints();
-        publishRoutes(changedRoutes);
+        publishRoutes();
       },
-      onError: (error) => store.setState({ isSynced: false, error }),
+      onError: handleListenerError,
     });
   }
 
@@ -53,9 +66,11 @@ export function createRouteFeed({ database, listeners, clock, scope, utcOffsetMi
         buildChangedSegmentsQuery({ scope, dayKey: day.dayKey, sinceAt: day.getCursor() }),
       );
       if (connection !== ownConnection) return;
-      const changedRoutes = day.addSegments(segments);
+      await day.addSegments(segments);
+      if (connection !== ownConnection) return;
       listenToPoints();
-      publishRoutes(changedRoutes);
+      listenToBacklogs();
+      publishRoutes();
     } catch (error) {
       if (connection !== ownConnection) return;
       retryTimer.schedule(() => loadAndListen(ownConnection));
@@ -78,7 +93,7 @@ export function createRouteFeed({ database, listeners, clock, scope, utcOffsetMi
     const dayTimer = setInterval(() => {
       if (hasDayChanged()) reconnect();
     }, DAY_CHECK_INTERVAL_MS);
-    connection = { dayTimer, stopListener: null };
+    connection = { dayTimer, stopListener: null, stopBacklogListener: null };
     store.setState({ error: null });
     loadAndListen(connection);
   }
@@ -88,15 +103,15 @@ export function createRouteFeed({ database, listeners, clock, scope, utcOffsetMi
     clearInterval(connection.dayTimer);
     retryTimer.reset();
     connection.stopListener?.();
+    connection.stopBacklogListener?.();
     connection = null;
     store.setState({ isSynced: false });
   }
 
   function reconnect() {
-    if (connection === null) return;
     disconnect();
     connect();
   }
 
-  return { store, connect, disconnect, reconnect, clear };
+  return { store, connect, disconnect, clear };
 }

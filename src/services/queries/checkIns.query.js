@@ -26,3 +26,12 @@ export function buildLatestCheckInsQuery({ scope }) {
 export function buildTaskCheckInsQuery({ scope, taskId, limit }) {
   return { ...selectCheckIns(scope, [['taskId', '==', taskId]]), limit };
 }
+
+/** Who checked in to which task and when, for the uploads of a team or project since `sinceAt`. */
+export function buildCheckInTimesQuery({ scope: { projectId, teamId }, sinceAt }) {
+  return {
+    collection: 'checkIns',
+    filters: [...buildScopeFilters({ projectId, teamId }), ['uploadedAt', '>=', sinceAt]],
+    select: ['taskId', 'userId', 'createdAt', 'uploadedAt'],
+  };
+}

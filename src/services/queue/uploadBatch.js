@@ -5,6 +5,7 @@
 //                          cause is unknown. By default `details` is empty and all items are denied
 //   revise(item, rejection, dependentItems)
 //                          optional; returns `{ payload, removedItems }` to avoid the rejection
+//   beforeAnyBatch()       optional; runs before each batch of any type
 //   deleteFiles(item)      optional; runs when the item leaves the queue
 //   maxBatchSize           optional; 1 by default
 //   isLarge                optional; the request can outlast its timeout on a slow link, and no

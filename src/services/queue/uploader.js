@@ -46,6 +46,7 @@ export function createUploader({ database, handlers, getItems }) {
   return {
     /** Confirms or uploads one batch. `outcomes` and the errors are those of `uploadBatch`. */
     async uploadNext(outcomes) {
+      for (const handler of Object.values(handlers)) await handler.beforeAnyBatch?.();
       const unconfirmedItems = scheduler.listUnconfirmedItems();
       if (unconfirmedItems.length > 0) return confirmItems(unconfirmedItems, outcomes);
       const batch = scheduler.selectBatch();

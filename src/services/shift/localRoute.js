@@ -1,5 +1,6 @@
-// The phone's copy of the latest day's route, one storage key per hour. A point leaves the queue
-// when it uploads, which can happen while no listener runs, so offline screens read this copy.
+// The phone's copy of the latest day's route, as short route segments with one storage key each.
+// A point leaves the queue when it uploads, which can happen while no listener runs, so offline
+// screens read this copy.
 
 import { compact } from 'es-toolkit/array/compact';
 import { unionBy } from 'es-toolkit/array/unionBy';
@@ -10,6 +11,9 @@ import { createErrorLogger } from '../../utils/errorLogger.js';
 import { createStoredValue } from '../storedValue.js';
 
 const KEY_PREFIX = 'routeSegment/';
+
+// Each point rewrites its segment, and each headless start reads every key.
+const MAX_SEGMENT_POINT_COUNT = 30;
 
 const logRemovalError = createErrorLogger('Deleting truncated route segments');
 
@@ -44,8 +48,15 @@ export function createLocalRoute(storage) {
       if (store.getState().segments.some(({ dayKey }) => dayKey !== shift.dayKey)) await clear();
       for (const addition of buildRouteSegments(shift, points)) {
         const { segments } = store.getState();
-        const storedPoints = segments.find(({ id }) => id === addition.id)?.points ?? [];
-        const segment = { ...addition, points: [...storedPoints, ...addition.points] };
+        const openSegment = segments.find(
+          ({ shiftId, hourStartAt, points }) =>
+            shiftId === addition.shiftId &&
+            hourStartAt === addition.hourStartAt &&
+            points.length < MAX_SEGMENT_POINT_COUNT,
+        );
+        const segment = openSegment
+          ? { ...openSegment, points: [...openSegment.points, ...addition.points] }
+          : { ...addition, id: `${addition.id}_${points.at(-1).recordedAt}` };
         await createStoredValue(storage, getKey(segment)).write(segment);
         store.setState({ segments: unionBy([segment], segments, ({ id }) => id) });
       }

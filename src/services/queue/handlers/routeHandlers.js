@@ -12,10 +12,11 @@ import { SERVER_TIMESTAMP, createArrayUnion } from '../../firebase/restValues.js
 import { buildDayShiftsQuery } from '../../queries/shifts.query.js';
 import { buildShiftPointsQuery } from '../../queries/trackPoints.query.js';
 import { commitAsCurrentUser } from './currentUser.js';
+import { createStatusWriter } from './statusWriter.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
 
-// A batch holds 500 writes, and the points of one shift fall into at most 25 segments.
-const MAX_POINTS_PER_BATCH = 450;
+// Four hours of standing. With their segments and a status, that is about 500 writes.
+const MAX_POINTS_PER_BATCH = 480;
 
 function createShiftStartHandler({ database, getQueueItems, session }) {
   const findStoredShiftIds = createStoredIdFinder(database, 'shifts');
@@ -94,17 +95,21 @@ function createShiftEndHandler({ database }) {
   };
 }
 
-function createTrackPointHandler({ database }) {
+function createTrackPointHandler(dependencies) {
+  const { database } = dependencies;
+  const statusWriter = createStatusWriter(dependencies);
+
   return {
     maxBatchSize: MAX_POINTS_PER_BATCH,
     isLarge: true,
     isRemovedOnUpload: true,
+    beforeAnyBatch: statusWriter.writeBacklogStatus,
 
     upload(items, requestOptions) {
       const { shift } = items[0].payload;
       const points = items.map((item) => item.payload.point);
       const uploadedAt = SERVER_TIMESTAMP;
-      return database.commitBatch((writer) => {
+      function addPointWrites(writer) {
         for (const point of points)
           writer.set('trackPoints', { ...buildTrackPoint(shift, point), uploadedAt });
         for (const segment of buildRouteSegments(shift, points)) {
@@ -114,7 +119,8 @@ function createTrackPointHandler({ database }) {
             { merge: true },
           );
         }
-      }, requestOptions);
+      }
+      return statusWriter.commitWithStatus({ shift, points }, addPointWrites, requestOptions);
     },
 
     findStoredIds(items) {

@@ -1,18 +1,11 @@
-// Shares one route feed per scope between screens. A feed is connected while it has a subscriber
-// and the app is online and in the foreground, and keeps its routes in between.
+// Shares one feed per scope between screens. A feed is connected while it has a subscriber and the
+// app is online and in the foreground, and keeps its data in between. It has a `store`, `connect`,
+// `disconnect` and `clear`. Its `isSynced` is false from a disconnection until it has caught up.
 
 import { hashKey } from '@tanstack/react-query';
 
-import { createRouteFeed } from './routeFeed.js';
-
-export function createLiveRoutesService({
-  clock,
-  connection,
-  database,
-  device,
-  listeners,
-  session,
-}) {
+export function createFeedsService(services, createFeed) {
+  const { connection, device, session } = services;
   const { appState } = device;
   const entriesByHash = new Map();
 
@@ -20,7 +13,7 @@ export function createLiveRoutesService({
     const hash = hashKey([scope]);
     if (!entriesByHash.has(hash)) {
       const { utcOffsetMinutes } = session.store.getState().project;
-      const feed = createRouteFeed({ database, listeners, clock, scope, utcOffsetMinutes });
+      const feed = createFeed({ ...services, scope, utcOffsetMinutes });
       entriesByHash.set(hash, { feed, subscriberCount: 0 });
     }
     return entriesByHash.get(hash);
@@ -49,10 +42,7 @@ export function createLiveRoutesService({
   ];
 
   return {
-    /**
-     * The state is `{ routesByUserId, isLoaded, isSynced, error }`. `isSynced` is false from a
-     * disconnection until the feed has caught up. An unchanged route keeps its identity.
-     */
+    getFeed: (scope) => getEntry(scope).feed,
     getStore: (scope) => getEntry(scope).feed.store,
 
     /** Keeps the store of `scope` up to date until the returned function is called. */
@@ -69,7 +59,10 @@ export function createLiveRoutesService({
 
     dropFeeds,
 
-    restart: (scope) => getEntry(scope).feed.reconnect(),
+    restart(scope) {
+      getEntry(scope).feed.disconnect();
+      updateConnections();
+    },
 
     stop() {
       for (const cleanup of cleanups) cleanup();
