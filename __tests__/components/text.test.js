@@ -51,7 +51,8 @@ test.each([
   [' mary  jane watson ', 'MW'],
   ['Zhou', 'Z'],
   ['王小明', '小明'],
-  ['李娜 Lina', '李娜'],
+  ['张伟', '伟'],
+  ['李娜 Lina', '娜'],
   ['', ''],
 ])('the initials of "%s" are "%s"', (name, expected) => {
   expect(getInitials(name)).toBe(expected);

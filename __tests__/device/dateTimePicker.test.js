@@ -56,6 +56,12 @@ test("opens on the project's wall clock", () => {
   expect([timeZoneName, value.toISOString()]).toEqual(['UTC', '2027-01-09T07:30:00.000Z']);
 });
 
+test('asks for no date in time mode', () => {
+  renderPicker({ mode: 'time' });
+
+  expect(nativePicker.getProps().mode).toBe('time');
+});
+
 test("confirms once, with the picked time in the project's zone", () => {
   const { onConfirm } = renderPicker();
 

@@ -24,6 +24,7 @@ const TIME_COLUMNS = [
 ];
 const COLUMNS_BY_MODE = {
   date: [DAY_COLUMN],
+  time: TIME_COLUMNS,
   datetime: [DAY_COLUMN, ...TIME_COLUMNS],
 };
 const ROW_STEPS = [-2, -1, 0, 1, 2];

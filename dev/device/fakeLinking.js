@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { buildDirectionsUrl } from '../../domain/map/directions.js';
 import { createListenerSet } from './listenerSet.js';
 
 export function createFakeLinking(initialUrl) {
@@ -15,6 +16,8 @@ export function createFakeLinking(initialUrl) {
     subscribe: listeners.subscribe,
     openDialer: (phone) => recordOpenedUrl(`tel:${phone}`),
     openMessages: (phone) => recordOpenedUrl(`sms:${phone}`),
+    openDirections: (destination) =>
+      recordOpenedUrl(buildDirectionsUrl({ ...destination, platform: 'android' })),
     openWebPage: recordOpenedUrl,
     openAppSettings: () => recordOpenedUrl('app-settings:'),
 

@@ -2,6 +2,7 @@
 
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
+import { meanBy } from 'es-toolkit/math/meanBy';
 
 import { EARTH_RADIUS_M, calculateDistanceM, toRadians } from '../geo.js';
 import { isInsideArea, parseArea } from './taskArea.js';
@@ -32,6 +33,17 @@ export function getAssignedAt(task, userId) {
 /** Returns the center of `task`, or null when it has a polygon. */
 export function getTaskPoint({ area, pointLat, pointLng }) {
   return area === null ? { lat: pointLat, lng: pointLng } : null;
+}
+
+/** Returns a point inside `task`: its center, or a vertex when that lies outside its polygon. */
+export function getTaskCenter(task) {
+  if (task.area === null) return getTaskPoint(task);
+  const vertices = parseArea(task.area);
+  const center = {
+    lat: meanBy(vertices, ({ lat }) => lat),
+    lng: meanBy(vertices, ({ lng }) => lng),
+  };
+  return isInsideArea(task.area, center) ? center : vertices[0];
 }
 
 /** Returns the points that a map must contain to show the whole polygon or circle of `task`. */

@@ -17,8 +17,11 @@ const COPIED_FIELDS = [
   'assigneeIds',
 ];
 
-/** Returns the revision to store with a change of `task`, or null when it takes no check-ins. */
+/**
+ * Returns the revision to store with a change of `task`, or null when it can have no check-in yet.
+ * A revision costs the rules two of a commit's 20 lookups, so a series cannot write one per day.
+ */
 export function buildTaskRevision(task, replacedAt) {
-  if (task.mode !== 'checkin') return null;
+  if (task.mode !== 'checkin' || task.startAt > replacedAt) return null;
   return { ...pick(task, COPIED_FIELDS), taskId: task.id, replacedAt };
 }

@@ -25,7 +25,7 @@ function getNativeDateProps(selectedAt, { minimumAt, maximumAt, utcOffsetMinutes
 function AndroidPicker(props) {
   const { mode, value, utcOffsetMinutes, confirmLabel, cancelLabel, onConfirm, onCancel } = props;
   const [step, setStep] = useState({
-    dialogMode: 'date',
+    dialogMode: mode === 'time' ? 'time' : 'date',
     selectedAt: clampToRange(value, props),
   });
 

@@ -1,4 +1,7 @@
 import * as Linking from 'expo-linking';
+import { Platform } from 'react-native';
+
+import { buildDirectionsUrl } from '../../domain/map/directions.js';
 
 export const linking = {
   // `getInitialURL` repeats the launch link on every call, and on Android misses a link that is
@@ -19,6 +22,9 @@ export const linking = {
 
   openDialer: (phone) => Linking.openURL(`tel:${encodeURIComponent(phone)}`),
   openMessages: (phone) => Linking.openURL(`sms:${encodeURIComponent(phone)}`),
+  // Rejects when the maps app is not installed.
+  openDirections: (destination) =>
+    Linking.openURL(buildDirectionsUrl({ ...destination, platform: Platform.OS })),
   openWebPage: (url) => Linking.openURL(url),
   openAppSettings: () => Linking.openSettings(),
 };

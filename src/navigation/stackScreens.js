@@ -30,6 +30,7 @@ import TrackingHealthScreen from '../screens/TrackingHealthScreen.js';
 import TeamOverviewScreen from '../screens/TeamOverviewScreen.js';
 import TeamScreen from '../screens/TeamScreen.js';
 import UploadQueueScreen from '../screens/UploadQueueScreen.js';
+import WeekPlanScreen from '../screens/WeekPlanScreen.js';
 import MainTabs from './MainTabs.js';
 
 const SIGNED_OUT_SCREENS = {
@@ -66,6 +67,7 @@ const PROJECT_SCREENS = {
   ShiftSummary: ShiftSummaryScreen,
   TrackingHealth: TrackingHealthScreen,
   TaskList: TaskListScreen,
+  WeekPlan: WeekPlanScreen,
 };
 
 export function getStackScreens({ userId, profile, project }) {

@@ -41,7 +41,18 @@ export default function TaskListScreen({ navigation, route }) {
       <TopBar
         onBack={navigation.goBack}
         trailing={
-          profile.role === 'director' ? <TeamFilter teamId={teamId} onChange={setTeamId} /> : null
+          <>
+            {profile.role === 'director' ? (
+              <TeamFilter teamId={teamId} onChange={setTeamId} />
+            ) : null}
+            {profile.role === 'prospector' ? null : (
+              <IconButton
+                icon="calendar-outline"
+                label={t('weekPlan:title')}
+                onPress={() => navigation.navigate('WeekPlan', { teamId })}
+              />
+            )}
+          </>
         }
       />
       <ScreenHeader

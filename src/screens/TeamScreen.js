@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import LoadError from '../components/app/LoadError.js';
+import { formatCounts } from '../components/ranking/metrics.js';
 import FormerMembersSection from '../components/team/FormerMembersSection.js';
 import InviteRow from '../components/team/InviteRow.js';
 import MemberMenuSheet from '../components/team/MemberMenuSheet.js';
@@ -19,6 +20,7 @@ import ScreenHeader from '../components/ui/ScreenHeader.js';
 import SkeletonRows from '../components/ui/SkeletonRows.js';
 import TopBar from '../components/ui/TopBar.js';
 import { useSession } from '../context/SessionContext.js';
+import { useRanking } from '../hooks/ranking/useRanking.js';
 import { useCallMember } from '../hooks/team/useCallMember.js';
 import { useStyles } from '../hooks/ui/useStyles.js';
 import { useTeamRoster } from '../hooks/team/useTeamRoster.js';
@@ -43,10 +45,17 @@ export default function TeamScreen({ navigation }) {
   const styles = useStyles(createStyles);
   const { profile, project } = useSession();
   const { scope, staff, shiftsByUserId, isStateKnown, ...status } = useTeamRoster();
+  const ranking = useRanking({ periodType: 'day', subjectType: 'member', teamId: profile.teamId });
   const [menuMember, setMenuMember] = useState(null);
   const [memberToRemove, setMemberToRemove] = useState(null);
   const [removal, setRemoval] = useState(null);
   const { callMember, errorMessage } = useCallMember();
+
+  function getResultsText({ id }) {
+    if (ranking.isLoading || ranking.error) return null;
+    const row = ranking.rows.find(({ subjectId }) => subjectId === id);
+    return row ? formatCounts(t, row) : t('members.noResults');
+  }
 
   function handleRemoved(result) {
     setMemberToRemove(null);
@@ -85,6 +94,7 @@ export default function TeamScreen({ navigation }) {
             scope={scope}
             shift={shiftsByUserId[member.id]}
             isStateKnown={isStateKnown}
+            resultsText={getResultsText(member)}
             onPress={() => setMenuMember(member)}
           />
         )}

@@ -21,6 +21,9 @@ function parseBeijingTime(dayAndTime) {
 
 const VALUES = {
   title: 'Booth',
+  scenario: 'mall',
+  instructions: 'Meet at the north gate',
+  dayOffsets: [0],
   mode: 'route',
   leadTarget: 5,
   location: CIRCLE,
@@ -38,6 +41,10 @@ test.each([
   ['no polygon', 'tooFewVertices', { location: { ...POLYGON, vertices: [] } }],
   ['an end at the start', 'endBeforeStart', { endAt: VALUES.startAt }],
   ['a window in the past', 'endInPast', { startAt: 1, endAt: 2 }],
+  ['no day', 'dayRequired', { dayOffsets: [] }],
+  ['32 days', 'tooManyDays', { dayOffsets: [...Array(32).keys()] }],
+  ['a first day that has passed', 'endInPast', { dayOffsets: [1, -1] }],
+  ['instructions of 501 characters', 'instructionsTooLong', { instructions: 'a'.repeat(501) }],
   ['no assignee', 'assigneeRequired', { assigneeIds: [] }],
   ['only a former member', 'assigneeRequired', { assigneeIds: ['former'] }],
 ])('refuses %s with %s', (description, expected, overrides) => {

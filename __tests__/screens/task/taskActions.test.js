@@ -27,7 +27,7 @@ beforeEach(async () => {
 test('an edit changes only the edited field', async () => {
   await pressButton('Edit task');
   await fillField('Title', NEW_TITLE);
-  for (const stepName of ['Area', 'Schedule', 'Assignees']) await goToNextStep(stepName);
+  for (const stepName of ['Schedule', 'Area', 'Assignees']) await goToNextStep(stepName);
 
   await pressButton('Save changes');
 
@@ -60,7 +60,7 @@ test('an edit keeps what another phone changed while the form was open', async (
 
 test('an edit cannot move a running task into the past', async () => {
   await pressButton('Edit task');
-  for (const stepName of ['Area', 'Schedule']) await goToNextStep(stepName);
+  await goToNextStep('Schedule');
   device.pickers.setNextDate(task.startAt - DAY_MS);
 
   await pressButton('Starts');
@@ -76,7 +76,7 @@ test('a duplicate opens on its schedule', async () => {
 
 test('a duplicate runs at the same hours on the next day', async () => {
   await pressButton('Duplicate for another day');
-  await goToNextStep('Assignees');
+  for (const stepName of ['Area', 'Assignees']) await goToNextStep(stepName);
 
   await pressButton('Assign task');
 

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { HOUR_MS } from '../../../domain/time.js';
 import { PROJECT_CENTER, createStaffedProject, createTeam } from '../../support/fixtures.js';
 import { dragMarker } from '../../support/map/mapSteps.js';
 import { renderApp } from '../../support/renderApp.js';
@@ -35,19 +34,15 @@ async function fillDetails(modeName) {
 
 async function drawArea(modeName, points) {
   await fillDetails(modeName);
+  await goToNextStep('Schedule');
   await goToNextStep('Area');
   await pressButton('Choose on the map');
   for (const point of points) await pressMap('Task area map', point);
 }
 
-async function confirmArea() {
-  await pressButton('Done');
-  await goToNextStep('Schedule');
-}
-
 async function fillDetailsAndArea(point = SOUTHWEST) {
   await drawArea(/^Check-in/, [point]);
-  await confirmArea();
+  await pressButton('Done');
 }
 
 async function selectAssignee() {
@@ -65,6 +60,7 @@ describe('a new task', () => {
   test('opens the Area step of a check-in without an error', async () => {
     await renderApp({ user: manager });
     await fillDetails(/^Check-in/);
+    await goToNextStep('Schedule');
 
     await goToNextStep('Area');
 
@@ -84,7 +80,7 @@ describe('a new task', () => {
   test('saves a hand-drawn polygon', async () => {
     await renderApp({ user: manager });
     await drawArea(/^Route/, [SOUTHWEST, SOUTHEAST, NORTHEAST]);
-    await confirmArea();
+    await pressButton('Done');
     await selectAssignee();
 
     expect(await submitTask()).toMatchObject([
@@ -101,7 +97,7 @@ describe('a new task', () => {
     await renderApp({ user: manager });
     await drawArea(/^Check-in/, [SOUTHWEST]);
     fireEvent(screen.getByLabelText('Radius'), 'valueChange', 450.00001);
-    await confirmArea();
+    await pressButton('Done');
     await selectAssignee();
 
     expect(await submitTask()).toMatchObject([{ mode: 'checkin', radiusM: 450 }]);
@@ -199,7 +195,7 @@ describe('dragging', () => {
     await drawArea(/^Check-in/, [GCJ02_PROJECT_CENTER]);
 
     dragMarker(await screen.findByLabelText('Pin'), { x: 0, y: -100 });
-    await confirmArea();
+    await pressButton('Done');
     await selectAssignee();
 
     const [{ pointLat, pointLng }] = await submitTask();
@@ -216,7 +212,7 @@ if (Platform.OS === 'android') {
 
       DeviceEventEmitter.emit('hardwareBackPress');
 
-      expect(await screen.findByRole('progressbar', { name: /Area/ })).toBeOnTheScreen();
+      expect(await screen.findByRole('progressbar', { name: /Schedule/ })).toBeOnTheScreen();
     });
 
     test('closes the area editor and keeps the drawing', async () => {
@@ -252,8 +248,11 @@ describe('validation', () => {
 
   test('an end before the start is refused', async () => {
     const { device } = await renderApp({ user: manager });
-    await fillDetailsAndArea();
-    device.pickers.setNextDate(Date.now() - HOUR_MS);
+    await fillDetails(/^Route/);
+    await goToNextStep('Schedule');
+    device.pickers.setNextDate(Date.parse('2027-01-11T12:00+08:00'));
+    await pressButton('Starts');
+    device.pickers.setNextDate(Date.parse('2027-01-11T11:00+08:00'));
 
     await pressButton('Ends');
 

@@ -46,6 +46,16 @@ describe('the Team screen', () => {
     expect(await row.findByText('No signal')).toBeOnTheScreen();
   });
 
+  test("shows a member's results today in place of their phone", async () => {
+    const row = within(await screen.findByRole('button', { name: 'Li Na' }));
+    await row.findByText('No results yet today');
+
+    await createLead(prospector);
+
+    expect(await row.findByText(/^1.lead/)).toBeOnTheScreen();
+    expect(row.queryByText(new RegExp(prospector.phone.slice(-4)))).toBeNull();
+  });
+
   test('calls a member', async () => {
     await pressButton('Li Na');
 

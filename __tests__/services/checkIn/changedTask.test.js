@@ -70,7 +70,7 @@ test('a check-in uploads after several edits and a cancellation', async () => {
   const id = await addTestCheckIn(services, task);
   await editTaskLater({ pointLat: 31.3 });
   await editTaskLater(getReassignment());
-  await managerServices.tasks.closeTask(task.id, 'cancelled');
+  await managerServices.tasks.closeTasks([task.id], 'cancelled');
 
   await uploadQueue(services);
 

@@ -78,7 +78,7 @@ test('an earlier follow-up that uploads late keeps the later date', async () => 
 test('a follow-up uploads after the account was finished on another phone', async () => {
   const services = await startOffline(prospector);
   await addFollowUp(services);
-  await (await startServices({ user: prospector })).tasks.closeTask(task.id, 'done');
+  await (await startServices({ user: prospector })).tasks.closeTasks([task.id], 'done');
 
   await uploadQueue(services);
 

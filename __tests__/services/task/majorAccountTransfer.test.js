@@ -52,7 +52,7 @@ describe.each(['colleague', 'manager'])('a %s who received the account', (userKe
   });
 
   test('can finish it', async () => {
-    await services.tasks.closeTask(task.id, 'done');
+    await services.tasks.closeTasks([task.id], 'done');
 
     expect(await readDocument(`tasks/${task.id}`)).toMatchObject({ status: 'done' });
   });

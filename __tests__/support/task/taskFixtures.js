@@ -53,7 +53,11 @@ export function createTask(creator, assignees, overrides) {
 /** Saves `changes` to the task `id` as its form does. */
 export async function editTask({ tasks }, id, changes) {
   const task = await readDocument(`tasks/${id}`);
-  await tasks.saveTask(id, { ...task, ...changes }, [task]);
+  await tasks.saveTasks({
+    days: [{ id, offsetMs: 0 }],
+    fields: { ...task, ...changes },
+    baselines: [task],
+  });
 }
 
 /** Saves a check-in of `user` 80 m from the point of `task`, and its photo. */

@@ -16,6 +16,8 @@ async function openAreaStep({ page, t }, mode) {
   await page.getByLabel(t('task:form.title')).fill('Sunrise Mall forecourt');
   await page.getByRole('radio', { name: t(`task:kinds.${mode}`) }).click();
   await clickButton(page, t('task:form.next'));
+  await waitForText(page, t('task:form.start'));
+  await clickButton(page, t('task:form.next'));
 }
 
 export default [
@@ -39,8 +41,6 @@ export default [
       await capture('dragged');
       await clickButton(page, t('actions.done'));
       await capture('area');
-      await clickButton(page, t('task:form.next'));
-      await capture('schedule');
       await clickButton(page, t('task:form.next'));
       await waitForText(page, t('task:form.selectAll'));
       await clickButton(page, t('task:assign'));
@@ -66,8 +66,6 @@ export default [
       await dragMarker(page, t('task:area.pin'), { x: 70, y: 40 });
       await capture('dragged');
       await clickButton(page, t('actions.done'));
-      await clickButton(page, t('task:form.next'));
-      await waitForText(page, t('task:form.start'));
       await clickButton(page, t('task:form.next'));
       await waitForText(page, t('task:form.noMembersTitle'));
       await capture('noMembers');

@@ -88,8 +88,8 @@ export default function ManagerHero() {
         />
         <Button
           variant="outline"
-          label={t('common:tabs.Map')}
-          onPress={() => navigation.navigate('Map')}
+          label={t('weekPlan:title')}
+          onPress={() => navigation.navigate('WeekPlan')}
         />
       </ButtonRow>
     </HeroCard>

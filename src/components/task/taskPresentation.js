@@ -8,6 +8,15 @@ export const TASK_KIND_STYLES = {
   majorAccount: { icon: 'business-outline', tone: 'warning' },
 };
 
+export const SCENARIO_STYLES = {
+  street: { icon: 'trail-sign-outline', tone: 'accent' },
+  mall: { icon: 'storefront-outline', tone: 'info' },
+  community: { icon: 'home-outline', tone: 'success' },
+  company: { icon: 'business-outline', tone: 'warning' },
+  competitor: { icon: 'flag-outline', tone: 'accent' },
+  other: { icon: 'location-outline', tone: 'neutral' },
+};
+
 /** Returns a key of TASK_KIND_STYLES. */
 export function getTaskKind(task) {
   return isMajorAccount(task) ? 'majorAccount' : task.mode;

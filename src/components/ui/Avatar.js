@@ -3,10 +3,14 @@
 import { containsChinese } from '../../utils/textWidth.js';
 import IconCircle from './IconCircle.js';
 
-/** Returns the last two characters of a Chinese `name`, or the first and last words' initials. */
+/**
+ * Returns the given name of a Chinese `name`, at most two characters, or the first and last words'
+ * initials.
+ */
 export function getInitials(name) {
   if (containsChinese(name)) {
-    return [...name].filter(containsChinese).slice(-2).join('');
+    const characters = [...name].filter(containsChinese);
+    return characters.slice(characters.length > 2 ? -2 : -1).join('');
   }
   const [firstInitial = '', ...otherInitials] = name
     .trim()

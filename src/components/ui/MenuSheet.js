@@ -1,4 +1,5 @@
-// A sheet of actions. `items` is `[{ label, icon, caption, isDanger, isDisabled, onPress }]`.
+// A sheet of actions. `items` is `[{ label, icon, caption, isDanger, isDisabled, onPress }]`. An
+// item whose label can repeat also has a `key`.
 
 import AppText from './AppText.js';
 import Icon from './Icon.js';
@@ -38,7 +39,7 @@ export default function MenuSheet({ items, onClose, ...sheetProps }) {
     <Sheet onClose={onClose} {...sheetProps}>
       {items.map((item, index) => (
         <MenuItem
-          key={item.label}
+          key={item.key ?? item.label}
           item={item}
           hasDivider={index < items.length - 1}
           onPress={() => selectItem(item)}

@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 import { getScope } from '../../../domain/scope.js';
 import { getUploadState } from '../../../domain/queue/uploadOrder.js';
 import { overlayFollowUpDates } from '../../../domain/task/accountFollowUp.js';
+import { DEFAULT_PLAN_FIELDS } from '../../../domain/task/task.js';
 import { useSession } from '../../context/SessionContext.js';
 import {
   buildOpenMajorAccountsQuery,
@@ -17,6 +18,11 @@ import { useQueuedItems } from '../queue/useQueuedItems.js';
 /** A prospector who has changed teams remains an assignee of the former team's tasks. */
 function filterByTeam(tasks, teamId) {
   return tasks.filter((task) => teamId === null || task.teamId === teamId);
+}
+
+/** A task that 1.1.1 cached lacks the plan fields. */
+function addPlanFields(task) {
+  return { ...DEFAULT_PLAN_FIELDS, ...task };
 }
 
 function toQueuedTask(item) {
@@ -79,7 +85,7 @@ export function useCurrentTasks({ scope: requestedScope, isPaused } = {}) {
   const majorAccounts = useOpenMajorAccounts({ scope, isPaused });
 
   const assignedTasks = useMemo(
-    () => filterByTeam(remaining.data ?? [], profile.teamId),
+    () => filterByTeam(remaining.data ?? [], profile.teamId).map(addPlanFields),
     [remaining.data, profile.teamId],
   );
 

@@ -1,9 +1,13 @@
 // Task writes as `useAction` results. A form keeps one `taskId` for all of its attempts.
 
 import { useQueryClient } from '@tanstack/react-query';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
 import { useRef, useState } from 'react';
 
+import { listNewDays, listStoredDays } from '../../../domain/task/taskSeries.js';
 import { useServices } from '../../context/ServicesContext.js';
+import { useSession } from '../../context/SessionContext.js';
 import { useAction } from '../app/useAction.js';
 import { TASK_PAGES_KEY } from './useTaskList.js';
 
@@ -24,14 +28,38 @@ function useTaskWrite(writeTask, existingTaskId, initialValues) {
   return { ...action, taskId, isSaved };
 }
 
-/** `run(fields)` updates `task`, or creates a task when it is undefined. */
-export function useSaveTask(task) {
-  return useTaskWrite(useServices().tasks.saveTask, task?.id, task);
+/**
+ * `run({ ...fields, dayOffsets })` updates `editedTasks`, or creates a series when there are none.
+ * `listDays(dayOffsets)` returns the days that it would write.
+ */
+export function useSaveTasks(editedTasks) {
+  const { database, tasks } = useServices();
+  const { utcOffsetMinutes } = useSession().project;
+  const [initialTask] = useState(editedTasks[0]);
+  const [seriesId] = useState(() => database.createId());
+  const attemptedIdsRef = useRef([]);
+
+  function listDays(dayOffsets) {
+    if (!initialTask) return listNewDays(seriesId, dayOffsets);
+    const tasksAsOpened = [initialTask, ...editedTasks.slice(1)];
+    return listStoredDays(tasksAsOpened, utcOffsetMinutes);
+  }
+
+  function saveTasks(taskId, { dayOffsets, ...fields }, baselines) {
+    const days = listDays(dayOffsets);
+    const newIds = initialTask ? [] : days.map(({ id }) => id);
+    const droppedIds = difference(attemptedIdsRef.current, newIds);
+    attemptedIdsRef.current = union(attemptedIdsRef.current, newIds);
+    return tasks.saveTasks({ seriesId, days, droppedIds, fields, baselines });
+  }
+
+  return { ...useTaskWrite(saveTasks, initialTask?.id, initialTask), listDays };
 }
 
-/** `run(status)` finishes or cancels `taskId`. */
-export function useCloseTask(taskId) {
-  return useTaskWrite(useServices().tasks.closeTask, taskId);
+/** `run(status)` finishes or cancels all of `taskIds`. */
+export function useCloseTasks(taskIds) {
+  const { tasks } = useServices();
+  return useTaskWrite((taskId, status) => tasks.closeTasks(taskIds, status), taskIds[0]);
 }
 
 export function useRemoveMajorAccount(taskId) {

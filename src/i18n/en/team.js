@@ -62,6 +62,7 @@ export default {
   members: {
     emptyTitle: 'No members yet',
     emptyMessage: 'Share the invite. People appear here as soon as they join.',
+    noResults: 'No results yet today',
     since: 'Since {{time}}',
     route: "Today's route",
     callFailed: "This phone can't make calls. The number is {{phone}}.",

@@ -21,6 +21,7 @@ import team from './team.js';
 import ui from './ui.js';
 import update from './update.js';
 import visit from './visit.js';
+import weekPlan from './weekPlan.js';
 
 export default {
   alert,
@@ -46,4 +47,5 @@ export default {
   ui,
   update,
   visit,
+  weekPlan,
 };

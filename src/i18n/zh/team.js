@@ -59,6 +59,7 @@ export default {
   members: {
     emptyTitle: '还没有成员',
     emptyMessage: '分享邀请，成员加入后会显示在这里。',
+    noResults: '今天还没有业绩',
     since: '{{time}} 开始',
     route: '今日轨迹',
     callFailed: '这部手机无法拨打电话，号码是 {{phone}}。',

@@ -27,11 +27,44 @@ export function createDatabaseService({ restFirestore, requestTimeoutMs = REQUES
     );
   }
 
-  /** Returns the `document`, and the `precondition` that holds until it changes. */
-  async function fetchVersion(name, options) {
-    const [{ found }] = await sendRequest('batchGet', { documents: [name] }, options);
-    if (!found) return { document: null, precondition: { exists: false } };
-    return { document: decodeRestDocument(found), precondition: { updateTime: found.updateTime } };
+  /** Returns, for each of `names`, its `document` and the `precondition` that holds until it changes. */
+  async function fetchVersions(names, options) {
+    const results = await sendRequest('batchGet', { documents: names }, options);
+    // The results are in no particular order.
+    const foundByName = new Map(results.map(({ found }) => [found?.name, found]));
+    return names.map((name) => {
+      const found = foundByName.get(name);
+      return found
+        ? { document: decodeRestDocument(found), precondition: { updateTime: found.updateTime } }
+        : { document: null, precondition: { exists: false } };
+    });
+  }
+
+  async function runBatchTransaction(collection, ids, addWrites) {
+    const names = ids.map((id) => getName(collection, id));
+    let previousFailure = null;
+    for (let attempt = 1; attempt <= MAX_TRANSACTION_ATTEMPTS; attempt += 1) {
+      const versions = await fetchVersions(names);
+      const documents = versions.map(({ document }) => document);
+      const preconditions = versions.map(({ precondition }) => precondition);
+      let writes = collectWrites(getName, (writer) => addWrites(writer, documents));
+      for (const [index, name] of names.entries()) {
+        writes = addPrecondition(writes, name, preconditions[index]);
+      }
+      try {
+        await sendRequest('commit', { writes });
+        return;
+      } catch (error) {
+        // The same failure on unchanged documents is the server's answer, not contention.
+        const failure = { code: error.code, preconditions };
+        if (!CONTENTION_CODES.includes(error.code) || isEqual(failure, previousFailure)) {
+          throw error;
+        }
+        previousFailure = failure;
+      }
+    }
+    const message = `${collection}/${ids} changed in each of ${MAX_TRANSACTION_ATTEMPTS} attempts`;
+    throw new FirebaseError('aborted', message);
   }
 
   async function runQuery(structuredQuery) {
@@ -55,7 +88,8 @@ export function createDatabaseService({ restFirestore, requestTimeoutMs = REQUES
 
     /** Returns the document, or null when it does not exist. */
     async fetchDocument(collection, id, options) {
-      return (await fetchVersion(getName(collection, id), options)).document;
+      const [{ document }] = await fetchVersions([getName(collection, id)], options);
+      return document;
     },
 
     fetchDocuments: async (descriptor) => runQuery(buildStructuredQuery(getName, descriptor)),
@@ -82,26 +116,10 @@ export function createDatabaseService({ restFirestore, requestTimeoutMs = REQUES
     },
 
     /** Reads one document and commits `addWrites(writer, document)` unless it changed meanwhile. */
-    async runTransaction(collection, id, addWrites) {
-      const name = getName(collection, id);
-      let previousFailure = null;
-      for (let attempt = 1; attempt <= MAX_TRANSACTION_ATTEMPTS; attempt += 1) {
-        const { document, precondition } = await fetchVersion(name);
-        const writes = collectWrites(getName, (writer) => addWrites(writer, document));
-        try {
-          await sendRequest('commit', { writes: addPrecondition(writes, name, precondition) });
-          return;
-        } catch (error) {
-          // The same failure on an unchanged document is the server's answer, not contention.
-          const failure = { code: error.code, precondition };
-          if (!CONTENTION_CODES.includes(error.code) || isEqual(failure, previousFailure)) {
-            throw error;
-          }
-          previousFailure = failure;
-        }
-      }
-      const message = `${collection}/${id} changed in each of ${MAX_TRANSACTION_ATTEMPTS} attempts`;
-      throw new FirebaseError('aborted', message);
-    },
+    runTransaction: (collection, id, addWrites) =>
+      runBatchTransaction(collection, [id], (writer, [document]) => addWrites(writer, document)),
+
+    /** Like `runTransaction` for the documents `ids`, which `addWrites` receives in that order. */
+    runBatchTransaction,
   };
 }

@@ -34,6 +34,14 @@ export function buildRemainingTasksQuery({ scope, startAt }) {
   };
 }
 
+/** Every assigned task that ended after `startAt` and by `endAt`. */
+export function buildEndedTasksQuery({ scope, startAt, endAt }) {
+  return selectTasks(scope, 'assigned', [
+    ['endAt', '>', startAt],
+    ['endAt', '<=', endAt],
+  ]);
+}
+
 /** The page after `lastTask` of the assigned tasks that ended by `endAt`. */
 export function buildPastTasksQuery({ scope, endAt, lastTask }) {
   return selectPage(selectTasks(scope, 'assigned', [['endAt', '<=', endAt]]), lastTask);

@@ -10,6 +10,7 @@ import {
   pickEditedFields,
 } from '../../../domain/task/taskEdit.js';
 import { buildTaskRevision } from '../../../domain/task/taskRevision.js';
+import { shiftWindow } from '../../../domain/task/taskSeries.js';
 
 function assertTaskOpen({ id, status }) {
   if (status !== 'open') throw new AppError('task:closed', `Task ${id} has status ${status}`);
@@ -27,42 +28,75 @@ export function createTasksService({ clock, database, queue, session }) {
     writer.update('tasks', { ...changes, id: task.id, updatedAt });
   }
 
-  async function writeClosure(id, changes) {
-    await database.runTransaction('tasks', id, (writer, task) => {
-      if (task.status === changes.status) return;
-      assertTaskOpen(task);
-      writer.update('tasks', { ...changes, id, updatedAt: clock.now() });
+  function writeAssignedTask(writer, { id, ...fields }) {
+    writer.set('tasks', buildTask({ ...fields, ...getCreationFields(id), type: 'assigned' }));
+  }
+
+  function writeFormEdit(writer, { task, fields, baselines }) {
+    assertTaskOpen(task);
+    const now = clock.now();
+    const changes = getTaskChanges({ task, fields, baselines, now });
+    if (hasEditConflict(task, changes, now)) {
+      throw new AppError('task:editConflict', `The changes contradict the stored task ${task.id}`);
+    }
+    writeTaskEdit(writer, task, changes);
+  }
+
+  function writeClosure(writer, task, changes) {
+    if (task.status === changes.status) return;
+    assertTaskOpen(task);
+    writer.update('tasks', { ...changes, id: task.id, updatedAt: clock.now() });
+  }
+
+  async function commitClosures(ids, changes) {
+    await database.runBatchTransaction('tasks', ids, (writer, tasks) => {
+      for (const task of tasks) writeClosure(writer, task, changes);
     });
     // The queue's copy of a recently uploaded major account would still show it as open.
-    await queue.prune(queue.store.getState().items.filter((item) => item.documentId === id));
+    await queue.prune(queue.store.getState().items.filter((item) => ids.includes(item.documentId)));
   }
 
   return {
     /**
-     * Creates the assigned task `id`, or writes those of `fields` that differ from `baselines`; see
-     * taskEdit.js. `fields` come from `toTaskFields`.
+     * Saves `fields`, from `toTaskFields`, on all of `days` or on none; see taskSeries.js. A missing
+     * task is created in `seriesId`, and a stored one receives the fields that differ from
+     * `baselines`; see taskEdit.js. Any of `droppedIds` that an earlier attempt created is cancelled.
      */
-    saveTask(id, fields, baselines) {
-      return database.runTransaction('tasks', id, (writer, task) => {
-        if (task === null) {
-          writer.set('tasks', buildTask({ ...fields, ...getCreationFields(id), type: 'assigned' }));
-          return;
+    saveTasks({ seriesId, days, droppedIds = [], fields, baselines }) {
+      const ids = [...days.map(({ id }) => id), ...droppedIds];
+      return database.runBatchTransaction('tasks', ids, (writer, tasks) => {
+        for (const [index, { id, offsetMs }] of days.entries()) {
+          const dayFields = shiftWindow(fields, offsetMs);
+          if (tasks[index] === null) {
+            writeAssignedTask(writer, { ...dayFields, id, seriesId });
+          } else {
+            writeFormEdit(writer, {
+              task: tasks[index],
+              fields: dayFields,
+              baselines: baselines.map((baseline) => shiftWindow(baseline, offsetMs)),
+            });
+          }
         }
-        assertTaskOpen(task);
-        const now = clock.now();
-        const changes = getTaskChanges({ task, fields, baselines, now });
-        if (hasEditConflict(task, changes, now)) {
-          throw new AppError('task:editConflict', `The changes contradict the stored task ${id}`);
+        for (const task of tasks.slice(days.length).filter(Boolean)) {
+          writeClosure(writer, task, { status: 'cancelled' });
         }
-        writeTaskEdit(writer, task, changes);
       });
     },
 
-    /** `status` is 'done' or 'cancelled'. */
-    closeTask: (id, status) => writeClosure(id, { status }),
+    /** Atomically creates those of `copies`, from `planWeekCopy`, that do not exist. */
+    createMissingTasks(copies) {
+      const ids = copies.map(({ id }) => id);
+      return database.runBatchTransaction('tasks', ids, (writer, tasks) => {
+        const missingCopies = copies.filter((copy, index) => tasks[index] === null);
+        for (const copy of missingCopies) writeAssignedTask(writer, copy);
+      });
+    },
+
+    /** Closes all of `ids` or none. `status` is 'done' or 'cancelled'. */
+    closeTasks: (ids, status) => commitClosures(ids, { status }),
 
     /** Removes the account from every list. Its leads and check-ins can still refer to it. */
-    removeMajorAccount: (id) => writeClosure(id, { status: 'cancelled', deleted: true }),
+    removeMajorAccount: (id) => commitClosures([id], { status: 'cancelled', deleted: true }),
 
     /** `values` are the output of `majorAccountSchema`. */
     addMajorAccount(id, values) {

@@ -7,7 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { isMajorAccount, isTaskQueued } from '../../../../domain/task/task.js';
 import { useSession } from '../../../context/SessionContext.js';
 import { useIsOnline } from '../../../hooks/app/useConnection.js';
-import { useCloseTask, useRemoveMajorAccount } from '../../../hooks/task/useTaskActions.js';
+import { useFormatters } from '../../../hooks/app/useFormatters.js';
+import { useRemainingDays } from '../../../hooks/task/useRemainingDays.js';
+import { useCloseTasks, useRemoveMajorAccount } from '../../../hooks/task/useTaskActions.js';
 import { getErrorMessage } from '../../../utils/errorMessage.js';
 import ConfirmSheet from '../../ui/ConfirmSheet.js';
 import IconButton from '../../ui/IconButton.js';
@@ -20,13 +22,42 @@ const CLOSE_ACTIONS = {
   removeMajorAccount: { icon: 'trash-outline', isDanger: true },
 };
 
-function CloseTaskSheet({ task, actionName, onClose }) {
+/** Asks whether an action applies to the first of `remainingTasks` or to all of them. */
+function SeriesChoiceSheet({ title, remainingTasks, onChoose, onClose }) {
+  const { t } = useTranslation('weekPlan');
+  const { formatDate, formatWeekdayDate } = useFormatters();
+  const [{ startAt }] = remainingTasks;
+  const items = [
+    {
+      label: t('series.thisDay'),
+      caption: formatWeekdayDate(startAt),
+      icon: 'today-outline',
+      onPress: () => onChoose(false),
+    },
+    {
+      label: t('series.remainingDays'),
+      caption: t('series.remainingCaption', {
+        count: remainingTasks.length,
+        firstDay: formatDate(startAt),
+        lastDay: formatDate(remainingTasks.at(-1).startAt),
+      }),
+      icon: 'calendar-outline',
+      onPress: () => onChoose(true),
+    },
+  ];
+
+  return <MenuSheet isOpen title={title} items={items} onClose={onClose} />;
+}
+
+function CloseTaskSheet({ tasks, actionName, onClose }) {
   const { t } = useTranslation('task');
   const navigation = useNavigation();
-  const closure = useCloseTask(task.id);
-  const removal = useRemoveMajorAccount(task.id);
+  const closure = useCloseTasks(tasks.map(({ id }) => id));
+  const removal = useRemoveMajorAccount(tasks[0].id);
   const { run, isBusy, isSaved, error } = actionName === 'removeMajorAccount' ? removal : closure;
   const { status, isDanger } = CLOSE_ACTIONS[actionName];
+  const count = tasks.length;
+  const keyPrefix = count > 1 ? 'weekPlan:series.cancel' : `menu.${actionName}`;
 
   useEffect(() => {
     if (removal.isSaved) navigation.goBack();
@@ -37,9 +68,9 @@ function CloseTaskSheet({ task, actionName, onClose }) {
       isOpen={!isSaved}
       isDanger={isDanger}
       isBusy={isBusy}
-      title={t(`menu.${actionName}.title`)}
-      message={t(`menu.${actionName}.message`)}
-      confirmLabel={t(`menu.${actionName}.action`)}
+      title={t(`${keyPrefix}.title`, { count })}
+      message={t(`${keyPrefix}.message`)}
+      confirmLabel={t(`${keyPrefix}.action`, { count })}
       cancelLabel={t('menu.keepOpen')}
       error={getErrorMessage(t, error)}
       onConfirm={() => run(status)}
@@ -54,7 +85,14 @@ export default function TaskMenu({ task }) {
   const { profile } = useSession();
   const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(false);
-  const [closeActionName, setCloseActionName] = useState(null);
+  const [choice, setChoice] = useState(null);
+  const [closure, setClosure] = useState(null);
+  const remainingTasks = useRemainingDays(task);
+
+  /** Returns a press handler that calls `onChoose(includesRemainingDays)`, asking first in a series. */
+  function createSeriesHandler(title, onChoose) {
+    return () => (remainingTasks.length > 1 ? setChoice({ title, onChoose }) : onChoose(false));
+  }
 
   const canChange = task.createdBy === profile.id && task.status === 'open';
   const canAssign = profile.role === 'manager' && !isMajorAccount(task);
@@ -64,7 +102,9 @@ export default function TaskMenu({ task }) {
 
   const items = [];
   if (canAssign && canChange) {
-    const onPress = () => navigation.navigate('TaskAssign', { taskId: task.id });
+    const onPress = createSeriesHandler(t('menu.edit'), (includesRemainingDays) =>
+      navigation.navigate('TaskAssign', { taskId: task.id, includesRemainingDays }),
+    );
     items.push({ label: t('menu.edit'), icon: 'create-outline', onPress });
   }
   if (isMajorAccount(task) && canChange) {
@@ -76,8 +116,10 @@ export default function TaskMenu({ task }) {
     items.push({ label: t('menu.duplicate'), icon: 'copy-outline', onPress });
   }
   for (const name of canChange ? closeActionNames : []) {
-    const onPress = () => setCloseActionName(name);
-    items.push({ ...CLOSE_ACTIONS[name], label: t(`menu.${name}.action`), onPress });
+    const label = t(`menu.${name}.action`);
+    const confirm = (includesRemainingDays) => setClosure({ name, includesRemainingDays });
+    const onPress = name === 'cancel' ? createSeriesHandler(label, confirm) : () => confirm(false);
+    items.push({ ...CLOSE_ACTIONS[name], label, onPress });
   }
 
   const isDisabled = !isOnline || isTaskQueued(task);
@@ -99,11 +141,18 @@ export default function TaskMenu({ task }) {
         items={items.map((item) => ({ ...item, isDisabled }))}
         onClose={() => setIsOpen(false)}
       />
-      {closeActionName ? (
+      {choice ? (
+        <SeriesChoiceSheet
+          {...choice}
+          remainingTasks={remainingTasks}
+          onClose={() => setChoice(null)}
+        />
+      ) : null}
+      {closure ? (
         <CloseTaskSheet
-          task={task}
-          actionName={closeActionName}
-          onClose={() => setCloseActionName(null)}
+          tasks={closure.includesRemainingDays ? remainingTasks : [task]}
+          actionName={closure.name}
+          onClose={() => setClosure(null)}
         />
       ) : null}
     </>

@@ -1,4 +1,4 @@
-// A task's badges, title, map, and the strip with its time window, radius and target.
+// A task's badges, title and map, and its time window, radius, target and instructions.
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,7 @@ import TaskMap from '../TaskMap.js';
 import TaskStatusBadge from '../TaskStatusBadge.js';
 import { TASK_KIND_STYLES, formatTaskWindow, getTaskKind } from '../taskPresentation.js';
 import DetailGrid from './DetailGrid.js';
+import DirectionsButton from './DirectionsButton.js';
 
 const MAX_MAP_HEIGHT = 280;
 const MAP_HEIGHT_RATIO = 1 / 3;
@@ -42,6 +43,9 @@ export default function TaskOverview({ task }) {
       ) : null}
       <View style={styles.badges}>
         <Badge label={t(`kinds.${kind}`)} tone={tone} />
+        {isMajorAccount(task) ? null : (
+          <Badge label={t(`scenarios.${task.scenario}`)} tone="neutral" />
+        )}
         <TaskStatusBadge task={task} />
       </View>
       <ScreenHeader title={task.title} />
@@ -51,6 +55,7 @@ export default function TaskOverview({ task }) {
         accessibilityLabel={t('detail.mapLabel', { title: task.title })}
         style={{ height: Math.min(MAX_MAP_HEIGHT, height * MAP_HEIGHT_RATIO) }}
       />
+      {task.status === 'open' ? <DirectionsButton task={task} /> : null}
       {isMajorAccount(task) ? null : (
         <DetailGrid
           items={[
@@ -63,6 +68,7 @@ export default function TaskOverview({ task }) {
               label: t('detail.target'),
               value: t(leadTarget > 0 ? 'detail.targetEach' : 'detail.noTarget', { leadTarget }),
             },
+            { label: t('form.instructions'), value: task.instructions, isFullWidth: true },
           ]}
         />
       )}

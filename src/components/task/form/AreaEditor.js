@@ -13,6 +13,7 @@ import AppMap from '../../map/AppMap.js';
 import IconButton from '../../ui/IconButton.js';
 import SegmentedControl from '../../ui/SegmentedControl.js';
 import MapPickerFrame from '../MapPickerFrame.js';
+import AreaContextLayer, { useContextPoints } from './AreaContextLayer.js';
 import AreaDraftLayer from './AreaDraftLayer.js';
 import RadiusSlider from './RadiusSlider.js';
 
@@ -21,13 +22,14 @@ const OUTLINE_PROBLEMS = ['selfIntersecting', 'tooNarrow'];
 // Keeps the corners of an existing area clear of the hint and the buttons.
 const MAP_PADDING = { top: 56, right: 44, bottom: 0, left: 0 };
 
-export default function AreaEditor({ location, canDrawPolygon, onChange, onClose }) {
+export default function AreaEditor({ location, dayTasks, canDrawPolygon, onChange, onClose }) {
   const { t } = useTranslation('task');
   const { haptics } = useDevice();
   const [undoStack, setUndoStack] = useState([]);
   const { shape, vertices, point, radiusM } = location;
   const problem = getTaskLocationProblem(location);
   const extentPoints = listLocationExtentPoints(location);
+  const contextPoints = useContextPoints(dayTasks);
   const isAtVertexLimit = shape === 'polygon' && vertices.length >= MAX_VERTEX_COUNT;
 
   function getHintName() {
@@ -101,11 +103,12 @@ export default function AreaEditor({ location, canDrawPolygon, onChange, onClose
       onClose={onClose}
     >
       <AppMap
-        initialPoints={extentPoints}
+        initialPoints={extentPoints.length > 0 ? extentPoints : contextPoints}
         padding={MAP_PADDING}
         accessibilityLabel={t('area.mapLabel')}
         onPress={handleMapPress}
       >
+        <AreaContextLayer tasks={dayTasks} onPress={handleMapPress} />
         <AreaDraftLayer location={location} onChange={applyEdit} />
       </AppMap>
     </MapPickerFrame>

@@ -1,19 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
+import { uniq } from 'es-toolkit/array/uniq';
 import { xor } from 'es-toolkit/array/xor';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { filterByAssignee } from '../../../../domain/task/weekPlan.js';
+import { useFormatters } from '../../../hooks/app/useFormatters.js';
 import LoadError from '../../app/LoadError.js';
 import AppText from '../../ui/AppText.js';
 import Avatar from '../../ui/Avatar.js';
 import CheckRow from '../../ui/CheckRow.js';
 import EmptyState from '../../ui/EmptyState.js';
 import ErrorText from '../../ui/ErrorText.js';
+import IconCaption from '../../ui/IconCaption.js';
 import SkeletonRows from '../../ui/SkeletonRows.js';
 import TextLink from '../../ui/TextLink.js';
+import { formatTaskWindow } from '../taskPresentation.js';
 
-export default function AssigneesStep({ control, candidates }) {
+function Availability({ tasks }) {
+  const { t } = useTranslation('weekPlan');
+  const formatters = useFormatters();
+
+  if (tasks.length === 0) return <AppText variant="caption">{t('busy.free')}</AppText>;
+  const titles = uniq(tasks.map(({ title }) => title)).join(t('listSeparator'));
+  const text =
+    tasks.length === 1
+      ? t('busy.task', { titles, window: formatTaskWindow(tasks[0], formatters) })
+      : t('busy.tasks', { titles, count: tasks.length });
+  return <IconCaption icon="time-outline" color="warning" text={text} />;
+}
+
+export default function AssigneesStep({ control, candidates, overlappingTasks }) {
   const { t } = useTranslation('task');
   const navigation = useNavigation();
   const { field, fieldState } = useController({ control, name: 'assigneeIds' });
@@ -57,6 +75,7 @@ export default function AssigneesStep({ control, candidates }) {
           key={id}
           leading={<Avatar name={displayName} />}
           title={label}
+          footnote={<Availability tasks={filterByAssignee(overlappingTasks, id)} />}
           isChecked={assigneeIds.includes(id)}
           onChange={() => onChange(xor(assigneeIds, [id]))}
         />

@@ -1,37 +1,42 @@
-// Creates or edits a task. A new task opens once it is saved.
+// Creates tasks or edits `editedTasks`. Once saved, the first new task opens, or the week plan returns.
 
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
+import { listTasksOfDays } from '../../../../domain/task/weekPlan.js';
+import { useSession } from '../../../context/SessionContext.js';
 import { useDevice } from '../../../context/DeviceContext.js';
 import { useTaskForm } from '../../../hooks/task/useTaskForm.js';
 import UnsavedChangesGuard from '../../app/UnsavedChangesGuard.js';
 import AreaEditor from './AreaEditor.js';
 import TaskFormSteps from './TaskFormSteps.js';
 
-export default function TaskForm({ task, defaultValues, initialStep }) {
+export default function TaskForm({ editedTasks = [], defaultValues, initialStep, isFromWeekPlan }) {
   const navigation = useNavigation();
   const { haptics } = useDevice();
-  const form = useTaskForm({ task, defaultValues, initialStep });
+  const form = useTaskForm({ editedTasks, defaultValues, initialStep });
   const mode = useWatch({ control: form.control, name: 'mode' });
   const { field: location } = useController({ control: form.control, name: 'location' });
   const [isAreaEditorOpen, setIsAreaEditorOpen] = useState(false);
-  const { isSaved, taskId: savedTaskId } = form.submission;
-  const isEditing = task !== undefined;
+  const { utcOffsetMinutes } = useSession().project;
+  const dayTasks = listTasksOfDays(form.otherTasks, form.windows, utcOffsetMinutes);
+  const { isSaved } = form.submission;
+  const openedTaskId = editedTasks.length > 0 || isFromWeekPlan ? null : form.firstTaskId;
 
   useEffect(() => {
     if (!isSaved) return;
     haptics.playSuccess();
-    if (isEditing) navigation.goBack();
-    else navigation.replace('TaskDetail', { taskId: savedTaskId });
-  }, [haptics, isEditing, isSaved, navigation, savedTaskId]);
+    if (openedTaskId === null) navigation.goBack();
+    else navigation.replace('TaskDetail', { taskId: openedTaskId });
+  }, [haptics, isSaved, navigation, openedTaskId]);
 
   return (
     <>
       {isAreaEditorOpen ? (
         <AreaEditor
           location={location.value}
+          dayTasks={dayTasks}
           canDrawPolygon={mode === 'route'}
           onChange={location.onChange}
           onClose={() => setIsAreaEditorOpen(false)}
@@ -39,7 +44,8 @@ export default function TaskForm({ task, defaultValues, initialStep }) {
       ) : (
         <TaskFormSteps
           form={form}
-          isEditing={isEditing}
+          dayTasks={dayTasks}
+          editedCount={editedTasks.length}
           onOpenAreaEditor={() => setIsAreaEditorOpen(true)}
         />
       )}

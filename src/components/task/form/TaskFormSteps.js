@@ -3,6 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { listOverlappingTasks } from '../../../../domain/task/weekPlan.js';
 import { useScreenBack } from '../../../hooks/app/useScreenBack.js';
 import { useIsOnline } from '../../../hooks/app/useConnection.js';
 import { useStyles } from '../../../hooks/ui/useStyles.js';
@@ -22,15 +23,27 @@ import DetailsStep from './DetailsStep.js';
 import ScheduleStep from './ScheduleStep.js';
 
 /** `form` is the result of `useTaskForm`. */
-export default function TaskFormSteps({ form, isEditing, onOpenAreaEditor }) {
+export default function TaskFormSteps({ form, dayTasks, editedCount, onOpenAreaEditor }) {
   const { t } = useTranslation('task');
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const isOnline = useIsOnline();
   const { control, candidates, stepIndex, submission } = form;
+  const isEditing = editedCount > 0;
   const step = TASK_FORM_STEPS[stepIndex];
   const isLastStep = step === TASK_FORM_STEPS.at(-1);
   useScreenBack(stepIndex > 0 ? form.goToPreviousStep : null);
+
+  function getTitle() {
+    if (editedCount > 1) return t('weekPlan:series.editTitle', { count: editedCount });
+    return t(isEditing ? 'form.editTitle' : 'assign');
+  }
+
+  function getSubmitLabel() {
+    if (isEditing) return t('form.saveChanges');
+    const count = form.windows.length;
+    return count > 1 ? t('weekPlan:assignTasks', { count }) : t('assign');
+  }
 
   const submitProps = {
     isBusy: submission.isBusy,
@@ -43,7 +56,7 @@ export default function TaskFormSteps({ form, isEditing, onOpenAreaEditor }) {
   const header = (
     <>
       <TopBar
-        title={t(isEditing ? 'form.editTitle' : 'assign')}
+        title={getTitle()}
         onClose={navigation.goBack}
         trailing={isEditing && !isLastStep ? saveButton : null}
       />
@@ -71,7 +84,7 @@ export default function TaskFormSteps({ form, isEditing, onOpenAreaEditor }) {
           />
         ) : null}
         {isLastStep ? (
-          <Button label={t(isEditing ? 'form.saveChanges' : 'assign')} {...submitProps} />
+          <Button label={getSubmitLabel()} {...submitProps} />
         ) : (
           <Button label={t('form.next')} onPress={form.goToNextStep} />
         )}
@@ -83,9 +96,17 @@ export default function TaskFormSteps({ form, isEditing, onOpenAreaEditor }) {
     <Screen isScrollable header={header} footer={footer} contentStyle={styles.content}>
       <Headline text={t(`form.headlines.${step}`)} />
       {step === 'details' ? <DetailsStep control={control} /> : null}
-      {step === 'area' ? <AreaStep control={control} onOpenEditor={onOpenAreaEditor} /> : null}
-      {step === 'schedule' ? <ScheduleStep control={control} /> : null}
-      {step === 'assignees' ? <AssigneesStep control={control} candidates={candidates} /> : null}
+      {step === 'schedule' ? <ScheduleStep control={control} editedCount={editedCount} /> : null}
+      {step === 'area' ? (
+        <AreaStep control={control} dayTasks={dayTasks} onOpenEditor={onOpenAreaEditor} />
+      ) : null}
+      {step === 'assignees' ? (
+        <AssigneesStep
+          control={control}
+          candidates={candidates}
+          overlappingTasks={listOverlappingTasks(form.otherTasks, form.windows)}
+        />
+      ) : null}
     </Screen>
   );
 }

@@ -1,0 +1,55 @@
+// Opens directions to a task in a maps app, and asks which one where the region has several.
+
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { listMapsApps } from '../../../../domain/map/directions.js';
+import { getTaskCenter } from '../../../../domain/task/task.js';
+import { useDevice } from '../../../context/DeviceContext.js';
+import { useSession } from '../../../context/SessionContext.js';
+import Button from '../../ui/Button.js';
+import ErrorText from '../../ui/ErrorText.js';
+import MenuSheet from '../../ui/MenuSheet.js';
+
+export default function DirectionsButton({ task }) {
+  const { t } = useTranslation('weekPlan');
+  const { linking } = useDevice();
+  const { mapDatum } = useSession().project;
+  const [isOpen, setIsOpen] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+  const apps = listMapsApps(mapDatum);
+
+  function openDirections(app) {
+    setHasFailed(false);
+    linking
+      .openDirections({ app, point: getTaskCenter(task), title: task.title, mapDatum })
+      .catch(() => setHasFailed(true));
+  }
+
+  return (
+    <View style={styles.container}>
+      <Button
+        variant="outline"
+        size="small"
+        icon="navigate-outline"
+        label={t('directions.action')}
+        onPress={() => (apps.length > 1 ? setIsOpen(true) : openDirections(apps[0]))}
+      />
+      <ErrorText message={hasFailed && t('directions.failed')} />
+      <MenuSheet
+        isOpen={isOpen}
+        title={t('directions.action')}
+        message={task.title}
+        items={apps.map((app) => ({
+          label: t(`directions.apps.${app === 'system' && Platform.OS === 'ios' ? 'apple' : app}`),
+          icon: 'map-outline',
+          onPress: () => openDirections(app),
+        }))}
+        onClose={() => setIsOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { gap: 8, marginTop: 12 } });

@@ -1,0 +1,56 @@
+export default {
+  title: 'Week plan',
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
+  weekdayPattern: 'EEE',
+  listSeparator: ', ',
+  formerMember: 'Left the team',
+  assignTasks_one: 'Assign {{count}} task',
+  assignTasks_other: 'Assign {{count}} tasks',
+  cells: {
+    empty: '{{name}}, {{day}}: no task',
+    planned: '{{name}}, {{day}}: {{titles}}',
+    overlap: '{{name}}, {{day}}: {{titles}} overlap',
+  },
+  copy: {
+    lastWeek: 'Copy last week',
+    toNextWeek: 'Copy to next week',
+    title: 'Copy to {{firstDay}} – {{lastDay}}',
+    skipped: 'Skipping people who left the team: {{names}}',
+    emptyTitle: 'Nothing to add',
+    emptyMessage: 'The week before has no tasks that are missing from the days ahead.',
+  },
+  days: {
+    count_one: '{{count}} day',
+    count_other: '{{count}} days',
+    selectWorkdays: 'Mon–Sat',
+    endsNextDay: 'Runs for {{duration}}, into the next day',
+  },
+  places: {
+    label: 'Earlier places',
+    loadOlder: 'Older places',
+    useName: 'Use its name as the title',
+    salesOffice: 'Sales office',
+  },
+  busy: {
+    free: 'Free',
+    task: 'Busy: {{titles}} · {{window}}',
+    tasks: 'Busy {{count}} times: {{titles}}',
+  },
+  series: {
+    thisDay: 'Only this day',
+    remainingDays: 'The remaining days',
+    remainingCaption: '{{count}} days, {{firstDay}} – {{lastDay}}',
+    editTitle: 'Edit {{count}} days',
+    cancel: {
+      action: 'Cancel {{count}} days',
+      title: 'Cancel the remaining {{count}} days?',
+      message: "They leave everyone's Home. Leads already added stay. You can't reopen them.",
+    },
+  },
+  directions: {
+    action: 'Directions',
+    apps: { amap: 'Amap', baidu: 'Baidu Maps', apple: 'Apple Maps', system: 'Another maps app' },
+    failed: "We couldn't open the maps app. Check that it's installed.",
+  },
+};
