@@ -4,6 +4,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { encodeDocument } from '../../domain/documentCodec.js';
 import { buildRouteSegments, buildTrackPoint } from '../../domain/shift/routeSegment.js';
+import { buildShiftStatus } from '../../domain/shift/shiftStatus.js';
 import { SECOND_MS } from '../../domain/time.js';
 import { getDatabase } from '../../functions/src/database.js';
 
@@ -27,6 +28,11 @@ function uploadNextPoints(routes) {
     batch.set(
       database.doc(`routeSegments/${segment.id}`),
       encodeDocument({ ...segment, points: FieldValue.arrayUnion(...segment.points), uploadedAt }),
+      { merge: true },
+    );
+    batch.set(
+      database.doc(`shiftStatuses/${shift.id}`),
+      encodeDocument({ ...buildShiftStatus(shift, [point]), uploadedAt }),
       { merge: true },
     );
   }

@@ -6,6 +6,7 @@ import { addReservationDetailsStep } from './steps/addReservationDetails.js';
 import { addLeadCreditFields } from './steps/addLeadCreditFields.js';
 import { addTaskPlanFields } from './steps/addTaskPlanFields.js';
 import { deleteDuplicateAccountsStep } from './steps/deleteDuplicateAccounts.js';
+import { addShiftStatusesStep } from './steps/addShiftStatuses.js';
 import { addSourceResultsSteps } from './steps/addSourceResults.js';
 import { addUploadedAtSteps } from './steps/addUploadedAt.js';
 import { addWriteStampStep } from './steps/addWriteStamp.js';
@@ -17,6 +18,7 @@ export const MIGRATION_STEPS = [
   deleteDuplicateAccountsStep,
   ...addUploadedAtSteps,
   addWorkedUntilAtStep,
+  addShiftStatusesStep,
   addTaskPlanFields,
   addLeadCreditFields,
   splitMemberRankings,

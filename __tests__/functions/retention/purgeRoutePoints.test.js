@@ -25,6 +25,7 @@ isolateDatabasePerTest();
 test.each([
   ['a point older than 90 days', 'trackPoints', { recordedAt: CUTOFF_AT - 1 }],
   ['a segment whose whole hour is older', 'routeSegments', { hourStartAt: CUTOFF_AT - HOUR_MS }],
+  ['the status of a shift of that age', 'shiftStatuses', { dayKey: '2026-10-10' }],
 ])('deletes %s', async (description, collection, fields) => {
   const { id } = await saveDocument(collection, { id: createUniqueId(), ...fields });
 
@@ -40,6 +41,7 @@ test.each([
     'routeSegments',
     { hourStartAt: CUTOFF_AT - HOUR_MS + 1 },
   ],
+  ['the status of a newer shift', 'shiftStatuses', { dayKey: '2026-10-12' }],
   ['an old shift', 'shifts', { startedAt: CUTOFF_AT - DAY_MS }],
   ['an old check-in', 'checkIns', { createdAt: CUTOFF_AT - DAY_MS }],
 ])('keeps %s', async (description, collection, fields) => {

@@ -63,7 +63,7 @@ export default [
       await capture();
     },
   },
-  createFaultScenario('manager', 'routeSegments'),
+  createFaultScenario('manager', 'shiftStatuses'),
   {
     name: 'director',
     login: 'director',

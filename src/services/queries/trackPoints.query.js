@@ -3,16 +3,17 @@ import { buildScopeFilters } from './scope.js';
 // Five minutes at the shortest interval between fixes.
 export const MAX_RECENT_POINT_COUNT = 150;
 
-/** The points of `shift` that were recorded from `startAt` through `endAt`. */
-export function buildShiftPointsQuery({ shift, startAt, endAt }) {
+/** The points that the owner of `shift` recorded in its team from `startAt` through `endAt`. */
+export function buildShiftPointsQuery({ shift: { projectId, teamId, userId }, startAt, endAt }) {
   return {
     collection: 'trackPoints',
     filters: [
-      ...buildScopeFilters({ projectId: shift.projectId, userId: shift.userId }),
-      ['shiftId', '==', shift.id],
+      ...buildScopeFilters({ projectId, teamId, userId }),
       ['recordedAt', '>=', startAt],
       ['recordedAt', '<=', endAt],
     ],
+    // Each index of this collection is paid for with every point, so two queries share one.
+    orderBy: [['recordedAt', 'desc']],
   };
 }
 

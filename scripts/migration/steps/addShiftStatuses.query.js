@@ -1,0 +1,3 @@
+export function buildShiftSegmentsQuery({ shift }) {
+  return { collection: 'routeSegments', filters: [['shiftId', '==', shift.id]] };
+}
