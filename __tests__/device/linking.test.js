@@ -1,4 +1,5 @@
 import * as Linking from 'expo-linking';
+import { Platform } from 'react-native';
 
 import { linking } from '../../src/device/linking.js';
 
@@ -6,6 +7,7 @@ jest.mock('expo-linking', () => ({
   addEventListener: jest.fn(),
   clearInitialURL: jest.fn(),
   getLinkingURL: jest.fn(),
+  openURL: jest.fn(),
 }));
 
 const INVITE_LINK = 'footfall://join/EAST7K2M';
@@ -31,4 +33,13 @@ test('reports a link that the running app receives only to its listener', async 
 
   expect(listener).toHaveBeenCalledWith(INVITE_LINK);
   expect(await linking.getInitialUrl()).toBeNull();
+});
+
+test("opens directions in the platform's maps app, in the project's datum", async () => {
+  const point = { lat: 31.2304, lng: 121.4737 };
+
+  await linking.openDirections({ app: 'system', point, title: 'Booth', mapDatum: 'gcj02' });
+
+  const prefix = Platform.select({ ios: 'https://maps.apple.com/?daddr=', android: 'geo:' });
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining(`${prefix}31.2284`));
 });

@@ -15,6 +15,7 @@ const SINGLE_TASKS = [
   {
     id: 'metro-booth',
     title: 'Metro exit 3 booth',
+    instructions: 'Set up by the escalator. The banner and leaflets are at the sales office.',
     scenario: 'street',
     mode: 'checkin',
     gridPoint: METRO_EXIT,

@@ -2,7 +2,7 @@
 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { getPeriodRange } from '../../domain/period.js';
 import { getScope } from '../../domain/scope.js';
@@ -31,6 +31,9 @@ import { useToday } from '../hooks/app/useClock.js';
 import { useWeekPlan } from '../hooks/task/useWeekPlan.js';
 import { useStyles } from '../hooks/ui/useStyles.js';
 
+// On a narrow phone the link wraps and leaves the title its room.
+const MAX_LINK_WIDTH_RATIO = 0.38;
+
 function WeekPlaceholder({ isLoading, error, retry }) {
   const { t } = useTranslation('task');
 
@@ -50,6 +53,7 @@ export default function WeekPlanScreen({ navigation, route }) {
   const styles = useStyles(createStyles);
   const { profile, project } = useSession();
   const today = useToday();
+  const { width } = useWindowDimensions();
   const currentWeekStartAt = getPeriodRange(
     'week',
     today.startAt,
@@ -76,6 +80,7 @@ export default function WeekPlanScreen({ navigation, route }) {
     return (
       <TextLink
         label={t('copy.toNextWeek')}
+        style={{ maxWidth: width * MAX_LINK_WIDTH_RATIO }}
         onPress={() => setCopyWeekStartAt(weekStartAt + WEEK_MS)}
       />
     );

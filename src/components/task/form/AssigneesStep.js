@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { filterByAssignee } from '../../../../domain/task/weekPlan.js';
 import { useFormatters } from '../../../hooks/app/useFormatters.js';
+import { preventLineBreaks } from '../../../utils/preventLineBreaks.js';
 import LoadError from '../../app/LoadError.js';
 import AppText from '../../ui/AppText.js';
 import Avatar from '../../ui/Avatar.js';
@@ -26,7 +27,10 @@ function Availability({ tasks }) {
   const titles = uniq(tasks.map(({ title }) => title)).join(t('listSeparator'));
   const text =
     tasks.length === 1
-      ? t('busy.task', { titles, window: formatTaskWindow(tasks[0], formatters) })
+      ? t('busy.task', {
+          titles,
+          window: preventLineBreaks(formatTaskWindow(tasks[0], formatters)),
+        })
       : t('busy.tasks', { titles, count: tasks.length });
   return <IconCaption icon="time-outline" color="warning" text={text} />;
 }

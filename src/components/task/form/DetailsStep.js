@@ -9,7 +9,7 @@ import Field from '../../ui/Field.js';
 import FormTextField from '../../ui/FormTextField.js';
 import OptionCards from '../../ui/OptionCards.js';
 import Stepper from '../../ui/Stepper.js';
-import { SCENARIO_STYLES, TASK_KIND_STYLES } from '../taskPresentation.js';
+import { TASK_KIND_STYLES } from '../taskPresentation.js';
 
 const MODES = ['route', 'checkin'];
 const VENUE_SCENARIOS = ['mall', 'community', 'company', 'competitor'];
@@ -56,7 +56,6 @@ export default function DetailsStep({ control }) {
             <Chip
               key={value}
               label={t(`scenarios.${value}`)}
-              icon={SCENARIO_STYLES[value].icon}
               isSelected={value === scenario.value}
               onPress={() => changeScenario(value)}
             />

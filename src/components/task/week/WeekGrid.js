@@ -24,12 +24,14 @@ function WeekRow({ row: { member, isFormer, cells }, getPressHandler }) {
 
   return (
     <View style={styles.row}>
-      <AppText variant="rowTitle" numberOfLines={1}>
-        {`${name}  `}
-        <AppText variant="caption">
+      <View style={styles.heading}>
+        <AppText variant="rowTitle" numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
+        <AppText variant="caption" numberOfLines={1} style={styles.titles}>
           {joinCaption([isFormer && t('formerMember'), ...titles])}
         </AppText>
-      </AppText>
+      </View>
       <DayColumns>
         {cells.map((cell) => (
           <WeekCell key={cell.startAt} name={name} cell={cell} onPress={getPressHandler(cell)} />
@@ -87,4 +89,7 @@ export default function WeekGrid({ rows, onAssign, ...listProps }) {
 const createStyles = ({ spacing }) => ({
   list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
   row: { gap: spacing.xs, paddingVertical: spacing.sm },
+  heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  name: { maxWidth: '70%' },
+  titles: { flex: 1 },
 });
