@@ -1,7 +1,9 @@
 import { createCalendar } from '../../dev/seed/calendar.js';
 import { buildHistory } from '../../dev/seed/history.js';
 import { buildLeads } from '../../dev/seed/leads.js';
+import { localizeValue } from '../../dev/seed/localize.js';
 import { buildRoutes } from '../../dev/seed/routes.js';
+import { buildStaff } from '../../dev/seed/staff.js';
 import { buildTasks } from '../../dev/seed/tasks.js';
 import { getAfternoonUtcOffsetMinutes } from '../../dev/seed/timeZone.js';
 import { addVisits } from '../../dev/seed/visits.js';
@@ -12,9 +14,9 @@ import { getTaskPhase } from '../../domain/task/task.js';
 describe.each(['2027-01-04T00:00:00Z', '2027-03-31T23:59:59Z'])('a seed built at %s', (time) => {
   const nowMs = Date.parse(time);
   const calendar = createCalendar(nowMs, getAfternoonUtcOffsetMinutes(nowMs));
-  const { tasks } = buildTasks(calendar);
+  const { tasks, majorAccounts } = buildTasks(calendar);
   const { workdays, ...history } = buildHistory(calendar);
-  const { leads } = addVisits(
+  const { leads, followUps } = addVisits(
     buildLeads({
       calendar,
       tasks: [...tasks, ...history.tasks],
@@ -30,6 +32,23 @@ describe.each(['2027-01-04T00:00:00Z', '2027-03-31T23:59:59Z'])('a seed built at
 
     expect(countMonths([nowMs, ...history.shifts.map(({ startedAt }) => startedAt)])).toBe(3);
     expect(countMonths(leads.map(({ createdAt }) => createdAt))).toBe(3);
+  });
+
+  test('has no English name, note or place in Chinese', () => {
+    const documents = [buildStaff(calendar), tasks, majorAccounts, history, leads, followUps];
+
+    const json = JSON.stringify(localizeValue(documents, 'zh'));
+
+    expect(json.match(/"[^"]*[A-Za-z]{2} [^"]*"/g)).toBeNull();
+  });
+
+  test('finds a lead by its Chinese name', () => {
+    const lead = localizeValue(
+      leads.find(({ id }) => id === 'chen-jing'),
+      'zh',
+    );
+
+    expect(lead).toMatchObject({ name: '陈静', searchTokens: expect.arrayContaining(['陈静']) });
   });
 
   test('gives Li Na leads in every status', () => {

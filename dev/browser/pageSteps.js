@@ -1,13 +1,15 @@
 // Steps for any screen. Screens under the open one stay in the page.
 
+import { locateSeedText } from './seedText.js';
+
 /** Clicks the last button, or row, that has `name` as its label or as one of its texts. */
 export function clickButton(page, name) {
-  return page
-    .getByRole('button')
-    .filter({ has: page.getByText(name, { exact: true }) })
-    .or(page.getByRole('button', { name, exact: true }))
-    .last()
-    .click();
+  const locateButton = (text) =>
+    page
+      .getByRole('button')
+      .filter({ has: page.getByText(text, { exact: true }) })
+      .or(page.getByRole('button', { name: text, exact: true }));
+  return locateSeedText(name, locateButton).last().click();
 }
 
 export function clickTab(page, name) {
@@ -15,10 +17,15 @@ export function clickTab(page, name) {
 }
 
 export function waitForText(page, text) {
-  return page.getByText(text).filter({ visible: true }).first().waitFor();
+  return locateSeedText(text, (value) => page.getByText(value))
+    .filter({ visible: true })
+    .first()
+    .waitFor();
 }
 
 export async function scrollToText(page, text) {
-  const element = page.getByText(text, { exact: true }).filter({ visible: true }).last();
+  const element = locateSeedText(text, (value) => page.getByText(value, { exact: true }))
+    .filter({ visible: true })
+    .last();
   await element.evaluate((node) => node.scrollIntoView());
 }

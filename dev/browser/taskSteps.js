@@ -1,6 +1,7 @@
 // Steps that the task and check-in scenarios share.
 
 import { clickButton } from './pageSteps.js';
+import { locateSeedText } from './seedText.js';
 
 /** Each of `positions` is `[x, y]` as fractions of the map's size. */
 export async function pressMap(page, mapLabel, positions) {
@@ -23,7 +24,9 @@ export async function dragMarker(page, label, { x, y }) {
 export async function openTask({ page, t }, title, group = 'today') {
   await openTaskList({ page, t });
   await clickButton(page, t(`task:list.groups.${group}`));
-  await page.getByRole('button', { name: title }).last().click();
+  await locateSeedText(title, (name) => page.getByRole('button', { name }))
+    .last()
+    .click();
 }
 
 export function openTaskList({ page, t }) {

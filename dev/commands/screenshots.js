@@ -1,15 +1,17 @@
 // npm run screenshots: captures the scenarios of dev/browser/scenarios/ from the preview, which it starts
-// unless `npm run dev` has.
+// with a seed in each language, unless `npm run dev` is running.
 
 import path from 'node:path';
 
 import { Command, Option } from 'commander';
 import { uniq } from 'es-toolkit/array';
+import { once } from 'es-toolkit/function';
 
 import { writeContactSheet } from '../browser/contactSheet.js';
 import { launchBrowser } from '../browser/driver.js';
 import { runScenario } from '../browser/runScenario.js';
 import { loadScenarioFiles } from '../browser/scenarioFiles.js';
+import { loadSeedLanguage } from '../browser/seedText.js';
 import { DEV_BASE_PORT } from '../config.js';
 import { startDevServer } from '../server/devServer.js';
 import { getEmulatorEnvironment, readPorts } from '../server/environment.js';
@@ -74,6 +76,17 @@ async function captureScenarioFile(browser, { url, scenarioFile, language }) {
   return results.filter((result) => result.errors.length > 0).length;
 }
 
+/** Returns the function that stops the server before the command ends. */
+async function startSeededServer(ports, addCleanup, language) {
+  const cleanups = [];
+  const stopServer = once(async () => {
+    for (const cleanup of cleanups) await cleanup();
+  });
+  addCleanup(stopServer);
+  await startDevServer(ports, (cleanup) => cleanups.unshift(cleanup), language);
+  return stopServer;
+}
+
 await runCommand(async (addCleanup) => {
   const ports = readPorts(DEV_BASE_PORT);
   // Scenarios can create their own records with the Admin SDK.
@@ -81,14 +94,17 @@ await runCommand(async (addCleanup) => {
   const scenarioFiles = await loadScenarioFiles(command.processedArgs[0]);
   const browser = await launchBrowser();
   addCleanup(() => browser.close());
-  if (!(await isMetroRunning(ports))) await startDevServer(ports, addCleanup);
+  const isDevRunning = await isMetroRunning(ports);
 
   const url = getPreviewUrl(ports);
   let failureCount = 0;
-  for (const scenarioFile of scenarioFiles) {
-    for (const language of selectValues('language', LANGUAGES)) {
+  for (const language of selectValues('language', LANGUAGES)) {
+    const stopServer = isDevRunning ? null : await startSeededServer(ports, addCleanup, language);
+    await loadSeedLanguage();
+    for (const scenarioFile of scenarioFiles) {
       failureCount += await captureScenarioFile(browser, { url, scenarioFile, language });
     }
+    await stopServer?.();
   }
   return failureCount === 0 ? 0 : 1;
 });

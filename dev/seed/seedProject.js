@@ -12,6 +12,7 @@ import { createCalendar } from './calendar.js';
 import { buildCheckIns } from './checkIns.js';
 import { buildHistory } from './history.js';
 import { buildLeads } from './leads.js';
+import { localizeValue } from './localize.js';
 import { buildRouteDocuments } from './routeDocuments.js';
 import { buildRoutes } from './routes.js';
 import { USERS, buildStaff } from './staff.js';
@@ -27,7 +28,7 @@ async function sendHubCommand(ports, commandName) {
 }
 
 /** Seeds the emulators on `ports`. Returns the `routes` that `startLiveRoutes` continues. */
-export async function seedProject(ports) {
+export async function seedProject(ports, language) {
   const nowMs = Date.now();
   const utcOffsetMinutes = getAfternoonUtcOffsetMinutes(nowMs);
   const calendar = createCalendar(nowMs, utcOffsetMinutes);
@@ -39,12 +40,12 @@ export async function seedProject(ports) {
 
   // With triggers enabled, every lead and follow-up would invoke functions one by one.
   await sendHubCommand(ports, 'disableBackgroundTriggers');
-  const projectFile = await readJsonFile('dev/project.json');
+  const projectFile = localizeValue(await readJsonFile('dev/project.json'), language);
   const { project } = await importProject({ ...projectFile, utcOffsetMinutes });
   await getAuth(getAdminApp()).importUsers(
     USERS.map(({ id, phone }) => ({ uid: id, phoneNumber: `+86${phone}` })),
   );
-  await writeCollections({
+  const documentsByCollection = {
     ...buildStaff(calendar),
     tasks: allTasks,
     majorAccounts,
@@ -53,7 +54,8 @@ export async function seedProject(ports) {
     ...(await buildCheckIns({ tasks, routes, workdays })),
     ...addVisits(buildLeads({ calendar, tasks: allTasks, routes, workdays }), calendar),
     ...buildAttachments(calendar),
-  });
+  };
+  await writeCollections(localizeValue(documentsByCollection, language));
   await rebuildRankings(project.id);
   await sendHubCommand(ports, 'enableBackgroundTriggers');
   return { routes };

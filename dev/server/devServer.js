@@ -3,14 +3,14 @@ import { seedProject } from '../seed/seedProject.js';
 import { startBackend } from './backend.js';
 import { startMetro } from './metro.js';
 
-/** Starts the backend with the seeded project, and the preview. */
-export async function startDevServer(ports, addCleanup) {
+/** Starts the backend with the project seeded in `language`, and the preview. */
+export async function startDevServer(ports, addCleanup, language) {
   console.log('Starting the emulators…');
   const backend = await startBackend(ports);
   addCleanup(backend.stop);
 
   console.log('Seeding Lakeview Residences and bundling the preview…');
-  const [{ routes }, metro] = await Promise.all([seedProject(ports), startMetro(ports)]);
+  const [{ routes }, metro] = await Promise.all([seedProject(ports, language), startMetro(ports)]);
   addCleanup(metro.stop);
   addCleanup(startLiveRoutes(routes).stop);
 }

@@ -5,7 +5,7 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { listLeadBurstAlerts } from './leadBursts.js';
 import { MIN_OUTSIDE_DURATION_MS, listMemberAlerts } from './memberAlerts.js';
-import { getAssignedAt } from '../task/task.js';
+import { groupTasksByAssignee } from '../task/taskAssignees.js';
 import { DAY_MS } from '../time.js';
 
 export const STALE_LEAD_AGE_MS = 3 * DAY_MS;
@@ -39,11 +39,6 @@ export function canDismissAlert({ kind }) {
   return kind === 'mockedLocation' || kind === 'leadBurst';
 }
 
-function groupByAssignee(tasks) {
-  const assignments = tasks.flatMap((task) => task.assigneeIds.map((userId) => ({ userId, task })));
-  return groupBy(assignments, (assignment) => assignment.userId);
-}
-
 /**
  * Returns the alerts on `members`, most urgent and longest-standing first, then those on `leads`,
  * most recently contacted first. `today` is the `{ startAt, endAt }` of the project's day.
@@ -59,7 +54,7 @@ export function listAlerts({
   today,
   now,
 }) {
-  const assignmentsByUserId = groupByAssignee(tasks);
+  const tasksByUserId = groupTasksByAssignee(tasks);
   const checkInsByUserId = groupBy(checkIns, (checkIn) => checkIn.userId);
 
   const memberAlerts = members.flatMap((member) =>
@@ -69,9 +64,7 @@ export function listAlerts({
       shift: shiftsByUserId[member.id] ?? null,
       route: routesByUserId[member.id] ?? null,
       // A member who has changed teams remains an assignee of the former team's tasks.
-      tasks: (assignmentsByUserId[member.id] ?? [])
-        .map(({ task }) => ({ ...task, assignedAt: getAssignedAt(task, member.id) }))
-        .filter((task) => task.teamId === member.teamId),
+      tasks: (tasksByUserId[member.id] ?? []).filter((task) => task.teamId === member.teamId),
       checkIns: checkInsByUserId[member.id] ?? [],
     }).map((alert) => ({
       ...alert,

@@ -8,18 +8,10 @@ import { isShiftActive } from '../shift/shift.js';
 import { isBatteryLow } from '../shift/shiftStatus.js';
 import { getTaskPhase, isInsideTask, isMajorAccount } from '../task/task.js';
 import { MINUTE_MS } from '../time.js';
-import { getAttendanceWindow, getCheckInStartAt } from './attendanceWindow.js';
+import { ARRIVAL_GRACE_MS, getOwnWindow, listWindowCheckIns } from './attendanceWindow.js';
 
-const ARRIVAL_GRACE_MS = 15 * MINUTE_MS;
 const CHECK_IN_GRACE_MS = 30 * MINUTE_MS;
 export const MIN_OUTSIDE_DURATION_MS = 5 * MINUTE_MS;
-
-/** Returns the task's attendance window, or null. Nobody is expected before they were assigned. */
-function getOwnWindow(task, { today, now }) {
-  const taskWindow = getAttendanceWindow(task, { today, now });
-  if (taskWindow === null || task.assignedAt >= taskWindow.endAt) return null;
-  return { ...taskWindow, startAt: Math.max(taskWindow.startAt, task.assignedAt) };
-}
 
 /** Returns each open assigned task that has a window today, as `{ task, startAt, endAt }`. */
 function listTaskWindows(memberDay) {
@@ -86,12 +78,10 @@ function checkArea(memberDay) {
 }
 
 function checkCheckIns(memberDay) {
-  const { checkIns, now } = memberDay;
   function isMissed({ task, startAt, endAt }) {
-    const checkInStartAt = getCheckInStartAt(task, memberDay);
     return (
-      now > Math.min(startAt + CHECK_IN_GRACE_MS, endAt) &&
-      !checkIns.some(({ taskId, createdAt }) => taskId === task.id && createdAt >= checkInStartAt)
+      memberDay.now > Math.min(startAt + CHECK_IN_GRACE_MS, endAt) &&
+      listWindowCheckIns(task, memberDay).length === 0
     );
   }
   return listTaskWindows(memberDay)

@@ -2,6 +2,7 @@
 
 import { HOUR_MS } from '../../../domain/time.js';
 import { clickButton, waitForText } from '../pageSteps.js';
+import { getSeedText } from '../seedText.js';
 
 async function openCheckIn({ page, t, goOffline, moveTo }, position) {
   await waitForText(page, 'Metro exit 3 booth');
@@ -70,7 +71,7 @@ export default [
       await clickButton(page, t('checkIn:position.goBack'));
       await page.getByText(t('checkIn:missed'), { exact: true }).scrollIntoViewIfNeeded();
       await capture('home');
-      await page.getByText('Metro exit 3 booth').first().click();
+      await page.getByText(getSeedText('Metro exit 3 booth')).first().click();
       await waitForText(page, t('task:results.ownTitle'));
       await capture('detail');
     },

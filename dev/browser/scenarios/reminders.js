@@ -4,6 +4,7 @@ import { createStaffedProject, createUniqueId } from '../../../__tests__/support
 import { buildTestLead } from '../../../__tests__/support/lead/leadFixtures.js';
 import { DAY_MS } from '../../../domain/time.js';
 import { clickButton } from '../pageSteps.js';
+import { getSeedText } from '../seedText.js';
 
 /** Home links to the list only while a follow-up is planned, so one is queued and then cleared. */
 async function captureWithoutServerLeads({ page, capture, t, signIn, stallBackend }) {
@@ -36,7 +37,7 @@ export default [
     login: 'prospector',
     async run({ page, capture, t }) {
       const callButton = page.getByRole('button', {
-        name: t('reminder:due.call', { name: 'Zhao Min' }),
+        name: t('reminder:due.call', { name: getSeedText('Zhao Min') }),
       });
       const heading = page.getByRole('heading', { name: t('reminder:agenda.title') });
       await heading.waitFor();

@@ -8,6 +8,7 @@ import {
 import { createLead } from '../../../__tests__/support/lead/leadFixtures.js';
 import { createRoute } from '../../../__tests__/support/shift/routeFixtures.js';
 import { clickButton, clickTab, waitForText } from '../pageSteps.js';
+import { getSeedText } from '../seedText.js';
 
 async function openTeam({ page, t }) {
   await clickTab(page, t('tabs.Profile'));
@@ -28,7 +29,7 @@ export default [
       await capture('remove');
       await page.getByRole('button', { name: t('team:removal.recipient') }).click();
       await capture('recipient');
-      await page.getByRole('radio', { name: 'Li Na' }).click();
+      await page.getByRole('radio', { name: getSeedText('Li Na') }).click();
       await clickButton(page, t('actions.cancel'));
       await goOffline();
       await capture('offline');
