@@ -3,6 +3,8 @@ import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
 import { createStaffedProject } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
 import { readRanking } from '../../support/ranking/rankingFixtures.js';
+import { readSourceResults } from '../../support/ranking/readSourceResults.js';
+import { createTask } from '../../support/task/taskFixtures.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
 enableCloudFunctions();
@@ -25,4 +27,14 @@ test("renames a member's rankings when the display name changes", async () => {
 
   await waitUntil(async () => (await readRanking(prospector)).subjectName !== 'Li Na');
   expect(await readRanking(prospector)).toMatchObject({ subjectName: 'Lina Li', leadCount: 1 });
+});
+
+test("lists a new task's place", async () => {
+  const { project, manager, prospector } = await createStaffedProject();
+
+  const task = await createTask(manager, [prospector]);
+
+  const readPlace = async () =>
+    (await readSourceResults(project, { timestampMs: task.startAt }))[0];
+  expect(await waitUntil(readPlace)).toMatchObject({ place: task.title });
 });
