@@ -3,6 +3,7 @@
 import AccountLoadingScreen from '../screens/AccountLoadingScreen.js';
 import AddLeadScreen from '../screens/AddLeadScreen.js';
 import AgendaScreen from '../screens/AgendaScreen.js';
+import AttendanceScreen from '../screens/AttendanceScreen.js';
 import BrochuresScreen from '../screens/BrochuresScreen.js';
 import CheckInScreen from '../screens/CheckInScreen.js';
 import CorrectPhoneScreen from '../screens/CorrectPhoneScreen.js';
@@ -63,6 +64,7 @@ const PROJECT_SCREENS = {
   Team: TeamScreen,
   TeamOverview: TeamOverviewScreen,
   ResultLeads: ResultLeadsScreen,
+  Attendance: AttendanceScreen,
   RouteReplay: RouteReplayScreen,
   ShiftSummary: ShiftSummaryScreen,
   TrackingHealth: TrackingHealthScreen,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getScope } from '../../domain/scope.js';
 import LoadError from '../components/app/LoadError.js';
+import AttendanceRow from '../components/attendance/AttendanceRow.js';
 import FunnelHero from '../components/overview/FunnelHero.js';
 import StatusSection from '../components/overview/StatusSection.js';
 import TeamActivity from '../components/overview/TeamActivity.js';
@@ -57,6 +58,7 @@ function TeamDetails({ team, periodType, navigation }) {
           onPress={() => openTab('Leads')}
         />
       </ButtonRow>
+      <AttendanceRow teamId={team.id} />
       <TeamActivity
         teamId={team.id}
         periodType={periodType}

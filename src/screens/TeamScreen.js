@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import LoadError from '../components/app/LoadError.js';
 import { formatCounts } from '../components/ranking/metrics.js';
+import AttendanceRow from '../components/attendance/AttendanceRow.js';
 import FormerMembersSection from '../components/team/FormerMembersSection.js';
 import InviteRow from '../components/team/InviteRow.js';
 import MemberMenuSheet from '../components/team/MemberMenuSheet.js';
@@ -71,6 +72,7 @@ export default function TeamScreen({ navigation }) {
         style={styles.header}
       />
       <ErrorText message={errorMessage} />
+      <AttendanceRow />
       <InviteRow />
     </>
   );

@@ -1,6 +1,7 @@
 // Assign task and Major account. Nothing is uploaded, so the seeded project does not change.
 
 import { clickButton, waitForText } from '../pageSteps.js';
+import { getSeedText } from '../seedText.js';
 import { createEmptyTeamManager } from '../supervisorSteps.js';
 import { dragMarker, openTask, openTaskList, pressMap } from '../taskSteps.js';
 
@@ -125,7 +126,7 @@ export default [
           ),
         );
       });
-      await companyField.fill('Haitong Software Co., Ltd.');
+      await companyField.fill(`${getSeedText('Haitong Software')} Co., Ltd.`);
       await capture('ownDuplicate');
       await companyField.fill('');
       await clickButton(page, t('close'));

@@ -37,6 +37,13 @@ export default function WorkSettings() {
       {project === null ? null : (
         <SettingRow icon="business-outline" title={t('team:project')} value={project.name} />
       )}
+      {project === null ? null : (
+        <SettingRow
+          icon="calendar-outline"
+          title={t('attendance:title')}
+          onPress={() => navigate('Attendance')}
+        />
+      )}
       {teamRole === 'prospector' ? (
         <SettingRow
           icon="footsteps-outline"
