@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time.js';
 import { readLead } from '../../support/erp/erpFixtures.js';
 import { createStaffedProject } from '../../support/fixtures.js';
 import { readEvents } from '../../support/lead/leadEventSteps.js';
@@ -22,7 +22,10 @@ beforeEach(async () => {
 
 describe('an offline edit that uploads after a later edit from another phone', () => {
   async function editOnBothPhones(earlierValues, laterValues) {
+    const { clock } = services.device;
+    clock.advance(-MINUTE_MS);
     await services.leads.editLead(lead, { ...lead, ...earlierValues });
+    clock.advance(MINUTE_MS);
     const otherServices = await startServices({ user: prospector });
     await otherServices.leads.editLead(lead, { ...lead, ...laterValues });
     await uploadQueue(otherServices);

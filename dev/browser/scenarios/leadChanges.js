@@ -43,6 +43,7 @@ export default [
       await clickButton(page, t('leadChange:lostReasons.overBudget'));
       await chooseMenuItem({ page, t }, 'lead:menu.reopen');
       await chooseMenuItem({ page, t }, 'leadChange:handover.action');
+      await capture('teammates');
       await page.getByRole('radio', { name: 'Wu Lei' }).click();
       await capture('hand over');
       await page.getByRole('button', { name: t('leadChange:handover.action') }).click();
