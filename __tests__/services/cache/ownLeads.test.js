@@ -4,6 +4,7 @@ import { matchesLeadFilter } from '../../../domain/lead/leadFilter.js';
 import { getOwnScope } from '../../../domain/scope.js';
 import { MINUTE_MS } from '../../../domain/time.js';
 import { getDatabase } from '../../../functions/src/database.js';
+import { REFRESH_INTERVAL_MS } from '../../../src/services/ownLeads/ownLeads.service.js';
 import { CHANGE_PAGE_SIZE } from '../../../src/services/queries/ownLeads.query.js';
 import { updateFields } from '../../support/auth/accountFixtures.js';
 import { NO_MEMBERSHIP, createStaffedProject, saveDocument } from '../../support/fixtures.js';
@@ -202,4 +203,32 @@ test.each([
 
   await waitUntil(() => services.ownLeads.store.getState().leads === undefined);
   expect(await isCached(services.device, 'Chen Jing')).toBe(false);
+});
+
+test('an open app removes a handed-over lead at its next periodic refresh', async () => {
+  const [lead] = await createSyncedLeads(2);
+  await restartAfter(() => {});
+  const setInterval = jest.spyOn(globalThis, 'setInterval');
+  await syncOwnLeads(services);
+  const [refresh] = setInterval.mock.calls.find(([, delayMs]) => delayMs === REFRESH_INTERVAL_MS);
+  await setOwner(lead, manager);
+
+  refresh();
+
+  await waitUntil(() => listOwnLeads(services).length === 1);
+  expect(listOwnLeads(services)).toEqual(await readOwnLeads(prospector));
+});
+
+test('one new lead among 10,000 adds at most 50 KB of seen news', async () => {
+  const lead = buildTestLead(prospector);
+  const leads = range(10_000).map((index) => ({ ...lead, id: `lead-${index}` }));
+  await services.seenNews.registerLeads(prospector.id, leads);
+  const multiSet = jest.spyOn(services.device.storage, 'multiSet');
+  const setItem = jest.spyOn(services.device.storage, 'setItem');
+
+  await services.seenNews.registerLeads(prospector.id, [lead, ...leads]);
+
+  const json = JSON.stringify([multiSet.mock.calls, setItem.mock.calls]);
+  expect(json).toContain(lead.id);
+  expect(json.length).toBeLessThan(50_000);
 });

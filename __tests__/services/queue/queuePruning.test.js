@@ -9,6 +9,7 @@ import { addLead, getQueueItems, waitForEmptyQueue } from '../../support/queue/q
 import { startShift } from '../../support/shift/shiftSteps.js';
 import { restartServices, startServices } from '../../support/startServices.js';
 import { createTask } from '../../support/task/taskFixtures.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
 let manager;
 let prospector;
@@ -82,4 +83,17 @@ test('stores a check-in that no listener delivered before removing it', async ()
   const queryKey = getDataKey(buildLatestCheckInsQuery({ scope: getScope(prospector) }));
   expect(getQueueItems(restarted)).toEqual([]);
   expect(restarted.cache.queryClient.getQueryData(queryKey)).toMatchObject([{ id }]);
+});
+
+test('removes an uploaded hand-over once the lead has left the phone', async () => {
+  const lead = await createLead(prospector);
+  await cacheOwnLeads();
+  await syncOwnLeads(services);
+  await services.leads.handOverLeads([lead], manager);
+
+  await uploadAndPrune();
+  await waitUntil(() => services.ownLeads.getLead(lead.id) === undefined);
+  await uploadAndPrune();
+
+  expect(getQueueItems(services)).toEqual([]);
 });

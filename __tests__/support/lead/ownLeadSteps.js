@@ -13,7 +13,7 @@ export async function syncOwnLeads({ ownLeads }) {
 }
 
 export function listOwnLeads({ ownLeads }) {
-  return sortBy(ownLeads.store.getState().leads, ['id']);
+  return sortBy(ownLeads.store.getState().leads ?? [], ['id']);
 }
 
 /** Returns what `syncOwnLeads` must return for `owner`. */
