@@ -2,6 +2,7 @@ import { HOUR_MS } from '../../../domain/time.js';
 import { hasOpenBooking } from '../../../domain/visit/booking.js';
 import { readDocuments } from '../../../functions/src/database.js';
 import { applyEvents } from '../../../functions/src/erp/applyEvents.js';
+import { updateFields } from '../../support/auth/accountFixtures.js';
 import { buildErpEvent, readFakeErp, setErpFailureMode } from '../../support/erp/erpClient.js';
 import {
   buildOwner,
@@ -31,6 +32,7 @@ describe('the message for a booking', () => {
   let settings;
 
   beforeEach(async () => {
+    await updateFields(`projects/${project.id}`, { utcOffsetMinutes: 480 });
     settings = createPushSettings();
     await pushNewLead(lead, settings);
   });
