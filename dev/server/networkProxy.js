@@ -19,6 +19,7 @@ export async function startNetworkProxy(targetPort, { roundTripMs = 0 } = {}) {
   const uplink = createThrottledLink();
   const downlink = createThrottledLink();
   let mode = 'up';
+  let receivedByteCount = 0;
 
   function closeConnections() {
     for (const socket of sockets) socket.destroy();
@@ -48,6 +49,7 @@ export async function startNetworkProxy(targetPort, { roundTripMs = 0 } = {}) {
       else if (mode !== 'hang') runAfterLatency(() => uplink.write(targetSocket, chunk));
     });
     targetSocket.on('data', (chunk) => {
+      receivedByteCount += chunk.length;
       if (mode === 'up') runAfterLatency(() => downlink.write(clientSocket, chunk));
       else if (mode !== 'hang') clientSocket.destroy();
     });
@@ -56,6 +58,7 @@ export async function startNetworkProxy(targetPort, { roundTripMs = 0 } = {}) {
 
   return {
     port: server.address().port,
+    getReceivedByteCount: () => receivedByteCount,
     setMode(nextMode) {
       mode = nextMode;
       // A request on a connection that has just been closed would not be forwarded.
