@@ -45,7 +45,7 @@ export default function TeamScreen({ navigation }) {
   const { t } = useTranslation('team');
   const styles = useStyles(createStyles);
   const { profile, project } = useSession();
-  const { scope, staff, shiftsByUserId, isStateKnown, ...status } = useTeamRoster();
+  const { scope, staff, shiftsByUserId, backlogUserIds, isStateKnown, ...status } = useTeamRoster();
   const ranking = useRanking({ periodType: 'day', subjectType: 'member', teamId: profile.teamId });
   const [menuMember, setMenuMember] = useState(null);
   const [memberToRemove, setMemberToRemove] = useState(null);
@@ -123,6 +123,7 @@ export default function TeamScreen({ navigation }) {
                 member={memberToRemove}
                 scope={scope}
                 shift={shiftsByUserId[memberToRemove.id]}
+                hasBacklog={backlogUserIds.includes(memberToRemove.id)}
               />
             ) : null
           }

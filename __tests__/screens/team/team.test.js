@@ -1,15 +1,23 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
+import { buildShift } from '../../../domain/shift/shift.js';
+import { buildShiftStatus } from '../../../domain/shift/shiftStatus.js';
 import { MINUTE_MS } from '../../../domain/time.js';
 import { readDocument } from '../../../functions/src/database.js';
 import { openProfile } from '../../support/auth/accountSteps.js';
 import { callFunction } from '../../support/callFunction.js';
 import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
-import { createMember, createStaffedProject, createUniquePhone } from '../../support/fixtures.js';
+import {
+  createMember,
+  createStaffedProject,
+  createUniquePhone,
+  saveDocument,
+} from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
 import { openLeadLink } from '../../support/lead/leadSteps.js';
 import { addLead, waitForEmptyQueue } from '../../support/queue/queueSteps.js';
 import { renderApp } from '../../support/renderApp.js';
+import { buildWalk } from '../../support/shift/routeFixtures.js';
 import { startShift } from '../../support/shift/shiftSteps.js';
 import { startServices } from '../../support/startServices.js';
 import { createMajorAccount } from '../../support/task/taskFixtures.js';
@@ -132,6 +140,22 @@ describe('the Team screen', () => {
     device.clock.advance(11 * MINUTE_MS);
 
     expect(await screen.findByText(/^No signal since \d\d:\d\d$/)).toBeOnTheScreen();
+  });
+
+  test("warns before a removal while the member's phone uploads a backlog", async () => {
+    const project = await readDocument(`projects/${team.projectId}`);
+    const shift = buildShift({ ...project, user: prospector, startedAt: Date.now() - MINUTE_MS });
+    await saveDocument('shiftStatuses', {
+      ...buildShiftStatus(shift, buildWalk(), { hasBacklog: true }),
+      shiftStartedAt: shift.startedAt,
+      uploadedAt: Date.now(),
+    });
+    await screen.findByText('On shift');
+
+    await pressButton('Li Na');
+    await pressButton('Remove from team');
+
+    expect(await screen.findByText('Their phone is still uploading')).toBeOnTheScreen();
   });
 
   test("gives a removed member's leads to the chosen colleague", async () => {

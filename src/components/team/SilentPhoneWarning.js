@@ -10,7 +10,7 @@ import { useStyles } from '../../hooks/ui/useStyles.js';
 import Banner from '../ui/Banner.js';
 
 /** `shift` is the member's latest of the day, if they have one. */
-export default function SilentPhoneWarning({ member, scope, shift }) {
+export default function SilentPhoneWarning({ member, scope, shift, hasBacklog }) {
   const { t } = useTranslation('team');
   const styles = useStyles(createStyles);
   const { formatTime } = useFormatters();
@@ -18,16 +18,18 @@ export default function SilentPhoneWarning({ member, scope, shift }) {
   const signalAt = shift ? getLastSignalAt({ shift, lastPoint: route?.lastPoint }) : null;
   const isSilent = useClockValue((now) => signalAt === null || isSignalStale(signalAt, now));
 
-  if (!isSilent) return null;
+  function getTitle() {
+    if (!isSilent) return t('removal.stillUploading');
+    if (signalAt === null) return t('removal.silentToday');
+    return t('removal.silentSince', { time: formatTime(signalAt) });
+  }
+
+  if (!isSilent && !hasBacklog) return null;
   return (
     <Banner
       tone="warning"
       icon="cloud-offline-outline"
-      title={
-        signalAt === null
-          ? t('removal.silentToday')
-          : t('removal.silentSince', { time: formatTime(signalAt) })
-      }
+      title={getTitle()}
       message={t('removal.silentMessage')}
       style={styles.banner}
     />

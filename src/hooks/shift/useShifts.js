@@ -10,7 +10,7 @@ import { useLiveQuery } from '../app/useLiveQuery.js';
 
 /**
  * Returns the `shifts` of a team or project on `dayKey`, and each user's latest as `shiftsByUserId`.
- * A shift whose start waits behind its phone's backlog is included.
+ * A shift whose start waits behind its phone's backlog is included. `backlogUserIds` are those phones'.
  */
 export function useShifts({ scope, dayKey, isPaused }) {
   const { utcOffsetMinutes } = useSession().project;
@@ -24,5 +24,12 @@ export function useShifts({ scope, dayKey, isPaused }) {
     return unionBy(storedShifts ?? [], queuedShifts, (shift) => shift.id);
   }, [storedShifts, backlogs.data, utcOffsetMinutes]);
   const shiftsByUserId = useMemo(() => indexLatestShifts(shifts), [shifts]);
-  return { shifts, shiftsByUserId, ...status, isSynced: status.isSynced && backlogs.isSynced };
+  const backlogUserIds = (backlogs.data ?? []).map(({ userId }) => userId);
+  return {
+    shifts,
+    shiftsByUserId,
+    backlogUserIds,
+    ...status,
+    isSynced: status.isSynced && backlogs.isSynced,
+  };
 }

@@ -17,13 +17,14 @@ export function useTeamRoster() {
   const isPaused = !useIsFocused();
   const scope = getScope(profile);
   const { members, isLoading, error, retry } = useMembers({ scope, isPaused });
-  const { shiftsByUserId, ...shiftStatus } = useShifts({ scope, dayKey, isPaused });
+  const { shiftsByUserId, backlogUserIds, ...shiftStatus } = useShifts({ scope, dayKey, isPaused });
   const routeStatus = useRouteFeed({ scope, isPaused });
 
   return {
     scope,
     staff: members.filter((member) => member.id !== profile.id),
     shiftsByUserId,
+    backlogUserIds,
     isStateKnown: [shiftStatus, routeStatus].every(
       (status) => !status.isLoading && !status.isReconnecting,
     ),

@@ -81,6 +81,7 @@ export default {
       'Their shift and access end, open tasks assigned only to them are cancelled, and the invite code changes.',
     silentSince: 'No signal since {{time}}',
     silentToday: 'No signal today',
+    stillUploading: 'Their phone is still uploading',
     silentMessage: "Leads still on their phone won't reach the team. Check with them first.",
     recipient: 'Leads and major accounts go to',
     recipientHint: "They can't be passed on later, so choose who will work them.",

@@ -77,6 +77,7 @@ export default {
     message: '对方的出勤将结束，无法再查看项目数据；仅由其负责的未结束任务将取消，邀请码也会更换。',
     silentSince: '{{time}} 后没有信号',
     silentToday: '今天没有信号',
+    stillUploading: '对方手机仍在上传',
     silentMessage: '对方手机上未上传的客户将无法交给团队，请先与其确认。',
     recipient: '客户和大客户交接给',
     recipientHint: '交接后无法再转交，请选择实际跟进的人。',
