@@ -1,5 +1,8 @@
 // Fixtures for tests that call the ERP handlers directly.
 
+import { omit } from 'es-toolkit/object';
+
+import { WRITE_STAMP_FIELDS } from '../../../domain/lead/writeStamp.js';
 import { MINUTE_MS } from '../../../domain/time.js';
 import { readDocument } from '../../../functions/src/database.js';
 import { handleLeadWrite } from '../../../functions/src/erp/pushHandlers.js';
@@ -31,8 +34,9 @@ export function createPushSettings() {
   };
 }
 
-export function readLead(lead) {
-  return readDocument(`leads/${lead.id}`);
+/** Omits the write stamp, which every write changes. */
+export async function readLead(lead) {
+  return omit(await readDocument(`leads/${lead.id}`), WRITE_STAMP_FIELDS);
 }
 
 export function readJob(lead) {
