@@ -8,6 +8,8 @@ import { createLead } from '../../support/lead/leadFixtures.js';
 import { openLiveMap } from '../../support/map/mapSteps.js';
 import { createCountedLead, createCountedTask } from '../../support/ranking/rankingFixtures.js';
 import { renderApp } from '../../support/renderApp.js';
+import { readProjectDocuments } from '../../support/task/taskFixtures.js';
+import { goToNextStep } from '../../support/task/taskSteps.js';
 import { pressButton, pressControl } from '../../support/userSteps.js';
 
 let project, team, manager, prospector, lastMonth;
@@ -146,12 +148,19 @@ describe('placeResults', () => {
     expect(screen.queryByText('Sun Li')).toBeNull();
   });
 
-  test('Assign again starts a task for the place', async () => {
+  test('Assign again assigns a new task for the place', async () => {
     await openPlace();
 
     await pressButton('Assign again');
+    await screen.findByRole('progressbar', { name: /Schedule/ });
+    for (const stepName of ['Area', 'Assignees']) await goToNextStep(stepName);
+    await pressButton('Assign task');
 
-    expect(await screen.findByDisplayValue('Lakeside Mall')).toBeOnTheScreen();
+    await screen.findByRole('heading', { name: 'Results' });
+    const tasks = await readProjectDocuments('tasks', project);
+    expect(tasks.filter((task) => task.startAt >= lastMonth.endAt)).toMatchObject([
+      { title: 'Lakeside Mall', scenario: 'mall' },
+    ]);
   });
 
   test('results by scenario are exported', async () => {
