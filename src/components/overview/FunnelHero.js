@@ -4,43 +4,33 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { calculateShare, sumRankingCohorts } from '../../../domain/ranking/cohort.js';
+import { sumRankingCohorts } from '../../../domain/ranking/cohort.js';
 import { COUNT_FIELDS, sumCounts } from '../../../domain/ranking/ranking.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useAttendance } from '../../hooks/overview/useAttendance.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import { formatNumber } from '../../utils/formatNumber.js';
 import LoadError from '../app/LoadError.js';
+import CohortShares from '../ranking/CohortShares.js';
 import PeriodControl from '../ranking/PeriodControl.js';
-import { METRIC_TONES, UNKNOWN_VALUE, formatShare } from '../ranking/metrics.js';
+import { METRIC_TONES, UNKNOWN_VALUE } from '../ranking/metrics.js';
 import AppText from '../ui/AppText.js';
 import HeroCard from '../ui/HeroCard.js';
 import ProgressBar from '../ui/ProgressBar.js';
 import LiveOverline from './LiveOverline.js';
 
-function FunnelStage({ field, value, share, progress }) {
+function FunnelStage({ field, value, progress }) {
   const { t } = useTranslation();
   const { color } = useTheme().tones[METRIC_TONES[field]];
   const styles = useStyles(createStyles);
   const metric = t(`metrics.${field}`);
-  const shareText =
-    share === null ? null : t('ranking:shares.ofLeads', { share: formatShare(share) });
 
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={[`${metric}: ${value}`, shareText].filter(Boolean).join(', ')}
-    >
+    <View accessible role="group" aria-label={`${metric}: ${value}`}>
       <View style={styles.stageLine}>
         <AppText variant="label" style={styles.metric}>
           {metric}
         </AppText>
-        {share === null ? null : (
-          <AppText variant="footnote" color={color} style={styles.metric}>
-            {shareText}
-          </AppText>
-        )}
         <AppText variant="section" style={styles.value}>
           {formatNumber(value)}
         </AppText>
@@ -50,7 +40,7 @@ function FunnelStage({ field, value, share, progress }) {
   );
 }
 
-function Funnel({ counts, cohort, isLoading }) {
+function Funnel({ counts, isLoading }) {
   const maxCount = Math.max(1, ...Object.values(counts));
 
   return COUNT_FIELDS.map((field) => (
@@ -58,7 +48,6 @@ function Funnel({ counts, cohort, isLoading }) {
       key={field}
       field={field}
       value={isLoading ? UNKNOWN_VALUE : counts[field]}
-      share={field === 'leadCount' ? null : calculateShare(cohort, field)}
       progress={counts[field] / maxCount}
     />
   ));
@@ -81,11 +70,10 @@ export default function FunnelHero({ teamId, ranking, periodType, onPeriodChange
       {ranking.error ? (
         <LoadError isCompact error={ranking.error} onRetry={ranking.retry} />
       ) : (
-        <Funnel
-          counts={sumCounts(documents)}
-          cohort={sumRankingCohorts(documents)}
-          isLoading={ranking.isLoading}
-        />
+        <>
+          <Funnel counts={sumCounts(documents)} isLoading={ranking.isLoading} />
+          <CohortShares cohort={sumRankingCohorts(documents)} />
+        </>
       )}
     </HeroCard>
   );

@@ -26,7 +26,7 @@ function Legend({ ranking, periodType }) {
   const styles = useStyles(createStyles);
   const [isScoreOpen, setIsScoreOpen] = useState(false);
   const { isBySource, selection, setMemberTeamId } = ranking;
-  const figure = t(isBySource ? 'common:metrics.leadCount' : 'score.label');
+  const figure = t(isBySource ? 'cohortLabel' : 'score.label');
 
   return (
     <View style={styles.legend}>
@@ -88,11 +88,12 @@ export default function RankingHeader({ ranking, periodType, onShowOwnRow }) {
 }
 
 const createStyles = ({ sizes, spacing }) => ({
-  header: { marginTop: spacing.sm },
+  header: { marginTop: spacing.xs },
   legend: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
+    marginTop: -spacing.xs,
     marginBottom: -spacing.xs,
   },
   legendText: { flexShrink: 1 },

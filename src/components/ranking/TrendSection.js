@@ -42,6 +42,6 @@ export default function TrendSection({ trend }) {
 
 const styles = StyleSheet.create({
   section: { gap: 10, marginTop: 10 },
-  card: { gap: 8, paddingTop: 10, paddingBottom: 8 },
+  card: { gap: 6, paddingTop: 10, paddingBottom: 8 },
   skeletons: { gap: 12 },
 });

@@ -95,7 +95,7 @@ const createStyles = ({ colors, sizes, spacing }) => ({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  compactContent: { paddingVertical: spacing.sm },
+  compactContent: { paddingTop: spacing.xs, paddingBottom: 6 },
   // Leaves room for an icon button, and moves a text button to the next line.
   wideContent: { flexBasis: '75%' },
   text: { flex: 1, gap: 1 },

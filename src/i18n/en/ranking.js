@@ -10,12 +10,12 @@ export default {
   dailyBars: '{{metric}} by day: {{values}}',
   shares: {
     title: 'Of these leads',
-    ofLeads: '{{share}} of these leads',
     visitCount: 'visited',
     subscriptionCount: 'subscribed',
     signingCount: 'signed',
   },
   subjects: { member: 'People', team: 'Teams', scenario: 'Scenarios', place: 'Places' },
+  cohortLabel: 'New leads and their results so far',
   noPlace: 'No task',
   leadsPerPersonDay: '{{rate}} per person-day',
   personDays_one: '{{count}} person-day',

@@ -10,12 +10,12 @@ export default {
   dailyBars: '每日{{metric}}：{{values}}',
   shares: {
     title: '本期获客中',
-    ofLeads: '本期获客的 {{share}}',
     visitCount: '已到访',
     subscriptionCount: '已认购',
     signingCount: '已签约',
   },
   subjects: { member: '个人', team: '团队', scenario: '场景', place: '地点' },
+  cohortLabel: '本期获客及其至今的转化',
   noPlace: '未关联任务',
   leadsPerPersonDay: '人日均 {{rate}}',
   personDays_other: '共投入 {{count}} 人日',
