@@ -43,7 +43,7 @@ function MarkTotals({ figures }) {
 export default function AttendanceSummary({ figures, personCount }) {
   const { t } = useTranslation('attendance');
   const items = [
-    { label: t('labels.hours'), value: formatHours(figures.workedMinutes) },
+    { label: t('labels.hours'), value: Number(formatHours(figures.workedMinutes)) },
     { label: t('labels.workedDayCount'), value: figures.workedDayCount },
     ...(personCount === null ? [] : [{ label: t('labels.people'), value: personCount }]),
   ];

@@ -24,7 +24,7 @@ export default function DayCell({ name, day, isToday, formatters, onPress }) {
   const { figures, spans } = day;
   const marks = listMarks(figures);
   const hasShift = spans.length > 0;
-  const tone = tones[marks[0]?.tone ?? (hasShift ? 'success' : 'neutral')];
+  const fill = marks.length > 0 ? { backgroundColor: tones[marks[0].tone].tint } : styles.plainCell;
   const date = (
     <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {formatPattern(day.startAt, 'd')}
@@ -34,7 +34,7 @@ export default function DayCell({ name, day, isToday, formatters, onPress }) {
   if (!hasRecords(day)) {
     return (
       <View aria-hidden style={styles.slot}>
-        <View style={[styles.cell, styles.emptyCell, isToday && styles.today]}>{date}</View>
+        <View style={[styles.cell, isToday && styles.today]}>{date}</View>
       </View>
     );
   }
@@ -47,7 +47,7 @@ export default function DayCell({ name, day, isToday, formatters, onPress }) {
   ].join(', ');
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.slot}>
-      <View style={[styles.cell, { backgroundColor: tone.tint }, isToday && styles.today]}>
+      <View style={[styles.cell, fill, isToday && styles.today]}>
         {date}
         <AppText
           variant="caption"
@@ -76,10 +76,10 @@ const createStyles = ({ colors, radii }) => ({
     alignItems: 'center',
     paddingVertical: 3,
     borderWidth: 1,
-    borderColor: 'transparent',
+    borderColor: colors.divider,
     borderRadius: radii.banner,
   },
-  emptyCell: { borderColor: colors.divider },
+  plainCell: { backgroundColor: colors.surface },
   today: { borderColor: colors.textPrimary },
   icons: { flexDirection: 'row', height: 13 },
 });

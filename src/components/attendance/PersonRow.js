@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MINUTE_MS } from '../../../domain/time.js';
+import { useTheme } from '../../context/ThemeContext.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
@@ -12,7 +13,32 @@ import Icon from '../ui/Icon.js';
 import Row from '../ui/Row.js';
 import DayCell from './DayCell.js';
 import WeekRow from './WeekRow.js';
-import { describeMarks } from './marks.js';
+import { listMarks } from './marks.js';
+
+function PersonTotals({ caption, figures }) {
+  const { t } = useTranslation('attendance');
+  const styles = useStyles(createStyles);
+  const { tones } = useTheme();
+
+  return (
+    <View style={styles.totals}>
+      <AppText variant="caption">{caption}</AppText>
+      {listMarks(figures).map(({ field, count, icon, tone }) => (
+        <View
+          key={field}
+          role="img"
+          aria-label={t(`counts.${field}`, { count })}
+          style={styles.mark}
+        >
+          <Icon name={icon} size={13} color={tones[tone].color} />
+          <AppText variant="caption" weight="medium" color={tones[tone].color}>
+            {count}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
 
 function PersonHeading({ row, isExpanded, formatDuration, onToggle }) {
   const { t } = useTranslation('attendance');
@@ -20,7 +46,6 @@ function PersonHeading({ row, isExpanded, formatDuration, onToggle }) {
   const captions = [
     ...(isFormerMember ? [t('formerMember')] : []),
     t('counts.workedDayCount', { count: figures.workedDayCount }),
-    ...describeMarks(t, figures),
   ];
 
   return (
@@ -31,7 +56,7 @@ function PersonHeading({ row, isExpanded, formatDuration, onToggle }) {
       titleTrailing={
         <AppText variant="rowTitle">{formatDuration(figures.workedMinutes * MINUTE_MS)}</AppText>
       }
-      footnote={<AppText variant="caption">{captions.join(' · ')}</AppText>}
+      footnote={<PersonTotals caption={captions.join(' · ')} figures={figures} />}
       trailing={
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="textSecondary" />
       }
@@ -77,5 +102,7 @@ export default function PersonRow({ row, weeks, isExpanded, onToggle, onOpenDay 
 }
 
 const createStyles = ({ spacing }) => ({
-  row: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  row: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  mark: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -14,8 +14,9 @@ import WeekRow from './WeekRow.js';
 export default function WeekHeader({ month, weeks, weekIndex, onChange }) {
   const { t } = useTranslation('attendance');
   const styles = useStyles(createStyles);
-  const { formatDate, formatPattern } = useFormatters();
+  const { formatPattern } = useFormatters();
   const getDayAt = (dayIndex) => month.startAt + dayIndex * DAY_MS;
+  const formatDate = (dayAt) => formatPattern(dayAt, t('common:patterns.date'));
   const dayIndexes = weeks[weekIndex].filter((dayIndex) => dayIndex !== null);
   const dates = new Set([dayIndexes[0], dayIndexes.at(-1)].map(getDayAt).map(formatDate));
 
