@@ -11,6 +11,8 @@ import { FIXTURE_IDS, readFixtures } from './readFixtures.js';
 
 const AUTH_KEY_PREFIX = 'firebase:';
 
+let firstUpgrade = null;
+
 /** Stores the fixture's documents and Auth users unchanged, and returns the fixtures. */
 export async function loadProject(fixtures = readFixtures()) {
   const batch = getDatabase().batch();
@@ -21,11 +23,29 @@ export async function loadProject(fixtures = readFixtures()) {
   return fixtures;
 }
 
-/** Loads the project and migrates it. Returns the fixtures. */
+async function readDocumentsByPath() {
+  const queries = [
+    ...(await getDatabase().listCollections()),
+    getDatabase().collectionGroup('chunks'),
+  ];
+  const snapshots = await Promise.all(queries.map((query) => query.get()));
+  const documents = snapshots.flatMap((snapshot) => snapshot.docs);
+  return Object.fromEntries(documents.map((document) => [document.ref.path, document.data()]));
+}
+
+/**
+ * Loads the project and migrates it. Returns the fixtures. The migration takes seconds, so the later
+ * tests of a file load the documents that it produced for the first.
+ */
 export async function upgradeProject() {
-  const fixtures = await loadProject();
-  await runMigration(MIGRATION_STEPS);
-  return fixtures;
+  if (firstUpgrade === null) {
+    const fixtures = await loadProject();
+    await runMigration(MIGRATION_STEPS);
+    firstUpgrade = { fixtures, documentsByPath: await readDocumentsByPath() };
+  } else {
+    await loadProject({ ...firstUpgrade.fixtures, documentsByPath: firstUpgrade.documentsByPath });
+  }
+  return firstUpgrade.fixtures;
 }
 
 /** Leaves only Auth's credentials in storage. They belong to one emulator, so no fixture has them. */
