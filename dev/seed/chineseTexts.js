@@ -51,4 +51,8 @@ export const CHINESE_TEXTS = new Map([
     'Call her today. The 89 m² discount ends on Sunday.',
     '今天给她打个电话，89 m² 的优惠周日截止。',
   ],
+  [
+    'Set up by the escalator. The banner and leaflets are at the sales office.',
+    '在扶梯旁布展，展架和单页到售楼处领取。',
+  ],
 ]);

@@ -57,8 +57,10 @@ export default function AttendanceScreen({ navigation, route }) {
       onPress={() => exportAction.run()}
     />
   );
-  const header = (
-    <View style={styles.header}>
+  // The controls stay outside the list, which is replaced while a month loads.
+  const controls = (
+    <>
+      <TopBar title={t('title')} onBack={navigation.goBack} trailing={exportButton} />
       <AttendanceHeader
         month={month}
         teams={teams}
@@ -66,6 +68,10 @@ export default function AttendanceScreen({ navigation, route }) {
         onMonthChange={setSelectedAt}
         onTeamChange={(value) => navigation.setParams({ teamId: value })}
       />
+    </>
+  );
+  const header = (
+    <View style={styles.header}>
       {exportAction.error ? <ErrorText message={getErrorMessage(t, exportAction.error)} /> : null}
       {attendance && error ? <OutdatedBanner attendance={attendance} /> : null}
       {hasRows ? (
@@ -78,11 +84,7 @@ export default function AttendanceScreen({ navigation, route }) {
   );
 
   return (
-    <Screen
-      hasBanner
-      hasGutter={false}
-      header={<TopBar title={t('title')} onBack={navigation.goBack} trailing={exportButton} />}
-    >
+    <Screen hasBanner hasGutter={false} header={controls}>
       {hasRows ? (
         <AttendanceList key={month.startAt} attendance={attendance} header={header} />
       ) : (

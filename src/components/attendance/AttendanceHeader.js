@@ -64,7 +64,7 @@ export default function AttendanceHeader({ month, teams, teamId, onMonthChange, 
 }
 
 const createStyles = ({ spacing }) => ({
-  header: { gap: spacing.xs },
+  header: { gap: spacing.xs, paddingBottom: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   month: { flex: 1 },
 });
