@@ -9,7 +9,7 @@ export default {
   change: '较上期 {{change}}',
   dailyBars: '每日{{metric}}：{{values}}',
   shares: {
-    title: '本期获客中',
+    title: '获客转化',
     visitCount: '已到访',
     subscriptionCount: '已认购',
     signingCount: '已签约',
@@ -19,7 +19,7 @@ export default {
   noPlace: '未关联任务',
   leadsPerPersonDay: '人日均 {{rate}}',
   personDays_other: '共投入 {{count}} 人日',
-  assignAgain: '再次派单',
+  assignAgain: '再次派发',
   leads: { emptyTitle: '没有客户', emptyMessage: '可在上方切换其他指标。' },
   scope: { showProject: '查看全项目', showTeam: '只看本团队' },
   ownTag: { member: '我', team: '本团队' },
