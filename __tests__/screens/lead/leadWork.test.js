@@ -35,11 +35,13 @@ async function openTaskLink(task) {
   await device.linking.openUrl(`footfall://tasks/${task.id}`);
 }
 
-test('Save and add another stores each lead with the same source task', async () => {
-  const task = await createTask(users.manager, [users.prospector]);
+test('Save and add another keeps the chosen source task for the next lead', async () => {
+  const currentTask = await createTask(users.manager, [users.prospector]);
+  const task = await createMajorAccount(users.prospector);
   const { services } = await renderAs('prospector');
   await openAddLead();
-  await screen.findByRole('button', { name: new RegExp(`Source task.*${task.title}`) });
+  await pressText(currentTask.title);
+  await pressControl('radio', task.title);
   await fillLeadForm({ phone: '13800138001', name: 'Zhou Yan' });
 
   await pressButton('Save & add another');
