@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { sortBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 
@@ -214,8 +214,9 @@ describe('the form, from an empty Tuesday', () => {
 
     await goToNextStep('Assignees');
 
-    expect(screen.getByText(/^Busy: Park run/)).toBeOnTheScreen();
-    expect(screen.getByRole('checkbox', { name: /Li Na.*Free/ })).toBeChecked();
+    const getRow = (name) => within(screen.getByRole('checkbox', { name }));
+    expect(getRow(/Wu Lei/).getByText(/^Busy: Park run/)).toBeOnTheScreen();
+    expect(getRow(/Li Na/).getByText('Free')).toBeOnTheScreen();
   });
 });
 
