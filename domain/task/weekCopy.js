@@ -8,11 +8,11 @@ import { shiftWindow } from './taskSeries.js';
 import { WEEK_MS, isOverlapping, listAssignees } from './weekPlan.js';
 
 /**
- * A task has one copy ID per week, so a repeated copy adds nothing. The part before '~' and
+ * A task has one copy ID per week, so a repeated copy adds nothing. The part before '_' and
  * `createdAt` identify `source`, and keep the ID of a copy's copy from growing.
  */
 function getCopyId(source, weekStartAt) {
-  return [source.id.split('~')[0], source.createdAt, weekStartAt].join('~');
+  return [source.id.split('_')[0], source.createdAt, weekStartAt].join('_');
 }
 
 /** Returns true when `plannedTasks` already send `userId` to the place of `copy` at its time. */

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit/math';
 
 import { sumRankingCohorts } from '../../../domain/ranking/cohort.js';
+import { planWeekCopy } from '../../../domain/task/weekCopy.js';
 import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
 import { getDatabase, readDocuments } from '../../../functions/src/database.js';
 import { rebuildRankings } from '../../../functions/src/ranking/rebuildRankings.js';
@@ -50,6 +51,21 @@ describe('results by place', () => {
     expect(await readResults()).toMatchObject([
       { place: 'Lakeside Mall', leadCount: 8, personDayCount: 16, leadsPerPersonDay: 0.5 },
     ]);
+  });
+
+  test('a lead from a task that Copy last week created counts for its place', async () => {
+    const weekStartAt = START_AT + DAY_MS;
+    const { copies } = planWeekCopy({
+      sourceTasks: [await createBooth()],
+      plannedTasks: [],
+      members: [prospector],
+      weekStartAt,
+      now: weekStartAt,
+    });
+
+    await addLead(await createBooth(copies[0]));
+
+    expect(await readResults()).toMatchObject([{ place: 'Lakeside Mall', leadCount: 1 }]);
   });
 
   test('a later signing counts in the month in which its lead was added', async () => {
