@@ -1,4 +1,7 @@
 import { readDocument, readDocuments } from '../../../functions/src/database.js';
+import { runMigration } from '../../../scripts/migration/runMigration.js';
+import { addLastContactAtStep } from '../../../scripts/migration/steps/addLastContactAt.js';
+import { createFollowUp } from '../../support/lead/leadFixtures.js';
 import { upgradeProject } from '../../support/upgrade/upgradeSteps.js';
 
 beforeAll(() => upgradeProject());
@@ -32,6 +35,13 @@ test("a lead's transfer does not become its last contact", async () => {
   const { createdAt, lastContactAt } = await readDocument('leads/leadOld');
 
   expect(lastContactAt).toBe(createdAt);
+});
+
+test('a repeated migration does not count a hand-over as contact', async () => {
+  const lead = await readDocument('leads/leadOld');
+  await createFollowUp(lead, { origin: 'event', status: 'handedOver', method: null, note: '' });
+
+  expect(await runMigration([addLastContactAtStep])).toEqual({ changedCount: 0 });
 });
 
 test('a lead receives its latest follow-up for the export', async () => {

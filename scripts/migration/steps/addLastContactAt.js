@@ -10,7 +10,8 @@ export const addLastContactAtStep = {
   collection: 'leads',
 
   async listWrites(lead, { readDocuments }) {
-    const followUps = await readDocuments(buildLeadFollowUpsQuery({ leadId: lead.id }));
+    const timeline = await readDocuments(buildLeadFollowUpsQuery({ leadId: lead.id }));
+    const followUps = timeline.filter(({ origin }) => origin !== 'event');
     const lastContactAt = getLastContactAt(
       lead,
       followUps.map(({ createdAt }) => createdAt),
