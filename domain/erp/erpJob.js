@@ -1,5 +1,6 @@
 // State transitions of an `erpJobs` document, which holds everything that one lead has yet to push.
-// A push is `{ version, followUpId }` with exactly one of the two set.
+// A push is `{ version, followUpId }` with exactly one of the two set. Once sent, it also has the
+// lead's `phone`.
 
 import { without } from 'es-toolkit/array/without';
 import { pick } from 'es-toolkit/object/pick';
@@ -18,6 +19,7 @@ export function buildErpJob(lead) {
     contentHash: null,
     isLeadPending: false,
     acknowledgedVersion: null,
+    acknowledgedPhone: null,
     pendingFollowUpIds: [],
     refusals: [],
     hasRefusals: false,
@@ -96,7 +98,7 @@ function recordFailure(job, { reason, retryAfterMs }, nowMs) {
 export function recordOutcome(job, { push, outcome, nowMs }) {
   if (outcome.type === 'failed') return recordFailure(job, outcome, nowMs);
 
-  const { version, followUpId } = push;
+  const { version, followUpId, phone } = push;
   const releasedJob = {
     ...job,
     // A version that started while the push was in flight stays pending.
@@ -109,7 +111,8 @@ export function recordOutcome(job, { push, outcome, nowMs }) {
     lastFailure: null,
   };
   if (outcome.type === 'acknowledged') {
-    return { ...releasedJob, acknowledgedVersion: version ?? job.acknowledgedVersion };
+    if (version === null) return releasedJob;
+    return { ...releasedJob, acknowledgedVersion: version, acknowledgedPhone: phone };
   }
   const refusal = { followUpId, ...pick(outcome, ['reason', 'isBooking']) };
   return { ...releasedJob, refusals: [...releasedJob.refusals, refusal] };
@@ -118,4 +121,9 @@ export function recordOutcome(job, { push, outcome, nowMs }) {
 /** Returns the refusal that the lead shows, or null. An ERP need not support bookings. */
 export function getShownRefusalReason(job) {
   return job.refusals.findLast(({ isBooking }) => !isBooking)?.reason ?? null;
+}
+
+/** Returns true when the ERP last accepted the lead of `job` with another number than `phone`. */
+export function isPhoneCorrected(job, phone) {
+  return (job.acknowledgedPhone ?? phone) !== phone;
 }

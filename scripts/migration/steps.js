@@ -1,6 +1,7 @@
 // The steps of `npm run admin -- migrate`, in the order in which they run. Each is a file in
 // ./steps/; migrateDocument.js describes a step.
 
+import { addAcknowledgedPhoneStep } from './steps/addAcknowledgedPhone.js';
 import { addLastContactAtStep } from './steps/addLastContactAt.js';
 import { addReservationDetailsStep } from './steps/addReservationDetails.js';
 import { addLeadCreditFields } from './steps/addLeadCreditFields.js';
@@ -21,6 +22,7 @@ export const MIGRATION_STEPS = [
   addShiftStatusesStep,
   addTaskPlanFields,
   addLeadCreditFields,
+  addAcknowledgedPhoneStep,
   splitMemberRankings,
   addLastContactAtStep,
   addReservationDetailsStep,

@@ -18,3 +18,9 @@ test('a lead of 1.1.1 has the fields on which results are filtered', async () =>
 test.each(['leadErpRefused', 'leadEarlyStage'])('%s of 1.1.1 lacks no points', async (leadId) => {
   expect(getUncreditedCause(await readDocument(`leads/${leadId}`))).toBeNull();
 });
+
+test('the ERP job of an accepted 1.1.1 lead has the accepted number', async () => {
+  const { phone } = await readDocument('leads/leadColleague');
+
+  expect(await readDocument('erpJobs/leadColleague')).toMatchObject({ acknowledgedPhone: phone });
+});

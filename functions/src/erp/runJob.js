@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import {
   acquireLease,
   getShownRefusalReason,
+  isPhoneCorrected,
   recordOutcome,
   selectNextPush,
 } from '../../../domain/erp/erpJob.js';
@@ -22,13 +23,24 @@ async function leaseJob(leadId, nowMs) {
 }
 
 /**
- * A conflict starts with the first 409 of a lead that the ERP has never accepted, and ends when it
+ * A conflict starts with the first 409 of a number that the ERP has not accepted, and ends when it
  * is accepted. A repeated 409 changes nothing, so a lead that was refused under 1.1.1 still counts.
  */
-function hasErpConflict(lead, { job, outcome }) {
+function hasErpConflict(lead, { job, push, outcome }) {
+  if (isPhoneCorrected(job, push.phone)) {
+    return lead.hasErpConflict || isConflictReason(outcome.reason);
+  }
   if (job.acknowledgedVersion !== null) return false;
   const isFirstConflict = isConflictReason(outcome.reason) && !isConflictReason(lead.erpPushError);
   return lead.hasErpConflict || isFirstConflict;
+}
+
+/** The customer IDs of a mistyped number can be a stranger's, so its correction drops them. */
+function getReplyLinkFields(lead, { job, push, outcome: { erpCustomerId }, nowMs }) {
+  if (erpCustomerId && isPhoneCorrected(job, push.phone)) {
+    return { erpCustomerId, erpLinkedAt: nowMs, otherErpCustomerIds: [] };
+  }
+  return erpCustomerId === lead.erpCustomerId ? {} : getLinkFields(lead, erpCustomerId, nowMs);
 }
 
 function releaseJob(leasedJob, { push, outcome, nowMs }) {
@@ -39,10 +51,9 @@ function releaseJob(leasedJob, { push, outcome, nowMs }) {
     const releasedJob = recordOutcome(job, { push, outcome, nowMs });
     if (outcome.type !== 'failed') {
       updateLead(transaction, lead, {
-        ...(outcome.erpCustomerId !== lead.erpCustomerId &&
-          getLinkFields(lead, outcome.erpCustomerId, nowMs)),
+        ...getReplyLinkFields(lead, { job, push, outcome, nowMs }),
         erpPushError: getShownRefusalReason(releasedJob),
-        hasErpConflict: hasErpConflict(lead, { job: releasedJob, outcome }),
+        hasErpConflict: hasErpConflict(lead, { job: releasedJob, push, outcome }),
       });
     }
     return releasedJob;
@@ -54,7 +65,7 @@ export async function runJob(leadId, settings) {
   const lease = await leaseJob(leadId, settings.getNowMs());
   if (lease === null) return [];
 
-  const push = selectNextPush(lease.job);
+  const push = { ...selectNextPush(lease.job), phone: lease.lead.phone };
   const outcome = await sendPush(lease.lead, push, settings);
   const state = await releaseJob(lease.job, { push, outcome, nowMs: settings.getNowMs() });
   const isIdle = state === null || state.job.nextAttemptAt === null;
