@@ -12,7 +12,7 @@ import { upgradeProject } from '../../support/upgrade/upgradeSteps.js';
 
 // Fields that a step replaces or removes on purpose, as 'collection.field'. That step's own test
 // checks their new values.
-const REWRITTEN_FIELDS = ['leads.searchTokens'];
+const REWRITTEN_FIELDS = ['leads.searchTokens', 'rankingActivities.subjectIds'];
 // Collections whose documents a step replaces under other IDs. They have their own tests too.
 const REWRITTEN_COLLECTIONS = ['rankings'];
 
