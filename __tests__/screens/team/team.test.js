@@ -196,7 +196,7 @@ describe("the colleague who takes a removed member's leads", () => {
     await openLeadLink(device, lead.id);
     await screen.findByRole('heading', { name: lead.name });
 
-    await pressButton(/Haitong Software/);
+    await pressText('Haitong Software');
 
     expect(await screen.findByText('Ms Qian, HR')).toBeOnTheScreen();
   });

@@ -53,7 +53,7 @@ export async function savePoints(shift, points, uploadedAt = FieldValue.serverTi
   for (const segment of buildRouteSegments(shift, points)) {
     addWrite('routeSegments', { ...segment, points: FieldValue.arrayUnion(...segment.points) });
   }
-  addWrite('shiftStatuses', buildShiftStatus(shift, points));
+  if (points.length > 0) addWrite('shiftStatuses', buildShiftStatus(shift, points));
   await batch.commit();
 }
 

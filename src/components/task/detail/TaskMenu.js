@@ -57,7 +57,8 @@ function CloseTaskSheet({ tasks, actionName, onClose }) {
   const { run, isBusy, isSaved, error } = actionName === 'removeMajorAccount' ? removal : closure;
   const { status, isDanger } = CLOSE_ACTIONS[actionName];
   const count = tasks.length;
-  const keyPrefix = count > 1 ? 'weekPlan:series.cancel' : `menu.${actionName}`;
+  const getText = (name) =>
+    t(count > 1 ? `weekPlan:series.cancel.${name}` : `menu.${actionName}.${name}`, { count });
 
   useEffect(() => {
     if (removal.isSaved) navigation.goBack();
@@ -68,9 +69,9 @@ function CloseTaskSheet({ tasks, actionName, onClose }) {
       isOpen={!isSaved}
       isDanger={isDanger}
       isBusy={isBusy}
-      title={t(`${keyPrefix}.title`, { count })}
-      message={t(`${keyPrefix}.message`)}
-      confirmLabel={t(`${keyPrefix}.action`, { count })}
+      title={getText('title')}
+      message={getText('message')}
+      confirmLabel={getText('action')}
       cancelLabel={t('menu.keepOpen')}
       error={getErrorMessage(t, error)}
       onConfirm={() => run(status)}
