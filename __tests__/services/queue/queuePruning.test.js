@@ -1,6 +1,8 @@
 import { getScope } from '../../../domain/scope.js';
 import { getDataKey } from '../../../src/services/cache/liveQueries.service.js';
 import { buildLatestCheckInsQuery } from '../../../src/services/queries/checkIns.query.js';
+import { buildLeadReviewsQuery } from '../../../src/services/queries/leadReviews.query.js';
+import { buildFollowUpsQuery } from '../../../src/services/queries/leads.query.js';
 import { createStaffedProject } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
 import { syncOwnLeads } from '../../support/lead/ownLeadSteps.js';
@@ -83,6 +85,31 @@ test('stores a check-in that no listener delivered before removing it', async ()
   const queryKey = getDataKey(buildLatestCheckInsQuery({ scope: getScope(prospector) }));
   expect(getQueueItems(restarted)).toEqual([]);
   expect(restarted.cache.queryClient.getQueryData(queryKey)).toMatchObject([{ id }]);
+});
+
+test('stores a timeline event that no listener delivered before removing its change', async () => {
+  const lead = await createLead(prospector);
+  await services.leads.setFieldStatus(lead, 'lost', 'notInterested');
+  await waitForEmptyQueue(services);
+  await cacheOwnLeads();
+
+  await uploadAndPrune();
+
+  const queryKey = getDataKey(buildFollowUpsQuery({ scope: prospector, leadId: lead.id }));
+  expect(getQueueItems(services)).toEqual([]);
+  expect(services.cache.queryClient.getQueryData(queryKey)).toMatchObject([{ status: 'lost' }]);
+});
+
+test('stores a review that no listener delivered before removing it', async () => {
+  const lead = await createLead(prospector);
+  services = await startServices({ user: manager });
+  await services.leads.reviewLeads([lead], { id: 'review', decision: 'excluded', reason: 'Fake' });
+
+  await uploadAndPrune();
+
+  const queryKey = getDataKey(buildLeadReviewsQuery({ ...lead, leadId: lead.id }));
+  expect(getQueueItems(services)).toEqual([]);
+  expect(services.cache.queryClient.getQueryData(queryKey)).toMatchObject([{ reason: 'Fake' }]);
 });
 
 test('removes an uploaded hand-over once the lead has left the phone', async () => {

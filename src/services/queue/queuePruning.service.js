@@ -10,15 +10,23 @@ import { getDataKey } from '../cache/liveQueries.service.js';
 import { recoverFromDenial } from '../firebase/errors.js';
 import { buildAccountFollowUpsQuery } from '../queries/accountFollowUps.query.js';
 import { buildLatestCheckInsQuery } from '../queries/checkIns.query.js';
+import { buildLeadReviewsQuery } from '../queries/leadReviews.query.js';
 import { buildFollowUpsQuery } from '../queries/leads.query.js';
 import { buildOpenMajorAccountsQuery } from '../queries/tasks.query.js';
 
 /** Returns the persisted queries that show the document of `item`, other than the user's leads. */
-function listDescriptors({ type, documentId, parentId }, profile) {
+function listDescriptors({ type, documentId, parentId, payload }, profile) {
   const scope = getScope(profile);
   switch (type) {
     case 'followUp':
       return [buildFollowUpsQuery({ scope, leadId: parentId })];
+    case 'leadChange':
+      // The event of a change is a follow-up document. A lead that is handed over leaves the phone.
+      return payload.event && payload.kind !== 'handover'
+        ? [buildFollowUpsQuery({ scope, leadId: parentId })]
+        : [];
+    case 'leadReview':
+      return [buildLeadReviewsQuery({ projectId: scope.projectId, leadId: parentId })];
     case 'accountFollowUp':
       return [buildAccountFollowUpsQuery({ taskId: parentId })];
     case 'checkIn':
