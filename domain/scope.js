@@ -9,6 +9,11 @@ export function getOwnScope(profile) {
   return { ...getScope(profile), userId: profile.id };
 }
 
+/** Returns true for a director, and for the manager of the team of `record`. */
+export function isSupervisorOf(record, { role, teamId }) {
+  return role === 'director' || (role === 'manager' && teamId === record.teamId);
+}
+
 /** Returns a key that changes whenever the data that the user may read changes. */
 export function getAccessKey({ userId, profile }) {
   return [userId, profile?.role, profile?.projectId, profile?.teamId].join('/');

@@ -9,6 +9,11 @@ const BLANK_TEXT_PATTERN = /^[\p{Cc}\p{Cf}\p{Z}\p{M}\u115f\u1160\u2800\u3164\uff
 const JOINER_PATTERN = /\u200c|\u200d/g;
 const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
 
+/** Replaces each run of whitespace, line breaks included, with one space. */
+export function collapseWhitespace(text) {
+  return text.replace(/\s+/g, ' ');
+}
+
 /** Removes invisible characters, and converts full-width characters and dashes to ASCII. */
 export function normalizeCharacters(text) {
   return text
@@ -24,7 +29,7 @@ export function normalizeCharacters(text) {
  */
 export const singleLineSchema = z
   .string()
-  .overwrite((text) => text.replace(INVISIBLE_MARK_PATTERN, '').replace(/\s+/g, ' ').trim())
+  .overwrite((text) => collapseWhitespace(text.replace(INVISIBLE_MARK_PATTERN, '')).trim())
   .overwrite((text) => (BLANK_TEXT_PATTERN.test(text) ? '' : text));
 
 /** The rules count UTF-16 code units, as `length` does. Zod's `max` counts code points. */

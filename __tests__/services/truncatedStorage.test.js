@@ -22,7 +22,7 @@ beforeEach(async () => {
   device.network.setIsOnline(false);
   leadId = await addLead(services);
   services.preferences.setState({ language: 'en' });
-  await services.seenNews.markLeadsSeen(prospector.id, [{ id: leadId, status: 'visited' }]);
+  await services.seenUpdates.markLeadsSeen(prospector.id, [{ id: leadId, status: 'visited' }]);
   await services.cache.save();
   await services.stop();
   await device.storage.setItem('minimumVersion', '{"schemaVersion":1,"value":null}');

@@ -1,5 +1,5 @@
-// The visits, news and follow-ups that need action. An item is `{ key, type, lead }`, and an item
-// of the type 'news' also has the fields of `listUnseenNews`.
+// The visits, updates and follow-ups that need action. An item is `{ key, type, lead }`, and an item
+// of the type 'update' also has the fields of `listUnseenUpdates`.
 
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { partition } from 'es-toolkit/array/partition';
@@ -34,8 +34,8 @@ export function groupFollowUps(subjects, today) {
   return { overdue: [], today: [], upcoming: [], ...groups };
 }
 
-export function toNewsItem(news) {
-  return { ...news, ...buildItem('news', news.lead) };
+export function toUpdateItem(update) {
+  return { ...update, ...buildItem('update', update.lead) };
 }
 
 /**

@@ -26,7 +26,7 @@ function getDailyWindow(task, durationMs, now) {
  * Returns the `{ startAt, endAt }` that applies to `task` at `now`, or null when it has none
  * `today`. A night window can have started yesterday.
  */
-export function getAttendanceWindow(task, { today, now }) {
+function getAttendanceWindow(task, { today, now }) {
   const durationMs = (task.endAt - task.startAt) % DAY_MS;
   const isWithinToday = task.startAt >= today.startAt && task.endAt <= today.endAt;
   const hasDailyHours = durationMs > 0 && (isWithinToday || durationMs <= MAX_DAILY_DURATION_MS);

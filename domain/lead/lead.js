@@ -1,5 +1,6 @@
 // A lead and its source.
 
+import { isSupervisorOf } from '../scope.js';
 import { buildInitialCreditFields } from './leadCredit.js';
 import { pickEditableFields } from './leadFields.js';
 import { buildSearchTokens } from './leadSearch.js';
@@ -53,8 +54,10 @@ export function buildLead({ id, owner, phone, sourceTask, sourcePoint, createdAt
  * Returns true when the user can read the task of `lead`: they added the lead, supervise its team,
  * or have the task among their `majorAccountTasks`, as after taking over from a departed member.
  */
-export function canOpenSourceTask(lead, { id, role, teamId }, majorAccountTasks) {
-  const isSupervisor = role === 'director' || (role === 'manager' && teamId === lead.teamId);
+export function canOpenSourceTask(lead, profile, majorAccountTasks) {
+  const isSupervisor = isSupervisorOf(lead, profile);
   const hasMajorAccount = majorAccountTasks.some((task) => task.id === lead.sourceTaskId);
-  return lead.sourceTaskId !== null && (isSupervisor || lead.createdBy === id || hasMajorAccount);
+  return (
+    lead.sourceTaskId !== null && (isSupervisor || lead.createdBy === profile.id || hasMajorAccount)
+  );
 }

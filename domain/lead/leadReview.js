@@ -3,6 +3,7 @@
 
 import { z } from 'zod';
 
+import { isSupervisorOf } from '../scope.js';
 import { createMaxLengthCheck, singleLineSchema } from '../text.js';
 
 export const REVIEW_DECISIONS = ['excluded', 'restored'];
@@ -15,9 +16,8 @@ export const leadReviewFormSchema = z.object({
 });
 
 /** A lead whose upload was rejected is not on the server, so it has no reviews. */
-export function canReviewLead(lead, { role, teamId }) {
-  const isSupervisor = role === 'director' || (role === 'manager' && teamId === lead.teamId);
-  return isSupervisor && !lead.rejection;
+export function canReviewLead(lead, profile) {
+  return isSupervisorOf(lead, profile) && !lead.rejection;
 }
 
 /** Returns the decision that would change `lead`. */

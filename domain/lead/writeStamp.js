@@ -5,8 +5,6 @@
 
 import { randomInt } from 'es-toolkit/math/randomInt';
 
-export const WRITE_STAMP_FIELDS = ['writtenAt', 'writeNonce'];
-
 /** Exclusive. The sum over two million leads is still a safe integer. */
 export const WRITE_NONCE_LIMIT = 2 ** 32;
 

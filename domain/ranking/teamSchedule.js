@@ -11,7 +11,7 @@ import { getTaskSource } from './leadSource.js';
 // Bounds the writes for a task with an implausibly distant end.
 const MAX_MONTH_COUNT = 24;
 
-export function getScheduleId({ teamId, monthKey }) {
+function getScheduleId({ teamId, monthKey }) {
   return `${teamId}_${monthKey}`;
 }
 

@@ -1,4 +1,4 @@
-// Every visit, piece of news and planned follow-up of the user's own leads.
+// Every visit, update and planned follow-up of the user's own leads.
 
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +10,7 @@ import { useAgenda } from '../hooks/agenda/useAgenda.js';
 export default function AgendaScreen() {
   const { t } = useTranslation('reminder');
   const agenda = useAgenda();
-  const markAllLink = <TextLink label={t('news.markAllSeen')} onPress={agenda.markAllSeen} />;
+  const markAllLink = <TextLink label={t('updates.markAllSeen')} onPress={agenda.markAllSeen} />;
 
   return (
     <AgendaList
@@ -18,7 +18,7 @@ export default function AgendaScreen() {
       headline={t('agenda.headline')}
       emptyTitle={t('agenda.emptyTitle')}
       emptyMessage={t('agenda.emptyMessage')}
-      action={agenda.groups.news.length > 0 ? markAllLink : null}
+      action={agenda.groups.updates.length > 0 ? markAllLink : null}
       banner={<ReminderPermissionBanner />}
     />
   );

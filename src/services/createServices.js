@@ -1,6 +1,6 @@
 // Builds the services that the interface needs, on top of the core services.
 
-import { createSeenNewsService } from './agenda/seenNews.service.js';
+import { createSeenUpdatesService } from './agenda/seenUpdates.service.js';
 import { createAttendanceService } from './attendance/attendance.service.js';
 import { createAlertFeed } from './alert/alertFeed.js';
 import { createAccountService } from './auth/account.service.js';
@@ -57,7 +57,7 @@ export function createServices({ device, coreServices }) {
     csvExport: createCsvExportService(shared),
     leadMerge: createLeadMergeService({ ...shared, leads }),
     liveRoutes: createFeedsService(shared, createRouteFeed),
-    seenNews: createSeenNewsService(shared),
+    seenUpdates: createSeenUpdatesService(shared),
     passkeys: createPasskeysService(shared),
     queuePruning: createQueuePruningService(shared),
     reminders: createRemindersService(shared),

@@ -2,6 +2,7 @@
 
 import { pickEditableFields } from '../../domain/lead/leadFields.js';
 import { formatPhone } from '../../domain/phone.js';
+import { collapseWhitespace } from '../../domain/text.js';
 import { describeVisit } from './describeVisit.js';
 import { joinCaption } from './joinCaption.js';
 
@@ -160,7 +161,7 @@ export function describeQueueItem({ type, payload, queuedAt }, context) {
   return {
     icon,
     title,
-    caption: joinCaption(captionParts).replace(/\s+/g, ' '),
+    caption: collapseWhitespace(joinCaption(captionParts)),
     heading: `${kind} · ${formatters.formatDayTime(queuedAt)}`,
     fields: Object.entries(values)
       .filter(([, value]) => value)

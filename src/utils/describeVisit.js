@@ -10,7 +10,7 @@ export function formatPartySize(t, partySize) {
 }
 
 /** "Tomorrow", or "Sat 16 Jan": customers agree on a day of the week. */
-export function formatVisitDay({ getDayOffset, formatDay, formatWeekdayDate }, visitAt) {
+function formatVisitDay({ getDayOffset, formatDay, formatWeekdayDate }, visitAt) {
   return Math.abs(getDayOffset(visitAt)) > 1 ? formatWeekdayDate(visitAt) : formatDay(visitAt);
 }
 

@@ -219,14 +219,14 @@ test('an open app removes a handed-over lead at its next periodic refresh', asyn
   expect(listOwnLeads(services)).toEqual(await readOwnLeads(prospector));
 });
 
-test('one new lead among 10,000 adds at most 50 KB of seen news', async () => {
+test('one new lead among 10,000 adds at most 50 KB of seen updates', async () => {
   const lead = buildTestLead(prospector);
   const leads = range(10_000).map((index) => ({ ...lead, id: `lead-${index}` }));
-  await services.seenNews.registerLeads(prospector.id, leads);
+  await services.seenUpdates.registerLeads(prospector.id, leads);
   const multiSet = jest.spyOn(services.device.storage, 'multiSet');
   const setItem = jest.spyOn(services.device.storage, 'setItem');
 
-  await services.seenNews.registerLeads(prospector.id, [lead, ...leads]);
+  await services.seenUpdates.registerLeads(prospector.id, [lead, ...leads]);
 
   const json = JSON.stringify([multiSet.mock.calls, setItem.mock.calls]);
   expect(json).toContain(lead.id);

@@ -2,7 +2,6 @@
 
 import { omit } from 'es-toolkit/object';
 
-import { WRITE_STAMP_FIELDS } from '../../../domain/lead/writeStamp.js';
 import { MINUTE_MS } from '../../../domain/time.js';
 import { readDocument } from '../../../functions/src/database.js';
 import { handleLeadWrite } from '../../../functions/src/erp/pushHandlers.js';
@@ -36,7 +35,7 @@ export function createPushSettings() {
 
 /** Omits the write stamp, which every write changes. */
 export async function readLead(lead) {
-  return omit(await readDocument(`leads/${lead.id}`), WRITE_STAMP_FIELDS);
+  return omit(await readDocument(`leads/${lead.id}`), ['writtenAt', 'writeNonce']);
 }
 
 export function readJob(lead) {

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { collapseWhitespace } from '../../../domain/text.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useAccountPhone } from '../../hooks/task/useAccountPhone.js';
@@ -19,7 +20,7 @@ import IconCircle from '../ui/IconCircle.js';
 import Row from '../ui/Row.js';
 import BookVisitButton from '../visit/BookVisitButton.js';
 
-const NEWS_ICONS = {
+const UPDATE_ICONS = {
   signed: { icon: 'ribbon-outline', tone: 'success' },
   subscribed: { icon: 'bookmark-outline', tone: 'success' },
   returned: { icon: 'refresh-outline', tone: 'success' },
@@ -27,10 +28,6 @@ const NEWS_ICONS = {
   revisited: { icon: 'business-outline', tone: 'info' },
   note: { icon: 'chatbubble-outline', tone: 'info' },
 };
-
-function toOneLine(text) {
-  return text.replace(/\s+/g, ' ');
-}
 
 /** Returns the owner's name, or null for the user's own lead. */
 function useOtherOwnerName(lead) {
@@ -92,26 +89,26 @@ function NoShowRow({ item: { lead }, ...rowProps }) {
   );
 }
 
-function NewsRow({ item: { lead, kind, occurredAt, hasNote }, ...rowProps }) {
+function UpdateRow({ item: { lead, kind, occurredAt, hasNote }, ...rowProps }) {
   const { t } = useTranslation('reminder');
   const { formatDayTime } = useFormatters();
   const getName = useMemberNames();
 
   function describeNote({ authorId, authorName, text, booking }) {
-    return t('news.note', {
+    return t('updates.note', {
       author: getName(authorId, authorName) ?? t('lead:timeline.salesOffice'),
-      text: booking ? t(`visit:actions.${booking}`) : toOneLine(text),
+      text: booking ? t(`visit:actions.${booking}`) : collapseWhitespace(text),
     });
   }
 
   const caption = joinCaption([
-    kind !== 'note' && t(`news.kinds.${kind}`),
+    kind !== 'note' && t(`updates.kinds.${kind}`),
     hasNote ? describeNote(lead.noteForOwner) : formatDayTime(occurredAt),
   ]);
 
   return (
     <Row
-      leading={<IconCircle {...NEWS_ICONS[kind]} />}
+      leading={<IconCircle {...UPDATE_ICONS[kind]} />}
       caption={caption}
       trailing={<Icon name="chevron-forward" size={16} />}
       {...rowProps}
@@ -134,7 +131,7 @@ function FollowUpRow({ item: { lead }, ...rowProps }) {
           <AppText variant="caption" color={isOverdue ? 'danger' : 'textSecondary'}>
             {isOverdue ? t('due.overdue', { count: -dayOffset }) : formatDayTime(nextFollowUpAt)}
           </AppText>
-          {lastFollowUpNote ? ` · ${toOneLine(lastFollowUpNote)}` : null}
+          {lastFollowUpNote ? ` · ${collapseWhitespace(lastFollowUpNote)}` : null}
         </>
       }
       action={<CallLeadButton lead={lead} />}
@@ -162,7 +159,7 @@ function AccountRow({ item, ...rowProps }) {
 const ROWS_BY_TYPE = {
   visit: VisitRow,
   noShow: NoShowRow,
-  news: NewsRow,
+  update: UpdateRow,
   followUp: FollowUpRow,
   account: AccountRow,
 };

@@ -1,4 +1,4 @@
-// Home's one list of the visits, news and follow-ups of the user's own leads.
+// Home's one list of the visits, updates and follow-ups of the user's own leads.
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +16,8 @@ export default function AgendaSection() {
   const navigation = useNavigation();
   const { role } = useSession().profile;
   const agenda = useAgenda();
-  const { visitsToday, noShows, news, overdue, today, laterVisits } = agenda.groups;
-  const dueLists = [visitsToday, noShows, news, [...overdue, ...today]];
+  const { visitsToday, noShows, updates, overdue, today, laterVisits } = agenda.groups;
+  const dueLists = [visitsToday, noShows, updates, [...overdue, ...today]];
   const isEmpty = Object.values(agenda.groups).every((items) => items.length === 0);
   // Most managers own no leads, so a failure to load them is not worth a section.
   if (role !== 'prospector' && isEmpty) return null;

@@ -3,6 +3,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { summarizeLead } from '../../../domain/lead/leadSummary.js';
+import { collapseWhitespace } from '../../../domain/text.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useNow } from '../../hooks/app/useClock.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
@@ -26,7 +27,7 @@ function describeLead(lead, { t, formatters, now }) {
   }
 
   const age = preventLineBreaks(formatters.formatAge(timestampMs, now));
-  if (note !== null) return { text: `${note.replace(/\s+/g, ' ')} · ${age}` };
+  if (note !== null) return { text: `${collapseWhitespace(note)} · ${age}` };
   const dayKey = RELATIVE_DAY_KEYS[dayOffset];
   const day = dayKey ? t(dayKey) : formatters.formatDate(timestampMs);
   return { text: t(`row.summary.${kind}`, { age, day }) };

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { summarizeLead } from '../../../domain/lead/leadSummary.js';
-import { useMarkNewsSeen } from '../../hooks/agenda/useLeadNews.js';
+import { useMarkUpdatesSeen } from '../../hooks/agenda/useLeadUpdates.js';
 import { useLeadTimeline } from '../../hooks/lead/useLeadTimeline.js';
 import Timeline from './Timeline.js';
 
 export default function LeadTimeline({ lead }) {
   const { t } = useTranslation('lead');
   const timeline = useLeadTimeline(lead);
-  useMarkNewsSeen(lead, timeline.entries);
+  useMarkUpdatesSeen(lead, timeline.entries);
   const { kind, timestampMs } = summarizeLead(lead);
   const nextAt = kind === 'nextFollowUp' ? timestampMs : null;
 

@@ -3,6 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { isDuplicateRejection } from '../../../domain/queue/duplicateRevision.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import { useEntryRetry } from '../../hooks/queue/useUploadQueue.js';
@@ -19,8 +20,7 @@ export default function RejectionPanel({ entry, onDiscard, onMerged }) {
   const styles = useStyles(createStyles);
   const { project } = useSession();
   const retry = useEntryRetry(entry);
-  const canMerge =
-    entry.rejection.reason === 'queue:duplicateLead' && entry.payload.projectId === project?.id;
+  const canMerge = isDuplicateRejection(entry.rejection) && entry.payload.projectId === project?.id;
 
   return (
     <View style={styles.panel}>

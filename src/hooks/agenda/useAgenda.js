@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 
-import { groupFollowUps, groupVisits, toNewsItem } from '../../../domain/agenda/agenda.js';
+import { groupFollowUps, groupVisits, toUpdateItem } from '../../../domain/agenda/agenda.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useNow, useToday } from '../app/useClock.js';
 import { useOwnLeads } from '../lead/useOwnLeads.js';
 import { useFollowUpSubjects } from '../reminder/useFollowUpSubjects.js';
-import { useLeadNews } from './useLeadNews.js';
+import { useLeadUpdates } from './useLeadUpdates.js';
 
-/** Returns the agenda items of the user's own leads as `groups`, and `markAllSeen()` for the news. */
+/** Returns the agenda items of the user's own leads as `groups`, and `markAllSeen()` for the updates. */
 export function useAgenda() {
   const { leads, isLoading, error, retry } = useOwnLeads();
-  const { unseenNews, markAllSeen } = useLeadNews(leads);
+  const { unseenUpdates, markAllSeen } = useLeadUpdates(leads);
   const { subjects } = useFollowUpSubjects();
   const today = useToday();
   const nowMs = useNow();
@@ -22,12 +22,12 @@ export function useAgenda() {
     const { upcoming, ...dueFollowUps } = groupFollowUps(subjects, today);
     return {
       ...dueVisits,
-      news: unseenNews.map(toNewsItem),
+      updates: unseenUpdates.map(toUpdateItem),
       ...dueFollowUps,
       laterVisits,
       upcoming,
     };
-  }, [leads, subjects, unseenNews, hasVisits, today, nowMs]);
+  }, [leads, subjects, unseenUpdates, hasVisits, today, nowMs]);
 
   return { groups, markAllSeen, isLoading, error, retry };
 }

@@ -10,7 +10,15 @@ export default {
     title: 'To do',
     headline: 'Your <accent>to-do list</accent>',
     nothingDue: 'Nothing due today',
-    groups: { visitsToday: 'Visits today', noShows: 'No-shows', news: 'Unread', overdue: 'Overdue', today: 'Due today', laterVisits: 'Later visits', upcoming: 'Coming up' },
+    groups: {
+      visitsToday: 'Visits today',
+      noShows: 'No-shows',
+      updates: 'Unread',
+      overdue: 'Overdue',
+      today: 'Due today',
+      laterVisits: 'Later visits',
+      upcoming: 'Coming up',
+    },
     emptyTitle: 'Nothing planned',
     emptyMessage: 'Book a visit or pick a next date for a lead, and Footfall reminds you.',
   },
@@ -24,9 +32,15 @@ export default {
     title: "The call wasn't placed",
     message: 'You can reach {{name}} on this number.',
   },
-  news: {
+  updates: {
     markAllSeen: 'Mark all read',
     note: '{{author}}: {{text}}',
-    kinds: { visited: 'Came to visit', revisited: 'Visited again', returned: 'Lost lead came back', subscribed: 'Subscribed', signed: 'Signed' },
+    kinds: {
+      visited: 'Came to visit',
+      revisited: 'Visited again',
+      returned: 'Lost lead came back',
+      subscribed: 'Subscribed',
+      signed: 'Signed',
+    },
   },
 };

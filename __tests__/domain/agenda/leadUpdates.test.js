@@ -1,8 +1,8 @@
 import {
-  getInitialSeenNews,
-  getNewsIdsByLeadId,
-  listUnseenNews,
-} from '../../../domain/agenda/leadNews.js';
+  getInitialSeenUpdates,
+  getUpdateIdsByLeadId,
+  listUnseenUpdates,
+} from '../../../domain/agenda/leadUpdates.js';
 import { applyErpEvent } from '../../../domain/erp/erpLeadUpdate.js';
 import { getOwnerNoteFields } from '../../../domain/lead/ownerNote.js';
 import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
@@ -13,8 +13,8 @@ function buildStagedLead(id, stageTimes = {}) {
   return { id, visitedAt: null, subscribedAt: null, signedAt: null, ...stageTimes };
 }
 
-function listKinds(leads, seenNews) {
-  return listUnseenNews(leads, seenNews).map(({ lead, kind }) => [lead.id, kind]);
+function listKinds(leads, seenUpdates) {
+  return listUnseenUpdates(leads, seenUpdates).map(({ lead, kind }) => [lead.id, kind]);
 }
 
 test('a first sign-in shows only the last two days', () => {
@@ -23,16 +23,16 @@ test('a first sign-in shows only the last two days', () => {
     buildStagedLead('recent', { visitedAt: NOW - HOUR_MS }),
   ];
 
-  expect(listKinds(leads, getInitialSeenNews(leads, {}, NOW))).toEqual([['recent', 'visited']]);
+  expect(listKinds(leads, getInitialSeenUpdates(leads, {}, NOW))).toEqual([['recent', 'visited']]);
 });
 
 test('shows an event that is reported a week late', () => {
-  const seenNews = getNewsIdsByLeadId([buildStagedLead('a')]);
+  const seenUpdates = getUpdateIdsByLeadId([buildStagedLead('a')]);
   const leads = [buildStagedLead('a', { visitedAt: NOW - 7 * DAY_MS })];
 
-  const nextSeenNews = { ...seenNews, ...getInitialSeenNews(leads, seenNews, NOW) };
+  const nextSeenUpdates = { ...seenUpdates, ...getInitialSeenUpdates(leads, seenUpdates, NOW) };
 
-  expect(listKinds(leads, nextSeenNews)).toEqual([['a', 'visited']]);
+  expect(listKinds(leads, nextSeenUpdates)).toEqual([['a', 'visited']]);
 });
 
 test('shows only the furthest unseen stage of a lead', () => {
@@ -63,7 +63,7 @@ describe('after the owner has seen a visited lead', () => {
     erpStatus: 'visited',
     visitedAt: NOW - DAY_MS,
   });
-  const seenNews = getNewsIdsByLeadId([lead]);
+  const seenUpdates = getUpdateIdsByLeadId([lead]);
   const visit = { eventId: 'e-1', status: 'visited', followUp: null, updatedAt: NOW };
 
   function addNote(notedLead, id, authorId = 'manager') {
@@ -72,7 +72,7 @@ describe('after the owner has seen a visited lead', () => {
   }
 
   test('shows a repeat visit', () => {
-    expect(listKinds([applyErpEvent(lead, visit)], seenNews)).toEqual([['a', 'revisited']]);
+    expect(listKinds([applyErpEvent(lead, visit)], seenUpdates)).toEqual([['a', 'revisited']]);
   });
 
   test.each(['visited', 'subscribed'])('shows a lost lead that is reported as %s', (status) => {
@@ -80,24 +80,26 @@ describe('after the owner has seen a visited lead', () => {
 
     const returnedLead = applyErpEvent(lostLead, { ...visit, status });
 
-    expect(listKinds([returnedLead], getNewsIdsByLeadId([lostLead]))).toEqual([['a', 'returned']]);
+    expect(listKinds([returnedLead], getUpdateIdsByLeadId([lostLead]))).toEqual([
+      ['a', 'returned'],
+    ]);
   });
 
   test('shows a second note after the first was read', () => {
     const notedLead = addNote(lead, 'first');
 
-    const kinds = listKinds([addNote(notedLead, 'second')], getNewsIdsByLeadId([notedLead]));
+    const kinds = listKinds([addNote(notedLead, 'second')], getUpdateIdsByLeadId([notedLead]));
 
     expect(kinds).toEqual([['a', 'note']]);
   });
 
   test('keeps an unread note beside a repeat visit', () => {
-    const [news] = listUnseenNews([applyErpEvent(addNote(lead, 'first'), visit)], seenNews);
+    const [update] = listUnseenUpdates([applyErpEvent(addNote(lead, 'first'), visit)], seenUpdates);
 
-    expect(news).toMatchObject({ kind: 'revisited', hasNote: true });
+    expect(update).toMatchObject({ kind: 'revisited', hasNote: true });
   });
 
   test('hides a note from its author once the lead is theirs', () => {
-    expect(listKinds([{ ...addNote(lead, 'first'), ownerId: 'manager' }], seenNews)).toEqual([]);
+    expect(listKinds([{ ...addNote(lead, 'first'), ownerId: 'manager' }], seenUpdates)).toEqual([]);
   });
 });
