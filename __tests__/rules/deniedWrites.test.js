@@ -13,7 +13,7 @@ import {
   seedStoredDocuments,
 } from './support/storedDocuments.js';
 
-setUpRulesProject('deniedWrites');
+setUpRulesProject();
 
 beforeAll(seedStoredDocuments);
 

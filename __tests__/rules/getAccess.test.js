@@ -19,7 +19,7 @@ import {
   seedStoredDocuments,
 } from './support/storedDocuments.js';
 
-setUpRulesProject('getAccess');
+setUpRulesProject();
 
 beforeAll(seedStoredDocuments);
 

@@ -23,7 +23,7 @@ const NO_MEMBERSHIP_FILTERS = [
   ['teamId', '==', null],
 ];
 
-setUpRulesProject('listAccess');
+setUpRulesProject();
 
 beforeAll(seedStoredDocuments);
 

@@ -23,7 +23,7 @@ function attemptShift(overrides) {
   return attemptSet('owner', 'shifts', buildTestShift(overrides));
 }
 
-setUpRulesProject('serverClock');
+setUpRulesProject();
 
 beforeAll(() => seedDocument('projects', PROJECT));
 

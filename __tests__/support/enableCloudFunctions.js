@@ -1,5 +1,6 @@
 import { FIREBASE_PROJECT_ID } from '../../dev/config.js';
 import { closeAdminApps } from './closeAdminApps.js';
+import { WORKER_PROJECT_ID } from './workerProject.js';
 
 async function switchProject(projectId) {
   await closeAdminApps();
@@ -11,7 +12,6 @@ async function switchProject(projectId) {
  * triggers fire, callable and HTTP functions answer, and the app sees the Admin SDK's Auth accounts.
  */
 export function enableCloudFunctions() {
-  const isolatedProjectId = process.env.GCLOUD_PROJECT;
   beforeAll(() => switchProject(FIREBASE_PROJECT_ID));
-  afterAll(() => switchProject(isolatedProjectId));
+  afterAll(() => switchProject(WORKER_PROJECT_ID));
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { buildActorCases } from '../support/cases.js';
 import { attemptDelete, seedDocument, setUpRulesProject } from '../support/requests.js';
 
-setUpRulesProject('passkeys');
+setUpRulesProject();
 
 test.each(buildActorCases(['owner']))('%s: delete by %s', async (expected, actorId) => {
   const { id } = await seedDocument('passkeys', { id: randomUUID(), userId: 'owner' });

@@ -12,7 +12,7 @@ import {
 } from '../support/requests.js';
 import { STORED_DOCUMENTS, seedStoredDocuments } from '../support/storedDocuments.js';
 
-setUpRulesProject('revokeSessions');
+setUpRulesProject();
 
 beforeAll(async () => {
   await seedStoredDocuments();

@@ -4,7 +4,7 @@ import { OTHER_PROJECT_ID, OTHER_TEAM_ID, PROJECT_ID, USERS } from '../support/a
 import { buildActorCases, buildTextCases, buildValueCases } from '../support/cases.js';
 import { attemptSet, attemptUpdate, setUpRulesProject } from '../support/requests.js';
 
-setUpRulesProject('users');
+setUpRulesProject();
 
 describe('writing users', () => {
   test.each(buildActorCases(['owner']))(

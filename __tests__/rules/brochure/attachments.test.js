@@ -15,7 +15,7 @@ import {
   setUpRulesProject,
 } from '../support/requests.js';
 
-setUpRulesProject('attachments');
+setUpRulesProject();
 
 describe('creating an attachment', () => {
   test.each(buildActorCases([...SUPERVISORS, 'otherManager']))(

@@ -24,7 +24,7 @@ async function seedAttachment(overrides) {
   return attachment.pdfPath;
 }
 
-setUpRulesProject('chunks');
+setUpRulesProject();
 
 describe('the chunks of a complete attachment', () => {
   let path;

@@ -17,7 +17,7 @@ function attemptCreate(checkIn, photo) {
   return attemptBatch('owner', [buildSet('checkIns', checkIn), buildSet('checkInPhotos', photo)]);
 }
 
-setUpRulesProject('checkInPhotos');
+setUpRulesProject();
 
 // checkIns.test.js tries the same commit as each actor.
 describe('creating a photo with its check-in', () => {

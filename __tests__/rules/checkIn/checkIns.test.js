@@ -35,7 +35,7 @@ function attemptCreate(actorId, checkIn) {
   return attemptBatch(actorId, [buildSet('checkIns', checkIn), buildSet('checkInPhotos', photo)]);
 }
 
-setUpRulesProject('checkIns');
+setUpRulesProject();
 
 describe('creating a check-in', () => {
   const task = buildTestTask({ assigneeIds: ACTOR_IDS, startAt: 0 });

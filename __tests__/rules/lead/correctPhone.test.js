@@ -5,7 +5,7 @@ import { buildEventWrites } from '../support/leadEvents.js';
 import { ERP_STATUS_AT, NOW, seedLead } from '../support/leads.js';
 import { attemptBatch, buildDelete, buildSet, setUpRulesProject } from '../support/requests.js';
 
-setUpRulesProject('correctPhone');
+setUpRulesProject();
 
 function buildCorrectionWrites(lead, { phone = buildTestLead().phone, authorId } = {}) {
   return [

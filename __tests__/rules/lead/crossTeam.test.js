@@ -11,7 +11,7 @@ import {
 
 const lead = buildTestLead();
 
-setUpRulesProject('crossTeam');
+setUpRulesProject();
 
 beforeAll(() => seedDocument('leads', lead));
 

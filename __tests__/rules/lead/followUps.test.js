@@ -27,7 +27,7 @@ function attemptCreate(actorId, overrides) {
   );
 }
 
-setUpRulesProject('followUps');
+setUpRulesProject();
 
 beforeAll(() => seedDocument('leads', lead));
 

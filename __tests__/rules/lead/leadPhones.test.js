@@ -20,7 +20,7 @@ function attemptCreate(lead, overrides) {
   ]);
 }
 
-setUpRulesProject('leadPhones');
+setUpRulesProject();
 
 // leads.test.js tries the same commit as each actor.
 describe('creating a phone reservation with its lead', () => {

@@ -49,7 +49,7 @@ function attemptCreate(actorId, overrides) {
   return attemptSet(actorId, 'leadReviews', buildTestReview(actorId, overrides));
 }
 
-setUpRulesProject('leadReviews');
+setUpRulesProject();
 
 beforeAll(() =>
   Promise.all([seedDocument('leads', lead), seedDocument('leadReviews', storedReview)]),

@@ -4,7 +4,7 @@ import { buildEventWrites, findUser } from '../support/leadEvents.js';
 import { LOST_FIELDS, NOW, seedLead } from '../support/leads.js';
 import { attemptBatch, setUpRulesProject } from '../support/requests.js';
 
-setUpRulesProject('leadTransfer');
+setUpRulesProject();
 
 function buildHandoverWrites(lead, { recipientId = 'teammate', ownerName, ...options } = {}) {
   const owner = { ownerId: recipientId, ownerName: ownerName ?? findUser(recipientId).displayName };

@@ -14,7 +14,7 @@ import {
 } from '../support/leads.js';
 import { attemptUpdate, setUpRulesProject } from '../support/requests.js';
 
-setUpRulesProject('leadUpdates');
+setUpRulesProject();
 
 describe('updating a lead', () => {
   test.each(buildActorCases(['owner']))('%s: update by %s', async (expected, actorId) => {

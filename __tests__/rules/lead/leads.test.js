@@ -24,7 +24,7 @@ function attemptCreate(actorId, lead) {
   return attemptBatch(actorId, buildCreateWrites(lead));
 }
 
-setUpRulesProject('leads');
+setUpRulesProject();
 
 describe('creating a lead', () => {
   test.each(buildActorCases(TEAM_MEMBERS))('%s: create by %s', async (expected, actorId) => {

@@ -3,7 +3,7 @@ import { buildTestLead } from '../support/documents.js';
 import { NOW, buildCreateWrites, seedLead } from '../support/leads.js';
 import { attemptBatch, attemptUpdate, setUpRulesProject } from '../support/requests.js';
 
-setUpRulesProject('writeStamp');
+setUpRulesProject();
 
 const STAMP_CASES = [
   ['allowed', 'the largest writeNonce', { writeNonce: WRITE_NONCE_LIMIT - 1 }],

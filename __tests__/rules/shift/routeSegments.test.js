@@ -30,7 +30,7 @@ function attemptAppend(actorId, segment) {
   return attemptBatch(actorId, [buildSet('routeSegments', fields, { merge: true })]);
 }
 
-setUpRulesProject('routeSegments');
+setUpRulesProject();
 
 describe('creating a route segment', () => {
   test.each(buildActorCases(TEAM_MEMBERS))(

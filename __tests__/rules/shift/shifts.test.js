@@ -18,7 +18,7 @@ function attemptEnd(actorId, shift, overrides) {
   });
 }
 
-setUpRulesProject('shifts');
+setUpRulesProject();
 
 describe('starting a shift', () => {
   const { expiresAt } = buildTestShift();

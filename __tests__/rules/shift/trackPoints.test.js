@@ -23,7 +23,7 @@ import {
 
 const BATCH_POINT_COUNT = 450;
 
-setUpRulesProject('trackPoints');
+setUpRulesProject();
 
 describe('creating a track point', () => {
   test.each(buildActorCases(TEAM_MEMBERS))(

@@ -1,10 +1,7 @@
 // Sends requests as an actor. Each `attempt…` function resolves to 'allowed' or 'denied'.
 
-import { readFile } from 'node:fs/promises';
-
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { memoize } from 'es-toolkit/function';
-import { kebabCase } from 'es-toolkit/string';
 import { deleteApp, initializeApp } from 'firebase/app';
 import {
   collection,
@@ -47,21 +44,16 @@ function createAdminClient(projectId) {
   return client;
 }
 
-/** Gives the calling test file a Firebase project of its own, with the rules and the actors. */
-export function setUpRulesProject(name) {
+/** Connects the actors to the calling test file's empty project, and stores their users. */
+export function setUpRulesProject() {
   beforeAll(async () => {
     // The SDK logs a warning for each denied write.
     setLogLevel('silent');
     environment = await initializeTestEnvironment({
-      projectId: `demo-${kebabCase(name)}`,
-      firestore: {
-        host: LOOPBACK_HOST,
-        port: ports.firestore,
-        rules: await readFile('firestore.rules', 'utf8'),
-      },
+      projectId: process.env.GCLOUD_PROJECT,
+      firestore: { host: LOOPBACK_HOST, port: ports.firestore },
     });
     adminClient = createAdminClient(environment.projectId);
-    await environment.clearFirestore();
     await seedWrites(USERS.map((user) => buildSet('users', user)));
   });
 

@@ -45,7 +45,7 @@ function attemptDates(actorId, taskId, overrides) {
   return attemptUpdate(actorId, 'tasks', taskId, { ...dates, ...overrides });
 }
 
-setUpRulesProject('accountFollowUps');
+setUpRulesProject();
 
 beforeAll(() =>
   Promise.all([

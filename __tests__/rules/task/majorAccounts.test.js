@@ -64,7 +64,7 @@ function attemptEdit(actorId, id, { majorAccountOverrides, taskOverrides } = {})
   ]);
 }
 
-setUpRulesProject('majorAccounts');
+setUpRulesProject();
 
 describe('creating a major account with its task', () => {
   test.each(buildActorCases(['owner', 'teammate']))(

@@ -17,7 +17,7 @@ import {
 
 const NOW = Date.now();
 
-setUpRulesProject('taskRevisions');
+setUpRulesProject();
 
 function buildTestRevision(task, overrides) {
   return { id: randomUUID(), ...buildTaskRevision(task, NOW), ...overrides };

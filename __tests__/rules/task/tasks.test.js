@@ -34,7 +34,7 @@ function buildAssignees(count) {
   };
 }
 
-setUpRulesProject('tasks');
+setUpRulesProject();
 
 describe('creating an assigned task', () => {
   test.each(buildActorCases(['manager']))('%s: create by %s', async (expected, actorId) => {

@@ -11,7 +11,7 @@ import {
 
 const MINIMUM = { id: 'minimumVersion', version: '2.0.0', androidUrl: null, iosUrl: null };
 
-setUpRulesProject('minimumVersion');
+setUpRulesProject();
 
 describe('without a minimum', () => {
   test.each(ACTOR_IDS)('allowed: get by %s', async (actorId) => {

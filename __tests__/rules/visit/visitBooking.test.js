@@ -17,7 +17,7 @@ async function attemptLeadUpdate(actorId, fields) {
   return attemptUpdate(actorId, 'leads', (await seedLead()).id, fields);
 }
 
-setUpRulesProject('visitBooking');
+setUpRulesProject();
 
 describe('a booking', () => {
   test.each(buildActorCases(TEAM_AND_DIRECTOR))('%s: create by %s', async (expected, actorId) => {

@@ -1,10 +1,11 @@
-// Gives each test file its own emulated Firebase project, with the rules and no functions.
+// Starts each test file in an empty emulated project.
 
 import { closeAdminApps } from '../closeAdminApps.js';
-import { createIsolatedProjectId } from '../isolatedProjectId.js';
 import { uploadChangedRules } from '../uploadChangedRules.js';
+import { WORKER_PROJECT_ID, clearWorkerProject } from '../workerProject.js';
 
-process.env.GCLOUD_PROJECT = createIsolatedProjectId();
+process.env.GCLOUD_PROJECT = WORKER_PROJECT_ID;
 
+beforeAll(clearWorkerProject);
 beforeAll(uploadChangedRules);
 afterAll(closeAdminApps);
