@@ -2,6 +2,10 @@
 // emulator compiles the rules for each new project, for seconds and under a lock that stops all
 // others, so a worker empties one project instead of creating many.
 
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { text } from 'node:stream/consumers';
+
 import { getLoopbackUrl } from '../../dev/config.js';
 import { ports } from './ports.js';
 
@@ -9,9 +13,10 @@ export const WORKER_PROJECT_ID = `demo-worker-${process.pid}`;
 
 async function deleteResources(port, resourcePath) {
   const url = `${getLoopbackUrl(port)}/emulator/v1/projects/${WORKER_PROJECT_ID}/${resourcePath}`;
-  const response = await fetch(url, { method: 'DELETE' });
-  const responseText = await response.text();
-  if (!response.ok) throw new Error(`Deleting ${url} failed: ${responseText}`);
+  // A pooled connection can have expired while the worker was loading the test file.
+  const [response] = await once(request(url, { method: 'DELETE', agent: false }).end(), 'response');
+  const responseText = await text(response);
+  if (response.statusCode !== 200) throw new Error(`Deleting ${url} failed: ${responseText}`);
 }
 
 /** Deletes the project's documents and Auth accounts. */

@@ -5,7 +5,8 @@ import { pipeline } from 'node:stream/promises';
 import { buffer } from 'node:stream/consumers';
 import { once } from 'node:events';
 
-const COMMIT_PATH_PATTERN = /:(commit|batchWrite)$/;
+// Clearing a database is a commit too.
+const COMMIT_REQUEST_PATTERN = /^(POST .*:(commit|batchWrite)|DELETE .*\/documents)$/;
 const WEB_CHANNEL_LISTEN_PATH = '/google.firestore.v1.Firestore/Listen/channel';
 // The emulator explains each denied write of a batch in a response header.
 const MAX_HEADER_SIZE_BYTES = 16 * 2 ** 20;
@@ -25,11 +26,10 @@ export function createRestProxy({ emulatorUrl, getLock }) {
     }
 
     function fetchResponseUnderLock() {
-      if (method !== 'POST') return fetchResponse();
-      if (COMMIT_PATH_PATTERN.test(url.pathname)) {
+      if (COMMIT_REQUEST_PATTERN.test(`${method} ${url.pathname}`)) {
         return getLock(url.pathname).runCommit(fetchResponse);
       }
-      if (url.pathname === WEB_CHANNEL_LISTEN_PATH) {
+      if (method === 'POST' && url.pathname === WEB_CHANNEL_LISTEN_PATH) {
         return getLock(url.searchParams.get('database')).runTargetChange(fetchResponse);
       }
       return fetchResponse();
