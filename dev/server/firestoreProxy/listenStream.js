@@ -35,6 +35,13 @@ function readFrames(stream, messageType, onFrame) {
   });
 }
 
+function encodeRequestFrame(request) {
+  const message = ListenRequest.encode(request).finish();
+  const header = Buffer.alloc(FRAME_HEADER_BYTES);
+  header.writeUInt32BE(message.length, 1);
+  return Buffer.concat([header, message]);
+}
+
 export function forwardListenRequests(clientStream, emulatorStream, lock) {
   const activeTargetIds = new Set();
   const emulatorEnded = finished(emulatorStream, { writable: false }).catch(noop);
@@ -69,7 +76,12 @@ export function forwardListenRequests(clientStream, emulatorStream, lock) {
     pendingRequest = null;
   }
 
+  // The emulator keeps the targets of an ended stream, and fails a later commit that denies one.
   async function endStream() {
+    for (const removeTarget of [...activeTargetIds]) {
+      const request = ListenRequest.create({ removeTarget });
+      await sendRequest(encodeRequestFrame(request), request);
+    }
     emulatorStream.end();
     await emulatorEnded;
   }
