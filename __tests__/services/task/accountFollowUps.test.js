@@ -2,6 +2,7 @@ import { AppError } from '../../../domain/appError.js';
 import { toAccountSubject } from '../../../domain/task/accountFollowUp.js';
 import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
 import { readDocument } from '../../../functions/src/database.js';
+import { updateFields } from '../../support/auth/accountFixtures.js';
 import { createStaffedProject, createUniqueId } from '../../support/fixtures.js';
 import { getUploadStates, uploadQueue } from '../../support/queue/queueSteps.js';
 import { startServices } from '../../support/startServices.js';
@@ -98,4 +99,21 @@ test('a lost reply stores one follow-up and rejects nothing', async () => {
 
   expect(getUploadStates(services)).toEqual(['uploaded']);
   expect(await readProjectDocuments('accountFollowUps', project)).toHaveLength(1);
+});
+
+test('a follow-up of an account that changed owner meanwhile names the new owner', async () => {
+  const services = await startOffline(prospector);
+  await addFollowUp(services);
+  await updateFields(`tasks/${task.id}`, {
+    createdBy: manager.id,
+    assigneeIds: [manager.id],
+    assigneeNames: [manager.displayName],
+  });
+
+  await uploadQueue(services);
+
+  expect(services.queue.store.getState().items[0].rejection).toMatchObject({
+    reason: 'queue:majorAccountReassigned',
+    details: { ownerName: manager.displayName },
+  });
 });

@@ -100,6 +100,8 @@ export default {
     leadDeleted:
       'The lead was deleted before this could be uploaded. Copy anything you still need, then discard this.',
     leadInFormerTeam: 'This lead stayed with your former team, so ask them to make this change.',
+    majorAccountReassigned:
+      'This account now belongs to {{ownerName}}. Copy your note and send it to them.',
     leadReassigned: 'This lead now belongs to {{ownerName}}, so ask them to make this change.',
     superseded:
       'This lead was changed again later. Copy anything you still need, then discard this.',

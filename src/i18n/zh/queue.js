@@ -86,6 +86,7 @@ export default {
     duplicateLead: '该手机号已在本项目录入过。',
     leadDeleted: '上传前该客户已被删除。请复制仍需要的内容，再丢弃这条记录。',
     leadInFormerTeam: '该客户已留在你的原团队，请联系对方修改。',
+    majorAccountReassigned: '该大客户已转给{{ownerName}}，请复制记录发给对方。',
     leadReassigned: '该客户已转给{{ownerName}}，请联系对方修改。',
     superseded: '该客户之后又被修改过。请复制仍需要的内容，再丢弃这条记录。',
     recipientLeft: '{{ownerName}}已不在你的团队，该客户仍归你。',

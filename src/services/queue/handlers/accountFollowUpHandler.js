@@ -20,5 +20,16 @@ export function createAccountFollowUpHandler({ database, session }) {
       commitAsCurrentUser({ database, session }, (user) => commitFollowUp(payload, user)),
 
     findStoredIds: createStoredIdFinder(database, 'accountFollowUps'),
+
+    async explainDenial([{ payload }]) {
+      const task = await database.fetchDocument('tasks', payload.taskId);
+      const { role } = session.store.getState().profile;
+      if (task === null || task.createdBy === payload.authorId || role !== 'prospector')
+        return null;
+      return {
+        reason: 'queue:majorAccountReassigned',
+        details: { ownerName: task.assigneeNames[0] },
+      };
+    },
   };
 }
