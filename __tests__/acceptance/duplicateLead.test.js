@@ -80,7 +80,7 @@ describe('notes typed for a duplicate', () => {
 
   test('stay in the form when storage fails', async () => {
     await screen.findByText('Already a lead on this project');
-    jest.spyOn(device.storage, 'multiSet').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    jest.spyOn(device.storage, 'multiSet').mockRejectedValue(new Error('SQLITE_FULL'));
 
     await pressButton('Add my notes to this lead');
 

@@ -195,7 +195,7 @@ describe('failures', () => {
   test('a storage failure keeps the form open with its values and an error', async () => {
     const { device } = await renderForm();
     await fillLeadForm(FORM_VALUES);
-    jest.spyOn(device.storage, 'multiSet').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    jest.spyOn(device.storage, 'multiSet').mockRejectedValue(new Error('SQLITE_FULL'));
 
     await pressButton('Save lead');
 

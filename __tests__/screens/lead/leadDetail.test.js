@@ -121,8 +121,8 @@ describe('follow-up', () => {
     expect(await readLead(lead)).toMatchObject({ status: 'contacted', nextFollowUpAt });
   });
 
-  test('clears a date that is due today', async () => {
-    await changeLead(lead, { nextFollowUpAt: Date.now() + HOUR_MS });
+  test('clears a date that has passed', async () => {
+    await changeLead(lead, { nextFollowUpAt: Date.now() - HOUR_MS });
     const { services } = await renderDetail();
 
     await submitFollowUp('Sent floor plans');
@@ -194,7 +194,7 @@ describe('follow-up', () => {
 
   test('keeps its note when storage fails', async () => {
     const { device } = await renderDetail();
-    jest.spyOn(device.storage, 'multiSet').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    jest.spyOn(device.storage, 'multiSet').mockRejectedValue(new Error('SQLITE_FULL'));
 
     await submitFollowUp('Wants a quote');
 

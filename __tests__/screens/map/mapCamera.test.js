@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/
 import CityLayer from '../../../dev/device/map/CityLayer.js';
 import { toPosition } from '../../../dev/device/map/projection.js';
 import { convertToDatum } from '../../../domain/mapDatum.js';
+import { getScope } from '../../../domain/scope.js';
 import { applyOpacity } from '../../../src/theme/colorMath.js';
 import { LIGHT_THEME } from '../../../src/theme/themes.js';
 import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
@@ -25,6 +26,7 @@ import { moveNorth } from '../../support/shift/shiftSteps.js';
 import { createTask } from '../../support/task/taskFixtures.js';
 import { openTask } from '../../support/task/taskSteps.js';
 import { pressButton, pressControl } from '../../support/userSteps.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
 let project;
 let team;
@@ -43,6 +45,15 @@ function isPointVisible(point) {
   return x >= 0 && x <= size.width && y >= 0 && y <= size.height;
 }
 
+/** Loads the routes and stops following them, as a visit to the Team screen does. */
+async function cacheRoutes({ liveRoutes }) {
+  const scope = getScope(manager);
+  await screen.findByText(/No signal/);
+  const unsubscribe = liveRoutes.subscribe(scope);
+  await waitUntil(() => liveRoutes.getStore(scope).getState().routesByUserId[prospector.id]);
+  unsubscribe();
+}
+
 describe('opened on cached routes', () => {
   const CACHED_POINT_COUNT = 2;
   let device;
@@ -53,8 +64,9 @@ describe('opened on cached routes', () => {
     walk = buildWalk({ count: 30, stepM: 80 });
     shift = await createShift(prospector, project);
     await savePoints(shift, walk.slice(0, CACHED_POINT_COUNT));
-    ({ device } = await renderApp({ user: manager }));
-    await screen.findByText(/No signal/);
+    const app = await renderApp({ user: manager });
+    device = app.device;
+    await cacheRoutes(app.services);
     await pressControl('tab', 'Leads');
   });
 

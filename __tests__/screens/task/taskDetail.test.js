@@ -3,7 +3,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { SAMPLE_PHOTO } from '../../../dev/device/samplePhoto.js';
 import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
 import { createMember, createStaffedProject, saveDocument } from '../../support/fixtures.js';
-import { createLead } from '../../support/lead/leadFixtures.js';
 import { createCountedLead, updateCountedLead } from '../../support/ranking/rankingFixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { createCheckIn, createTask } from '../../support/task/taskFixtures.js';
@@ -51,7 +50,7 @@ describe("a manager's Task detail", () => {
   test('applies the lead target to each assignee', async () => {
     const teammate = await createMember(team, { displayName: 'Zhang Wei' });
     const sourceTask = await createTask(manager, [prospector, teammate], { leadTarget: 8 });
-    await createLead(prospector, { sourceTask });
+    await createCountedLead(prospector, { sourceTask });
 
     await openTaskAsManager(sourceTask);
 
