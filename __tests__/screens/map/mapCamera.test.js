@@ -57,6 +57,7 @@ async function cacheRoutes({ liveRoutes }) {
 describe('opened on cached routes', () => {
   const CACHED_POINT_COUNT = 2;
   let device;
+  let services;
   let shift;
   let walk;
 
@@ -64,9 +65,8 @@ describe('opened on cached routes', () => {
     walk = buildWalk({ count: 30, stepM: 80 });
     shift = await createShift(prospector, project);
     await savePoints(shift, walk.slice(0, CACHED_POINT_COUNT));
-    const app = await renderApp({ user: manager });
-    device = app.device;
-    await cacheRoutes(app.services);
+    ({ device, services } = await renderApp({ user: manager }));
+    await cacheRoutes(services);
     await pressControl('tab', 'Leads');
   });
 
@@ -118,6 +118,7 @@ describe('opened on cached routes', () => {
     const syncedPoints = walk.slice(0, 8);
     await savePoints(shift, syncedPoints.slice(CACHED_POINT_COUNT));
     await pressControl('tab', 'Map');
+    await waitUntil(() => services.liveRoutes.getStore(getScope(manager)).getState().isSynced);
     await waitFor(() => expect(isPointVisible(syncedPoints.at(-1))).toBe(true));
     await pressControl('tab', 'Leads');
     await savePoints(shift, walk.slice(syncedPoints.length));
