@@ -16,7 +16,9 @@ export default function AgendaPreview({ title, agenda, items, onSeeAll }) {
 
   function renderStatus() {
     if (error) return <LoadError isCompact error={error} onRetry={retry} />;
-    return items.length === 0 ? <AppText variant="caption">{t('agenda.nothingDue')}</AppText> : null;
+    return items.length === 0 ? (
+      <AppText variant="caption">{t('agenda.nothingDue')}</AppText>
+    ) : null;
   }
 
   return (

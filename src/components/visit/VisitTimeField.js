@@ -4,7 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getDayStartAt, listSlotDays, listSlots, moveToDay } from '../../../domain/visit/visitSlots.js';
+import {
+  getDayStartAt,
+  listSlotDays,
+  listSlots,
+  moveToDay,
+} from '../../../domain/visit/visitSlots.js';
 import { useNow, useToday } from '../../hooks/app/useClock.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';

@@ -21,7 +21,12 @@ export function useExpectedVisits() {
   const today = useToday();
   const nowMs = useNow();
   const items = useQueuedItems(LEAD_ITEM_TYPES);
-  const { data = NO_LEADS, isLoading, error, retry } = useLiveQuery(
+  const {
+    data = NO_LEADS,
+    isLoading,
+    error,
+    retry,
+  } = useLiveQuery(
     buildBookedLeadsQuery({ scope: getScope(profile), startAt: getOldestListedVisitAt(today) }),
     { isPersisted: true },
   );
