@@ -38,13 +38,17 @@ export function createUploadScheduler(handlers, getItems) {
     selectBatch() {
       const items = listUploadableItems(getItems());
       const getRank = (item) => deferredGroupIds.indexOf(getGroupId(item));
-      deferredGroupIds = deferredGroupIds.filter((id) =>
-        items.some((item) => getGroupId(item) === id),
-      );
       const orderedItems = deferredGroupIds.length > 0 ? sortBy(items, [getRank]) : items;
       return selectNextBatch(orderedItems, (type) =>
         Math.min(handlers[type].maxBatchSize ?? 1, batchSizeLimit),
       );
+    },
+
+    /** Ends the deferral of each group that has no item left, so that its next items keep their turn. */
+    releaseEmptyGroups() {
+      if (deferredGroupIds.length === 0) return;
+      const groupIds = new Set(listUploadableItems(getItems()).map(getGroupId));
+      deferredGroupIds = deferredGroupIds.filter((id) => groupIds.has(id));
     },
 
     isDeferred: (item) => deferredGroupIds.includes(getGroupId(item)),

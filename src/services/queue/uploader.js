@@ -48,9 +48,13 @@ export function createUploader({ database, handlers, getItems }) {
     async uploadNext(outcomes) {
       for (const handler of Object.values(handlers)) await handler.beforeAnyBatch?.();
       const unconfirmedItems = scheduler.listUnconfirmedItems();
-      if (unconfirmedItems.length > 0) return confirmItems(unconfirmedItems, outcomes);
-      const batch = scheduler.selectBatch();
-      if (batch.length > 0) await uploadItems(batch, outcomes);
+      if (unconfirmedItems.length > 0) {
+        await confirmItems(unconfirmedItems, outcomes);
+      } else {
+        const batch = scheduler.selectBatch();
+        if (batch.length > 0) await uploadItems(batch, outcomes);
+      }
+      scheduler.releaseEmptyGroups();
     },
 
     abortDeferredUpload: () => abortController?.abort(),
