@@ -39,7 +39,7 @@ export default function LeadPhoneLine({ lead }) {
           {text}
         </AppText>
         {isCopied ? (
-          <AppText variant="caption" weight="medium" color="success">
+          <AppText variant="caption" weight="medium" color="success" style={styles.copiedLabel}>
             {t('queue:copied')}
           </AppText>
         ) : null}
@@ -57,4 +57,5 @@ const createStyles = ({ sizes, spacing }) => ({
     gap: spacing.sm,
   },
   text: { flexShrink: 1 },
+  copiedLabel: { flexShrink: 0 },
 });
