@@ -278,7 +278,7 @@ service cloud.firestore {
           && matchesOpenTask(getDataAfter('majorAccounts', taskId), task);
       }
 
-      // Mirrors domain/task/accountFollowUp.js.
+      // Mirrors domain/task/majorAccountFollowUp.js.
       function isMajorAccountFollowUp(task) {
         return task.type == 'major_account'
           && changesOnly(['lastFollowUpAt', 'nextFollowUpAt'])
@@ -349,7 +349,7 @@ service cloud.firestore {
     }
 
     match /accountFollowUps/{followUpId} {
-      function isValidAccountFollowUp(followUp) {
+      function isValidMajorAccountFollowUp(followUp) {
         let task = getData('tasks', followUp.taskId);
         return hasExactFields(followUp, [
             'projectId', 'taskId', 'authorId', 'authorName', 'method', 'note', 'nextAt',
@@ -357,7 +357,7 @@ service cloud.firestore {
           ])
           && isOwner(followUp, 'authorId')
           && task.type == 'major_account'
-          && canReadAccount(task)
+          && canReadMajorAccount(task)
           && isCallerName(followUp.authorName)
           && followUp.method in ['call', 'visit', 'message']
           && isText(followUp.note, 1, 2000)
@@ -366,13 +366,13 @@ service cloud.firestore {
           && followUp.uploadedAt == request.time;
       }
 
-      function canReadAccount(task) {
+      function canReadMajorAccount(task) {
         return isOwner(task, 'createdBy') || isSupervisor(task);
       }
 
       allow get: if isMissingForMember() || isOwner(resource.data, 'authorId');
-      allow list: if canReadAccount(getData('tasks', resource.data.taskId));
-      allow create: if isValidAccountFollowUp(request.resource.data);
+      allow list: if canReadMajorAccount(getData('tasks', resource.data.taskId));
+      allow create: if isValidMajorAccountFollowUp(request.resource.data);
     }
 
     match /checkIns/{checkInId} {

@@ -29,7 +29,7 @@ const MAJOR_ACCOUNTS = [
   },
 ];
 
-/** Returns `{ task, majorAccount }` for each account. */
+/** Returns `{ task, majorAccount }` for each major account. */
 export function buildMajorAccounts(calendar) {
   return MAJOR_ACCOUNTS.map(({ creatorId, gridPoint, dayOffset, ...details }) =>
     buildMajorAccount({

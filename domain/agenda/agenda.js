@@ -28,7 +28,7 @@ export function groupVisits(leads, { today, nowMs }) {
 /** Returns the items of the planned follow-ups of leads and major accounts, by group, earliest first. */
 export function groupFollowUps(subjects, today) {
   const items = listPlannedLeads(subjects).map((subject) =>
-    buildItem(subject.isMajorAccount ? 'account' : 'followUp', subject),
+    buildItem(subject.isMajorAccount ? 'majorAccount' : 'followUp', subject),
   );
   const groups = groupBy(items, ({ lead }) => getDueGroup(lead, today));
   return { overdue: [], today: [], upcoming: [], ...groups };

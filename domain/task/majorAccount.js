@@ -6,7 +6,7 @@ import { DEFAULT_RADIUS_M, buildTask } from './task.js';
 import { createMaxLengthCheck, singleLineSchema } from '../text.js';
 import { DAY_MS } from '../time.js';
 
-// Every task needs an `endAt`. An account ends when its owner finishes it.
+// Every task needs an `endAt`. A major account ends when its owner finishes it.
 const MAJOR_ACCOUNT_DURATION_MS = 3650 * DAY_MS;
 const MAX_HEADCOUNT = 1_000_000;
 const UNIT_MULTIPLIERS = { '': 1, 百: 100, k: 1000, 千: 1000, w: 10_000, 万: 10_000 };
@@ -65,7 +65,7 @@ export const majorAccountSchema = z.object({
   notes: createTextSchema(2000, 'task:validation.notesTooLong'),
 });
 
-/** Returns the form values of a stored account, as input for `majorAccountSchema`. */
+/** Returns the form values of a stored major account, as input for `majorAccountSchema`. */
 export function getMajorAccountValues(majorAccount) {
   const { companyName, headcount, lat, lng, address, contact, notes } = majorAccount;
   return {

@@ -12,8 +12,8 @@ import TaskCheckIns from '../components/task/detail/TaskCheckIns.js';
 import TaskMenu from '../components/task/detail/TaskMenu.js';
 import TaskOverview from '../components/task/detail/TaskOverview.js';
 import { OwnTaskResults, TeamTaskResults } from '../components/task/detail/TaskResults.js';
-import AccountActions from '../components/task/majorAccount/AccountActions.js';
-import AccountTimeline from '../components/task/majorAccount/AccountTimeline.js';
+import MajorAccountActions from '../components/task/majorAccount/MajorAccountActions.js';
+import MajorAccountTimeline from '../components/task/majorAccount/MajorAccountTimeline.js';
 import Button from '../components/ui/Button.js';
 import Screen from '../components/ui/Screen.js';
 import TopBar from '../components/ui/TopBar.js';
@@ -50,10 +50,10 @@ export default function TaskDetailScreen({ navigation, route }) {
     >
       {isProspector ? <MissedCheckInNotice task={task} /> : null}
       <TaskOverview task={task} />
-      {isMajorAccount(task) && task.status === 'open' ? <AccountActions task={task} /> : null}
+      {isMajorAccount(task) && task.status === 'open' ? <MajorAccountActions task={task} /> : null}
       {isMajorAccount(task) ? <MajorAccountDetails task={task} /> : null}
       {isProspector ? <OwnTaskResults task={task} /> : <TeamTaskResults task={task} />}
-      {isMajorAccount(task) ? <AccountTimeline task={task} /> : null}
+      {isMajorAccount(task) ? <MajorAccountTimeline task={task} /> : null}
       {task.mode === 'checkin' ? <TaskCheckIns task={task} /> : null}
       {isMajorAccount(task) ? null : (
         <TaskAssignees task={task} onOpenAssignee={isOpenToday ? openMap : undefined} />

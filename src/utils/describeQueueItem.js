@@ -77,7 +77,7 @@ function describeFollowUp({ method, note, nextAt }, { t, formatters, lead }) {
   };
 }
 
-function describeAccountFollowUp(followUp, context) {
+function describeMajorAccountFollowUp(followUp, context) {
   const description = describeFollowUp(followUp, { ...context, lead: undefined });
   const { companyName } = followUp;
   return { ...description, subject: companyName, values: { companyName, ...description.values } };
@@ -146,7 +146,7 @@ export const DESCRIBERS = {
   leadReview: describeLeadReview,
   checkIn: describeCheckIn,
   majorAccount: describeMajorAccount,
-  accountFollowUp: describeAccountFollowUp,
+  accountFollowUp: describeMajorAccountFollowUp,
   route: describeRoute,
 };
 

@@ -57,6 +57,6 @@ test.each([
   ['Haitong Software', 'Haitong', false],
   ['Tesco', 'Tes', false],
   ['公司', '', false],
-])('whether the account "%s" is the company "%s" is %s', (title, companyName, expected) => {
+])('whether the major account "%s" is the company "%s" is %s', (title, companyName, expected) => {
   expect(findCompanyTask([{ title }], companyName) !== null).toBe(expected);
 });

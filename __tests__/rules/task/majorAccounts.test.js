@@ -41,14 +41,14 @@ function attemptCreate(actorId, task, majorAccount) {
   return attemptBatch(actorId, [buildSet('tasks', task), buildSet('majorAccounts', majorAccount)]);
 }
 
-/** Stores a matching task and account of `ownerId`, and returns their ID. */
+/** Stores a matching task and major account of `ownerId`, and returns their ID. */
 async function seedMajorAccount(ownerId, taskOverrides) {
   const task = await seedDocument('tasks', buildTestMajorAccountTask(ownerId, taskOverrides));
   await seedDocument('majorAccounts', buildTestMajorAccount(task, { companyName: task.title }));
   return task.id;
 }
 
-/** Renames and moves the account `id` and its task in one commit. */
+/** Renames and moves the major account `id` and its task in one commit. */
 function attemptEdit(actorId, id, { majorAccountOverrides, taskOverrides } = {}) {
   const majorAccountChanges = {
     companyName: 'Renamed',
@@ -117,7 +117,7 @@ describe('creating a major account with its task', () => {
     expect(await attemptSet('owner', 'tasks', buildTestMajorAccountTask('owner'))).toBe('denied');
   });
 
-  test('denied: create of the account alone', async () => {
+  test('denied: create of the major account alone', async () => {
     const task = buildTestMajorAccountTask('owner');
 
     expect(await attemptSet('owner', 'majorAccounts', buildTestMajorAccount(task))).toBe('denied');

@@ -135,7 +135,7 @@ test('a major account cannot be edited until it has uploaded', async () => {
   expect(screen.getByRole('button', { name: 'Edit account' })).toBeDisabled();
 });
 
-test('Home shows the new name of an account that was edited right after its upload', async () => {
+test('Home shows the new name of a major account that was edited right after its upload', async () => {
   await renderApp({ user: prospector });
   await fillMajorAccount();
   await placePin();
@@ -202,7 +202,7 @@ describe('editing a major account', () => {
     expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
   });
 
-  test('keeps the input when the account was finished meanwhile', async () => {
+  test('keeps the input when the major account was finished meanwhile', async () => {
     await fillField('Company', 'Haitong Cloud');
     await saveDocument('tasks', { ...task, status: 'done' });
 

@@ -30,7 +30,7 @@ describe("the manager's open Accounts list", () => {
     await screen.findByText('Renhe Hospital');
   });
 
-  test('shows a renamed and then finished account as it is', async () => {
+  test('shows a renamed and then finished major account as it is', async () => {
     await saveDocument('tasks', { ...task, title: 'Haitong Cloud' });
     await screen.findByText('Haitong Cloud');
 
@@ -41,7 +41,7 @@ describe("the manager's open Accounts list", () => {
     );
   });
 
-  test('drops a removed account', async () => {
+  test('drops a removed major account', async () => {
     const laterTask = await createMajorAccount(prospector);
 
     await saveDocument('tasks', { ...task, status: 'cancelled', deleted: true });
@@ -54,7 +54,7 @@ describe("the manager's open Accounts list", () => {
   });
 });
 
-test('Home counts the accounts that it has no room for, and opens them', async () => {
+test('Home counts the major accounts that it has no room for, and opens them', async () => {
   await saveDocument('tasks', { ...task, title: 'Oldest Company', createdAt: task.createdAt - 1 });
   await Promise.all(range(3).map(() => createMajorAccount(prospector)));
   await renderApp({ user: prospector });
@@ -64,7 +64,7 @@ test('Home counts the accounts that it has no room for, and opens them', async (
   expect(await screen.findByText('Oldest Company')).toBeOnTheScreen();
 });
 
-test.each(['open', 'done'])('a lead shows the new name of its %s account', async (status) => {
+test.each(['open', 'done'])('a lead shows the new name of its %s major account', async (status) => {
   const lead = await createLead(prospector, { sourceTask: task });
   await saveDocument('tasks', { ...task, title: 'Haitong Cloud', status });
   await renderApp({ user: prospector });
@@ -76,7 +76,7 @@ test.each(['open', 'done'])('a lead shows the new name of its %s account', async
   expect(screen.queryByText(/Haitong Software/)).toBeNull();
 });
 
-test('an inherited account counts its inherited leads', async () => {
+test('an inherited major account counts its inherited leads', async () => {
   const colleague = await createMember(team);
   await createLead(prospector, { sourceTask: task });
   await removeMember({ teamId: team.id, memberId: prospector.id, leadRecipientId: colleague.id });
@@ -86,7 +86,7 @@ test('an inherited account counts its inherited leads', async () => {
   expect(await screen.findByText('1 lead')).toBeOnTheScreen();
 });
 
-test('an account that was added by mistake can be removed', async () => {
+test('a major account that was added by mistake can be removed', async () => {
   await renderApp({ user: prospector });
   await openTask(task.title);
   await pressButton('Task actions');
@@ -105,7 +105,7 @@ describe('typing a company that the team already has', () => {
     await fillField('Company', 'haitong software co., ltd.');
   }
 
-  test("offers the user's own account", async () => {
+  test("offers the user's own major account", async () => {
     await typeCompany(prospector);
 
     await pressButton(/You already have Haitong Software/);

@@ -101,12 +101,12 @@ test('a check-in that was made after the reassignment is rejected', async () => 
 });
 
 test("a check-in uploads after its major account's pin was moved on another phone", async () => {
-  const accountTask = await createMajorAccount(prospector, Date.now() - HOUR_MS);
+  const majorAccountTask = await createMajorAccount(prospector, Date.now() - HOUR_MS);
   const otherPhone = await startServices({ user: prospector });
-  const id = await addTestCheckIn(services, accountTask);
+  const id = await addTestCheckIn(services, majorAccountTask);
   const values = { ...MAJOR_ACCOUNT_VALUES, point: moveNorth(PROJECT_CENTER, 3000) };
   otherPhone.device.clock.advance(EDIT_DELAY_MS);
-  await otherPhone.tasks.updateMajorAccount(accountTask.id, values, [MAJOR_ACCOUNT_VALUES]);
+  await otherPhone.tasks.updateMajorAccount(majorAccountTask.id, values, [MAJOR_ACCOUNT_VALUES]);
 
   await uploadQueue(services);
 

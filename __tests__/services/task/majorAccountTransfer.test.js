@@ -27,7 +27,7 @@ async function transferMajorAccount(recipient) {
   task = await readDocument(`tasks/${task.id}`);
 }
 
-describe.each(['colleague', 'manager'])('a %s who received the account', (userKey) => {
+describe.each(['colleague', 'manager'])('a %s who received the major account', (userKey) => {
   let services;
 
   beforeEach(async () => {
@@ -58,7 +58,7 @@ describe.each(['colleague', 'manager'])('a %s who received the account', (userKe
   });
 });
 
-test('a colleague who received the account can check in to it', async () => {
+test('a colleague who received the major account can check in to it', async () => {
   await transferMajorAccount(users.colleague);
   const services = await startServices({ user: users.colleague });
   await startShift(services);
@@ -77,13 +77,13 @@ describe('the previous owner, after joining again,', () => {
     services = await startServices({ user: await saveDocument('users', users.previousOwner) });
   });
 
-  test('cannot read the account', async () => {
+  test('cannot read the major account', async () => {
     const read = services.database.fetchDocument('majorAccounts', task.id);
 
     await expect(read).rejects.toMatchObject(DENIAL);
   });
 
-  test('cannot finish the account', async () => {
+  test('cannot finish the major account', async () => {
     const write = services.database.commitBatch((writer) =>
       writer.update('tasks', { id: task.id, status: 'done' }),
     );

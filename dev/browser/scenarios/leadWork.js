@@ -43,7 +43,7 @@ export default [
     },
   },
   {
-    name: 'account',
+    name: 'majorAccount',
     login: 'prospector',
     async run({ page, capture, captureLoaded, t, openLink, goOffline }) {
       await openLink('footfall://tasks/haitong-software');

@@ -107,7 +107,7 @@ export default [
     },
   },
   {
-    name: 'manyAccounts',
+    name: 'manyMajorAccounts',
     login: 'prospector',
     async run({ page, capture, t, goOffline }) {
       const companyField = page.getByLabel(t('task:majorAccount.company'), { exact: true });
@@ -130,12 +130,14 @@ export default [
       await capture('ownDuplicate');
       await companyField.fill('');
       await clickButton(page, t('close'));
-      await page.getByText(t('task:today.moreAccounts', { count: 1 })).scrollIntoViewIfNeeded();
+      await page
+        .getByText(t('task:today.moreMajorAccounts', { count: 1 }))
+        .scrollIntoViewIfNeeded();
       await capture('home');
     },
   },
   {
-    name: 'removeAccount',
+    name: 'removeMajorAccount',
     login: 'prospector',
     async run({ page, capture, t }) {
       await openTask({ page, t }, 'Haitong Software', 'majorAccounts');

@@ -30,7 +30,7 @@ async function addWaitingItems() {
     notes: '',
   });
   await leads.setFieldStatus({ id: 'lead', fieldStatusAt: 0 }, 'contacted');
-  await tasks.addMajorAccount('account', {
+  await tasks.addMajorAccount('majorAccount', {
     companyName: 'Northgate Hospital',
     contact: 'Dr Qian',
     headcount: 1200,
@@ -42,7 +42,7 @@ async function addWaitingItems() {
     {
       type: 'checkIn',
       documentId: 'checkIn',
-      parentId: 'account',
+      parentId: 'majorAccount',
       payload: { ...point, id: 'checkIn', taskTitle: 'Northgate Hospital', distanceM: 42 },
     },
     ...Array.from({ length: 1500 }, (_, index) => ({

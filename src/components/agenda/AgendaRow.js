@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { collapseWhitespace } from '../../../domain/text.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
-import { useAccountPhone } from '../../hooks/task/useAccountPhone.js';
+import { useMajorAccountPhone } from '../../hooks/task/useMajorAccountPhone.js';
 import { useMemberNames } from '../../hooks/team/useMemberNames.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import { describeVisit } from '../../utils/describeVisit.js';
@@ -140,18 +140,18 @@ function FollowUpRow({ item: { lead }, ...rowProps }) {
   );
 }
 
-function AccountRow({ item, ...rowProps }) {
+function MajorAccountRow({ item, ...rowProps }) {
   const navigation = useNavigation();
-  const account = item.lead;
-  const phone = useAccountPhone(account.id);
+  const majorAccount = item.lead;
+  const phone = useMajorAccountPhone(majorAccount.id);
 
   return (
     <FollowUpRow
       {...rowProps}
       item={item}
       leading={<IconCircle icon="business-outline" tone="warning" />}
-      action={phone ? <CallLeadButton lead={{ ...account, phone }} /> : null}
-      onPress={() => navigation.navigate('TaskDetail', { taskId: account.id })}
+      action={phone ? <CallLeadButton lead={{ ...majorAccount, phone }} /> : null}
+      onPress={() => navigation.navigate('TaskDetail', { taskId: majorAccount.id })}
     />
   );
 }
@@ -161,7 +161,7 @@ const ROWS_BY_TYPE = {
   noShow: NoShowRow,
   update: UpdateRow,
   followUp: FollowUpRow,
-  account: AccountRow,
+  majorAccount: MajorAccountRow,
 };
 
 export default function AgendaRow({ item }) {

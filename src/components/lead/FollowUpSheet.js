@@ -1,4 +1,4 @@
-// The "Add follow-up" form of a `subject`: a lead, or the result of `toAccountSubject`.
+// The "Add follow-up" form of a `subject`: a lead, or the result of `toMajorAccountSubject`.
 
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

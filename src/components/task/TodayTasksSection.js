@@ -60,7 +60,7 @@ function TodayTasks({ isProspector }) {
       {tasks.length > visibleTasks.length ? (
         <Row
           leading={<IconCircle icon={TASK_KIND_STYLES.majorAccount.icon} tone="neutral" />}
-          title={t('today.moreAccounts', { count: tasks.length - visibleTasks.length })}
+          title={t('today.moreMajorAccounts', { count: tasks.length - visibleTasks.length })}
           trailing={<Icon name="chevron-forward" size={16} />}
           onPress={() => navigation.navigate('TaskList', { group: 'majorAccounts' })}
         />

@@ -37,7 +37,7 @@ export function useFollowUpForm({ subject, onSaved }) {
   async function saveFollowUp(values, marksLost) {
     const createdAt = getFollowUpCreatedAt({ subject, authorId, nowMs: clock.now() });
     const followUp = { ...values, id, createdAt };
-    if (subject.isMajorAccount) await tasks.addAccountFollowUp(subject, followUp);
+    if (subject.isMajorAccount) await tasks.addMajorAccountFollowUp(subject, followUp);
     else await leads.addFollowUp({ ...followUp, leadId: subject.id });
     if (marksLost) {
       const contactedLead = applyLeadChange(subject, toFollowUpChange(followUp));

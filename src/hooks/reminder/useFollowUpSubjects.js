@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { getOwnScope } from '../../../domain/scope.js';
-import { toAccountSubject } from '../../../domain/task/accountFollowUp.js';
+import { toMajorAccountSubject } from '../../../domain/task/majorAccountFollowUp.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useOwnLeads } from '../lead/useOwnLeads.js';
 import { useOpenMajorAccounts } from '../task/useCurrentTasks.js';
@@ -10,6 +10,6 @@ import { useOpenMajorAccounts } from '../task/useCurrentTasks.js';
 export function useFollowUpSubjects() {
   const { leads, isLoading, error } = useOwnLeads();
   const { data, tasks } = useOpenMajorAccounts({ scope: getOwnScope(useSession().profile) });
-  const subjects = useMemo(() => [...leads, ...tasks.map(toAccountSubject)], [leads, tasks]);
+  const subjects = useMemo(() => [...leads, ...tasks.map(toMajorAccountSubject)], [leads, tasks]);
   return { subjects, hasLoaded: !isLoading && error === null && data !== undefined };
 }

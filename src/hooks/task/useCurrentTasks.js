@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { getScope } from '../../../domain/scope.js';
 import { getUploadState } from '../../../domain/queue/uploadOrder.js';
-import { overlayFollowUpDates } from '../../../domain/task/accountFollowUp.js';
+import { overlayFollowUpDates } from '../../../domain/task/majorAccountFollowUp.js';
 import { DEFAULT_PLAN_FIELDS } from '../../../domain/task/task.js';
 import { useSession } from '../../context/SessionContext.js';
 import {

@@ -6,7 +6,7 @@ import { useCurrentTasks } from './useCurrentTasks.js';
 
 /**
  * Returns the team's open major account for `companyName`, other than `taskId`, or null. Offline it
- * knows only the user's own accounts.
+ * knows only the user's own major accounts.
  */
 export function useDuplicateCompany(companyName, taskId) {
   const { projectId, teamId } = useSession().profile;

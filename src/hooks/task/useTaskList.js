@@ -22,7 +22,7 @@ export const TASK_PAGES_KEY = ['taskPages'];
 const PAGE_QUERY_BUILDERS = { past: buildPastTasksQuery, majorAccounts: buildMajorAccountsQuery };
 
 /**
- * A page is a snapshot. An account that it holds as open and that the live list lacks has since been
+ * A page is a snapshot. A task that it holds as open and that the live list lacks has since been
  * closed or passed on, unless the live list is at its limit.
  */
 function isOutdated(task, openTasks) {
@@ -34,7 +34,7 @@ function isOutdated(task, openTasks) {
   );
 }
 
-/** The pages are read again when an open account is added to or leaves `openTasks`. */
+/** The pages are read again when an open major account is added to or leaves `openTasks`. */
 function useTaskPages({ group, scope, openTasks }) {
   const { database } = useServices();
   const endAt = useToday().startAt;

@@ -27,8 +27,8 @@ export default {
     title: "Today's tasks",
     addMajorAccount: '+ Major account',
     allTasks: 'All tasks',
-    moreAccounts_one: '{{count}} more account',
-    moreAccounts_other: '{{count}} more accounts',
+    moreMajorAccounts_one: '{{count}} more account',
+    moreMajorAccounts_other: '{{count}} more accounts',
     otherDays: 'Past and upcoming',
   },
   list: {

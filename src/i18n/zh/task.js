@@ -25,7 +25,7 @@ export default {
     title: '今日任务',
     addMajorAccount: '+ 大客户',
     allTasks: '全部任务',
-    moreAccounts_other: '还有 {{count}} 个大客户',
+    moreMajorAccounts_other: '还有 {{count}} 个大客户',
     otherDays: '历史与后续任务',
   },
   list: {

@@ -21,7 +21,7 @@ async function fetchTeamNames(database, { projectId, role, teamId, teamName }) {
  * the follow-ups are read for `queuedLeadIds` and for a lead whose owner has made a later one.
  */
 export async function createLeadRecordBuilder({ database, profile, queuedLeadIds }) {
-  const [accountNames, teamNames, getName] = await Promise.all([
+  const [majorAccountNames, teamNames, getName] = await Promise.all([
     fetchMajorAccountNames(database, profile),
     fetchTeamNames(database, profile),
     fetchNameResolver(database, profile),
@@ -46,7 +46,7 @@ export async function createLeadRecordBuilder({ database, profile, queuedLeadIds
       ownerName: getName(lead.ownerId, lead.ownerName),
       createdByName: getName(lead.createdBy, lead.createdByName),
       teamName: teamNames.get(lead.teamId),
-      sourceTaskTitle: accountNames.get(lead.sourceTaskId) ?? lead.sourceTaskTitle,
+      sourceTaskTitle: majorAccountNames.get(lead.sourceTaskId) ?? lead.sourceTaskTitle,
     };
   }
 

@@ -5,10 +5,10 @@ import { memoize } from 'es-toolkit/function/memoize';
 
 import { LEAD_ITEM_TYPES } from '../../../domain/lead/leadOverlay.js';
 import { getAccessKey, getOwnScope, getScope } from '../../../domain/scope.js';
-import { getFollowUpDates } from '../../../domain/task/accountFollowUp.js';
+import { getFollowUpDates } from '../../../domain/task/majorAccountFollowUp.js';
 import { getDataKey } from '../cache/liveQueries.service.js';
 import { recoverFromDenial } from '../firebase/errors.js';
-import { buildAccountFollowUpsQuery } from '../queries/accountFollowUps.query.js';
+import { buildMajorAccountFollowUpsQuery } from '../queries/majorAccountFollowUps.query.js';
 import { buildLatestCheckInsQuery } from '../queries/checkIns.query.js';
 import { buildLeadReviewsQuery } from '../queries/leadReviews.query.js';
 import { buildFollowUpsQuery } from '../queries/leads.query.js';
@@ -28,7 +28,7 @@ function listDescriptors({ type, documentId, parentId, payload }, profile) {
     case 'leadReview':
       return [buildLeadReviewsQuery({ projectId: scope.projectId, leadId: parentId })];
     case 'accountFollowUp':
-      return [buildAccountFollowUpsQuery({ taskId: parentId })];
+      return [buildMajorAccountFollowUpsQuery({ taskId: parentId })];
     case 'checkIn':
       return [buildLatestCheckInsQuery({ scope })];
     case 'majorAccount':
@@ -77,8 +77,8 @@ export function createQueuePruningService({ cache, database, ownLeads, queue, se
     return ownLead === undefined;
   }
 
-  /** The listener of the user's own accounts always runs. */
-  function isAccountCurrent(followUp, profile) {
+  /** The listener of the user's own major accounts always runs. */
+  function isMajorAccountCurrent(followUp, profile) {
     const tasks = getCachedData(buildOpenMajorAccountsQuery({ scope: getOwnScope(profile) })) ?? [];
     const task = tasks.find(({ id }) => id === followUp.taskId);
     return task === undefined || getFollowUpDates(task, followUp) === null;
@@ -92,7 +92,8 @@ export function createQueuePruningService({ cache, database, ownLeads, queue, se
     for (const item of queue.store.getState().items.filter(({ uploaded }) => uploaded)) {
       const leadId = LEAD_ITEM_TYPES.includes(item.type) && (item.parentId ?? item.documentId);
       if (leadId && !(await checkLead(leadId))) continue;
-      if (item.type === 'accountFollowUp' && !isAccountCurrent(item.payload, profile)) continue;
+      if (item.type === 'accountFollowUp' && !isMajorAccountCurrent(item.payload, profile))
+        continue;
       for (const descriptor of listDescriptors(item, profile)) {
         await ensureCached(descriptor, item, accessKey);
       }

@@ -1,6 +1,6 @@
 import { TASK_PAGE_SIZE, buildMajorAccountsQuery } from '../queries/tasks.query.js';
 
-/** Returns a Map from task ID to name for the accounts of a team, or without one, of the project. */
+/** Returns the major accounts' names by task ID, of a team, or without one, of the project. */
 export async function fetchMajorAccountNames(database, { projectId, teamId }) {
   const namesByTaskId = new Map();
   let lastTask = null;

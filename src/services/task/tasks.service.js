@@ -95,7 +95,7 @@ export function createTasksService({ clock, database, queue, session }) {
     /** Closes all of `ids` or none. `status` is 'done' or 'cancelled'. */
     closeTasks: (ids, status) => commitClosures(ids, { status }),
 
-    /** Removes the account from every list. Its leads and check-ins can still refer to it. */
+    /** Removes the major account from every list. Its leads and check-ins can still refer to it. */
     removeMajorAccount: (id) => commitClosures([id], { status: 'cancelled', deleted: true }),
 
     /** `values` are the output of `majorAccountSchema`. */
@@ -104,8 +104,8 @@ export function createTasksService({ clock, database, queue, session }) {
       return queue.enqueue([{ type: 'majorAccount', documentId: id, payload }]);
     },
 
-    /** `account` comes from `toAccountSubject`, and `followUp` is `{ id, method, note, nextAt, createdAt }`. */
-    addAccountFollowUp({ id: taskId, projectId, name: companyName }, followUp) {
+    /** Takes a `toMajorAccountSubject` result, and `{ id, method, note, nextAt, createdAt }`. */
+    addMajorAccountFollowUp({ id: taskId, projectId, name: companyName }, followUp) {
       const { id: authorId, displayName: authorName } = session.store.getState().profile;
       const payload = { ...followUp, projectId, taskId, companyName, authorId, authorName };
       return queue.enqueue([
@@ -113,7 +113,7 @@ export function createTasksService({ clock, database, queue, session }) {
       ]);
     },
 
-    /** Atomically writes those of `values` that differ from `baselines` to the account and its task. */
+    /** Writes those of `values` that differ from `baselines` to both documents, atomically. */
     updateMajorAccount(id, values, baselines) {
       const editedValues = pickEditedFields(values, baselines);
       const { taskFields, majorAccountFields } = toMajorAccountFields(editedValues);

@@ -47,9 +47,9 @@ export function OwnSourceSheet(sheetProps) {
   const { majorAccountTasks } = useCurrentTasks();
   const latestLeads = uniqBy(useOwnLeads().leads, (lead) => lead.sourceTaskId);
   const sources = latestLeads.map(({ sourceTaskId: id, sourceTaskTitle, createdAt }) => {
-    const account = majorAccountTasks.find((task) => task.id === id);
-    return account
-      ? { id, title: account.title, caption: t('kinds.majorAccount') }
+    const majorAccount = majorAccountTasks.find((task) => task.id === id);
+    return majorAccount
+      ? { id, title: majorAccount.title, caption: t('kinds.majorAccount') }
       : { id, title: sourceTaskTitle, caption: formatDay(createdAt) };
   });
 

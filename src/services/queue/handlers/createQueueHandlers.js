@@ -1,6 +1,6 @@
 // The handler of each queue item type. uploadBatch.js describes a handler.
 
-import { createAccountFollowUpHandler } from './accountFollowUpHandler.js';
+import { createMajorAccountFollowUpHandler } from './majorAccountFollowUpHandler.js';
 import { createCheckInHandler } from './checkInHandler.js';
 import { createLeadHandlers } from './leadHandlers.js';
 import { createLeadReviewHandler } from './leadReviewHandler.js';
@@ -11,7 +11,7 @@ export function createQueueHandlers(dependencies) {
   return {
     ...createLeadHandlers(dependencies),
     ...createRouteHandlers(dependencies),
-    accountFollowUp: createAccountFollowUpHandler(dependencies),
+    accountFollowUp: createMajorAccountFollowUpHandler(dependencies),
     checkIn: createCheckInHandler(dependencies),
     leadReview: createLeadReviewHandler(dependencies),
     majorAccount: createMajorAccountHandler(dependencies),

@@ -1,11 +1,11 @@
-// Uploads a follow-up of a major account, and its dates when the author still owns the account.
+// Uploads a follow-up of a major account, and its dates when the author still owns it.
 
-import { getFollowUpDates } from '../../../../domain/task/accountFollowUp.js';
+import { getFollowUpDates } from '../../../../domain/task/majorAccountFollowUp.js';
 import { SERVER_TIMESTAMP } from '../../firebase/restValues.js';
 import { commitAsCurrentUser } from './currentUser.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
 
-export function createAccountFollowUpHandler({ database, session }) {
+export function createMajorAccountFollowUpHandler({ database, session }) {
   // `companyName` only names the item in the upload queue.
   function commitFollowUp({ companyName, ...followUp }, { displayName: authorName }) {
     return database.runTransaction('tasks', followUp.taskId, (writer, task) => {

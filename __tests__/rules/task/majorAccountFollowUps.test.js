@@ -92,7 +92,7 @@ test('denies a deletion by the author', async () => {
   expect(await attemptDelete('owner', 'accountFollowUps', storedFollowUp.id)).toBe('denied');
 });
 
-describe("the account's dates", () => {
+describe("the major account's dates", () => {
   test.each(buildActorCases(['owner']))('%s: update by %s', async (expected, actorId) => {
     expect(await attemptDates(actorId, task.id)).toBe(expected);
   });

@@ -1,4 +1,4 @@
-// The follow-ups of a major account. The owner's latest one sets the dates on the account's task.
+// The follow-ups of a major account. The owner's latest one sets the dates on its task.
 
 /** Returns the fields of `task` that `followUp` changes, or null. Applying it twice changes nothing. */
 export function getFollowUpDates(task, { authorId, nextAt, createdAt }) {
@@ -16,8 +16,8 @@ export function overlayFollowUpDates(task, items) {
     );
 }
 
-/** Returns an account's `task` with the fields of a lead that calls, follow-ups and reminders read. */
-export function toAccountSubject(task) {
+/** Returns `task` with the fields of a lead that calls, follow-ups and reminders read. */
+export function toMajorAccountSubject(task) {
   return {
     isMajorAccount: true,
     id: task.id,

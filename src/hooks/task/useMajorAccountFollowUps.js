@@ -2,12 +2,12 @@ import { orderBy } from 'es-toolkit/array/orderBy';
 import { unionBy } from 'es-toolkit/array/unionBy';
 
 import { getUploadState } from '../../../domain/queue/uploadOrder.js';
-import { buildAccountFollowUpsQuery } from '../../services/queries/accountFollowUps.query.js';
+import { buildMajorAccountFollowUpsQuery } from '../../services/queries/majorAccountFollowUps.query.js';
 import { useLiveQuery } from '../app/useLiveQuery.js';
 import { useQueuedItems } from '../queue/useQueuedItems.js';
 
-/** Returns an account's follow-ups, queued ones included, newest first, as timeline `entries`. */
-export function useAccountFollowUps(task) {
+/** Returns the follow-ups of `task`, queued ones included, newest first, as timeline `entries`. */
+export function useMajorAccountFollowUps(task) {
   // The rules deny the query until the task exists.
   const isOnServer = !['pending', 'rejected'].includes(task.uploadState);
   const {
@@ -15,7 +15,7 @@ export function useAccountFollowUps(task) {
     isLoading,
     error,
     retry,
-  } = useLiveQuery(isOnServer ? buildAccountFollowUpsQuery({ taskId: task.id }) : null, {
+  } = useLiveQuery(isOnServer ? buildMajorAccountFollowUpsQuery({ taskId: task.id }) : null, {
     isPersisted: true,
   });
   const queuedFollowUps = useQueuedItems(['accountFollowUp'])

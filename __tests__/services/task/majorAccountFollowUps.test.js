@@ -1,5 +1,5 @@
 import { AppError } from '../../../domain/appError.js';
-import { toAccountSubject } from '../../../domain/task/accountFollowUp.js';
+import { toMajorAccountSubject } from '../../../domain/task/majorAccountFollowUp.js';
 import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
 import { readDocument } from '../../../functions/src/database.js';
 import { updateFields } from '../../support/auth/accountFixtures.js';
@@ -30,8 +30,8 @@ async function startOffline(user) {
   return services;
 }
 
-function addFollowUp({ tasks }, overrides, accountTask = task) {
-  return tasks.addAccountFollowUp(toAccountSubject(accountTask), {
+function addFollowUp({ tasks }, overrides, majorAccountTask = task) {
+  return tasks.addMajorAccountFollowUp(toMajorAccountSubject(majorAccountTask), {
     id: createUniqueId(),
     method: 'call',
     note: 'Talk agreed',
@@ -45,7 +45,7 @@ async function readNextAt(taskId = task.id) {
   return (await readDocument(`tasks/${taskId}`)).nextFollowUpAt;
 }
 
-test('a follow-up of an account that was also added offline sets its next date', async () => {
+test('a follow-up of a major account that was also added offline sets its next date', async () => {
   const services = await startOffline(prospector);
   const id = createUniqueId();
   await services.tasks.addMajorAccount(id, MAJOR_ACCOUNT_VALUES);
@@ -76,7 +76,7 @@ test('an earlier follow-up that uploads late keeps the later date', async () => 
   expect(await readNextAt()).toBe(NEXT_AT);
 });
 
-test('a follow-up uploads after the account was finished on another phone', async () => {
+test('a follow-up uploads after the major account was finished on another phone', async () => {
   const services = await startOffline(prospector);
   await addFollowUp(services);
   await (await startServices({ user: prospector })).tasks.closeTasks([task.id], 'done');
@@ -101,7 +101,7 @@ test('a lost reply stores one follow-up and rejects nothing', async () => {
   expect(await readProjectDocuments('accountFollowUps', project)).toHaveLength(1);
 });
 
-test('a follow-up of an account that changed owner meanwhile names the new owner', async () => {
+test('a follow-up of a major account that changed owner meanwhile names the new owner', async () => {
   const services = await startOffline(prospector);
   await addFollowUp(services);
   await updateFields(`tasks/${task.id}`, {

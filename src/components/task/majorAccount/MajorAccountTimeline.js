@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAccountFollowUps } from '../../../hooks/task/useAccountFollowUps.js';
+import { useMajorAccountFollowUps } from '../../../hooks/task/useMajorAccountFollowUps.js';
 import Timeline from '../../lead/Timeline.js';
 
-export default function AccountTimeline({ task }) {
+export default function MajorAccountTimeline({ task }) {
   const { t } = useTranslation('task');
-  const followUps = useAccountFollowUps(task);
+  const followUps = useMajorAccountFollowUps(task);
 
   return (
     <Timeline

@@ -4,22 +4,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { toAccountSubject } from '../../../../domain/task/accountFollowUp.js';
+import { toMajorAccountSubject } from '../../../../domain/task/majorAccountFollowUp.js';
 import { useCallLead } from '../../../hooks/reminder/useCallLead.js';
-import { useAccountPhone } from '../../../hooks/task/useAccountPhone.js';
+import { useMajorAccountPhone } from '../../../hooks/task/useMajorAccountPhone.js';
 import { useStyles } from '../../../hooks/ui/useStyles.js';
 import FollowUpSheet from '../../lead/FollowUpSheet.js';
 import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
 import ButtonRow from '../../ui/ButtonRow.js';
 
-export default function AccountActions({ task }) {
+export default function MajorAccountActions({ task }) {
   const { t } = useTranslation('task');
   const styles = useStyles(createStyles);
   const [isFollowUpOpen, setIsFollowUpOpen] = useState(false);
   const callLead = useCallLead();
-  const phone = useAccountPhone(task.id);
-  const subject = toAccountSubject(task);
+  const phone = useMajorAccountPhone(task.id);
+  const subject = toMajorAccountSubject(task);
 
   return (
     <View style={styles.actions}>

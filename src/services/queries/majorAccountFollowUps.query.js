@@ -1,3 +1,3 @@
-export function buildAccountFollowUpsQuery({ taskId }) {
+export function buildMajorAccountFollowUpsQuery({ taskId }) {
   return { collection: 'accountFollowUps', filters: [['taskId', '==', taskId]] };
 }
