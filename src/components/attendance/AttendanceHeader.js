@@ -9,7 +9,7 @@ import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import FilterChip from '../lead/FilterChip.js';
 import AppText from '../ui/AppText.js';
-import IconButton from '../ui/IconButton.js';
+import Paginator from '../ui/Paginator.js';
 
 /** `onMonthChange` receives a time in the chosen month. */
 export default function AttendanceHeader({ month, teams, teamId, onMonthChange, onTeamChange }) {
@@ -47,16 +47,13 @@ export default function AttendanceHeader({ month, teams, teamId, onMonthChange, 
         <AppText role="heading" variant="section" style={styles.month}>
           {formatPattern(month.startAt, t('patterns.month'))}
         </AppText>
-        <IconButton
-          icon="chevron-back"
-          label={t('previousMonth')}
-          onPress={() => onMonthChange(month.startAt - 1)}
-        />
-        <IconButton
-          icon="chevron-forward"
-          label={t('nextMonth')}
-          isDisabled={month.endAt > today.startAt}
-          onPress={() => onMonthChange(month.endAt)}
+        <Paginator
+          previous={{ label: t('previousMonth'), onPress: () => onMonthChange(month.startAt - 1) }}
+          next={{
+            label: t('nextMonth'),
+            isDisabled: month.endAt > today.startAt,
+            onPress: () => onMonthChange(month.endAt),
+          }}
         />
       </View>
     </View>

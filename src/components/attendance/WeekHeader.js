@@ -7,7 +7,7 @@ import { DAY_MS } from '../../../domain/time.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from '../ui/AppText.js';
-import IconButton from '../ui/IconButton.js';
+import Paginator from '../ui/Paginator.js';
 import WeekRow from './WeekRow.js';
 
 /** `weeks` come from `listMonthWeeks`. Without `onChange` there are only the weekdays. */
@@ -27,19 +27,18 @@ export default function WeekHeader({ month, weeks, weekIndex, onChange }) {
           <AppText role="heading" variant="rowTitle" style={styles.title}>
             {[...dates].join(' – ')}
           </AppText>
-          <IconButton
+          <Paginator
             variant="plain"
-            icon="chevron-back"
-            label={t('previousWeek')}
-            isDisabled={weekIndex === 0}
-            onPress={() => onChange(weekIndex - 1)}
-          />
-          <IconButton
-            variant="plain"
-            icon="chevron-forward"
-            label={t('nextWeek')}
-            isDisabled={weekIndex === weeks.length - 1}
-            onPress={() => onChange(weekIndex + 1)}
+            previous={{
+              label: t('previousWeek'),
+              isDisabled: weekIndex === 0,
+              onPress: () => onChange(weekIndex - 1),
+            }}
+            next={{
+              label: t('nextWeek'),
+              isDisabled: weekIndex === weeks.length - 1,
+              onPress: () => onChange(weekIndex + 1),
+            }}
           />
         </View>
       ) : null}

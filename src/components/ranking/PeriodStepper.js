@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PERIOD_TYPES } from '../../../domain/period.js';
-import IconButton from '../ui/IconButton.js';
+import Paginator from '../ui/Paginator.js';
 import SegmentedControl from '../ui/SegmentedControl.js';
 
 export default function PeriodStepper({ periodSelection }) {
@@ -14,12 +14,10 @@ export default function PeriodStepper({ periodSelection }) {
   const options = PERIOD_TYPES.map((value) => ({ value, label: t(`periodTypes.${value}`) }));
 
   return (
-    <View style={styles.stepper}>
-      <IconButton
-        icon="chevron-back"
-        label={t(`previous.${periodType}`)}
-        onPress={selectPrevious}
-      />
+    <Paginator
+      previous={{ label: t(`previous.${periodType}`), onPress: selectPrevious }}
+      next={{ label: t(`next.${periodType}`), isDisabled: isCurrent, onPress: selectNext }}
+    >
       <View style={styles.types}>
         <SegmentedControl
           label={t('period')}
@@ -28,17 +26,10 @@ export default function PeriodStepper({ periodSelection }) {
           onChange={setPeriodType}
         />
       </View>
-      <IconButton
-        icon="chevron-forward"
-        label={t(`next.${periodType}`)}
-        isDisabled={isCurrent}
-        onPress={selectNext}
-      />
-    </View>
+    </Paginator>
   );
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   types: { flex: 1 },
 });

@@ -3,7 +3,6 @@
 import { clamp } from 'es-toolkit/math/clamp';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { getOldestReplayDayAt } from '../../../domain/replay/routeReplay.js';
 import { DAY_MS } from '../../../domain/time.js';
@@ -12,7 +11,7 @@ import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import ProjectDateTimePicker from '../app/ProjectDateTimePicker.js';
 import Chip from '../ui/Chip.js';
-import IconButton from '../ui/IconButton.js';
+import Paginator from '../ui/Paginator.js';
 
 export default function DayPicker({ dayStartAt, onChange }) {
   const { t } = useTranslation('replay');
@@ -28,14 +27,20 @@ export default function DayPicker({ dayStartAt, onChange }) {
   }
 
   return (
-    <View style={styles.picker}>
-      <IconButton
-        variant="rail"
-        icon="chevron-back"
-        label={t('previousDay')}
-        isDisabled={dayStartAt <= oldestDayAt}
-        onPress={() => onChange(dayStartAt - DAY_MS)}
-      />
+    <Paginator
+      variant="rail"
+      previous={{
+        label: t('previousDay'),
+        isDisabled: dayStartAt <= oldestDayAt,
+        onPress: () => onChange(dayStartAt - DAY_MS),
+      }}
+      next={{
+        label: t('nextDay'),
+        isDisabled: dayStartAt >= today.startAt,
+        onPress: () => onChange(dayStartAt + DAY_MS),
+      }}
+      style={styles.picker}
+    >
       <Chip
         isSelected
         label={formatDay(dayStartAt)}
@@ -43,13 +48,6 @@ export default function DayPicker({ dayStartAt, onChange }) {
         trailingIcon="chevron-down"
         onPress={() => setIsCalendarOpen(true)}
         style={styles.day}
-      />
-      <IconButton
-        variant="rail"
-        icon="chevron-forward"
-        label={t('nextDay')}
-        isDisabled={dayStartAt >= today.startAt}
-        onPress={() => onChange(dayStartAt + DAY_MS)}
       />
       {isCalendarOpen ? (
         <ProjectDateTimePicker
@@ -61,11 +59,11 @@ export default function DayPicker({ dayStartAt, onChange }) {
           onCancel={() => setIsCalendarOpen(false)}
         />
       ) : null}
-    </View>
+    </Paginator>
   );
 }
 
 const createStyles = () => ({
-  picker: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6 },
+  picker: { flexShrink: 1 },
   day: { flexShrink: 1 },
 });
