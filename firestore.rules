@@ -185,6 +185,11 @@ service cloud.firestore {
       allow read: if isSupervisor(resource.data);
     }
 
+    // These name the leads behind a figure, also those that have changed owner or team.
+    match /rankingActivities/{activityId} {
+      allow list: if isOwnerOrSupervisor('memberId');
+    }
+
     match /teamSchedules/{scheduleId} {
       allow read: if isSupervisor(resource.data);
     }
@@ -300,24 +305,25 @@ service cloud.firestore {
           || isMajorAccountFollowUp(request.resource.data));
     }
 
-    // The check-in conditions of a task as they were until `replacedAt`.
+    // A started task as it was until `replacedAt`.
     match /taskRevisions/{revisionId} {
       function isValidRevision(revision) {
         let task = getData('tasks', revision.taskId);
         let copiedFields = [
-          'projectId', 'teamId', 'status', 'mode', 'area', 'pointLat', 'pointLng', 'radiusM',
-          'startAt', 'endAt', 'assigneeIds'
+          'projectId', 'teamId', 'type', 'title', 'status', 'mode', 'area', 'pointLat', 'pointLng',
+          'radiusM', 'startAt', 'endAt', 'assigneeIds', 'assigneeNames', 'createdAt'
         ];
-        return hasExactFields(revision, copiedFields.concat(['taskId', 'replacedAt']))
+        return hasFields(revision, copiedFields.concat(['taskId', 'replacedAt']), ['assignedAtByUserId'])
           && isCaller(task.createdBy)
           && isInTeam(task)
           && task.status == 'open'
           && revision.diff(task).unchangedKeys().hasAll(copiedFields)
+          && revision.get('assignedAtByUserId', {}) == task.get('assignedAtByUserId', {})
           && revision.replacedAt == getDataAfter('tasks', revision.taskId).updatedAt;
       }
 
-      allow list: if isInProject(resource.data.projectId)
-        && request.auth.uid in resource.data.assigneeIds;
+      allow list: if isSupervisor(resource.data)
+        || (isInProject(resource.data.projectId) && request.auth.uid in resource.data.assigneeIds);
       allow create: if isValidRevision(request.resource.data);
     }
 

@@ -1,3 +1,5 @@
+import { without } from 'es-toolkit/array';
+
 import {
   NOBODY,
   PROJECT_ID,
@@ -94,7 +96,20 @@ describe.each([
   ['users', 'of the project', [PROJECT_FILTER], ['director']],
   ['users', 'without a project', NO_MEMBERSHIP_FILTERS, NOBODY],
   ['users', 'without a filter', [], NOBODY],
-  ...SERVER_COLLECTIONS.map((path) => [path, 'of the project', [PROJECT_FILTER], NOBODY]),
+  [
+    'rankingActivities',
+    'of a member',
+    [PROJECT_FILTER, ['memberId', '==', 'owner']],
+    ['owner', 'director'],
+  ],
+  ['rankingActivities', 'of the team', [PROJECT_FILTER, TEAM_FILTER], SUPERVISORS],
+  ['rankingActivities', 'of the project', [PROJECT_FILTER], ['director']],
+  ...without(SERVER_COLLECTIONS, 'rankingActivities').map((path) => [
+    path,
+    'of the project',
+    [PROJECT_FILTER],
+    NOBODY,
+  ]),
 ])('%s %s', (path, description, filters, allowedActorIds) => {
   test.each(buildActorCases(allowedActorIds))('%s: list by %s', async (expected, actorId) => {
     expect(await attemptList(actorId, path, filters)).toBe(expected);

@@ -9,6 +9,7 @@ const SOURCE_DIRECTORIES = ['domain', 'src', 'functions/src', 'scripts'];
 
 const DOCUMENT = { id: 'id', projectId: 'project', teamId: 'team', userId: 'user', endAt: 1 };
 const TEXT_PARAMETERS = [
+  'countField',
   'dayKey',
   'erpProjectCode',
   'firstDayKey',

@@ -2,6 +2,7 @@
 
 import { PERIOD_TYPES, getPeriodKeys } from '../../domain/period.js';
 import { encodeCohort } from '../../domain/ranking/cohort.js';
+import { encodeCounts } from '../../domain/ranking/ranking.js';
 import { buildRanking } from '../../domain/ranking/rankingDocument.js';
 
 const MAX_LEAD_COUNT = 480_000;
@@ -31,8 +32,10 @@ export function buildStressRankings({ project, subjectType, subjects, nowMs }) {
           teamId: subjectType === 'team' ? subject.id : subject.teamId,
         },
         subject,
-        dailyCounts: { [periodKeys.day]: buildCounts(index) },
-        cohorts: { all: encodeCohort({ ...buildCounts(index), qualifiedCount: 0 }) },
+        totals: {
+          dailyCounts: { [periodKeys.day]: encodeCounts(buildCounts(index)) },
+          cohorts: { all: encodeCohort({ ...buildCounts(index), qualifiedCount: 0 }) },
+        },
         latestActivity: { occurredAt: nowMs },
       }),
     ),

@@ -1,27 +1,38 @@
 // Whether a member attended a task on one day, by the windows and grace of Needs attention.
 
+import { compact } from 'es-toolkit/array/compact';
 import { minBy } from 'es-toolkit/array/minBy';
+import { uniqWith } from 'es-toolkit/array/uniqWith';
 
 import { ARRIVAL_GRACE_MS, getOwnWindow, listWindowCheckIns } from '../alert/attendanceWindow.js';
+import { isOverlapping } from '../task/weekPlan.js';
 
-/** Cancelling a task keeps the days that had passed, unless the whole task had: that excuses it. */
-function applyClosure(ownWindow, { status, updatedAt: closedAt, endAt }) {
-  if (status === 'open') return ownWindow;
-  if (status === 'cancelled') {
-    return ownWindow.endAt <= closedAt && closedAt < endAt ? ownWindow : null;
-  }
-  if (closedAt <= ownWindow.startAt) return null;
-  return { ...ownWindow, endAt: Math.min(ownWindow.endAt, closedAt) };
+/** Returns the `{ startAt, endAt }` of the hours of `task` that start on `day`, or null. */
+export function getDayWindow(task, day) {
+  const ownWindow = getOwnWindow(task, { today: day, now: day.endAt - 1 });
+  return ownWindow?.startAt >= day.startAt && ownWindow.startAt < day.endAt ? ownWindow : null;
 }
 
-/** Returns `{ task, startAt, endAt }` of those of `tasks` whose hours start on `day`. */
-export function listDayWindows(tasks, day) {
-  return tasks.flatMap((task) => {
-    const ownWindow = getOwnWindow(task, { today: day, now: day.endAt - 1 });
-    const isOnDay = ownWindow?.startAt >= day.startAt && ownWindow.startAt < day.endAt;
-    const taskWindow = isOnDay ? applyClosure(ownWindow, task) : null;
+/** Hours belong to the version during which they end. Finishing a task after the grace ends them. */
+function limitToVersion({ startAt, endAt }, { status, sinceAt, untilAt }) {
+  const isEndedByFinish = status === 'done' && untilAt > startAt + ARRIVAL_GRACE_MS;
+  const versionEndAt = isEndedByFinish ? Math.min(endAt, untilAt) : endAt;
+  const isInVersion = versionEndAt > sinceAt && versionEndAt <= untilAt;
+  return isInVersion ? { startAt, endAt: versionEndAt } : null;
+}
+
+/** Returns `{ task, startAt, endAt }` of those of one member's task `versions` that apply to `day`. */
+export function listDayWindows(versions, day) {
+  const taskWindows = versions.flatMap((task) => {
+    const dayWindow = getDayWindow(task, day);
+    const taskWindow = dayWindow && limitToVersion(dayWindow, task);
     return taskWindow ? [{ task, ...taskWindow }] : [];
   });
+  // An edit can extend hours that had ended.
+  return uniqWith(
+    taskWindows,
+    (left, right) => left.task.id === right.task.id && isOverlapping(left, right),
+  );
 }
 
 function findCheckIn({ task, endAt }, checkIns, day) {
@@ -56,7 +67,8 @@ function getOutcome({ startAt, endAt }, arrivedAt, now) {
  */
 export function evaluateAssignment(taskWindow, { spans, checkIns, day, now }) {
   const checkIn = findCheckIn(taskWindow, checkIns, day) ?? null;
-  const arrivedAt = findFirstSpan(taskWindow, spans)?.startAt ?? checkIn?.createdAt ?? null;
+  const arrivalTimes = compact([findFirstSpan(taskWindow, spans)?.startAt, checkIn?.createdAt]);
+  const arrivedAt = arrivalTimes.length > 0 ? Math.min(...arrivalTimes) : null;
   const isCheckInDue = taskWindow.task.mode === 'checkin' && now >= taskWindow.endAt;
   return {
     ...taskWindow,

@@ -9,6 +9,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { isUploadedLate } from '../clock/lateUpload.js';
 import { groupTasksByAssignee } from '../task/taskAssignees.js';
+import { listTaskVersions } from '../task/taskRevision.js';
 import { addMemberLabels } from '../team/memberLabels.js';
 import { DAY_MS } from '../time.js';
 import { evaluateAssignment, listDayWindows } from './assignment.js';
@@ -49,7 +50,7 @@ function countFigures({ spans, checkIns, assignments }) {
   const shifts = spans.map(({ shift }) => shift);
   return {
     workedMinutes: countWorkedMinutes(spans),
-    workedDayCount: spans.length > 0 ? 1 : 0,
+    workedDayCount: Number(spans.length > 0 || assignments.some(({ checkIn }) => checkIn !== null)),
     absenceCount: listOutcomes('absent').length,
     // One start can be late for two tasks.
     lateStartCount: uniq(listOutcomes('late').map(({ arrivedAt }) => arrivedAt)).length,
@@ -101,7 +102,7 @@ function findStoredName(userId, { shifts, checkIns, tasks }) {
  * Returns `{ rows, figures }` for `month`. A row is `{ userId, name, teamId, isFormerMember, days,
  * figures }`, for everyone with a shift, check-in or task in it, and for every prospector among
  * `members` until the month has ended. `userId` limits it to one member, whose tasks also name
- * others. The records must cover `getRecordRange(month)`.
+ * others. The records, and the tasks' `revisions`, must cover `getRecordRange(month)`.
  */
 export function buildAttendance({
   month,
@@ -109,13 +110,14 @@ export function buildAttendance({
   shifts,
   checkIns,
   tasks,
+  revisions,
   now,
   userId: onlyUserId,
 }) {
   const membersById = new Map(addMemberLabels(members).map((member) => [member.id, member]));
   const shiftsByUserId = groupBy(shifts, ({ userId }) => userId);
   const checkInsByUserId = groupBy(checkIns, ({ userId }) => userId);
-  const tasksByUserId = groupTasksByAssignee(tasks);
+  const tasksByUserId = groupTasksByAssignee(listTaskVersions(tasks, revisions));
   const listedIds = members
     .filter(({ role }) => role === 'prospector' && now < month.endAt)
     .map(({ id }) => id);

@@ -1,5 +1,7 @@
 // The lines of the attendance export.
 
+import { uniq } from 'es-toolkit/array/uniq';
+
 import { hasRecords } from './attendance.js';
 
 function getDayTeamId({ spans, checkIns, assignments }) {
@@ -17,7 +19,7 @@ function listPersonLines({ name, teamId, days, figures }, now) {
       const hasShift = day.spans.length > 0;
       return {
         name,
-        teamId: dayTeamId,
+        teamIds: [dayTeamId],
         dayAt: day.startAt,
         startAt: hasShift ? day.spans[0].startAt : null,
         endAt: hasShift ? Math.max(...day.spans.map(({ endAt }) => endAt)) : null,
@@ -25,7 +27,8 @@ function listPersonLines({ name, teamId, days, figures }, now) {
         ...day.figures,
       };
     });
-  return [...dayLines, { name, teamId: dayTeamId, ...figures }];
+  const teamIds = uniq(dayLines.flatMap((line) => line.teamIds));
+  return [...dayLines, { name, teamIds, ...figures }];
 }
 
 /**

@@ -4,14 +4,14 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { DEFAULT_DURATION_MS } from '../alert/attendanceWindow.js';
 import { getShiftEndAt, isShiftActive, isShiftLeftRunning } from '../shift/shift.js';
-import { MINUTE_MS } from '../time.js';
+import { HOUR_MS, MINUTE_MS } from '../time.js';
 
-// A last point this close to 23:59 shows that the phone kept recording, not when work ended.
-const EXPIRY_MARGIN_MS = 15 * MINUTE_MS;
+// A last point after 22:00 shows that the phone kept recording, not when work ended.
+const EXPIRY_MARGIN_MS = 2 * HOUR_MS - MINUTE_MS;
 
 function getLeftRunningEnd({ startedAt, expiresAt, workedUntilAt }, taskWindows) {
   if (workedUntilAt === null) return { endAt: startedAt, endCause: 'pending' };
-  if (workedUntilAt < expiresAt - EXPIRY_MARGIN_MS) {
+  if (workedUntilAt <= expiresAt - EXPIRY_MARGIN_MS) {
     return { endAt: workedUntilAt, endCause: 'lastPoint' };
   }
   const lastTaskEndAt = Math.max(...taskWindows.map(({ endAt }) => endAt));

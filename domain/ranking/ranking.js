@@ -99,11 +99,17 @@ export function listTeamStandings(teams, rankedRows) {
   );
 }
 
-/** Returns `rows`, each with the `change` of `field` since `previousRows`; null when those are. */
-export function addChanges(rows, previousRows, field) {
-  const previousValues = new Map(previousRows?.map((row) => [row.subjectId, row[field]]));
+/**
+ * Returns `rows`, each with the `change` of `field` in `comparedRows`, which are the rows of the
+ * period and of the previous one. It is null without them.
+ */
+export function addChanges(rows, comparedRows, field) {
+  if (!comparedRows) return rows.map((row) => ({ ...row, change: null }));
+  const [values, previousValues] = comparedRows.map(
+    (periodRows) => new Map(periodRows.map((row) => [row.subjectId, row[field]])),
+  );
   return rows.map((row) => ({
     ...row,
-    change: previousRows && row[field] - (previousValues.get(row.subjectId) ?? 0),
+    change: (values.get(row.subjectId) ?? 0) - (previousValues.get(row.subjectId) ?? 0),
   }));
 }

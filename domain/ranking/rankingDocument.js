@@ -3,7 +3,8 @@
 // `{ projectId, periodType, periodKey, subjectType, subjectId, teamId }`.
 //
 // Its `cohorts` follow the leads that were added in the period. The subjects 'task' and 'source'
-// exist for these, and count no stage as an activity.
+// exist for these, and count no stage as an activity. `hourlyCounts` and `intervalCohorts` serve
+// comparison.js.
 
 import { memoize } from 'es-toolkit/function/memoize';
 import { mapValues } from 'es-toolkit/object/mapValues';
@@ -11,8 +12,9 @@ import { pickBy } from 'es-toolkit/object/pickBy';
 
 import { PERIOD_TYPES, getPeriodKeys, getPeriodRange } from '../period.js';
 import { updateCohorts } from './cohort.js';
+import { getIntervalKey } from './comparison.js';
 import { encodeSource } from './leadSource.js';
-import { calculateScore, encodeCounts, sumCounts } from './ranking.js';
+import { calculateScore, decodeCounts, encodeCounts, sumCounts } from './ranking.js';
 import { findLatestActivity, getSourceSubjectId } from './rankingActivity.js';
 
 /** The period of a task's ranking. */
@@ -80,26 +82,48 @@ export function getDayKeyRange({ periodType, periodKey }) {
   };
 }
 
-/** Returns `dailyCounts` with the `added` and `removed` activities applied and no empty day. */
-export function updateDailyCounts(dailyCounts, { added, removed }) {
-  const updatedCounts = { ...dailyCounts };
-  function addCount({ dayKey, countField }, delta) {
-    const counts = updatedCounts[dayKey] ?? sumCounts([]);
-    updatedCounts[dayKey] = { ...counts, [countField]: counts[countField] + delta };
+/** Returns encoded counts by `getKey(activity)`, after `change` and without empty entries. */
+function updateCounts(encodedCounts, { added, removed }, getKey) {
+  const countsByKey = mapValues(encodedCounts ?? {}, decodeCounts);
+  function addCount(activity, delta) {
+    const counts = (countsByKey[getKey(activity)] ??= sumCounts([]));
+    counts[activity.countField] += delta;
   }
   for (const activity of added) addCount(activity, 1);
   for (const activity of removed) addCount(activity, -1);
-  return pickBy(updatedCounts, (counts) => calculateScore(counts) > 0);
+  return mapValues(
+    pickBy(countsByKey, (counts) => calculateScore(counts) > 0),
+    encodeCounts,
+  );
 }
 
-/** Returns the `cohorts` of the ranking of `key` with the `added` and `removed` activities applied. */
-export function updateRankingCohorts(key, cohorts, change) {
-  const getGroupKey = COHORT_GROUP_KEY_GETTERS[key.subjectType];
+/** Returns encoded cohorts by `getKey(activity)`, after `change`. */
+function updateActivityCohorts(cohorts, change, getKey) {
   const listEntries = (activities) =>
     activities
       .filter((activity) => activity.cohort)
-      .map((activity) => ({ groupKey: getGroupKey(activity), cohort: activity.cohort }));
-  return updateCohorts(cohorts, mapValues(change, listEntries));
+      .map((activity) => ({ groupKey: getKey(activity), cohort: activity.cohort }));
+  return updateCohorts(cohorts ?? {}, mapValues(change, listEntries));
+}
+
+/**
+ * Returns the encoded counts and cohorts of the ranking of `key`: those of `stored`, which can be
+ * null, after the `added` and `removed` activities of `change`.
+ */
+export function updateTotals({ periodType, subjectType }, stored, change) {
+  const getGroupKey = COHORT_GROUP_KEY_GETTERS[subjectType];
+  const getInterval = (activity) => getIntervalKey(periodType, activity);
+  const totals = {
+    dailyCounts: updateCounts(stored?.dailyCounts, change, (activity) => activity.dayKey),
+    cohorts: updateActivityCohorts(stored?.cohorts, change, getGroupKey),
+  };
+  if (subjectType === 'source') {
+    const getKey = (activity) => `${getInterval(activity)}/${getGroupKey(activity)}`;
+    totals.intervalCohorts = updateActivityCohorts(stored?.intervalCohorts, change, getKey);
+  } else if (periodType === 'day') {
+    totals.hourlyCounts = updateCounts(stored?.hourlyCounts, change, getInterval);
+  }
+  return totals;
 }
 
 function getSubjectName(key, subject, latestActivity) {
@@ -110,11 +134,11 @@ function getSubjectName(key, subject, latestActivity) {
 
 /**
  * Returns the ranking document of `key`, or null when the period has no activity. `subject` is the
- * current user or team document, or null.
+ * current user or team document, or null, and `totals` come from `updateTotals`.
  */
-export function buildRanking({ key, subject, dailyCounts, cohorts, latestActivity }) {
+export function buildRanking({ key, subject, totals, latestActivity }) {
   if (latestActivity === null) return null;
-  const counts = sumCounts(Object.values(dailyCounts));
+  const counts = sumCounts(Object.values(totals.dailyCounts).map(decodeCounts));
   return {
     id: getRankingId(key),
     ...key,
@@ -122,19 +146,16 @@ export function buildRanking({ key, subject, dailyCounts, cohorts, latestActivit
     ...counts,
     score: calculateScore(counts),
     lastActivityAt: latestActivity.occurredAt,
-    dailyCounts: mapValues(dailyCounts, encodeCounts),
-    cohorts,
+    ...totals,
   };
 }
 
 /** Like `buildRanking`, from all `activities` that count in the ranking. */
 export function buildRankingFromActivities({ key, subject, activities }) {
-  const change = { added: activities, removed: [] };
   return buildRanking({
     key,
     subject,
-    dailyCounts: updateDailyCounts({}, change),
-    cohorts: updateRankingCohorts(key, {}, change),
+    totals: updateTotals(key, null, { added: activities, removed: [] }),
     latestActivity: findLatestActivity(activities),
   });
 }

@@ -12,14 +12,17 @@ import { decodeSource } from './leadSource.js';
 /** The source fields by which results are grouped. */
 export const SOURCE_GROUPINGS = ['scenario', 'place'];
 
-/** Leads of a major account or of no task have no person-days, so they are not in the rate. */
+/** The rate relates the person-days of `tasks` to their own leads, the `taskLeadCount`. */
 function calculateLeadRate(leadGroups, tasks) {
   const personDayCount = new Set(tasks.flatMap((task) => task.personDays)).size;
   const taskIds = new Set(tasks.map((task) => task.taskId));
-  const leadCount = sumBy(leadGroups, (group) => (taskIds.has(group.taskId) ? group.leadCount : 0));
+  const taskLeadCount = sumBy(leadGroups, (group) =>
+    taskIds.has(group.taskId) ? group.leadCount : 0,
+  );
   return {
+    taskLeadCount,
     personDayCount,
-    leadsPerPersonDay: personDayCount === 0 ? null : leadCount / personDayCount,
+    leadsPerPersonDay: personDayCount === 0 ? null : taskLeadCount / personDayCount,
   };
 }
 

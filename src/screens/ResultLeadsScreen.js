@@ -12,6 +12,8 @@ import Button from '../components/ui/Button.js';
 import Chip from '../components/ui/Chip.js';
 import ChipRow from '../components/ui/ChipRow.js';
 import EmptyState from '../components/ui/EmptyState.js';
+import IconCircle from '../components/ui/IconCircle.js';
+import Row from '../components/ui/Row.js';
 import Screen from '../components/ui/Screen.js';
 import ScreenHeader from '../components/ui/ScreenHeader.js';
 import SkeletonRows from '../components/ui/SkeletonRows.js';
@@ -26,6 +28,16 @@ function ListFooter({ list }) {
 
   if (list.error) return <LoadError isCompact error={list.error} onRetry={list.retry} />;
   if (list.isLoading || list.hasMore) return <SkeletonRows count={3} />;
+  if (list.otherTeamCount > 0) {
+    const title = t('leads.otherTeam', { count: list.otherTeamCount });
+    return (
+      <Row
+        leading={<IconCircle icon="people-outline" tone="neutral" />}
+        title={title}
+        hasDivider={false}
+      />
+    );
+  }
   if (list.leads.length > 0) return null;
   return (
     <EmptyState
@@ -73,13 +85,17 @@ export default function ResultLeadsScreen({ navigation, route }) {
   );
   const FigureLeadList = role === 'prospector' ? OwnLeadList : SupervisedLeadList;
   const canAssignAgain = role === 'manager' && row.subjectType === 'place' && row.latestTaskId;
+  const rateCaption = t('personDays', {
+    count: row.personDayCount,
+    leads: t('counts.leadCount', { count: row.taskLeadCount }),
+  });
 
   const header = (
     <>
       <ScreenHeader
         overline={periodLabel}
         title={formatRowName(t, row)}
-        subtitle={row.personDayCount ? t('personDays', { count: row.personDayCount }) : null}
+        subtitle={row.personDayCount ? rateCaption : null}
       />
       {canAssignAgain ? (
         <Button

@@ -1,8 +1,10 @@
 import { listAlerts } from '../../../domain/alert/alerts.js';
 import { buildAttendance } from '../../../domain/attendance/attendance.js';
+import { listAttendanceLines } from '../../../domain/attendance/attendanceExport.js';
 import { listMonthWeeks } from '../../../domain/attendance/monthWeeks.js';
 import { getPeriodRange } from '../../../domain/period.js';
 import { buildShift } from '../../../domain/shift/shift.js';
+import { buildTaskRevision } from '../../../domain/task/taskRevision.js';
 
 const UTC_OFFSET_MINUTES = 480;
 const MEMBER = { id: 'li-na', displayName: 'Li Na', role: 'prospector', teamId: 'east' };
@@ -44,9 +46,13 @@ function createCheckIn(task, time) {
   return { userId: MEMBER.id, taskId: task.id, createdAt: parseTime(time) };
 }
 
+function buildMarch(records) {
+  const defaults = { shifts: [], checkIns: [], tasks: [], revisions: [], now: MONTH.endAt };
+  return buildAttendance({ month: MONTH, members: [MEMBER], ...defaults, ...records });
+}
+
 function getFigures(records) {
-  const defaults = { shifts: [], checkIns: [], tasks: [], now: MONTH.endAt };
-  return buildAttendance({ month: MONTH, members: [MEMBER], ...defaults, ...records }).figures;
+  return buildMarch(records).figures;
 }
 
 describe('hours', () => {
@@ -71,6 +77,7 @@ describe('hours', () => {
       540,
     ],
     ['8 hours if the phone recorded all evening without a task', '04 23:58', [], 480],
+    ['8 hours if the phone stopped recording at 22:30', '04 22:30', [], 480],
     ['its last point during a night task', '04 23:58', [['04 20:00', '05 02:00']], 898],
   ])('a shift left running counts to %s', (description, lastPoint, hours, workedMinutes) => {
     const shifts = [createShift('04 09:00', '04 23:59', { workedUntilAt: parseTime(lastPoint) })];
@@ -113,6 +120,19 @@ describe('late starts', () => {
     expect(figures.lateStartCount).toBe(0);
   });
 
+  test('a check-in within the grace is on time, although the shift starts later', () => {
+    const task = createTask('04 09:00', '04 17:00', { mode: 'checkin' });
+    const shifts = [createShift('04 10:00', '04 17:00')];
+
+    const figures = getFigures({
+      shifts,
+      tasks: [task],
+      checkIns: [createCheckIn(task, '04 09:05')],
+    });
+
+    expect(figures.lateStartCount).toBe(0);
+  });
+
   test('one start that is late for two tasks counts once', () => {
     const tasks = [createTask('04 09:00', '04 17:00'), createTask('04 10:00', '04 18:00')];
 
@@ -130,7 +150,7 @@ describe('absences', () => {
     ['finished on its second day', closeAt('done', '05 12:00'), 2],
     ['finished within the grace of its second day', closeAt('done', '05 09:10'), 1],
     ['cancelled on its second day', closeAt('cancelled', '05 12:00'), 1],
-    ['cancelled after its end', closeAt('cancelled', '07 12:00'), 0],
+    ['cancelled after its end', closeAt('cancelled', '07 12:00'), 3],
     ['created on its third day', { createdAt: parseTime('06 08:00') }, 1],
   ])('a task of three days that is %s', (description, fields, absenceCount) => {
     const tasks = [createTask('04 09:00', '06 17:00', fields)];
@@ -158,16 +178,84 @@ describe('absences', () => {
     expect(getFigures({ tasks: [createTask('04 22:00', '05 02:00')] }).absenceCount).toBe(1);
   });
 
-  test('a check-in without a shift is no absence', () => {
+  test('a check-in without a shift is a day worked, with no hours', () => {
     const task = createTask('04 09:00', '04 17:00', { mode: 'checkin' });
 
     const figures = getFigures({ tasks: [task], checkIns: [createCheckIn(task, '04 09:05')] });
 
-    expect(figures).toMatchObject({ absenceCount: 0, workedMinutes: 0 });
+    expect(figures).toMatchObject({ absenceCount: 0, workedDayCount: 1, workedMinutes: 0 });
+  });
+});
+
+describe('an edited task', () => {
+  const TASK = createTask('04 09:00', '06 17:00');
+
+  /** Returns the member's records after `edits` of `task`, each `[time, changes]`. */
+  function applyEdits(task, ...edits) {
+    let editedTask = task;
+    const revisions = [];
+    for (const [time, changes] of edits) {
+      revisions.push(buildTaskRevision(editedTask, parseTime(time)));
+      editedTask = { ...editedTask, ...changes };
+    }
+    return { tasks: [editedTask], revisions, userId: MEMBER.id };
+  }
+
+  test.each([
+    ['removing the member', { assigneeIds: ['wu'] }, 2],
+    ['renaming it', { title: 'West Gate' }, 3],
+    [
+      'moving it to a later day',
+      { startAt: parseTime('10 09:00'), endAt: parseTime('10 17:00') },
+      3,
+    ],
+    ['starting it earlier', { startAt: parseTime('02 09:00') }, 3],
+  ])('%s on its third day changes no earlier absence', (description, changes, absenceCount) => {
+    expect(getFigures(applyEdits(TASK, ['06 08:00', changes])).absenceCount).toBe(absenceCount);
+  });
+
+  test('a later start time does not excuse an earlier late start', () => {
+    const records = applyEdits(TASK, ['05 08:00', { startAt: parseTime('04 10:00') }]);
+    const shifts = [createShift('04 10:00', '04 17:00'), createShift('05 10:00', '05 17:00')];
+
+    expect(getFigures({ ...records, shifts }).lateStartCount).toBe(1);
+  });
+
+  test('a change to check-in mode misses no earlier check-in', () => {
+    const records = applyEdits(TASK, ['06 08:00', { mode: 'checkin' }]);
+
+    expect(getFigures(records).missedCheckInCount).toBe(1);
+  });
+
+  test('a member who is removed and added again is not expected in between', () => {
+    const assignedAtByUserId = { [MEMBER.id]: parseTime('06 08:00') };
+    const records = applyEdits(
+      TASK,
+      ['05 08:00', { assigneeIds: ['wu'] }],
+      ['06 08:00', { assigneeIds: [MEMBER.id], assignedAtByUserId }],
+    );
+
+    expect(getFigures(records).absenceCount).toBe(2);
+  });
+
+  test('hours that are extended after their end are one absence', () => {
+    const task = createTask('04 09:00', '04 12:00');
+
+    const records = applyEdits(task, ['04 13:00', { endAt: parseTime('04 17:00') }]);
+
+    expect(getFigures(records).absenceCount).toBe(1);
   });
 });
 
 describe('missed check-ins', () => {
+  test('a task that is finished within the grace needs none', () => {
+    const fields = { mode: 'checkin', status: 'done', updatedAt: parseTime('04 09:10') };
+
+    const figures = getFigures({ tasks: [createTask('04 09:00', '04 17:00', fields)] });
+
+    expect(figures.missedCheckInCount).toBe(0);
+  });
+
   test('a task of three days needs one on each', () => {
     const task = createTask('04 09:00', '06 17:00', { mode: 'checkin' });
 
@@ -183,6 +271,17 @@ describe('missed check-ins', () => {
 
     expect(figures.missedCheckInCount).toBe(0);
   });
+});
+
+test('the exported total of a member who changed team names both teams', () => {
+  const shifts = [
+    createShift('04 09:00', '04 17:00', { teamId: 'west' }),
+    createShift('20 09:00', '20 17:00'),
+  ];
+
+  const lines = listAttendanceLines({ ...buildMarch({ shifts }), now: MONTH.endAt });
+
+  expect(lines.at(-2)).toMatchObject({ teamIds: ['west', 'east'], workedMinutes: 960 });
 });
 
 test("a month's weeks start on Monday and are padded", () => {

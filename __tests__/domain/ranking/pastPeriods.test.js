@@ -20,7 +20,7 @@ describe('addChanges', () => {
   ];
 
   test('counts a subject without previous results from zero', () => {
-    const changedRows = addChanges(rows, [{ subjectId: 'a', score: 9 }], 'score');
+    const changedRows = addChanges(rows, [rows, [{ subjectId: 'a', score: 9 }]], 'score');
 
     expect(changedRows.map((row) => row.change)).toEqual([-5, 1]);
   });

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit/math';
 
 import { sumRankingCohorts } from '../../../domain/ranking/cohort.js';
+import { buildTaskRevision } from '../../../domain/task/taskRevision.js';
 import { planWeekCopy } from '../../../domain/task/weekCopy.js';
 import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
 import { getDatabase, readDocuments } from '../../../functions/src/database.js';
@@ -102,6 +103,23 @@ describe('results by place', () => {
     const rows = await readResults({ periodType: 'week', timestampMs: startAt });
 
     expect(rows).toMatchObject([{ personDayCount: 2 }]);
+  });
+
+  test('a night task is one person-day', async () => {
+    await createBooth({ startAt: START_AT + 12 * HOUR_MS, endAt: START_AT + 16 * HOUR_MS });
+
+    expect(await readResults()).toMatchObject([{ personDayCount: 1 }]);
+  });
+
+  test('removing an assignee keeps their earlier person-days', async () => {
+    const assignees = [prospector, await createMember(team)];
+    const task = await createBooth({ assignees, endAt: START_AT + 2 * DAY_MS + HOUR_MS });
+    const revision = buildTaskRevision(task, START_AT + 2 * DAY_MS - HOUR_MS);
+    await saveDocument('taskRevisions', { ...revision, id: 'revision' });
+
+    await updateCountedTask(task, { assigneeIds: [prospector.id] });
+
+    expect(await readResults()).toMatchObject([{ personDayCount: 3 + 2 }]);
   });
 
   test('a task cancelled before its start is not listed', async () => {

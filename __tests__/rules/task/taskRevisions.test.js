@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildTaskRevision } from '../../../domain/task/taskRevision.js';
-import { OTHER_TEAM_ID, PROJECT_ID } from '../support/actors.js';
+import { OTHER_TEAM_ID, PROJECT_ID, SUPERVISORS, TEAM_ID } from '../support/actors.js';
 import { buildActorCases } from '../support/cases.js';
 import { buildTestCheckIn, buildTestPhoto, buildTestTask } from '../support/documents.js';
 import {
@@ -43,6 +43,8 @@ describe('creating a revision', () => {
     ['allowed', 'the conditions before the edit', {}],
     ['denied', 'the conditions after the edit', { radiusM: 50 }],
     ['denied', 'other assignees', { assigneeIds: ['teammate'] }],
+    ['denied', 'another assignment time', { assignedAtByUserId: { owner: NOW } }],
+    ['denied', 'another creation time', { createdAt: NOW + 1 }],
     ['denied', 'another team', { teamId: OTHER_TEAM_ID }],
     ['denied', 'a later replacedAt', { replacedAt: NOW + 1 }],
     ['denied', 'a missing task', { taskId: 'missing' }],
@@ -53,10 +55,17 @@ describe('creating a revision', () => {
     expect(await attemptEdit(task, overrides)).toBe(expected);
   });
 
-  test('denied: create for a cancelled task', async () => {
-    const task = await seedDocument('tasks', buildTestTask({ status: 'cancelled' }));
+  test('allowed: create for a task with an added assignee', async () => {
+    const task = await seedDocument('tasks', buildTestTask({ assignedAtByUserId: { owner: NOW } }));
 
-    expect(await attemptEdit(task)).toBe('denied');
+    expect(await attemptEdit(task)).toBe('allowed');
+  });
+
+  test('denied: create for a cancelled task', async () => {
+    const task = buildTestTask();
+    await seedDocument('tasks', { ...task, status: 'cancelled' });
+
+    expect(await attemptEdit(task, { status: 'cancelled' })).toBe('denied');
   });
 });
 
@@ -65,10 +74,22 @@ describe('a stored revision', () => {
 
   beforeAll(() => seedDocument('taskRevisions', revision));
 
-  test.each(buildActorCases(['owner']))('%s: list by %s', async (expected, actorId) => {
+  test.each(buildActorCases(['owner', 'director']))(
+    "%s: list an assignee's by %s",
+    async (expected, actorId) => {
+      const filters = [
+        ['projectId', '==', PROJECT_ID],
+        ['assigneeIds', 'array-contains', 'owner'],
+      ];
+
+      expect(await attemptList(actorId, 'taskRevisions', filters)).toBe(expected);
+    },
+  );
+
+  test.each(buildActorCases(SUPERVISORS))("%s: list a team's by %s", async (expected, actorId) => {
     const filters = [
       ['projectId', '==', PROJECT_ID],
-      ['assigneeIds', 'array-contains', 'owner'],
+      ['teamId', '==', TEAM_ID],
     ];
 
     expect(await attemptList(actorId, 'taskRevisions', filters)).toBe(expected);

@@ -101,6 +101,18 @@ describe('pastPeriods', () => {
     expect(screen.queryByText('Chen Jing')).toBeNull();
   });
 
+  test("a member's row lists the leads that they handed over, and counts those of another team", async () => {
+    const teammate = await createMember(team, { displayName: 'Zhang Wei' });
+    await addLead({ name: 'Zhou Yan', ownerId: teammate.id, ownerName: teammate.displayName });
+    await addLead({ name: 'Chen Jing', ownerId: 'west-member', teamId: 'west' });
+    await openLastMonth(prospector);
+
+    await pressButton(/^Rank 1, Li Na, score 2/);
+
+    expect(await screen.findByText('Zhou Yan')).toBeOnTheScreen();
+    expect(screen.getByText('1 lead is with another team')).toBeOnTheScreen();
+  });
+
   test("heat steps back to last month's leads", async () => {
     await createLead(prospector, { createdAt: lastMonth.startAt });
     await openLiveMap({ user: manager });

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { getPeriodRange } from '../../../domain/period.js';
-import { DAY_MS, MINUTE_MS } from '../../../domain/time.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time.js';
 import {
   createDirector,
   createMember,
@@ -74,14 +74,41 @@ describe('with results in two teams', () => {
   });
 });
 
-test('a rank below the top five is also shown above the list', async () => {
+test('a rank below the top five is shown above the list, of those with points', async () => {
   const names = ['Zhang Wei', 'Yang Fan', 'Luo Xin', 'Sun Li', 'Gao Min'];
   for (const name of names) await createRankedMember(team, name);
   await createCountedLead(prospector);
+  await createMember(team, { displayName: 'Guo Tao' });
 
   await openPerformance({ user: prospector });
 
-  expect(await screen.findByText("You're #6 of 6")).toBeOnTheScreen();
+  await screen.findByLabelText(/^Guo Tao, No results/);
+  expect(screen.getByText("You're #6 of 6")).toBeOnTheScreen();
+});
+
+test('namesakes are told apart by their phones', async () => {
+  await createCountedLead(prospector);
+  await createMember(team, { displayName: prospector.displayName });
+
+  await openPerformance({ user: manager });
+
+  const label = new RegExp(`^Rank 1, Li Na \\(${prospector.phone.slice(-4)}\\)`);
+  expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+});
+
+test('today is compared with yesterday until the same hour', async () => {
+  const { startAt } = getPeriodRange('day', Date.now() - DAY_MS, project.utcOffsetMinutes);
+  for (const hour of [-15, -10, 8, 9]) {
+    await createCountedLead(prospector, { createdAt: startAt + hour * HOUR_MS });
+  }
+  const device = createTestDevice();
+  device.clock.setNow(startAt + 10.5 * HOUR_MS);
+
+  await openPerformance({ user: prospector, device });
+
+  expect(await screen.findByLabelText('Leads: +1 from the previous period')).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Rank 1, Li Na, score 2,.*\+1 from/)).toBeOnTheScreen();
+  expect(screen.getByText(/until 10:00 vs day before$/)).toBeOnTheScreen();
 });
 
 test("today's bars include the six days before", async () => {

@@ -69,6 +69,30 @@ test('a day that is deselected after a lost response is cancelled, if it was cre
   expect((await readTasks()).map(({ status }) => status)).toEqual(['open', 'cancelled', 'open']);
 });
 
+test('a day that is selected again after two lost responses is reopened, with the latest values', async () => {
+  await saveDays([0, 1]);
+  const droppedIds = listNewDays(seriesId, [0]).map(({ id }) => id);
+  const correctedFields = { ...fields, title: 'Corrected' };
+  await saveDays([1], { droppedIds, fields: correctedFields, baselines: [fields] });
+
+  const baselines = [fields, correctedFields];
+  await saveDays([0, 1], { droppedIds, fields: correctedFields, baselines });
+
+  expect(await readTasks()).toMatchObject(
+    range(2).map(() => ({ status: 'open', title: 'Corrected' })),
+  );
+});
+
+test('a deselected day that was finished meanwhile does not block the save', async () => {
+  await saveDays([0]);
+  const [{ id }] = await readTasks();
+  await tasks.closeTasks([id], 'done');
+
+  await saveDays([1], { droppedIds: [id], baselines: [fields] });
+
+  expect((await readTasks()).map(({ status }) => status)).toEqual(['done', 'open']);
+});
+
 test("an edit of 31 check-in days stays within the rules' lookups, and moves each day's end", async () => {
   await saveDays(range(31));
 

@@ -1,18 +1,15 @@
 // Applies one lead's added and removed activities to the rankings.
 
 import { differenceBy } from 'es-toolkit/array';
-import { mapValues } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { decodeSnapshot } from '../../../domain/documentCodec.js';
-import { decodeCounts } from '../../../domain/ranking/ranking.js';
 import { findLatestActivity } from '../../../domain/ranking/rankingActivity.js';
 import {
   buildRanking,
   getDayKeyRange,
   groupByRanking,
-  updateDailyCounts,
-  updateRankingCohorts,
+  updateTotals,
 } from '../../../domain/ranking/rankingDocument.js';
 import { readDocument, readDocuments } from '../database.js';
 import { StaleReadError, writeIfUnchanged } from './conditionalWrite.js';
@@ -50,12 +47,10 @@ export async function adjustRankings(transaction, change) {
     const added = change.added.filter((activity) => activities.includes(activity));
     const removed = change.removed.filter((activity) => activities.includes(activity));
     const remaining = await readLatestRemaining(transaction, stored, removed);
-    const storedCounts = mapValues(stored?.dailyCounts ?? {}, decodeCounts);
     const ranking = buildRanking({
       key,
       subject: subjectsById.get(key.subjectId),
-      dailyCounts: updateDailyCounts(storedCounts, { added, removed }),
-      cohorts: updateRankingCohorts(key, stored?.cohorts ?? {}, { added, removed }),
+      totals: updateTotals(key, stored, { added, removed }),
       latestActivity: findLatestActivity(remaining === null ? added : [remaining, ...added]),
     });
     writes.push({ snapshot, ranking });

@@ -18,6 +18,14 @@ export function buildProjectTasksQuery({ projectId }) {
   return { collection: 'tasks', filters: [['projectId', '==', projectId]] };
 }
 
+export function buildProjectRevisionsQuery({ projectId }) {
+  return { collection: 'taskRevisions', filters: [['projectId', '==', projectId]] };
+}
+
+export function buildTaskRevisionsQuery({ taskId }) {
+  return { collection: 'taskRevisions', filters: [['taskId', '==', taskId]] };
+}
+
 export function buildProjectSchedulesQuery({ projectId }) {
   return { collection: 'teamSchedules', filters: [['projectId', '==', projectId]] };
 }

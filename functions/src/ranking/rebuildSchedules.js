@@ -3,7 +3,11 @@ import { differenceBy } from 'es-toolkit/array';
 import { buildSchedules } from '../../../domain/ranking/teamSchedule.js';
 import { createQuery, getDatabase } from '../database.js';
 import { retryOnConflict, writeIfUnchanged } from './conditionalWrite.js';
-import { buildProjectSchedulesQuery, buildProjectTasksQuery } from './rankings.query.js';
+import {
+  buildProjectRevisionsQuery,
+  buildProjectSchedulesQuery,
+  buildProjectTasksQuery,
+} from './rankings.query.js';
 import { scanDocuments } from './rankingStore.js';
 
 /** Rewrites a project's schedules. They are read before the tasks, so a task saved since conflicts. */
@@ -12,7 +16,8 @@ export function rebuildSchedules({ id: projectId, utcOffsetMinutes }) {
   return retryOnConflict(async () => {
     const { docs: snapshots } = await createQuery(buildProjectSchedulesQuery({ projectId })).get();
     const tasks = await scanDocuments(buildProjectTasksQuery({ projectId }));
-    const schedules = buildSchedules(tasks, utcOffsetMinutes);
+    const revisions = await scanDocuments(buildProjectRevisionsQuery({ projectId }));
+    const schedules = buildSchedules(tasks, utcOffsetMinutes, revisions);
 
     for (const snapshot of snapshots) {
       const batch = getDatabase().batch();

@@ -7,8 +7,8 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { getTaskSource } from '../../../domain/ranking/leadSource.js';
 import { listTaskSchedules } from '../../../domain/ranking/teamSchedule.js';
-import { getDatabase, readDocument } from '../database.js';
-import { buildTaskLeadsQuery } from './rankings.query.js';
+import { getDatabase, readDocument, readDocuments } from '../database.js';
+import { buildTaskLeadsQuery, buildTaskRevisionsQuery } from './rankings.query.js';
 import { scanDocuments } from './rankingStore.js';
 import { recountLead } from './updateLeadRankings.js';
 
@@ -17,7 +17,9 @@ function updateSchedules(taskId, previousSchedules, utcOffsetMinutes) {
   const collection = getDatabase().collection('teamSchedules');
   return getDatabase().runTransaction(async (transaction) => {
     const task = await readDocument(`tasks/${taskId}`, transaction);
-    const schedules = listTaskSchedules(task, utcOffsetMinutes);
+    // The lock on the task also keeps an edit from adding a revision.
+    const revisions = await readDocuments(buildTaskRevisionsQuery({ taskId }));
+    const schedules = listTaskSchedules(task, utcOffsetMinutes, revisions);
     const removals = differenceBy(previousSchedules, schedules, ({ id }) => id).map((schedule) => ({
       ...schedule,
       tasks: { [taskId]: FieldValue.delete() },

@@ -1,5 +1,7 @@
-// Adds cohorts, the results of tasks and sources, and team schedules. No score is written.
+// Adds cohorts, hourly counts, the results of tasks and sources, and team schedules. No score is
+// written.
 
+import { pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { addLeadDetails } from '../../../domain/ranking/rankingActivity.js';
@@ -12,10 +14,11 @@ import {
 } from '../../../domain/ranking/rankingDocument.js';
 import { buildSchedules } from '../../../domain/ranking/teamSchedule.js';
 import { buildSubjectActivitiesQuery } from '../../../functions/src/ranking/rankings.query.js';
-import { buildTeamTasksQuery } from './addSourceResults.query.js';
+import { buildTeamRevisionsQuery, buildTeamTasksQuery } from './addSourceResults.query.js';
 
 // A ranking's step reads all of its activities.
 const RANKING_PAGE_SIZE = 50;
+const ADDED_FIELDS = ['cohorts', 'hourlyCounts'];
 
 async function calculateRanking(key, { readDocuments }) {
   const descriptor = buildSubjectActivitiesQuery({ ...key, ...getDayKeyRange(key) });
@@ -51,9 +54,9 @@ const addRankingCohorts = {
   collection: 'rankings',
   pageSize: RANKING_PAGE_SIZE,
   async listWrites(ranking, reader) {
-    const cohorts = (await calculateRanking(ranking, reader))?.cohorts ?? {};
-    if (isEqual(cohorts, ranking.cohorts)) return [];
-    return [{ type: 'update', path: `rankings/${ranking.id}`, fields: { cohorts } }];
+    const fields = pick((await calculateRanking(ranking, reader)) ?? { cohorts: {} }, ADDED_FIELDS);
+    if (isEqual(fields, pick(ranking, ADDED_FIELDS))) return [];
+    return [{ type: 'update', path: `rankings/${ranking.id}`, fields }];
   },
 };
 
@@ -78,7 +81,8 @@ const addTeamSchedules = {
   async listWrites(team, reader) {
     const { utcOffsetMinutes } = await reader.readDocument(`projects/${team.projectId}`);
     const tasks = await reader.readDocuments(buildTeamTasksQuery({ teamId: team.id }));
-    const writes = buildSchedules(tasks, utcOffsetMinutes).map((schedule) =>
+    const revisions = await reader.readDocuments(buildTeamRevisionsQuery({ teamId: team.id }));
+    const writes = buildSchedules(tasks, utcOffsetMinutes, revisions).map((schedule) =>
       listReplacements(`teamSchedules/${schedule.id}`, schedule, reader),
     );
     return (await Promise.all(writes)).flat();

@@ -130,7 +130,7 @@ export default function DaySheet({ row, day, onNavigate, onClose }) {
       ))}
       {day.assignments.map((assignment) => (
         <AssignmentRow
-          key={assignment.task.id}
+          key={`${assignment.task.id}/${assignment.startAt}`}
           assignment={assignment}
           onPress={() => onNavigate('TaskDetail', { taskId: assignment.task.id })}
         />

@@ -18,10 +18,10 @@ const ROW_INSET = 96;
 
 function MetricTile({ field, trend, style }) {
   const { t } = useTranslation('ranking');
-  const { counts, previous, dailyCounts, lastIndex } = trend;
+  const { counts, changes, dailyCounts, lastIndex } = trend;
   const metric = t(`home:results.${field}`);
   const values = dailyCounts.map((dayCounts) => dayCounts[field]);
-  const change = previous && counts[field] - previous.counts[field];
+  const change = changes && changes[field];
 
   return (
     <View style={style}>

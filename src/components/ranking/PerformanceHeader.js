@@ -17,7 +17,7 @@ function formatOverline(name, periodLabel) {
   return isLongName(name) ? `${periodLabel} · ${name}` : `${name} · ${periodLabel}`;
 }
 
-export default function PerformanceHeader({ period, ranking: { rows, selection } }) {
+export default function PerformanceHeader({ period, ranking: { rows, comparison, selection } }) {
   const { t } = useTranslation();
   const { profile, project } = useSession();
   const styles = useStyles(createStyles);
@@ -39,7 +39,7 @@ export default function PerformanceHeader({ period, ranking: { rows, selection }
             icon="share-outline"
             label={t('csvExport:ranking.title')}
             isDisabled={rows.length === 0 || rankingExport.isBusy}
-            onPress={() => rankingExport.run({ rows, period, ...selection })}
+            onPress={() => rankingExport.run({ rows, period, comparison, ...selection })}
           />
         }
       />

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { SOURCE_GROUPINGS } from '../../../domain/ranking/sourceResults.js';
 import { useSession } from '../../context/SessionContext.js';
+import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import { joinCaption } from '../../utils/joinCaption.js';
 import AppText from '../ui/AppText.js';
@@ -19,19 +20,35 @@ import ScoreSheet from './ScoreSheet.js';
 const SUBJECT_TYPES = ['member', 'team'];
 const MAX_RANK_WITHOUT_SHORTCUT = 5;
 
+/** "vs month before" or "through 9 Jan vs month before"; null without a `comparison`. */
+function useComparisonLabel(comparison, periodType) {
+  const { t } = useTranslation('ranking');
+  const { formatDate, formatPattern, formatTime } = useFormatters();
+
+  if (comparison === null) return null;
+  const { untilAt } = comparison;
+  if (untilAt === null) return t(`comparison.${periodType}`);
+  return t(`partialComparison.${periodType}`, {
+    time: formatTime(untilAt),
+    weekday: formatPattern(untilAt - 1, t('patterns.weekday')),
+    date: formatDate(untilAt - 1),
+  });
+}
+
 /** Says what the rows' figures are, and switches a member ranking between team and project. */
 function Legend({ ranking, periodType }) {
   const { t } = useTranslation('ranking');
   const { profile } = useSession();
   const styles = useStyles(createStyles);
   const [isScoreOpen, setIsScoreOpen] = useState(false);
-  const { isBySource, selection, setMemberTeamId } = ranking;
+  const { isBySource, comparison, selection, setMemberTeamId } = ranking;
+  const comparisonLabel = useComparisonLabel(comparison, periodType);
   const figure = t(isBySource ? 'cohortLabel' : 'score.label');
 
   return (
     <View style={styles.legend}>
       <AppText variant="footnote" style={styles.legendText}>
-        {joinCaption([figure, t(`comparison.${periodType}`)])}
+        {joinCaption([figure, comparisonLabel])}
       </AppText>
       {isBySource ? null : (
         <IconButton
@@ -58,6 +75,7 @@ export default function RankingHeader({ ranking, periodType, onShowOwnRow }) {
   const { role } = useSession().profile;
   const styles = useStyles(createStyles);
   const { rows, ownRow, selection, setSubjectType } = ranking;
+  const rankedCount = rows.filter(({ rank }) => rank !== null).length;
   const subjectTypes =
     role === 'prospector' ? SUBJECT_TYPES : [...SUBJECT_TYPES, ...SOURCE_GROUPINGS];
 
@@ -78,7 +96,7 @@ export default function RankingHeader({ ranking, periodType, onShowOwnRow }) {
         <Banner
           tone="accent"
           icon="locate-outline"
-          title={t(`ownRank.${selection.subjectType}`, { rank: ownRow.rank, total: rows.length })}
+          title={t(`ownRank.${selection.subjectType}`, { rank: ownRow.rank, total: rankedCount })}
           message={t('score.points', { count: ownRow.score })}
           onPress={onShowOwnRow}
         />

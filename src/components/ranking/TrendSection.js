@@ -32,7 +32,7 @@ export default function TrendSection({ trend }) {
         ) : (
           <>
             <MetricTiles trend={trend} />
-            <CohortShares cohort={trend.cohort} previousCohort={trend.previous?.cohort} />
+            <CohortShares cohort={trend.cohort} previousCohort={trend.previousCohort} />
           </>
         )}
       </Card>

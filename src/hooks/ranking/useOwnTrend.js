@@ -1,20 +1,27 @@
 import { uniq } from 'es-toolkit/array/uniq';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
+import { selectComparedRankings } from '../../../domain/ranking/comparison.js';
 import { listChartDays, sumDayCounts } from '../../../domain/ranking/funnel.js';
-import { getOwnSubject } from '../../../domain/ranking/ranking.js';
+import { getOwnSubject, sumCounts } from '../../../domain/ranking/ranking.js';
 import { useSession } from '../../context/SessionContext.js';
 import { buildSubjectRankingsQuery } from '../../services/queries/rankings.query.js';
 import { useToday } from '../app/useClock.js';
 import { useLiveQuery } from '../app/useLiveQuery.js';
 import { useOwnRanking } from './useRanking.js';
 
+function subtractCounts(counts, previousCounts) {
+  return mapValues(counts, (count, field) => count - previousCounts[field]);
+}
+
 /**
  * Returns the `counts` and `cohort` of a prospector, a manager's team or a director's project in
- * `period`, and as `previous` those of `previousPeriod`, or null while they are unknown.
+ * `period`, and the `changes` of the counts, or null while they are unknown. `previousCohort` is null
+ * until `period` has ended, because its leads have had too little time to compare.
  * `dailyCounts` has each chart day, or none while the earlier days are unknown, and `lastIndex` is
  * the last of them that has begun.
  */
-export function useOwnTrend({ period, previousPeriod, isCurrent }, { isPaused }) {
+export function useOwnTrend({ period, previousPeriod, comparison, isCurrent }, { isPaused }) {
   const { profile, project } = useSession();
   const { periodType, periodKey } = period;
   const today = useToday();
@@ -34,12 +41,17 @@ export function useOwnTrend({ period, previousPeriod, isCurrent }, { isPaused })
 
   const chartRankings = isDay ? weeks.data : ownRows;
   const getDayCounts = ({ day }) => sumDayCounts(day === periodKey ? ownRows : chartRankings, day);
+  const hasPrevious = !previous.isLoading && !previous.error;
+  const compared = hasPrevious
+    ? selectComparedRankings(comparison, [ownRows, previous.ownRows])
+    : null;
 
   return {
     ...status,
     counts,
     cohort,
-    previous: previous.isLoading || previous.error ? null : previous,
+    changes: compared && subtractCounts(...compared.map(sumCounts)),
+    previousCohort: hasPrevious && !isCurrent ? previous.cohort : null,
     dailyCounts: chartRankings === undefined ? [] : days.map(getDayCounts),
     lastIndex: days.findLastIndex(({ day }) => day <= today.dayKey),
     retry() {

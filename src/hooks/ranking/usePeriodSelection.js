@@ -1,18 +1,34 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { getPeriod, getPreviousPeriod } from '../../../domain/period.js';
+import { buildComparison, getComparedDurationMs } from '../../../domain/ranking/comparison.js';
 import { useSession } from '../../context/SessionContext.js';
-import { useToday } from '../app/useClock.js';
+import { useClockValue, useToday } from '../app/useClock.js';
 
-/** Returns the selected `period`, the `previousPeriod`, and the actions that step through time. */
+/**
+ * Returns the selected `period`, the `previousPeriod`, their `comparison` (see `buildComparison`),
+ * and the actions that step through time.
+ */
 export function usePeriodSelection(initialPeriodType) {
   const { utcOffsetMinutes } = useSession().project;
   const today = useToday();
   const [periodType, setPeriodType] = useState(initialPeriodType);
   // Null follows the clock, so that an open screen moves on at midnight.
   const [selectedAt, setSelectedAt] = useState(null);
-  const period = getPeriod(periodType, selectedAt ?? today.startAt, utcOffsetMinutes);
-  const previousPeriod = getPreviousPeriod(period, utcOffsetMinutes);
+  const periodAt = selectedAt ?? today.startAt;
+  const periods = useMemo(() => {
+    const selectedPeriod = getPeriod(periodType, periodAt, utcOffsetMinutes);
+    return {
+      period: selectedPeriod,
+      previousPeriod: getPreviousPeriod(selectedPeriod, utcOffsetMinutes),
+    };
+  }, [periodType, periodAt, utcOffsetMinutes]);
+  const { period, previousPeriod } = periods;
+  const durationMs = useClockValue((now) => getComparedDurationMs(periods, now));
+  const comparison = useMemo(
+    () => buildComparison(periods, durationMs, utcOffsetMinutes),
+    [periods, durationMs, utcOffsetMinutes],
+  );
 
   function selectNext() {
     const nextPeriod = getPeriod(periodType, period.endAt, utcOffsetMinutes);
@@ -22,6 +38,7 @@ export function usePeriodSelection(initialPeriodType) {
   return {
     period,
     previousPeriod,
+    comparison,
     isCurrent: period.endAt > today.startAt,
     setPeriodType,
     selectPrevious: () => setSelectedAt(previousPeriod.startAt),

@@ -6,9 +6,9 @@ import { useSourceResults } from './useSourceResults.js';
 import { useStandings } from './useStandings.js';
 
 /**
- * Returns the rows that Performance shows for `periodSelection`, their `selection`,
- * `{ subjectType, teamId }`, and the user's or their team's `ownRow`. A null `teamId` stands for
- * the project.
+ * Returns the rows that Performance shows for `periodSelection`, their `comparison`, their
+ * `selection`, `{ subjectType, teamId }`, and the user's or their team's `ownRow`. A null `teamId`
+ * stands for the project.
  */
 export function useRankingSelection(periodSelection, { isPaused }) {
   const { profile } = useSession();
@@ -32,6 +32,7 @@ export function useRankingSelection(periodSelection, { isPaused }) {
   return {
     ...ranking,
     isBySource,
+    comparison: periodSelection.comparison,
     selection: { subjectType, teamId: isBySource ? profile.teamId : standingsTeamId },
     setSubjectType,
     setMemberTeamId,

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { selectComparedRankings } from '../../../domain/ranking/comparison.js';
 import { addChanges } from '../../../domain/ranking/ranking.js';
 import { listSourceResults } from '../../../domain/ranking/sourceResults.js';
 import { listMonthKeys, listWorkedTasks } from '../../../domain/ranking/teamSchedule.js';
@@ -10,7 +11,7 @@ import { useNow } from '../app/useClock.js';
 import { useLiveQuery } from '../app/useLiveQuery.js';
 
 /** Returns a supervisor's `listSourceResults` rows, each with the `change` of its `leadCount`. */
-export function useSourceResults({ period, previousPeriod }, { grouping, isPaused }) {
+export function useSourceResults({ period, previousPeriod, comparison }, { grouping, isPaused }) {
   const { profile, project } = useSession();
   const { utcOffsetMinutes } = project;
   const now = useNow();
@@ -24,23 +25,21 @@ export function useSourceResults({ period, previousPeriod }, { grouping, isPause
     { isPaused },
   );
 
-  const { startAt, endAt } = period;
   const rows = useMemo(() => {
     if (!rankings.data || !schedules.data) return [];
-    const scope = { period: { startAt, endAt }, now, utcOffsetMinutes };
-    const workedTasks = listWorkedTasks(schedules.data, scope);
-    const previousRows = previous.data
-      ? listSourceResults({ grouping, rankings: previous.data, workedTasks: [] })
-      : null;
+    const workedTasks = listWorkedTasks(schedules.data, { period, now, utcOffsetMinutes });
     const periodRows = listSourceResults({ grouping, rankings: rankings.data, workedTasks });
-    return addChanges(periodRows, previousRows, 'leadCount');
+    const comparedRows = selectComparedRankings(comparison, [rankings.data, previous.data])?.map(
+      (documents) => listSourceResults({ grouping, rankings: documents, workedTasks: [] }),
+    );
+    return addChanges(periodRows, comparedRows, 'leadCount');
   }, [
     grouping,
     rankings.data,
     previous.data,
     schedules.data,
-    startAt,
-    endAt,
+    period,
+    comparison,
     now,
     utcOffsetMinutes,
   ]);

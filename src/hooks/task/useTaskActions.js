@@ -37,7 +37,7 @@ export function useSaveTasks(editedTasks) {
   const { utcOffsetMinutes } = useSession().project;
   const [initialTask] = useState(editedTasks[0]);
   const [seriesId] = useState(() => database.createId());
-  const attemptedIdsRef = useRef([]);
+  const attemptRef = useRef({ newIds: [], droppedIds: [] });
 
   function listDays(dayOffsets) {
     if (!initialTask) return listNewDays(seriesId, dayOffsets);
@@ -48,8 +48,9 @@ export function useSaveTasks(editedTasks) {
   function saveTasks(taskId, { dayOffsets, ...fields }, baselines) {
     const days = listDays(dayOffsets);
     const newIds = initialTask ? [] : days.map(({ id }) => id);
-    const droppedIds = difference(attemptedIdsRef.current, newIds);
-    attemptedIdsRef.current = union(attemptedIdsRef.current, newIds);
+    const previous = attemptRef.current;
+    const droppedIds = union(previous.droppedIds, difference(previous.newIds, newIds));
+    attemptRef.current = { newIds, droppedIds };
     return tasks.saveTasks({ seriesId, days, droppedIds, fields, baselines });
   }
 

@@ -34,9 +34,11 @@ export default {
     score: 'Score',
     scoreChange: 'Change in score',
     leadChange: 'Change in leads',
+    taskLeadCount: 'Leads from tasks',
     personDayCount: 'Person-days',
     leadsPerPersonDay: 'Leads per person-day',
     lastActivityAt: 'Last activity',
   },
+  partialChange: '{{header}} until {{time}}',
   errors: { noLeads: 'There are no leads to export. Change your search or filters.' },
 };

@@ -1,11 +1,16 @@
 export default {
   period: 'Period',
-  patterns: { month: 'MMMM y', rangeStart: 'd', rangeEnd: 'd MMM' },
+  patterns: { month: 'MMMM y', rangeStart: 'd', rangeEnd: 'd MMM', weekday: 'EEE' },
   lastFigures: 'Showing the last figures received',
   periodTypes: { day: 'Day', week: 'Week', month: 'Month' },
   previous: { day: 'Previous day', week: 'Previous week', month: 'Previous month' },
   next: { day: 'Next day', week: 'Next week', month: 'Next month' },
   comparison: { day: 'vs day before', week: 'vs week before', month: 'vs month before' },
+  partialComparison: {
+    day: 'until {{time}} vs day before',
+    week: 'through {{weekday}} vs week before',
+    month: 'through {{date}} vs month before',
+  },
   change: '{{change}} from the previous period',
   dailyBars: '{{metric}} by day: {{values}}',
   shares: {
@@ -18,10 +23,15 @@ export default {
   cohortLabel: 'New leads and their results so far',
   noPlace: 'No task',
   leadsPerPersonDay: '{{rate}} per person-day',
-  personDays_one: '{{count}} person-day',
-  personDays_other: '{{count}} person-days',
+  personDays_one: 'Tasks: {{leads}} in {{count}} person-day',
+  personDays_other: 'Tasks: {{leads}} in {{count}} person-days',
   assignAgain: 'Assign again',
-  leads: { emptyTitle: 'No leads here', emptyMessage: 'Choose another figure above.' },
+  leads: {
+    emptyTitle: 'No leads here',
+    emptyMessage: 'Choose another figure above.',
+    otherTeam_one: '{{count}} lead is with another team',
+    otherTeam_other: '{{count}} leads are with another team',
+  },
   scope: { showProject: 'See whole project', showTeam: 'See my team' },
   ownTag: { member: 'You', team: 'Your team' },
   ownRank: {

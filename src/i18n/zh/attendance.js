@@ -40,7 +40,7 @@ export default {
     lateUploadCount_other: '延迟上传 {{count}} 次',
   },
   day: {
-    noShift: '未出勤',
+    noShift: '无工时',
     shift: '出勤',
     runningShift: '出勤中',
     onTime: '准时',

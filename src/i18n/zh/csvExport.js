@@ -34,9 +34,11 @@ export default {
     score: '积分',
     scoreChange: '积分较上期',
     leadChange: '获客较上期',
+    taskLeadCount: '任务获客',
     personDayCount: '投入人日',
     leadsPerPersonDay: '人日均获客',
     lastActivityAt: '最近得分时间',
   },
+  partialChange: '{{header}}（截至 {{time}}）',
   errors: { noLeads: '没有可导出的客户，请调整搜索或筛选条件。' },
 };

@@ -1,11 +1,16 @@
 export default {
   period: '统计周期',
-  patterns: { month: 'y年M月', rangeStart: 'M月d日', rangeEnd: 'd日' },
+  patterns: { month: 'y年M月', rangeStart: 'M月d日', rangeEnd: 'd日', weekday: 'EEE' },
   lastFigures: '当前显示最近一次同步的数据',
   periodTypes: { day: '日', week: '周', month: '月' },
   previous: { day: '前一天', week: '上一周', month: '上个月' },
   next: { day: '后一天', week: '下一周', month: '下个月' },
   comparison: { day: '较前一天', week: '较上一周', month: '较上个月' },
+  partialComparison: {
+    day: '截至 {{time}} 较前一天',
+    week: '截至{{weekday}}较上一周',
+    month: '截至{{date}}较上个月',
+  },
   change: '较上期 {{change}}',
   dailyBars: '每日{{metric}}：{{values}}',
   shares: {
@@ -18,9 +23,13 @@ export default {
   cohortLabel: '本期获客及其至今的转化',
   noPlace: '未关联任务',
   leadsPerPersonDay: '人日均 {{rate}}',
-  personDays_other: '共投入 {{count}} 人日',
+  personDays_other: '任务投入 {{count}} 人日，{{leads}}',
   assignAgain: '再次派发',
-  leads: { emptyTitle: '没有客户', emptyMessage: '可在上方切换其他指标。' },
+  leads: {
+    emptyTitle: '没有客户',
+    emptyMessage: '可在上方切换其他指标。',
+    otherTeam_other: '{{count}} 位客户现属其他团队',
+  },
   scope: { showProject: '查看全项目', showTeam: '只看本团队' },
   ownTag: { member: '我', team: '本团队' },
   ownRank: {

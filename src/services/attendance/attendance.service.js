@@ -1,4 +1,5 @@
-// Reads a month of attendance from shifts, check-ins and tasks. It reads no route and no photo.
+// Reads a month of attendance from shifts, check-ins, tasks and their revisions. It reads
+// no route and no photo.
 
 import { buildAttendance, getRecordRange } from '../../../domain/attendance/attendance.js';
 import { getPeriodKeys } from '../../../domain/period.js';
@@ -6,11 +7,12 @@ import { getScope } from '../../../domain/scope.js';
 import { compareNames } from '../../utils/compareNames.js';
 import {
   buildAttendanceCheckInsQuery,
+  buildAttendanceRevisionsQuery,
   buildAttendanceShiftsQuery,
   buildAttendanceTasksQuery,
-  buildProjectTeamsQuery,
 } from '../queries/attendance.query.js';
 import { buildMembersQuery } from '../queries/teams.query.js';
+import { fetchReadableTeams } from '../team/fetchReadableTeams.js';
 
 export function createAttendanceService({ clock, database, session }) {
   async function fetchMembers(profile, scope) {
@@ -19,16 +21,8 @@ export function createAttendanceService({ clock, database, session }) {
     return users.filter(({ teamId }) => teamId !== null);
   }
 
-  /** Returns a director's teams by name, archived ones included, or the user's own team. */
-  async function fetchTeams() {
-    const { role, projectId, teamId, teamName } = session.store.getState().profile;
-    if (role !== 'director') return [{ id: teamId, name: teamName }];
-    const teams = await database.fetchDocuments(buildProjectTeamsQuery({ projectId }));
-    return teams.sort((left, right) => compareNames(left.name, right.name));
-  }
-
   return {
-    fetchTeams,
+    fetchTeams: () => fetchReadableTeams(database, session.store.getState().profile),
 
     /**
      * Returns the `buildAttendance` result of `month` in the user's scope, by name, with `month`,
@@ -43,11 +37,12 @@ export function createAttendanceService({ clock, database, session }) {
         firstDayKey: getDayKey(recordRange.startAt),
         lastDayKey: getDayKey(recordRange.endAt - 1),
       };
-      const [members, shifts, checkIns, tasks] = await Promise.all([
+      const [members, shifts, checkIns, tasks, revisions] = await Promise.all([
         fetchMembers(profile, scope),
         database.fetchDocuments(buildAttendanceShiftsQuery({ scope, ...dayKeys })),
         database.fetchDocuments(buildAttendanceCheckInsQuery({ scope, ...recordRange })),
         database.fetchDocuments(buildAttendanceTasksQuery({ scope, ...recordRange })),
+        database.fetchDocuments(buildAttendanceRevisionsQuery({ scope, ...recordRange })),
       ]);
       const now = clock.now();
       const { rows, figures } = buildAttendance({
@@ -56,6 +51,7 @@ export function createAttendanceService({ clock, database, session }) {
         shifts,
         checkIns,
         tasks,
+        revisions,
         now,
         userId: scope.userId,
       });

@@ -13,6 +13,10 @@ import { SOURCE_GROUPINGS } from '../../../domain/ranking/sourceResults.js';
 // Six decimals are about 0.1 m.
 const roundDegrees = (degrees) => round(degrees, 6);
 
+export function formatTime(timestampMs, utcOffsetMinutes, pattern = 'yyyy-MM-dd HH:mm') {
+  return format(toProjectDate(timestampMs, utcOffsetMinutes), pattern);
+}
+
 function createColumnBuilders({ t, utcOffsetMinutes }) {
   function buildColumn(field, formatValue = (value) => value) {
     return {
@@ -22,9 +26,7 @@ function createColumnBuilders({ t, utcOffsetMinutes }) {
   }
 
   function buildTimeColumn(field) {
-    return buildColumn(field, (timestampMs) =>
-      format(toProjectDate(timestampMs, utcOffsetMinutes), 'yyyy-MM-dd HH:mm'),
-    );
+    return buildColumn(field, (timestampMs) => formatTime(timestampMs, utcOffsetMinutes));
   }
 
   return { buildColumn, buildTimeColumn };
@@ -68,7 +70,7 @@ export function buildLeadColumns({ t, utcOffsetMinutes }) {
   ];
 }
 
-export function buildRankingColumns({ t, utcOffsetMinutes, subjectType, teamId }) {
+export function buildRankingColumns({ t, utcOffsetMinutes, comparison, subjectType, teamId }) {
   const { buildColumn, buildTimeColumn } = createColumnBuilders({ t, utcOffsetMinutes });
   const buildNameColumn = (name, readCell) => ({
     header: t(`csvExport:subjects.${name}`),
@@ -78,6 +80,14 @@ export function buildRankingColumns({ t, utcOffsetMinutes, subjectType, teamId }
     header: t(`common:metrics.${field}`),
     readCell: (row) => row[field],
   }));
+  function buildChangeColumn(name) {
+    const header = t(`csvExport:columns.${name}`);
+    const time = comparison?.untilAt && formatTime(comparison.untilAt, utcOffsetMinutes);
+    return {
+      header: time ? t('csvExport:partialChange', { header, time }) : header,
+      readCell: (row) => row.change,
+    };
+  }
 
   if (SOURCE_GROUPINGS.includes(subjectType)) {
     const placeColumn = buildNameColumn('place', (row) => row.place ?? t('ranking:noPlace'));
@@ -85,9 +95,10 @@ export function buildRankingColumns({ t, utcOffsetMinutes, subjectType, teamId }
       ...(subjectType === 'place' ? [placeColumn] : []),
       buildNameColumn('scenario', (row) => t(`task:scenarios.${row.scenario}`)),
       ...countColumns,
+      buildColumn('taskLeadCount'),
       buildColumn('personDayCount'),
       buildColumn('leadsPerPersonDay', (rate) => Number(rate.toFixed(2))),
-      { header: t('csvExport:columns.leadChange'), readCell: (row) => row.change },
+      buildChangeColumn('leadChange'),
     ];
   }
   const hasSeveralTeams = subjectType === 'member' && !teamId;
@@ -97,7 +108,7 @@ export function buildRankingColumns({ t, utcOffsetMinutes, subjectType, teamId }
     ...(hasSeveralTeams ? [buildNameColumn('team', (row) => row.teamName)] : []),
     ...countColumns,
     buildColumn('score'),
-    { header: t('csvExport:columns.scoreChange'), readCell: (row) => row.change },
+    buildChangeColumn('scoreChange'),
     buildTimeColumn('lastActivityAt'),
   ];
 }

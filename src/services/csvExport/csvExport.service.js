@@ -130,11 +130,17 @@ export function createCsvExportService({
     },
 
     /** Exports the `rows` of Performance in `period`. A null `teamId` stands for the project. */
-    async exportRanking({ rows, period: { periodType, periodKey }, subjectType, teamId }) {
+    async exportRanking({
+      rows,
+      period: { periodType, periodKey },
+      comparison,
+      subjectType,
+      teamId,
+    }) {
       const prefix = teamId ? 'Footfall' : 'Footfall-project';
       return exportPages({
         fileName: `${prefix}-${subjectType}-ranking-${periodType}-${periodKey}.csv`,
-        columns: buildRankingColumns({ ...getLocale(), subjectType, teamId }),
+        columns: buildRankingColumns({ ...getLocale(), comparison, subjectType, teamId }),
         fetchPage: async () => ({ records: rows, hasMore: false }),
       });
     },

@@ -4,26 +4,20 @@ import { mapAsync } from 'es-toolkit/array/mapAsync';
 
 import { getLatestFollowUpFields } from '../../../domain/lead/latestFollowUp.js';
 import { buildFollowUpsQuery } from '../queries/leads.query.js';
-import { buildProjectTeamsQuery } from '../queries/teams.query.js';
 import { fetchMajorAccountNames } from '../task/majorAccountNames.js';
+import { fetchReadableTeams } from '../team/fetchReadableTeams.js';
 import { fetchNameResolver } from './memberNames.js';
 
 const FETCH_CONCURRENCY = 10;
-
-async function fetchTeamNames(database, { projectId, role, teamId, teamName }) {
-  if (role !== 'director') return new Map([[teamId, teamName]]);
-  const teams = await database.fetchDocuments(buildProjectTeamsQuery({ projectId }));
-  return new Map(teams.map(({ id, name }) => [id, name]));
-}
 
 /**
  * Returns `buildRecords(leads)`. A lead receives its latest follow-up moments after the upload, so
  * the follow-ups are read for `queuedLeadIds` and for a lead whose owner has made a later one.
  */
 export async function createLeadRecordBuilder({ database, profile, queuedLeadIds }) {
-  const [majorAccountNames, teamNames, getName] = await Promise.all([
+  const [majorAccountNames, teams, getName] = await Promise.all([
     fetchMajorAccountNames(database, profile),
-    fetchTeamNames(database, profile),
+    fetchReadableTeams(database, profile),
     fetchNameResolver(database, profile),
   ]);
 
@@ -45,7 +39,7 @@ export async function createLeadRecordBuilder({ database, profile, queuedLeadIds
       },
       ownerName: getName(lead.ownerId, lead.ownerName),
       createdByName: getName(lead.createdBy, lead.createdByName),
-      teamName: teamNames.get(lead.teamId),
+      teamName: teams.find(({ id }) => id === lead.teamId)?.name,
       sourceTaskTitle: majorAccountNames.get(lead.sourceTaskId) ?? lead.sourceTaskTitle,
     };
   }

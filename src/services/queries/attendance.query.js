@@ -2,11 +2,11 @@
 
 import { buildCheckInsQuery } from './checkIns.query.js';
 import { buildScopeFilters } from './scope.js';
-import { buildRemainingTasksQuery } from './tasks.query.js';
+import { buildRemainingTasksQuery, buildTaskScopeFilters } from './tasks.query.js';
 
 const RECORD_FIELDS = ['teamId', 'userId', 'userName', 'uploadedAt'];
 const SHIFT_FIELDS = ['startedAt', 'endedAt', 'expiresAt', 'workedUntilAt', 'status'];
-const TASK_FIELDS = ['teamId', 'title', 'mode', 'status', 'createdAt', 'updatedAt'];
+const TASK_FIELDS = ['teamId', 'title', 'mode', 'status', 'createdAt'];
 const ASSIGNMENT_FIELDS = [
   'startAt',
   'endAt',
@@ -40,11 +40,21 @@ export function buildAttendanceTasksQuery({ scope, startAt, endAt }) {
   return {
     ...descriptor,
     filters: [...descriptor.filters, ['startAt', '<', endAt]],
-    select: [...TASK_FIELDS, ...ASSIGNMENT_FIELDS],
+    select: [...TASK_FIELDS, ...ASSIGNMENT_FIELDS, 'updatedAt'],
   };
 }
 
-/** Includes archived teams, whose past months a director can open. */
-export function buildProjectTeamsQuery({ projectId }) {
-  return { collection: 'teams', filters: [['projectId', '==', projectId]] };
+/** The revisions that applied at some time of the range from `startAt` until before `endAt`. */
+export function buildAttendanceRevisionsQuery({ scope, startAt, endAt }) {
+  return {
+    collection: 'taskRevisions',
+    filters: [
+      ...buildTaskScopeFilters(scope),
+      ['type', '==', 'assigned'],
+      ['replacedAt', '>', startAt],
+      ['createdAt', '<', endAt],
+    ],
+    orderBy: [['replacedAt', 'asc']],
+    select: [...TASK_FIELDS, ...ASSIGNMENT_FIELDS, 'taskId', 'replacedAt'],
+  };
 }

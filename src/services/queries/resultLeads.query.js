@@ -40,3 +40,24 @@ export function buildSourceLeadsQuery({ scope, taskIds, startAt, endAt }) {
   const filter = taskIds ? ['sourceTaskId', 'in', taskIds] : ['sourceTaskId', '==', null];
   return selectLeads({ scope, startAt, endAt }, 'createdAt', [filter]);
 }
+
+/** What a team's figure counts in the range, or with a `subjectId` that of one of its members. */
+export function buildFigureActivitiesQuery({
+  projectId,
+  teamId,
+  subjectId,
+  countField,
+  startAt,
+  endAt,
+}) {
+  return {
+    collection: 'rankingActivities',
+    filters: [
+      ...buildScopeFilters({ projectId, teamId, userId: subjectId }, 'memberId'),
+      ['countField', '==', countField],
+      ['occurredAt', '>=', startAt],
+      ['occurredAt', '<', endAt],
+    ],
+    select: ['leadId'],
+  };
+}

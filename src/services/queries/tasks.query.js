@@ -3,15 +3,18 @@ import { buildScopeFilters } from './scope.js';
 export const TASK_PAGE_SIZE = 50;
 export const MAX_OPEN_MAJOR_ACCOUNT_COUNT = 200;
 
-function selectTasks({ userId, ...teamScope }, type, filters = []) {
+/** Like `buildScopeFilters`, for a collection that names its users in `assigneeIds`. */
+export function buildTaskScopeFilters({ userId, ...teamScope }) {
+  return [
+    ...buildScopeFilters(teamScope),
+    ...(userId ? [['assigneeIds', 'array-contains', userId]] : []),
+  ];
+}
+
+function selectTasks(scope, type, filters = []) {
   return {
     collection: 'tasks',
-    filters: [
-      ...buildScopeFilters(teamScope),
-      ...(userId ? [['assigneeIds', 'array-contains', userId]] : []),
-      ['type', '==', type],
-      ...filters,
-    ],
+    filters: [...buildTaskScopeFilters(scope), ['type', '==', type], ...filters],
     orderBy: [['endAt', 'desc']],
   };
 }

@@ -1,6 +1,8 @@
 // A new major account and its follow-ups go through the upload queue. Any other task write needs
 // the server, and reads the task first, so that repeating it after a lost response is harmless.
 
+import { union } from 'es-toolkit/array/union';
+
 import { AppError } from '../../../domain/appError.js';
 import { buildMajorAccount, toMajorAccountFields } from '../../../domain/task/majorAccount.js';
 import { buildTask } from '../../../domain/task/task.js';
@@ -32,10 +34,11 @@ export function createTasksService({ clock, database, queue, session }) {
     writer.set('tasks', buildTask({ ...fields, ...getCreationFields(id), type: 'assigned' }));
   }
 
-  function writeFormEdit(writer, { task, fields, baselines }) {
-    assertTaskOpen(task);
+  function writeFormEdit(writer, { task, fields, baselines, isDropped }) {
+    const isRestored = isDropped && task.status === 'cancelled';
+    if (!isRestored) assertTaskOpen(task);
     const now = clock.now();
-    const changes = getTaskChanges({ task, fields, baselines, now });
+    const changes = { ...getTaskChanges({ task, fields, baselines, now }), status: 'open' };
     if (hasEditConflict(task, changes, now)) {
       throw new AppError('task:editConflict', `The changes contradict the stored task ${task.id}`);
     }
@@ -60,10 +63,14 @@ export function createTasksService({ clock, database, queue, session }) {
     /**
      * Saves `fields`, from `toTaskFields`, on all of `days` or on none; see taskSeries.js. A missing
      * task is created in `seriesId`, and a stored one receives the fields that differ from
-     * `baselines`; see taskEdit.js. Any of `droppedIds` that an earlier attempt created is cancelled.
+     * `baselines`; see taskEdit.js. `droppedIds` are the days that the form has deselected since an
+     * attempt that may have been saved. Each is cancelled, or reopened when it is in `days` again.
      */
     saveTasks({ seriesId, days, droppedIds = [], fields, baselines }) {
-      const ids = [...days.map(({ id }) => id), ...droppedIds];
+      const ids = union(
+        days.map(({ id }) => id),
+        droppedIds,
+      );
       return database.runBatchTransaction('tasks', ids, (writer, tasks) => {
         for (const [index, { id, offsetMs }] of days.entries()) {
           const dayFields = shiftWindow(fields, offsetMs);
@@ -74,11 +81,12 @@ export function createTasksService({ clock, database, queue, session }) {
               task: tasks[index],
               fields: dayFields,
               baselines: baselines.map((baseline) => shiftWindow(baseline, offsetMs)),
+              isDropped: droppedIds.includes(id),
             });
           }
         }
-        for (const task of tasks.slice(days.length).filter(Boolean)) {
-          writeClosure(writer, task, { status: 'cancelled' });
+        for (const task of tasks.slice(days.length)) {
+          if (task?.status === 'open') writeClosure(writer, task, { status: 'cancelled' });
         }
       });
     },
