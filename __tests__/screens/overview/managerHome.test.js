@@ -100,6 +100,21 @@ describe('Needs attention', () => {
     expect(screen.getByText(/^No signal/)).toBeOnTheScreen();
   });
 
+  test('reads neither members nor shifts again after the background', async () => {
+    const { device, services } = await renderApp({ user: manager });
+    await screen.findByText('All clear');
+    const listenToQuery = jest.spyOn(services.listeners, 'listenToQuery');
+    device.appState.setIsActive(false);
+    await createRoute(prospector, project, { endAt: Date.now() - HOUR_MS });
+
+    device.appState.setIsActive(true);
+
+    await screen.findByText(/^No signal/);
+    const collections = listenToQuery.mock.calls.map(([descriptor]) => descriptor.collection);
+    expect(collections).toContain('shiftStatuses');
+    expect(collections.filter((name) => ['users', 'shifts'].includes(name))).toEqual([]);
+  });
+
   test('a low battery opens the member on the map', async () => {
     await createRoute(prospector, project, { batteryLevel: 0.12 });
     await renderApp({ user: manager });

@@ -34,9 +34,11 @@ export function useAlerts() {
   // The query includes the leads that become stale within the hour, so it changes only hourly.
   const staleEndAt = useNow(HOUR_MS) + HOUR_MS - STALE_LEAD_AGE_MS;
 
-  const { members, ...memberStatus } = useMembers({ scope, isPaused });
+  // Members and shifts rarely change, and a new listener reads them all, so these never pause. All
+  // listeners advance together, so they are current once the paused ones have caught up.
+  const { members, ...memberStatus } = useMembers({ scope });
+  const { shiftsByUserId, ...shiftStatus } = useShifts({ scope, dayKey: today.dayKey });
   const { tasks, ...taskStatus } = useTodayTasks({ isPaused });
-  const { shiftsByUserId, ...shiftStatus } = useShifts({ scope, dayKey: today.dayKey, isPaused });
   const { feed, checkIns, watchedUserIds, ...feedStatus } = useAlertFeed({
     scope,
     dayStartAt: today.startAt,
