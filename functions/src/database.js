@@ -43,6 +43,17 @@ export async function readDocument(path, transaction) {
   return decodeSnapshot(await (transaction ? transaction.get(reference) : reference.get()));
 }
 
+/**
+ * Returns the document, or null, for each of `ids`, from one request. `reader` is a transaction or
+ * the database, and `fieldMask` limits the fields that are read.
+ */
+export async function readDocumentsById(reader, collection, ids, fieldMask) {
+  if (ids.length === 0) return [];
+  const references = ids.map((id) => getDatabase().collection(collection).doc(id));
+  const snapshots = await reader.getAll(...references, { fieldMask });
+  return snapshots.map(decodeSnapshot);
+}
+
 /** Returns the decoded documents of `descriptor`. Reads in `transaction` when one is given. */
 export async function readDocuments(descriptor, transaction) {
   const query = createQuery(descriptor);

@@ -177,6 +177,13 @@ describe('customer matching', () => {
     expect(await readTimeline()).toEqual([]);
   });
 
+  test('does not match a reservation whose lead document is gone', async () => {
+    const { project, lead } = await createProjectWithLead();
+    await getDatabase().doc(`leads/${lead.id}`).delete();
+
+    expect(await receiveEvents([buildErpEvent(project, lead)])).toEqual(['unknown_customer']);
+  });
+
   test('does not match a lead of another project', async () => {
     const { lead } = await createProjectWithLead({ erpCustomerId: 'c-88' });
     const { project } = await createProjectWithLead();

@@ -48,10 +48,12 @@ function commitEvents(events, nowMs) {
 
     const eventsByLeadId = groupBy(newEvents, (event) => event.leadId);
     const snapshots = await readSnapshots(Object.keys(eventsByLeadId).map((id) => `leads/${id}`));
-    return snapshots.map(decodeSnapshot).flatMap((lead) => {
-      const leadEvents = eventsByLeadId[lead.id];
-      // The owner can delete a lead after it was matched.
-      if (lead.deleted) return leadEvents.map((event) => [event, 'unknown_customer']);
+    return snapshots.flatMap((snapshot) => {
+      const lead = decodeSnapshot(snapshot);
+      const leadEvents = eventsByLeadId[snapshot.id];
+      // A lead can be deleted after it was matched, or in the console without its reservation.
+      if (lead === null || lead.deleted)
+        return leadEvents.map((event) => [event, 'unknown_customer']);
       writeLeadEvents(transaction, { lead, events: leadEvents, nowMs });
       return leadEvents.map((event) => [event, 'applied']);
     });

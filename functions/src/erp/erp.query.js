@@ -24,17 +24,6 @@ export function buildLeadsByOtherIdsQuery({ projectId, erpCustomerIds }) {
   };
 }
 
-export function buildLeadsByPhonesQuery({ projectId, phones }) {
-  return {
-    collection: 'leads',
-    filters: [
-      ['projectId', '==', projectId],
-      ['deleted', '==', false],
-      ['phone', 'in', phones],
-    ],
-  };
-}
-
 export function buildDueErpJobsQuery({ nowMs, limit }) {
   return {
     collection: 'erpJobs',

@@ -2,10 +2,10 @@
 
 import { chunk, compact, flatMapAsync, sortBy, uniq } from 'es-toolkit/array';
 
-import { readDocuments } from '../database.js';
+import { getLeadPhoneId } from '../../../domain/lead/lead.js';
+import { getDatabase, readDocuments, readDocumentsById } from '../database.js';
 import {
   buildLeadsByOtherIdsQuery,
-  buildLeadsByPhonesQuery,
   buildLinkedLeadsQuery,
   buildProjectByErpCodeQuery,
 } from './erp.query.js';
@@ -13,57 +13,67 @@ import {
 const MAX_IN_FILTER_SIZE = 30;
 const PROJECT_CONCURRENCY = 10;
 
-/** Returns the leads that `buildQuery` finds for `values`, by each value of their `fieldName`. */
-async function readLeadsByField(values, fieldName, buildQuery) {
-  const leads = await flatMapAsync(chunk(uniq(compact(values)), MAX_IN_FILTER_SIZE), (valueChunk) =>
-    readDocuments(buildQuery(valueChunk)),
+/** Returns the IDs of the leads that `buildQuery` finds, by each customer ID in their `fieldName`. */
+async function readLeadIdsByCustomerId({ projectId, events, fieldName, buildQuery }) {
+  const customerIds = uniq(compact(events.map((event) => event.erpCustomerId)));
+  const leads = await flatMapAsync(chunk(customerIds, MAX_IN_FILTER_SIZE), (erpCustomerIds) =>
+    readDocuments(buildQuery({ projectId, erpCustomerIds })),
   );
-  // The oldest lead wins a shared value.
+  // The oldest lead wins a shared customer ID.
   const newestFirst = sortBy(leads, ['createdAt']).reverse();
   return new Map(
-    newestFirst.flatMap((lead) => [lead[fieldName]].flat().map((value) => [value, lead])),
+    newestFirst.flatMap((lead) => [lead[fieldName]].flat().map((value) => [value, lead.id])),
   );
 }
 
-/** Returns a function from an event to its lead, or to undefined. */
-async function createLeadFinder(projectId, events) {
-  const customerIds = events.map((event) => event.erpCustomerId);
-  const [leadsByCustomerId, leadsByOtherId, leadsByPhone] = await Promise.all([
-    readLeadsByField(customerIds, 'erpCustomerId', (erpCustomerIds) =>
-      buildLinkedLeadsQuery({ projectId, erpCustomerIds }),
-    ),
-    readLeadsByField(customerIds, 'otherErpCustomerIds', (erpCustomerIds) =>
-      buildLeadsByOtherIdsQuery({ projectId, erpCustomerIds }),
-    ),
-    readLeadsByField(
-      events.map((event) => event.phone),
-      'phone',
-      (phones) => buildLeadsByPhonesQuery({ projectId, phones }),
-    ),
+/** A lead reserves its phone until it is deleted, so one request finds the leads of all `events`. */
+async function readLeadIdsByPhone({ projectId, events }) {
+  const phones = uniq(compact(events.map((event) => event.phone)));
+  const reservationIds = phones.map((phone) => getLeadPhoneId({ projectId, phone }));
+  const reservations = await readDocumentsById(getDatabase(), 'leadPhones', reservationIds);
+  return new Map(phones.map((phone, index) => [phone, reservations[index]?.leadId]));
+}
+
+/** Returns a function from an event to the ID of its lead, or to undefined. */
+async function createLeadIdFinder(projectId, events) {
+  const [leadIdsByCustomerId, leadIdsByPhone] = await Promise.all([
+    readLeadIdsByCustomerId({
+      projectId,
+      events,
+      fieldName: 'erpCustomerId',
+      buildQuery: buildLinkedLeadsQuery,
+    }),
+    readLeadIdsByPhone({ projectId, events }),
   ]);
 
   // A link that one event makes also serves the other events of the request, in any order.
   for (const { erpCustomerId, phone } of events) {
-    const lead = leadsByPhone.get(phone);
-    if (lead && erpCustomerId !== null && !leadsByCustomerId.has(erpCustomerId)) {
-      leadsByCustomerId.set(erpCustomerId, lead);
+    const leadId = leadIdsByPhone.get(phone);
+    if (leadId && erpCustomerId !== null && !leadIdsByCustomerId.has(erpCustomerId)) {
+      leadIdsByCustomerId.set(erpCustomerId, leadId);
     }
   }
-  return ({ erpCustomerId, phone }) =>
-    leadsByCustomerId.get(erpCustomerId) ??
-    leadsByPhone.get(phone) ??
-    leadsByOtherId.get(erpCustomerId);
+  const findByCurrentValues = ({ erpCustomerId, phone }) =>
+    leadIdsByCustomerId.get(erpCustomerId) ?? leadIdsByPhone.get(phone);
+
+  const leadIdsByOtherId = await readLeadIdsByCustomerId({
+    projectId,
+    events: events.filter((event) => findByCurrentValues(event) === undefined),
+    fieldName: 'otherErpCustomerIds',
+    buildQuery: buildLeadsByOtherIdsQuery,
+  });
+  return (event) => findByCurrentValues(event) ?? leadIdsByOtherId.get(event.erpCustomerId);
 }
 
 async function matchProjectEvents(erpProjectCode, events) {
   const [project] = await readDocuments(buildProjectByErpCodeQuery({ erpProjectCode }));
   if (!project) return events.map((event) => ({ ...event, projectId: null, leadId: null }));
 
-  const findLead = await createLeadFinder(project.id, events);
+  const findLeadId = await createLeadIdFinder(project.id, events);
   return events.map((event) => ({
     ...event,
     projectId: project.id,
-    leadId: findLead(event)?.id ?? null,
+    leadId: findLeadId(event) ?? null,
   }));
 }
 

@@ -12,13 +12,6 @@ const PAGE_SIZE = 20_000;
 const TASK_ID_PATTERN = /^[A-Za-z0-9][\w-]*$/;
 const SUBJECT_COLLECTIONS = { member: 'users', team: 'teams' };
 
-/** Returns the document, or null, for each of `ids`. `fieldMask` limits the fields that are read. */
-export async function readDocumentsById(transaction, collection, ids, fieldMask) {
-  const references = ids.map((id) => getDatabase().collection(collection).doc(id));
-  const snapshots = await transaction.getAll(...references, { fieldMask });
-  return snapshots.map(decodeSnapshot);
-}
-
 async function readDocumentMap(reader, references) {
   const snapshots = references.length === 0 ? [] : await reader.getAll(...references);
   return new Map(snapshots.map((snapshot) => [snapshot.id, decodeSnapshot(snapshot)]));

@@ -7,7 +7,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { InputError } from '../../../domain/inputError.js';
 import { RANKED_LEAD_FIELDS } from '../../../domain/ranking/rankingActivity.js';
 import { getRankingId, groupByRanking } from '../../../domain/ranking/rankingDocument.js';
-import { getDatabase, readDocument } from '../database.js';
+import { getDatabase, readDocument, readDocumentsById } from '../database.js';
 import { applyLeadReview } from './applyLeadReview.js';
 import {
   buildProjectActivitiesQuery,
@@ -15,12 +15,7 @@ import {
   buildProjectRankingsQuery,
   buildProjectReviewsQuery,
 } from './rankings.query.js';
-import {
-  readDocumentsById,
-  readExpectedActivities,
-  scanDocuments,
-  writeActivities,
-} from './rankingStore.js';
+import { readExpectedActivities, scanDocuments, writeActivities } from './rankingStore.js';
 import { rebuildSchedules } from './rebuildSchedules.js';
 import { recalculateProjectRankings } from './recalculateRankings.js';
 

@@ -7,10 +7,10 @@ import { isEqual } from 'es-toolkit/predicate';
 
 import { COUNT_FIELDS } from '../../../domain/ranking/ranking.js';
 import { RANKED_LEAD_FIELDS, getActivityId } from '../../../domain/ranking/rankingActivity.js';
-import { getDatabase, readDocument } from '../database.js';
+import { getDatabase, readDocument, readDocumentsById } from '../database.js';
 import { adjustRankings } from './adjustRankings.js';
 import { retryOnConflict } from './conditionalWrite.js';
-import { readDocumentsById, readExpectedActivities, writeActivities } from './rankingStore.js';
+import { readExpectedActivities, writeActivities } from './rankingStore.js';
 
 async function countLead(transaction, leadId, utcOffsetMinutes) {
   const activityIds = COUNT_FIELDS.map((countField) => getActivityId(leadId, countField));
