@@ -13,6 +13,7 @@ import {
   getDatabase,
   readDocument,
   readDocuments,
+  readDocumentsById,
   updateDocument,
 } from '../../functions/src/database.js';
 import { buildMemberLeadsQuery } from '../../functions/src/team/teams.query.js';
@@ -32,15 +33,14 @@ async function readMember(phone, optionName) {
 }
 
 async function readCustomerLeads(phones, { projectId }) {
-  const leads = [];
-  const unknownPhones = [];
-  for (const phone of uniq(phones)) {
-    const reservation = await readDocument(`leadPhones/${getLeadPhoneId({ projectId, phone })}`);
-    if (reservation === null) unknownPhones.push(phone);
-    else leads.push(await readDocument(`leads/${reservation.leadId}`));
+  const reservationIds = phones.map((phone) => getLeadPhoneId({ projectId, phone }));
+  const reservations = await readDocumentsById(getDatabase(), 'leadPhones', reservationIds);
+  const unknownPhones = phones.filter((phone, index) => reservations[index] === null);
+  if (unknownPhones.length > 0) {
+    throw new InputError(`Not leads of project "${projectId}": ${unknownPhones.join(', ')}`);
   }
-  if (unknownPhones.length === 0) return leads;
-  throw new InputError(`Not leads of project "${projectId}": ${unknownPhones.join(', ')}`);
+  const leadIds = reservations.map(({ leadId }) => leadId);
+  return readDocumentsById(getDatabase(), 'leads', leadIds);
 }
 
 async function readOwnedLeads(ownerPhone, { projectId }) {
@@ -74,10 +74,8 @@ function commitTransfers(listedLeads, recipientId) {
     if (recipient?.projectId !== listedLeads[0].projectId || recipient.teamId === null) {
       throw new InputError(`User ${recipientId} left the project during the transfer.`);
     }
-    const leads = await Promise.all(
-      listedLeads.map(({ id }) => readDocument(`leads/${id}`, transaction)),
-    );
-    for (const lead of leads) {
+    const leadIds = listedLeads.map(({ id }) => id);
+    for (const lead of await readDocumentsById(transaction, 'leads', leadIds)) {
       if (!lead.deleted && lead.ownerId !== recipientId)
         writeTransfer(lead, recipient, transaction);
     }
@@ -95,7 +93,7 @@ export async function transferLeads({ customerPhones = [], from, to, isConfirmed
   const recipient = await readMember(to, '--to');
   const namedLeads = from
     ? await readOwnedLeads(from, recipient)
-    : await readCustomerLeads(customerPhones, recipient);
+    : await readCustomerLeads(uniq(customerPhones), recipient);
   const [ownedLeads, leads] = partition(namedLeads, (lead) => lead.ownerId === recipient.id);
   if (isConfirmed) {
     for (const page of chunk(leads, LEADS_PER_COMMIT)) await commitTransfers(page, recipient.id);

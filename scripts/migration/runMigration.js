@@ -1,7 +1,8 @@
 // Runs migration steps in order, one page of documents at a time.
 
-import { mapAsync } from 'es-toolkit/array';
+import { chunk, mapAsync } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
+import { sum } from 'es-toolkit/math';
 
 import { decodeSnapshot } from '../../domain/documentCodec.js';
 import { createQuery } from '../../functions/src/database.js';
@@ -11,11 +12,12 @@ import {
   readCheckpoint,
   saveCheckpoint,
 } from './checkpoints.js';
-import { migrateDocument } from './migrateDocument.js';
+import { migrateDocuments } from './migrateDocuments.js';
 import { buildPageQuery } from './migration.query.js';
 
 const DEFAULT_PAGE_SIZE = 300;
-const DOCUMENT_CONCURRENCY = 10;
+const DOCUMENTS_PER_TRANSACTION = 10;
+const TRANSACTION_CONCURRENCY = 5;
 
 function assertUniqueNames(steps) {
   const names = steps.map((step) => step.name);
@@ -38,15 +40,15 @@ async function readPage({ collection, cursorId, pageSize }) {
 async function migratePage(step, { cursorId, readCount, changedCount }, { isDryRun }) {
   const { collection, pageSize = DEFAULT_PAGE_SIZE } = step;
   const documents = await readPage({ collection, cursorId, pageSize });
-  const results = await mapAsync(
-    documents,
-    (document) => migrateDocument(step, document, { isDryRun }),
-    { concurrency: DOCUMENT_CONCURRENCY },
+  const changedCounts = await mapAsync(
+    chunk(documents, DOCUMENTS_PER_TRANSACTION),
+    (documentChunk) => migrateDocuments(step, documentChunk, { isDryRun }),
+    { concurrency: TRANSACTION_CONCURRENCY },
   );
   return {
     cursorId: documents.at(-1)?.id ?? cursorId,
     readCount: readCount + documents.length,
-    changedCount: changedCount + results.filter(Boolean).length,
+    changedCount: changedCount + sum(changedCounts),
     isComplete: documents.length < pageSize,
   };
 }

@@ -1,5 +1,5 @@
 // The steps of `npm run admin -- migrate`, in the order in which they run. Each is a file in
-// ./steps/; migrateDocument.js describes a step.
+// ./steps/; migrateDocuments.js describes a step.
 
 import { addAcknowledgedPhoneStep } from './steps/addAcknowledgedPhone.js';
 import { addLastContactAtStep } from './steps/addLastContactAt.js';
