@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { zipObject } from 'es-toolkit/array/zipObject';
+import { sum } from 'es-toolkit/math/sum';
 import { useEffect } from 'react';
 
 import { LEAD_STATUSES } from '../../../domain/lead/leadStatus.js';
-import { MINUTE_MS } from '../../../domain/time.js';
+import { getCountIntervalMs } from '../../../domain/lead/statusCounts.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useSession } from '../../context/SessionContext.js';
 import { buildLeadsQuery } from '../../services/queries/leads.query.js';
@@ -30,7 +31,7 @@ export function useStatusCounts(teamId) {
     queryFn: fetchCounts,
     enabled: isEnabled,
     staleTime: Infinity,
-    refetchInterval: MINUTE_MS,
+    refetchInterval: ({ state }) => getCountIntervalMs(sum(Object.values(state.data ?? {}))),
     meta: { isPersisted: true },
     gcTime: Infinity,
   });
