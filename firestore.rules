@@ -711,9 +711,15 @@ service cloud.firestore {
             || (lead.bookedVisitAt is timestamp && isInteger(lead.bookedPartySize, 1, 5)));
       }
 
+      function canReleasePhone(lead) {
+        return lead.importedAt == null && lead.exclusion == null;
+      }
+
+      // Mirrors `getDeletionDenial` in domain/lead/leadChange.js.
       function isValidDeletion(lead, previous) {
         return lead.deleted == true
-          && previous.importedAt == null
+          && canReleasePhone(previous)
+          && isCaller(previous.createdBy)
           && previous.status == 'new'
           && lead.status == 'new'
           && !existsAfter(getPath('leadPhones', getLeadPhoneId(lead)));
@@ -745,10 +751,10 @@ service cloud.firestore {
           && addsEvent(lead, 'handedOver');
       }
 
-      // Mirrors `canCorrectPhone` in domain/lead/leadChange.js.
+      // Mirrors `getPhoneCorrectionDenial` in domain/lead/leadChange.js.
       function isValidPhoneCorrection(lead, previous) {
         return previous.erpStatus == null
-          && previous.importedAt == null
+          && canReleasePhone(previous)
           && lead.phone.matches('1[0-9]{10}')
           && getDataAfter('leadPhones', getLeadPhoneId(lead)).leadId == leadId
           && !existsAfter(getPath('leadPhones', getLeadPhoneId(previous)))
@@ -797,16 +803,23 @@ service cloud.firestore {
     }
 
     match /leadPhones/{leadPhoneId} {
+      // A corrected phone keeps the registrant's team, which a transferred lead has left.
+      function isValidCorrection(reservation, lead) {
+        let previous = getData('leads', reservation.leadId);
+        return previous.phone != lead.phone
+          && reservation.teamName == getData('leadPhones', getLeadPhoneId(previous)).teamName;
+      }
+
       function isValidReservation(reservation) {
         let lead = getDataAfter('leads', reservation.leadId);
         return hasExactFields(reservation, [
             'projectId', 'leadId', 'teamId', 'teamName', 'createdBy', 'createdByName', 'createdAt'
           ])
-          && (!exists(getPath('leads', reservation.leadId))
-            || getData('leads', reservation.leadId).phone != lead.phone)
+          && (exists(getPath('leads', reservation.leadId))
+            ? isValidCorrection(reservation, lead)
+            : reservation.teamName == getCaller().teamName)
           && reservation.diff(lead).unchangedKeys()
             .hasAll(['projectId', 'teamId', 'createdBy', 'createdByName', 'createdAt'])
-          && reservation.teamName == getCaller().teamName
           && leadPhoneId == getLeadPhoneId(lead);
       }
 

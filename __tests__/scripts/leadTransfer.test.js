@@ -46,12 +46,12 @@ test('a repeated transfer leaves one event, without an author', async () => {
 });
 
 test("a transfer to another team moves the lead and its reservation, not the creator's team", async () => {
-  const { team, manager: recipient } = await createTeam(project);
+  const { team, manager: recipient } = await createTeam(project, { name: 'West Team' });
 
   await transfer({ to: recipient.phone });
 
   expect(await readLead(lead)).toMatchObject({ teamId: team.id, createdByTeamId: lead.teamId });
-  expect(await readReservation(lead)).toMatchObject({ teamId: team.id });
+  expect(await readReservation(lead)).toMatchObject({ teamId: team.id, teamName: prospector.teamName });
 });
 
 test("--from transfers all of a member's leads", async () => {

@@ -10,7 +10,7 @@ export function canReadLead(record, profile) {
   );
 }
 
-/** Returns the `leadPhones` document of `lead`. Every project member can read it. */
+/** Returns the `leadPhones` document of `lead`, which the project reads. `teamName` is the creator's. */
 export function buildReservation(lead, teamName) {
   const { id: leadId, projectId, teamId, createdBy, createdByName, createdAt } = lead;
   const id = getLeadPhoneId(lead);

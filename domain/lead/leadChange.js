@@ -45,14 +45,21 @@ export function buildEdit(lead, values) {
   return fieldNames.length === 0 ? null : { kind: 'edit', ...pick(values, fieldNames) };
 }
 
-/** The sales office knows the number of a customer who has visited, or who was imported. */
-export function canCorrectPhone(lead) {
-  return lead.erpStatus === null && !lead.importedAt;
+/** The number of an imported or excluded lead stays reserved, or it could be added again for points. */
+function getReleaseDenial(lead) {
+  if (lead.importedAt) return 'imported';
+  return lead.exclusion ? 'excluded' : null;
 }
 
-/** Deleting an imported lead would free its number, to be added again for points. */
-export function canDeleteLead(lead) {
-  return lead.status === 'new' && !lead.importedAt;
+/** Returns why the phone of `lead` cannot be corrected, or null. The ERP knows a visitor's number. */
+export function getPhoneCorrectionDenial(lead) {
+  return getReleaseDenial(lead) ?? (lead.erpStatus === null ? null : 'visited');
+}
+
+/** Returns why the owner cannot delete `lead`, or null. A deletion removes the creator's point. */
+export function getDeletionDenial(lead) {
+  if (lead.status !== 'new') return 'notNew';
+  return getReleaseDenial(lead) ?? (lead.ownerId === lead.createdBy ? null : 'transferred');
 }
 
 function getStatusFields(lead, { fieldStatus, lostReason = null, changedAt }) {
@@ -79,7 +86,7 @@ function getEditFields(lead, change) {
 }
 
 function getDeleteFields(lead) {
-  return { deleted: lead.deleted || canDeleteLead(lead) };
+  return { deleted: lead.deleted || getDeletionDenial(lead) === null };
 }
 
 function getContactedFields(lead, changedAt) {

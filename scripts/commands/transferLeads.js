@@ -52,7 +52,7 @@ async function readOwnedLeads(ownerPhone, { projectId }) {
 }
 
 function writeTransfer(lead, recipient, transaction) {
-  const { teamId, teamName } = recipient;
+  const { teamId } = recipient;
   const owner = { ownerId: recipient.id, ownerName: recipient.displayName };
   const change = { kind: 'handover', ...owner };
   const changedAt = Math.max(Date.now(), getLastEditAt(lead, change) + 1);
@@ -62,9 +62,9 @@ function writeTransfer(lead, recipient, transaction) {
 
   transaction.create(reference, encodeDocument(buildLeadEvent(event)));
   updateDocument(`leads/${lead.id}`, { ...fields, teamId, eventId: reference.id }, transaction);
-  // The reservation's team decides whether the duplicate check opens the lead.
+  // `teamId` decides whether the duplicate check opens the lead; `teamName` stays the registrant's.
   if (teamId !== lead.teamId) {
-    updateDocument(`leadPhones/${getLeadPhoneId(lead)}`, { teamId, teamName }, transaction);
+    updateDocument(`leadPhones/${getLeadPhoneId(lead)}`, { teamId }, transaction);
   }
 }
 

@@ -118,7 +118,7 @@ function AddLeadForm({ navigation, initialTaskId, savedNames, onAddAnother }) {
         <SuccessSheet
           isOpen
           title={t('duplicate.mergedTitle')}
-          message={t('duplicate.mergedMessage', { teamName: savedLead.teamName })}
+          message={t('duplicate.mergedMessage')}
           onClose={navigation.goBack}
         />
       ) : null}

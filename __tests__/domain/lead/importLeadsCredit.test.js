@@ -1,7 +1,7 @@
 import { listLeadBurstAlerts } from '../../../domain/alert/leadBursts.js';
 import { applyErpEvent } from '../../../domain/erp/erpLeadUpdate.js';
 import { buildImportedLead } from '../../../domain/lead/importedLead.js';
-import { canDeleteLead } from '../../../domain/lead/leadChange.js';
+import { getDeletionDenial } from '../../../domain/lead/leadChange.js';
 import { LEAD_STATUSES } from '../../../domain/lead/leadStatus.js';
 import { summarizeLead } from '../../../domain/lead/leadSummary.js';
 import { listActivities } from '../../../domain/ranking/rankingActivity.js';
@@ -57,7 +57,7 @@ test('a return visit of a customer who was imported as signed earns nothing', ()
 });
 
 test('an imported lead cannot be deleted', () => {
-  expect(canDeleteLead(buildTestLead('new'))).toBe(false);
+  expect(getDeletionDenial(buildTestLead('new'))).toBe('imported');
 });
 
 test('an imported signing is not given a date', () => {

@@ -78,3 +78,10 @@ test('applying a change twice equals applying it once', () => {
     { seed: 1 },
   );
 });
+
+test.each([
+  ['excluded', { exclusion: { authorName: 'Wang Fang', reason: 'Invented' } }],
+  ['handed-over', { ownerId: 'teammate' }],
+])('a queued deletion does not hide a new but %s lead', (description, fields) => {
+  expect(applyLeadChange({ ...LEAD, ...fields }, DELETION).deleted).toBe(false);
+});

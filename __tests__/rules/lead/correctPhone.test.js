@@ -3,7 +3,7 @@ import { buildActorCases } from '../support/cases.js';
 import { buildTestLead, buildTestLeadPhone } from '../support/documents.js';
 import { buildEventWrites } from '../support/leadEvents.js';
 import { ERP_STATUS_AT, NOW, seedLead } from '../support/leads.js';
-import { attemptBatch, buildDelete, buildSet, setUpRulesProject } from '../support/requests.js';
+import { attemptBatch, buildDelete, buildSet, seedDocument, setUpRulesProject } from '../support/requests.js';
 
 setUpRulesProject();
 
@@ -29,10 +29,18 @@ test.each(buildActorCases(['owner']))('%s: a correction by %s', async (expected,
 test.each([
   ['a visited lead', { erpStatus: 'visited', status: 'visited', erpStatusAt: ERP_STATUS_AT }],
   ['an imported lead', { importedAt: NOW }],
+  ['an excluded lead', { exclusion: { authorName: 'Wang Fang', reason: 'Invented' } }],
 ])('denied: a correction of %s', async (description, overrides) => {
   const writes = buildCorrectionWrites(await seedLead(overrides));
 
   expect(await attemptBatch('owner', writes)).toBe('denied');
+});
+
+test("denied: a correction that replaces the registrant's team name", async () => {
+  const lead = await seedLead();
+  await seedDocument('leadPhones', buildTestLeadPhone(lead, { teamName: 'Former team' }));
+
+  expect(await attemptBatch('owner', buildCorrectionWrites(lead))).toBe('denied');
 });
 
 test("denied: a correction to another lead's phone", async () => {

@@ -119,6 +119,9 @@ describe('soft-deleting a lead', () => {
     ['denied', 'lost', LOST_FIELDS],
     ['denied', 'signed', SIGNED_FIELDS],
     ['denied', 'new but imported', { importedAt: NOW }],
+    ['denied', 'new but excluded', { exclusion: { authorName: 'Wang Fang', reason: 'Invented' } }],
+    ['allowed', 'new and restored', { exclusion: null, reviewedAt: NOW }],
+    ['denied', 'new but handed-over', { createdBy: 'teammate' }],
   ])('%s: soft delete of a %s lead', async (expected, description, storedFields) => {
     expect(await attemptSoftDelete('owner', await seedLead(storedFields))).toBe(expected);
   });

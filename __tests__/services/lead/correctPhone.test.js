@@ -1,6 +1,8 @@
 import { applyErpEvent } from '../../../domain/erp/erpLeadUpdate.js';
+import { getLeadPhoneId } from '../../../domain/lead/lead.js';
 import { toSearchToken } from '../../../domain/lead/leadSearch.js';
 import { handleLeadWrite } from '../../../functions/src/erp/pushHandlers.js';
+import { updateFields } from '../../support/auth/accountFixtures.js';
 import { readFakeErp } from '../../support/erp/erpClient.js';
 import {
   changeLead,
@@ -111,4 +113,20 @@ test("a queued lead whose typo is a colleague's number uploads with its correcti
 
   expect(await readLead({ id })).toMatchObject({ phone });
   expect(getUploadStates(services)).toEqual(['uploaded']);
+});
+
+test('a correction that arrives after an exclusion is rejected', async () => {
+  await changeLead(lead, { exclusion: { authorName: 'Wang Fang', reason: 'Wrong number' } });
+
+  await correctPhone();
+
+  expect(getQueueItems(services)[0].rejection.reason).toBe('queue:leadExcluded');
+});
+
+test("a lead from another team keeps its registrant's team name", async () => {
+  await updateFields(`leadPhones/${getLeadPhoneId(lead)}`, { teamName: 'Former team' });
+
+  await correctPhone();
+
+  expect(await readReservation({ ...lead, phone })).toMatchObject({ teamName: 'Former team' });
 });

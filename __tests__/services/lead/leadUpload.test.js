@@ -102,6 +102,28 @@ test('a queued deletion is rejected once the customer has visited', async () => 
   expect(getQueueItems(services)[0].rejection.reason).toBe('queue:leadNotDeletable');
 });
 
+test('a deletion that arrives after an exclusion is rejected, and keeps the number reserved', async () => {
+  const lead = await createLead(prospector);
+  await services.leads.deleteLead(lead);
+  await addLead(services, { phone: lead.phone });
+  await saveDocument('leads', { ...lead, exclusion: { authorName: 'Wang Fang', reason: 'Fake' } });
+
+  await uploadQueue(services);
+
+  expect(getQueueItems(services).map(({ rejection }) => rejection.reason)).toEqual([
+    'queue:leadExcluded',
+    'queue:duplicateLead',
+  ]);
+});
+
+test('a deletion of a lead that someone else added is rejected', async () => {
+  const lead = await createLead(prospector, { createdBy: 'teammate' });
+  await services.leads.deleteLead(lead);
+
+  expect(await uploadAndReadLead(lead.id)).toMatchObject({ deleted: false });
+  expect(getQueueItems(services)[0].rejection.reason).toBe('queue:leadTransferred');
+});
+
 test('lost set offline before the ERP reports signed ends as signed, without an error', async () => {
   const lead = await createLead(prospector, { createdAt: Date.now() - 3 * HOUR_MS });
   services.device.clock.advance(-2 * HOUR_MS);

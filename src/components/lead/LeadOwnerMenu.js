@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canCorrectPhone, canDeleteLead } from '../../../domain/lead/leadChange.js';
+import { getDeletionDenial, getPhoneCorrectionDenial } from '../../../domain/lead/leadChange.js';
 import { useLeadActions } from '../../hooks/lead/useLeadActions.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
 import Button from '../ui/Button.js';
@@ -42,8 +42,8 @@ export default function LeadOwnerMenu({ lead }) {
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState(null);
   const { statusChange, deletion } = useLeadActions(lead, { onDeleted: navigation.goBack });
-  const isDeletable = canDeleteLead(lead);
-  const isCorrectable = canCorrectPhone(lead);
+  const deletionDenial = getDeletionDenial(lead);
+  const correctionDenial = getPhoneCorrectionDenial(lead);
 
   function closeSheet() {
     setOpenSheet(null);
@@ -58,11 +58,9 @@ export default function LeadOwnerMenu({ lead }) {
     },
     {
       label: t('leadChange:phone.action'),
-      caption: isCorrectable
-        ? null
-        : t(lead.importedAt ? 'leadChange:phone.imported' : 'leadChange:phone.visited'),
+      caption: correctionDenial && t(`leadChange:phone.denials.${correctionDenial}`),
       icon: 'keypad-outline',
-      isDisabled: !isCorrectable,
+      isDisabled: correctionDenial !== null,
       onPress: () => navigation.navigate('CorrectPhone', { leadId: lead.id }),
     },
     {
@@ -76,12 +74,10 @@ export default function LeadOwnerMenu({ lead }) {
     }),
     {
       label: t('menu.delete'),
-      caption: isDeletable
-        ? null
-        : t(lead.importedAt ? 'menu.importedNotDeletable' : 'menu.notDeletable'),
+      caption: deletionDenial && t(`leadChange:deletion.denials.${deletionDenial}`),
       icon: 'trash-outline',
       isDanger: true,
-      isDisabled: !isDeletable,
+      isDisabled: deletionDenial !== null,
       onPress: () => setOpenSheet('delete'),
     },
   ];
@@ -108,7 +104,7 @@ export default function LeadOwnerMenu({ lead }) {
       {openSheet === 'handover' ? (
         <HandoverSheet leads={[lead]} onSaved={closeSheet} onClose={closeSheet} />
       ) : null}
-      {openSheet === 'delete' && isDeletable ? (
+      {openSheet === 'delete' && deletionDenial === null ? (
         <DeleteLeadSheet lead={lead} deletion={deletion} onClose={closeSheet} />
       ) : null}
       <Sheet

@@ -20,12 +20,21 @@ export default {
   },
   phone: {
     action: 'Correct number',
-    visited: 'Not possible after a visit.',
-    imported: 'Not possible for an imported customer.',
+    denials: {
+      visited: 'Not possible after a visit.',
+      imported: 'Not possible for an imported customer.',
+      excluded: 'Ask your manager to restore this lead first.',
+    },
     headline: 'Correct <accent>number</accent>',
     save: 'Save number',
   },
   deletion: {
+    denials: {
+      notNew: 'Only a new lead can be deleted.',
+      imported: 'An imported customer cannot be deleted.',
+      excluded: 'An excluded lead cannot be deleted.',
+      transferred: 'Someone else added it. You can mark it as lost.',
+    },
     othersNotes_one: '{{count}} follow-up by {{names}} is deleted with it.',
     othersNotes_other: '{{count}} follow-ups by {{names}} are deleted with it.',
     unknownNotes: "Any colleague's follow-ups are deleted with it.",

@@ -109,5 +109,9 @@ export default {
     phoneTaken: '{{name}} has already registered this number, so the lead keeps its old one.',
     phoneNotCorrectable: "This customer has visited, so the number can't be corrected.",
     leadNotDeletable: "This lead is no longer new, so it can't be deleted.",
+    leadImported: 'This customer was imported, so the lead and its number stay as they are.',
+    leadExcluded:
+      'This lead has been excluded, so it and its number stay as they are until it is restored.',
+    leadTransferred: "Someone else added this lead, so it can't be deleted. Mark it as lost instead.",
   },
 };

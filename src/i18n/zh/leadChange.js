@@ -20,12 +20,21 @@ export default {
   },
   phone: {
     action: '更正手机号',
-    visited: '到访后不能更正。',
-    imported: '导入的客户不能更正。',
+    denials: {
+      visited: '到访后不能更正。',
+      imported: '导入的客户不能更正。',
+      excluded: '请先让经理恢复该客户。',
+    },
     headline: '更正<accent>手机号</accent>',
     save: '保存手机号',
   },
   deletion: {
+    denials: {
+      notNew: '只有新客户可以删除。',
+      imported: '导入的客户不能删除。',
+      excluded: '已判为无效的客户不能删除。',
+      transferred: '该客户由他人录入，可标记为流失。',
+    },
     othersNotes_other: '{{names}}的 {{count}} 条跟进也会一并删除。',
     unknownNotes: '同事的跟进也会一并删除。',
     nameSeparator: '、',

@@ -93,5 +93,8 @@ export default {
     phoneTaken: '该手机号已由{{name}}报备，客户仍保留原号码。',
     phoneNotCorrectable: '该客户已到访，手机号不能更正。',
     leadNotDeletable: '该客户已不是新客户，无法删除。',
+    leadImported: '该客户是导入的，不能删除或更正手机号。',
+    leadExcluded: '该客户已判为无效，恢复前不能删除或更正手机号。',
+    leadTransferred: '该客户由他人录入，无法删除，可标记为流失。',
   },
 };

@@ -7,8 +7,8 @@ import { getLeadPhoneId } from '../../../../domain/lead/lead.js';
 import { buildReservation } from '../../../../domain/lead/leadAccess.js';
 import {
   applyLeadChange,
-  canCorrectPhone,
-  canDeleteLead,
+  getDeletionDenial,
+  getPhoneCorrectionDenial,
 } from '../../../../domain/lead/leadChange.js';
 import { buildChangeEvent } from '../../../../domain/lead/leadEvent.js';
 import { NO_ACCESS_REJECTION } from '../../../../domain/queue/uploadAccess.js';
@@ -18,24 +18,34 @@ import { commitAsCurrentUser } from './currentUser.js';
 import { assertLeadExists, explainRestrictedLead, getOrderedFields } from './leadWrites.js';
 import { createStoredIdFinder } from './storedIdFinder.js';
 
+// The rejection reason for each denial of a deletion or a phone correction.
+const REASONS_BY_DENIAL = {
+  notNew: 'queue:leadNotDeletable',
+  visited: 'queue:phoneNotCorrectable',
+  imported: 'queue:leadImported',
+  excluded: 'queue:leadExcluded',
+  transferred: 'queue:leadTransferred',
+};
+
+function assertNoDenial(denial, lead) {
+  if (denial === null) return;
+  throw new AppError(REASONS_BY_DENIAL[denial], `Change to lead ${lead.id} denied: ${denial}`);
+}
+
 function throwSuperseded(lead) {
   throw new AppError('queue:superseded', `Lead ${lead.id} has a later change`);
 }
 
 function prepareDeletion(writer, { lead }) {
-  if (!canDeleteLead(lead)) {
-    throw new AppError('queue:leadNotDeletable', `Lead ${lead.id} has status ${lead.status}`);
-  }
+  assertNoDenial(getDeletionDenial(lead), lead);
   writer.delete('leadPhones', getLeadPhoneId(lead));
 }
 
-function preparePhoneCorrection(writer, { lead, fields: { phone = lead.phone }, user }) {
+function preparePhoneCorrection(writer, { lead, fields: { phone = lead.phone }, change }) {
   if (phone === lead.phone) throwSuperseded(lead);
-  if (!canCorrectPhone(lead)) {
-    throw new AppError('queue:phoneNotCorrectable', `Lead ${lead.id} has ${lead.erpStatus}`);
-  }
+  assertNoDenial(getPhoneCorrectionDenial(lead), lead);
   writer.delete('leadPhones', getLeadPhoneId(lead));
-  writer.set('leadPhones', buildReservation({ ...lead, phone }, user.teamName));
+  writer.set('leadPhones', buildReservation({ ...lead, phone }, change.teamName));
   return { previousPhone: lead.phone, phone };
 }
 
@@ -63,7 +73,7 @@ function writeChange(writer, { item, lead, user }) {
   if (isSuperseded) throwSuperseded(lead);
 
   const fields = getOrderedFields(lead, change, correctionMs);
-  const details = PREPARERS[change.kind]?.(writer, { lead, fields, user });
+  const details = PREPARERS[change.kind]?.(writer, { lead, fields, change });
   const event = buildChangeEvent(change, { id: documentId, lead, author: user });
   if (event) {
     writer.set('followUps', {
@@ -89,6 +99,17 @@ export function createLeadChangeHandler({ database, session }) {
     return { ...change, ownerName: user.displayName };
   }
 
+  /** The new reservation keeps the registrant's team, which a transferred lead has left. */
+  async function addRegistrantTeam(change, leadId) {
+    const lead = await database.fetchDocument('leads', leadId);
+    assertLeadExists(lead, leadId);
+    const reservation = await database.fetchDocument('leadPhones', getLeadPhoneId(lead));
+    return { ...change, teamName: reservation?.teamName ?? null };
+  }
+
+  // Each adds to a kind of change what its writes need from other documents.
+  const loaders = { handover: refreshRecipient, phone: addRegistrantTeam };
+
   async function explainDuplicatePhone({ projectId, phone }) {
     const phoneId = getLeadPhoneId({ projectId, phone });
     const reservation = await database.fetchDocument('leadPhones', phoneId);
@@ -99,7 +120,7 @@ export function createLeadChangeHandler({ database, session }) {
   return {
     async upload([queuedItem]) {
       const { parentId: leadId, payload: change } = queuedItem;
-      const payload = change.kind === 'handover' ? await refreshRecipient(change) : change;
+      const payload = (await loaders[change.kind]?.(change, leadId)) ?? change;
       const item = { ...queuedItem, payload };
       await commitAsCurrentUser({ database, session }, (user) =>
         database.runTransaction('leads', leadId, (writer, lead) =>
