@@ -4,17 +4,23 @@
 import { orderBy } from 'es-toolkit/array/orderBy';
 
 import { DAY_MS } from '../time.js';
+import { isBookingRefused } from '../visit/booking.js';
 
 const MAX_INITIAL_UNSEEN_AGE_MS = 2 * DAY_MS;
 
 /** Returns `{ id, kind, occurredAt }` for each update that `lead` holds, by importance. */
 function listUpdates(lead) {
-  if (lead.erpStatus === null && !lead.noteForOwner) return [];
-  const { visitedAt, lastVisitedAt, returnedAt, noteForOwner } = lead;
+  if (lead.erpStatus === null && !lead.noteForOwner && !lead.refusedBookingAt) return [];
+  const { visitedAt, lastVisitedAt, returnedAt, refusedBookingAt, noteForOwner } = lead;
   const hasRevisited = visitedAt !== null && lastVisitedAt > visitedAt;
   const hasNote = noteForOwner && noteForOwner.authorId !== lead.ownerId;
   return [
     { id: 'signed', kind: 'signed', occurredAt: lead.signedAt },
+    isBookingRefused(lead) && {
+      id: `bookingRefused/${refusedBookingAt}`,
+      kind: 'bookingRefused',
+      occurredAt: refusedBookingAt,
+    },
     { id: 'subscribed', kind: 'subscribed', occurredAt: lead.subscribedAt },
     { id: `returned/${returnedAt}`, kind: 'returned', occurredAt: returnedAt },
     { id: 'visited', kind: 'visited', occurredAt: visitedAt },

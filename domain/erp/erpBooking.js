@@ -23,3 +23,18 @@ export function getBookingMessageFields({ booking, visitAt, partySize }, { utcOf
     booking: { action: booking, visitAt: new Date(visitAt), partySize },
   };
 }
+
+/**
+ * Returns the fields of `lead` that the `outcome` of a push changes. Only the reply to the booking
+ * that the lead now holds matters, because an earlier booking can upload after it.
+ */
+export function getBookingReplyFields(lead, { booking, reason = null }) {
+  if (!booking) return {};
+  const isCurrent =
+    booking.action === 'cancelled'
+      ? lead.bookedVisitAt === null
+      : lead.bookedVisitAt === booking.visitAt.getTime();
+  if (!isCurrent) return {};
+  const refusedBookingAt = reason === null ? null : lead.bookingChangedAt;
+  return { bookingPushError: reason, refusedBookingAt };
+}

@@ -3,7 +3,6 @@
 // lead's `phone`.
 
 import { without } from 'es-toolkit/array/without';
-import { pick } from 'es-toolkit/object/pick';
 
 import { MINUTE_MS, SECOND_MS } from '../time.js';
 
@@ -114,11 +113,11 @@ export function recordOutcome(job, { push, outcome, nowMs }) {
     if (version === null) return releasedJob;
     return { ...releasedJob, acknowledgedVersion: version, acknowledgedPhone: phone };
   }
-  const refusal = { followUpId, ...pick(outcome, ['reason', 'isBooking']) };
+  const refusal = { followUpId, reason: outcome.reason, ...(outcome.booking && { isBooking: true }) };
   return { ...releasedJob, refusals: [...releasedJob.refusals, refusal] };
 }
 
-/** Returns the refusal that the lead shows, or null. An ERP need not support bookings. */
+/** Returns the lead's `erpPushError`, or null. The refusal of a booking has fields of its own. */
 export function getShownRefusalReason(job) {
   return job.refusals.findLast(({ isBooking }) => !isBooking)?.reason ?? null;
 }

@@ -36,14 +36,11 @@ export function buildFailedOutcome(reason, retryAfterMs = 0) {
 
 /**
  * Returns the outcome of the reply to `message`: `{ type: 'acknowledged', erpCustomerId }`,
- * `{ type: 'refused', reason, isBooking }` or `{ type: 'failed', reason, retryAfterMs }`.
+ * `{ type: 'refused', reason }` or `{ type: 'failed', reason, retryAfterMs }`.
  */
 export function classifyErpReply(message, { status, retryAfter, bodyText }, nowMs) {
   const [, body] = attempt(() => JSON.parse(bodyText));
-  if (isPermanentRefusal(status)) {
-    const reason = describeReply(status, body);
-    return { type: 'refused', reason, ...(message.data.booking && { isBooking: true }) };
-  }
+  if (isPermanentRefusal(status)) return { type: 'refused', reason: describeReply(status, body) };
   if (status >= 300) {
     return buildFailedOutcome(describeReply(status, body), parseRetryAfterMs(retryAfter, nowMs));
   }

@@ -19,13 +19,17 @@ function getLastOnSiteAt({ visitedAt, lastVisitedAt, subscribedAt, signedAt }) {
 }
 
 /** A visit after the booking was made fulfils it, also when the customer came on another day. */
+function isBookingCurrent(lead) {
+  return !lead.deleted && !isLeadClosed(lead) && getLastOnSiteAt(lead) < lead.bookingChangedAt;
+}
+
 export function hasOpenBooking(lead) {
-  return (
-    Boolean(lead.bookedVisitAt) &&
-    !lead.deleted &&
-    !isLeadClosed(lead) &&
-    getLastOnSiteAt(lead) < lead.bookingChangedAt
-  );
+  return Boolean(lead.bookedVisitAt) && isBookingCurrent(lead);
+}
+
+/** Returns true when the ERP has refused the latest booking, move or cancellation of `lead`. */
+export function isBookingRefused(lead) {
+  return lead.refusedBookingAt === lead.bookingChangedAt && isBookingCurrent(lead);
 }
 
 export function canBookVisit(lead) {

@@ -1,7 +1,10 @@
+import { enqueueRefusals } from '../../../domain/erp/erpJob.js';
 import { HOUR_MS } from '../../../domain/time.js';
-import { hasOpenBooking } from '../../../domain/visit/booking.js';
+import { hasOpenBooking, isBookingRefused } from '../../../domain/visit/booking.js';
 import { readDocuments } from '../../../functions/src/database.js';
 import { applyEvents } from '../../../functions/src/erp/applyEvents.js';
+import { runJob } from '../../../functions/src/erp/runJob.js';
+import { updateJob } from '../../../functions/src/erp/updateJob.js';
 import { updateFields } from '../../support/auth/accountFixtures.js';
 import { buildErpEvent, readFakeErp, setErpFailureMode } from '../../support/erp/erpClient.js';
 import {
@@ -9,7 +12,6 @@ import {
   createProjectWithLead,
   createPushSettings,
   pushNewLead,
-  readJob,
   readLead,
 } from '../../support/erp/erpFixtures.js';
 import { deliverBooking, deliverFollowUp } from '../../support/visit/visitFixtures.js';
@@ -63,13 +65,52 @@ describe('the message for a booking', () => {
     });
   });
 
-  test('shows its refusal to the operator, and not on the lead', async () => {
-    await setErpFailureMode(project, { type: 'status', status: 400, message: 'Unknown field' });
+  describe('when refused', () => {
+    beforeEach(() =>
+      setErpFailureMode(project, { type: 'status', status: 422, message: 'Fully booked' }),
+    );
 
-    await deliverBooking(lead, owner, {}, settings);
+    test.each(['booked', 'cancelled'])('as %s, marks the booking', async (booking) => {
+      await deliverBooking(lead, MANAGER, { booking }, settings);
 
-    expect((await readJob(lead)).refusals).toMatchObject([{ reason: 'Unknown field (HTTP 400)' }]);
-    expect((await readLead(lead)).erpPushError).toBeNull();
+      expect(isBookingRefused(await readLead(lead))).toBe(true);
+    });
+
+    test('stores its reason apart from a refusal of the lead', async () => {
+      await deliverBooking(lead, owner, {}, settings);
+
+      expect(await readLead(lead)).toMatchObject({
+        bookingPushError: 'Fully booked (HTTP 422)',
+        erpPushError: null,
+      });
+    });
+
+    test('leaves no mark once the visit is moved', async () => {
+      await deliverBooking(lead, owner, { createdAt: Date.now() - HOUR_MS }, settings);
+
+      await deliverBooking(lead, owner, { booking: 'moved', visitAt: VISIT_AT });
+
+      expect(isBookingRefused(await readLead(lead))).toBe(false);
+    });
+
+    test("leaves no mark once the operator's retry is accepted", async () => {
+      await deliverBooking(lead, owner, {}, settings);
+      await setErpFailureMode(project, null);
+
+      await updateJob(lead.id, settings.getNowMs(), enqueueRefusals);
+      await runJob(lead.id, settings);
+
+      expect(isBookingRefused(await readLead(lead))).toBe(false);
+    });
+  });
+
+  test('is not marked by the refusal of an earlier booking that uploads late', async () => {
+    await deliverBooking(lead, MANAGER, { visitAt: VISIT_AT }, settings);
+    await setErpFailureMode(project, { type: 'status', status: 422 });
+
+    await deliverBooking(lead, owner, { createdAt: Date.now() - HOUR_MS }, settings);
+
+    expect(isBookingRefused(await readLead(lead))).toBe(false);
   });
 });
 

@@ -4,7 +4,7 @@ import { getPeriodRange } from '../../../domain/period.js';
 import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
 import { applyEvents } from '../../../functions/src/erp/applyEvents.js';
 import { buildErpEvent } from '../../support/erp/erpClient.js';
-import { readLead } from '../../support/erp/erpFixtures.js';
+import { changeLead, readLead } from '../../support/erp/erpFixtures.js';
 import {
   createDirector,
   createMember,
@@ -14,7 +14,7 @@ import {
 import { createLead } from '../../support/lead/leadFixtures.js';
 import { openLeadLink } from '../../support/lead/leadSteps.js';
 import { createTestDevice, renderApp } from '../../support/renderApp.js';
-import { pressButton } from '../../support/userSteps.js';
+import { pressButton, pressText } from '../../support/userSteps.js';
 import { deliverBooking } from '../../support/visit/visitFixtures.js';
 
 let project, manager, prospector, lead, device;
@@ -174,4 +174,29 @@ test.each([
   await pressButton(name);
 
   expect(device.linking.getOpenedUrls()).toEqual([expectedUrl]);
+});
+
+describe('a booking that the ERP refused', () => {
+  beforeEach(async () => {
+    const createdAt = Date.now();
+    await deliverBooking(lead, prospector, { visitAt: getTomorrowAt(10), createdAt });
+    await changeLead(lead, {
+      bookingPushError: 'Fully booked (HTTP 422)',
+      refusedBookingAt: createdAt,
+    });
+  });
+
+  test("leads from the owner's Home to the reason", async () => {
+    await renderApp({ user: prospector, device });
+
+    await pressText(/^Booking not accepted/);
+
+    expect(await screen.findByText(/^Fully booked\sCall them/)).toBeOnTheScreen();
+  });
+
+  test("is marked on a supervisor's Home", async () => {
+    await renderApp({ user: manager, device });
+
+    expect(await screen.findByText('Not accepted')).toBeOnTheScreen();
+  });
 });

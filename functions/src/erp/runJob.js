@@ -2,6 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 
+import { getBookingReplyFields } from '../../../domain/erp/erpBooking.js';
 import {
   acquireLease,
   getShownRefusalReason,
@@ -52,6 +53,7 @@ function releaseJob(leasedJob, { push, outcome, nowMs }) {
     if (outcome.type !== 'failed') {
       updateLead(transaction, lead, {
         ...getReplyLinkFields(lead, { job, push, outcome, nowMs }),
+        ...getBookingReplyFields(lead, outcome),
         erpPushError: getShownRefusalReason(releasedJob),
         hasErpConflict: hasErpConflict(lead, { job: releasedJob, push, outcome }),
       });

@@ -31,7 +31,7 @@ async function readMessage(lead, { version, followUpId }) {
   return buildFollowUpMessage({ project, lead, followUp });
 }
 
-/** Sends `push` for `lead` and returns its outcome. Any error is a retryable failure. */
+/** Returns the outcome of `push`, with its message's `booking`. Any error is a retryable failure. */
 export async function sendPush(lead, push, { url, secret, timeoutMs, getNowMs }) {
   try {
     const message = await readMessage(lead, push);
@@ -42,7 +42,8 @@ export async function sendPush(lead, push, { url, secret, timeoutMs, getNowMs })
       retryAfter: response.headers.get('retry-after'),
       bodyText: await response.text(),
     };
-    return classifyErpReply(message, reply, getNowMs());
+    const { booking } = message.data;
+    return { ...classifyErpReply(message, reply, getNowMs()), ...(booking && { booking }) };
   } catch (error) {
     // fetch reports every network failure as "fetch failed", with the detail in its cause.
     return buildFailedOutcome(error.cause?.message || error.message);

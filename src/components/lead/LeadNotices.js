@@ -3,6 +3,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getErpMessage } from '../../../domain/erp/erpReason.js';
+import { isBookingRefused } from '../../../domain/visit/booking.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useMemberNames } from '../../hooks/team/useMemberNames.js';
 import RejectedLeadNotice from '../queue/RejectedLeadNotice.js';
@@ -27,6 +28,20 @@ function ErpRefusalNotice({ lead }) {
   );
 }
 
+function BookingRefusalNotice({ lead }) {
+  const { t } = useTranslation('visit');
+  const lines = [getErpMessage(lead.bookingPushError), t('refusal.advice')];
+
+  return (
+    <Banner
+      tone="danger"
+      icon="calendar-clear-outline"
+      title={t(lead.bookedVisitAt === null ? 'refusal.cancellation' : 'refusal.booking')}
+      message={lines.filter(Boolean).join('\n')}
+    />
+  );
+}
+
 export default function LeadNotices({ lead }) {
   const { t } = useTranslation('lead');
   const { profile } = useSession();
@@ -36,6 +51,7 @@ export default function LeadNotices({ lead }) {
     <>
       {lead.rejection ? <RejectedLeadNotice lead={lead} /> : null}
       {lead.erpPushError === null ? null : <ErpRefusalNotice lead={lead} />}
+      {isBookingRefused(lead) ? <BookingRefusalNotice lead={lead} /> : null}
       <LeadCreditNotices lead={lead} />
       {lead.ownerId === profile.id ? null : (
         <Banner

@@ -41,6 +41,7 @@ export default {
       returned: 'Lost lead came back',
       subscribed: 'Subscribed',
       signed: 'Signed',
+      bookingRefused: 'Booking not accepted',
     },
   },
 };

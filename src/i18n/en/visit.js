@@ -20,6 +20,12 @@ export default {
   },
   card: { expected: 'Expected visit', move: 'Move', cancel: 'Cancel visit' },
   cancellation: { title: 'Cancel this visit?', confirm: 'Yes, cancel', keep: 'Keep it' },
+  refusal: {
+    mark: 'Not accepted',
+    booking: "The sales office didn't accept this booking",
+    cancellation: "The sales office didn't accept the cancellation",
+    advice: 'Call them to agree on it.',
+  },
   expected: {
     title: 'Expected visits',
     headline: 'Expected <accent>visits</accent>',

@@ -32,6 +32,7 @@ export default {
       returned: '流失客户回流',
       subscribed: '完成认购',
       signed: '完成签约',
+      bookingRefused: '预约未被案场接受',
     },
   },
 };

@@ -18,6 +18,12 @@ export default {
   },
   card: { expected: '预计到访', move: '改约', cancel: '取消预约' },
   cancellation: { title: '取消这次预约？', confirm: '确认取消', keep: '保留' },
+  refusal: {
+    mark: '案场未接受',
+    booking: '案场未接受这次预约',
+    cancellation: '案场未接受取消预约',
+    advice: '请致电案场确认。',
+  },
   expected: {
     title: '预计到访',
     headline: '预计<accent>到访</accent>',
