@@ -1,9 +1,11 @@
 // Bins lead source points into circles. Unlike a native heat map, they work on both platforms.
 
 import { groupBy } from 'es-toolkit/array/groupBy';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { meanBy } from 'es-toolkit/math/meanBy';
 
 import { EARTH_RADIUS_M, toRadians } from '../geo.js';
+import { ERP_STATUSES } from '../lead/leadStatus.js';
 import { QUALIFIED_INTENTIONS } from '../ranking/cohort.js';
 
 export const MAX_BIN_COUNT = 80;
@@ -13,11 +15,23 @@ const CELLS_ACROSS_REGION = 11;
 const MIN_RADIUS_RATIO = 0.35;
 const MAX_RADIUS_RATIO = 0.9;
 
-/** Returns the source points of the `leads` that are not excluded; with `isQualifiedOnly`, of A and B. */
-export function listSourcePoints(leads, { isQualifiedOnly }) {
+/** Returns the `leads` of a period after the writes that produced `writtenLeads`. */
+export function mergeWrittenLeads(leads, writtenLeads, { startAt, endAt }) {
+  return unionBy(writtenLeads, leads, (lead) => lead.id).filter(
+    ({ deleted, createdAt }) => !deleted && createdAt >= startAt && createdAt < endAt,
+  );
+}
+
+function matchesFilter({ intention, erpStatus }, filter) {
+  if (filter === null) return true;
+  if (filter === 'qualified') return QUALIFIED_INTENTIONS.includes(intention);
+  return ERP_STATUSES.indexOf(erpStatus) >= ERP_STATUSES.indexOf(filter);
+}
+
+/** Leaves out excluded leads. `filter` is null, 'qualified' for A and B, or the lowest stage. */
+export function listSourcePoints(leads, filter) {
   return leads
-    .filter((lead) => lead.sourceLat !== null && !lead.exclusion)
-    .filter((lead) => !isQualifiedOnly || QUALIFIED_INTENTIONS.includes(lead.intention))
+    .filter((lead) => lead.sourceLat !== null && !lead.exclusion && matchesFilter(lead, filter))
     .map((lead) => ({ lat: lead.sourceLat, lng: lead.sourceLng }));
 }
 

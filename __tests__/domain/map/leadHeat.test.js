@@ -1,6 +1,11 @@
 import { range, sumBy } from 'es-toolkit/math';
 
-import { MAX_BIN_COUNT, buildHeatBins, listSourcePoints } from '../../../domain/map/leadHeat.js';
+import {
+  MAX_BIN_COUNT,
+  buildHeatBins,
+  listSourcePoints,
+  mergeWrittenLeads,
+} from '../../../domain/map/leadHeat.js';
 
 const REGION = { lat: 31.23, lng: 121.47, latDelta: 0.04, lngDelta: 0.04 };
 const MALL = { lat: 31.23, lng: 121.47 };
@@ -17,19 +22,31 @@ function buildLead(intention, point) {
 test('omits a lead without a source point', () => {
   const leads = [buildLead('A', null), buildLead('C', MALL)];
 
-  expect(listSourcePoints(leads, { isQualifiedOnly: false })).toEqual([MALL]);
+  expect(listSourcePoints(leads, null)).toEqual([MALL]);
 });
 
 test('omits an excluded lead', () => {
   const leads = [{ ...buildLead('A', MALL), exclusion: { reason: 'Wrong number' } }];
 
-  expect(listSourcePoints(leads, { isQualifiedOnly: false })).toEqual([]);
+  expect(listSourcePoints(leads, null)).toEqual([]);
 });
 
 test('the A/B filter omits C leads', () => {
   const leads = [buildLead('A', MALL), buildLead('B', OFFICE), buildLead('C', MALL)];
 
-  expect(listSourcePoints(leads, { isQualifiedOnly: true })).toEqual([MALL, OFFICE]);
+  expect(listSourcePoints(leads, 'qualified')).toEqual([MALL, OFFICE]);
+});
+
+test.each([
+  ['deleted', { id: 'read', createdAt: 1, deleted: true }],
+  ['added after the period', { id: 'later', createdAt: 2 }],
+])('a written lead that was %s is not in the period', (description, writtenLead) => {
+  const leads = mergeWrittenLeads([{ id: 'read', createdAt: 1 }], [writtenLead], {
+    startAt: 1,
+    endAt: 2,
+  });
+
+  expect(leads.map(({ id }) => id)).not.toContain(writtenLead.id);
 });
 
 test('weights each bin against the densest', () => {

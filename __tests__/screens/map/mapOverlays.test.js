@@ -4,6 +4,7 @@ import path from 'node:path';
 import { screen, within } from '@testing-library/react-native';
 
 import { enableCloudFunctions } from '../../support/enableCloudFunctions.js';
+import { changeLead } from '../../support/erp/erpFixtures.js';
 import { createDirector, createStaffedProject } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
 import { openLiveMap, pressMarker } from '../../support/map/mapSteps.js';
@@ -37,6 +38,17 @@ describe('lead heat', () => {
 
     expect(await screen.findByText(/ 2 leads$/)).toBeOnTheScreen();
     expect(screen.getAllByTestId('heat-bin')).toHaveLength(1);
+  });
+
+  test('drops a lead that is excluded while it is shown', async () => {
+    const [lead] = await Promise.all([createLead(prospector), createLead(prospector)]);
+    await openLiveMap({ user: manager });
+    await pressButton('Lead heat');
+    await screen.findByText(/ 2 leads$/);
+
+    await changeLead(lead, { exclusion: { authorName: 'Wang Fang', reason: 'Invented' } });
+
+    expect(await screen.findByText(/ 1 lead$/)).toBeOnTheScreen();
   });
 
   test('is shown without task areas, routes, markers and gap labels', async () => {

@@ -19,19 +19,21 @@ const FILTERS = ['qualified', 'visited', 'signed'];
 const HORIZONTAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
 const SCALE_START_OPACITY = 0.15;
 
-function describeLeads(t, { points, isTruncated, isLoading, error }) {
+function describeLeads(t, { points, isLoading, error }) {
   const count = points.length;
   if (error !== null) return null;
   if (isLoading) return t('heat.loading');
   if (count === 0) return t('heat.empty');
-  return isTruncated ? t('heat.truncated', { count }) : t('heat.count', { count });
+  return t('heat.count', { count });
 }
 
 export default function HeatPanel({ heat, onClose }) {
   const { t } = useTranslation('map');
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const periodLabel = usePeriodLabel(heat.periodSelection.period);
+  const { dayCount } = heat.period;
+  const calendarLabel = usePeriodLabel(heat.period);
+  const periodLabel = dayCount ? t('heat.recentDays', { dayCount }) : calendarLabel;
 
   return (
     <DetailPanel

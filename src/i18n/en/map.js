@@ -52,7 +52,7 @@ export default {
     more: 'More',
     count_one: '{{count}} lead',
     count_other: '{{count}} leads',
-    truncated: 'Latest {{count}} leads',
+    recentDays: 'Last {{dayCount}} days',
     empty: 'No leads with a location in this period',
     loading: 'Loading leads',
     failed: "Leads didn't load",

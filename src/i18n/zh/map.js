@@ -47,7 +47,7 @@ export default {
     fewer: '少',
     more: '多',
     count_other: '{{count}} 位客户',
-    truncated: '最近 {{count}} 位客户',
+    recentDays: '最近 {{dayCount}} 天',
     empty: '这段时间没有带位置的客户',
     loading: '正在加载客户',
     failed: '客户加载失败',

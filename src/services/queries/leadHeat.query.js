@@ -1,16 +1,25 @@
-import { ERP_STATUSES } from '../../../domain/lead/leadStatus.js';
-import { buildLeadsInRangeQuery } from './leads.query.js';
+import { buildLeadPageQuery } from './leads.query.js';
+import { buildScopeFilters } from './scope.js';
 
-export const MAX_HEAT_LEAD_COUNT = 3000;
+const SOURCE_FIELDS = [
+  'createdAt',
+  'sourceLat',
+  'sourceLng',
+  'intention',
+  'erpStatus',
+  'exclusion',
+];
 
-/**
- * The newest leads of `scope` that were created in the half-open range. With `minStage`, those
- * that have reached that stage or a later one.
- */
-export function buildHeatLeadsQuery({ scope: { projectId, teamId }, startAt, endAt, minStage }) {
-  const query = buildLeadsInRangeQuery({ scope: { projectId, teamId }, startAt, endAt });
-  const stageFilters = minStage
-    ? [['erpStatus', 'in', ERP_STATUSES.slice(ERP_STATUSES.indexOf(minStage))]]
-    : [];
-  return { ...query, filters: [...query.filters, ...stageFilters], limit: MAX_HEAT_LEAD_COUNT };
+/** One page of a team's or project's leads of `period`, with only the fields that heat needs. */
+export function buildHeatPageQuery({ scope: { projectId, teamId }, period, startAfter, limit }) {
+  const query = buildLeadPageQuery({ scope: { projectId, teamId }, period, startAfter, limit });
+  return { ...query, select: SOURCE_FIELDS };
+}
+
+/** The leads of a team or project, deleted ones too, that were written at `sinceAt` or later. */
+export function buildWrittenLeadsQuery({ scope: { projectId, teamId }, sinceAt }) {
+  return {
+    collection: 'leads',
+    filters: [...buildScopeFilters({ projectId, teamId }), ['writtenAt', '>=', sinceAt]],
+  };
 }

@@ -49,15 +49,6 @@ export function getLeadCursor(lead) {
   return [lead.createdAt, lead.id];
 }
 
-/** The leads of `scope` that were created from `startAt` up to, but not at, `endAt`. */
-export function buildLeadsInRangeQuery({ scope, startAt, endAt }) {
-  const query = buildLeadsQuery({ scope });
-  return {
-    ...query,
-    filters: [...query.filters, ['createdAt', '>=', startAt], ['createdAt', '<', endAt]],
-  };
-}
-
 export function buildFollowUpsQuery({ scope, leadId }) {
   return {
     collection: 'followUps',
