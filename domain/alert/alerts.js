@@ -41,7 +41,7 @@ export function canDismissAlert({ kind }) {
 
 /**
  * Returns the alerts on `members`, most urgent and longest-standing first, then those on `leads`,
- * most recently contacted first. `today` is the `{ startAt, endAt }` of the project's day.
+ * stalest first. `today` is the `{ startAt, endAt }` of the project's day.
  */
 export function listAlerts({
   members,
@@ -82,7 +82,7 @@ export function listAlerts({
       [...memberAlerts, ...burstAlerts],
       [({ kind }) => MEMBER_KINDS_BY_URGENCY.indexOf(kind), ({ sinceAt = 0 }) => sinceAt],
     ),
-    ...sortBy(leadAlerts, [({ sinceAt }) => -sinceAt]),
+    ...sortBy(leadAlerts, ['sinceAt']),
   ];
 }
 

@@ -1,5 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
+import { range } from 'es-toolkit/math';
 
+import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
 import {
   createDirector,
   createMember,
@@ -7,6 +9,7 @@ import {
   createTeam,
   saveDocument,
 } from '../../support/fixtures.js';
+import { buildTestLead, saveLeadBatch } from '../../support/lead/leadFixtures.js';
 import { findMemberMarker } from '../../support/map/mapSteps.js';
 import { createCountedLead, updateCountedLead } from '../../support/ranking/rankingFixtures.js';
 import { renderApp } from '../../support/renderApp.js';
@@ -184,5 +187,35 @@ describe('team overview', () => {
     await saveDocument('teams', { ...team, archivedAt: Date.now() });
 
     expect(await screen.findByText('This team has closed')).toBeOnTheScreen();
+  });
+});
+
+describe('more untouched A leads than Home reads', () => {
+  beforeEach(async () => {
+    const leads = range(4, 34).map((dayCount) =>
+      buildTestLead(prospector, { createdAt: Date.now() - dayCount * DAY_MS - HOUR_MS }),
+    );
+    const exclusion = { authorName: 'Wang Fang', reason: 'Invented' };
+    await saveLeadBatch([...leads, buildTestLead(prospector, { createdAt: 0, exclusion })]);
+    await renderApp({ user: director });
+  });
+
+  test('are all counted, apart from excluded ones', async () => {
+    const heading = await screen.findByRole('heading', { name: 'Needs attention' });
+
+    expect(await within(heading.parent.parent).findByText('30')).toBeOnTheScreen();
+  });
+
+  test('start with the stalest', async () => {
+    const [firstRow] = await screen.findAllByText(/^Intention A, untouched/);
+
+    expect(firstRow).toHaveTextContent(/33 days$/);
+  });
+
+  test('can all be listed', async () => {
+    await pressButton('Show 20 more');
+    await pressButton('Show 6 more');
+
+    expect(await screen.findByText('Intention A, untouched for 4 days')).toBeOnTheScreen();
   });
 });

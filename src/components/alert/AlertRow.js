@@ -10,6 +10,7 @@ import { useSession } from '../../context/SessionContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useCallMember } from '../../hooks/team/useCallMember.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useMemberNames } from '../../hooks/team/useMemberNames.js';
 import AppText from '../ui/AppText.js';
 import ErrorText from '../ui/ErrorText.js';
 import Icon from '../ui/Icon.js';
@@ -41,6 +42,7 @@ export default function AlertRow({ alert, now, onDismiss }) {
   const { callMember, errorMessage } = useCallMember();
   const { tones } = useTheme();
   const { formatDuration, formatTime } = useFormatters();
+  const getName = useMemberNames();
   const isDirector = useSession().profile.role === 'director';
   const { kind, member, task, lead, sinceAt = now, batteryLevel = 0 } = alert;
   const { icon, tone } = APPEARANCES[kind];
@@ -53,7 +55,8 @@ export default function AlertRow({ alert, now, onDismiss }) {
     days: Math.floor((now - sinceAt) / DAY_MS),
     percent: Math.round(batteryLevel * 100),
   });
-  const details = [isDirector && member?.teamName, task?.title, lead?.ownerName].filter(Boolean);
+  const ownerName = lead && getName(lead.ownerId, lead.ownerName);
+  const details = [isDirector && member?.teamName, task?.title, ownerName].filter(Boolean);
 
   return (
     <Row

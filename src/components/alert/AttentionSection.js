@@ -18,16 +18,15 @@ import AlertRow from './AlertRow.js';
 const COLLAPSED_ROW_COUNT = 4;
 const PAGE_ROW_COUNT = 20;
 
-function AlertList({ alerts, now, onDismiss }) {
+function AlertList({ alerts, alertCount, evaluatedAt, dismissAlert, rowLimit, setRowLimit }) {
   const { t } = useTranslation('alert');
-  const [rowLimit, setRowLimit] = useState(COLLAPSED_ROW_COUNT);
   const visibleAlerts = alerts.slice(0, rowLimit);
-  const nextRowCount = Math.min(PAGE_ROW_COUNT, alerts.length - visibleAlerts.length);
+  const nextRowCount = Math.min(PAGE_ROW_COUNT, alertCount - visibleAlerts.length);
 
   return (
     <>
       {visibleAlerts.map((alert) => (
-        <AlertRow key={alert.id} alert={alert} now={now} onDismiss={onDismiss} />
+        <AlertRow key={alert.id} alert={alert} now={evaluatedAt} onDismiss={dismissAlert} />
       ))}
       <View style={styles.links}>
         {nextRowCount > 0 ? (
@@ -44,7 +43,7 @@ function AlertList({ alerts, now, onDismiss }) {
   );
 }
 
-function AttentionContent({ alerts, evaluatedAt, isOffline, hasFailed, retry, dismissAlert }) {
+function AttentionContent({ isOffline, hasFailed, retry, ...listProps }) {
   const { t } = useTranslation('alert');
 
   if (isOffline) {
@@ -58,9 +57,8 @@ function AttentionContent({ alerts, evaluatedAt, isOffline, hasFailed, retry, di
     );
   }
   if (hasFailed) return <ErrorState isCompact onRetry={retry} />;
-  if (alerts === null) return <SkeletonRows count={2} />;
-  if (alerts.length > 0)
-    return <AlertList alerts={alerts} now={evaluatedAt} onDismiss={dismissAlert} />;
+  if (listProps.alerts === null) return <SkeletonRows count={2} />;
+  if (listProps.alertCount > 0) return <AlertList {...listProps} />;
   return (
     <Row
       leading={<IconCircle icon="checkmark" tone="success" />}
@@ -72,20 +70,18 @@ function AttentionContent({ alerts, evaluatedAt, isOffline, hasFailed, retry, di
 
 export default function AttentionSection() {
   const { t } = useTranslation('alert');
-  const { isTruncated, ...result } = useAlerts();
-  const alertCount = result.hasFailed ? 0 : (result.alerts?.length ?? 0);
+  const [rowLimit, setRowLimit] = useState(COLLAPSED_ROW_COUNT);
+  // The next page is read ahead, so that it shows at once.
+  const result = useAlerts({ leadLimit: rowLimit + PAGE_ROW_COUNT });
+  const alertCount = result.hasFailed ? 0 : result.alertCount;
 
   return (
     <View>
       <SectionHeader
         title={t('title')}
-        trailing={
-          alertCount > 0 ? (
-            <Badge tone="accent" label={`${alertCount}${isTruncated ? '+' : ''}`} />
-          ) : null
-        }
+        trailing={alertCount > 0 ? <Badge tone="accent" label={String(alertCount)} /> : null}
       />
-      <AttentionContent {...result} />
+      <AttentionContent {...result} rowLimit={rowLimit} setRowLimit={setRowLimit} />
     </View>
   );
 }

@@ -1,11 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { STALE_LEAD_AGE_MS, listAlerts, listMemberWatches } from '../../../domain/alert/alerts.js';
+import { listAlerts, listMemberWatches } from '../../../domain/alert/alerts.js';
 import { BURST_LOOKBACK_MS } from '../../../domain/alert/leadBursts.js';
 import { getScope } from '../../../domain/scope.js';
-import { HOUR_MS, SECOND_MS } from '../../../domain/time.js';
+import { SECOND_MS } from '../../../domain/time.js';
 import { useSession } from '../../context/SessionContext.js';
-import { MAX_STALE_LEAD_COUNT, buildStaleLeadsQuery } from '../../services/queries/alerts.query.js';
 import { buildUnlocatedLeadsQuery } from '../../services/queries/leadBursts.query.js';
 import { useNow, useToday } from '../app/useClock.js';
 import { useIsConnected } from '../app/useConnection.js';
@@ -16,6 +15,7 @@ import { useShifts } from '../shift/useShifts.js';
 import { useTodayTasks } from '../task/useTodayTasks.js';
 import { useAlertFeed } from './useAlertFeed.js';
 import { useDismissedAlerts } from './useDismissedAlerts.js';
+import { useStaleLeads } from './useStaleLeads.js';
 
 // Statuses and points are sampled at this interval; a large project delivers one a second.
 const EVALUATION_INTERVAL_MS = 5 * SECOND_MS;
@@ -23,16 +23,14 @@ const EVALUATION_INTERVAL_MS = 5 * SECOND_MS;
 /**
  * Returns the `alerts` of the user's scope at `evaluatedAt`; they are null until first evaluated.
  * Stale data would flag everyone, so the last result is kept while any source is not synced.
- * `isTruncated` means that more leads are stale than are listed.
+ * Up to `leadLimit` stale leads are listed, and `alertCount` includes the others.
  */
-export function useAlerts() {
+export function useAlerts({ leadLimit }) {
   const scope = getScope(useSession().profile);
   const isConnected = useIsConnected();
   const isPaused = !useIsScreenVisible() || !isConnected;
   const today = useToday();
   const now = useNow(EVALUATION_INTERVAL_MS);
-  // The query includes the leads that become stale within the hour, so it changes only hourly.
-  const staleEndAt = useNow(HOUR_MS) + HOUR_MS - STALE_LEAD_AGE_MS;
 
   // Members and shifts rarely change, and a new listener reads them all, so these never pause. All
   // listeners advance together, so they are current once the paused ones have caught up.
@@ -44,10 +42,11 @@ export function useAlerts() {
     dayStartAt: today.startAt,
     isPaused,
   });
-  const { data: leads, ...leadStatus } = useLiveQuery(
-    buildStaleLeadsQuery({ scope, endAt: staleEndAt }),
-    { isPaused },
-  );
+  const { leads, unlistedCount, ...leadStatus } = useStaleLeads({
+    scope,
+    limit: leadLimit,
+    isPaused,
+  });
   const { data: unlocatedLeads, ...burstStatus } = useLiveQuery(
     buildUnlocatedLeadsQuery({ scope, startAt: today.startAt - BURST_LOOKBACK_MS }),
     { isPaused },
@@ -64,8 +63,7 @@ export function useAlerts() {
     if (!hasPoints) return { watches, result: null };
 
     const alerts = listAlerts({ ...records, routesByUserId: feed.getWatchedRoutes() });
-    const isTruncated = leads.length === MAX_STALE_LEAD_COUNT;
-    return { watches, result: { alerts, evaluatedAt: now, isTruncated } };
+    return { watches, result: { alerts, evaluatedAt: now, unlistedCount } };
   }, [
     canEvaluate,
     feed,
@@ -75,6 +73,7 @@ export function useAlerts() {
     tasks,
     checkIns,
     leads,
+    unlistedCount,
     unlocatedLeads,
     today,
     now,
@@ -84,15 +83,17 @@ export function useAlerts() {
     if (watches !== null) feed.watchMembers(watches);
   }, [feed, watches]);
 
-  const [lastResult, setLastResult] = useState({ alerts: null });
+  const [lastResult, setLastResult] = useState({ alerts: null, unlistedCount: 0 });
   if (result !== null && result.evaluatedAt !== lastResult.evaluatedAt) setLastResult(result);
 
   const { isDismissed, dismissAlert } = useDismissedAlerts();
-  const { alerts, ...evaluation } = result ?? lastResult;
+  const evaluation = result ?? lastResult;
+  const alerts = evaluation.alerts?.filter((alert) => !isDismissed(alert)) ?? null;
 
   return {
-    ...evaluation,
-    alerts: alerts?.filter((alert) => !isDismissed(alert)) ?? null,
+    alerts,
+    alertCount: (alerts?.length ?? 0) + evaluation.unlistedCount,
+    evaluatedAt: evaluation.evaluatedAt,
     dismissAlert,
     isOffline: !isConnected,
     hasFailed: statuses.some((status) => status.isReconnecting),

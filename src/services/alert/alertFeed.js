@@ -36,8 +36,10 @@ export function createAlertFeed({ clock, database, listeners, scope, utcOffsetMi
   const checkInCursor = createUploadCursor(dayStartAt - DAY_MS);
   const watcher = createMemberWatcher({
     listeners,
-    onSync: (watchedUserIds) => store.setState({ watchedUserIds }),
-    onError: (error) => setSourceError('points', error),
+    onChange({ syncedUserIds, error }) {
+      store.setState({ watchedUserIds: syncedUserIds });
+      if (connection !== null) setSourceError('points', error);
+    },
   });
   let connection = null;
 

@@ -1,21 +1,22 @@
-// Listens to the recent points of single members. `onSync(userIds)` names those that have caught up.
+// Listens to the recent points of single members. `onChange({ syncedUserIds, error })` names those
+// that have caught up, and the error of any that is failing.
 
 import { unionBy } from 'es-toolkit/array/unionBy';
 
 import { MAX_RECENT_POINT_COUNT, buildRecentPointsQuery } from '../queries/trackPoints.query.js';
 
-export function createMemberWatcher({ listeners, onSync, onError }) {
-  // Each entry is `{ points, isSynced, stopListener }`. `points` are newest first.
+export function createMemberWatcher({ listeners, onChange }) {
+  // Each entry is `{ points, isSynced, error, stopListener }`. `points` are newest first.
   const entriesByUserId = new Map();
 
-  function publishSyncedIds() {
-    onSync([...entriesByUserId].filter(([, entry]) => entry.isSynced).map(([userId]) => userId));
-  }
-
-  function setIsSynced(entry, isSynced) {
-    if (entry.isSynced === isSynced) return;
-    entry.isSynced = isSynced;
-    publishSyncedIds();
+  function setStatus(entry, { isSynced, error = null }) {
+    if (entry.isSynced === isSynced && entry.error === error) return;
+    Object.assign(entry, { isSynced, error });
+    const entries = [...entriesByUserId];
+    onChange({
+      syncedUserIds: entries.filter(([, { isSynced }]) => isSynced).map(([userId]) => userId),
+      error: entries.map(([, { error }]) => error).find(Boolean) ?? null,
+    });
   }
 
   function listenToPoints(entry, { scope, sinceAt }) {
@@ -24,20 +25,16 @@ export function createMemberWatcher({ listeners, onSync, onError }) {
       onData(points) {
         const allPoints = unionBy(points, entry.points, (point) => point.id);
         entry.points = allPoints.slice(0, MAX_RECENT_POINT_COUNT);
-        setIsSynced(entry, true);
-        onError(null);
+        setStatus(entry, { isSynced: true });
       },
-      onError(error) {
-        setIsSynced(entry, false);
-        onError(error);
-      },
+      onError: (error) => setStatus(entry, { isSynced: false, error }),
     });
   }
 
   function stopListening(entry) {
     entry.stopListener?.();
     entry.stopListener = null;
-    setIsSynced(entry, false);
+    setStatus(entry, { isSynced: false });
   }
 
   return {
@@ -51,7 +48,11 @@ export function createMemberWatcher({ listeners, onSync, onError }) {
         stopListening(entry);
       }
       for (const watch of watches) {
-        const entry = entriesByUserId.get(watch.scope.userId) ?? { points: [], isSynced: false };
+        const entry = entriesByUserId.get(watch.scope.userId) ?? {
+          points: [],
+          isSynced: false,
+          error: null,
+        };
         entriesByUserId.set(watch.scope.userId, entry);
         entry.stopListener ??= listenToPoints(entry, watch);
       }

@@ -1,20 +1,19 @@
 import { OPEN_LEAD_STATUSES } from '../../../domain/alert/alerts.js';
 import { buildScopeFilters } from './scope.js';
 
-export const MAX_STALE_LEAD_COUNT = 100;
-
-/** The open A leads of a team or project that were last contacted before `endAt`, latest first. */
-export function buildStaleLeadsQuery({ scope: { projectId, teamId }, endAt }) {
+/** The open A leads of a team or project that were last contacted before `endAt`, stalest first. */
+export function buildStaleLeadsQuery({ scope: { projectId, teamId }, endAt, limit }) {
   return {
     collection: 'leads',
     filters: [
       ...buildScopeFilters({ projectId, teamId }),
       ['deleted', '==', false],
+      ['exclusion', '==', null],
       ['intention', '==', 'A'],
       ['status', 'in', OPEN_LEAD_STATUSES],
       ['lastContactAt', '<', endAt],
     ],
-    orderBy: [['lastContactAt', 'desc']],
-    limit: MAX_STALE_LEAD_COUNT,
+    orderBy: [['lastContactAt', 'asc']],
+    limit,
   };
 }
