@@ -129,6 +129,17 @@ describe('removal', () => {
     expect(await countChunks(attachment)).toBe(0);
   });
 
+  test('does not fail a removal that is running', async () => {
+    const attachment = await createBrochure(manager, { isComplete: false, createdAt: 0 });
+
+    await Promise.all([
+      uploads.removeAbandoned([attachment]),
+      uploads.removeBrochure(attachment.id),
+    ]);
+
+    expect(await readAttachments()).toEqual([]);
+  });
+
   test('keeps an upload that can still be running on another phone', async () => {
     const attachment = await createBrochure(manager, { isComplete: false });
 

@@ -20,18 +20,23 @@ export function createBrochureUploadsService({ clock, database, device, session 
   const { crypto, files } = device;
   const { uploadChunks, deleteChunks } = createBrochureChunks({ database, device });
   const store = createStore(() => ({ upload: null }));
-  const cleanupMutex = new Mutex();
+  const removalMutex = new Mutex();
 
   function setIsComplete(id, isComplete) {
     return database.commitBatch((writer) => writer.update('attachments', { id, isComplete }));
   }
 
-  async function removeBrochure(id) {
+  async function deleteDocuments(id) {
     const attachment = await database.fetchDocument('attachments', id);
     if (attachment === null) return;
     if (attachment.isComplete) await setIsComplete(id, false);
     await deleteChunks(attachment);
     await database.commitBatch((writer) => writer.delete('attachments', id));
+  }
+
+  /** A removal makes its attachment look abandoned, so the cleanup starts a second one. */
+  function removeBrochure(id) {
+    return removalMutex.runExclusive(() => deleteDocuments(id));
   }
 
   async function uploadFile(id, file, onProgress) {
@@ -87,7 +92,7 @@ export function createBrochureUploadsService({ clock, database, device, session 
       const { profile } = session.store.getState();
       for (const attachment of attachments) {
         if (isAbandoned(attachment, clock.now()) && canRemoveBrochure(attachment, profile)) {
-          await cleanupMutex.runExclusive(() => removeBrochure(attachment.id));
+          await removeBrochure(attachment.id);
         }
       }
     },
