@@ -12,7 +12,9 @@ export function createPlaybackStore() {
     ...AT_END,
     speed: SPEEDS[1],
 
-    play: (startAt) => set({ positionAt: get().positionAt ?? startAt, isPlaying: true }),
+    // An event, such as a lead added off shift, can have moved the position before `startAt`.
+    play: (startAt) =>
+      set({ positionAt: Math.max(get().positionAt ?? 0, startAt), isPlaying: true }),
     pause: () => set({ isPlaying: false }),
     reset: () => set(AT_END),
     seekTo: (positionAt, endAt) => set(positionAt >= endAt ? AT_END : { positionAt }),
