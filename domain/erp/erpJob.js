@@ -113,7 +113,11 @@ export function recordOutcome(job, { push, outcome, nowMs }) {
     if (version === null) return releasedJob;
     return { ...releasedJob, acknowledgedVersion: version, acknowledgedPhone: phone };
   }
-  const refusal = { followUpId, reason: outcome.reason, ...(outcome.booking && { isBooking: true }) };
+  const refusal = {
+    followUpId,
+    reason: outcome.reason,
+    ...(outcome.booking && { isBooking: true }),
+  };
   return { ...releasedJob, refusals: [...releasedJob.refusals, refusal] };
 }
 

@@ -95,7 +95,7 @@ describe('the message for a booking', () => {
 
     test("leaves no mark once the operator's retry is accepted", async () => {
       await deliverBooking(lead, owner, {}, settings);
-      await setErpFailureMode(project, null);
+      await setErpFailureMode(project, { type: 'none' });
 
       await updateJob(lead.id, settings.getNowMs(), enqueueRefusals);
       await runJob(lead.id, settings);

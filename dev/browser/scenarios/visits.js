@@ -1,6 +1,21 @@
 // Booking a visit, expected visits, no-shows and the sales office's contacts.
 
+import { readFakeErp, setErpFailureMode } from '../../../__tests__/support/erp/erpClient.js';
+import { createStaffedProject } from '../../../__tests__/support/fixtures.js';
+import { createFollowUp, createLead } from '../../../__tests__/support/lead/leadFixtures.js';
+import { waitUntil } from '../../../__tests__/support/waitUntil.js';
+import { DAY_MS } from '../../../domain/time.js';
 import { clickButton, scrollToText, waitForText } from '../pageSteps.js';
+
+async function createOwnerOfRefusedBooking() {
+  const { project, prospector } = await createStaffedProject();
+  const lead = await createLead(prospector, { createdBy: 'teammate', createdByName: 'Zhang Wei' });
+  await waitUntil(async () => (await readFakeErp(project)).messages.length === 1);
+  await setErpFailureMode(project, { type: 'status', status: 422, message: 'Fully booked' });
+  const booking = { booking: 'booked', visitAt: Date.now() + DAY_MS, partySize: 2 };
+  await createFollowUp(lead, { method: null, note: '', ...booking });
+  return prospector;
+}
 
 export default [
   {
@@ -26,6 +41,20 @@ export default [
       await waitForText(page, t('visit:actions.cancelled'));
       await scrollToText(page, t('lead:timeline.title'));
       await capture('timeline');
+    },
+  },
+  {
+    name: 'refused',
+    login: createOwnerOfRefusedBooking,
+    async run({ page, capture, t }) {
+      const update = page.getByText(t('reminder:updates.kinds.bookingRefused'));
+      await update.waitFor();
+      await capture('home');
+      await update.click();
+      await waitForText(page, t('visit:refusal.booking'));
+      await capture('detail');
+      await clickButton(page, t('lead:detail.more'));
+      await capture('menu');
     },
   },
   {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { collapseWhitespace } from '../../../domain/text.js';
+import { isBookingRefused } from '../../../domain/visit/booking.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useMajorAccountPhone } from '../../hooks/task/useMajorAccountPhone.js';
@@ -26,6 +27,7 @@ const UPDATE_ICONS = {
   returned: { icon: 'refresh-outline', tone: 'success' },
   visited: { icon: 'business-outline', tone: 'info' },
   revisited: { icon: 'business-outline', tone: 'info' },
+  bookingRefused: { icon: 'calendar-clear-outline', tone: 'danger' },
   note: { icon: 'chatbubble-outline', tone: 'info' },
 };
 
@@ -42,11 +44,22 @@ function VisitRow({ item: { lead }, ...rowProps }) {
   const ownerName = useOtherOwnerName(lead);
   const visit = { visitAt: lead.bookedVisitAt, partySize: lead.bookedPartySize };
   const description = describeVisit(visit, { t, formatters });
+  const isRefused = isBookingRefused(lead);
+  const caption = isRefused ? (
+    <>
+      <AppText variant="caption" color="danger">
+        {t('refusal.mark')}
+      </AppText>
+      {` · ${joinCaption([description, ownerName])}`}
+    </>
+  ) : (
+    joinCaption(ownerName ? [description, ownerName] : [t('visit'), description])
+  );
 
   return (
     <Row
-      leading={<IconCircle icon="calendar-outline" tone="accent" />}
-      caption={joinCaption(ownerName ? [description, ownerName] : [t('visit'), description])}
+      leading={<IconCircle icon="calendar-outline" tone={isRefused ? 'danger' : 'accent'} />}
+      caption={caption}
       action={<CallLeadButton lead={lead} />}
       {...rowProps}
     />
