@@ -51,7 +51,10 @@ test("a transfer to another team moves the lead and its reservation, not the cre
   await transfer({ to: recipient.phone });
 
   expect(await readLead(lead)).toMatchObject({ teamId: team.id, createdByTeamId: lead.teamId });
-  expect(await readReservation(lead)).toMatchObject({ teamId: team.id, teamName: prospector.teamName });
+  expect(await readReservation(lead)).toMatchObject({
+    teamId: team.id,
+    teamName: prospector.teamName,
+  });
 });
 
 test("--from transfers all of a member's leads", async () => {

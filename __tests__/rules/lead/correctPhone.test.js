@@ -3,7 +3,13 @@ import { buildActorCases } from '../support/cases.js';
 import { buildTestLead, buildTestLeadPhone } from '../support/documents.js';
 import { buildEventWrites } from '../support/leadEvents.js';
 import { ERP_STATUS_AT, NOW, seedLead } from '../support/leads.js';
-import { attemptBatch, buildDelete, buildSet, seedDocument, setUpRulesProject } from '../support/requests.js';
+import {
+  attemptBatch,
+  buildDelete,
+  buildSet,
+  seedDocument,
+  setUpRulesProject,
+} from '../support/requests.js';
 
 setUpRulesProject();
 

@@ -3,8 +3,11 @@ import { range } from 'es-toolkit/math';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time.js';
 import { createStaffedProject } from '../../support/fixtures.js';
+import { waitForEmptyQueue } from '../../support/queue/queueSteps.js';
 import { renderApp } from '../../support/renderApp.js';
-import { createCheckIn, createTask } from '../../support/task/taskFixtures.js';
+import { startShift } from '../../support/shift/shiftSteps.js';
+import { startServices } from '../../support/startServices.js';
+import { addTestCheckIn, createCheckIn, createTask } from '../../support/task/taskFixtures.js';
 import { openTask } from '../../support/task/taskSteps.js';
 import { pressButton } from '../../support/userSteps.js';
 
@@ -34,6 +37,23 @@ test('"Checked in" stays after 10 check-ins elsewhere', async () => {
 
   expect(await screen.findByText(/^Checked in \d\d:\d\d$/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Check in' })).toBeNull();
+});
+
+test('the offline summary counts 11 check-ins that were uploaded in the background', async () => {
+  const task = await createTask(manager, [prospector]);
+  const services = await startServices({ user: prospector });
+  await startShift(services);
+  for (let count = 0; count < 11; count += 1) await addTestCheckIn(services, task);
+  await waitForEmptyQueue(services);
+  await services.queuePruning.pruneCachedItems();
+  await services.stop();
+  services.device.network.setIsOnline(false);
+  await renderApp({ device: services.device });
+
+  await pressButton('Stop shift');
+  await pressButton('Stop now');
+
+  expect(await screen.findByLabelText('Check-ins: 11')).toBeOnTheScreen();
 });
 
 test('a row reads "Missed" once its window has passed', async () => {

@@ -6,6 +6,7 @@ import { ActivityIndicator, Image, StyleSheet, View, useWindowDimensions } from 
 import { useTheme } from '../../context/ThemeContext.js';
 import { useCheckInPhoto } from '../../hooks/checkIn/useCheckInPhoto.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useMemberNames } from '../../hooks/team/useMemberNames.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import LateUploadNote from '../app/LateUploadNote.js';
 import AppText from '../ui/AppText.js';
@@ -82,11 +83,13 @@ function PhotoDetails({ checkIn }) {
 }
 
 export default function CheckInPhotoSheet({ checkIn, onClose }) {
+  const getName = useMemberNames();
   if (!checkIn) return null;
 
+  const userName = getName(checkIn.userId, checkIn.userName);
   return (
-    <Sheet isOpen title={checkIn.userName} message={checkIn.taskTitle} onClose={onClose}>
-      <PhotoDetails checkIn={checkIn} />
+    <Sheet isOpen title={userName} message={checkIn.taskTitle} onClose={onClose}>
+      <PhotoDetails checkIn={{ ...checkIn, userName }} />
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '../../context/ThemeContext.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
+import { useMemberNames } from '../../hooks/team/useMemberNames.js';
 import LateUploadNote from '../app/LateUploadNote.js';
 import CheckInPhotoSheet from '../checkIn/CheckInPhotoSheet.js';
 import AppText from '../ui/AppText.js';
@@ -16,6 +17,7 @@ export default function CheckInSheets({ checkIns, onChange }) {
   const { t } = useTranslation('map');
   const { sizes } = useTheme();
   const { formatTime } = useFormatters();
+  const getName = useMemberNames();
   const close = () => onChange([]);
 
   if (checkIns.length === 1) return <CheckInPhotoSheet checkIn={checkIns[0]} onClose={close} />;
@@ -29,7 +31,7 @@ export default function CheckInSheets({ checkIns, onChange }) {
         <Row
           key={checkIn.id}
           leading={<CheckInThumbnail checkIn={checkIn} size={sizes.circle} />}
-          title={checkIn.userName}
+          title={getName(checkIn.userId, checkIn.userName)}
           caption={checkIn.taskTitle}
           footnote={<LateUploadNote record={checkIn} />}
           trailing={<AppText variant="caption">{formatTime(checkIn.createdAt)}</AppText>}

@@ -1,41 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
 
-import {
-  getLastCheckInDayAt,
-  getTaskProblem,
-  mergeCheckIns,
-} from '../../../domain/checkIn/checkIn.js';
+import { getLastCheckInDayAt, getTaskProblem } from '../../../domain/checkIn/checkIn.js';
 import { getScope } from '../../../domain/scope.js';
 import { getCheckInStartAt } from '../../../domain/alert/attendanceWindow.js';
 import { getAssignedAt, isMajorAccount } from '../../../domain/task/task.js';
 import { MINUTE_MS } from '../../../domain/time.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useSession } from '../../context/SessionContext.js';
-import { buildCheckInsQuery } from '../../services/queries/checkIns.query.js';
 import { buildTaskCheckInsSinceQuery } from '../../services/queries/taskResults.query.js';
-import { useLatestCheckIns } from './useCheckIns.js';
+import { useOwnDayCheckIns } from './useCheckIns.js';
 import { useClockValue, useToday } from '../app/useClock.js';
 import { useIsOnline } from '../app/useConnection.js';
-import { useLiveQuery } from '../app/useLiveQuery.js';
 
 function isAccepted({ status }) {
   return status !== 'rejected';
-}
-
-/**
- * Returns the user's latest check-ins and all of today's. Storing each day's list would fill the
- * cache with thumbnails, so it is read only when the latest ones do not reach back to yesterday.
- */
-function useRecentCheckIns() {
-  const scope = getScope(useSession().profile);
-  const { startAt, endAt } = useToday();
-  const latestCheckIns = useLatestCheckIns();
-  const oldestCheckIn = latestCheckIns.findLast(({ status }) => status === 'uploaded');
-  const { data: todayCheckIns = [] } = useLiveQuery(
-    oldestCheckIn?.createdAt >= startAt ? buildCheckInsQuery({ scope, startAt, endAt }) : null,
-    { isPersisted: true },
-  );
-  return mergeCheckIns(todayCheckIns, latestCheckIns);
 }
 
 /** The phone keeps all of today's check-ins but only the latest of earlier days. */
@@ -68,7 +46,7 @@ export function useCheckInState(task) {
   const { profile } = useSession();
   const today = useToday();
   const problem = useClockValue((now) => getTaskProblem(task, profile, now));
-  const checkIns = useRecentCheckIns().filter(({ taskId }) => taskId === task.id);
+  const checkIns = useOwnDayCheckIns(today).filter(({ taskId }) => taskId === task.id);
   const startAt = useClockValue((now) => getCheckInStartAt(task, { today, now }));
   const todayCheckIns = checkIns.filter(({ createdAt }) => createdAt >= startAt);
   const acceptedCheckIn = todayCheckIns.find(isAccepted);

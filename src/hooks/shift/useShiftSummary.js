@@ -1,19 +1,16 @@
 import { useMemo } from 'react';
 
-import { mergeCheckIns } from '../../../domain/checkIn/checkIn.js';
-import { getOwnScope } from '../../../domain/scope.js';
+import { getPeriodRange } from '../../../domain/period.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useToday } from '../app/useClock.js';
-import { useCheckIns, useLatestCheckIns } from '../checkIn/useCheckIns.js';
+import { useOwnDayCheckIns } from '../checkIn/useCheckIns.js';
 import { useDayRoute } from '../replay/useDayRoute.js';
 import { useOwnRanking } from '../ranking/useRanking.js';
 import { useRecordedLeads } from '../lead/useRecordedLeads.js';
 
 function useCheckInCount({ startAt, endAt }) {
-  const scope = getOwnScope(useSession().profile);
-  const { checkIns } = useCheckIns({ scope, startAt, endAt });
-  const storedCheckIns = useLatestCheckIns();
-  return mergeCheckIns(checkIns, storedCheckIns).filter(
+  const day = getPeriodRange('day', startAt, useSession().project.utcOffsetMinutes);
+  return useOwnDayCheckIns(day).filter(
     ({ createdAt, status }) => status !== 'rejected' && createdAt >= startAt && createdAt < endAt,
   ).length;
 }

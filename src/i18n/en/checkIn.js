@@ -38,7 +38,7 @@ export default {
     title: 'Check-ins',
     emptyTitle: 'No check-ins yet',
     emptyMessage: 'Each one appears here with its photo, time and distance.',
-    truncated: 'Showing the latest {{checkInCount}}.',
+    showEarlier: 'Show earlier check-ins',
   },
   caption: '{{time}} · {{distance}} from the point',
   photoLabel: 'Check-in photo by {{userName}}',

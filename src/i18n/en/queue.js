@@ -112,6 +112,7 @@ export default {
     leadImported: 'This customer was imported, so the lead and its number stay as they are.',
     leadExcluded:
       'This lead has been excluded, so it and its number stay as they are until it is restored.',
-    leadTransferred: "Someone else added this lead, so it can't be deleted. Mark it as lost instead.",
+    leadTransferred:
+      "Someone else added this lead, so it can't be deleted. Mark it as lost instead.",
   },
 };

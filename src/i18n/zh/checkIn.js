@@ -30,7 +30,7 @@ export default {
     title: '打卡记录',
     emptyTitle: '还没有打卡',
     emptyMessage: '每次打卡的照片、时间和距离会显示在这里。',
-    truncated: '仅显示最近 {{checkInCount}} 条。',
+    showEarlier: '查看更早的打卡',
   },
   caption: '{{time}} · 距打卡点 {{distance}}',
   photoLabel: '{{userName}}的打卡照片',

@@ -19,6 +19,12 @@ export function buildCheckInsQuery({ scope, startAt, endAt }) {
   ]);
 }
 
+/** `buildCheckInsQuery` as the phone stores a day of its user's. A single read omits thumbnails. */
+export function buildOwnDayCheckInsQuery({ scope, startAt, endAt }) {
+  const select = ['taskId', 'status', 'createdAt'];
+  return { ...buildCheckInsQuery({ scope, startAt, endAt }), select };
+}
+
 export function buildLatestCheckInsQuery({ scope }) {
   return { ...selectCheckIns(scope), limit: LATEST_CHECK_IN_COUNT };
 }

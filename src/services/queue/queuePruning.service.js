@@ -4,18 +4,19 @@
 import { memoize } from 'es-toolkit/function/memoize';
 
 import { LEAD_ITEM_TYPES } from '../../../domain/lead/leadOverlay.js';
+import { getPeriodRange } from '../../../domain/period.js';
 import { getAccessKey, getOwnScope, getScope } from '../../../domain/scope.js';
 import { getFollowUpDates } from '../../../domain/task/majorAccountFollowUp.js';
 import { getDataKey } from '../cache/liveQueries.service.js';
 import { recoverFromDenial } from '../firebase/errors.js';
 import { buildMajorAccountFollowUpsQuery } from '../queries/majorAccountFollowUps.query.js';
-import { buildLatestCheckInsQuery } from '../queries/checkIns.query.js';
+import { buildLatestCheckInsQuery, buildOwnDayCheckInsQuery } from '../queries/checkIns.query.js';
 import { buildLeadReviewsQuery } from '../queries/leadReviews.query.js';
 import { buildFollowUpsQuery } from '../queries/leads.query.js';
 import { buildOpenMajorAccountsQuery } from '../queries/tasks.query.js';
 
 /** Returns the persisted queries that show the document of `item`, other than the user's leads. */
-function listDescriptors({ type, documentId, parentId, payload }, profile) {
+function listDescriptors({ type, documentId, parentId, payload }, { profile, project }) {
   const scope = getScope(profile);
   switch (type) {
     case 'followUp':
@@ -29,8 +30,10 @@ function listDescriptors({ type, documentId, parentId, payload }, profile) {
       return [buildLeadReviewsQuery({ projectId: scope.projectId, leadId: parentId })];
     case 'accountFollowUp':
       return [buildMajorAccountFollowUpsQuery({ taskId: parentId })];
-    case 'checkIn':
-      return [buildLatestCheckInsQuery({ scope })];
+    case 'checkIn': {
+      const day = getPeriodRange('day', payload.createdAt, project.utcOffsetMinutes);
+      return [buildLatestCheckInsQuery({ scope }), buildOwnDayCheckInsQuery({ scope, ...day })];
+    }
     case 'majorAccount':
       return [
         buildOpenMajorAccountsQuery({ scope }),
@@ -85,7 +88,7 @@ export function createQueuePruningService({ cache, database, ownLeads, queue, se
   }
 
   async function pruneCachedItems() {
-    const { profile } = session.store.getState();
+    const { profile, project } = session.store.getState();
     const accessKey = getAccessKey(session.store.getState());
     const checkLead = memoize((leadId) => isLeadCurrent(leadId, profile));
     const cachedItems = [];
@@ -94,7 +97,7 @@ export function createQueuePruningService({ cache, database, ownLeads, queue, se
       if (leadId && !(await checkLead(leadId))) continue;
       if (item.type === 'accountFollowUp' && !isMajorAccountCurrent(item.payload, profile))
         continue;
-      for (const descriptor of listDescriptors(item, profile)) {
+      for (const descriptor of listDescriptors(item, { profile, project })) {
         await ensureCached(descriptor, item, accessKey);
       }
       cachedItems.push(item);

@@ -5,23 +5,25 @@ import { useTranslation } from 'react-i18next';
 
 import { useTaskCheckIns } from '../../../hooks/checkIn/useCheckIns.js';
 import { useFormatters } from '../../../hooks/app/useFormatters.js';
+import { useMemberNames } from '../../../hooks/team/useMemberNames.js';
 import LateUploadNote from '../../app/LateUploadNote.js';
 import LoadError from '../../app/LoadError.js';
 import CheckInPhotoSheet from '../../checkIn/CheckInPhotoSheet.js';
 import CheckInStatus from '../../checkIn/CheckInStatus.js';
 import CheckInThumbnail from '../../map/CheckInThumbnail.js';
-import AppText from '../../ui/AppText.js';
 import EmptyState from '../../ui/EmptyState.js';
 import Row from '../../ui/Row.js';
 import SectionHeader from '../../ui/SectionHeader.js';
 import SkeletonRows from '../../ui/SkeletonRows.js';
+import TextLink from '../../ui/TextLink.js';
 
 const THUMBNAIL_SIZE = 64;
 
 export default function TaskCheckIns({ task }) {
   const { t } = useTranslation('checkIn');
   const { formatDayTime, formatDistance } = useFormatters();
-  const { checkIns, isTruncated, isLoading, error, retry } = useTaskCheckIns(task.id);
+  const { checkIns, hasMore, loadMore, isLoading, error, retry } = useTaskCheckIns(task.id);
+  const getName = useMemberNames();
   const [selectedId, setSelectedId] = useState(null);
 
   function renderEmptyList() {
@@ -40,17 +42,12 @@ export default function TaskCheckIns({ task }) {
   return (
     <>
       <SectionHeader title={t('list.title')} />
-      {isTruncated ? (
-        <AppText variant="caption">
-          {t('list.truncated', { checkInCount: checkIns.length })}
-        </AppText>
-      ) : null}
       {checkIns.length === 0 ? renderEmptyList() : null}
       {checkIns.map((checkIn) => (
         <Row
           key={checkIn.id}
           leading={<CheckInThumbnail checkIn={checkIn} size={THUMBNAIL_SIZE} />}
-          title={checkIn.userName}
+          title={getName(checkIn.userId, checkIn.userName)}
           caption={t('caption', {
             time: formatDayTime(checkIn.createdAt),
             distance: formatDistance(checkIn.distanceM),
@@ -61,6 +58,7 @@ export default function TaskCheckIns({ task }) {
           <CheckInStatus checkIn={checkIn} />
         </Row>
       ))}
+      {hasMore ? <TextLink label={t('list.showEarlier')} onPress={loadMore} /> : null}
       <CheckInPhotoSheet
         checkIn={checkIns.find(({ id }) => id === selectedId)}
         onClose={() => setSelectedId(null)}
