@@ -3,7 +3,7 @@
 import { takeRightWhile } from 'es-toolkit/array/takeRightWhile';
 import { sum } from 'es-toolkit/math/sum';
 
-import { getMemberState } from '../map/memberState.js';
+import { getLastSignalAt, getMemberState } from '../map/memberState.js';
 import { isShiftActive } from '../shift/shift.js';
 import { isBatteryLow } from '../shift/shiftStatus.js';
 import { getTaskPhase, isInsideTask, isMajorAccount } from '../task/task.js';
@@ -50,7 +50,7 @@ function checkMockedLocation({ route }) {
 function checkSignal({ shift, route, now }) {
   const lastPoint = route?.lastPoint;
   if (getMemberState({ shift, lastPoint }, now) !== 'noSignal') return [];
-  return [{ kind: 'noSignal', sinceAt: Math.max(shift.startedAt, lastPoint?.recordedAt ?? 0) }];
+  return [{ kind: 'noSignal', sinceAt: getLastSignalAt({ shift, lastPoint }) }];
 }
 
 function checkAttendance(memberDay) {

@@ -123,3 +123,12 @@ test('reopens a lost lead as contacted', async () => {
   await waitForEmptyQueue(services);
   expect(await readLead(lead)).toMatchObject({ status: 'contacted', lostAt: expect.any(Number) });
 });
+
+test("says why a teammate's new lead cannot be deleted", async () => {
+  await changeLead(lead, { createdBy: 'teammate' });
+  await renderDetail();
+
+  await pressButton('More actions');
+
+  expect(await screen.findByRole('button', { name: /Someone else added it/ })).toBeDisabled();
+});

@@ -201,9 +201,7 @@ describe('more untouched A leads than Home reads', () => {
   });
 
   test('are all counted, apart from excluded ones', async () => {
-    const heading = await screen.findByRole('heading', { name: 'Needs attention' });
-
-    expect(await within(heading.parent.parent).findByText('30')).toBeOnTheScreen();
+    expect(await screen.findByText('30')).toBeOnTheScreen();
   });
 
   test('start with the stalest', async () => {

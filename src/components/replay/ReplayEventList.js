@@ -14,7 +14,7 @@ import SkeletonRows from '../ui/SkeletonRows.js';
 import StatRow from '../ui/StatRow.js';
 import ReplayEventRow from './ReplayEventRow.js';
 
-function DayTotals({ replay: { day, isRouteComplete, error, retry } }) {
+function DayTotals({ replay: { day, isRouteComplete, leadCount, error, retry } }) {
   const { t } = useTranslation('replay');
   const styles = useStyles(createStyles);
   const { formatKilometers } = useFormatters();
@@ -41,7 +41,7 @@ function DayTotals({ replay: { day, isRouteComplete, error, retry } }) {
             label: t('totals.distance'),
             value: formatTotal(formatKilometers(day.route.distanceM)),
           },
-          { label: t('common:metrics.leadCount'), value: day.leads.length },
+          { label: t('common:metrics.leadCount'), value: leadCount ?? UNKNOWN_VALUE },
           { label: t('totals.stops'), value: formatTotal(day.stops.length) },
           { label: t('totals.gaps'), value: formatTotal(day.route.gaps.length) },
         ]}

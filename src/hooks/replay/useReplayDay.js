@@ -36,6 +36,7 @@ export function useReplayDay({ userId, dayStartAt }) {
   return {
     day,
     isRouteComplete: isComplete && !shiftStatus.isLoading,
+    leadCount: leadStatus.isLoading || leadStatus.error ? null : leads.length,
     isLoading: statuses.some((status) => status.isLoading),
     error: failedStatuses[0]?.error ?? null,
     retry: () => failedStatuses.forEach((status) => status.retry()),
