@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 
 import { useDevice } from '../context/DeviceContext.js';
 import { sheetStore } from '../store/sheetStore.js';
@@ -33,7 +33,8 @@ export function useDeepLinks(navigationRef) {
 
   useEffect(() => sheetStore.subscribe(openPendingLink), [openPendingLink]);
 
-  useEffect(() => {
+  // A passive effect would miss a link that arrives just after the first screen has appeared.
+  useLayoutEffect(() => {
     function handleUrl(url) {
       const route = parseDeepLink(url);
       if (route === null) return;
