@@ -85,7 +85,7 @@ export default {
   ],
   // A worker waits for the emulators about a third of the time, which leaves them enough CPU.
   maxWorkers: '100%',
-  // A restarted worker resolves and compiles every module again.
-  workerIdleMemoryLimit: '1200MB',
+  // A restarted worker resolves and compiles every module again. Garbage alone reaches 1,500 MB.
+  workerIdleMemoryLimit: '2000MB',
   testTimeout: 2 * MINUTE_MS,
 };

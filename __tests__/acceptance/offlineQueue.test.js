@@ -38,7 +38,7 @@ test('two leads added offline show as queued, then upload and clear the banner',
 
   app.device.network.setIsOnline(true);
 
-  await waitFor(() => expect(screen.queryAllByText('Waiting to upload')).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByText('Waiting to upload').length).toBe(0));
   expect(await readServerNames()).toEqual(['He Jun', 'Zhou Yan']);
   expect(screen.queryByText(/queued/)).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { startLiveRoutes } from '../seed/liveRoutes.js';
 import { seedProject } from '../seed/seedProject.js';
 import { startBackend } from './backend.js';
-import { startMetro } from './metro.js';
+import { buildPreviewBundle, startMetro } from './metro.js';
 
 /** Starts the backend with the project seeded in `language`, and the preview. */
 export async function startDevServer(ports, addCleanup, language) {
@@ -10,7 +10,8 @@ export async function startDevServer(ports, addCleanup, language) {
   addCleanup(backend.stop);
 
   console.log('Seeding Lakeview Residences and bundling the preview…');
-  const [{ routes }, metro] = await Promise.all([seedProject(ports, language), startMetro(ports)]);
+  const metro = await startMetro(ports);
   addCleanup(metro.stop);
+  const [{ routes }] = await Promise.all([seedProject(ports, language), buildPreviewBundle(ports)]);
   addCleanup(startLiveRoutes(routes).stop);
 }

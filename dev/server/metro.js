@@ -30,21 +30,25 @@ export function isMetroRunning(ports) {
   );
 }
 
+function getLogPath(ports) {
+  return path.join('.cache', 'metro', `${ports.preview}.log`);
+}
+
 /** Requests the preview's script, so that the first page load does not wait for the bundler. */
-async function buildBundle(ports, logPath) {
+export async function buildPreviewBundle(ports) {
   const pageUrl = getLoopbackUrl(ports.preview);
   const html = await (await fetch(pageUrl, { headers: { accept: 'text/html' } })).text();
   const [, scriptPath] = html.match(/<script src="([^"]+)"/);
   const response = await fetch(new URL(scriptPath, pageUrl));
   await response.arrayBuffer();
   // Metro keeps running, and serves the bundle once the source is fixed.
-  if (!response.ok) console.error(`The preview does not compile. See ${logPath}.`);
+  if (!response.ok) console.error(`The preview does not compile. See ${getLogPath(ports)}.`);
 }
 
-/** Starts Metro on `ports.preview` and builds the bundle. Returns `{ url, stop }`. */
+/** Starts Metro on `ports.preview`. Returns `{ url, stop }`. */
 export async function startMetro(ports) {
   await assertPortsFree({ preview: ports.preview });
-  const logPath = path.join('.cache', 'metro', `${ports.preview}.log`);
+  const logPath = getLogPath(ports);
   await mkdir(path.dirname(logPath), { recursive: true });
   const logFile = await open(logPath, 'w');
 
@@ -65,7 +69,6 @@ export async function startMetro(ports) {
     if (exitReason !== null) throw new SetupError(`Metro exited (${exitReason}). See ${logPath}.`);
     await delay(POLL_INTERVAL_MS);
   }
-  await buildBundle(ports, logPath);
 
   return {
     url: getPreviewUrl(ports),

@@ -66,7 +66,7 @@ describe('on a lead with a pending reminder', () => {
   });
 
   async function readSavedLead() {
-    await waitFor(() => expect(screen.queryByText('Save follow-up')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Save follow-up')).not.toBeOnTheScreen());
     await waitForEmptyQueue(services);
     return readDocument(`leads/${lead.id}`);
   }

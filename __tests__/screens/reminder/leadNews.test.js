@@ -98,7 +98,7 @@ describe("a manager's note", () => {
     await pressButton('Back');
 
     await screen.findByText('Chen Jing');
-    await waitFor(() => expect(screen.queryByText(NOTE_PATTERN)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(NOTE_PATTERN)).not.toBeOnTheScreen());
   });
 
   test('stays on Home when the timeline could not show it', async () => {

@@ -213,7 +213,7 @@ describe('Create team', () => {
 
       await fillField('Team name', 'North Team');
 
-      await waitFor(() => expect(screen.queryByText(NAME_TAKEN_ERROR)).toBeNull());
+      await waitFor(() => expect(screen.queryByText(NAME_TAKEN_ERROR)).not.toBeOnTheScreen());
     });
   });
 

@@ -112,7 +112,7 @@ describe('a booked visit', () => {
 
     await applyEvents([buildErpEvent(project, lead)], Date.now());
 
-    await waitFor(() => expect(screen.queryByText('Expected visits')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Expected visits')).not.toBeOnTheScreen());
   });
 
   describe("beside another team's", () => {

@@ -1,6 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
+import { noop } from 'es-toolkit/function';
+import { __CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE as reactInternals } from 'react';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -45,5 +47,12 @@ Object.assign(globalThis, globalThis.nodeGlobals);
 // A function's first invocation starts a new emulator process.
 configure({ asyncUtilTimeout: 30_000 });
 
-// React's development build captures a stack for every element, and Jest's limit is 100 frames.
-Error.stackTraceLimit = 15;
+// The preset's jest.fn records each call, and React reads the time for every component.
+performance.now = Date.now;
+
+// For its warnings, React's development build captures a stack for each element until this count
+// passes 10,000, and resets the count every second. That is a quarter of the time of a render.
+Object.defineProperty(reactInternals, 'recentlyCreatedOwnerStacks', {
+  get: () => Infinity,
+  set: noop,
+});
