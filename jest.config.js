@@ -1,4 +1,7 @@
+import { availableParallelism, totalmem } from 'node:os';
+
 const MINUTE_MS = 60_000;
+const MEMORY_PER_WORKER_BYTES = 3e9;
 const SUPPORT_DIRECTORY = '<rootDir>/__tests__/support/jest';
 const EMULATOR_SETUP_PATH = `${SUPPORT_DIRECTORY}/emulatorSetup.js`;
 const TRANSFORMER_PATH = `${SUPPORT_DIRECTORY}/transformer.cjs`;
@@ -83,8 +86,8 @@ export default {
     createNativeProject('android', '*.test.js'),
     createNativeProject('ios', '*.platforms.test.js'),
   ],
-  // A worker waits for the emulators about a third of the time, which leaves them enough CPU.
-  maxWorkers: '100%',
+  // A worker waits for the emulators about a third of the time, so one per core leaves CPU idle.
+  maxWorkers: Math.min(availableParallelism() + 1, Math.ceil(totalmem() / MEMORY_PER_WORKER_BYTES)),
   // A restarted worker resolves and compiles every module again. Garbage alone reaches 1,500 MB.
   workerIdleMemoryLimit: '2000MB',
   testTimeout: 2 * MINUTE_MS,
