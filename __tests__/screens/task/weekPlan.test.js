@@ -2,6 +2,7 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { sortBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 
+import { AppError } from '../../../domain/appError.js';
 import { getPeriodRange } from '../../../domain/period.js';
 import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
 import { PROJECT_CENTER, createMember, createStaffedProject } from '../../support/fixtures.js';
@@ -55,9 +56,10 @@ async function readTasks() {
 }
 
 async function openNextWeek() {
-  await renderApp({ user: manager });
+  const app = await renderApp({ user: manager });
   await pressButton('Week plan');
   await pressButton('Next week');
+  return app;
 }
 
 /** Runs `taps` in order and returns their count. Focusing a text field is one tap. */
@@ -157,12 +159,13 @@ test('an overlap in the week view lists its tasks, and opens one', async () => {
 
 describe('the form, from an empty Tuesday', () => {
   async function openScheduleStep() {
-    await openNextWeek();
+    const app = await openNextWeek();
     await pressButton(/Li Na, Tue .*: no task/);
     await fillField('Title', 'Fair');
     await fillField(/Instructions/, 'North gate');
     await pressButton('Community');
     await goToNextStep('Schedule');
+    return app;
   }
 
   test('assigns an earlier place to that person on the chosen days', async () => {
@@ -188,6 +191,32 @@ describe('the form, from an empty Tuesday', () => {
         startAt: nextMondayAt + dayOffset * DAY_MS + 9 * HOUR_MS,
       })),
     );
+  });
+
+  test('assigns a day that was deselected and selected again between lost responses', async () => {
+    await createDayTask(-20, { title: 'Lake Gardens' });
+    const { database } = (await openScheduleStep()).services;
+    const { runBatchTransaction } = database;
+    jest.spyOn(database, 'runBatchTransaction').mockImplementation(async (...parameters) => {
+      await runBatchTransaction(...parameters);
+      throw new AppError('common:unreachable', 'ECONNRESET');
+    });
+    async function toggleThursdayAndSave() {
+      await pressControl('checkbox', /^Thu/);
+      await goToNextStep('Area');
+      await pressButton('Lake Gardens');
+      await goToNextStep('Assignees');
+      await pressButton(/^Assign (2 tasks|task)$/);
+      await screen.findByText(/We couldn't reach the server/);
+      await pressButton('Back');
+      await pressButton('Back');
+    }
+    await toggleThursdayAndSave();
+    await toggleThursdayAndSave();
+
+    await toggleThursdayAndSave();
+
+    expect((await readTasks()).slice(1)).toMatchObject([{ status: 'open' }, { status: 'open' }]);
   });
 
   test("shows the sales office and only that day's tasks on the map", async () => {
