@@ -2,8 +2,9 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { readDocument, readDocuments } from '../../functions/src/database.js';
+import { getDatabase, readDocument, readDocuments } from '../../functions/src/database.js';
 import { handleFollowUpCreate } from '../../functions/src/erp/pushHandlers.js';
+import { removeMember } from '../../functions/src/team/removeMember.js';
 import { importLeads } from '../../scripts/commands/importLeads.js';
 import { createPushSettings, pushNewLead, readMessageTypes } from '../support/erp/erpFixtures.js';
 import { createStaffedProject } from '../support/fixtures.js';
@@ -38,7 +39,7 @@ test('the command imports the sample workbook', async () => {
   expect(result).toMatchObject({
     exitCode: 0,
     stdout: expect.stringContaining('Imported: 4\n'),
-    stderr: '4 of 4\n',
+    stderr: '4 of 4 rows\n',
   });
 });
 
@@ -119,6 +120,40 @@ test('a second run completes an interrupted one', async () => {
   await expect(importRows(rows, { onProgress: interruptRun })).rejects.toThrow('Interrupted');
 
   expect(await importRows(rows)).toMatchObject({ existingCount: 250, newCount: 10 });
+});
+
+describe('between two commits', () => {
+  const LAST_PHONE = '13800000250';
+
+  /** Runs `interfere` after the first commit. The second has one row, which the prospector owns. */
+  function importWithInterference(interfere) {
+    const rows = Array.from({ length: 250 }, (value, index) => `${13800000000 + index},Liu`);
+    return importRows([...rows, `${LAST_PHONE},Zhao,${prospector.phone}`], {
+      onProgress: (doneCount) => doneCount === rows.length && interfere(),
+    });
+  }
+
+  test('a removed owner makes their remaining rows invalid', async () => {
+    const report = await importWithInterference(() =>
+      removeMember({ teamId: prospector.teamId, memberId: prospector.id }),
+    );
+
+    expect(report).toMatchObject({
+      newCount: 250,
+      existingCount: 0,
+      invalidRows: [{ label: 'Row 252', problem: 'its owner left their team during the import' }],
+    });
+    expect(await readDocument(`leadPhones/${project.id}_${LAST_PHONE}`)).toBeNull();
+  });
+
+  test('an owner who changes team receives their remaining rows there', async () => {
+    await importWithInterference(() =>
+      getDatabase().doc(`users/${prospector.id}`).update({ teamId: 'west' }),
+    );
+
+    const { leadId } = await readDocument(`leadPhones/${project.id}_${LAST_PHONE}`);
+    expect(await readDocument(`leads/${leadId}`)).toMatchObject({ teamId: 'west' });
+  });
 });
 
 describe('the ERP', () => {

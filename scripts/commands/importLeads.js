@@ -2,7 +2,8 @@
 // command can be repeated, and an interrupted run is completed by running it again.
 
 import { Command } from 'commander';
-import { chunk, keyBy, partition } from 'es-toolkit/array';
+import { chunk, keyBy, partition, uniq } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 
 import { encodeDocument } from '../../domain/documentCodec.js';
 import { InputError } from '../../domain/inputError.js';
@@ -24,14 +25,21 @@ import { buildProjectUsersQuery } from './importLeads.query.js';
 
 // Each row writes a lead and its reservation, and a commit holds 500 writes.
 const ROWS_PER_COMMIT = 250;
+const OWNER_LEFT_PROBLEM = 'its owner left their team during the import';
 
 async function readManager(phone) {
   const [manager] = await readAccounts(phone);
   if (manager?.role === 'manager' && manager.teamId !== null) return manager;
-  throw new InputError(`--manager ${phone} does not manage a team.`);
+  throw new InputError(
+    `--manager ${phone} does not manage a team. They must sign in and create one first.`,
+  );
 }
 
-/** Returns the file as `parseRecords` does. A valid row's `value` is `{ customer, owner }`. */
+function isTeamMember(user, projectId) {
+  return user?.projectId === projectId && user.teamId !== null;
+}
+
+/** Returns the file as `parseRecords` does. A valid row's `value` is `{ customer, ownerId }`. */
 async function readRows(filePath, { manager, now }) {
   const { projectId } = manager;
   const sheets = await readSheets(filePath, IMPORT_COLUMNS);
@@ -42,7 +50,7 @@ async function readRows(filePath, { manager, now }) {
   function parseRecord(cells) {
     const customer = parseImportRow(cells, { utcOffsetMinutes, now });
     const owner = customer.ownerPhone === null ? manager : usersByPhone[customer.ownerPhone];
-    if (owner?.teamId) return { customer, owner };
+    if (isTeamMember(owner, projectId)) return { customer, ownerId: owner.id };
     throw new InputError(
       `ownerPhone ${customer.ownerPhone} is in no team of project "${projectId}"`,
     );
@@ -74,17 +82,45 @@ function createLead(transaction, { customer, owner }, importedAt) {
   );
 }
 
-/** Returns the number of `rows` whose phone was not a lead. Imports those when `isConfirmed`. */
-function importRows(rows, { projectId, isConfirmed, importedAt }) {
+async function selectNewRows(rows, projectId, transaction) {
   const references = rows.map(({ value: { customer } }) =>
     getDatabase().doc(`leadPhones/${getLeadPhoneId({ projectId, phone: customer.phone })}`),
   );
+  const reservations = await transaction.getAll(...references, { fieldMask: [] });
+  return rows.filter((row, index) => !reservations[index].exists);
+}
+
+/** Returns the owners of `rows` who are still in a team of the project, by ID. */
+async function readOwnersById(rows, projectId, transaction) {
+  const ownerIds = uniq(rows.map(({ value }) => value.ownerId));
+  const users = await Promise.all(ownerIds.map((id) => readDocument(`users/${id}`, transaction)));
+  const owners = users.filter((user) => isTeamMember(user, projectId));
+  return keyBy(owners, (owner) => owner.id);
+}
+
+/**
+ * Imports the `rows` whose phone is not a lead, when `isConfirmed`. Owners are read in the same
+ * transaction, so a concurrent removal either transfers a lead or makes its row invalid.
+ */
+function importRows(rows, { projectId, isConfirmed, importedAt }) {
   return getDatabase().runTransaction(
     async (transaction) => {
-      const reservations = await transaction.getAll(...references, { fieldMask: [] });
-      const newRows = rows.filter((row, index) => !reservations[index].exists);
-      if (isConfirmed) for (const { value } of newRows) createLead(transaction, value, importedAt);
-      return newRows.length;
+      const newRows = await selectNewRows(rows, projectId, transaction);
+      const ownersById = await readOwnersById(newRows, projectId, transaction);
+      const [ownedRows, ownerlessRows] = partition(
+        newRows,
+        ({ value }) => value.ownerId in ownersById,
+      );
+      if (isConfirmed) {
+        for (const { customer, ownerId } of ownedRows.map((row) => row.value)) {
+          createLead(transaction, { customer, owner: ownersById[ownerId] }, importedAt);
+        }
+      }
+      return {
+        newCount: ownedRows.length,
+        existingCount: rows.length - newRows.length,
+        invalidRows: ownerlessRows.map((row) => ({ ...row, problem: OWNER_LEFT_PROBLEM })),
+      };
     },
     { readOnly: !isConfirmed },
   );
@@ -92,7 +128,7 @@ function importRows(rows, { projectId, isConfirmed, importedAt }) {
 
 /**
  * Returns the `newCount` and `existingCount` of the file's distinct numbers, its `repeatedRows` and
- * `invalidRows`, and what `parseRecords` ignored. Calls `onProgress(doneCount, totalCount)` after each commit.
+ * `invalidRows`, and what `parseRecords` ignored. Awaits `onProgress(doneCount, totalCount)` after each commit.
  */
 export async function importLeads({ filePath, managerPhone, isConfirmed, onProgress }) {
   const manager = await readManager(managerPhone);
@@ -102,18 +138,18 @@ export async function importLeads({ filePath, managerPhone, isConfirmed, onProgr
   const { distinctRows, repeatedRows } = separateRepeatedRows(validRows);
 
   const options = { projectId: manager.projectId, isConfirmed, importedAt: now };
-  let newCount = 0;
+  const results = [];
   let doneCount = 0;
   for (const commitRows of chunk(distinctRows, ROWS_PER_COMMIT)) {
-    newCount += await importRows(commitRows, options);
+    results.push(await importRows(commitRows, options));
     doneCount += commitRows.length;
-    onProgress?.(doneCount, distinctRows.length);
+    await onProgress?.(doneCount, distinctRows.length);
   }
   return {
-    newCount,
-    existingCount: doneCount - newCount,
+    newCount: sumBy(results, (result) => result.newCount),
+    existingCount: sumBy(results, (result) => result.existingCount),
     repeatedRows,
-    invalidRows,
+    invalidRows: [...invalidRows, ...results.flatMap((result) => result.invalidRows)],
     ...ignoredParts,
   };
 }
@@ -141,7 +177,8 @@ export const importLeadsCommand = new Command('import-leads')
   )
   .option('--yes', 'write the leads; without it the command only reports', false)
   .action(async (filePath, { manager: managerPhone, yes: isConfirmed }) => {
-    const onProgress = (doneCount, totalCount) => console.error(`${doneCount} of ${totalCount}`);
+    const onProgress = (doneCount, totalCount) =>
+      console.error(`${doneCount} of ${totalCount} rows`);
     const report = await importLeads({ filePath, managerPhone, isConfirmed, onProgress });
     printReport(report, isConfirmed);
     if (report.invalidRows.length > 0) process.exitCode = 1;
