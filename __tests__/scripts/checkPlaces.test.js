@@ -2,6 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { readPlaceFile } from '../../functions/src/spot/readPlaceFile.js';
 import { runAdminCommand } from '../support/runAdminCommand.js';
 
 const HEADER = 'name,category,lat,lng,datum';
@@ -43,4 +44,11 @@ test('fails with the path of a missing file', async () => {
     exitCode: 1,
     stderr: expect.stringContaining(`Cannot read "${filePath}"`),
   });
+});
+
+test('names an empty .xlsx file', async () => {
+  const workbookPath = filePath.replace(/csv$/, 'xlsx');
+  await writeFile(workbookPath, '');
+
+  await expect(readPlaceFile(workbookPath)).rejects.toThrow('The file is empty');
 });

@@ -28,5 +28,6 @@ export function parseKeyword(column, text, aliasesByValue) {
     [value, ...aliasesByValue[value]].map(normalizeKeyword).includes(keyword),
   );
   if (match !== undefined) return match;
-  throw new InputError(`${column} ${formatExcerpt(text)} must be one of ${values.join(', ')}`);
+  const received = isBlank(text) ? 'is empty. It' : formatExcerpt(text);
+  throw new InputError(`${column} ${received} must be one of ${values.join(', ')}`);
 }

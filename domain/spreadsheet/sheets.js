@@ -19,14 +19,15 @@ function findDelimiter(text, columns) {
   });
 }
 
-// The decoder replaces bytes that are not UTF-8 with U+FFFD; UTF-16 text also contains U+0000.
+// The decoder replaces bytes that are not UTF-8 with U+FFFD. UTF-16 text contains U+0000, and so
+// does a padded value of a fixed-width export.
 function assertUtf8(rows) {
   for (const [rowIndex, row] of rows.entries()) {
     const cell = row.find((text) => text.includes('\uFFFD') || text.includes('\0'));
     if (cell === undefined) continue;
+    const cause = cell.includes('\uFFFD') ? 'is not UTF-8' : 'is not UTF-8 or has a NUL character';
     throw new InputError(
-      `Row ${rowIndex + 1}: ${formatExcerpt(cell)} is not UTF-8 text. ` +
-        'Save the file as .xlsx or "CSV UTF-8"',
+      `Row ${rowIndex + 1}: ${formatExcerpt(cell)} ${cause}. Save the file as .xlsx or "CSV UTF-8"`,
     );
   }
 }

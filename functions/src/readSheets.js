@@ -15,6 +15,7 @@ export async function readSheets(filePath, columns) {
   }
 
   const { size: sizeBytes } = await stat(filePath).catch(throwReadError);
+  if (sizeBytes === 0) throw new InputError('The file is empty');
   if (sizeBytes > MAX_FILE_SIZE_MB * 1e6) {
     throw new InputError(
       `"${filePath}" has ${sizeBytes} bytes; the limit is ${MAX_FILE_SIZE_MB} MB`,

@@ -67,7 +67,7 @@ test.each([
   ['A,mall,121.4,31.2,wgs84', 'lat "121.4" and lng "31.2" appear to be swapped'],
   ['A,mall,87.6,43.8,wgs84', 'lat "87.6" and lng "43.8" appear to be swapped'],
   ['A,mall,31.2,121.4,bd09', 'datum "bd09" must be one of gcj02, wgs84'],
-  ['A,mall,31.2,121.4', 'datum "" must be one of gcj02, wgs84'],
+  ['A,mall,31.2,121.4', 'datum is empty. It must be one of gcj02, wgs84'],
   ['A,mall,31,2,121,4,wgs84', '"A,mall,31,2,121,4,wgs84" has 7 cells but the header has 5'],
   ['"A,mall,31.2,121.4,wgs84', 'Quoted field unterminated at "A,mall,31.2,121.4,wgs84"'],
 ])('rejects the row %s', (row, expectedCause) => {
@@ -98,6 +98,10 @@ test('names the first row that is not UTF-8', () => {
 
 test('rejects UTF-16', () => {
   expect(() => parseText(CLEAN_FILE, 'utf16le')).toThrow(/Row 1: .* is not UTF-8/);
+});
+
+test('names a NUL character in a value', () => {
+  expect(() => parseText(`${HEADER}\nA\0,mall,31.2,121.4,wgs84`)).toThrow(/Row 2: .* has a NUL/);
 });
 
 test('rejects an empty file', () => {
