@@ -63,7 +63,11 @@ export default function Preview() {
         {phone && (
           <QueryClientProvider client={queryClient}>
             <LoginSection signIn={phone.signIn} />
-            <LocationSection location={phone.device.location} gps={phone.gps} />
+            <LocationSection
+              location={phone.device.location}
+              gps={phone.gps}
+              services={phone.services}
+            />
             <SystemSection
               device={phone.device}
               colorScheme={colorScheme}

@@ -2,8 +2,9 @@ import { useStore } from 'zustand';
 
 import { POSITIONS } from '../positions.js';
 import { Checkbox, Section } from './controls.js';
+import NextTaskButton from './NextTaskButton.js';
 
-export default function LocationSection({ location, gps }) {
+export default function LocationSection({ location, gps, services }) {
   const { position, hasSignal } = useStore(location.store);
   const { walker } = useStore(gps.store);
 
@@ -15,6 +16,7 @@ export default function LocationSection({ location, gps }) {
             {label}
           </button>
         ))}
+        <NextTaskButton services={services} gps={gps} />
       </div>
       <Checkbox
         label="Walk along the streets"
