@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 
 import { getDatabase, readDocument, readDocuments } from '../../functions/src/database.js';
+import { countUnmigrated } from '../../scripts/migration/countUnmigrated.js';
 import { runMigration } from '../../scripts/migration/runMigration.js';
 import { saveDocument } from '../support/fixtures.js';
 import { isolateDatabasePerTest } from '../support/isolateDatabasePerTest.js';
@@ -156,15 +157,32 @@ describe('a concurrent write', () => {
   });
 });
 
+describe('a dry run', () => {
+  test('counts a document once, however many steps change it', async () => {
+    expect(await countUnmigrated([doubleStep, quadrupleStep])).toBe(5);
+  });
+
+  test('counts a document that only a later step changes', async () => {
+    await runMigration([doubleStep]);
+    await saveDocument('samples', { id: 'a', count: 1, double: 2, quadruple: 4 });
+
+    expect(await countUnmigrated([doubleStep, quadrupleStep])).toBe(4);
+  });
+
+  test('gives no step a document that an earlier step must convert', async () => {
+    await expect(countUnmigrated([doubleStep, failingStep])).resolves.toBe(5);
+  });
+});
+
 describe('the command', () => {
   test('with --dry-run prints its progress and writes nothing', async () => {
     const { lines } = await runSampleMigration({ commandArguments: ['--dry-run'] });
 
     expect(lines).toEqual([
-      'add-size: 2 of 5 read, 2 to change',
-      'add-size: 4 of 5 read, 4 to change',
-      'add-size: 5 of 5 read, 5 to change',
-      'Steps: 1. Documents to change: 5.',
+      'samples: 2 of 5 read, 2 to migrate',
+      'samples: 4 of 5 read, 4 to migrate',
+      'samples: 5 of 5 read, 5 to migrate',
+      'Documents to migrate: 5. Nothing was written.',
     ]);
     expect(await readValues('size')).toEqual(Array(5).fill(undefined));
     expect(await readDocument('migrations/checkpoints')).toBeNull();
@@ -183,7 +201,7 @@ describe('the command', () => {
   test("runs the release's steps as an operator command", async () => {
     expect(await runAdminCommand(['migrate'])).toMatchObject({
       exitCode: 0,
-      stdout: expect.stringContaining('Documents changed: 0.'),
+      stdout: expect.stringContaining('steps are complete.'),
     });
   });
 });

@@ -2,13 +2,7 @@
 // the next run visits every document again.
 
 import { getDatabase } from '../../functions/src/database.js';
-
-export const INITIAL_CHECKPOINT = {
-  cursorId: null,
-  readCount: 0,
-  changedCount: 0,
-  isComplete: false,
-};
+import { INITIAL_POSITION } from './pages.js';
 
 function getCheckpointsReference() {
   return getDatabase().doc('migrations/checkpoints');
@@ -16,7 +10,7 @@ function getCheckpointsReference() {
 
 export async function readCheckpoint(step) {
   const snapshot = await getCheckpointsReference().get();
-  return snapshot.data()?.[step.name] ?? INITIAL_CHECKPOINT;
+  return snapshot.data()?.[step.name] ?? INITIAL_POSITION;
 }
 
 export async function saveCheckpoint(step, checkpoint) {

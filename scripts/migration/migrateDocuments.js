@@ -46,7 +46,8 @@ async function runWithContext(step, ids, operation) {
   }
 }
 
-async function needsWrite(step, document) {
+/** Returns true when `step` has writes for `document`. It writes and locks nothing. */
+export async function needsWrite(step, document) {
   const listWrites = () => step.listWrites(document, createReader());
   return (await runWithContext(step, [document.id], listWrites)).length > 0;
 }
@@ -64,9 +65,9 @@ function commitWrites(step, ids) {
 }
 
 /** Returns how many of `documents` needed a write. One that needs none is never locked. */
-export async function migrateDocuments(step, documents, { isDryRun }) {
+export async function migrateDocuments(step, documents) {
   const pendingDocuments = await filterAsync(documents, (document) => needsWrite(step, document));
   const ids = pendingDocuments.map(({ id }) => id);
-  if (isDryRun || ids.length === 0) return ids.length;
+  if (ids.length === 0) return 0;
   return runWithContext(step, ids, () => commitWrites(step, ids));
 }
