@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { findUserId } from '../../functions/src/auth/accounts.js';
+import { findAuthUserId } from '../../functions/src/auth/accounts.js';
 import { readDocument } from '../../functions/src/database.js';
 import { signInWithCode, startScanner } from '../support/auth/accountSteps.js';
 import { enableCloudFunctions } from '../support/enableCloudFunctions.js';
@@ -38,7 +38,7 @@ test("a new user who scans a team's QR code and taps Join is a prospector in tha
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
   expect(screen.getByText(/North Team/)).toBeOnTheScreen();
-  expect(await readDocument(`users/${await findUserId(phone)}`)).toMatchObject({
+  expect(await readDocument(`users/${await findAuthUserId(phone)}`)).toMatchObject({
     displayName: 'Song Jia',
     role: 'prospector',
     teamId,

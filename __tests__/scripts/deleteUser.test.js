@@ -1,6 +1,6 @@
 import { getAuth } from 'firebase-admin/auth';
 
-import { findUserId } from '../../functions/src/auth/accounts.js';
+import { findAuthUserId } from '../../functions/src/auth/accounts.js';
 import { getAdminApp, getDatabase, readDocument } from '../../functions/src/database.js';
 import { deleteUser } from '../../scripts/commands/deleteUser.js';
 import { saveGrant } from '../support/auth/accountFixtures.js';
@@ -29,7 +29,7 @@ beforeEach(async () => {
 test('the command deletes the Auth user and the user document', async () => {
   await runAdminCommand(['delete-user', prospector.phone, '--yes']);
 
-  expect(await findUserId(prospector.phone)).toBeNull();
+  expect(await findAuthUserId(prospector.phone)).toBeNull();
   expect(await readDocument(`users/${prospector.id}`)).toBeNull();
 });
 
@@ -115,7 +115,7 @@ test('completes a deletion that left only the Auth user', async () => {
 
   await deleteAccount(prospector);
 
-  expect(await findUserId(prospector.phone)).toBeNull();
+  expect(await findAuthUserId(prospector.phone)).toBeNull();
 });
 
 test('refuses the manager of a staffed team', async () => {

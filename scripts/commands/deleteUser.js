@@ -7,7 +7,7 @@ import { getAuth } from 'firebase-admin/auth';
 
 import { AppError } from '../../domain/appError.js';
 import { InputError } from '../../domain/inputError.js';
-import { findUserId, readAccounts } from '../../functions/src/auth/accounts.js';
+import { findAuthUserId, readAccounts } from '../../functions/src/auth/accounts.js';
 import { buildPhoneGrantsQuery } from '../../functions/src/auth/accounts.query.js';
 import { revokeUserSessions } from '../../functions/src/auth/sessions.js';
 import {
@@ -72,7 +72,7 @@ function deleteAccountDocuments({ users, phone }) {
 /** Deletes the account of `phone` and returns its `revokedGrants`. Unless `isConfirmed`, only names it. */
 export async function deleteUser({ phone, isConfirmed }) {
   const users = await readAccounts(phone);
-  const authUserIds = compact([await findUserId(phone), ...users.map(({ id }) => id)]);
+  const authUserIds = compact([await findAuthUserId(phone), ...users.map(({ id }) => id)]);
   if (authUserIds.length === 0) throw new InputError(`No account has the phone number ${phone}.`);
   if (!isConfirmed) {
     throw new InputError(

@@ -109,6 +109,12 @@ describe('requestPhoneCode', () => {
     );
   });
 
+  test("asks for the code that was just sent when the day's last request is repeated", async () => {
+    await setRequestTimes(10, 0);
+
+    await expect(requestCode(phone)).rejects.toMatchObject(buildCallableError('auth:codeTooSoon'));
+  });
+
   test('does not count requests older than a day', async () => {
     await setRequestTimes(10, DAY_MS);
 

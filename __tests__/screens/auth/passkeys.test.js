@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildUserPasskeysQuery } from '../../../functions/src/auth/accounts.query.js';
+import { buildUserPasskeysQuery } from '../../../domain/auth/passkeys.query.js';
 import { getDatabase, readDocuments } from '../../../functions/src/database.js';
 import { signInWithCode } from '../../support/auth/accountSteps.js';
 import { updateFields } from '../../support/auth/accountFixtures.js';
@@ -46,9 +46,10 @@ function readPasskeys() {
 }
 
 async function openPasskeys() {
-  await renderApp({ user, device });
+  const app = await renderApp({ user, device });
   await pressButton('Profile');
   await pressButton('Passkeys');
+  return app;
 }
 
 describe('the passkey offer', () => {
@@ -79,6 +80,18 @@ describe('the passkey offer', () => {
     await pressButton('Not now');
     await services.session.signOut();
     await updateFields(`phoneCodes/${user.phone}`, { requestTimes: [] });
+
+    await signInWithCode(user.phone);
+
+    await screen.findByLabelText('Invite code');
+    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+  });
+
+  test('does not appear on a phone that added a passkey in Profile', async () => {
+    const { services } = await openPasskeys();
+    await pressButton('Add a passkey');
+    await screen.findByText('Not used yet');
+    await services.session.signOut();
 
     await signInWithCode(user.phone);
 

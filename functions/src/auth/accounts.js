@@ -12,18 +12,24 @@ import { buildPhoneGrantsQuery, buildUsersByPhoneQuery } from './accounts.query.
 const COUNTRY_CALLING_CODE = '+86';
 
 /** Returns the uid of the Auth user with the normalized `phone`, or null. */
-export async function findUserId(phone) {
+export async function findAuthUserId(phone) {
   const { users } = await getAuth(getAdminApp()).getUsers([
     { phoneNumber: COUNTRY_CALLING_CODE + phone },
   ]);
   return users[0]?.uid ?? null;
 }
 
-async function createAuthUser(phone) {
-  const { uid } = await getAuth(getAdminApp()).createUser({
-    phoneNumber: COUNTRY_CALLING_CODE + phone,
-  });
-  return uid;
+/** The Auth user exists after an interrupted sign-in, or when a retry overlaps its first attempt. */
+async function ensureAuthUserId(phone) {
+  try {
+    const { uid } = await getAuth(getAdminApp()).createUser({
+      phoneNumber: COUNTRY_CALLING_CODE + phone,
+    });
+    return uid;
+  } catch (error) {
+    if (error.code !== 'auth/phone-number-already-exists') throw error;
+    return findAuthUserId(phone);
+  }
 }
 
 /** Releases before 2.0.0 could give one phone several accounts. Sign-in uses the first of this order. */
@@ -50,7 +56,7 @@ export async function readGrantedRoleFields(phone, transaction) {
 }
 
 async function createAccount(phone) {
-  const userId = (await findUserId(phone)) ?? (await createAuthUser(phone));
+  const userId = await ensureAuthUserId(phone);
   return getDatabase().runTransaction(async (transaction) => {
     const [concurrentUser] = await readAccounts(phone, transaction);
     if (concurrentUser) return concurrentUser;

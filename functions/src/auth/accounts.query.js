@@ -5,7 +5,3 @@ export function buildUsersByPhoneQuery({ phone }) {
 export function buildPhoneGrantsQuery({ phone }) {
   return { collection: 'grants', filters: [['phone', '==', phone]] };
 }
-
-export function buildUserPasskeysQuery({ userId }) {
-  return { collection: 'passkeys', filters: [['userId', '==', userId]] };
-}

@@ -4,12 +4,12 @@ import { generateRegistrationOptions, verifyRegistrationResponse } from '@simple
 import { z } from 'zod';
 
 import { AppError } from '../../../domain/appError.js';
+import { buildUserPasskeysQuery } from '../../../domain/auth/passkeys.query.js';
 import { encodeDocument } from '../../../domain/documentCodec.js';
 import { formatPhone } from '../../../domain/phone.js';
 import { defineCallable, readCaller } from '../callable.js';
 import { getDatabase, readDocument, readDocuments } from '../database.js';
 import { enforceRateLimit } from '../rateLimit.js';
-import { buildUserPasskeysQuery } from './accounts.query.js';
 import {
   CHALLENGE_LIFETIME_MS,
   CHALLENGE_LIMIT,

@@ -49,12 +49,12 @@ const verifyInputSchema = verifyPhoneCodeSchema.extend({
 });
 
 /** Only a code that was sent counts toward the daily limit. */
-async function sendToUnknownPhone(delivery, clientAddress) {
+async function sendToUnknownPhone(codeRequest, clientAddress) {
   const now = Date.now();
   await enforceRateLimit(PHONE_CODE_ADDRESS_LIMIT, clientAddress, now);
   try {
     await enforceRateLimit(UNKNOWN_PHONE_DAILY_LIMIT, UNKNOWN_PHONE_KEY, now);
-    await sendPhoneCode(delivery);
+    await sendPhoneCode(codeRequest);
   } catch (error) {
     await releaseRateLimit(UNKNOWN_PHONE_DAILY_LIMIT, UNKNOWN_PHONE_KEY, now);
     throw error;
@@ -69,9 +69,9 @@ export const requestPhoneCode = definePublicCallable(
       url: readRequiredParameter(gatewayUrl),
       secret: readRequiredParameter(gatewaySecret),
     };
-    const delivery = { phone: input.phone, hashKey, gateway };
-    if (await isKnownPhone(input.phone)) await sendPhoneCode(delivery);
-    else await sendToUnknownPhone(delivery, getClientAddress(request.rawRequest));
+    const codeRequest = { phone: input.phone, hashKey, gateway };
+    if (await isKnownPhone(input.phone)) await sendPhoneCode(codeRequest);
+    else await sendToUnknownPhone(codeRequest, getClientAddress(request.rawRequest));
     return {};
   },
 );

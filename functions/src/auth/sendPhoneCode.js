@@ -30,7 +30,7 @@ async function postToGateway({ url, secret }, body) {
 
 /**
  * Sends a new code to `phone` through `gateway`, `{ url, secret }`. The code becomes valid only
- * after the gateway accepts it, so a failed request costs no allowance and grants no attempts.
+ * after the gateway accepts it, so a failed request is not counted and grants no attempts.
  */
 export async function sendPhoneCode({ phone, hashKey, gateway }) {
   const requestedAt = Date.now();

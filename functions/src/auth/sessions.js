@@ -5,8 +5,8 @@
 import { getAuth } from 'firebase-admin/auth';
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { buildUserPasskeysQuery } from '../../../domain/auth/passkeys.query.js';
 import { getAdminApp, getDatabase, readDocuments, updateDocument } from '../database.js';
-import { buildUserPasskeysQuery } from './accounts.query.js';
 
 /** A user who was never revoked has no `sessionVersion`, nor has a token from before 2.0.0. */
 function getSessionVersion({ sessionVersion = 0 }) {

@@ -1,14 +1,12 @@
 // Leaves one account per phone. A duplicate that is in a team stays until its manager removes it,
 // because it can own leads.
 
+import { buildUserPasskeysQuery } from '../../../domain/auth/passkeys.query.js';
 import { sortAccounts } from '../../../functions/src/auth/accounts.js';
-import {
-  buildUserPasskeysQuery,
-  buildUsersByPhoneQuery,
-} from '../../../functions/src/auth/accounts.query.js';
+import { buildUsersByPhoneQuery } from '../../../functions/src/auth/accounts.query.js';
 
 export const deleteDuplicateAccountsStep = {
-  name: 'deleteDuplicateAccounts',
+  name: 'delete-duplicate-accounts',
   collection: 'users',
 
   async listWrites(user, { readDocuments }) {

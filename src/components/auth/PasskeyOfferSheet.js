@@ -12,7 +12,7 @@ import IconCircle from '../ui/IconCircle.js';
 function OpenPasskeyOfferSheet({ onClose }) {
   const { t } = useTranslation('auth');
   const styles = useStyles(createStyles);
-  const register = usePasskeyRegistration({ onRegistered: onClose });
+  const register = usePasskeyRegistration();
 
   return (
     <ServerActionSheet

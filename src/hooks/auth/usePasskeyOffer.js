@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit/array/union';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext.js';
@@ -8,14 +9,14 @@ import { usePreference } from '../app/usePreference.js';
 export function usePasskeyOffer() {
   const { account, device } = useServices();
   const { userId, profile } = useSession();
-  const returningPhone = useStore(account.store, (state) => state.returningPhone);
+  const returningUserPhone = useStore(account.store, (state) => state.returningUserPhone);
   const [offeredUserIds, setOfferedUserIds] = usePreference('passkeyOfferUserIds');
 
   const isOffered =
     profile !== null &&
-    profile.phone === returningPhone &&
+    profile.phone === returningUserPhone &&
     !offeredUserIds.includes(userId) &&
     device.passkeys.isSupported();
 
-  return { isOffered, closeOffer: () => setOfferedUserIds([...offeredUserIds, userId]) };
+  return { isOffered, closeOffer: () => setOfferedUserIds(union(offeredUserIds, [userId])) };
 }

@@ -11,8 +11,8 @@ const SIGN_OUT_FLUSH_TIMEOUT_MS = 8 * SECOND_MS;
 
 export function createAccountService(services) {
   const { clock, connection, database, functions, listeners, queue, session, tracker } = services;
-  // `returningPhone` is the number of the last sign-in by code, unless that was its user's first.
-  const store = createStore(() => ({ returningPhone: null }));
+  // `returningUserPhone` is the number of the last sign-in by code, unless that was its user's first.
+  const store = createStore(() => ({ returningUserPhone: null }));
   // The server accepts a used code again only with the same ID, which makes Retry possible.
   let signInId = database.createId();
 
@@ -39,7 +39,7 @@ export function createAccountService(services) {
       const { token, isReturningUser } = await functions.call('verifyPhoneCode', input);
       await session.signInWithToken(token);
       signInId = database.createId();
-      store.setState({ returningPhone: isReturningUser ? phone : null });
+      store.setState({ returningUserPhone: isReturningUser ? phone : null });
     },
 
     /** Subscribes to the profile again without waiting for the listener's backoff. */

@@ -1,3 +1,0 @@
-export function buildOwnPasskeysQuery({ userId }) {
-  return { collection: 'passkeys', filters: [['userId', '==', userId]] };
-}
