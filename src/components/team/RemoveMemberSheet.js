@@ -36,7 +36,6 @@ export default function RemoveMemberSheet({ member, staff, warning, onRemoved, o
         <PressableField
           label={t('removal.recipient')}
           value={getLabel(recipient)}
-          hint={t('removal.recipientHint')}
           isDisabled={remove.isBusy}
           onPress={() => setIsPickerOpen(true)}
         />

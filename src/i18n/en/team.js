@@ -84,7 +84,6 @@ export default {
     stillUploading: 'Their phone is still uploading',
     silentMessage: "Leads still on their phone won't reach the team. Check with them first.",
     recipient: 'Leads and major accounts go to',
-    recipientHint: "They can't be passed on later, so choose who will work them.",
     pickerTitle: 'Who takes over?',
     self: '{{name}} (you)',
     confirm: 'Remove',

@@ -80,7 +80,6 @@ export default {
     stillUploading: '对方手机仍在上传',
     silentMessage: '对方手机上未上传的客户将无法交给团队，请先与其确认。',
     recipient: '客户和大客户交接给',
-    recipientHint: '交接后无法再转交，请选择实际跟进的人。',
     pickerTitle: '选择接手人',
     self: '{{name}}（我）',
     confirm: '移出',
