@@ -24,7 +24,9 @@ async function countInCollection(collection, steps, onProgress) {
   const pageSize = Math.min(...steps.map((step) => step.pageSize ?? DEFAULT_PAGE_SIZE));
   let position = INITIAL_POSITION;
   while (!position.isComplete) {
-    position = await visitPage({ collection, pageSize }, position, (documents) => countInChunk(documents, steps));
+    position = await visitPage({ collection, pageSize }, position, (documents) =>
+      countInChunk(documents, steps),
+    );
     const { readCount, changedCount: unmigratedCount } = position;
     onProgress({ collection, readCount, totalCount, unmigratedCount });
   }

@@ -41,7 +41,9 @@ export async function visitPage(
 ) {
   const { cursorId, readCount, changedCount } = position;
   const documents = await readPage({ collection, cursorId, pageSize });
-  const changedCounts = await mapAsync(chunk(documents, DOCUMENTS_PER_CHUNK), visitChunk, { concurrency: CHUNK_CONCURRENCY });
+  const changedCounts = await mapAsync(chunk(documents, DOCUMENTS_PER_CHUNK), visitChunk, {
+    concurrency: CHUNK_CONCURRENCY,
+  });
   return {
     cursorId: documents.at(-1)?.id ?? cursorId,
     readCount: readCount + documents.length,

@@ -16,7 +16,9 @@ async function runStep(step, onProgress) {
   const totalCount = await countDocuments(step.collection);
   let checkpoint = await readCheckpoint(step);
   while (!checkpoint.isComplete) {
-    checkpoint = await visitPage(step, checkpoint, (documents) => migrateDocuments(step, documents));
+    checkpoint = await visitPage(step, checkpoint, (documents) =>
+      migrateDocuments(step, documents),
+    );
     await saveCheckpoint(step, checkpoint);
     const { readCount, changedCount } = checkpoint;
     onProgress({ stepName: step.name, readCount, totalCount, changedCount });

@@ -10,7 +10,6 @@ import { deleteDuplicateAccountsStep } from './steps/deleteDuplicateAccounts.js'
 import { addShiftStatusesStep } from './steps/addShiftStatuses.js';
 import { addSourceResultsSteps } from './steps/addSourceResults.js';
 import { addUploadedAtSteps } from './steps/addUploadedAt.js';
-import { addWriteStampStep } from './steps/addWriteStamp.js';
 import { addWorkedUntilAtStep } from './steps/addWorkedUntilAt.js';
 import { rebuildSearchTokens } from './steps/rebuildSearchTokens.js';
 import { splitMemberRankings } from './steps/splitMemberRankings.js';
@@ -27,6 +26,5 @@ export const MIGRATION_STEPS = [
   addLastContactAtStep,
   addReservationDetailsStep,
   rebuildSearchTokens,
-  addWriteStampStep,
   ...addSourceResultsSteps,
 ];
