@@ -18,6 +18,7 @@ import {
   getDatabase,
   readDocument,
   readDocuments,
+  readDocumentsById,
 } from '../../functions/src/database.js';
 import { readSheets } from '../../functions/src/readSheets.js';
 import { parsePhoneArgument } from '../phoneArgument.js';
@@ -93,7 +94,7 @@ async function selectNewRows(rows, projectId, transaction) {
 /** Returns the owners of `rows` who are still in a team of the project, by ID. */
 async function readOwnersById(rows, projectId, transaction) {
   const ownerIds = uniq(rows.map(({ value }) => value.ownerId));
-  const users = await Promise.all(ownerIds.map((id) => readDocument(`users/${id}`, transaction)));
+  const users = await readDocumentsById(transaction, 'users', ownerIds);
   const owners = users.filter((user) => isTeamMember(user, projectId));
   return keyBy(owners, (owner) => owner.id);
 }
