@@ -3,7 +3,7 @@
 import { getChangedFields, toFollowUpChange } from './leadChange.js';
 import { getReviewedFields } from './leadReview.js';
 import { isDuplicateRejection } from '../queue/duplicateRevision.js';
-import { getUploadState } from '../queue/uploadOrder.js';
+import { getRecordId, getUploadState } from '../queue/uploadOrder.js';
 import { getBookingFields } from '../visit/booking.js';
 
 export const LEAD_ITEM_TYPES = ['lead', 'leadChange', 'followUp', 'leadReview'];
@@ -40,7 +40,7 @@ function applyItem(lead, item) {
 export function overlayLeads(serverLeads, items) {
   const leadsById = new Map(serverLeads.map((lead) => [lead.id, lead]));
   for (const item of items) {
-    const leadId = item.parentId ?? item.documentId;
+    const leadId = getRecordId(item);
     const lead = applyItem(leadsById.get(leadId), item);
     if (lead) leadsById.set(leadId, lead);
   }

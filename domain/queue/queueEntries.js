@@ -5,6 +5,7 @@ import { partition } from 'es-toolkit/array/partition';
 import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { isRouteItem } from './queueSummary.js';
+import { getRecordId } from './uploadOrder.js';
 
 function isRejected(item) {
   return item.rejection !== null;
@@ -57,7 +58,7 @@ export function listQueueEntries(items) {
     items.filter((item) => !item.uploaded),
     isRouteItem,
   );
-  const itemsByShiftId = groupBy(routeItems, (item) => item.parentId ?? item.documentId);
+  const itemsByShiftId = groupBy(routeItems, getRecordId);
   const routeEntries = Object.entries(itemsByShiftId).map(buildRouteEntry);
   return sortBy([...routeEntries, ...listRecordEntries(recordItems)], ['sequence']);
 }

@@ -1,6 +1,6 @@
 // What the upload banner counts.
 
-import { listUploadableItems } from './uploadOrder.js';
+import { getRecordId, listUploadableItems } from './uploadOrder.js';
 
 const ROUTE_ITEM_TYPES = ['shiftStart', 'shiftEnd', 'trackPoint'];
 // No action of the user uploads a route after its shift or its team membership has ended.
@@ -32,7 +32,7 @@ export function summarizeQueue(items) {
   const routeItemCount = uploadableItems.filter(isRouteItem).length;
   const rejectedIds = items
     .filter(needsReview)
-    .map((item) => (isRouteItem(item) ? (item.parentId ?? item.documentId) : item.documentId));
+    .map((item) => (isRouteItem(item) ? getRecordId(item) : item.documentId));
   return {
     recordCount: uploadableItems.length - routeItemCount,
     routeItemCount,

@@ -4,6 +4,7 @@
 import { MAX_TRACKING_CLOCK_SKEW_MS } from '../shift/trackSampling.js';
 import { moveItemTimes } from './itemTimes.js';
 import { isRouteItem } from './queueSummary.js';
+import { getRecordId } from './uploadOrder.js';
 
 /** Revision 0 precedes the clock's first measurement, as does an item without one. */
 function getRevision(item) {
@@ -21,9 +22,7 @@ function getMeasuredErrorMs(item, corrections, waitingIds) {
   if (correction?.revision !== getRevision(item)) return 0;
   // A shift that reached the server on the unmeasured clock accepts only times on that clock.
   const isShiftOnSameClock =
-    correction.revision === 0 &&
-    isRouteItem(item) &&
-    !waitingIds.has(item.parentId ?? item.documentId);
+    correction.revision === 0 && isRouteItem(item) && !waitingIds.has(getRecordId(item));
   return isShiftOnSameClock ? 0 : correction.errorMs;
 }
 

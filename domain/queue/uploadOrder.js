@@ -7,6 +7,11 @@ export function getUploadState(item) {
   return item.rejection === null ? 'pending' : 'rejected';
 }
 
+/** Returns the ID of the record that `item` creates or belongs to, such as a lead or a shift. */
+export function getRecordId(item) {
+  return item.parentId ?? item.documentId;
+}
+
 /** Returns the pending `items` that do not depend on a rejected item, oldest first. */
 export function listUploadableItems(items) {
   const rejectedIds = new Set(
@@ -15,17 +20,6 @@ export function listUploadableItems(items) {
   return items.filter(
     (item) => getUploadState(item) === 'pending' && !rejectedIds.has(item.parentId),
   );
-}
-
-/** Returns the oldest uploadable item and the consecutive items that can share its request. */
-export function selectNextBatch(items, getMaxBatchSize) {
-  const uploadableItems = listUploadableItems(items);
-  if (uploadableItems.length === 0) return [];
-
-  const { type, parentId } = uploadableItems[0];
-  const candidates = uploadableItems.slice(0, getMaxBatchSize(type));
-  const endIndex = candidates.findIndex((item) => item.type !== type || item.parentId !== parentId);
-  return endIndex === -1 ? candidates : candidates.slice(0, endIndex);
 }
 
 /** Returns the `items` that depend on one of `parentItems`. */

@@ -6,11 +6,13 @@ import { getAuth } from 'firebase/auth';
 
 import { SECOND_MS } from '../../../domain/time.js';
 import { readDocument } from '../../../functions/src/database.js';
+import { signIn } from '../../support/buildServices.js';
 import { createStaffedProject } from '../../support/fixtures.js';
 import { addCheckInWithPhoto } from '../../support/queue/addCheckInWithPhoto.js';
 import {
   addFollowUp,
   addLead,
+  failCommits,
   getQueueItems,
   uploadQueue,
   waitForEmptyQueue,
@@ -145,6 +147,18 @@ describe('a photo at 25 kbit/s', () => {
     expect(await readDocument(`checkIns/${checkInId}`)).toBeNull();
   });
 
+  test("does not delay the next user's lead after a sign-out during its second attempt", async () => {
+    const commits = recordRequests('commit');
+    const checkInId = await queueCheckIn(500_000);
+    await waitUntil(() => listCommitsTo(commits, 'checkInPhotos').length === 2);
+    await services.session.signOut();
+    await signIn(services, manager);
+
+    await waitForLead(await addLead(services));
+
+    expect(await readDocument(`checkIns/${checkInId}`)).toBeNull();
+  });
+
   test('uploads although it takes longer than the timeout', async () => {
     const checkInId = await queueCheckIn(100_000);
 
@@ -184,6 +198,26 @@ describe('a lead for which the server keeps answering with an error', () => {
       { uploaded: true },
     ]);
   });
+});
+
+test('a route that was deferred before a sign-out goes first after the next sign-in', async () => {
+  const commitSpy = failCommits(services);
+  const shift = await startShift(services);
+  await waitUntil(async () => {
+    await services.queue.flush();
+    return commitSpy.mock.calls.length > 3;
+  });
+  await services.session.signOut();
+  await signIn(services, prospector);
+  services.device.network.setIsOnline(false);
+  await services.queue.flush();
+  await addLead(services);
+  commitSpy.mockRestore();
+  const commits = recordRequests('commit');
+
+  await uploadQueue(services);
+
+  expect(commits[0].body).toContain(`/shifts/${shift.id}`);
 });
 
 test('a request with a token that the server refuses is repeated with a new token', async () => {

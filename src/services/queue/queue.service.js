@@ -4,7 +4,6 @@
 // An app below the minimum version uploads nothing.
 
 import { Mutex } from 'async-mutex';
-import { memoize } from 'es-toolkit/function/memoize';
 import { createStore } from 'zustand/vanilla';
 
 import { AppError } from '../../../domain/appError.js';
@@ -50,9 +49,7 @@ export function createQueueService({
   const backoff = createUploadBackoff(clock);
   const correctTimes = createTimeCorrector({ clock, session });
   const itemsByUserId = new Map();
-  const getUploader = memoize((userItems) =>
-    createUploader({ database, handlers, getItems: userItems.getAll }),
-  );
+  let uploader = createUploader({ database, handlers });
   let waitingFlush = null;
   let isFlushForced = false;
   let isStopped = false;
@@ -133,7 +130,8 @@ export function createQueueService({
     await assertAuthenticatedAs(userId);
     await clock.verify();
     await correctTimes(userItems);
-    await getUploader(userItems).uploadNext({
+    for (const handler of Object.values(handlers)) await handler.beforeAnyBatch?.();
+    await uploader.uploadNext(userItems.getAll(), {
       async markUploaded(items) {
         if (handlers[items[0].type].isRemovedOnUpload) await removeItems(userItems, items);
         else await keepUploadedItems(userItems, items);
@@ -205,6 +203,9 @@ export function createQueueService({
     async open() {
       const { userId, profile } = session.store.getState();
       openCount += 1;
+      // As after a restart, no failure of the previous session decides the order or holds the link.
+      uploader.abortDeferredUpload();
+      uploader = createUploader({ database, handlers });
       store.setState(EMPTY_STATE);
       if (userId === null) return;
       try {
@@ -226,7 +227,7 @@ export function createQueueService({
       if (drafts.every(isRouteItem)) {
         flushIfDue();
       } else {
-        getUploader(userItems).abortDeferredUpload();
+        uploader.abortDeferredUpload();
         flush();
       }
     },

@@ -14,7 +14,6 @@
 
 import { chunk } from 'es-toolkit/array/chunk';
 import { difference } from 'es-toolkit/array/difference';
-import { partition } from 'es-toolkit/array/partition';
 import { FirebaseError } from 'firebase/app';
 
 import { AppError } from '../../../domain/appError.js';
@@ -38,6 +37,12 @@ function isUnexpected(error) {
 function isRefusal(error) {
   if (error instanceof AppError) return !isUnreachable(error);
   return isPermissionDenied(error) || INVALID_REQUEST_CODES.includes(error.code);
+}
+
+/** Returns those of `items` that the server has. */
+export async function findStoredItems(handler, items) {
+  const storedIds = new Set(await handler.findStoredIds(items));
+  return items.filter((item) => storedIds.has(item.documentId));
 }
 
 async function explainRefusal(handler, items, error) {
@@ -79,14 +84,12 @@ async function uploadOrReject(handler, items, outcomes, attemptCount) {
   if (refusal === null) return outcomes.markUploaded(items);
 
   // After a lost response, the rules deny the repeated write although the data is saved.
-  const storedIds = await recoverFromDenial(handler.findStoredIds(items), null);
-  if (storedIds === null) return outcomes.markRejected(items, NO_ACCESS_REJECTION);
+  const storedItems = await recoverFromDenial(findStoredItems(handler, items), null);
+  if (storedItems === null) return outcomes.markRejected(items, NO_ACCESS_REJECTION);
 
-  const storedIdSet = new Set(storedIds);
-  const [storedItems, missingItems] = partition(items, (item) => storedIdSet.has(item.documentId));
   if (storedItems.length > 0) {
     await outcomes.markUploaded(storedItems);
-    await uploadBatch(handler, missingItems, outcomes);
+    await uploadBatch(handler, difference(items, storedItems), outcomes);
   } else {
     await isolateDeniedItems(handler, items, { refusal, attemptCount }, outcomes);
   }
@@ -103,16 +106,5 @@ export async function uploadBatch(handler, items, outcomes, attemptCount = 1) {
     logUploadError(error);
     if (attemptCount >= MAX_ATTEMPT_COUNT) return outcomes.markRejected(items, APP_FAILURE);
     await uploadBatch(handler, items, outcomes, attemptCount + 1);
-  }
-}
-
-/** Returns those of `items` that the server has. A failed lookup is left to their next upload. */
-export async function findStoredItems(handler, items) {
-  try {
-    const storedIds = new Set(await handler.findStoredIds(items));
-    return items.filter((item) => storedIds.has(item.documentId));
-  } catch (error) {
-    if (isUnreachable(error)) throw error;
-    return [];
   }
 }

@@ -1,12 +1,15 @@
-// Selects one user's next batch: the oldest items, until their request fails although the server is
-// reachable. Then batches shrink, and the failing items are deferred behind all others.
+// Selects the next batch of the uploadable `items`: the oldest, until their request fails although
+// the server is reachable. Then batches shrink, and the failing items are deferred behind all others.
+//
+// Failures and deferrals are keyed by the item object, which queueItems.js replaces on every change.
+// They therefore end when the item is uploaded, rejected or removed.
 
-import { intersectionBy } from 'es-toolkit/array/intersectionBy';
-import { sortBy } from 'es-toolkit/array/sortBy';
-import { union } from 'es-toolkit/array/union';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { intersection } from 'es-toolkit/array/intersection';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 
 import { isRouteItem } from '../../../domain/queue/queueSummary.js';
-import { listUploadableItems, selectNextBatch } from '../../../domain/queue/uploadOrder.js';
+import { getRecordId } from '../../../domain/queue/uploadOrder.js';
 import { isTimeout } from '../firebase/errors.js';
 
 const BATCH_SIZE_DIVISOR = 4;
@@ -15,72 +18,77 @@ const MAX_FAILURE_COUNT = 3;
 
 /** The items of a group keep their order: all route items, or a record and its changes. */
 function getGroupId(item) {
-  return isRouteItem(item) ? 'route' : (item.parentId ?? item.documentId);
+  return isRouteItem(item) ? 'route' : getRecordId(item);
 }
 
-export function createUploadScheduler(handlers, getItems) {
-  const failureCountsByGroupId = new Map();
-  // The most recently failed is last, so deferred groups take turns.
-  let deferredGroupIds = [];
+export function createUploadScheduler(handlers) {
+  const failureCountsByItem = new WeakMap();
+  // The most recent deferral has the highest rank, so deferred groups take turns.
+  const deferralRanksByItem = new WeakMap();
+  let lastDeferralRank = 0;
   let batchSizeLimit = Infinity;
   let lastFailure = null;
 
-  function deferGroup(groupId) {
-    deferredGroupIds = [...deferredGroupIds.filter((id) => id !== groupId), groupId];
+  const isDeferred = (item) => deferralRanksByItem.has(item);
+  const isLarge = (item) => handlers[item.type].isLarge;
+
+  function deferItems(items) {
+    lastDeferralRank += 1;
+    for (const item of items) deferralRanksByItem.set(item, lastDeferralRank);
   }
 
-  function deferLargeItems() {
-    const items = listUploadableItems(getItems()).filter((item) => handlers[item.type].isLarge);
-    deferredGroupIds = union(deferredGroupIds, items.map(getGroupId));
+  function deferLargeGroups(items) {
+    for (const group of Object.values(groupBy(items, getGroupId))) {
+      if (!isDeferred(group[0]) && group.some(isLarge)) deferItems(group);
+    }
+  }
+
+  /** An item has the rank of the oldest item of its group, which it must follow. */
+  function listLowestRankedItems(items) {
+    const groups = groupBy(items, getGroupId);
+    const getRank = (item) => deferralRanksByItem.get(groups[getGroupId(item)][0]) ?? 0;
+    const lowestRank = items.reduce((rank, item) => Math.min(rank, getRank(item)), Infinity);
+    return items.filter((item) => getRank(item) === lowestRank);
   }
 
   return {
-    selectBatch() {
-      const items = listUploadableItems(getItems());
-      const getRank = (item) => deferredGroupIds.indexOf(getGroupId(item));
-      const orderedItems = deferredGroupIds.length > 0 ? sortBy(items, [getRank]) : items;
-      return selectNextBatch(orderedItems, (type) =>
-        Math.min(handlers[type].maxBatchSize ?? 1, batchSizeLimit),
-      );
+    isDeferred,
+
+    /** Returns the next item and the consecutive items that can share its request. */
+    selectBatch(items) {
+      if (items.length === 0) return [];
+      const nextItems = listLowestRankedItems(items);
+      const [{ type, parentId }] = nextItems;
+      const batchSize = Math.min(handlers[type].maxBatchSize ?? 1, batchSizeLimit);
+      const isSameKind = (item) => item.type === type && item.parentId === parentId;
+      return takeWhile(nextItems.slice(0, batchSize), isSameKind);
     },
 
-    /** Ends the deferral of each group that has no item left, so that its next items keep their turn. */
-    releaseEmptyGroups() {
-      if (deferredGroupIds.length === 0) return;
-      const groupIds = new Set(listUploadableItems(getItems()).map(getGroupId));
-      deferredGroupIds = deferredGroupIds.filter((id) => groupIds.has(id));
-    },
-
-    isDeferred: (item) => deferredGroupIds.includes(getGroupId(item)),
-
-    recordSuccess([item]) {
-      failureCountsByGroupId.delete(getGroupId(item));
+    recordSuccess() {
       batchSizeLimit = Math.ceil(batchSizeLimit * BATCH_SIZE_GROWTH_FACTOR);
     },
 
-    recordFailure(items, error) {
-      lastFailure = { items, error };
+    recordFailure(batch, error) {
+      lastFailure = { batch, error };
     },
 
-    /** Returns the pending items of the last failed request, which the server may have stored. */
-    listUnconfirmedItems() {
-      if (lastFailure === null) return [];
-      const pendingItems = listUploadableItems(getItems());
-      return intersectionBy(pendingItems, lastFailure.items, (item) => item.documentId);
-    },
+    /** Returns the `items` of the last failed request, which the server may have stored. */
+    listUnconfirmedItems: (items) => (lastFailure ? intersection(lastFailure.batch, items) : []),
 
     /** Call once the server has answered for `listUnconfirmedItems`, so the failure was no outage. */
-    confirmFailure() {
-      const { items, error } = lastFailure;
-      const groupId = getGroupId(items[0]);
-      const failureCount = (failureCountsByGroupId.get(groupId) ?? 0) + 1;
+    confirmFailure(items) {
+      const { batch, error } = lastFailure;
+      const [firstItem] = batch;
+      const failureCount = (failureCountsByItem.get(firstItem) ?? 0) + 1;
       lastFailure = null;
-      failureCountsByGroupId.set(groupId, failureCount);
-      if (items.length > 1) batchSizeLimit = Math.ceil(items.length / BATCH_SIZE_DIVISOR);
-      const isTooLarge = handlers[items[0].type].isLarge && isTimeout(error);
-      if (isTooLarge || failureCount >= MAX_FAILURE_COUNT) deferGroup(groupId);
+      failureCountsByItem.set(firstItem, failureCount);
+      if (batch.length > 1) batchSizeLimit = Math.ceil(batch.length / BATCH_SIZE_DIVISOR);
+      const isTooLarge = isLarge(firstItem) && isTimeout(error);
+      if (isTooLarge || failureCount >= MAX_FAILURE_COUNT) {
+        deferItems(items.filter((item) => getGroupId(item) === getGroupId(firstItem)));
+      }
       // Each photo of a backlog would otherwise delay the records by one more timeout.
-      if (isTooLarge) deferLargeItems();
+      if (isTooLarge) deferLargeGroups(items);
     },
   };
 }

@@ -1,8 +1,9 @@
-// Sends one user's requests in the order of uploadScheduler.js. A failed request can still have
+// Sends requests in the order of uploadScheduler.js. A failed request can still have
 // reached the server, so the next one asks which of its items are stored.
 
 import { FirebaseError } from 'firebase/app';
 
+import { listUploadableItems } from '../../../domain/queue/uploadOrder.js';
 import { isUnreachable } from '../firebase/errors.js';
 import { findStoredItems, uploadBatch } from './uploadBatch.js';
 import { createUploadScheduler } from './uploadScheduler.js';
@@ -10,13 +11,17 @@ import { createUploadScheduler } from './uploadScheduler.js';
 // Six minutes. The largest photo is 683 KB as base64, which takes this long at 15 kbit/s.
 const DEFERRED_TIMEOUT_FACTOR = 24;
 
-export function createUploader({ database, handlers, getItems }) {
-  const scheduler = createUploadScheduler(handlers, getItems);
+export function createUploader({ database, handlers }) {
+  const scheduler = createUploadScheduler(handlers);
   let abortController = null;
 
-  async function confirmItems(items, outcomes) {
-    const storedItems = await findStoredItems(handlers[items[0].type], items);
-    scheduler.confirmFailure();
+  async function confirmBatch(batch, items, outcomes) {
+    const storedItems = await findStoredItems(handlers[batch[0].type], batch).catch((error) => {
+      if (isUnreachable(error)) throw error;
+      // The next upload of the items reports any other failure.
+      return [];
+    });
+    scheduler.confirmFailure(items);
     if (storedItems.length > 0) await outcomes.markUploaded(storedItems);
   }
 
@@ -34,7 +39,7 @@ export function createUploader({ database, handlers, getItems }) {
     const upload = (items) => handler.upload(items, options);
     try {
       await uploadBatch({ ...handler, upload }, batch, outcomes);
-      scheduler.recordSuccess(batch);
+      scheduler.recordSuccess();
     } catch (error) {
       // Full storage or a change of user says nothing about the request.
       const isRequestFailure = isUnreachable(error) || error instanceof FirebaseError;
@@ -44,17 +49,13 @@ export function createUploader({ database, handlers, getItems }) {
   }
 
   return {
-    /** Confirms or uploads one batch. `outcomes` and the errors are those of `uploadBatch`. */
-    async uploadNext(outcomes) {
-      for (const handler of Object.values(handlers)) await handler.beforeAnyBatch?.();
-      const unconfirmedItems = scheduler.listUnconfirmedItems();
-      if (unconfirmedItems.length > 0) {
-        await confirmItems(unconfirmedItems, outcomes);
-      } else {
-        const batch = scheduler.selectBatch();
-        if (batch.length > 0) await uploadItems(batch, outcomes);
-      }
-      scheduler.releaseEmptyGroups();
+    /** Confirms or uploads one batch of `queueItems`, with the contract of `uploadBatch`. */
+    async uploadNext(queueItems, outcomes) {
+      const items = listUploadableItems(queueItems);
+      const unconfirmedItems = scheduler.listUnconfirmedItems(items);
+      if (unconfirmedItems.length > 0) return confirmBatch(unconfirmedItems, items, outcomes);
+      const batch = scheduler.selectBatch(items);
+      if (batch.length > 0) await uploadItems(batch, outcomes);
     },
 
     abortDeferredUpload: () => abortController?.abort(),
