@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit/math';
+
 import { getScope } from '../../../domain/scope.js';
 import { getDataKey } from '../../../src/services/cache/liveQueries.service.js';
 import { buildLatestCheckInsQuery } from '../../../src/services/queries/checkIns.query.js';
@@ -8,6 +10,7 @@ import { createLead } from '../../support/lead/leadFixtures.js';
 import { syncOwnLeads } from '../../support/lead/ownLeadSteps.js';
 import { addCheckInWithPhoto } from '../../support/queue/addCheckInWithPhoto.js';
 import { addLead, getQueueItems, waitForEmptyQueue } from '../../support/queue/queueSteps.js';
+import { recordRequests } from '../../support/queue/slowNetworkSteps.js';
 import { startShift } from '../../support/shift/shiftSteps.js';
 import { restartServices, startServices } from '../../support/startServices.js';
 import { createTask } from '../../support/task/taskFixtures.js';
@@ -123,4 +126,29 @@ test('removes an uploaded hand-over once the lead has left the phone', async () 
   await uploadAndPrune();
 
   expect(getQueueItems(services)).toEqual([]);
+});
+
+describe('a hand-over of several leads', () => {
+  beforeEach(async () => {
+    const leads = await Promise.all(range(5).map(() => createLead(prospector)));
+    await cacheOwnLeads();
+    await services.leads.handOverLeads(leads, manager);
+    await waitForEmptyQueue(services);
+  });
+
+  test('stays in the queue while the phone has the leads', async () => {
+    await services.queuePruning.pruneCachedItems();
+
+    expect(getQueueItems(services)).toHaveLength(5);
+  });
+
+  test('is pruned with one request', async () => {
+    await syncOwnLeads(services);
+    const requests = recordRequests();
+
+    await services.queuePruning.pruneCachedItems();
+
+    expect(getQueueItems(services)).toEqual([]);
+    expect(requests).toHaveLength(1);
+  });
 });

@@ -10,6 +10,7 @@ import { createStore } from 'zustand/vanilla';
 import { getAccessKey, getOwnScope } from '../../../domain/scope.js';
 import { MINUTE_MS } from '../../../domain/time.js';
 import { createErrorLogger } from '../../utils/errorLogger.js';
+import { fetchChecksum, matchesChecksum } from './findDifferences.js';
 import { createLeadReplica } from './leadReplica.js';
 import { startLeadSync } from './leadSync.js';
 
@@ -60,6 +61,15 @@ export function createOwnLeadsService({ database, device, listeners, session }) 
 
     /** Fetches the changes again and compares the result with the server. */
     refresh: refreshLeads,
+
+    /** Returns true when the phone has every write so far. Otherwise the sync repairs the leads. */
+    async verify() {
+      const checksum = await fetchChecksum(database, getOwnScope(session.store.getState().profile));
+      const isCurrent = matchesChecksum(replica.listLeads(), checksum);
+      // An unverified sync is already repairing, and a restart would discard its request.
+      if (!isCurrent && store.getState().isVerified) refreshLeads();
+      return isCurrent;
+    },
 
     /** Discards leads that were stored under another user, role or team. */
     async restore() {

@@ -1,7 +1,7 @@
 // Removes an uploaded item from the queue once the stored cache holds the server's copy, because
 // offline screens show a record from one or the other.
 
-import { memoize } from 'es-toolkit/function/memoize';
+import { once } from 'es-toolkit/function/once';
 
 import { LEAD_ITEM_TYPES } from '../../../domain/lead/leadOverlay.js';
 import { getPeriodRange } from '../../../domain/period.js';
@@ -70,16 +70,6 @@ export function createQueuePruningService({ cache, database, ownLeads, queue, se
     cache.setPersistedData(getDataKey(descriptor), data);
   }
 
-  async function isLeadCurrent(leadId, profile) {
-    const lead = await fetchData({ collection: 'leads', id: leadId });
-    const isListed = lead?.ownerId === profile.id && !lead.deleted;
-    const ownLead = ownLeads.getLead(leadId);
-    if (isListed) return ownLead?.writeNonce === lead.writeNonce;
-    // No listener reports a hand-over.
-    if (ownLead) ownLeads.refresh();
-    return ownLead === undefined;
-  }
-
   /** The listener of the user's own major accounts always runs. */
   function isMajorAccountCurrent(followUp, profile) {
     const tasks = getCachedData(buildOpenMajorAccountsQuery({ scope: getOwnScope(profile) })) ?? [];
@@ -90,11 +80,10 @@ export function createQueuePruningService({ cache, database, ownLeads, queue, se
   async function pruneCachedItems() {
     const { profile, project } = session.store.getState();
     const accessKey = getAccessKey(session.store.getState());
-    const checkLead = memoize((leadId) => isLeadCurrent(leadId, profile));
+    const verifyOwnLeads = once(ownLeads.verify);
     const cachedItems = [];
     for (const item of queue.store.getState().items.filter(({ uploaded }) => uploaded)) {
-      const leadId = LEAD_ITEM_TYPES.includes(item.type) && (item.parentId ?? item.documentId);
-      if (leadId && !(await checkLead(leadId))) continue;
+      if (LEAD_ITEM_TYPES.includes(item.type) && !(await verifyOwnLeads())) continue;
       if (item.type === 'accountFollowUp' && !isMajorAccountCurrent(item.payload, profile))
         continue;
       for (const descriptor of listDescriptors(item, { profile, project })) {
