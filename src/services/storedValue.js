@@ -3,8 +3,6 @@ import { attempt } from 'es-toolkit/util/attempt';
 import { AppError } from '../../domain/appError.js';
 import { createErrorLogger } from '../utils/errorLogger.js';
 
-const SCHEMA_VERSION = 1;
-
 const logParseError = createErrorLogger('Reading a stored value');
 
 /** Returns null for a missing `json`, and for one that an interrupted write has truncated. */
@@ -26,7 +24,7 @@ export function createStoredValue(storage, key) {
       return parseStoredJson(await storage.getItem(key))?.value ?? null;
     },
     write(value) {
-      return storage.setItem(key, JSON.stringify({ schemaVersion: SCHEMA_VERSION, value }));
+      return storage.setItem(key, JSON.stringify({ value }));
     },
     remove() {
       return storage.removeItem(key);
