@@ -27,7 +27,7 @@ beforeEach(async () => {
 test('cancelling at the warning about queued items continues the shift', async () => {
   await addLead(services);
   await signOut();
-  await screen.findByText('1 item is still queued');
+  await screen.findByText('1 item and your route are still queued');
 
   await pressButton('Cancel');
 

@@ -57,6 +57,14 @@ describe('waiting items', () => {
     expect(await screen.findByText('Today · Shift start · 5 points')).toBeOnTheScreen();
   });
 
+  test('the banner names a route that waits with a lead', async () => {
+    await startShift(services);
+
+    await addLead(services);
+
+    expect(await screen.findByText('1 queued, plus your route')).toBeOnTheScreen();
+  });
+
   test('the content of a lead can be copied', async () => {
     await addLead(services, { phone: PHONE, notes: 'Wants a garden' });
     await pressText('1 queued');

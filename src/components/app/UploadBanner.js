@@ -13,8 +13,9 @@ import Banner from '../ui/Banner.js';
 const SLOW_UPLOAD_MS = 4000;
 
 function getQueuedTitle(t, { recordCount, routeItemCount }) {
-  if (recordCount > 0) return t('banner.queued', { count: recordCount });
-  return routeItemCount > 0 ? t('banner.routeQueued') : null;
+  const hasRoute = routeItemCount > 0;
+  if (recordCount === 0) return hasRoute ? t('banner.routeQueued') : null;
+  return t(hasRoute ? 'banner.queuedWithRoute' : 'banner.queued', { count: recordCount });
 }
 
 function getBannerProps(t, { summary, isOnline, isUploadSlow }) {

@@ -11,8 +11,9 @@ import ConfirmSheet from '../ui/ConfirmSheet.js';
 
 function getQueuedTitle(t, { recordCount, rejectedCount, routeItemCount }, isShiftEndDelayed) {
   const count = recordCount + rejectedCount;
-  if (count > 0) return t('signOut.queuedTitle', { count });
-  return routeItemCount > 0 || isShiftEndDelayed ? t('signOut.routeQueuedTitle') : null;
+  const hasRoute = routeItemCount > 0 || isShiftEndDelayed;
+  if (count === 0) return hasRoute ? t('signOut.routeQueuedTitle') : null;
+  return t(hasRoute ? 'signOut.queuedWithRouteTitle' : 'signOut.queuedTitle', { count });
 }
 
 export default function SignOutSheet({ onClose }) {

@@ -66,6 +66,7 @@ export default {
   },
   banner: {
     queued: '{{count}} queued',
+    queuedWithRoute: '{{count}} queued, plus your route',
     routeQueued: 'Route queued',
     rejected: '{{count}} not uploaded',
     offline: "You're offline",

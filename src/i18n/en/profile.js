@@ -29,6 +29,8 @@ export default {
     confirm: 'Yes, sign out',
     queuedTitle_one: '{{count}} item is still queued',
     queuedTitle_other: '{{count}} items are still queued',
+    queuedWithRouteTitle_one: '{{count}} item and your route are still queued',
+    queuedWithRouteTitle_other: '{{count}} items and your route are still queued',
     routeQueuedTitle: 'Your route is still queued',
     queuedMessage:
       "Queued work stays on this phone until you sign in here again. Your team can't see it until then.",

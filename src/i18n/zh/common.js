@@ -56,6 +56,7 @@ export default {
   crash: { title: '出了点问题', message: '已保存的内容仍在这部手机上。', action: '重新加载' },
   banner: {
     queued: '{{count}} 条待上传',
+    queuedWithRoute: '{{count}} 条记录和轨迹待上传',
     routeQueued: '轨迹待上传',
     rejected: '{{count}} 条未能上传',
     offline: '当前无网络',

@@ -21,6 +21,7 @@ export default {
     onShiftMessage: '本次出勤也会同时结束。',
     confirm: '确认退出',
     queuedTitle_other: '还有 {{count}} 条内容未上传',
+    queuedWithRouteTitle_other: '还有 {{count}} 条内容和轨迹未上传',
     routeQueuedTitle: '还有轨迹未上传',
     queuedMessage: '这些内容会留在本机，下次在本机登录后自动上传。上传前团队看不到。',
     confirmQueued: '仍要退出',
