@@ -42,6 +42,14 @@ test('the migration preserves every field of every 1.1.1 document', async () => 
   }
 });
 
+test('the migration gives every lead the write stamp by which a phone receives it', async () => {
+  await upgradeProject();
+
+  const leads = await readDocuments({ collection: 'leads' });
+
+  expect(uniq(leads.map((lead) => typeof lead.writtenAt))).toEqual(['number']);
+});
+
 test('a second migration changes nothing', async () => {
   await upgradeProject();
 
