@@ -4,3 +4,8 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+
+/** Returns the minute that a clock shows, so that a duration equals its shown end minus its start. */
+export function floorToMinute(timestampMs) {
+  return timestampMs - (timestampMs % MINUTE_MS);
+}

@@ -2,10 +2,12 @@
 
 import { compact } from 'es-toolkit/array/compact';
 import { minBy } from 'es-toolkit/array/minBy';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { uniqWith } from 'es-toolkit/array/uniqWith';
 
 import { ARRIVAL_GRACE_MS, getOwnWindow, listWindowCheckIns } from '../alert/attendanceWindow.js';
 import { isOverlapping } from '../task/weekPlan.js';
+import { floorToMinute } from '../time.js';
 
 /** Returns the `{ startAt, endAt }` of the hours of `task` that start on `day`, or null. */
 export function getDayWindow(task, day) {
@@ -13,26 +15,34 @@ export function getDayWindow(task, day) {
   return ownWindow?.startAt >= day.startAt && ownWindow.startAt < day.endAt ? ownWindow : null;
 }
 
-/** Hours belong to the version during which they end. Finishing a task after the grace ends them. */
+/**
+ * Finishing a task after the grace ends its hours. Any other end of the version during them sets
+ * `interruptedAt`, which is otherwise Infinity.
+ */
 function limitToVersion({ startAt, endAt }, { status, sinceAt, untilAt }) {
-  const isEndedByFinish = status === 'done' && untilAt > startAt + ARRIVAL_GRACE_MS;
-  const versionEndAt = isEndedByFinish ? Math.min(endAt, untilAt) : endAt;
-  const isInVersion = versionEndAt > sinceAt && versionEndAt <= untilAt;
-  return isInVersion ? { startAt, endAt: versionEndAt } : null;
+  if (endAt <= sinceAt || startAt >= untilAt) return null;
+  const isEnded = endAt <= untilAt || (status === 'done' && untilAt > startAt + ARRIVAL_GRACE_MS);
+  return isEnded
+    ? { startAt, endAt: Math.min(endAt, untilAt), interruptedAt: Infinity }
+    : { startAt, endAt, interruptedAt: untilAt };
 }
 
-/** Returns `{ task, startAt, endAt }` of those of one member's task `versions` that apply to `day`. */
+/** Returns `{ task, startAt, endAt, interruptedAt }` of one member's task `versions` on `day`. */
 export function listDayWindows(versions, day) {
   const taskWindows = versions.flatMap((task) => {
     const dayWindow = getDayWindow(task, day);
     const taskWindow = dayWindow && limitToVersion(dayWindow, task);
     return taskWindow ? [{ task, ...taskWindow }] : [];
   });
-  // An edit can extend hours that had ended.
+  // Of the versions of the same hours, the first that reached their end counts, or else the last.
   return uniqWith(
-    taskWindows,
+    orderBy(taskWindows, ['interruptedAt'], ['desc']),
     (left, right) => left.task.id === right.task.id && isOverlapping(left, right),
   );
+}
+
+export function isInterrupted({ interruptedAt }) {
+  return interruptedAt !== Infinity;
 }
 
 function findCheckIn({ task, endAt }, checkIns, day) {
@@ -63,13 +73,15 @@ function getOutcome({ startAt, endAt }, arrivedAt, now) {
 /**
  * Returns `taskWindow` with its `outcome` ('onTime', 'late', 'absent', 'expected', or 'excused' when
  * it was shorter than the grace), `arrivedAt`, `checkIn` and `isCheckInMissed`. A check-in proves
- * attendance without a shift.
+ * attendance without a shift. Returns null for hours that were interrupted before the arrival.
  */
 export function evaluateAssignment(taskWindow, { spans, checkIns, day, now }) {
   const checkIn = findCheckIn(taskWindow, checkIns, day) ?? null;
   const arrivalTimes = compact([findFirstSpan(taskWindow, spans)?.startAt, checkIn?.createdAt]);
-  const arrivedAt = arrivalTimes.length > 0 ? Math.min(...arrivalTimes) : null;
-  const isCheckInDue = taskWindow.task.mode === 'checkin' && now >= taskWindow.endAt;
+  const arrivedAt = arrivalTimes.length > 0 ? floorToMinute(Math.min(...arrivalTimes)) : null;
+  if ((arrivedAt ?? Infinity) > taskWindow.interruptedAt) return null;
+  const isCheckInDue =
+    taskWindow.task.mode === 'checkin' && now >= taskWindow.endAt && !isInterrupted(taskWindow);
   return {
     ...taskWindow,
     outcome: getOutcome(taskWindow, arrivedAt, now),

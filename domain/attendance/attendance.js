@@ -12,7 +12,7 @@ import { groupTasksByAssignee } from '../task/taskAssignees.js';
 import { listTaskVersions } from '../task/taskRevision.js';
 import { addMemberLabels } from '../team/memberLabels.js';
 import { DAY_MS } from '../time.js';
-import { evaluateAssignment, listDayWindows } from './assignment.js';
+import { evaluateAssignment, isInterrupted, listDayWindows } from './assignment.js';
 import { buildWorkedSpan, countWorkedMinutes } from './workedTime.js';
 
 /** What a day can be marked for, most serious first. */
@@ -68,7 +68,9 @@ function buildDays({ shifts, checkIns, tasks }, month, now) {
     ),
   );
   const spans = sortBy(shifts, ['startedAt']).map((shift) => {
-    const earlierWindows = taskWindows.filter(({ startAt }) => startAt < shift.expiresAt);
+    const earlierWindows = taskWindows.filter(
+      (taskWindow) => taskWindow.startAt < shift.expiresAt && !isInterrupted(taskWindow),
+    );
     return buildWorkedSpan(shift, earlierWindows, now);
   });
 
@@ -80,8 +82,8 @@ function buildDays({ shifts, checkIns, tasks }, month, now) {
         checkIns.filter(({ createdAt }) => isOnDay(createdAt, day)),
         ['createdAt'],
       ),
-      assignments: sortBy(dayWindows, ['startAt']).map((taskWindow) =>
-        evaluateAssignment(taskWindow, { spans, checkIns, day, now }),
+      assignments: sortBy(dayWindows, ['startAt']).flatMap(
+        (taskWindow) => evaluateAssignment(taskWindow, { spans, checkIns, day, now }) ?? [],
       ),
     };
     return { ...day, ...records, figures: countFigures(records) };

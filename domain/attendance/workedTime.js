@@ -4,7 +4,7 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { DEFAULT_DURATION_MS } from '../alert/attendanceWindow.js';
 import { getShiftEndAt, isShiftActive, isShiftLeftRunning } from '../shift/shift.js';
-import { HOUR_MS, MINUTE_MS } from '../time.js';
+import { HOUR_MS, MINUTE_MS, floorToMinute } from '../time.js';
 
 // A last point after 22:00 shows that the phone kept recording, not when work ended.
 const EXPIRY_MARGIN_MS = 2 * HOUR_MS - MINUTE_MS;
@@ -35,10 +35,16 @@ export function buildWorkedSpan(shift, taskWindows, now) {
   const end = isLeftRunning
     ? getLeftRunningEnd(shift, taskWindows)
     : { endAt: getShiftEndAt(shift, now), endCause };
-  return { shift, startAt: shift.startedAt, ...end, isLeftRunning };
+  return {
+    shift,
+    startAt: floorToMinute(shift.startedAt),
+    endAt: floorToMinute(end.endAt),
+    endCause: end.endCause,
+    isLeftRunning,
+  };
 }
 
-/** Returns the whole minutes that at least one of `spans` covers. */
+/** Returns the minutes that at least one of `spans` covers. */
 export function countWorkedMinutes(spans) {
   let durationMs = 0;
   let coveredUntilAt = -Infinity;
@@ -46,5 +52,5 @@ export function countWorkedMinutes(spans) {
     durationMs += Math.max(0, endAt - Math.max(startAt, coveredUntilAt));
     coveredUntilAt = Math.max(coveredUntilAt, endAt);
   }
-  return Math.floor(durationMs / MINUTE_MS);
+  return durationMs / MINUTE_MS;
 }

@@ -62,6 +62,14 @@ describe('hours', () => {
     expect(getFigures({ shifts }).workedMinutes).toBe(480);
   });
 
+  test('a shift counts from its shown start to its shown end', () => {
+    const shifts = [
+      createShift('04 09:03', '04 09:08', { startedAt: parseTime('04 09:03') + 50_000 }),
+    ];
+
+    expect(getFigures({ shifts }).workedMinutes).toBe(5);
+  });
+
   test('a running shift counts until now and is not marked', () => {
     const figures = getFigures({ shifts: [createShift('04 09:00')], now: parseTime('04 11:00') });
 
@@ -236,6 +244,33 @@ describe('an edited task', () => {
     );
 
     expect(getFigures(records).absenceCount).toBe(2);
+  });
+
+  test('a member who is removed after checking in keeps the day', () => {
+    const task = createTask('04 09:00', '04 17:00', { mode: 'checkin' });
+    const records = applyEdits(task, ['04 12:00', { assigneeIds: ['wu'] }]);
+
+    const figures = getFigures({ ...records, checkIns: [createCheckIn(task, '04 09:05')] });
+
+    expect(figures).toMatchObject({ workedDayCount: 1, absenceCount: 0 });
+  });
+
+  test('a member who is removed before arriving is excused', () => {
+    const task = createTask('04 09:00', '04 17:00', { mode: 'checkin' });
+    const records = applyEdits(task, ['04 12:00', { assigneeIds: ['wu'] }]);
+
+    const figures = getFigures({ ...records, shifts: [createShift('04 13:00', '04 17:00')] });
+
+    expect(figures).toMatchObject({ absenceCount: 0, lateStartCount: 0, missedCheckInCount: 0 });
+  });
+
+  test('a start time that is corrected during the hours applies to them', () => {
+    const task = createTask('04 09:00', '04 17:00');
+    const records = applyEdits(task, ['04 11:00', { startAt: parseTime('04 10:00') }]);
+
+    const figures = getFigures({ ...records, shifts: [createShift('04 10:00', '04 17:00')] });
+
+    expect(figures.lateStartCount).toBe(0);
   });
 
   test('hours that are extended after their end are one absence', () => {

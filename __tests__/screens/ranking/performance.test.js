@@ -108,7 +108,7 @@ test('today is compared with yesterday until the same hour', async () => {
 
   expect(await screen.findByLabelText('Leads: +1 from the previous period')).toBeOnTheScreen();
   expect(await screen.findByLabelText(/^Rank 1, Li Na, score 2,.*\+1 from/)).toBeOnTheScreen();
-  expect(screen.getByText(/until 10:00 vs day before$/)).toBeOnTheScreen();
+  expect(screen.getByText(/at 10:00 vs yesterday$/)).toBeOnTheScreen();
 });
 
 test("today's bars include the six days before", async () => {

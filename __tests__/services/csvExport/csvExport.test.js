@@ -55,6 +55,21 @@ test('writes Chinese headers and values for a Chinese interface', async () => {
   expect(rows).toMatchObject([{ 客户姓名: '陈静', 手机号: '138 0000 0000', 状态: '新客户' }]);
 });
 
+test('marks an imported lead', async () => {
+  await createLead(prospector, { importedAt: Date.now() });
+
+  expect(await exportRows()).toMatchObject([{ 'Points note': 'Imported · No point for adding' }]);
+});
+
+test('names who earned each stage of a lead that has changed owner', async () => {
+  const visited = { memberId: 'guo-tao', memberName: 'Guo Tao', teamId: prospector.teamId };
+  await createLead(prospector, { visitedAt: Date.now(), stageCredits: { visited } });
+
+  expect(await exportRows()).toMatchObject([
+    { 'Visit credited to': 'Guo Tao', 'Signing credited to': '' },
+  ]);
+});
+
 test('marks an excluded lead', async () => {
   await createLead(prospector, { exclusion: { authorName: 'Wang Fang', reason: 'Wrong number' } });
 

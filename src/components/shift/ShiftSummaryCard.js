@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { floorToMinute } from '../../../domain/time.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
@@ -80,7 +81,7 @@ export default function ShiftSummaryCard({ ref, shift, summary }) {
   const { formatDuration, formatKilometers, formatTime, formatWeekdayDate } = useFormatters();
   const { startedAt, endedAt } = shift;
   const { route, isRouteComplete, leadCount, checkInCount, rank } = summary;
-  const duration = formatDuration(endedAt - startedAt);
+  const duration = formatDuration(floorToMinute(endedAt) - floorToMinute(startedAt));
 
   return (
     <View ref={ref} collapsable={false} testID="shift-summary-card" style={styles.capture}>

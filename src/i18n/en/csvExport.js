@@ -4,6 +4,7 @@ export default {
     message:
       'Every lead that matches your search and filters goes into one file for Excel. It includes phone numbers, so share it with care.',
     action: 'Export CSV',
+    importedNote: 'Imported · No point for adding',
     preparing: 'Preparing the file…',
     progress: '{{rowCount}} of {{totalCount}} exported',
   },
@@ -30,6 +31,9 @@ export default {
     nextFollowUpAt: 'Next follow-up',
     notes: 'Notes',
     uploadedAt: 'Uploaded',
+    visitedCreditName: 'Visit credited to',
+    subscribedCreditName: 'Subscription credited to',
+    signedCreditName: 'Signing credited to',
     rank: 'Rank',
     score: 'Score',
     scoreChange: 'Change in score',

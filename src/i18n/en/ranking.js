@@ -7,9 +7,9 @@ export default {
   next: { day: 'Next day', week: 'Next week', month: 'Next month' },
   comparison: { day: 'vs day before', week: 'vs week before', month: 'vs month before' },
   partialComparison: {
-    day: 'until {{time}} vs day before',
-    week: 'through {{weekday}} vs week before',
-    month: 'through {{date}} vs month before',
+    day: 'at {{time}} vs yesterday',
+    week: 'through {{weekday}} vs last week',
+    month: 'through {{date}} vs last month',
   },
   change: '{{change}} from the previous period',
   dailyBars: '{{metric}} by day: {{values}}',

@@ -4,6 +4,7 @@ export default {
     message:
       '符合当前搜索和筛选条件的全部客户将导出为一个文件，可用 Excel 打开。文件含手机号，请谨慎分享。',
     action: '导出 CSV',
+    importedNote: '导入客户 · 录入不计分',
     preparing: '正在准备文件…',
     progress: '已导出 {{rowCount}} / {{totalCount}}',
   },
@@ -30,6 +31,9 @@ export default {
     nextFollowUpAt: '下次跟进时间',
     notes: '备注',
     uploadedAt: '上传时间',
+    visitedCreditName: '到访计分人',
+    subscribedCreditName: '认购计分人',
+    signedCreditName: '签约计分人',
     rank: '名次',
     score: '积分',
     scoreChange: '积分较上期',

@@ -5,6 +5,7 @@ import { round } from 'es-toolkit/math/round';
 import { isNil } from 'es-toolkit/predicate/isNil';
 
 import { getUncreditedCause } from '../../../domain/lead/leadCredit.js';
+import { ERP_STATUSES } from '../../../domain/lead/leadStatus.js';
 import { toProjectDate } from '../../../domain/period.js';
 import { formatPhone } from '../../../domain/phone.js';
 import { COUNT_FIELDS } from '../../../domain/ranking/ranking.js';
@@ -60,11 +61,13 @@ export function buildLeadColumns({ t, utcOffsetMinutes }) {
     buildTimeColumn('nextFollowUpAt'),
     buildColumn('notes'),
     buildTimeColumn('uploadedAt'),
+    ...ERP_STATUSES.map((stage) => buildColumn(`${stage}CreditName`)),
     {
       header: t('leadReview:exportHeader'),
       readCell(lead) {
         const cause = getUncreditedCause(lead);
-        return cause && t(`leadReview:marks.${cause}`);
+        if (cause !== null) return t(`leadReview:marks.${cause}`);
+        return lead.importedAt ? t('csvExport:leads.importedNote') : null;
       },
     },
   ];

@@ -3,6 +3,8 @@
 import { mapAsync } from 'es-toolkit/array/mapAsync';
 
 import { getLatestFollowUpFields } from '../../../domain/lead/latestFollowUp.js';
+import { getStageCredit, isLeadCounted } from '../../../domain/lead/leadCredit.js';
+import { ERP_STATUSES } from '../../../domain/lead/leadStatus.js';
 import { buildFollowUpsQuery } from '../queries/leads.query.js';
 import { fetchMajorAccountNames } from '../task/majorAccountNames.js';
 import { fetchReadableTeams } from '../team/fetchReadableTeams.js';
@@ -28,6 +30,14 @@ export async function createLeadRecordBuilder({ database, profile, queuedLeadIds
     return getLatestFollowUpFields(lead, await database.fetchDocuments(query));
   }
 
+  function getCreditedNames(lead) {
+    const entries = ERP_STATUSES.map((stage) => {
+      const credit = isLeadCounted(lead) ? getStageCredit(lead, stage) : null;
+      return [`${stage}CreditName`, credit && getName(credit.memberId, credit.memberName)];
+    });
+    return Object.fromEntries(entries);
+  }
+
   async function buildRecord(lead) {
     const { latestFollowUp, latestFollowUpAt } = { ...lead, ...(await fetchLatestFields(lead)) };
     return {
@@ -39,6 +49,7 @@ export async function createLeadRecordBuilder({ database, profile, queuedLeadIds
       },
       ownerName: getName(lead.ownerId, lead.ownerName),
       createdByName: getName(lead.createdBy, lead.createdByName),
+      ...getCreditedNames(lead),
       teamName: teams.find(({ id }) => id === lead.teamId)?.name,
       sourceTaskTitle: majorAccountNames.get(lead.sourceTaskId) ?? lead.sourceTaskTitle,
     };
