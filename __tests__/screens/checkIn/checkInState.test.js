@@ -9,7 +9,7 @@ import { startShift } from '../../support/shift/shiftSteps.js';
 import { startServices } from '../../support/startServices.js';
 import { addTestCheckIn, createCheckIn, createTask } from '../../support/task/taskFixtures.js';
 import { openTask } from '../../support/task/taskSteps.js';
-import { pressButton } from '../../support/userSteps.js';
+import { pressButton, pressText } from '../../support/userSteps.js';
 
 let manager;
 let prospector;
@@ -54,6 +54,31 @@ test('the offline summary counts 11 check-ins that were uploaded in the backgrou
   await pressButton('Stop now');
 
   expect(await screen.findByLabelText('Check-ins: 11')).toBeOnTheScreen();
+});
+
+test("a task's earlier check-ins can be listed", async () => {
+  const task = await createTask(manager, [prospector]);
+  await createCheckIn({ ...prospector, id: 'leaver', displayName: 'Zhang Wei' }, task, {
+    createdAt: Date.now() - MINUTE_MS,
+  });
+  await Promise.all(range(50).map(() => createCheckIn(prospector, task)));
+  await renderApp({ user: manager });
+  await openTask(task.title);
+
+  await pressText('Show earlier check-ins');
+
+  expect(await screen.findByText('Zhang Wei')).toBeOnTheScreen();
+});
+
+test("a check-in shows its member's present name", async () => {
+  const task = await createTask(manager, [prospector]);
+  await createCheckIn({ ...prospector, displayName: 'Former name' }, task);
+  await renderApp({ user: manager });
+
+  await openTask(task.title);
+
+  await screen.findByText(/from the point$/);
+  expect(screen.queryByText('Former name')).toBeNull();
 });
 
 test('a row reads "Missed" once its window has passed', async () => {

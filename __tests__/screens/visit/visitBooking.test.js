@@ -191,7 +191,7 @@ describe('a booking that the ERP refused', () => {
 
     await pressText(/^Booking not accepted/);
 
-    expect(await screen.findByText(/^Fully booked\sCall them/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Fully booked\sCall the sales office/)).toBeOnTheScreen();
   });
 
   test("is marked on a supervisor's Home", async () => {

@@ -51,7 +51,7 @@ export default [
       await update.waitFor();
       await capture('home');
       await update.click();
-      await waitForText(page, t('visit:refusal.booking'));
+      await waitForText(page, t('lead:timeline.title'));
       await capture('detail');
       await clickButton(page, t('lead:detail.more'));
       await capture('menu');

@@ -11,7 +11,7 @@ import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useMajorAccountPhone } from '../../hooks/task/useMajorAccountPhone.js';
 import { useMemberNames } from '../../hooks/team/useMemberNames.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
-import { describeVisit } from '../../utils/describeVisit.js';
+import { describeVisit, formatVisitTime } from '../../utils/describeVisit.js';
 import { joinCaption } from '../../utils/joinCaption.js';
 import { preventLineBreaks } from '../../utils/preventLineBreaks.js';
 import CallLeadButton from '../reminder/CallLeadButton.js';
@@ -50,7 +50,7 @@ function VisitRow({ item: { lead }, ...rowProps }) {
       <AppText variant="caption" color="danger">
         {t('refusal.mark')}
       </AppText>
-      {` · ${joinCaption([description, ownerName])}`}
+      {` · ${joinCaption([formatVisitTime(formatters, lead.bookedVisitAt), ownerName])}`}
     </>
   ) : (
     joinCaption(ownerName ? [description, ownerName] : [t('visit'), description])

@@ -33,7 +33,7 @@ export default {
       notNew: 'Only a new lead can be deleted.',
       imported: 'An imported customer cannot be deleted.',
       excluded: 'An excluded lead cannot be deleted.',
-      transferred: 'Someone else added it. You can mark it as lost.',
+      transferred: 'Someone else added it.',
     },
     othersNotes_one: '{{count}} follow-up by {{names}} is deleted with it.',
     othersNotes_other: '{{count}} follow-ups by {{names}} are deleted with it.',

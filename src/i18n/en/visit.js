@@ -22,9 +22,9 @@ export default {
   cancellation: { title: 'Cancel this visit?', confirm: 'Yes, cancel', keep: 'Keep it' },
   refusal: {
     mark: 'Not accepted',
-    booking: "The sales office didn't accept this booking",
-    cancellation: "The sales office didn't accept the cancellation",
-    advice: 'Call them to agree on it.',
+    booking: 'Booking not accepted',
+    cancellation: 'Cancellation not accepted',
+    advice: 'Call the sales office to agree on it.',
   },
   expected: {
     title: 'Expected visits',

@@ -33,7 +33,7 @@ export default {
       notNew: '只有新客户可以删除。',
       imported: '导入的客户不能删除。',
       excluded: '已判为无效的客户不能删除。',
-      transferred: '该客户由他人录入，可标记为流失。',
+      transferred: '该客户由他人录入。',
     },
     othersNotes_other: '{{names}}的 {{count}} 条跟进也会一并删除。',
     unknownNotes: '同事的跟进也会一并删除。',

@@ -20,8 +20,8 @@ export default {
   cancellation: { title: '取消这次预约？', confirm: '确认取消', keep: '保留' },
   refusal: {
     mark: '案场未接受',
-    booking: '案场未接受这次预约',
-    cancellation: '案场未接受取消预约',
+    booking: '预约未被接受',
+    cancellation: '取消未被接受',
     advice: '请致电案场确认。',
   },
   expected: {
