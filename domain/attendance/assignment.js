@@ -27,18 +27,27 @@ function limitToVersion({ startAt, endAt }, { status, sinceAt, untilAt }) {
     : { startAt, endAt, interruptedAt: untilAt };
 }
 
+function isSameHours(left, right) {
+  return left.task.id === right.task.id && isOverlapping(left, right);
+}
+
+/** An edit expects nobody in the past: hours start with it, unless the same hours had begun. */
+function limitStart(taskWindow, earlierWindows) {
+  const earlierWindow = earlierWindows.findLast((other) => isSameHours(other, taskWindow));
+  const earliestStartAt = earlierWindow?.startAt ?? taskWindow.task.sinceAt;
+  return { ...taskWindow, startAt: Math.max(taskWindow.startAt, earliestStartAt) };
+}
+
 /** Returns `{ task, startAt, endAt, interruptedAt }` of one member's task `versions` on `day`. */
 export function listDayWindows(versions, day) {
-  const taskWindows = versions.flatMap((task) => {
+  const taskWindows = [];
+  for (const task of versions) {
     const dayWindow = getDayWindow(task, day);
     const taskWindow = dayWindow && limitToVersion(dayWindow, task);
-    return taskWindow ? [{ task, ...taskWindow }] : [];
-  });
+    if (taskWindow) taskWindows.push(limitStart({ task, ...taskWindow }, taskWindows));
+  }
   // Of the versions of the same hours, the first that reached their end counts, or else the last.
-  return uniqWith(
-    orderBy(taskWindows, ['interruptedAt'], ['desc']),
-    (left, right) => left.task.id === right.task.id && isOverlapping(left, right),
-  );
+  return uniqWith(orderBy(taskWindows, ['interruptedAt'], ['desc']), isSameHours);
 }
 
 export function isInterrupted({ interruptedAt }) {

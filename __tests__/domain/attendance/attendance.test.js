@@ -229,6 +229,19 @@ describe('an edited task', () => {
     expect(getFigures({ ...records, shifts }).lateStartCount).toBe(1);
   });
 
+  test.each([
+    ['during the hours makes nobody late', '04 15:00', '04 14:00', 0],
+    ['during the hours excuses no late start', '04 15:00', '04 14:30', 1],
+    ['that has passed applies from the edit', '05 11:00', '05 11:10', 0],
+    ['that is still ahead applies in full', '05 08:00', '05 11:10', 1],
+  ])('an earlier start time %s', (description, editTime, shiftStart, lateStartCount) => {
+    const task = createTask('04 14:00', '06 17:00');
+    const records = applyEdits(task, [editTime, { startAt: parseTime('04 09:00') }]);
+    const shifts = [createShift(shiftStart, `${shiftStart.slice(0, 2)} 17:00`)];
+
+    expect(getFigures({ ...records, shifts }).lateStartCount).toBe(lateStartCount);
+  });
+
   test('a change to check-in mode misses no earlier check-in', () => {
     const records = applyEdits(TASK, ['06 08:00', { mode: 'checkin' }]);
 
