@@ -6,9 +6,8 @@ import { View } from 'react-native';
 import LeadExportButton from '../components/csvExport/LeadExportButton.js';
 import LeadList from '../components/lead/LeadList.js';
 import LeadSearchField from '../components/lead/LeadSearchField.js';
-import LeadStatusChips from '../components/lead/LeadStatusChips.js';
 import PartialListBanner from '../components/lead/PartialListBanner.js';
-import LeadFilterChips from '../components/lead/filter/LeadFilterChips.js';
+import LeadFilterBar from '../components/lead/filter/LeadFilterBar.js';
 import LeadSelectionActions from '../components/lead/selection/LeadSelectionActions.js';
 import LeadSelectionButton from '../components/lead/selection/LeadSelectionButton.js';
 import LeadSelectionHeader from '../components/lead/selection/LeadSelectionHeader.js';
@@ -77,12 +76,12 @@ export default function LeadListScreen({ navigation }) {
 
   const listHeader = (
     <>
-      <LeadStatusChips
-        value={filter.status}
+      <LeadFilterBar
+        filter={filter}
+        periodName={periodName}
         totalCount={list.totalCount}
-        onChange={(status) => changeFilter({ status })}
+        onChange={changeFilter}
       />
-      <LeadFilterChips filter={filter} periodName={periodName} onChange={changeFilter} />
       {list.isPartial && !hasErrorState ? <PartialListBanner /> : null}
     </>
   );

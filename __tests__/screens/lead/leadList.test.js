@@ -14,7 +14,7 @@ import {
 } from '../../support/fixtures.js';
 import { isolateDatabasePerTest } from '../../support/isolateDatabasePerTest.js';
 import { buildTestLead, createLead, saveLeadBatch } from '../../support/lead/leadFixtures.js';
-import { getListedNames, openLeadList } from '../../support/lead/leadSteps.js';
+import { getListedNames, openFilter, openLeadList } from '../../support/lead/leadSteps.js';
 import { renderApp } from '../../support/renderApp.js';
 import { isCached } from '../../support/storedCache.js';
 import { fillField, pressButton, pressControl } from '../../support/userSteps.js';
@@ -180,7 +180,7 @@ describe('manager', () => {
     await createLead(manager, { name: 'Ma Ke' });
     await renderList({ user: manager });
 
-    await pressButton('All owners');
+    await openFilter('Owner');
     await pressControl('radio', 'Li Na');
 
     await screen.findByText('All 1');
@@ -191,7 +191,7 @@ describe('manager', () => {
     await createMember(team, { displayName: '张伟' });
     await Promise.all(range(6).map(() => createMember(team)));
     await renderList({ user: manager });
-    await pressButton('All owners');
+    await openFilter('Owner');
 
     await fillField('Search by name or pinyin', 'zw');
 
@@ -228,7 +228,7 @@ describe('director', () => {
     await createLead(westTeam.manager, { name: 'Ma Ke' });
     await renderList({ user: await createDirector(project) });
 
-    await pressButton('All teams');
+    await openFilter('Team');
     await pressControl('radio', 'West Team');
 
     await screen.findByText('All 1');

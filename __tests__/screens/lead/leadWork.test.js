@@ -9,6 +9,7 @@ import {
   getListedNames,
   openAddLead,
   openLeadLink,
+  openFilter,
   openLeadList,
   submitLeadForm,
 } from '../../support/lead/leadSteps.js';
@@ -131,14 +132,25 @@ describe.each(['prospector', 'manager'])("a %s's list", (role) => {
     ['Source', /^Mall booth/, 'Ma Ke'],
     ['Source', 'No task', 'Zhou Yan'],
     ['Added', 'This month', 'Ma Ke'],
-  ])('filters by %s %s', async (chipLabel, optionName, expectedName) => {
+  ])('filters by %s %s', async (filterTitle, optionName, expectedName) => {
     await openLeadList();
     await screen.findByText('All 2');
 
-    await pressButton(chipLabel);
+    await openFilter(filterTitle);
     await pressControl('radio', optionName);
 
     await waitFor(() => expect(getListedNames()).toEqual([expectedName]));
+  });
+
+  test('removes a filter with its chip', async () => {
+    await openLeadList();
+    await openFilter('Added');
+    await pressControl('radio', 'This month');
+    await screen.findByText('All 1');
+
+    await pressButton('Remove filter: This month');
+
+    await waitFor(() => expect(getListedNames()).toEqual(['Ma Ke', 'Zhou Yan']));
   });
 
   test("opens from a task's counts", async () => {

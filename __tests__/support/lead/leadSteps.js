@@ -9,6 +9,11 @@ export async function openLeadList() {
   await screen.findByLabelText('Search leads');
 }
 
+export async function openFilter(title) {
+  await pressButton('Filter');
+  await pressButton(new RegExp(`^${title}`));
+}
+
 export async function openAddLead() {
   await openLeadList();
   await pressButton('Add lead');

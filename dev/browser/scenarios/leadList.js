@@ -2,8 +2,7 @@
 
 import { clickButton, clickTab, waitForText } from '../pageSteps.js';
 
-const SCROLL_STEP_COUNT = 15;
-const SCROLL_STEP_PX = 2000;
+const SCROLL_STEP_PX = 5000;
 const SCROLL_DELAY_MS = 300;
 
 function openList({ page, t }) {
@@ -17,11 +16,10 @@ function waitForCount({ page, t }) {
 async function scrollToLastPage(page) {
   const list = page.getByTestId('lead-list');
   await list.hover();
-  for (let step = 0; step < SCROLL_STEP_COUNT; step += 1) {
+  while (await list.getByRole('progressbar').isVisible()) {
     await page.mouse.wheel(0, SCROLL_STEP_PX);
     await page.waitForTimeout(SCROLL_DELAY_MS);
   }
-  await list.getByRole('progressbar').waitFor({ state: 'detached' });
 }
 
 export default [
@@ -72,7 +70,9 @@ export default [
       await capture();
       await goOffline();
       await capture('partial');
-      await clickButton(page, t('lead:list.allOwners'));
+      await clickButton(page, t('lead:list.filter'));
+      await capture('filters');
+      await clickButton(page, t('lead:list.owner'));
       await capture('owners');
       await page.getByLabel(t('lead:list.searchOptions')).fill('nobody');
       await capture('no matching owner');

@@ -35,9 +35,11 @@ export default [
     login: 'director',
     async run({ page, captureLoaded, t }) {
       await clickTab(page, t('tabs.Leads'));
+      await clickButton(page, t('lead:list.filter'));
       await clickButton(page, t('lead:list.period'));
       await page.getByRole('radio', { name: t('lead:list.periods.thisMonth') }).click();
       await captureLoaded();
+      await clickButton(page, t('lead:list.filter'));
       await clickButton(page, t('lead:detail.source'));
       await captureLoaded('sources');
     },

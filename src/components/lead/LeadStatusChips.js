@@ -8,10 +8,10 @@ import { formatNumber } from '../../utils/formatNumber.js';
 import Chip from '../ui/Chip.js';
 import ChipRow from '../ui/ChipRow.js';
 
-// Leaves the previous chip in view.
-const SCROLL_INSET = 160;
+// Leaves the end of the previous chip in view.
+const SCROLL_INSET = 56;
 
-export default function LeadStatusChips({ value, totalCount, onChange }) {
+export default function LeadStatusChips({ leading, value, totalCount, onChange }) {
   const { t } = useTranslation('lead');
   const rowRef = useRef(null);
   const [offsetsByStatus, setOffsetsByStatus] = useState({});
@@ -32,7 +32,7 @@ export default function LeadStatusChips({ value, totalCount, onChange }) {
   }
 
   return (
-    <ChipRow ref={rowRef}>
+    <ChipRow ref={rowRef} leading={leading}>
       {[null, ...LEAD_STATUSES].map((status) => (
         <Chip
           key={String(status)}
