@@ -82,6 +82,15 @@ export function selectCurrentTask(tasks, now, point = null) {
   return maxBy(candidates, (task) => task.startAt) ?? null;
 }
 
+/** Returns the current task, a check-in task before a route, or else the next to start, or null. */
+export function selectFeaturedTask(tasks, now) {
+  const checkInTasks = tasks.filter((task) => task.mode === 'checkin');
+  const nextTask = sortBySchedule(tasks).find(
+    (task) => !isMajorAccount(task) && getTaskPhase(task, now) === 'upcoming',
+  );
+  return selectCurrentTask(checkInTasks, now) ?? selectCurrentTask(tasks, now) ?? nextTask ?? null;
+}
+
 /** Returns 'past', 'today' or 'upcoming'. A task belongs to every day that its window overlaps. */
 export function getTaskDayGroup(task, today) {
   if (task.endAt <= today.startAt) return 'past';

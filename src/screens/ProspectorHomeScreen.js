@@ -1,4 +1,4 @@
-// The prospector's day: the shift, the customers who need action, tasks and brochures.
+// The prospector's day: the shift, the current task, the customers who need action, and the rest.
 
 import AgendaSection from '../components/agenda/AgendaSection.js';
 import BrochuresSection from '../components/brochure/BrochuresSection.js';
@@ -7,6 +7,7 @@ import OtherPhoneNotice from '../components/shift/OtherPhoneNotice.js';
 import ShiftHero from '../components/shift/ShiftHero.js';
 import ShiftLinks from '../components/shift/ShiftLinks.js';
 import TrackingWarnings from '../components/shift/TrackingWarnings.js';
+import FeaturedTaskCard from '../components/task/FeaturedTaskCard.js';
 import TodayTasksSection from '../components/task/TodayTasksSection.js';
 import Screen from '../components/ui/Screen.js';
 import { useSession } from '../context/SessionContext.js';
@@ -24,6 +25,7 @@ export default function ProspectorHomeScreen({ navigation }) {
       <ShiftHero onOpenRoute={openOwnRoute} />
       <OtherPhoneNotice />
       <TrackingWarnings />
+      <FeaturedTaskCard />
       <AgendaSection />
       <TodayTasksSection />
       <BrochuresSection />

@@ -3,6 +3,7 @@ import {
   getTaskPhase,
   isInsideTask,
   selectCurrentTask,
+  selectFeaturedTask,
   sortBySchedule,
 } from '../../../domain/task/task.js';
 import {
@@ -135,6 +136,32 @@ describe('selectCurrentTask', () => {
       expect(selectCurrentTask([{ ...TASK, ...fields }], 150)).toBeNull();
     },
   );
+});
+
+describe('selectFeaturedTask', () => {
+  test('prefers a running check-in task to a route that started later', () => {
+    const checkInTask = { ...TASK, mode: 'checkin' };
+    const routeTask = { ...TASK, mode: 'route', startAt: 120 };
+
+    expect(selectFeaturedTask([routeTask, checkInTask], 150)).toBe(checkInTask);
+  });
+
+  test('prefers a running route to a check-in task that has not started', () => {
+    const checkInTask = { ...TASK, mode: 'checkin', startAt: 160 };
+    const routeTask = { ...TASK, mode: 'route' };
+
+    expect(selectFeaturedTask([checkInTask, routeTask], 150)).toBe(routeTask);
+  });
+
+  test('returns the next task to start when none is running', () => {
+    const laterTask = { ...TASK, startAt: 120 };
+
+    expect(selectFeaturedTask([laterTask, TASK], 50)).toBe(TASK);
+  });
+
+  test('returns null after the last task', () => {
+    expect(selectFeaturedTask([TASK], TASK.endAt + 1)).toBeNull();
+  });
 });
 
 describe('results', () => {

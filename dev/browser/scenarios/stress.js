@@ -25,7 +25,7 @@ function createScenario(role, run) {
 export default [
   createScenario('prospector', async ({ page, t, captureLoaded, captureTab }) => {
     await captureTab('Home');
-    await scrollToText(page, t('task:today.title'));
+    await scrollToText(page, t('task:today.addMajorAccount'));
     await captureLoaded('tasks');
     await captureTab('Performance');
     await clickButton(page, t('ranking:scope.showProject'));

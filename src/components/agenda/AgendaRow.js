@@ -123,6 +123,7 @@ function UpdateRow({ item: { lead, kind, occurredAt, hasNote }, ...rowProps }) {
     <Row
       leading={<IconCircle {...UPDATE_ICONS[kind]} />}
       caption={caption}
+      captionLineCount={1}
       trailing={<Icon name="chevron-forward" size={16} />}
       {...rowProps}
     />

@@ -8,7 +8,7 @@ import { useSession } from '../../context/SessionContext.js';
 import { useAgenda } from '../../hooks/agenda/useAgenda.js';
 import AgendaPreview from './AgendaPreview.js';
 
-// Fits under the shift card on a screen of 844 points.
+// Fits under the shift card and the featured task on a screen of 844 points.
 const MAX_ROW_COUNT = 4;
 
 export default function AgendaSection() {

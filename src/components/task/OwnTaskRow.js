@@ -9,6 +9,7 @@ import { useCheckInState } from '../../hooks/checkIn/useCheckInState.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useTrackingState } from '../../hooks/shift/useTracking.js';
 import { joinCaption } from '../../utils/joinCaption.js';
+import { preventLineBreaks } from '../../utils/preventLineBreaks.js';
 import { CHECK_IN_TONES } from '../checkIn/CheckInStatus.js';
 import AppText from '../ui/AppText.js';
 import Badge from '../ui/Badge.js';
@@ -16,7 +17,7 @@ import Button from '../ui/Button.js';
 import TaskRow from './TaskRow.js';
 import { formatTaskWindow, getTaskKind } from './taskPresentation.js';
 
-export default function OwnTaskRow({ task, leadCount }) {
+export default function OwnTaskRow({ task, leadCount, ...rowProps }) {
   const { t } = useTranslation('task');
   const navigation = useNavigation();
   const formatters = useFormatters();
@@ -33,7 +34,7 @@ export default function OwnTaskRow({ task, leadCount }) {
     isMajorAccount(task)
       ? formatters.formatDay(task.createdAt)
       : formatTaskWindow(task, formatters),
-    distance && t('distanceAway', { distance }),
+    distance && preventLineBreaks(t('distanceAway', { distance })),
   ]);
   const checkInButton = (
     <Button
@@ -52,6 +53,7 @@ export default function OwnTaskRow({ task, leadCount }) {
       leadCount={leadCount}
       target={task.leadTarget}
       action={isDue ? checkInButton : null}
+      {...rowProps}
     >
       {isMissed ? <Badge label={t('checkIn:missed')} tone="danger" /> : null}
       {todayCheckIn ? (

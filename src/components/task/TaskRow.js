@@ -1,6 +1,7 @@
 // A Row that opens a task, with its progress when it has a lead `target`.
 
 import { useNavigation } from '@react-navigation/native';
+import { Children } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -45,6 +46,7 @@ export default function TaskRow({ task, leadCount, target, children, ...rowProps
   const isCancelled = task.status === 'cancelled';
   const hasCount = !isCancelled && !rowProps.action;
   const hasProgress = hasCount && target > 0;
+  const hasChildren = Children.toArray(children).length > 0;
 
   return (
     <Row
@@ -55,7 +57,7 @@ export default function TaskRow({ task, leadCount, target, children, ...rowProps
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
       {...rowProps}
     >
-      {hasProgress || children || isTaskQueued(task) ? (
+      {hasProgress || hasChildren || isTaskQueued(task) ? (
         <View style={styles.details}>
           {isTaskQueued(task) ? <TaskStatusBadge task={task} /> : null}
           {children}

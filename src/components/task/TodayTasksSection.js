@@ -1,4 +1,5 @@
-// Home's section of today's tasks and the newest open major accounts.
+// Home's section of today's tasks and the newest open major accounts. A prospector's featured task
+// has its own card.
 
 import { useNavigation } from '@react-navigation/native';
 import { partition } from 'es-toolkit/array/partition';
@@ -7,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { isMajorAccount } from '../../../domain/task/task.js';
 import { useSession } from '../../context/SessionContext.js';
+import { useFeaturedTask } from '../../hooks/task/useFeaturedTask.js';
 import { useOwnTaskResults } from '../../hooks/task/useTaskResults.js';
 import { useTodayTasks } from '../../hooks/task/useTodayTasks.js';
 import LoadError from '../app/LoadError.js';
@@ -31,10 +33,9 @@ function OwnTaskRows({ tasks }) {
   ));
 }
 
-function TodayTasks({ isProspector }) {
+function TodayTasks({ tasks, status: { isLoading, error, retry }, isProspector, emptyText }) {
   const { t } = useTranslation('task');
   const navigation = useNavigation();
-  const { tasks, isLoading, error, retry } = useTodayTasks();
   const [majorAccountTasks, assignedTasks] = partition(tasks, isMajorAccount);
   const visibleTasks = [
     ...assignedTasks,
@@ -45,7 +46,7 @@ function TodayTasks({ isProspector }) {
     if (error) return <LoadError isCompact error={error} onRetry={retry} />;
     if (isLoading) return <SkeletonRows count={2} />;
     return isProspector ? (
-      <AppText variant="caption">{t('empty.today.title')}</AppText>
+      <AppText variant="caption">{emptyText}</AppText>
     ) : (
       <NoTasks isCompact group="today" />
     );
@@ -73,16 +74,23 @@ export default function TodayTasksSection() {
   const { t } = useTranslation('task');
   const navigation = useNavigation();
   const isProspector = useSession().profile.role === 'prospector';
+  const { tasks, ...status } = useTodayTasks();
+  const featuredTask = useFeaturedTask(isProspector ? tasks : []);
   const openTaskList = () => navigation.navigate('TaskList');
 
   return (
     <View>
       <SectionHeader
-        title={t('today.title')}
+        title={t(featuredTask ? 'today.otherTitle' : 'today.title')}
         actionLabel={t(isProspector ? 'today.addMajorAccount' : 'today.allTasks')}
         onAction={isProspector ? () => navigation.navigate('MajorAccount') : openTaskList}
       />
-      <TodayTasks isProspector={isProspector} />
+      <TodayTasks
+        tasks={tasks.filter((task) => task !== featuredTask)}
+        status={status}
+        isProspector={isProspector}
+        emptyText={t(featuredTask ? 'today.noOthers' : 'empty.today.title')}
+      />
       {isProspector ? (
         <TextLink label={t('today.otherDays')} onPress={openTaskList} style={styles.link} />
       ) : null}

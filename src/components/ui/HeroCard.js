@@ -25,7 +25,8 @@ export default function HeroCard({ style, children }) {
 const createStyles = ({ isDark, radii, spacing, tones }) => ({
   card: {
     gap: spacing.md,
-    padding: 18,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: 18,
     borderRadius: radii.hero,
     borderWidth: isDark ? 1 : 0,
     borderColor: tones.neutral.tint,

@@ -7,6 +7,8 @@ import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from './AppText.js';
 import Touchable from './Touchable.js';
 
+const TITLE_LINE_COUNT = 2;
+
 /**
  * `trailing` (centered) and `titleTrailing` (on the title's line) are part of the pressable area.
  * A button goes in `action`, which is a sibling of that area. `footnote`, which can render
@@ -17,6 +19,7 @@ export default function Row({
   title,
   titleTrailing,
   caption,
+  captionLineCount = 2,
   footnote,
   trailing,
   action,
@@ -29,7 +32,7 @@ export default function Row({
 }) {
   const styles = useStyles(createStyles);
   const isLargeText = useIsLargeText();
-  const maxLineCount = isLargeText ? 4 : 2;
+  const lineCountFactor = isLargeText ? 2 : 1;
   const isActionWrapping = isLargeText && Boolean(action);
   const Content = onPress ? Touchable : View;
 
@@ -56,7 +59,7 @@ export default function Row({
           <View style={[styles.titleLine, isLargeText && styles.wrappingLine]}>
             <AppText
               variant="rowTitle"
-              numberOfLines={maxLineCount}
+              numberOfLines={TITLE_LINE_COUNT * lineCountFactor}
               style={isLargeText ? styles.wrappingTitle : styles.title}
             >
               {title}
@@ -64,7 +67,7 @@ export default function Row({
             {titleTrailing}
           </View>
           {caption ? (
-            <AppText variant="caption" numberOfLines={maxLineCount}>
+            <AppText variant="caption" numberOfLines={captionLineCount * lineCountFactor}>
               {caption}
             </AppText>
           ) : null}

@@ -25,6 +25,8 @@ export default {
   leadProgress: '{{leadCount}} of {{target}} leads',
   today: {
     title: "Today's tasks",
+    otherTitle: 'Other tasks',
+    noOthers: 'No other tasks today',
     addMajorAccount: '+ Major account',
     allTasks: 'All tasks',
     moreMajorAccounts_one: '{{count}} more account',

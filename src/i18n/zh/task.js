@@ -23,6 +23,8 @@ export default {
   leadProgress: '已获客 {{leadCount}}，目标 {{target}}',
   today: {
     title: '今日任务',
+    otherTitle: '其他任务',
+    noOthers: '今天没有其他任务',
     addMajorAccount: '+ 大客户',
     allTasks: '全部任务',
     moreMajorAccounts_other: '还有 {{count}} 个大客户',
@@ -199,7 +201,7 @@ export default {
     pointRequired: '请在地图上放置中心点。',
     tooFewVertices: '请画出至少有 3 个顶点的区域。',
     selfIntersecting: '边线有交叉，请撤销或移动顶点。',
-    tooNarrow: '顶点在一条直线上，请把其中一个移开。',
+    tooNarrow: '顶点在一条直线上，请移开其中一个。',
     endBeforeStart: '结束时间必须晚于开始时间。',
     dayRequired: '请至少选择一天。',
     tooManyDays: '最多选择 31 天。',
