@@ -2,6 +2,8 @@
 
 export const CHINESE_TEXTS = new Map([
   ['Lakeview Residences', '湖景华庭'],
+  ['Lakeview Residences brochure', '湖景华庭楼书'],
+  ['Floor plans and prices', '户型图与价格表'],
   ['East Team', '东区拓客组'],
   ['West Team', '西区拓客组'],
   ['North Team', '北区拓客组'],

@@ -4,6 +4,7 @@ import { createBrochure } from '../../../__tests__/support/brochure/brochureFixt
 import { createStaffedProject } from '../../../__tests__/support/fixtures.js';
 import { getDatabase } from '../../../functions/src/database.js';
 import { clickButton, waitForText } from '../pageSteps.js';
+import { getSeedText } from '../seedText.js';
 
 const BROCHURE_TITLE = 'Floor plans and prices';
 
@@ -45,7 +46,7 @@ export default [
       await page.getByTestId('pdf-view').waitFor();
       await capture();
       await clickButton(page, t('ui:close'));
-      await page.getByText(BROCHURE_TITLE).first().scrollIntoViewIfNeeded();
+      await page.getByText(getSeedText(BROCHURE_TITLE)).first().scrollIntoViewIfNeeded();
       await capture('home');
     },
   },
@@ -54,7 +55,7 @@ export default [
     login: 'manager',
     async run({ page, capture, t, stallBackend }) {
       await clickButton(page, t('brochure:manage'));
-      await clickButton(page, t('brochure:remove.action', { title: BROCHURE_TITLE }));
+      await clickButton(page, t('brochure:remove.action', { title: getSeedText(BROCHURE_TITLE) }));
       await capture('remove');
       await clickButton(page, t('common:actions.cancel'));
       await addFile({ page, t }, { name: 'January prices.pdf', text: 'Unit,Price' });

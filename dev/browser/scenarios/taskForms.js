@@ -11,6 +11,11 @@ const VERTICES = [
   [0.8, 0.6],
   [0.3, 0.75],
 ];
+const COLLINEAR_VERTICES = [
+  [0.2, 0.4],
+  [0.5, 0.4],
+  [0.8, 0.401],
+];
 const CROSSING_VERTEX = [0.92, 0.42];
 
 async function openAreaStep({ page, t }, mode) {
@@ -34,6 +39,9 @@ export default [
       await clickButton(page, t('task:form.next'));
       await capture('noArea');
       await clickButton(page, t('task:area.choose'));
+      await pressMap(page, t('task:area.mapLabel'), COLLINEAR_VERTICES);
+      await capture('narrow');
+      await clickButton(page, t('task:area.clear'));
       await pressMap(page, t('task:area.mapLabel'), [...VERTICES, CROSSING_VERTEX]);
       await capture('crossing');
       await clickButton(page, t('task:area.undo'));
@@ -129,7 +137,7 @@ export default [
       await companyField.fill(`${getSeedText('Haitong Software')} Co., Ltd.`);
       await capture('ownDuplicate');
       await companyField.fill('');
-      await clickButton(page, t('close'));
+      await clickButton(page, t('ui:close'));
       await page
         .getByText(t('task:today.moreMajorAccounts', { count: 1 }))
         .scrollIntoViewIfNeeded();
