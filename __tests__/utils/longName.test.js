@@ -19,3 +19,7 @@ test('returns null when the first word is wider than a line', () => {
 test('preventLineBreaks joins the characters of a Chinese name', () => {
   expect(preventLineBreaks('陈思远')).toBe('陈\u2060思\u2060远\u2060');
 });
+
+test('preventLineBreaks joins a digit to the Chinese character after it', () => {
+  expect(preventLineBreaks('10日')).toBe('10\u2060日\u2060');
+});

@@ -2,9 +2,13 @@ import { WORD_JOINER, containsChinese } from './textWidth.js';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-/** Returns `text` without the line break opportunities at spaces and between Chinese characters. */
+/** Returns `text` without the line break opportunities at spaces and beside Chinese characters. */
 export function preventLineBreaks(text) {
   return [...text.replaceAll(' ', NO_BREAK_SPACE)]
-    .map((character) => (containsChinese(character) ? character + WORD_JOINER : character))
+    .map((character, index, characters) =>
+      containsChinese(character + (characters[index + 1] ?? ''))
+        ? character + WORD_JOINER
+        : character,
+    )
     .join('');
 }

@@ -60,7 +60,7 @@ describe('with results in two teams', () => {
   test("the whole project's ranking names each person's team", async () => {
     await openPerformance({ user: prospector });
 
-    await pressButton('See whole project');
+    await pressButton('Whole project');
 
     expect(await screen.findByLabelText(/^Rank 1, Huang Lei, score 4, West/)).toBeOnTheScreen();
   });

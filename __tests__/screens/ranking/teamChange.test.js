@@ -50,7 +50,7 @@ test("the project's ranking has one row with the points of both teams", async ()
   await renderApp({ user: movedMember });
   await pressControl('tab', 'Performance');
 
-  await pressButton('See whole project');
+  await pressButton('Whole project');
 
   expect(
     await screen.findByLabelText(/^Rank 1, Li Na, score 4, You, West Team · East Team/),

@@ -29,7 +29,7 @@ function describeLead(lead, { t, formatters, now }) {
   const age = preventLineBreaks(formatters.formatAge(timestampMs, now));
   if (note !== null) return { text: `${collapseWhitespace(note)} · ${age}` };
   const dayKey = RELATIVE_DAY_KEYS[dayOffset];
-  const day = dayKey ? t(dayKey) : formatters.formatDate(timestampMs);
+  const day = dayKey ? t(dayKey) : preventLineBreaks(formatters.formatDate(timestampMs));
   return { text: t(`row.summary.${kind}`, { age, day }) };
 }
 

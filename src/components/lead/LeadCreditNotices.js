@@ -8,7 +8,7 @@ import Banner from '../ui/Banner.js';
 
 export default function LeadCreditNotices({ lead }) {
   const { t } = useTranslation('leadReview');
-  const { formatDayTime } = useFormatters();
+  const { formatDate, formatDayTime } = useFormatters();
   const { exclusion } = lead;
   const earlyStageLines = listEarlyStages(lead).map((stage) =>
     t(`notices.earlyStages.${stage}`, { time: formatDayTime(lead[`${stage}At`]) }),
@@ -28,7 +28,7 @@ export default function LeadCreditNotices({ lead }) {
         <Banner
           tone="neutral"
           icon="download-outline"
-          title={t('notices.imported', { time: formatDayTime(lead.importedAt) })}
+          title={t('notices.imported', { date: formatDate(lead.importedAt) })}
           message={t('notices.importedCredit')}
         />
       ) : null}

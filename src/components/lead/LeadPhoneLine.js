@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../../domain/phone.js';
 import { useCopyText } from '../../hooks/app/useCopyText.js';
 import { useSourceTaskTitle } from '../../hooks/lead/useSourceTaskTitle.js';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText.js';
 import { useLiveRegion } from '../../hooks/ui/useLiveRegion.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import { getErrorMessage } from '../../utils/errorMessage.js';
@@ -17,6 +18,7 @@ import Touchable from '../ui/Touchable.js';
 export default function LeadPhoneLine({ lead }) {
   const { t } = useTranslation('lead');
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const text = joinCaption([formatPhone(lead.phone), useSourceTaskTitle(lead)]);
   const { isCopied, error, run } = useCopyText(lead.phone);
   const label = t(isCopied ? 'detail.phoneCopied' : 'detail.copyPhone');
@@ -35,7 +37,7 @@ export default function LeadPhoneLine({ lead }) {
           size={16}
           color={isCopied ? 'success' : 'accentText'}
         />
-        <AppText color="textSecondary" style={styles.text}>
+        <AppText color="textSecondary" numberOfLines={isLargeText ? 3 : 1} style={styles.text}>
           {text}
         </AppText>
         {isCopied ? (

@@ -2,6 +2,7 @@
 
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { buildNameTokens, toSearchToken } from '../../../domain/lead/leadSearch.js';
 import CheckRow from '../ui/CheckRow.js';
@@ -30,6 +31,7 @@ export default function SearchableOptions({ options, value, onSelect }) {
           placeholder={t('list.searchOptions')}
           value={searchText}
           onChangeText={setSearchText}
+          style={styles.search}
         />
       ) : null}
       {matchingOptions.map((option, index) => (
@@ -55,3 +57,5 @@ export default function SearchableOptions({ options, value, onSelect }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ search: { marginBottom: 8 } });

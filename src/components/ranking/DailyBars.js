@@ -6,6 +6,8 @@ import { useTheme } from '../../context/ThemeContext.js';
 
 const MAX_BAR_HEIGHT = 20;
 const MIN_BAR_HEIGHT = 2;
+// With gaps between them, a month's bars would be hairlines.
+const MAX_SPACED_BAR_COUNT = 7;
 
 export default function DailyBars({ values, lastIndex, tone, label }) {
   const { colors, tones } = useTheme();
@@ -18,6 +20,7 @@ export default function DailyBars({ values, lastIndex, tone, label }) {
           <View
             style={[
               styles.bar,
+              values.length > MAX_SPACED_BAR_COUNT && styles.adjoiningBar,
               index < lastIndex && styles.pastBar,
               {
                 height: MIN_BAR_HEIGHT + value * unitHeight,
@@ -35,5 +38,6 @@ const styles = StyleSheet.create({
   chart: { height: MAX_BAR_HEIGHT, flexDirection: 'row', alignItems: 'flex-end' },
   slot: { flex: 1, alignItems: 'center' },
   bar: { width: '70%', borderRadius: 2 },
+  adjoiningBar: { width: '100%', borderRadius: 0 },
   pastBar: { opacity: 0.4 },
 });

@@ -42,6 +42,6 @@ export default function ScreenHeader({
 }
 
 const createStyles = ({ spacing }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: 14 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: 14 },
   text: { flex: 1, gap: spacing.xs },
 });

@@ -10,6 +10,9 @@ import { useIsKeyboardVisible } from '../../hooks/ui/useKeyboard.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 import AppText from './AppText.js';
 
+// For a phone without a home indicator.
+const MIN_BOTTOM_INSET = 12;
+
 function SheetHeader({ title, titleRef, message }) {
   const styles = useStyles(createStyles);
 
@@ -56,7 +59,9 @@ export default function SheetContent({
         <Header title={title} titleRef={titleRef} message={message} />
         <View style={[styles.body, contentStyle]}>{children}</View>
         {/* The sheet takes its height from the scroll content, so this reserves the footer's. */}
-        <View style={{ height: footer ? footerHeight : insets.bottom }} />
+        <View
+          style={{ height: footer ? footerHeight : Math.max(insets.bottom, MIN_BOTTOM_INSET) }}
+        />
       </BottomSheetScrollView>
       {footer ? (
         <View

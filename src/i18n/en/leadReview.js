@@ -43,7 +43,7 @@ export default {
     excludedBy: 'Excluded by {{authorName}}',
     excluded: 'It counts in no result until it is restored.',
     conflict: 'It earns no points until the sales office accepts it.',
-    imported: 'Imported {{time}}',
+    imported: 'Imported on {{date}}',
     importedCredit: 'Only what happens from then on earns points.',
     early: 'No points for what happened before this lead was added',
     earlyStages: {

@@ -32,7 +32,7 @@ export default {
     otherTeam_one: '{{count}} lead is with another team',
     otherTeam_other: '{{count}} leads are with another team',
   },
-  scope: { showProject: 'See whole project', showTeam: 'See my team' },
+  scope: { showProject: 'Whole project', showTeam: 'My team only' },
   ownTag: { member: 'You', team: 'Your team' },
   ownRank: {
     member: "You're #{{rank}} of {{total}}",

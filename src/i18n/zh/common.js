@@ -28,7 +28,7 @@ export default {
     signingCount: '签约',
   },
   uploadState: { pending: '等待上传', uploaded: '已上传', rejected: '未能上传' },
-  lateUpload: { record: '延迟上传 · {{time}}', shift: '上班记录延迟上传 · {{time}}' },
+  lateUpload: { record: '延迟上传 · {{time}}', shift: '出勤记录延迟上传 · {{time}}' },
   needsConnection: '此操作需要联网。',
   time: {
     today: '今天',
@@ -38,7 +38,7 @@ export default {
     minutesAgo: '{{minutes}} 分钟前',
     hoursAgo: '{{hours}} 小时前',
   },
-  patterns: { date: 'M月d日', dateWithYear: 'y年M月d日', weekdayDate: 'M月d日 EEE' },
+  patterns: { date: 'M月d日', dateWithYear: 'y/M/d', weekdayDate: 'M月d日 EEE' },
   units: {
     minutes: '{{minutes}} 分钟',
     hours: '{{hours}} 小时',

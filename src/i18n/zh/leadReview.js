@@ -41,7 +41,7 @@ export default {
     excludedBy: '{{authorName}}已判为无效',
     excluded: '恢复前不计入任何业绩。',
     conflict: '案场接收前不计分。',
-    imported: '{{time}} 导入',
+    imported: '{{date}}导入',
     importedCredit: '导入后的新进展才计分。',
     early: '录入前发生的进展不计分',
     earlyStages: {

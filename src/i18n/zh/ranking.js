@@ -7,9 +7,9 @@ export default {
   next: { day: '后一天', week: '下一周', month: '下个月' },
   comparison: { day: '较前一天', week: '较上一周', month: '较上个月' },
   partialComparison: {
-    day: '截至 {{time}} 较前一天',
-    week: '截至{{weekday}}较上一周',
-    month: '截至{{date}}较上个月',
+    day: '截至 {{time}}，较前一天',
+    week: '截至{{weekday}}，较上周同期',
+    month: '截至{{date}}，较上月同期',
   },
   change: '较上期 {{change}}',
   dailyBars: '每日{{metric}}：{{values}}',
@@ -30,7 +30,7 @@ export default {
     emptyMessage: '可在上方切换其他指标。',
     otherTeam_other: '{{count}} 位客户现属其他团队',
   },
-  scope: { showProject: '查看全项目', showTeam: '只看本团队' },
+  scope: { showProject: '全项目', showTeam: '仅本团队' },
   ownTag: { member: '我', team: '本团队' },
   ownRank: {
     member: '你排第 {{rank}} 名，共 {{total}} 人',

@@ -78,7 +78,7 @@ export default {
     silentSince: '{{time}} 后没有信号',
     silentToday: '今天没有信号',
     stillUploading: '对方手机仍在上传',
-    silentMessage: '对方手机上未上传的客户将无法交给团队，请先与其确认。',
+    silentMessage: '未上传的客户将无法交给团队，请先与对方确认。',
     recipient: '客户和大客户交接给',
     pickerTitle: '选择接手人',
     self: '{{name}}（我）',

@@ -2,6 +2,7 @@
 
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useAndroidBack } from '../../../hooks/app/useAndroidBack.js';
 import ScreenHeader from '../../ui/ScreenHeader.js';
@@ -10,21 +11,17 @@ import TextLink from '../../ui/TextLink.js';
 export default function LeadSelectionHeader({ selection, listedCount, ...headerProps }) {
   const { t } = useTranslation('leadReview');
   useAndroidBack(useIsFocused() ? selection.stop : null);
+  const linkProps = selection.isAllSelected
+    ? { label: t('selection.clear'), onPress: selection.selectNone }
+    : { label: t('selection.selectAll', { count: listedCount }), onPress: selection.selectAll };
 
   return (
     <ScreenHeader
       title={t('selection.title', { count: selection.leads.length })}
-      trailing={
-        selection.isAllSelected ? (
-          <TextLink label={t('selection.clear')} onPress={selection.selectNone} />
-        ) : (
-          <TextLink
-            label={t('selection.selectAll', { count: listedCount })}
-            onPress={selection.selectAll}
-          />
-        )
-      }
+      trailing={<TextLink {...linkProps} style={styles.link} />}
       {...headerProps}
     />
   );
 }
+
+const styles = StyleSheet.create({ link: { alignItems: 'flex-end' } });

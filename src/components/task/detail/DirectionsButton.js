@@ -1,14 +1,15 @@
 // Opens directions to a task in a maps app, and asks which one where the region has several.
+// It follows the task's map in their own View, and floats over the map's corner.
 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { listMapsApps } from '../../../../domain/map/directions.js';
 import { getTaskCenter } from '../../../../domain/task/task.js';
 import { useDevice } from '../../../context/DeviceContext.js';
 import { useSession } from '../../../context/SessionContext.js';
-import Button from '../../ui/Button.js';
+import Chip from '../../ui/Chip.js';
 import ErrorText from '../../ui/ErrorText.js';
 import MenuSheet from '../../ui/MenuSheet.js';
 
@@ -28,15 +29,14 @@ export default function DirectionsButton({ task }) {
   }
 
   return (
-    <View style={styles.container}>
-      <Button
-        variant="outline"
-        size="small"
+    <>
+      <Chip
+        style={styles.button}
         icon="navigate-outline"
         label={t('directions.action')}
         onPress={() => (apps.length > 1 ? setIsOpen(true) : openDirections(apps[0]))}
       />
-      <ErrorText message={hasFailed && t('directions.failed')} />
+      <ErrorText message={hasFailed && t('directions.failed')} style={styles.error} />
       <MenuSheet
         isOpen={isOpen}
         title={t('directions.action')}
@@ -48,8 +48,11 @@ export default function DirectionsButton({ task }) {
         }))}
         onClose={() => setIsOpen(false)}
       />
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ container: { gap: 8, marginTop: 12 } });
+const styles = StyleSheet.create({
+  button: { position: 'absolute', top: 6, right: 10 },
+  error: { marginTop: 8 },
+});

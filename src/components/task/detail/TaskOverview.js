@@ -49,13 +49,15 @@ export default function TaskOverview({ task }) {
         <TaskStatusBadge task={task} />
       </View>
       <ScreenHeader title={task.title} />
-      <TaskMap
-        task={task}
-        icon={icon}
-        accessibilityLabel={t('detail.mapLabel', { title: task.title })}
-        style={{ height: Math.min(MAX_MAP_HEIGHT, height * MAP_HEIGHT_RATIO) }}
-      />
-      {task.status === 'open' ? <DirectionsButton task={task} /> : null}
+      <View>
+        <TaskMap
+          task={task}
+          icon={icon}
+          accessibilityLabel={t('detail.mapLabel', { title: task.title })}
+          style={{ height: Math.min(MAX_MAP_HEIGHT, height * MAP_HEIGHT_RATIO) }}
+        />
+        {task.status === 'open' ? <DirectionsButton task={task} /> : null}
+      </View>
       {isMajorAccount(task) ? null : (
         <DetailGrid
           items={[
