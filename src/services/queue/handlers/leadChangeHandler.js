@@ -12,7 +12,7 @@ import {
 } from '../../../../domain/lead/leadChange.js';
 import { buildChangeEvent } from '../../../../domain/lead/leadEvent.js';
 import { NO_ACCESS_REJECTION } from '../../../../domain/queue/uploadAccess.js';
-import { recoverFromDenial } from '../../firebase/errors.js';
+import { isPermissionDenied, recoverFromDenial } from '../../firebase/errors.js';
 import { SERVER_TIMESTAMP } from '../../firebase/restValues.js';
 import { commitAsCurrentUser } from './currentUser.js';
 import { assertLeadExists, explainRestrictedLead, getOrderedFields } from './leadWrites.js';
@@ -107,8 +107,31 @@ export function createLeadChangeHandler({ database, session }) {
     return { ...change, teamName: reservation?.teamName ?? null };
   }
 
-  // Each adds to a kind of change what its writes need from other documents.
-  const loaders = { handover: refreshRecipient, phone: addRegistrantTeam };
+  function commitChange(item) {
+    return commitAsCurrentUser({ database, session }, (user) =>
+      database.runTransaction('leads', item.parentId, (writer, lead) =>
+        writeChange(writer, { item, lead, user }),
+      ),
+    );
+  }
+
+  /** The recipient is read only after a denial, which saves one of three requests per lead. */
+  async function commitHandover(item) {
+    try {
+      await commitChange(item);
+    } catch (error) {
+      if (!isPermissionDenied(error)) throw error;
+      const payload = await refreshRecipient(item.payload);
+      if (payload.ownerName === item.payload.ownerName) throw error;
+      await commitChange({ ...item, payload });
+    }
+  }
+
+  async function commitPhoneCorrection(item) {
+    await commitChange({ ...item, payload: await addRegistrantTeam(item.payload, item.parentId) });
+  }
+
+  const committersByKind = { handover: commitHandover, phone: commitPhoneCorrection };
 
   async function explainDuplicatePhone({ projectId, phone }) {
     const phoneId = getLeadPhoneId({ projectId, phone });
@@ -118,16 +141,7 @@ export function createLeadChangeHandler({ database, session }) {
   }
 
   return {
-    async upload([queuedItem]) {
-      const { parentId: leadId, payload: change } = queuedItem;
-      const payload = (await loaders[change.kind]?.(change, leadId)) ?? change;
-      const item = { ...queuedItem, payload };
-      await commitAsCurrentUser({ database, session }, (user) =>
-        database.runTransaction('leads', leadId, (writer, lead) =>
-          writeChange(writer, { item, lead, user }),
-        ),
-      );
-    },
+    upload: ([item]) => (committersByKind[item.payload.kind] ?? commitChange)(item),
 
     async findStoredIds([item]) {
       const { documentId, parentId: leadId, payload: change } = item;
