@@ -796,6 +796,7 @@ service cloud.firestore {
 
       allow get: if isMissingForMember() || isTeamOrDirector(resource.data);
       allow list: if isOwnerOrSupervisor('ownerId');
+      allow list: if isCaller(resource.data.createdBy) && isInTeam(resource.data);
       allow create: if isValidNewLead(request.resource.data)
         && getDataAfter('leadPhones', getLeadPhoneId(request.resource.data)).leadId == leadId;
       allow update: if isOwner(resource.data, 'ownerId')

@@ -2,6 +2,7 @@ import { without } from 'es-toolkit/array';
 
 import {
   NOBODY,
+  OWNER_AND_SUPERVISORS,
   PROJECT_ID,
   PROJECT_MEMBERS,
   SUPERVISORS,
@@ -18,6 +19,7 @@ import {
 
 const PROJECT_FILTER = ['projectId', '==', PROJECT_ID];
 const TEAM_FILTER = ['teamId', '==', TEAM_ID];
+const CREATOR_FILTER = ['createdBy', '==', 'owner'];
 const LEAD_FILTER = ['leadId', '==', STORED_DOCUMENTS.leads.id];
 const INVITE_FILTER = ['inviteCode', '==', STORED_DOCUMENTS.teams.inviteCode];
 const NO_MEMBERSHIP_FILTERS = [
@@ -67,6 +69,13 @@ describe.each([
   ['formerMembers', 'of the project', [PROJECT_FILTER], ['director']],
   ['formerMembers', 'without a filter', [], NOBODY],
   ['leadPhones', 'of the project', [PROJECT_FILTER], NOBODY],
+  [
+    'leads',
+    'of a creator in the team',
+    [PROJECT_FILTER, TEAM_FILTER, CREATOR_FILTER],
+    OWNER_AND_SUPERVISORS,
+  ],
+  ['leads', 'of a creator in any team', [PROJECT_FILTER, CREATOR_FILTER], ['director']],
   ['majorAccounts', 'of the project', [PROJECT_FILTER], NOBODY],
   ['passkeys', 'of the owner', [['userId', '==', 'owner']], ['owner']],
   ['passkeys', 'of a removed member', [['userId', '==', 'removedMember']], ['removedMember']],

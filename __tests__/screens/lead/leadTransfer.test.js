@@ -7,6 +7,8 @@ import { createLead } from '../../support/lead/leadFixtures.js';
 import { getListedNames, openLeadLink, openLeadList } from '../../support/lead/leadSteps.js';
 import { uploadQueue } from '../../support/queue/queueSteps.js';
 import { renderApp } from '../../support/renderApp.js';
+import { createTask } from '../../support/task/taskFixtures.js';
+import { openTask } from '../../support/task/taskSteps.js';
 import { pressButton, pressControl } from '../../support/userSteps.js';
 
 let manager, prospector, teammate, lead;
@@ -50,6 +52,40 @@ test('selected leads that are handed over offline leave the list at once', async
   await waitFor(() => expect(getListedNames()).toEqual(['Sun Hao']));
   await uploadQueue(services);
   expect(await readLead(lead)).toMatchObject({ ownerId: teammate.id });
+});
+
+describe("a lead that was handed over stays in its creator's task results", () => {
+  let sourceTask;
+
+  beforeEach(async () => {
+    sourceTask = await createTask(manager, [prospector], { leadTarget: 8 });
+  });
+
+  test('when the server has the hand-over', async () => {
+    await createLead(prospector, { sourceTask, ownerId: teammate.id });
+    await renderApp({ user: prospector });
+
+    await openTask(sourceTask.title);
+
+    expect(await screen.findByText('1 of 8 leads')).toBeOnTheScreen();
+  });
+
+  test('while the hand-over is queued', async () => {
+    await createLead(prospector, { sourceTask, name: 'Zhou Yan' });
+    const { device } = await renderApp({ user: prospector });
+    await screen.findByText(sourceTask.title);
+    await openLeadList();
+    await userEvent.longPress(await screen.findByText('Zhou Yan'));
+    await device.network.setIsOnline(false);
+    await pressButton('Hand over 1');
+    await confirmHandover();
+    await waitFor(() => expect(getListedNames()).toEqual(['Chen Jing']));
+
+    await pressControl('tab', 'Home');
+    await openTask(sourceTask.title);
+
+    expect(await screen.findByText('1 of 8 leads')).toBeOnTheScreen();
+  });
 });
 
 test('a manager hands over only their own among the selected leads', async () => {

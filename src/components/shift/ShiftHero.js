@@ -42,7 +42,7 @@ function TodayFigures({ shift, onOpenRoute }) {
   });
   const { leads, serverCount, ...leadsStatus } = useRecordedLeads(today);
   const { counts, rank, ...rankingStatus } = useOwnRanking('day');
-  // The ranking also counts the leads that have since passed to someone else.
+  // The ranking also counts the leads that have since passed to another team.
   const leadCount = leads.length + Math.max(counts.leadCount - serverCount, 0);
   const isLeadCountKnown = hasLoaded(leadsStatus) || leadCount > 0;
 

@@ -10,7 +10,7 @@ import OwnTaskRow from './OwnTaskRow.js';
 export default function FeaturedTaskCard() {
   const styles = useStyles(createStyles);
   const task = useFeaturedTask(useTodayTasks().tasks);
-  const getResults = useOwnTaskResults();
+  const getResults = useOwnTaskResults(task === null ? [] : [task]);
   if (task === null) return null;
 
   return (

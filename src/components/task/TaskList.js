@@ -17,7 +17,7 @@ export default function TaskList({ group, scope, emptyAction }) {
   const styles = useStyles(createStyles);
   const { role } = useSession().profile;
   const { tasks, isLoading, error, loadMore, retry } = useTaskList({ group, scope });
-  const getResults = useOwnTaskResults();
+  const getResults = useOwnTaskResults(tasks);
   const { teams } = useTeams();
   const isEmpty = tasks.length === 0;
 

@@ -27,7 +27,7 @@ import { TASK_KIND_STYLES } from './taskPresentation.js';
 const MAX_MAJOR_ACCOUNT_ROW_COUNT = 3;
 
 function OwnTaskRows({ tasks }) {
-  const getResults = useOwnTaskResults();
+  const getResults = useOwnTaskResults(tasks);
   return tasks.map((task) => (
     <OwnTaskRow key={task.id} task={task} leadCount={getResults(task).leadCount} />
   ));

@@ -2,6 +2,7 @@
 // from the task's ranking document, so their cost does not grow with the number of leads.
 
 import { groupBy } from 'es-toolkit/array/groupBy';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { useMemo } from 'react';
 
 import { isLeadCounted } from '../../../domain/lead/leadCredit.js';
@@ -13,6 +14,7 @@ import { useSession } from '../../context/SessionContext.js';
 import { buildTaskRankingsQuery } from '../../services/queries/rankings.query.js';
 import { useIsScreenVisible } from '../app/useIsScreenVisible.js';
 import { useLiveQuery } from '../app/useLiveQuery.js';
+import { useHandedOverLeads } from '../lead/useHandedOverLeads.js';
 import { useOwnLeads } from '../lead/useOwnLeads.js';
 
 /** Returns the `results` of `task`, or of one of its assignees, or null until they have loaded. */
@@ -31,13 +33,17 @@ export function useTaskLeadCount(task, assigneeId) {
 }
 
 /**
- * Returns `getResults(task)`: the leads that the user added to a task, or all that they own of a
- * major account, which can be inherited. Queued leads count; rejected and excluded ones do not.
+ * Returns `getResults(task)` for `tasks`: the leads that the user added to the task, and all that
+ * they own of a major account, which can be inherited. Queued leads count; rejected and excluded
+ * ones do not.
  */
-export function useOwnTaskResults() {
+export function useOwnTaskResults(tasks) {
   const { userId } = useSession();
-  const { leads } = useOwnLeads();
+  const { leads: ownLeads } = useOwnLeads();
+  const creationTimes = tasks.map(({ createdAt }) => createdAt);
+  const handedOverLeads = useHandedOverLeads(tasks.length > 0 ? Math.min(...creationTimes) : null);
   return useMemo(() => {
+    const leads = unionBy(ownLeads, handedOverLeads, ({ id }) => id);
     const leadsByTaskId = groupBy(
       leads.filter((lead) => !lead.rejection && isLeadCounted(lead)),
       (lead) => lead.sourceTaskId,
@@ -48,5 +54,5 @@ export function useOwnTaskResults() {
           (lead) => isMajorAccount(task) || lead.createdBy === userId,
         ),
       );
-  }, [leads, userId]);
+  }, [ownLeads, handedOverLeads, userId]);
 }

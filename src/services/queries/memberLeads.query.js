@@ -13,3 +13,15 @@ export function buildCreatedLeadsQuery({ scope, startAt, endAt }) {
     orderBy: [['createdAt', 'desc']],
   };
 }
+
+/** The leads that `userId` added at `startAt` or later and that another member of the team owns. */
+export function buildHandedOverLeadsQuery({ projectId, teamId, userId, startAt }) {
+  return {
+    collection: 'leads',
+    filters: [
+      ...buildScopeFilters({ projectId, teamId, userId }, 'createdBy'),
+      ['createdAt', '>=', startAt],
+      ['ownerId', '!=', userId],
+    ],
+  };
+}

@@ -79,7 +79,7 @@ function ResultsCard({ task, results, target }) {
 
 export function OwnTaskResults({ task }) {
   const { t } = useTranslation('task');
-  const getResults = useOwnTaskResults();
+  const getResults = useOwnTaskResults([task]);
 
   return (
     <>
