@@ -88,6 +88,15 @@ export default [
     },
   },
   {
+    name: 'banner with route',
+    login: 'newMember',
+    async run({ page, capture, goOffline }) {
+      await goOffline();
+      await page.evaluate(addWaitingItems);
+      await capture();
+    },
+  },
+  {
     name: 'storage failure',
     login: 'newMember',
     async run({ page, capture, t }) {
