@@ -35,7 +35,7 @@ function isSameHours(left, right) {
 function limitStart(taskWindow, earlierWindows) {
   const earlierWindow = earlierWindows.findLast((other) => isSameHours(other, taskWindow));
   const earliestStartAt = earlierWindow?.startAt ?? taskWindow.task.sinceAt;
-  return { ...taskWindow, startAt: Math.max(taskWindow.startAt, earliestStartAt) };
+  return { ...taskWindow, startAt: floorToMinute(Math.max(taskWindow.startAt, earliestStartAt)) };
 }
 
 /** Returns `{ task, startAt, endAt, interruptedAt }` of one member's task `versions` on `day`. */

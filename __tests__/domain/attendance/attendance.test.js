@@ -141,6 +141,15 @@ describe('late starts', () => {
     expect(figures.lateStartCount).toBe(0);
   });
 
+  test('hours that begin with an assignment start at its minute, as the arrival does', () => {
+    const createdAt = parseTime('04 10:00') + 40_000;
+    const tasks = [createTask('04 09:00', '04 17:00', { createdAt })];
+
+    const { rows } = buildMarch({ shifts: [createShift('04 11:00', '04 17:00')], tasks });
+
+    expect(rows[0].days[3].assignments).toMatchObject([{ startAt: parseTime('04 10:00') }]);
+  });
+
   test('one start that is late for two tasks counts once', () => {
     const tasks = [createTask('04 09:00', '04 17:00'), createTask('04 10:00', '04 18:00')];
 
