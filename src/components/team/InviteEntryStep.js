@@ -63,7 +63,7 @@ export default function InviteEntryStep({ control, lookup, onScan, onPaste }) {
         name="code"
         label={t('join.code')}
         placeholder={t('join.codePlaceholder')}
-        trailing={<TextLink label={t('join.paste')} onPress={onPaste} />}
+        trailing={<TextLink label={t('join.paste')} onPress={onPaste} isTrailing />}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -14,9 +14,7 @@ export default function SectionHeader({ title, actionLabel, onAction, trailing }
       <AppText role="heading" variant="section" style={styles.title}>
         {title}
       </AppText>
-      {actionLabel ? (
-        <TextLink label={actionLabel} onPress={onAction} style={styles.action} />
-      ) : null}
+      {actionLabel ? <TextLink label={actionLabel} onPress={onAction} isTrailing /> : null}
       {trailing}
     </View>
   );
@@ -34,5 +32,4 @@ const createStyles = ({ sizes, spacing }) => ({
     marginTop: spacing.md,
   },
   title: { flexShrink: 1 },
-  action: { alignItems: 'flex-end' },
 });

@@ -2,7 +2,6 @@
 
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useAndroidBack } from '../../../hooks/app/useAndroidBack.js';
 import ScreenHeader from '../../ui/ScreenHeader.js';
@@ -18,10 +17,8 @@ export default function LeadSelectionHeader({ selection, listedCount, ...headerP
   return (
     <ScreenHeader
       title={t('selection.title', { count: selection.leads.length })}
-      trailing={<TextLink {...linkProps} style={styles.link} />}
+      trailing={<TextLink {...linkProps} isTrailing />}
       {...headerProps}
     />
   );
 }
-
-const styles = StyleSheet.create({ link: { alignItems: 'flex-end' } });

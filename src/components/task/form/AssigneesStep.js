@@ -70,7 +70,7 @@ export default function AssigneesStep({ control, candidates, overlappingTasks })
         <TextLink
           label={t(areAllSelected ? 'form.selectNone' : 'form.selectAll')}
           onPress={() => onChange(areAllSelected ? [] : members.map(({ id }) => id))}
-          style={styles.link}
+          isTrailing
         />
       </View>
       <ErrorText message={fieldState.error && t(fieldState.error.message)} />
@@ -89,7 +89,6 @@ export default function AssigneesStep({ control, candidates, overlappingTasks })
 }
 
 const styles = StyleSheet.create({
-  link: { alignItems: 'flex-end' },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -65,7 +65,7 @@ export default function DayPicker({ value, error, onChange }) {
         <TextLink
           label={t(canAddWorkdays ? 'days.selectWorkdays' : 'task:form.selectNone')}
           onPress={() => onChange(canAddWorkdays ? union(value, workdayTimes) : [])}
-          style={styles.link}
+          isTrailing
         />
       </View>
       <ErrorText message={error} />
@@ -92,5 +92,4 @@ const createStyles = ({ colors, radii, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  link: { alignItems: 'flex-end' },
 });
