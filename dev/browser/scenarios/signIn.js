@@ -85,7 +85,8 @@ export default [
     name: 'account error',
     login: null,
     async run({ page, capture, t, failBackend }) {
-      await failBackend('users');
+      // A denied profile signs the user out, so the project's listener is the one to fail.
+      await failBackend(encodeURIComponent('/documents/projects/'));
       await startSignIn(page);
       await waitForText(page, t('loadError.title'));
       await capture();

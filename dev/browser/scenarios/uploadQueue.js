@@ -60,7 +60,7 @@ async function addWaitingItems() {
 export default [
   {
     name: 'rejected',
-    login: 'newMember',
+    login: 'prospector',
     async run({ page, capture, t, openLink }) {
       await page.evaluate(addDuplicateLead);
       await clickButton(page, t('banner.rejected', { count: 1 }));

@@ -61,6 +61,7 @@ function Legend({ ranking, periodType }) {
       )}
       {selection.subjectType === 'member' && profile.teamId !== null ? (
         <TextLink
+          isTrailing
           label={t(selection.teamId ? 'scope.showProject' : 'scope.showTeam')}
           onPress={() => setMemberTeamId(selection.teamId ? null : profile.teamId)}
         />
