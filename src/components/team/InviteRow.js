@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { formatInviteCode } from '../../../domain/team/invite.js';
 import { useFormatters } from '../../hooks/app/useFormatters.js';
 import { useInvite } from '../../hooks/team/useInvite.js';
+import { preventLineBreaks } from '../../utils/preventLineBreaks.js';
 import Badge from '../ui/Badge.js';
 import Icon from '../ui/Icon.js';
 import IconCircle from '../ui/IconCircle.js';
@@ -19,7 +20,9 @@ export default function InviteRow() {
 
   function getCaption() {
     if (!team || isExpired) return null;
-    const expiry = t('invite.validUntil', { date: formatDate(team.inviteExpiresAt) });
+    const expiry = preventLineBreaks(
+      t('invite.validUntil', { date: formatDate(team.inviteExpiresAt) }),
+    );
     return `${formatInviteCode(team.inviteCode)} · ${expiry}`;
   }
 
