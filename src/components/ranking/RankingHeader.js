@@ -20,7 +20,7 @@ import ScoreSheet from './ScoreSheet.js';
 const SUBJECT_TYPES = ['member', 'team'];
 const MAX_RANK_WITHOUT_SHORTCUT = 5;
 
-/** "vs month before" or "through 9 Jan vs last month"; null without a `comparison`. */
+/** "vs month before" or "to 9 Jan vs last month"; null without a `comparison`. */
 function useComparisonLabel(comparison, periodType) {
   const { t } = useTranslation('ranking');
   const { formatDate, formatPattern, formatTime } = useFormatters();

@@ -9,7 +9,7 @@ export default {
   partialComparison: {
     day: 'at {{time}} vs yesterday',
     week: 'through {{weekday}} vs last week',
-    month: 'through {{date}} vs last month',
+    month: 'to {{date}} vs last month',
   },
   change: '{{change}} from the previous period',
   dailyBars: '{{metric}} by day: {{values}}',
@@ -32,7 +32,7 @@ export default {
     otherTeam_one: '{{count}} lead is with another team',
     otherTeam_other: '{{count}} leads are with another team',
   },
-  scope: { showProject: 'Whole project', showTeam: 'My team only' },
+  scope: { showProject: 'Whole project', showTeam: 'My team' },
   ownTag: { member: 'You', team: 'Your team' },
   ownRank: {
     member: "You're #{{rank}} of {{total}}",

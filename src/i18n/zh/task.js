@@ -201,7 +201,7 @@ export default {
     pointRequired: '请在地图上放置中心点。',
     tooFewVertices: '请画出至少有 3 个顶点的区域。',
     selfIntersecting: '边线有交叉，请撤销或移动顶点。',
-    tooNarrow: '顶点在一条直线上，请移开其中一个。',
+    tooNarrow: '顶点连成了直线，请移开一个。',
     endBeforeStart: '结束时间必须晚于开始时间。',
     dayRequired: '请至少选择一天。',
     tooManyDays: '最多选择 31 天。',
