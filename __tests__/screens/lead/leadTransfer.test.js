@@ -70,6 +70,16 @@ describe("a lead that was handed over stays in its creator's task results", () =
     expect(await screen.findByText('1 of 8 leads')).toBeOnTheScreen();
   });
 
+  test('unless its owner deleted it, which 1.1.1 allowed', async () => {
+    await createLead(prospector, { sourceTask, ownerId: teammate.id });
+    await createLead(prospector, { sourceTask, ownerId: teammate.id, deleted: true });
+    await renderApp({ user: prospector });
+
+    await openTask(sourceTask.title);
+
+    expect(await screen.findByText('1 of 8 leads')).toBeOnTheScreen();
+  });
+
   test('while the hand-over is queued', async () => {
     await createLead(prospector, { sourceTask, name: 'Zhou Yan' });
     const { device } = await renderApp({ user: prospector });

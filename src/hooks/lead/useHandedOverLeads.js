@@ -27,7 +27,7 @@ export function useHandedOverLeads(startAt) {
     const recentLeads = serverLeads.filter(({ createdAt }) => createdAt >= startAt);
     const storedLeads = unionBy(data ?? [], recentLeads, ({ id }) => id);
     return overlayLeads(storedLeads, items).filter(
-      ({ createdBy, ownerId }) => createdBy === userId && ownerId !== userId,
+      ({ createdBy, ownerId, deleted }) => createdBy === userId && ownerId !== userId && !deleted,
     );
   }, [isSkipped, data, serverLeads, items, startAt, userId]);
 }
