@@ -31,11 +31,19 @@ function isSameHours(left, right) {
   return left.task.id === right.task.id && isOverlapping(left, right);
 }
 
-/** An edit expects nobody in the past: hours start with it, unless the same hours had begun. */
+/**
+ * An edit expects nobody in the past: hours start with it, unless the same hours had begun.
+ * `modeSinceAt` is the time from which the member has had these hours in their present mode.
+ */
 function limitStart(taskWindow, earlierWindows) {
+  const { task, startAt } = taskWindow;
   const earlierWindow = earlierWindows.findLast((other) => isSameHours(other, taskWindow));
-  const earliestStartAt = earlierWindow?.startAt ?? taskWindow.task.sinceAt;
-  return { ...taskWindow, startAt: floorToMinute(Math.max(taskWindow.startAt, earliestStartAt)) };
+  const hasSameMode = earlierWindow?.task.mode === task.mode;
+  return {
+    ...taskWindow,
+    startAt: floorToMinute(Math.max(startAt, earlierWindow?.startAt ?? task.sinceAt)),
+    modeSinceAt: hasSameMode ? earlierWindow.modeSinceAt : Math.max(task.sinceAt, task.assignedAt),
+  };
 }
 
 /** Returns `{ task, startAt, endAt, interruptedAt }` of one member's task `versions` on `day`. */
@@ -72,6 +80,13 @@ function findFirstSpan({ startAt, endAt }, spans) {
   );
 }
 
+/** Nobody misses a check-in that was asked for within the grace before the end of its hours. */
+function isCheckInDue(taskWindow, now) {
+  const { task, endAt, modeSinceAt } = taskWindow;
+  const hasTime = modeSinceAt + ARRIVAL_GRACE_MS < endAt;
+  return task.mode === 'checkin' && hasTime && now >= endAt && !isInterrupted(taskWindow);
+}
+
 function getOutcome({ startAt, endAt }, arrivedAt, now) {
   const dueAt = startAt + ARRIVAL_GRACE_MS;
   if (arrivedAt !== null) return arrivedAt > dueAt ? 'late' : 'onTime';
@@ -89,13 +104,11 @@ export function evaluateAssignment(taskWindow, { spans, checkIns, day, now }) {
   const arrivalTimes = compact([findFirstSpan(taskWindow, spans)?.startAt, checkIn?.createdAt]);
   const arrivedAt = arrivalTimes.length > 0 ? floorToMinute(Math.min(...arrivalTimes)) : null;
   if ((arrivedAt ?? Infinity) > taskWindow.interruptedAt) return null;
-  const isCheckInDue =
-    taskWindow.task.mode === 'checkin' && now >= taskWindow.endAt && !isInterrupted(taskWindow);
   return {
     ...taskWindow,
     outcome: getOutcome(taskWindow, arrivedAt, now),
     arrivedAt,
     checkIn,
-    isCheckInMissed: isCheckInDue && checkIn === null,
+    isCheckInMissed: isCheckInDue(taskWindow, now) && checkIn === null,
   };
 }

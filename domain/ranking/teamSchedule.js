@@ -34,10 +34,11 @@ export function listMonthKeys({ startAt, endAt }, utcOffsetMinutes) {
 /** Returns `{ startAt, endAt, assigneeIds }` for each day on which `version` has hours. */
 function listWorkedDays(version, utcOffsetMinutes) {
   const { assigneeIds, sinceAt, untilAt } = version;
+  const assignedAt = Math.max(sinceAt, version.createdAt);
   const { startAt } = getPeriodRange('day', version.startAt, utcOffsetMinutes);
   const endAt = Math.min(version.endAt, startAt + MAX_DURATION_MS);
   return listDays({ startAt, endAt }).flatMap((day) => {
-    const dayWindow = getDayWindow({ ...version, assignedAt: sinceAt }, day);
+    const dayWindow = getDayWindow({ ...version, assignedAt }, day);
     if (dayWindow === null || dayWindow.startAt >= untilAt) return [];
     return { startAt: dayWindow.startAt, endAt: day.endAt, assigneeIds };
   });
@@ -46,9 +47,9 @@ function listWorkedDays(version, utcOffsetMinutes) {
 /** Returns the schedules that `task` is in, each with only that task. `task` can be null. */
 export function listTaskSchedules(task, utcOffsetMinutes, revisions = []) {
   if (task === null || isMajorAccount(task)) return [];
-  const { id, projectId, teamId } = task;
+  const { id, projectId, teamId, createdAt } = task;
   const workedDays = listTaskVersions([task], revisions)
-    .flatMap((version) => listWorkedDays(version, utcOffsetMinutes))
+    .flatMap((version) => listWorkedDays({ ...version, createdAt }, utcOffsetMinutes))
     .map((workedDay) => ({ ...getTaskSource(task), ...workedDay }));
   const getMonthKey = ({ startAt }) => getPeriodKeys(startAt, utcOffsetMinutes).month;
   return Object.entries(groupBy(workedDays, getMonthKey)).map(([monthKey, monthDays]) => ({

@@ -257,6 +257,17 @@ describe('an edited task', () => {
     expect(getFigures(records).missedCheckInCount).toBe(1);
   });
 
+  test.each([
+    ['a change to check-in mode', 'route', { mode: 'checkin' }, 0],
+    ['a new title of a check-in task', 'checkin', { title: 'East gate' }, 1],
+  ])('%s just before the end', (description, mode, changes, missedCheckInCount) => {
+    const task = createTask('04 09:00', '04 17:00', { mode });
+
+    const records = applyEdits(task, ['04 16:55', changes]);
+
+    expect(getFigures(records).missedCheckInCount).toBe(missedCheckInCount);
+  });
+
   test('a member who is removed and added again is not expected in between', () => {
     const assignedAtByUserId = { [MEMBER.id]: parseTime('06 08:00') };
     const records = applyEdits(
@@ -307,6 +318,14 @@ describe('an edited task', () => {
 describe('missed check-ins', () => {
   test('a task that is finished within the grace needs none', () => {
     const fields = { mode: 'checkin', status: 'done', updatedAt: parseTime('04 09:10') };
+
+    const figures = getFigures({ tasks: [createTask('04 09:00', '04 17:00', fields)] });
+
+    expect(figures.missedCheckInCount).toBe(0);
+  });
+
+  test('a task that is assigned within the grace before its end needs none', () => {
+    const fields = { mode: 'checkin', createdAt: parseTime('04 16:55') };
 
     const figures = getFigures({ tasks: [createTask('04 09:00', '04 17:00', fields)] });
 
