@@ -30,7 +30,7 @@ beforeEach(async () => {
 
 function createBooth({ startAt = START_AT, assignees = [prospector], ...overrides } = {}) {
   const fields = { title: 'Lakeside Mall', scenario: 'mall', startAt, endAt: startAt + HOUR_MS };
-  return createCountedTask(manager, assignees, { ...fields, ...overrides });
+  return createCountedTask(manager, assignees, { ...fields, createdAt: startAt, ...overrides });
 }
 
 function addLead(sourceTask, overrides) {

@@ -136,6 +136,7 @@ describe('placeResults', () => {
         scenario: 'mall',
         startAt,
         endAt: startAt + HOUR_MS,
+        createdAt: startAt,
       };
       tasks.push(await createCountedTask(manager, [prospector], fields));
     }

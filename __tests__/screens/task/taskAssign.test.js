@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { getPeriodRange } from '../../../domain/period.js';
+import { HOUR_MS } from '../../../domain/time.js';
 import { PROJECT_CENTER, createStaffedProject, createTeam } from '../../support/fixtures.js';
 import { dragMarker } from '../../support/map/mapSteps.js';
 import { renderApp } from '../../support/renderApp.js';
@@ -250,9 +252,10 @@ describe('validation', () => {
     const { device } = await renderApp({ user: manager });
     await fillDetails(/^Route/);
     await goToNextStep('Schedule');
-    device.pickers.setNextDate(Date.parse('2027-01-11T12:00+08:00'));
+    const today = getPeriodRange('day', Date.now(), project.utcOffsetMinutes);
+    device.pickers.setNextDate(today.startAt + 16 * HOUR_MS);
     await pressButton('Starts');
-    device.pickers.setNextDate(Date.parse('2027-01-11T11:00+08:00'));
+    device.pickers.setNextDate(today.startAt + 15 * HOUR_MS);
 
     await pressButton('Ends');
 
