@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getLeadPhoneId } from '../../domain/lead/lead.js';
+import { getLeadPhoneId } from '../../domain/lead/leadAccess.js';
 import {
   MEMBERS_OF_ANY_PROJECT,
   NOBODY,

@@ -5,11 +5,6 @@ import { buildInitialCreditFields } from './leadCredit.js';
 import { pickEditableFields } from './leadFields.js';
 import { buildSearchTokens } from './leadSearch.js';
 
-/** Returns the ID of the `leadPhones` document that reserves `phone` within a project. */
-export function getLeadPhoneId({ projectId, phone }) {
-  return `${projectId}_${phone}`;
-}
-
 /** Returns a new lead owned by `owner`. `sourceTask` and `sourcePoint` can be null. */
 export function buildLead({ id, owner, phone, sourceTask, sourcePoint, createdAt, ...values }) {
   return {

@@ -1,6 +1,9 @@
 // What a member may know about a lead. Outside its team, that is its phone's reservation.
 
-import { getLeadPhoneId } from './lead.js';
+/** Returns the ID of the `leadPhones` document that reserves `phone` within a project. */
+export function getLeadPhoneId({ projectId, phone }) {
+  return `${projectId}_${phone}`;
+}
 
 /** Mirrors `isTeamOrDirector` in firestore.rules. `record` is a lead or its reservation. */
 export function canReadLead(record, profile) {

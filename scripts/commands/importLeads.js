@@ -9,8 +9,7 @@ import { encodeDocument } from '../../domain/documentCodec.js';
 import { InputError } from '../../domain/inputError.js';
 import { buildImportedLead } from '../../domain/lead/importedLead.js';
 import { IMPORT_COLUMNS, parseImportRow } from '../../domain/lead/importRow.js';
-import { getLeadPhoneId } from '../../domain/lead/lead.js';
-import { buildReservation } from '../../domain/lead/leadAccess.js';
+import { buildReservation, getLeadPhoneId } from '../../domain/lead/leadAccess.js';
 import { formatProblem, parseRecords } from '../../domain/spreadsheet/records.js';
 import { readAccounts } from '../../functions/src/auth/accounts.js';
 import {

@@ -5,7 +5,7 @@ import { chunk, partition, uniq } from 'es-toolkit/array';
 
 import { encodeDocument } from '../../domain/documentCodec.js';
 import { InputError } from '../../domain/inputError.js';
-import { getLeadPhoneId } from '../../domain/lead/lead.js';
+import { getLeadPhoneId } from '../../domain/lead/leadAccess.js';
 import { getChangedFields, getLastEditAt } from '../../domain/lead/leadChange.js';
 import { buildLeadEvent } from '../../domain/lead/leadEvent.js';
 import { readAccounts } from '../../functions/src/auth/accounts.js';

@@ -1,4 +1,4 @@
-import { getLeadPhoneId } from '../../../domain/lead/lead.js';
+import { getLeadPhoneId } from '../../../domain/lead/leadAccess.js';
 import { buildActorCases } from '../support/cases.js';
 import { buildTestLead, buildTestLeadPhone } from '../support/documents.js';
 import { buildEventWrites } from '../support/leadEvents.js';

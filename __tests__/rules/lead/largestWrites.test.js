@@ -1,7 +1,7 @@
 // Firestore denies a write whose rules evaluate more than 1,000 expressions. Each write here takes
 // the longest allowed path: it changes every field that it can, to a value that needs every check.
 
-import { getLeadPhoneId } from '../../../domain/lead/lead.js';
+import { getLeadPhoneId } from '../../../domain/lead/leadAccess.js';
 import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
 import { buildTestLead, buildTestLeadPhone } from '../support/documents.js';
 import { buildEventWrites, findUser } from '../support/leadEvents.js';

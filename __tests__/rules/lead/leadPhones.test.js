@@ -1,4 +1,4 @@
-import { getLeadPhoneId } from '../../../domain/lead/lead.js';
+import { getLeadPhoneId } from '../../../domain/lead/leadAccess.js';
 import { OTHER_PROJECT_ID } from '../support/actors.js';
 import { buildFieldSetCases } from '../support/cases.js';
 import { buildTestLead, buildTestLeadPhone } from '../support/documents.js';

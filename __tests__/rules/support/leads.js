@@ -1,6 +1,6 @@
 // Lead states and writes shared by the tests of leads and their phone reservations.
 
-import { getLeadPhoneId } from '../../../domain/lead/lead.js';
+import { getLeadPhoneId } from '../../../domain/lead/leadAccess.js';
 import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
 import { buildValueCases } from './cases.js';
 import { buildTestLead, buildTestLeadPhone } from './documents.js';

@@ -1,5 +1,5 @@
 import { applyErpEvent } from '../../../domain/erp/erpLeadUpdate.js';
-import { getLeadPhoneId } from '../../../domain/lead/lead.js';
+import { getLeadPhoneId } from '../../../domain/lead/leadAccess.js';
 import { toSearchToken } from '../../../domain/lead/leadSearch.js';
 import { handleLeadWrite } from '../../../functions/src/erp/pushHandlers.js';
 import { updateFields } from '../../support/auth/accountFixtures.js';

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit/math';
 import { getAuth } from 'firebase/auth';
 
 import { AppError } from '../../../domain/appError.js';
-import { getLeadPhoneId } from '../../../domain/lead/lead.js';
+import { getLeadPhoneId } from '../../../domain/lead/leadAccess.js';
 import { readDocument, readDocuments } from '../../../functions/src/database.js';
 import { createRestFirestore } from '../../../src/services/firebase/restFirestore.js';
 import { updateFields } from '../../support/auth/accountFixtures.js';

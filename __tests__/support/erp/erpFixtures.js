@@ -2,12 +2,13 @@
 
 import { omit } from 'es-toolkit/object';
 
+import { buildReservation, getLeadPhoneId } from '../../../domain/lead/leadAccess.js';
 import { MINUTE_MS } from '../../../domain/time.js';
-import { readDocument } from '../../../functions/src/database.js';
+import { getDatabase, readDocument } from '../../../functions/src/database.js';
 import { handleLeadWrite } from '../../../functions/src/erp/pushHandlers.js';
 import { updateFields } from '../auth/accountFixtures.js';
 import { FAKE_ERP_URL, readFakeErp } from './erpClient.js';
-import { createProject } from '../fixtures.js';
+import { createProject, saveDocument } from '../fixtures.js';
 import { createLead } from '../lead/leadFixtures.js';
 
 export function buildOwner(project) {
@@ -42,11 +43,21 @@ export function readJob(lead) {
   return readDocument(`erpJobs/${lead.id}`);
 }
 
+/** The rules accept a corrected phone only with its reservation. */
+async function moveReservation(before, after) {
+  await getDatabase()
+    .doc(`leadPhones/${getLeadPhoneId(before)}`)
+    .delete();
+  await saveDocument('leadPhones', buildReservation(after, 'East Team'));
+}
+
 /** Writes `fields` to `lead` and returns the `{ before, after }` that a trigger would receive. */
 export async function changeLead(lead, fields) {
   const before = await readLead(lead);
+  const after = { ...before, ...fields };
   await updateFields(`leads/${lead.id}`, fields);
-  return { before, after: { ...before, ...fields } };
+  if (after.phone !== before.phone) await moveReservation(before, after);
+  return { before, after };
 }
 
 export function pushNewLead(lead, settings) {

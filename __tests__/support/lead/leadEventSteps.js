@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit/array';
 
 import { AppError } from '../../../domain/appError.js';
-import { getLeadPhoneId } from '../../../domain/lead/lead.js';
+import { getLeadPhoneId } from '../../../domain/lead/leadAccess.js';
 import { readDocument, readDocuments } from '../../../functions/src/database.js';
 import { buildFollowUpsQuery } from '../../../src/services/queries/leads.query.js';
 

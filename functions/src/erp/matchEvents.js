@@ -2,7 +2,7 @@
 
 import { chunk, compact, flatMapAsync, sortBy, uniq } from 'es-toolkit/array';
 
-import { getLeadPhoneId } from '../../../domain/lead/lead.js';
+import { getLeadPhoneId } from '../../../domain/lead/leadAccess.js';
 import { getDatabase, readDocuments, readDocumentsById } from '../database.js';
 import {
   buildLeadsByOtherIdsQuery,

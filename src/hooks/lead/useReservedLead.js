@@ -1,5 +1,4 @@
-import { getLeadPhoneId } from '../../../domain/lead/lead.js';
-import { canReadLead, toRestrictedLead } from '../../../domain/lead/leadAccess.js';
+import { canReadLead, toRestrictedLead, getLeadPhoneId } from '../../../domain/lead/leadAccess.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useLiveQuery } from '../app/useLiveQuery.js';
 import { useLead } from './useLead.js';

@@ -3,8 +3,8 @@
 
 import { pick } from 'es-toolkit/object/pick';
 
-import { buildLead, getLeadPhoneId } from '../../../domain/lead/lead.js';
-import { canReadLead, toRestrictedLead } from '../../../domain/lead/leadAccess.js';
+import { buildLead } from '../../../domain/lead/lead.js';
+import { canReadLead, toRestrictedLead, getLeadPhoneId } from '../../../domain/lead/leadAccess.js';
 import { buildEdit, getLastEditAt } from '../../../domain/lead/leadChange.js';
 import { getStatusEvent } from '../../../domain/lead/leadEvent.js';
 import { buildLeadReview } from '../../../domain/lead/leadReview.js';

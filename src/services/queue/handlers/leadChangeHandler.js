@@ -3,8 +3,7 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { AppError } from '../../../../domain/appError.js';
-import { getLeadPhoneId } from '../../../../domain/lead/lead.js';
-import { buildReservation } from '../../../../domain/lead/leadAccess.js';
+import { buildReservation, getLeadPhoneId } from '../../../../domain/lead/leadAccess.js';
 import {
   applyLeadChange,
   getDeletionDenial,

@@ -1,7 +1,6 @@
 // Uploads leads and follow-ups.
 
-import { getLeadPhoneId } from '../../../../domain/lead/lead.js';
-import { buildReservation } from '../../../../domain/lead/leadAccess.js';
+import { buildReservation, getLeadPhoneId } from '../../../../domain/lead/leadAccess.js';
 import { buildInitialCreditFields } from '../../../../domain/lead/leadCredit.js';
 import { toFollowUpChange } from '../../../../domain/lead/leadChange.js';
 import { reviseDuplicate } from '../../../../domain/queue/duplicateRevision.js';
