@@ -88,7 +88,7 @@ export default {
   ],
   // A worker waits for the emulators about a third of the time, so one per core leaves CPU idle.
   maxWorkers: Math.min(availableParallelism() + 1, Math.ceil(totalmem() / MEMORY_PER_WORKER_BYTES)),
-  // A restarted worker resolves and compiles every module again. Garbage alone reaches 1,500 MB.
-  workerIdleMemoryLimit: '2000MB',
+  // A restarted worker resolves and compiles every module again. Garbage alone nears 2,000 MB.
+  workerIdleMemoryLimit: '2400MB',
   testTimeout: 2 * MINUTE_MS,
 };

@@ -12,7 +12,7 @@ import { runCommand } from '../server/runCommand.js';
 
 const BROWSER_TEST_DIRECTORY = '/__tests__/browser/';
 // React's development build allocates enough to fill the default 16 MB many times per render.
-const JEST_NODE_OPTIONS = '--max-semi-space-size=64';
+const JEST_NODE_OPTIONS = '--max-semi-space-size=128';
 
 const jestArguments = process.argv.slice(2);
 

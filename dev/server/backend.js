@@ -6,7 +6,7 @@ import { startFirestoreProxy } from './firestoreProxy/firestoreProxy.js';
 import { assertInstalled, assertPortsFree } from './prerequisites.js';
 
 // A test run ends before the JVM's optimizing compiler and concurrent collector repay their CPU time.
-const TEST_JAVA_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+const TEST_JAVA_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC -Xmn512m';
 
 /**
  * Starts the emulators and the fake external services, and points this process at them. With
