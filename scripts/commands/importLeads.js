@@ -83,11 +83,9 @@ function createLead(transaction, { customer, owner }, importedAt) {
 }
 
 async function selectNewRows(rows, projectId, transaction) {
-  const references = rows.map(({ value: { customer } }) =>
-    getDatabase().doc(`leadPhones/${getLeadPhoneId({ projectId, phone: customer.phone })}`),
-  );
-  const reservations = await transaction.getAll(...references, { fieldMask: [] });
-  return rows.filter((row, index) => !reservations[index].exists);
+  const ids = rows.map(({ value }) => getLeadPhoneId({ projectId, phone: value.customer.phone }));
+  const reservations = await readDocumentsById(transaction, 'leadPhones', ids, []);
+  return rows.filter((row, index) => reservations[index] === null);
 }
 
 /** Returns the owners of `rows` who are still in a team of the project, by ID. */
