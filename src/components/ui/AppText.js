@@ -1,6 +1,6 @@
 // Text in a typography variant. `color` is a token name or a color taken from the theme.
 
-import { Children } from 'react';
+import { Children, memo } from 'react';
 import { Text } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
@@ -12,7 +12,7 @@ function getDefaultColor(variant) {
   return SECONDARY_VARIANTS.includes(variant) ? 'textSecondary' : 'textPrimary';
 }
 
-export default function AppText({
+function AppText({
   variant = 'body',
   weight,
   color = getDefaultColor(variant),
@@ -40,3 +40,5 @@ export default function AppText({
     </Text>
   );
 }
+
+export default memo(AppText);

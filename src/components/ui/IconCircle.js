@@ -1,5 +1,6 @@
 // A tinted circle that holds an `icon` or a short `text`.
 
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
@@ -11,7 +12,7 @@ const TEXT_RATIO = 0.34;
 const MIN_FONT_SIZE = 12;
 
 /** The circle is hidden from screen readers unless it has a `label`. */
-export default function IconCircle({ icon, text, label, tone = 'neutral', color, size }) {
+function IconCircle({ icon, text, label, tone = 'neutral', color, size }) {
   const { radii, sizes, tones } = useTheme();
   const { color: toneColor, tint } = tones[tone];
   const contentColor = color ?? toneColor;
@@ -44,6 +45,8 @@ export default function IconCircle({ icon, text, label, tone = 'neutral', color,
     </View>
   );
 }
+
+export default memo(IconCircle);
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center' },

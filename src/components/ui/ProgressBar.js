@@ -1,13 +1,14 @@
 // A thin accent bar. `progress` runs from 0 to 1; values outside that range are clamped.
 
 import { clamp } from 'es-toolkit/math/clamp';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
 import { useStyles } from '../../hooks/ui/useStyles.js';
 
 /** The bar is hidden from screen readers unless it has a `label`. */
-export default function ProgressBar({ progress, label, color = 'accent', isMuted = false, style }) {
+function ProgressBar({ progress, label, color = 'accent', isMuted = false, style }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const percent = Number.isNaN(progress) ? 0 : Math.round(clamp(progress, 0, 1) * 100);
@@ -33,6 +34,8 @@ export default function ProgressBar({ progress, label, color = 'accent', isMuted
     </View>
   );
 }
+
+export default memo(ProgressBar);
 
 const createStyles = ({ colors, radii }) => ({
   track: { height: 4, borderRadius: radii.full, backgroundColor: colors.divider },

@@ -1,9 +1,11 @@
 // A pulsing block that stands for content while it loads.
 
+import { memo } from 'react';
+
 import { useTheme } from '../../context/ThemeContext.js';
 import Pulse from './Pulse.js';
 
-export default function Skeleton({ width = '100%', height = 14, radius = 7, style }) {
+function Skeleton({ width = '100%', height = 14, radius = 7, style }) {
   const { colors } = useTheme();
 
   return (
@@ -12,3 +14,5 @@ export default function Skeleton({ width = '100%', height = 14, radius = 7, styl
     />
   );
 }
+
+export default memo(Skeleton);

@@ -1,6 +1,7 @@
 // The loading state of a list of Rows.
 
 import { range } from 'es-toolkit/math/range';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,7 +11,7 @@ import Skeleton from './Skeleton.js';
 
 const TITLE_WIDTHS = ['52%', '38%', '62%'];
 
-export default function SkeletonRows({ count = 4, style }) {
+function SkeletonRows({ count = 4, style }) {
   const { t } = useTranslation('ui');
   const { radii, sizes } = useTheme();
   const styles = useStyles(createStyles);
@@ -30,6 +31,8 @@ export default function SkeletonRows({ count = 4, style }) {
     </View>
   );
 }
+
+export default memo(SkeletonRows);
 
 const createStyles = ({ colors, spacing }) => ({
   row: {

@@ -1,7 +1,7 @@
 // A figure and its label. The figure shrinks to fit the width that the layout gives it.
 
 import { clamp } from 'es-toolkit/math/clamp';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext.js';
@@ -13,7 +13,7 @@ const DIGIT_WIDTH_EM = 0.66;
 const MIN_FONT_SIZE = 12;
 
 /** `characterCount` is the length to fit. */
-export default function Stat({
+function Stat({
   value,
   label,
   isLabelFirst = false,
@@ -47,6 +47,8 @@ export default function Stat({
     </View>
   );
 }
+
+export default memo(Stat);
 
 const styles = StyleSheet.create({
   stat: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch' },
