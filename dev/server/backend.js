@@ -5,8 +5,15 @@ import { startFakeSmsGateway } from './fakeSmsGateway.js';
 import { startFirestoreProxy } from './firestoreProxy/firestoreProxy.js';
 import { assertInstalled, assertPortsFree } from './prerequisites.js';
 
-// A test run ends before the JVM's optimizing compiler and concurrent collector repay their CPU time.
-const TEST_JAVA_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC -Xmn512m';
+// Tests fill every core. With the defaults, the JVM spends more CPU time on compiling the Firestore
+// emulator than on running it, so these limit inlining and turn off the concurrent collector.
+const TEST_JAVA_OPTIONS = [
+  '-XX:MaxInlineLevel=3',
+  '-XX:FreqInlineSize=60',
+  '-XX:InlineSmallCode=500',
+  '-XX:+UseSerialGC',
+  '-Xmn512m',
+].join(' ');
 
 /**
  * Starts the emulators and the fake external services, and points this process at them. With
