@@ -5,6 +5,7 @@ import { I18nextProvider } from 'react-i18next';
 
 import { DeviceContext } from '../../src/context/DeviceContext.js';
 import { createI18n } from '../../src/i18n/createI18n.js';
+import { createNodeMock } from '../support/createNodeMock.js';
 
 export function renderComponent(element) {
   const device = {
@@ -21,6 +22,6 @@ export function renderComponent(element) {
     );
   }
 
-  render(element, { wrapper: Providers });
+  render(element, { wrapper: Providers, createNodeMock });
   return { device, i18n };
 }

@@ -8,6 +8,11 @@ import SuccessSheet from '../../src/components/ui/SuccessSheet.js';
 import { mockAndroidBack } from '../support/mockAndroidBack.js';
 import { renderComponent } from './renderComponent.js';
 
+// The focus tests read the current props of a ref, which only the preset's class has.
+jest.mock('react-native/Libraries/Text/Text', () =>
+  jest.requireActual('@react-native/jest-preset/jest/mocks/Text'),
+);
+
 test('a closed sheet renders nothing', () => {
   renderComponent(<Sheet isOpen={false} title="Filters" />);
 

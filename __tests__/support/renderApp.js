@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import App from '../../App.js';
 import { createFakeDevice } from '../../dev/device/createFakeDevice.js';
 import { addCleanup } from './cleanup.js';
+import { createNodeMock } from './createNodeMock.js';
 import { startServices } from './startServices.js';
 
 export function createTestDevice(options) {
@@ -20,7 +21,7 @@ export async function renderApp({ device = createTestDevice(), ...options } = {}
   const services = await startServices({ device, ...options });
   // Listeners and timers update the tree at any time, as on a phone, and not inside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  const view = render(<App device={device} services={services} />);
+  const view = render(<App device={device} services={services} />, { createNodeMock });
   const close = addCleanup(async () => {
     view.unmount();
     await services.stop();

@@ -9,10 +9,14 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('react-native-reanimated', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
+jest.mock('react-native-reanimated', () => jest.requireActual('./reanimatedMock.js'));
+
+// The preset wraps these two host components in a class, which doubles the size of every tree.
+jest.mock('react-native/Libraries/Components/View/View', () => ({
+  __esModule: true,
+  default: 'View',
 }));
+jest.mock('react-native/Libraries/Text/Text', () => ({ __esModule: true, default: 'Text' }));
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
@@ -53,6 +57,6 @@ performance.now = Date.now;
 // For its warnings, React's development build captures a stack for each element until this count
 // passes 10,000, and resets the count every second. That is a quarter of the time of a render.
 Object.defineProperty(reactInternals, 'recentlyCreatedOwnerStacks', {
-  get: () => Infinity,
+  get: () => Number.POSITIVE_INFINITY,
   set: noop,
 });
