@@ -3,7 +3,10 @@ import { availableParallelism, totalmem } from 'node:os';
 const MINUTE_MS = 60_000;
 const MEMORY_PER_WORKER_BYTES = 3e9;
 const SUPPORT_DIRECTORY = '<rootDir>/__tests__/support/jest';
-const EMULATOR_SETUP_PATH = `${SUPPORT_DIRECTORY}/emulatorSetup.js`;
+const EMULATOR_SETUP_PATHS = [
+  `${SUPPORT_DIRECTORY}/workerPackages.js`,
+  `${SUPPORT_DIRECTORY}/emulatorSetup.js`,
+];
 const TRANSFORMER_PATH = `${SUPPORT_DIRECTORY}/transformer.cjs`;
 const SOURCE_DIRECTORIES = [
   '__tests__',
@@ -70,7 +73,7 @@ function createNativeProject(platform, screenFilePattern) {
     transform: { '\\.[jt]sx?$': [TRANSFORMER_PATH, { caller }] },
     testEnvironment: `${SUPPORT_DIRECTORY}/nativeEnvironment.cjs`,
     resolver: `${SUPPORT_DIRECTORY}/nativeResolver.cjs`,
-    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/nativeSetup.js`, EMULATOR_SETUP_PATH],
+    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/nativeSetup.js`, ...EMULATOR_SETUP_PATHS],
   });
 }
 
@@ -81,7 +84,7 @@ export default {
       testMatch: [
         '<rootDir>/__tests__/{browser,dev,functions,rules,scripts,services}/**/*.test.js',
       ],
-      setupFilesAfterEnv: [EMULATOR_SETUP_PATH],
+      setupFilesAfterEnv: EMULATOR_SETUP_PATHS,
     }),
     createNativeProject('android', '*.test.js'),
     createNativeProject('ios', '*.platforms.test.js'),

@@ -21,7 +21,12 @@ afterAll(() => browser?.close());
 
 /** Returns a page with its own storage, closed after the test. See `openPreview` for `options`. */
 export async function openPhone(options) {
-  const page = await openPreview(browser, { url: getPreviewUrl(ports), ...options });
+  // Chromium draws without a GPU, and no test compares pixels.
+  const page = await openPreview(browser, {
+    url: getPreviewUrl(ports),
+    deviceScaleFactor: 1,
+    ...options,
+  });
   addCleanup(() => page.close());
   return page;
 }

@@ -41,13 +41,20 @@ export function launchBrowser() {
  */
 export async function openPreview(
   browser,
-  { url, login = null, colorScheme = 'light', language = 'en', viewport = DEFAULT_VIEWPORT },
+  {
+    url,
+    login = null,
+    colorScheme = 'light',
+    language = 'en',
+    viewport = DEFAULT_VIEWPORT,
+    deviceScaleFactor = 2,
+  },
 ) {
   const page = await browser.newPage({
     colorScheme,
     viewport,
     locale: LOCALES[language],
-    deviceScaleFactor: 2,
+    deviceScaleFactor,
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);

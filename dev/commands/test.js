@@ -11,8 +11,16 @@ import { isMetroRunning, startMetro } from '../server/metro.js';
 import { runCommand } from '../server/runCommand.js';
 
 const BROWSER_TEST_DIRECTORY = '/__tests__/browser/';
-// React's development build allocates enough to fill the default 16 MB many times per render.
-const JEST_NODE_OPTIONS = '--max-semi-space-size=128';
+const JEST_PATH = 'node_modules/jest/bin/jest.js';
+// Jest passes these on to its workers.
+const V8_FLAGS = [
+  // React's development build allocates enough to fill the default 16 MB many times per render.
+  '--max-semi-space-size=128',
+  // The workers fill every core, so helper threads only add synchronization.
+  '--single-threaded-gc',
+  // Optimized code is discarded with its test file, before inlining repays its compile time.
+  '--no-turbo-inlining',
+];
 
 const jestArguments = process.argv.slice(2);
 
@@ -35,10 +43,9 @@ await runCommand(async (addCleanup) => {
     addCleanup(metro.stop);
   }
 
-  const jest = spawn('jest', jestArguments, {
+  const jest = spawn(process.execPath, [...V8_FLAGS, JEST_PATH, ...jestArguments], {
     stdio: 'inherit',
     env: {
-      NODE_OPTIONS: JEST_NODE_OPTIONS,
       ...process.env,
       ...getEmulatorEnvironment(ports),
       FOOTFALL_RULES_CHANGED: String(haveRulesChanged(ports)),
