@@ -3,11 +3,13 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 
+import { noop } from 'es-toolkit/function';
+
 import { TEST_BASE_PORT } from '../config.js';
 import { startTestBackend } from '../server/backend.js';
 import { haveRulesChanged, isEmulatorSuiteRunning } from '../server/emulators.js';
 import { getEmulatorEnvironment, readPorts } from '../server/environment.js';
-import { isMetroRunning, startMetro } from '../server/metro.js';
+import { buildPreviewBundle, isMetroRunning, startMetro } from '../server/metro.js';
 import { runCommand } from '../server/runCommand.js';
 
 const BROWSER_TEST_DIRECTORY = '/__tests__/browser/';
@@ -30,18 +32,25 @@ function isBrowserTestSelected() {
   return stdout.includes(BROWSER_TEST_DIRECTORY);
 }
 
+async function ensureBackend(ports, addCleanup) {
+  if (await isEmulatorSuiteRunning(ports)) return;
+  const backend = await startTestBackend(ports);
+  addCleanup(backend.stop);
+}
+
+// Browser test files run in separate processes and share this one preview.
+async function ensurePreview(ports, addCleanup) {
+  if (!isBrowserTestSelected() || (await isMetroRunning(ports))) return;
+  const metro = await startMetro(ports);
+  addCleanup(metro.stop);
+  // Uses the cores that are idle while the emulators start. Each browser test file awaits the
+  // bundle itself, and reports a failure.
+  buildPreviewBundle(ports).catch(noop);
+}
+
 await runCommand(async (addCleanup) => {
   const ports = readPorts(TEST_BASE_PORT);
-  if (!(await isEmulatorSuiteRunning(ports))) {
-    const backend = await startTestBackend(ports);
-    addCleanup(backend.stop);
-  }
-
-  // Browser test files run in separate processes and share this one preview.
-  if (isBrowserTestSelected() && !(await isMetroRunning(ports))) {
-    const metro = await startMetro(ports);
-    addCleanup(metro.stop);
-  }
+  await Promise.all([ensureBackend(ports, addCleanup), ensurePreview(ports, addCleanup)]);
 
   const jest = spawn(process.execPath, [...V8_FLAGS, JEST_PATH, ...jestArguments], {
     stdio: 'inherit',

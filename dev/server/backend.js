@@ -1,3 +1,5 @@
+import { omit } from 'es-toolkit/object';
+
 import { startEmulators } from './emulators.js';
 import { getEmulatorEnvironment } from './environment.js';
 import { startFakeErpServer } from './fakeErp.js';
@@ -22,7 +24,7 @@ const TEST_JAVA_OPTIONS = [
 export async function startBackend(ports, { hasFirestoreProxy = true, javaOptions } = {}) {
   assertInstalled('java', 'Java 17 or later');
   assertInstalled('firebase', 'the Firebase CLI: npm install --global firebase-tools@14');
-  await assertPortsFree(ports);
+  await assertPortsFree(omit(ports, ['preview']));
 
   const smsGateway = await startFakeSmsGateway(ports.smsGateway);
   const erp = await startFakeErpServer(ports);
