@@ -23,7 +23,7 @@ import {
   savePoints,
 } from '../../support/shift/routeFixtures.js';
 import { moveNorth } from '../../support/shift/shiftSteps.js';
-import { createTask } from '../../support/task/taskFixtures.js';
+import { createCheckIn, createTask } from '../../support/task/taskFixtures.js';
 import { openTask } from '../../support/task/taskSteps.js';
 import { pressButton, pressControl } from '../../support/userSteps.js';
 import { waitUntil } from '../../support/waitUntil.js';
@@ -101,6 +101,18 @@ describe('opened on cached routes', () => {
 
     await waitForCurrentPosition();
     expect(isPointVisible(walk.at(-1))).toBe(false);
+  });
+
+  test('keeps the camera after a gesture when the check-ins load later', async () => {
+    await openMapOffline();
+    fireEvent(screen.getByTestId('live-map'), 'startShouldSetResponderCapture');
+    const distantPoint = moveNorth(PROJECT_CENTER, 5000);
+    await createCheckIn(prospector, await createTask(manager, [prospector]), distantPoint);
+
+    device.network.setIsOnline(true);
+
+    await screen.findByLabelText(/^Check-in/);
+    expect(isPointVisible(distantPoint)).toBe(false);
   });
 
   test('shows a selected member who moved in the meantime', async () => {

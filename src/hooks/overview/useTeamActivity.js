@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { listFieldMembers } from '../../../domain/map/memberState.js';
 import { getScope } from '../../../domain/scope.js';
@@ -43,7 +43,12 @@ export function useTeamActivity({ teamId, isPaused }) {
   const requiredStatuses = [memberStatus, shiftStatus, routeStatus];
   const statuses = [...requiredStatuses, taskStatus, checkInStatus];
   const error = requiredStatuses.find((status) => status.error)?.error ?? null;
-  const isReady = error === null && !statuses.some((status) => status.isLoading);
+  // Tasks and check-ins delay only the first display. They can be missing offline, and their load
+  // after a reconnection must not clear the map and reset its camera.
+  const [wasReady, setWasReady] = useState(false);
+  const awaitedStatuses = wasReady ? requiredStatuses : statuses;
+  const isReady = error === null && !awaitedStatuses.some((status) => status.isLoading);
+  if (isReady !== wasReady) setWasReady(isReady);
 
   return {
     members,
