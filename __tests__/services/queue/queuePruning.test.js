@@ -7,7 +7,7 @@ import { buildLeadReviewsQuery } from '../../../src/services/queries/leadReviews
 import { buildFollowUpsQuery } from '../../../src/services/queries/leads.query.js';
 import { createStaffedProject } from '../../support/fixtures.js';
 import { createLead } from '../../support/lead/leadFixtures.js';
-import { syncOwnLeads } from '../../support/lead/ownLeadSteps.js';
+import { findOwnLead, syncOwnLeads } from '../../support/lead/ownLeadSteps.js';
 import { addCheckInWithPhoto } from '../../support/queue/addCheckInWithPhoto.js';
 import { addLead, getQueueItems, waitForEmptyQueue } from '../../support/queue/queueSteps.js';
 import { recordRequests } from '../../support/queue/slowNetworkSteps.js';
@@ -122,7 +122,7 @@ test('removes an uploaded hand-over once the lead has left the phone', async () 
   await services.leads.handOverLeads([lead], manager);
 
   await uploadAndPrune();
-  await waitUntil(() => services.ownLeads.getLead(lead.id) === undefined);
+  await waitUntil(() => findOwnLead(services, lead.id) === undefined);
   await uploadAndPrune();
 
   expect(getQueueItems(services)).toEqual([]);

@@ -16,6 +16,10 @@ export function listOwnLeads({ ownLeads }) {
   return sortBy(ownLeads.store.getState().leads ?? [], ['id']);
 }
 
+export function findOwnLead({ ownLeads }, leadId) {
+  return ownLeads.store.getState().leads?.find(({ id }) => id === leadId);
+}
+
 /** Returns what `syncOwnLeads` must return for `owner`. */
 export async function readOwnLeads(owner) {
   const filters = [

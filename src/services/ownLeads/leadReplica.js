@@ -36,7 +36,6 @@ export function createLeadReplica(storage) {
     load: records.load,
     clear: records.clear,
     save: records.save,
-    getLead: records.get,
     listLeads,
 
     /** Returns true once the first download has reached its last page. */

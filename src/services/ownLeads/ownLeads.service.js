@@ -55,7 +55,6 @@ export function createOwnLeadsService({ database, device, listeners, session }) 
 
   return {
     store,
-    getLead: replica.getLead,
     save: replica.save,
     stop: stopSync,
 
