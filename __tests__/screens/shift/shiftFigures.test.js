@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time.js';
-import { PROJECT_CENTER, createStaffedProject } from '../../support/fixtures.js';
+import { PROJECT_CENTER, createMember, createStaffedProject } from '../../support/fixtures.js';
+import { createLead } from '../../support/lead/leadFixtures.js';
 import { createTestDevice, renderApp } from '../../support/renderApp.js';
 import { buildWalk, createShift, savePoints } from '../../support/shift/routeFixtures.js';
 import {
@@ -16,13 +17,14 @@ import { pressButton } from '../../support/userSteps.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
 let project;
+let team;
 let prospector;
 let app;
 let device;
 let shift;
 
 beforeEach(async () => {
-  ({ project, prospector } = await createStaffedProject());
+  ({ project, team, prospector } = await createStaffedProject());
   device = createTestDevice();
   rewindClock(device);
   app = await renderApp({ user: prospector, device });
@@ -47,6 +49,28 @@ describe('a 5 km bus ride', () => {
     await pressButton('Stop now');
 
     expect(await screen.findByLabelText('km traveled: 5.0')).toBeOnTheScreen();
+  });
+});
+
+describe('a lead of the shift that was handed over', () => {
+  beforeEach(async () => {
+    const teammate = await createMember(team, { displayName: 'Wu Lei' });
+    await createLead(prospector, { ownerId: teammate.id, createdAt: device.clock.now() });
+    await walkDistance(device, 20);
+  });
+
+  test('counts on the summary', async () => {
+    await pressButton('Stop shift');
+    await pressButton('Stop now');
+
+    const summaryCard = await screen.findByTestId('shift-summary-card');
+    expect(await within(summaryCard).findByLabelText('Leads: 1')).toBeOnTheScreen();
+  });
+
+  test('is listed in the replay', async () => {
+    await pressButton("Open today's route");
+
+    expect(await screen.findByRole('button', { name: 'Open Chen Jing' })).toBeOnTheScreen();
   });
 });
 
