@@ -1,5 +1,6 @@
 // What a scenario or a browser test does to the phone in `page` from outside the app.
 
+import { URL_PREFIX } from '../../domain/appIdentity.js';
 import { POSITIONS } from '../preview/positions.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import { getConsoleErrors } from './consoleErrors.js';
@@ -39,9 +40,9 @@ export async function restartApp(page) {
   await waitForApp(page);
 }
 
-/** Opens a deep link, such as "footfall://join/EAST7K2M". */
-export function openLink(page, url) {
-  return page.evaluate((link) => window.footfall.device.linking.openUrl(link), url);
+/** Opens the app's deep link to `linkPath`, such as "join/EAST7K2M". */
+export function openLink(page, linkPath) {
+  return page.evaluate((url) => window.footfall.device.linking.openUrl(url), URL_PREFIX + linkPath);
 }
 
 export function goOffline(page) {

@@ -15,10 +15,10 @@ export default [
       await capture();
       await clickButton(page, t('team:join.enableCamera'));
       await capture('camera');
-      await openLink('footfall://join/ZZ22ZZ22');
+      await openLink('join/ZZ22ZZ22');
       await waitForText(page, t('team:errors.inviteInvalid'));
       await capture('invalid');
-      await openLink('footfall://join/EAST7K2M');
+      await openLink('join/EAST7K2M');
       await waitForText(page, t('team:join.invitedTo'));
       await capture('found');
       await goOffline();
@@ -41,7 +41,7 @@ export default [
     name: 'link refused',
     login: 'newMember',
     async run({ capture, openLink }) {
-      await openLink('footfall://join/EAST7K2M');
+      await openLink('join/EAST7K2M');
       await capture();
     },
   },

@@ -20,7 +20,7 @@ export default [
     name: 'owner',
     login: 'prospector',
     async run({ page, capture, t, openLink, goOffline }) {
-      await openLink('footfall://leads/chen-jing');
+      await openLink('leads/chen-jing');
       await waitForTimeline({ page, t });
       await capture();
       await goOffline();
@@ -47,7 +47,7 @@ export default [
     name: 'edit new',
     login: 'prospector',
     async run({ page, capture, t, openLink }) {
-      await openLink('footfall://leads/zhou-yan');
+      await openLink('leads/zhou-yan');
       await clickButton(page, t('lead:detail.more'));
       await clickButton(page, t('lead:menu.edit'));
       await capture();
@@ -57,16 +57,16 @@ export default [
     name: 'delete',
     login: 'prospector',
     async run({ page, capture, t, openLink, goOffline }) {
-      await openLink('footfall://leads/zhou-yan');
+      await openLink('leads/zhou-yan');
       await clickButton(page, t('lead:detail.more'));
       await goOffline();
       await clickButton(page, t('lead:menu.delete'));
       await capture();
       await clickButton(page, t('lead:menu.confirmDelete'));
       await page.getByRole('tab').first().waitFor();
-      await openLink('footfall://leads/zhou-yan');
+      await openLink('leads/zhou-yan');
       await capture('done');
-      await openLink('footfall://leads/ma-ke');
+      await openLink('leads/ma-ke');
       await capture('lost offline');
     },
   },
@@ -75,12 +75,12 @@ export default [
     login: 'manager',
     async run({ page, capture, t, openLink, stallBackend, restoreBackend }) {
       await stallBackend('wu-lei');
-      await openLink('footfall://leads/wu-lei');
+      await openLink('leads/wu-lei');
       await capture('loading');
       await restoreBackend();
       await waitForTimeline({ page, t });
       await capture();
-      await openLink('footfall://leads/chen-jing');
+      await openLink('leads/chen-jing');
       await waitForText(page, 'Chen Jing');
       await clickButton(page, t('lead:addFollowUp'));
       await capture('follow-up');
@@ -97,7 +97,7 @@ export default [
         sourcePoint: null,
       });
       await signIn(prospector);
-      await openLink(`footfall://leads/${lead.id}`);
+      await openLink(`leads/${lead.id}`);
       await waitForText(page, t('lead:detail.erpRefused'));
       await capture();
     },
@@ -106,11 +106,11 @@ export default [
     name: 'unavailable',
     login: 'newMember',
     async run({ page, capture, t, openLink, failBackend, goOffline }) {
-      await openLink('footfall://leads/missing-lead');
+      await openLink('leads/missing-lead');
       await waitForText(page, t('lead:detail.missingTitle'));
       await capture('missing');
       await failBackend('failing-lead');
-      await openLink('footfall://leads/failing-lead');
+      await openLink('leads/failing-lead');
       await waitForText(page, t('loadError.title'));
       await capture('error');
       await goOffline();

@@ -23,7 +23,7 @@ export default [
     name: 'call outcome',
     login: 'prospector',
     async run({ page, capture, t, openLink }) {
-      await openLink('footfall://leads/chen-jing');
+      await openLink('leads/chen-jing');
       await page.getByRole('button', { name: t('lead:detail.copyPhone') }).click();
       await capture('copied');
       await clickButton(page, t('lead:addFollowUp'));
@@ -48,7 +48,7 @@ export default [
     name: 'majorAccount',
     login: 'prospector',
     async run({ page, capture, captureLoaded, t, openLink, goOffline }) {
-      await openLink('footfall://tasks/haitong-software');
+      await openLink('tasks/haitong-software');
       await captureLoaded();
       await goOffline();
       await clickButton(page, t('lead:addFollowUp'));

@@ -57,7 +57,7 @@ export default [
       const { prospector } = await createStaffedProject();
       const lead = await createImportedLead(prospector);
       await signIn(prospector);
-      await openLink(`footfall://leads/${lead.id}`);
+      await openLink(`leads/${lead.id}`);
       await waitForText(page, t('leadReview:notices.importedCredit'));
       await captureLoaded();
       await clickButton(page, t('lead:detail.more'));
@@ -72,7 +72,7 @@ export default [
       const task = await createTask(manager, [prospector]);
       await createCheckIn(prospector, task, { photoPath: null, thumbnail: null });
       await signIn(manager);
-      await openLink(`footfall://tasks/${task.id}`);
+      await openLink(`tasks/${task.id}`);
       await scrollToText(page, t('checkIn:list.title'));
       await captureLoaded('list');
       await page.getByRole('button', { name: prospector.displayName }).first().click();
@@ -103,7 +103,7 @@ export default [
       const colleague = await createMember(team, { displayName: 'Wu Lei' });
       const task = await createTask(manager, [prospector, colleague]);
       await signIn(manager);
-      await openLink(`footfall://tasks/${task.id}`);
+      await openLink(`tasks/${task.id}`);
       await clickButton(page, t('task:menu.open'));
       await clickButton(page, t('task:menu.edit'));
       for (const text of ['task:form.leadTarget', 'task:form.start', 'task:area.change']) {

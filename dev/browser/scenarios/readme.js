@@ -16,7 +16,7 @@ export default [
       await page.evaluate(() => window.footfall.services.queue.flush());
       await capture('home');
 
-      await openLink('footfall://leads/chen-jing');
+      await openLink('leads/chen-jing');
       await waitForText(page, 'Gao Yu');
       await capture('lead detail');
       await clickButton(page, t('ui:back'));

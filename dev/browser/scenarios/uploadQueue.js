@@ -71,7 +71,7 @@ export default [
       await clickButton(page, t('queue:discard.action'));
       await capture('discard');
       await clickButton(page, t('queue:discard.cancel'));
-      await openLink('footfall://leads/duplicate-lead');
+      await openLink('leads/duplicate-lead');
       await capture('lead detail');
     },
   },

@@ -22,7 +22,7 @@ export default [
     name: 'booking',
     login: 'prospector',
     async run({ page, capture, t, openLink, goOffline }) {
-      await openLink('footfall://leads/chen-jing');
+      await openLink('leads/chen-jing');
       await waitForText(page, t('visit:contacts.newPhone'));
       await capture('contacts');
       await goOffline();
