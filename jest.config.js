@@ -2,8 +2,6 @@ import { availableParallelism, totalmem } from 'node:os';
 
 const MINUTE_MS = 60_000;
 const MEMORY_PER_WORKER_BYTES = 3e9;
-// A worker waits for the emulators and for presses about half of the time.
-const WORKERS_PER_CORE = 1.5;
 const SUPPORT_DIRECTORY = '<rootDir>/__tests__/support/jest';
 const EMULATOR_SETUP_PATHS = [
   `${SUPPORT_DIRECTORY}/workerPackages.js`,
@@ -91,9 +89,8 @@ export default {
     createNativeProject('android', '*.test.js'),
     createNativeProject('ios', '*.platforms.test.js'),
   ],
-  maxWorkers: Math.ceil(
-    Math.min(availableParallelism() * WORKERS_PER_CORE, totalmem() / MEMORY_PER_WORKER_BYTES),
-  ),
+  // A worker waits for the emulators about a third of the time, so one per core leaves CPU idle.
+  maxWorkers: Math.min(availableParallelism() + 1, Math.ceil(totalmem() / MEMORY_PER_WORKER_BYTES)),
   // A restarted worker resolves and compiles every module again. Garbage alone nears 2,000 MB.
   workerIdleMemoryLimit: '2400MB',
   testTimeout: 2 * MINUTE_MS,

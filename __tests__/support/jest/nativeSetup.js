@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
-import { noop } from 'es-toolkit/function';
+import { noop, once } from 'es-toolkit/function';
 import { __CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE as reactInternals } from 'react';
 
 jest.mock(
@@ -47,6 +47,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
 }));
 
 Object.assign(globalThis, globalThis.nodeGlobals);
+
+// Each export of React Native is a getter that calls `require`, which is slow in Jest.
+const reactNative = jest.requireActual('react-native');
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  if (get) Object.defineProperty(reactNative, name, { get: once(get) });
+}
 
 // A function's first invocation starts a new emulator process.
 configure({ asyncUtilTimeout: 30_000 });

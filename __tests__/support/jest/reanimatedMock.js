@@ -1,4 +1,5 @@
-// The part of Reanimated that the app uses, at rest. The library's own mock loads its 300 modules.
+// What the app and Gesture Handler call in Reanimated when motion is reduced and the bottom sheet
+// is mocked. The library's own mock loads all of its 300 modules.
 
 import { identity, noop } from 'es-toolkit/function';
 import { useState } from 'react';
