@@ -63,6 +63,6 @@ performance.now = Date.now;
 // For its warnings, React's development build captures a stack for each element until this count
 // passes 10,000, and resets the count every second. That is a quarter of the time of a render.
 Object.defineProperty(reactInternals, 'recentlyCreatedOwnerStacks', {
-  get: () => Number.POSITIVE_INFINITY,
+  get: () => Infinity,
   set: noop,
 });

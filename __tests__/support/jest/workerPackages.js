@@ -1,6 +1,6 @@
-// Jest loads every module again for each test file. These packages, about 700 modules, load once
-// per worker instead, outside the sandbox. There `Date`, `Array` and `String` are other objects, so
-// list only a package that never compares its arguments with those.
+// Jest loads every module again for each test file. These packages have hundreds, and load once per
+// worker instead, outside the sandbox. `Date` and `String` are other objects there, which rules out
+// a package that compares its input with them, such as the Firestore SDKs and protobufjs.
 
 const WORKER_PACKAGES = [
   '@grpc/grpc-js',
